@@ -1,0 +1,20 @@
+- foods:
+    - skewer, wooden skewer, bamboo skewer, metal skewer
+    - toothpick, cocktail stick
+    - parchment, parchment paper, baking paper, baking parchment, greaseproof paper
+    - wax paper, waxed paper
+    - foil, aluminum foil, aluminium foil, tin foil
+    - plastic wrap, cling film, clingfilm, cling wrap
+    - twine, kitchen twine, butcher's twine, kitchen string
+    - cheesecloth, cheese cloth, muslin
+    - paper towel, kitchen paper, kitchen roll
+    - muffin liner, cupcake liner, paper liner, muffin case, cupcake case
+    - popsicle stick, lollipop stick, lolly stick, cake pop stick
+    - piping bag, pastry bag
+    - mason jar, canning jar
+    - wood chips
+    - cedar plank
+    - corn husk
+    - banana leaf
+    - lotus leaf
+    - pie weights, baking beans

@@ -1,0 +1,92 @@
+- genericTerms: [salt]
+  foods:
+    - terms: salt, table salt, fine salt, sea salt, fine sea salt, iodized salt, himalayan salt, pink salt
+      gramsPerCup: 288
+    - kosher salt, coarse salt, coarse sea salt
+    - flaky salt, flaky sea salt, sea salt flakes, salt flakes, maldon, maldon salt, fleur de sel
+    - rock salt
+    - pickling salt, canning salt
+    - curing salt
+    - smoked salt
+    - kala namak, black salt, indian black salt
+    - garlic salt
+    - onion salt
+    - celery salt
+    - truffle salt
+    - terms: seasoned salt, seasoning salt
+      possibleTags: [soy, gluten]
+
+- genericTerms: [seasoning, spices]
+  gramsPerCup: 110
+  foods:
+    - terms: italian seasoning, italian herbs, italian herb seasoning
+      gramsPerCup: 48
+    - terms: poultry seasoning
+      gramsPerCup: 72
+    - pumpkin pie spice, pumpkin spice
+    - apple pie spice
+    - mixed spice
+    - gingerbread spice
+    - chai spice, chai masala
+    - garam masala
+    - five-spice powder, five-spice, chinese five-spice, chinese five-spice powder
+    - ras el hanout
+    - baharat, seven spice, lebanese seven spice
+    - berbere
+    - advieh
+    - hawaij
+    - panch phoron
+    - pickling spice
+    - old bay, old bay seasoning, seafood seasoning, crab boil seasoning
+    - cajun seasoning, cajun spice, creole seasoning, blackening seasoning
+    - tajín, chili lime seasoning
+    - lemon pepper, lemon pepper seasoning
+    - shawarma spice, shawarma seasoning
+    - sazón
+    - adobo seasoning
+    - steak seasoning, montreal steak seasoning
+    - terms: curry powder, madras curry powder, yellow curry powder
+      possibleTags: [gluten]
+    - terms: chaat masala
+      possibleTags: [gluten]
+    - terms: sambar powder, sambar masala, rasam powder
+      possibleTags: [gluten]
+    - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala
+      possibleTags: [gluten]
+    - terms: taco seasoning, taco seasoning mix, fajita seasoning
+      possibleTags: [gluten, dairy, soy]
+    - terms: jerk seasoning, jerk spice
+      possibleTags: [gluten, soy]
+    - terms: greek seasoning
+      possibleTags: [gluten, soy]
+    - terms: chicken seasoning, chicken salt
+      possibleTags: [meat, gluten, soy]
+    - terms: seasoning blend, seasoning mix, all-purpose seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq seasoning
+      possibleTags: [gluten, soy, sesame, dairy]
+    - terms: za'atar, zaatar, zatar, za'atar seasoning
+      tags: [sesame]
+      possibleTags: [gluten]
+    - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning, everything bagel spice, bagel seasoning
+      tags: [sesame]
+      gramsPerCup: 144
+    - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice
+      tags: [sesame]
+    - terms: gomasio, gomashio, sesame salt
+      tags: [sesame]
+    - terms: furikake
+      tags: [sesame]
+      possibleTags: [fish, soy, gluten, eggs, shellfish, dairy]
+    - terms: dukkah, duqqa
+      tags: [sesame, nuts]
+      possibleTags: [peanuts]
+    - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip mix
+      tags: [dairy]
+      possibleTags: [soy, gluten]
+      gramsPerCup: 150
+      unitGrams: { packet: 28, package: 28, envelope: 28 }
+
+- foods:
+    - terms: liquid smoke
+      gramsPerCup: 240
+      isLiquid: true
+    - msg, monosodium glutamate, ajinomoto
