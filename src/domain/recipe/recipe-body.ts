@@ -13,6 +13,8 @@ const parsedLineSchema = measurementSchema.extend({
   packageSize: amountSchema.nullable(),
   /** The whole amount in another unit: the "240 ml" of "1 cup (240 ml)". */
   alternateAmount: amountSchema.nullable(),
+  /** A quantity that could not be read, as written: "11/2". `qty` is then null. */
+  unparsedQuantity: z.string().nullable().default(null),
   /** Set when the parser was unsure; Import review shows it under the line. */
   parseWarning: z.string().nullable(),
 });
