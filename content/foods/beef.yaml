@@ -1,0 +1,86 @@
+- tags: [meat]
+  genericTerms: [beef, meat]
+  gramsPerCup: 225
+  foods:
+    - ground beef, minced beef, beef mince, steak mince, minced steak, ground chuck, ground sirloin,
+      ground round, ground beef chuck, hamburger meat, hamburger, lean mince
+    - terms: ground meat, minced meat, keema, kheema, meatloaf mix, meatloaf blend
+      genericTerms: [meat]
+    - terms: beef, wagyu, wagyu beef, angus beef, beef strips, stir-fry beef, shaved beef, shaved steak
+      genericTerms: [meat]
+    - beef chuck, chuck, chuck roast, beef chuck roast, chuck steak, pot roast, stew meat, stewing
+      meat, beef stew meat, stew beef, stewing beef, stewing steak, braising steak, braising beef,
+      gravy beef, beef shoulder, blade steak, blade roast, feather blade
+    - beef shank, beef shin, shin of beef
+    - beef cheek, ox cheek
+    - oxtail
+    - brisket, beef brisket
+    - terms: short rib, beef short rib, beef rib, beef back rib, flanken, galbi, kalbi
+      genericTerms: [beef, meat, rib]
+      pieceGrams: 170
+    - prime rib, prime rib roast, rib roast, standing rib roast, rib of beef, beef roast, beef
+      joint, rump roast, round roast, sirloin roast, sirloin tip roast, eye of round, topside,
+      silverside, chateaubriand
+    - terms: roast beef, shredded beef, cooked beef, barbacoa, machaca
+      gramsPerCup: 140
+
+- tags: [meat]
+  genericTerms: [steak, beef, meat]
+  gramsPerCup: 225
+  pieceGrams: 225
+  foods:
+    - terms: steak, beef steak, minute steak, cube steak, frying steak, sandwich steak
+      genericTerms: [beef, meat]
+    - ribeye, rib eye, ribeye steak, rib eye steak, beef ribeye, entrecôte, scotch fillet, delmonico
+      steak, tomahawk steak
+    - sirloin, sirloin steak, top sirloin, top sirloin steak, beef sirloin, beef sirloin steak,
+      sirloin tip
+    - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin
+    - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
+      eye fillet, tournedos
+    - terms: flank steak, beef flank, beef flank steak, bavette, london broil
+      pieceGrams: 680
+    - terms: skirt steak, arrachera, carne asada
+      pieceGrams: 680
+    - t-bone, t-bone steak, porterhouse, porterhouse steak
+    - hanger steak, onglet
+    - flat iron steak
+    - flap steak, flap meat
+    - rump steak, beef rump, picanha
+    - round steak, top round, bottom round
+    - tri-tip
+    - denver steak
+
+- tags: [meat]
+  genericTerms: [meat]
+  foods:
+    - terms: veal, veal cutlet, veal escalope, veal scallopini, veal scallop, veal chop
+      pieceGrams: 115
+      genericTerms: [meat, cutlet]
+    - veal shank, osso buco
+    - veal shoulder, veal breast
+    - terms: ground veal, veal mince, minced veal
+      gramsPerCup: 225
+      genericTerms: [veal, meat]
+    - terms: burger patty, hamburger patty, beef patty, beef burger, beefburger
+      possibleTags: [gluten, eggs, soy]
+      pieceGrams: 113
+      genericTerms: [patty, burger]
+    - terms: meatball, beef meatball, italian meatball, turkey meatball, pork meatball
+      possibleTags: [gluten, eggs, dairy, soy]
+      pieceGrams: 28
+    - terms: meatloaf, meat loaf
+      possibleTags: [gluten, eggs, dairy]
+    - terms: kofta, kofte
+      possibleTags: [gluten, eggs, dairy]
+    - terms: gyro meat, doner meat, doner kebab
+      possibleTags: [gluten, eggs, dairy]
+    - terms: meat, red meat
+      genericTerms: []
+      gramsPerCup: 225
+    - corned beef, salt beef, bully beef
+    - chipped beef, dried beef
+    - biltong
+    - cecina, carne seca
+    - terms: beef jerky, jerky
+      possibleTags: [soy, gluten]

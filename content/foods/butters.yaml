@@ -1,0 +1,35 @@
+- tags: [dairy]
+  gramsPerCup: 227
+  unitGrams: { stick: 113, knob: 15, pat: 5 }
+  foods:
+    - butter, unsalted butter, salted butter, sweet butter, sweet cream butter, cultured butter,
+      european butter, european-style butter, irish butter, grass-fed butter, dairy butter, whipped
+      butter, goat butter, spreadable butter, kerrygold, lurpak, plugra, makhan, beurre, mantequilla
+    - terms: brown butter, browned butter, beurre noisette
+      genericTerms: [butter]
+    - terms: garlic butter, herb butter, compound butter, garlic herb butter, truffle butter
+      genericTerms: [butter]
+    - terms: honey butter
+      tags: [dairy, honey]
+    - terms: brandy butter, rum butter, hard sauce
+      tags: [dairy, alcohol]
+    - terms: beurre manié
+      tags: [dairy, gluten]
+    - terms:
+        margarine, oleo, oleomargarine, stork, blue bonnet, country crock, smart balance, buttery
+        spread, baking spread, sunflower spread, olive oil spread, vegetable oil spread, butter
+        substitute
+      tags: []
+      possibleTags: [dairy, soy]
+
+- tags: [dairy]
+  gramsPerCup: 205
+  foods:
+    - ghee, desi ghee, clarified butter, drawn butter, butter oil, niter kibbeh, smen, samneh
+
+- possibleTags: [dairy]
+  foods:
+    - terms: butter extract, butter flavoring, butter flavouring
+      possibleTags: [dairy, alcohol]
+    - terms: butter-flavored shortening, butter flavor crisco, butter-flavored crisco
+      possibleTags: [dairy, soy]

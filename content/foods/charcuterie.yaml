@@ -1,0 +1,158 @@
+- tags: [meat]
+  gramsPerCup: 150
+  unitGrams: { slice: 25, strip: 25, rasher: 25, piece: 25 }
+  foods:
+    - terms: bacon, streaky bacon, back bacon, smoked bacon, thick-cut bacon, slab bacon, center-cut
+        bacon, maple bacon, pork bacon, bacon rasher, bacon strip, bacon slice, rasher
+      pieceGrams: 25
+    - terms: turkey bacon
+      genericTerms: [bacon]
+    - terms: beef bacon
+      genericTerms: [bacon]
+    - pancetta, cubetti di pancetta
+    - guanciale, pork jowl, hog jowl
+    - lardon, bacon lardon
+    - salt pork
+    - ventrèche
+    - tocino
+
+- tags: [meat]
+  gramsPerCup: 110
+  genericTerms: [bacon]
+  foods:
+    - bacon bits, bacon crumbles
+
+- tags: [meat]
+  genericTerms: [ham, meat]
+  gramsPerCup: 140
+  unitGrams: { slice: 28 }
+  foods:
+    - terms:
+        ham, cooked ham, smoked ham, deli ham, country ham, black forest ham, virginia ham, spiral
+        ham, leg ham, ham steak, prosciutto cotto, jambon
+      genericTerms: [meat]
+    - terms: honey ham, honey-baked ham, honey roast ham, honey-glazed ham
+      tags: [meat, honey]
+    - gammon, gammon steak, gammon joint
+    - canadian bacon, peameal bacon
+    - tasso, tasso ham
+    - kassler
+    - spam, luncheon meat
+    - pork roll, taylor ham
+
+- tags: [meat]
+  genericTerms: [ham, meat]
+  gramsPerCup: 140
+  unitGrams: { slice: 14 }
+  foods:
+    - prosciutto, prosciutto crudo, prosciutto di parma, parma ham
+    - serrano ham, jamón, jamón serrano, jamón ibérico, iberico ham
+    - bayonne ham
+    - speck ham, smoked speck
+    - coppa, capicola, capocollo, gabagool
+    - culatello
+    - lomo
+    - lonza
+    - bresaola
+    - basturma, pastirma
+
+- tags: [meat]
+  genericTerms: [meat]
+  gramsPerCup: 140
+  unitGrams: { slice: 28 }
+  foods:
+    - deli meat, lunch meat, cold cuts, charcuterie, cured meat
+    - deli turkey, smoked turkey
+    - pastrami
+    - bologna, baloney, polony
+    - terms: mortadella
+      possibleTags: [nuts, dairy]
+
+- tags: [meat]
+  possibleTags: [dairy]
+  genericTerms: [meat]
+  gramsPerCup: 120
+  unitGrams: { slice: 6 }
+  foods:
+    - terms: pepperoni
+      possibleTags: []
+      unitGrams: { slice: 2 }
+    - salami, salame, genoa salami
+    - soppressata, sopressata
+    - finocchiona
+    - saucisson, saucisson sec
+    - fuet
+    - salchichón
+    - cacciatorini
+    - summer sausage
+    - landjäger
+    - cervelat
+    - kabanos, cabanossi
+    - sucuk, sujuk
+
+- tags: [meat]
+  possibleTags: [gluten]
+  genericTerms: [sausage, meat]
+  gramsPerCup: 140
+  pieceGrams: 75
+  unitGrams: { link: 75 }
+  foods:
+    - terms: sausage, pork sausage, italian sausage, italian pork sausage, breakfast sausage, beef
+        sausage, chicken sausage, turkey sausage, lamb sausage, venison sausage, fennel sausage,
+        garlic sausage, ground sausage, ground pork sausage, bulk sausage, country sausage, chicken
+        apple sausage, cumberland sausage, lincolnshire sausage, toulouse sausage, lorne sausage,
+        sausage meat, sausage link, sausage patty, sausagemeat, salsiccia, banger
+      genericTerms: [meat]
+    - chipolata
+    - smoked sausage
+    - kielbasa, kielbasa sausage, polish sausage
+    - andouille, andouille sausage
+    - merguez, merguez sausage
+    - boerewors
+    - cotechino
+    - luganega
+    - loukaniko
+    - butifarra
+    - longaniza, longganisa
+    - mettwurst
+    - knackwurst, knockwurst
+    - boudin
+    - terms: bratwurst, brat
+      possibleTags: [gluten, dairy, eggs]
+    - terms: weisswurst
+      possibleTags: [gluten, dairy, eggs]
+    - terms: bockwurst
+      possibleTags: [gluten, dairy, eggs]
+    - terms: boudin blanc
+      possibleTags: [gluten, dairy, eggs]
+
+- tags: [meat]
+  genericTerms: [sausage, meat]
+  gramsPerCup: 140
+  pieceGrams: 75
+  unitGrams: { link: 75 }
+  foods:
+    - chorizo, chorizo sausage, mexican chorizo, spanish chorizo, cooking chorizo, pork chorizo,
+      beef chorizo, chouriço
+    - linguiça
+    - chistorra
+    - terms:
+        hot dog, hotdog, beef hot dog, frankfurter, wiener, beef frank, vienna sausage, saveloy,
+        cocktail sausage, little smokies
+      pieceGrams: 50
+      unitGrams: { link: 50 }
+      possibleTags: [gluten, dairy, soy]
+    - terms: chinese sausage, lap cheong, lap chong
+      possibleTags: [soy, gluten, alcohol]
+    - terms: black pudding, white pudding
+      tags: [meat, gluten]
+    - terms: blood sausage, morcilla, boudin noir, kishka
+      possibleTags: [gluten, dairy]
+    - terms: liverwurst, liver sausage, braunschweiger
+      possibleTags: [gluten, dairy]
+
+- tags: [meat]
+  genericTerms: [sausage, meat]
+  gramsPerCup: 225
+  foods:
+    - nduja, sobrasada

@@ -1,0 +1,54 @@
+- tags: [eggs]
+  gramsPerCup: 243
+  foods:
+    - terms:
+        egg, whole egg, hen egg, hen's egg, chicken egg, free-range egg, brown egg, pasteurized egg,
+        huevo
+      pieceGrams: 50
+    - terms: egg yolk, yolk
+      pieceGrams: 18
+      genericTerms: [egg]
+    - terms: egg white, liquid egg white, albumen
+      pieceGrams: 33
+      genericTerms: [whites, egg]
+    - liquid egg, egg beaters, liquid egg substitute
+    - terms: egg wash, eggwash
+      possibleTags: [dairy]
+      genericTerms: [egg]
+    - terms:
+        hard-boiled egg, boiled egg, soft-boiled egg, hardboiled egg, hard-cooked egg, poached egg,
+        fried egg, jammy egg, deviled egg, devilled egg, pickled egg
+      pieceGrams: 50
+      genericTerms: [egg]
+      gramsPerCup: 136
+
+- tags: [eggs]
+  genericTerms: [egg]
+  foods:
+    - duck egg
+    - quail egg, quail's egg
+    - goose egg
+    - century egg, thousand-year egg
+    - salted egg, salted duck egg, salted egg yolk
+    - terms: ramen egg, ajitama, soy sauce egg, tea egg
+      tags: [eggs, soy, gluten]
+      possibleTags: [alcohol]
+    - terms: scotch egg
+      tags: [eggs, meat, gluten]
+    - terms: tamagoyaki
+      possibleTags: [fish, soy, gluten, alcohol]
+
+- tags: [eggs]
+  foods:
+    - egg powder, powdered egg, dried egg
+    - egg white powder, powdered egg white, dried egg white
+    - meringue powder
+    - albumin, ovalbumin
+    - lysozyme
+    - ovomucoid
+    - egg lecithin
+    - terms: omelet, omelette
+      possibleTags: [dairy]
+    - terms: egg substitute
+      tags: []
+      possibleTags: [eggs, soy]

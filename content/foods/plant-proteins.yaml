@@ -1,0 +1,90 @@
+- tags: [soy]
+  genericTerms: [tofu]
+  gramsPerCup: 250
+  unitGrams: { block: 397, package: 397 }
+  foods:
+    - terms: tofu, bean curd, beancurd, soybean curd, doufu
+      genericTerms: []
+    - firm tofu, medium-firm tofu
+    - extra-firm tofu, super-firm tofu, pressed tofu
+    - smoked tofu
+    - terms: silken tofu, soft tofu, firm silken tofu, sundubu
+      unitGrams: { block: 340, package: 340 }
+    - terms: baked tofu, marinated tofu
+      possibleTags: [gluten, sesame]
+
+- tags: [soy]
+  foods:
+    - tofu puff, fried tofu, aburaage, atsuage
+    - tofu skin, yuba, bean curd sheet, bean curd skin, bean curd stick
+    - terms: fermented tofu, fermented bean curd
+      possibleTags: [alcohol, gluten, sesame]
+    - terms: tempeh
+      possibleTags: [gluten]
+      gramsPerCup: 166
+      unitGrams: { block: 227, package: 227 }
+    - terms: tempeh bacon
+      possibleTags: [gluten]
+      genericTerms: [bacon, tempeh]
+      unitGrams: { slice: 14, strip: 14, rasher: 14 }
+    - terms: textured vegetable protein, tvp, textured soy protein, soy mince, soya mince, soya granules
+      gramsPerCup: 96
+    - terms: soy curls, soya chunks, soy chunks
+      gramsPerCup: 45
+    - terms: soy chorizo, soyrizo
+      possibleTags: [gluten]
+      gramsPerCup: 225
+      genericTerms: [chorizo]
+
+- foods:
+    - terms: seitan, wheat meat, mock duck
+      tags: [gluten]
+      possibleTags: [soy]
+      gramsPerCup: 150
+    - terms: young jackfruit, jackfruit, green jackfruit, young green jackfruit
+      gramsPerCup: 150
+      unitGrams: { can: 280 }
+    - terms: quorn, quorn mince, mycoprotein
+      possibleTags: [eggs, dairy, gluten]
+
+- possibleTags: [soy, gluten]
+  foods:
+    - terms:
+        plant-based ground, plant-based mince, vegan mince, veggie mince, vegetarian mince, meat-free
+        mince, plant-based ground beef, plant-based ground meat, plant-based meat, plant-based beef,
+        vegan ground beef, vegan ground meat, vegan meat, vegan beef, meatless crumbles, veggie
+        crumbles, beyond meat, beyond beef, impossible meat, impossible beef, meat substitute
+      gramsPerCup: 225
+    - terms: plant-based chicken, vegan chicken, chick'n, mock chicken
+      gramsPerCup: 140
+      genericTerms: [chicken]
+    - terms: vegan sausage, plant-based sausage, beyond sausage, field roast
+      gramsPerCup: 140
+      pieceGrams: 75
+      unitGrams: { link: 75 }
+      genericTerms: [sausage]
+    - terms: vegan bacon, plant-based bacon, facon
+      gramsPerCup: 110
+      unitGrams: { slice: 14, strip: 14, rasher: 14 }
+      genericTerms: [bacon]
+    - terms: vegan ham, vegan deli slices, tofurky
+      gramsPerCup: 140
+      unitGrams: { slice: 28 }
+    - terms: vegan pepperoni
+      gramsPerCup: 120
+      unitGrams: { slice: 2 }
+    - terms: vegan hot dog, veggie dog
+      pieceGrams: 50
+    - terms: vegan meatball, plant-based meatball
+      pieceGrams: 28
+      genericTerms: [meatball]
+    - terms: vegan burger, plant-based burger, beyond burger, impossible burger
+      pieceGrams: 113
+    - coconut bacon
+    - vegan fish, vegan tuna
+    - vegan shrimp
+    - vegan fish finger
+    - terms: veggie burger, vegetarian burger, bean burger, black bean burger
+      possibleTags: [soy, gluten, eggs, dairy]
+    - terms: vegetarian sausage, veggie sausage
+      possibleTags: [soy, gluten, eggs, dairy]

@@ -1,0 +1,33 @@
+- tags: [meat]
+  genericTerms: [pork, meat]
+  gramsPerCup: 225
+  foods:
+    - terms: pork, pork strips, pork stew meat
+      genericTerms: [meat]
+    - ground pork, pork mince, minced pork
+    - pork shoulder, pork butt, boston butt, pork shoulder roast, pork butt roast, shoulder of pork,
+      picnic shoulder, picnic roast, pork collar, pork neck, pork cheek
+    - terms: pulled pork, shredded pork, cooked pork, roast pork, carnitas
+      gramsPerCup: 140
+    - terms:
+        pork chop, pork loin chop, pork rib chop, pork steak, pork loin steak, pork shoulder steak,
+        pork cutlet, pork escalope, pork medallion
+      pieceGrams: 170
+    - terms: pork tenderloin, pork fillet
+      pieceGrams: 450
+      genericTerms: [pork, meat, tenderloin]
+    - pork loin, loin of pork, pork sirloin
+    - pork roast, pork loin roast, pork leg, leg of pork, rack of pork, pork joint, suckling pig,
+      lechon, porchetta, pernil
+    - terms: pork belly, belly pork, side pork, samgyeopsal
+      unitGrams: { slice: 40, strip: 40 }
+    - terms:
+        pork rib, spare rib, sparerib, pork spare rib, baby back rib, back rib, country-style rib, st
+        louis rib, rack of ribs, riblet
+      genericTerms: [pork, meat, rib]
+    - terms: ham hock, pork hock, pork knuckle, pork shank, ham bone, ham shank
+      pieceGrams: 340
+      genericTerms: [hock, meat, ham]
+    - terms: char siu, char siu pork, chashu, chinese barbecue pork
+      tags: [meat, soy, gluten]
+      possibleTags: [honey, alcohol, sesame, shellfish]

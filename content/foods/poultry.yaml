@@ -1,0 +1,85 @@
+- tags: [meat]
+  genericTerms: [chicken, meat]
+  gramsPerCup: 225
+  foods:
+    - terms: chicken, chicken meat, chicken pieces, chicken parts
+      genericTerms: [meat]
+    - terms:
+        chicken breast, chicken breast half, chicken breast fillet, chicken breast meat, chicken
+        fillet, breast of chicken, chicken supreme
+      pieceGrams: 200
+      genericTerms: [chicken, breast, meat]
+    - terms: chicken cutlet, chicken breast cutlet, chicken escalope
+      pieceGrams: 115
+      genericTerms: [chicken, cutlet, meat]
+    - terms: chicken thigh, chicken thigh fillet, chicken thigh meat, chicken thigh cutlet, thigh fillet
+      pieceGrams: 115
+      genericTerms: [chicken, thigh, meat]
+    - terms: chicken tender, chicken tenderloin, chicken breast tender, chicken strip, chicken mini fillet
+      pieceGrams: 50
+      genericTerms: [chicken, meat]
+    - terms:
+        chicken leg, chicken drumstick, drumstick, chicken leg quarter, chicken quarter, chicken
+        maryland
+      pieceGrams: 130
+      genericTerms: [chicken, leg, meat]
+    - terms:
+        chicken wing, chicken wingette, wingette, drumette, chicken drumette, party wing, buffalo
+        wing
+      pieceGrams: 60
+      genericTerms: [chicken, wing, meat]
+    - terms:
+        whole chicken, roasting chicken, fryer chicken, broiler chicken, stewing hen, spatchcock
+        chicken, capon
+      pieceGrams: 1800
+      genericTerms: [chicken, bird, meat]
+    - terms: cooked chicken, rotisserie chicken, shredded chicken, leftover chicken, roast chicken,
+        roasted chicken, grilled chicken, pulled chicken, poached chicken, canned chicken, smoked
+        chicken, cooked chicken breast, cooked chicken meat, shredded chicken breast, shredded
+        chicken meat, rotisserie chicken breast, rotisserie chicken meat
+      gramsPerCup: 140
+    - ground chicken, chicken mince, minced chicken, ground chicken breast
+
+- tags: [meat, gluten]
+  genericTerms: [chicken, meat]
+  possibleTags: [eggs, dairy, soy]
+  foods:
+    - chicken nugget, chicken finger, chicken goujon, breaded chicken, fried chicken, popcorn chicken
+
+- tags: [meat]
+  genericTerms: [turkey, meat]
+  gramsPerCup: 225
+  foods:
+    - turkey, turkey meat, turkey breast, turkey thigh, turkey tenderloin
+    - terms: turkey cutlet, turkey steak, turkey escalope
+      pieceGrams: 115
+    - terms: cooked turkey, leftover turkey, shredded turkey, roast turkey, roasted turkey
+      gramsPerCup: 140
+    - ground turkey, turkey mince, minced turkey, ground turkey breast
+    - whole turkey, turkey crown
+    - turkey leg, turkey drumstick
+    - turkey wing
+    - turkey neck
+
+- tags: [meat]
+  genericTerms: [meat, bird]
+  foods:
+    - terms: duck, duck meat, duck breast, magret
+      pieceGrams: 200
+      gramsPerCup: 225
+      genericTerms: [meat, breast]
+    - duck leg, duck confit, confit duck
+    - whole duck, duckling
+    - goose
+    - quail
+    - pheasant
+    - partridge
+    - grouse
+    - pigeon, squab, wood pigeon
+    - guinea fowl, guinea hen
+    - cornish hen, cornish game hen, game hen, poussin
+    - woodcock
+    - mallard
+    - poultry, fowl
+    - terms: peking duck
+      possibleTags: [soy, gluten, honey]

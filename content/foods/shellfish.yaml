@@ -1,0 +1,62 @@
+- tags: [shellfish]
+  genericTerms: [seafood]
+  gramsPerCup: 145
+  foods:
+    - terms: shrimp, prawn, jumbo shrimp, tiger shrimp, rock shrimp, bay shrimp, brown shrimp, gulf
+        shrimp, cocktail shrimp, salad shrimp, king prawn, tiger prawn, jumbo prawn, spot prawn,
+        gambas, camarones, ebi
+      pieceGrams: 15
+    - langoustine, scampi, langostino
+    - crayfish, crawfish, crawfish tail, crawdad, yabby
+    - terms:
+        crab, crabmeat, crab meat, lump crab, lump crabmeat, lump crab meat, blue crab, dungeness
+        crab, king crab, snow crab, brown crab, spider crab, stone crab, mud crab
+      gramsPerCup: 135
+      unitGrams: { can: 120 }
+    - crab leg, crab claw
+    - soft-shell crab
+    - moreton bay bug
+    - krill
+    - terms: lobster, lobster meat, lobster tail, lobster claw, rock lobster, spiny lobster
+      pieceGrams: 140
+    - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop
+      pieceGrams: 30
+    - terms:
+        clam, clam meat, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam,
+        surf clam, baby clam, littleneck, quahog, vongole, pipi
+      pieceGrams: 15
+      unitGrams: { can: 184 }
+    - terms: cockle
+      pieceGrams: 15
+      unitGrams: { can: 184 }
+    - terms: mussel, green-lipped mussel, mussel meat, moules
+      pieceGrams: 18
+    - terms: oyster
+      pieceGrams: 25
+    - squid, calamari, squid ring, squid tube, calamari ring, calamari tube
+    - cuttlefish
+    - octopus, pulpo
+    - terms: seafood, seafood mix, mixed seafood, frutti di mare
+      possibleTags: [fish]
+      genericTerms: []
+    - shellfish, crustacean, mollusc, mollusk
+
+- tags: [shellfish]
+  foods:
+    - geoduck
+    - abalone, paua
+    - conch, scungilli
+    - whelk
+    - winkle, periwinkle
+    - limpet
+    - snail, escargot
+    - barnacle, percebes
+    - sea urchin, uni
+    - sea cucumber
+    - squid ink, cuttlefish ink
+    - dried shrimp, dried prawn, shrimp powder, ground crayfish
+    - dried scallop, conpoy
+    - dried squid
+    - salted shrimp, saeujeot
+    - tomalley
+    - crab roe

@@ -1,0 +1,174 @@
+- genericTerms: [broth, stock]
+  gramsPerCup: 240
+  isLiquid: true
+  unitGrams: { can: 411, carton: 960 }
+  foods:
+    - terms: chicken broth, chicken stock, chicken bone broth, poultry stock, chicken consommé
+      tags: [meat]
+    - terms: turkey broth, turkey stock
+      tags: [meat]
+    - terms: beef broth, beef stock, beef bone broth, brown stock
+      tags: [meat]
+    - terms: veal stock, veal broth
+      tags: [meat]
+    - terms:
+        bone broth, meat stock, meat broth, pork stock, pork broth, ham stock, ham broth, lamb stock,
+        lamb broth, duck stock, duck broth, game stock, game broth
+      tags: [meat]
+    - terms: beef consommé, consommé
+      tags: [meat]
+      possibleTags: [gluten, soy]
+    - terms: demi-glace, glace de viande
+      tags: [meat]
+      possibleTags: [gluten, soy]
+    - terms: au jus
+      tags: [meat]
+      possibleTags: [gluten, soy]
+    - terms: tonkotsu broth
+      tags: [meat]
+      possibleTags: [gluten, soy]
+    - terms: pho broth, ramen broth
+      possibleTags: [meat, fish, soy, gluten]
+    - terms: broth, stock, soup stock
+      possibleTags: [meat]
+    - vegetable broth, vegetable stock, veggie broth, veggie stock, veg broth, veg stock, vegan
+      broth, vegan stock, vegetarian broth, vegetarian stock
+    - mushroom broth, mushroom stock
+    - terms:
+        no-chicken broth, vegan chicken broth, vegan chicken stock, chicken-style broth, vegan beef
+        broth
+      possibleTags: [soy, gluten]
+    - terms: fish stock, fish broth, fumet, fish fumet
+      tags: [fish]
+      possibleTags: [shellfish]
+    - terms: anchovy stock, anchovy broth
+      tags: [fish]
+    - terms: dashi, dashi stock, dashi broth, awase dashi, bonito stock, katsuo dashi
+      tags: [fish]
+    - terms: kombu dashi, kombu stock, kombu broth, kelp stock, kelp broth, vegan dashi
+      genericTerms: [dashi, broth, stock]
+    - terms: shiitake dashi
+      genericTerms: [dashi, broth, stock]
+    - terms: shrimp stock, shrimp broth, prawn stock, prawn broth
+      tags: [shellfish]
+    - terms: lobster stock, lobster broth
+      tags: [shellfish]
+    - terms: crab stock, crab broth
+      tags: [shellfish]
+    - terms: shellfish stock, shellfish broth
+      tags: [shellfish]
+    - terms: clam juice, clam broth, clam stock
+      tags: [shellfish]
+    - terms: oyster liquor
+      tags: [shellfish]
+    - terms: seafood stock, seafood broth
+      tags: [shellfish, fish]
+    - terms: court bouillon
+      possibleTags: [alcohol, fish]
+
+- possibleTags: [gluten, soy]
+  genericTerms: [bouillon, stock cube]
+  gramsPerCup: 190
+  unitGrams: { cube: 4 }
+  foods:
+    - terms:
+        chicken bouillon, chicken bouillon powder, chicken bouillon granules, chicken bouillon paste,
+        chicken stock powder, chicken stock concentrate, chicken broth powder, chicken powder,
+        chicken base, chicken soup base, caldo de pollo
+      tags: [meat]
+    - terms:
+        beef bouillon, beef bouillon powder, beef bouillon granules, beef bouillon paste, beef stock
+        powder, beef stock concentrate, beef base, beef extract, bovril, dasida
+      tags: [meat]
+    - terms: chicken bouillon cube, chicken stock cube, chicken stock pot, chicken broth cube
+      tags: [meat]
+      pieceGrams: 4
+    - terms:
+        beef bouillon cube, beef stock cube, beef stock pot, lamb stock cube, ham stock cube, pork
+        stock cube
+      tags: [meat]
+      pieceGrams: 4
+    - vegetable bouillon, vegetable bouillon powder, vegetable bouillon paste, vegetable stock
+      powder, vegetable stock concentrate, vegetable base
+    - mushroom bouillon, mushroom bouillon powder
+    - terms: vegetable bouillon cube, vegetable stock cube, veg stock cube, vegetable stock pot
+      pieceGrams: 4
+    - terms: mushroom bouillon cube, mushroom stock cube
+      pieceGrams: 4
+    - terms:
+        bouillon, bouillon powder, bouillon granules, stock powder, stock concentrate, soup base,
+        better than bouillon
+      possibleTags: [meat, gluten, soy]
+      genericTerms: []
+    - terms: bouillon cube, stock cube, oxo, oxo cube, maggi cube, knorr cube
+      possibleTags: [meat, gluten, soy]
+      pieceGrams: 4
+      genericTerms: [bouillon]
+    - terms: fish bouillon, fish stock cube
+      tags: [fish]
+      possibleTags: [gluten, soy, shellfish]
+    - terms: shrimp bouillon, shrimp stock cube, lobster base, clam base
+      tags: [shellfish]
+      possibleTags: [gluten, soy, fish]
+
+- possibleTags: [dairy, soy, gluten]
+  genericTerms: [dashi]
+  gramsPerCup: 190
+  tags: [fish]
+  foods:
+    - dashi powder, instant dashi, hondashi, dashi granules, dashi packet
+
+- genericTerms: [soup]
+  gramsPerCup: 250
+  unitGrams: { can: 298 }
+  foods:
+    - terms: cream of mushroom soup, condensed cream of mushroom soup, cream of mushroom, condensed
+        mushroom soup, mushroom soup
+      tags: [dairy, gluten]
+      possibleTags: [meat, soy]
+    - terms: cream of celery soup, condensed cream of celery soup, cream of celery
+      tags: [dairy, gluten]
+      possibleTags: [meat, soy]
+    - terms: condensed cream soup, cream soup, cream of potato soup, cream of onion soup, cream of
+        broccoli soup, cream of asparagus soup
+      tags: [dairy, gluten]
+      possibleTags: [meat, soy]
+    - terms: cream of chicken soup, condensed cream of chicken soup, cream of chicken
+      tags: [dairy, gluten, meat]
+      possibleTags: [soy]
+    - terms: cheddar cheese soup, cheese soup, broccoli cheese soup
+      tags: [dairy, gluten]
+      possibleTags: [soy]
+    - terms: cream of shrimp soup
+      tags: [dairy, shellfish]
+      possibleTags: [gluten, soy, meat, fish, alcohol]
+    - terms: lobster bisque
+      tags: [dairy, shellfish]
+      possibleTags: [gluten, soy, meat, fish, alcohol]
+    - terms: clam chowder
+      tags: [dairy, shellfish]
+      possibleTags: [gluten, soy, meat, fish, alcohol]
+    - terms: tomato soup, condensed tomato soup
+      possibleTags: [gluten, dairy]
+    - terms: cream of tomato soup
+      tags: [dairy]
+      possibleTags: [gluten]
+    - terms: french onion soup, onion soup
+      possibleTags: [meat, gluten, dairy, soy]
+    - terms: vegetable soup
+      possibleTags: [meat, gluten, dairy, soy]
+    - terms: minestrone
+      possibleTags: [meat, gluten, dairy, soy]
+    - terms: condensed soup
+      possibleTags: [meat, gluten, dairy, soy]
+    - terms: chicken soup
+      tags: [meat]
+      possibleTags: [gluten, dairy, eggs, soy]
+    - terms: chicken noodle soup
+      tags: [meat, gluten]
+      possibleTags: [eggs, soy]
+
+- genericTerms: [soup mix]
+  possibleTags: [meat, gluten, dairy, soy]
+  foods:
+    - onion soup mix, french onion soup mix, vegetable soup mix

@@ -1,0 +1,22 @@
+- tags: [dairy]
+  genericTerms: [yogurt, yoghurt]
+  gramsPerCup: 245
+  foods:
+    - yogurt, yoghurt, yogourt, plain yogurt, plain yoghurt, natural yogurt, natural yoghurt, whole
+      milk yogurt, whole milk yoghurt, goat milk yogurt, goat milk yoghurt, sheep milk yogurt, sheep
+      milk yoghurt, live yogurt, live yoghurt, dahi, curd
+    - greek yogurt, greek yoghurt, greek-style yogurt, greek-style yoghurt, strained yogurt,
+      strained yoghurt, turkish yogurt, turkish yoghurt, icelandic yogurt, icelandic yoghurt, whole
+      milk greek yogurt, whole milk greek yoghurt, hung curd, skyr, fage, chobani
+    - vanilla yogurt, vanilla yoghurt, vanilla greek yogurt
+    - fruit yogurt, strawberry yogurt, lemon yogurt, peach yogurt, blueberry yogurt, raspberry
+      yogurt, flavored yogurt
+    - terms: honey yogurt, honey greek yogurt
+      tags: [dairy, honey]
+    - labneh, labne, labna, yogurt cheese
+
+- tags: [dairy]
+  foods:
+    - lassi, mango lassi
+    - ayran, doogh
+    - yakult, drinking yogurt
