@@ -1,0 +1,144 @@
+- gramsPerCup: 255
+  isLiquid: true
+  foods:
+    - terms: soy sauce, soya sauce, light soy sauce, light soy, low-sodium soy sauce, reduced-sodium soy sauce, thin soy sauce, shoyu, usukuchi, koikuchi, ganjang, soup soy sauce, white soy sauce, toyo
+      tags: [soy, gluten]
+      genericTerms: [soy]
+    - terms: dark soy sauce, dark soy, dark soya sauce, black soy sauce, mushroom soy sauce, thick soy sauce
+      tags: [soy, gluten]
+      genericTerms: [soy sauce, soy]
+    - terms: kecap manis, ketjap manis, sweet soy sauce
+      tags: [soy, gluten]
+      gramsPerCup: 320
+    - terms: tamari, tamari sauce, tamari soy sauce
+      tags: [soy]
+      possibleTags: [gluten]
+    - terms: gluten-free tamari, gluten-free soy sauce, wheat-free tamari
+      tags: [soy]
+    - terms: liquid aminos, bragg liquid aminos, soy aminos
+      tags: [soy]
+    - coconut aminos, coconut amino sauce, coconut liquid aminos
+    - terms: maggi seasoning, maggi sauce, golden mountain sauce, seasoning sauce
+      tags: [gluten]
+      possibleTags: [soy]
+    - terms: fish sauce, thai fish sauce, nam pla, nuoc mam, patis, anchovy sauce, colatura, garum, aekjeot
+      tags: [fish]
+      gramsPerCup: 288
+    - terms: vegan fish sauce, vegetarian fish sauce
+      possibleTags: [soy, gluten]
+    - terms: nuoc cham, prik nam pla, nam jim, pla ra, padaek
+      tags: [fish]
+    - terms: ponzu, ponzu sauce
+      tags: [soy, gluten]
+      possibleTags: [fish, alcohol]
+    - terms: mentsuyu, tsuyu, tentsuyu
+      tags: [soy, gluten, fish]
+      possibleTags: [alcohol]
+    - terms: teriyaki sauce, teriyaki, teriyaki marinade, teriyaki glaze, yakitori sauce
+      tags: [soy, gluten]
+      possibleTags: [alcohol, sesame, honey]
+      gramsPerCup: 288
+    - terms: stir-fry sauce, dumpling sauce, gyoza sauce, eel sauce, unagi sauce, bulgogi sauce, korean bbq sauce, yakiniku sauce, general tso sauce, szechuan sauce, kung pao sauce
+      tags: [soy, gluten]
+      possibleTags: [alcohol, sesame, shellfish, fish, peanuts]
+- gramsPerCup: 275
+  foods:
+    - terms: oyster sauce, oyster-flavored sauce, abalone sauce
+      tags: [shellfish]
+      possibleTags: [gluten, soy]
+    - terms: vegetarian oyster sauce, vegan oyster sauce, mushroom oyster sauce, mushroom stir-fry sauce, vegetarian stir-fry sauce
+      tags: [soy]
+      possibleTags: [gluten]
+    - terms: hoisin sauce, hoisin, peking sauce
+      tags: [soy]
+      possibleTags: [gluten, sesame]
+    - terms: char siu sauce, chinese barbecue sauce
+      tags: [soy]
+      possibleTags: [gluten, honey, sesame, alcohol, shellfish]
+    - terms: miso, miso paste, white miso, white miso paste, yellow miso, yellow miso paste, red miso, red miso paste, shiro miso, aka miso, awase miso, sweet miso, brown rice miso, hatcho miso
+      tags: [soy]
+      possibleTags: [gluten]
+    - terms: barley miso, mugi miso
+      tags: [soy, gluten]
+    - chickpea miso, chickpea miso paste, soy-free miso
+    - terms: doenjang, soybean paste, fermented soybean paste, yellow bean sauce, yellow bean paste, taucheo, ground bean sauce, bean paste
+      tags: [soy]
+      possibleTags: [gluten]
+    - terms: gochujang, gochujang paste, gochujang sauce, korean chili paste, korean chilli paste, korean red pepper paste, korean hot pepper paste, kochujang
+      tags: [soy]
+      possibleTags: [gluten, alcohol]
+    - terms: ssamjang
+      tags: [soy, sesame]
+      possibleTags: [gluten, alcohol]
+    - terms: doubanjiang, toban djan, chili bean paste, chilli bean paste, chili bean sauce, spicy bean paste, broad bean paste
+      tags: [gluten]
+      possibleTags: [soy]
+    - terms: black bean sauce, black bean garlic sauce, black bean paste
+      tags: [soy]
+      possibleTags: [gluten, alcohol]
+    - terms: sweet bean sauce, tianmianjiang, chunjang
+      tags: [soy, gluten]
+    - terms: shrimp paste, belacan, belachan, terasi, kapi, bagoong, mam tom, prawn paste
+      tags: [shellfish]
+      possibleTags: [fish]
+    - terms: xo sauce, shacha sauce
+      tags: [shellfish]
+      possibleTags: [fish, meat, soy, gluten, alcohol]
+    - terms: tonkatsu sauce, katsu sauce, okonomiyaki sauce, yakisoba sauce, takoyaki sauce
+      possibleTags: [soy, gluten, fish, shellfish, meat]
+    - terms: plum sauce, duck sauce, sweet and sour sauce, orange sauce
+      possibleTags: [soy, gluten]
+    - terms: sweet chili sauce, sweet chilli sauce, thai sweet chili sauce, sweet thai chili sauce, sweet chile sauce
+      possibleTags: [fish]
+    - sriracha, sriracha sauce, sriracha hot sauce
+    - sambal oelek, sambal ulek, chili garlic sauce, chilli garlic sauce, chile garlic sauce, garlic chili sauce, chili garlic paste
+    - terms: sambal, chili paste, chilli paste, chile paste, red chili paste
+      possibleTags: [shellfish, fish, soy]
+    - terms: nam prik pao, thai chili paste, thai chili jam, sambal belacan, sambal terasi
+      tags: [shellfish]
+      possibleTags: [fish, soy]
+    - terms: chili crisp, chilli crisp, chile crisp, chili crunch, crispy chili oil, crispy chilli oil, lao gan ma
+      possibleTags: [soy, sesame, peanuts]
+      gramsPerCup: 220
+    - terms: peanut sauce, satay sauce, thai peanut sauce, peanut dressing, peanut dipping sauce
+      tags: [peanuts]
+      possibleTags: [soy, gluten, fish, shellfish, sesame]
+    - terms: pad thai sauce, pad thai paste
+      possibleTags: [fish, shellfish, soy, peanuts, gluten]
+    - terms: sesame dressing, sesame sauce, goma dare, sesame ginger dressing
+      tags: [sesame]
+      possibleTags: [soy, gluten, eggs, peanuts]
+    - terms: wasabi paste
+      possibleTags: [dairy, soy, gluten]
+    - yuzu kosho, umeboshi paste, banana ketchup
+    - terms: shio koji, koji, rice koji
+      possibleTags: [alcohol, gluten]
+    - tamarind paste, tamarind concentrate, tamarind purée
+    - mango chutney, major grey's chutney
+    - tamarind chutney, tamarind sauce, date chutney, tomato chutney, onion chutney, apple chutney
+    - terms: chutney, green chutney, mint chutney, cilantro chutney, coriander chutney, coconut chutney
+      possibleTags: [dairy, peanuts, gluten]
+- genericTerms: [curry paste, paste]
+  gramsPerCup: 250
+  foods:
+    - terms: red curry paste, thai red curry paste, red thai curry paste, thai curry paste, curry paste
+      possibleTags: [shellfish, fish]
+    - terms: green curry paste, thai green curry paste, green thai curry paste
+      possibleTags: [shellfish, fish]
+    - terms: yellow curry paste, thai yellow curry paste
+      possibleTags: [shellfish, fish]
+    - terms: massaman curry paste, massaman paste, panang curry paste, panang paste
+      possibleTags: [shellfish, fish, peanuts]
+    - terms: laksa paste, tom yum paste, rendang paste, rempah, nasi goreng paste
+      possibleTags: [shellfish, fish, nuts, soy]
+    - terms: indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste, madras curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry paste, biryani paste
+      possibleTags: [nuts, dairy, gluten]
+- foods:
+    - terms: japanese curry roux, curry roux, golden curry, curry cubes
+      tags: [gluten]
+      possibleTags: [dairy, soy, meat, peanuts, honey]
+    - terms: curry sauce, simmer sauce
+      possibleTags: [dairy, nuts, gluten, soy, fish, shellfish]
+    - terms: tikka masala sauce, butter chicken sauce, korma sauce, makhani sauce
+      tags: [dairy]
+      possibleTags: [nuts, gluten]

@@ -1,0 +1,144 @@
+- tags: [gluten]
+  possibleTags: [dairy, eggs, soy]
+  genericTerms: [bread]
+  gramsPerCup: 40
+  unitGrams: { slice: 30, loaf: 570 }
+  foods:
+    - bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale bread, toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer, pain de mie, potato bread, raisin bread
+    - terms: whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread, wholegrain bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel bread
+      possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
+    - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule
+      possibleTags: []
+    - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
+      possibleTags: []
+    - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard, crostini, bruschetta
+      possibleTags: []
+      pieceGrams: 280
+      unitGrams: { slice: 15, loaf: 400 }
+    - terms: ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread, cuban bread, fougasse
+      possibleTags: [dairy, meat]
+    - terms: brioche, brioche bread, brioche loaf
+      tags: [gluten, dairy, eggs]
+      possibleTags: [soy]
+    - terms: milk bread, shokupan, soda bread
+      tags: [gluten, dairy]
+      possibleTags: [eggs]
+    - terms: challah, challah bread, egg bread
+      tags: [gluten, eggs]
+      possibleTags: [honey, sesame, dairy]
+    - terms: garlic bread, garlic knots, garlic toast, cheese bread
+      tags: [gluten, dairy]
+      possibleTags: [soy]
+    - terms: panettone, pandoro, stollen, babka, hot cross buns, concha, pan dulce, teacake
+      tags: [gluten, dairy, eggs]
+      possibleTags: [nuts, alcohol, soy]
+    - terms: cornbread, corn bread, corn muffins
+      possibleTags: [dairy, eggs, meat, honey]
+- tags: [gluten]
+  genericTerms: [bread]
+  foods:
+    - terms: burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel buns, burger rolls, hamburger rolls, baps
+      possibleTags: [dairy, eggs, sesame]
+      genericTerms: [buns]
+    - terms: hot dog buns, hotdog buns, hot dog rolls
+      possibleTags: [dairy, eggs, sesame]
+      genericTerms: [buns]
+    - terms: brioche buns, brioche burger buns, brioche hamburger buns, brioche rolls, hawaiian rolls, hawaiian sweet rolls, parker house rolls
+      tags: [gluten, dairy, eggs]
+      possibleTags: [soy, sesame]
+      genericTerms: [buns, rolls]
+    - terms: sesame buns, sesame seed buns, sesame bagels, everything bagels, simit
+      tags: [gluten, sesame]
+      possibleTags: [dairy, eggs]
+    - terms: bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies, sub rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls, bolillo, bolillo rolls, telera, pav, pandesal
+      possibleTags: [dairy, eggs]
+      genericTerms: [rolls, bread]
+    - terms: bagels, bialy
+      possibleTags: [eggs, sesame]
+    - terms: english muffins, crumpets, pikelets
+      possibleTags: [dairy, soy]
+    - terms: bao buns, bao, steamed buns, mantou
+      possibleTags: [dairy, meat]
+    - terms: naan, naan bread, garlic naan, kulcha
+      possibleTags: [dairy, eggs]
+    - terms: flatbread, flat bread, lavash, khubz, markook, laffa, sangak, barbari, pide, yufka, piadina
+      possibleTags: [dairy, sesame]
+    - terms: roti, chapati, chapatti, phulka, paratha, parotta, puri, poori, bhatura, thepla
+      possibleTags: [dairy]
+    - pita, pita bread, pitta, pitta bread, pita pockets, arabic bread, lebanese bread
+    - terms: flour tortillas, wheat tortillas, whole wheat tortillas, tortilla wraps, wraps, burrito tortillas, burrito wraps, spinach tortillas, sandwich wraps
+      possibleTags: [meat]
+      genericTerms: [tortillas]
+      pieceGrams: 45
+- tags: [gluten]
+  genericTerms: [crumbs, breadcrumbs, bread crumbs]
+  foods:
+    - terms: breadcrumbs, bread crumbs, dry breadcrumbs, dried breadcrumbs, dry bread crumbs, plain breadcrumbs, plain bread crumbs, whole wheat breadcrumbs, whole wheat bread crumbs, golden breadcrumbs, pangrattato, rusk
+      gramsPerCup: 108
+    - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white breadcrumbs, sourdough breadcrumbs
+      gramsPerCup: 50
+    - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs, italian-style breadcrumbs, italian-style bread crumbs
+      possibleTags: [dairy, soy, sesame]
+      gramsPerCup: 112
+    - terms: panko, panko breadcrumbs, panko bread crumbs, panko crumbs, japanese breadcrumbs
+      gramsPerCup: 55
+    - terms: matzo meal, matzah meal, matzo cake meal, cracker meal
+      gramsPerCup: 120
+- tags: [gluten]
+  foods:
+    - terms: croutons
+      possibleTags: [dairy, soy]
+      gramsPerCup: 35
+    - terms: stuffing mix, stuffing, bread stuffing, cornbread stuffing, stove top stuffing
+      possibleTags: [dairy, soy, meat, eggs]
+    - terms: breadsticks, bread sticks, grissini, taralli
+      possibleTags: [dairy, sesame]
+    - terms: french toast, eggy bread, yorkshire pudding, popovers, bread pudding
+      tags: [gluten, dairy, eggs]
+- genericTerms: [tortillas]
+  foods:
+    - terms: tortillas, soft tortillas, soft taco shells, low-carb tortillas
+      possibleTags: [gluten]
+    - terms: corn tortillas, white corn tortillas, yellow corn tortillas, blue corn tortillas
+      pieceGrams: 26
+    - terms: gluten-free tortillas, gluten-free wraps
+      possibleTags: [soy, eggs]
+    - cassava tortillas, cassava flour tortillas
+    - terms: almond flour tortillas
+      tags: [nuts]
+- possibleTags: [eggs, dairy, soy]
+  genericTerms: [bread]
+  foods:
+    - terms: gluten-free bread, gluten-free toast
+      gramsPerCup: 40
+      unitGrams: { slice: 30, loaf: 570 }
+    - terms: gluten-free vegan bread, vegan gluten-free bread
+      possibleTags: [soy]
+      gramsPerCup: 40
+      unitGrams: { slice: 30, loaf: 570 }
+    - gluten-free baguette
+    - gluten-free buns, gluten-free burger buns
+    - gluten-free hot dog buns
+    - gluten-free rolls
+    - gluten-free bagels
+    - gluten-free english muffins
+    - gluten-free flatbread, gluten-free naan
+    - gluten-free pita
+    - terms: gluten-free croutons
+      genericTerms: [croutons]
+      gramsPerCup: 35
+- genericTerms: [crumbs, breadcrumbs]
+  foods:
+    - terms: gluten-free breadcrumbs, gluten-free bread crumbs
+      possibleTags: [eggs, soy]
+      gramsPerCup: 108
+    - terms: gluten-free panko, gluten-free panko breadcrumbs, rice panko
+      possibleTags: [soy]
+      gramsPerCup: 55
+    - terms: gluten-free cornflake crumbs
+      gramsPerCup: 90
+- foods:
+    - taco shells, hard taco shells, tostadas, tostada shells, arepas, sopes
+    - terms: dosa, dosa batter, idli, idli batter, appam, injera, papadum, poppadom, papad
+      possibleTags: [gluten]
+    - socca, farinata

@@ -1,0 +1,87 @@
+- tags: [dairy]
+  possibleTags: [soy]
+  foods:
+    - terms: caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup, caramel ice cream topping, butterscotch sauce, toffee sauce
+      gramsPerCup: 320
+    - soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk duds, tootsie rolls, fudge, butterscotch
+    - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee
+      possibleTags: [soy, nuts]
+      gramsPerCup: 160
+    - terms: butterscotch chips, butterscotch morsels, caramel chips, cinnamon chips
+      gramsPerCup: 170
+    - terms: m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses, hershey kisses, chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints, chocolate truffles
+      tags: [dairy, soy]
+      possibleTags: [peanuts, nuts]
+      gramsPerCup: 200
+    - terms: peanut butter cups, reese's, reese's cups, reese's peanut butter cups, reese's pieces, peanut m&m's, butterfinger, baby ruth
+      tags: [dairy, peanuts, soy]
+      possibleTags: []
+    - terms: peanut butter chips, peanut butter morsels
+      tags: [dairy, peanuts]
+      gramsPerCup: 170
+    - terms: snickers, snickers bar
+      tags: [dairy, peanuts, soy, eggs]
+      possibleTags: [nuts]
+    - terms: heath bar, heath bits, heath toffee bits, skor, daim, almond joy, almond roca
+      tags: [dairy, nuts, soy]
+      possibleTags: []
+    - terms: toblerone
+      tags: [dairy, nuts, soy, eggs, honey]
+      possibleTags: []
+    - terms: ferrero rocher, kinder bueno
+      tags: [dairy, nuts, gluten, soy]
+      possibleTags: []
+    - terms: kit kat, kitkat, twix, maltesers, whoppers, malted milk balls, malt balls, crunch bar
+      tags: [dairy, gluten]
+      possibleTags: [soy, peanuts, nuts]
+    - terms: mars bar, milky way
+      tags: [dairy, gluten, eggs]
+      possibleTags: [soy, peanuts]
+    - terms: creme eggs, cadbury creme eggs
+      tags: [dairy, eggs]
+- foods:
+    - terms: marshmallows, mini marshmallows, miniature marshmallows, jumbo marshmallows, peeps
+      tags: [meat]
+      gramsPerCup: 50
+      pieceGrams: 7
+      unitGrams: { bag: 283, package: 283 }
+    - terms: vegan marshmallows, vegetarian marshmallows, dandies
+      possibleTags: [soy]
+      gramsPerCup: 50
+      pieceGrams: 7
+    - terms: marshmallow creme, marshmallow fluff, marshmallow cream, marshmallow spread
+      tags: [eggs]
+      gramsPerCup: 96
+      unitGrams: { jar: 198 }
+    - terms: gummy bears, gummy worms, gummies, gummy candy, jelly babies, wine gums, haribo
+      tags: [meat]
+      possibleTags: [gluten]
+    - terms: candy corn
+      tags: [meat]
+      possibleTags: [honey, sesame, eggs, soy]
+    - terms: sprinkles, rainbow sprinkles, chocolate sprinkles, jimmies, nonpareils, hundreds and thousands, sugar strands, sugar pearls, dragées, funfetti, chocolate vermicelli
+      possibleTags: [meat, soy, gluten, dairy]
+      gramsPerCup: 180
+    - terms: candy, sweets, candy bar, candy pieces, smarties
+      possibleTags: [dairy, soy, nuts, peanuts, gluten, meat, eggs]
+    - terms: candy eyes, candy eyeballs, edible eyes, sugar flowers
+      possibleTags: [eggs, meat]
+    - terms: jelly beans, gumdrops, gum drops, skittles, starburst, fruit snacks, conversation hearts
+      possibleTags: [meat]
+    - candy canes, peppermint candies, peppermint sticks, starlight mints, hard candy, boiled sweets, lollipops, jolly ranchers, red hots, cotton candy, candy floss, lemon drops
+    - terms: licorice candy, black licorice, red licorice, twizzlers, liquorice allsorts
+      tags: [gluten]
+      possibleTags: [meat, soy]
+    - terms: nougat, torrone, turrón
+      tags: [eggs, nuts]
+      possibleTags: [honey, dairy, gluten, peanuts]
+    - terms: turkish delight, lokum
+      possibleTags: [nuts, meat]
+    - terms: peanut brittle, chikki
+      tags: [peanuts]
+      possibleTags: [dairy]
+    - terms: honeycomb, honeycomb candy, cinder toffee
+      possibleTags: [honey, dairy]
+    - terms: cookie butter, biscoff spread, speculoos spread, biscoff cookie butter
+      tags: [gluten, soy]
+      gramsPerCup: 260

@@ -1,0 +1,28 @@
+- genericTerms: [cereal]
+  gramsPerCup: 28
+  foods:
+    - terms: cornflakes, corn flakes, cornflake crumbs, corn flake crumbs, corn flakes cereal, cornflake cereal, frosted flakes, frosties
+      tags: [gluten]
+    - terms: rice krispies, rice krispies cereal, rice bubbles, coco pops, cocoa krispies
+      tags: [gluten]
+    - terms: crisp rice cereal, crispy rice cereal, crisped rice, puffed rice cereal, rice crispies
+      possibleTags: [gluten]
+    - gluten-free cornflakes, gluten-free corn flakes
+    - gluten-free crisp rice cereal
+    - rice chex, corn chex, rice chex cereal, corn chex cereal, fruity pebbles, cocoa pebbles
+    - terms: puffed rice, murmura, puffed quinoa, puffed millet, puffed amaranth
+      gramsPerCup: 15
+    - terms: cereal, breakfast cereal, chex, chex cereal, cheerios, lucky charms, cap'n crunch, cocoa puffs
+      possibleTags: [gluten, nuts, honey, soy, dairy, meat]
+    - terms: honey nut cheerios
+      tags: [honey]
+      possibleTags: [nuts, gluten]
+    - terms: bran flakes, bran cereal, all-bran, raisin bran, shredded wheat, weetabix, weet-bix, wheaties, wheat chex, grape-nuts, puffed wheat, shreddies, special k, froot loops
+      tags: [gluten]
+      gramsPerCup: 45
+    - terms: cinnamon toast crunch, golden grahams
+      tags: [gluten]
+      possibleTags: [soy, honey]
+    - terms: granola, muesli, granola bar, cereal bar, muesli bar, flapjack
+      possibleTags: [gluten, nuts, peanuts, honey, dairy, soy, sesame]
+      gramsPerCup: 115

@@ -1,0 +1,69 @@
+- possibleTags: [dairy, soy]
+  genericTerms: [chocolate]
+  gramsPerCup: 170
+  unitGrams: { bar: 100 }
+  foods:
+    - dark chocolate, chocolate, semisweet chocolate, semi-sweet chocolate, bittersweet chocolate, plain chocolate, cooking chocolate, chocolate bar, dark chocolate bar, semisweet baking chocolate, semi-sweet baking chocolate, couverture, couverture chocolate, german chocolate, sweet chocolate, chocolate shavings, chocolate curls, compound chocolate
+    - terms: chocolate chips, semisweet chocolate chips, semi-sweet chocolate chips, dark chocolate chips, bittersweet chocolate chips, mini chocolate chips, chocolate chunks, dark chocolate chunks, chocolate morsels, semi-sweet morsels, choc chips, chocolate drops, chocolate callets
+      genericTerms: [chocolate, chips]
+      unitGrams: { bag: 340, package: 340 }
+    - unsweetened chocolate, baking chocolate, unsweetened baking chocolate, baker's chocolate, bitter chocolate, cocoa mass, cacao paste, chocolate liquor, cocoa liquor
+    - terms: mexican chocolate, abuelita chocolate, ibarra chocolate
+      possibleTags: [dairy, soy, nuts]
+    - terms: milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons, cadbury flake, ruby chocolate
+      tags: [dairy]
+      possibleTags: [soy]
+    - terms: milk chocolate chips, milk chocolate chunks, milk chocolate morsels
+      tags: [dairy]
+      possibleTags: [soy]
+      genericTerms: [chocolate chips, chocolate, chips]
+    - terms: white chocolate, white chocolate bar, white baking chocolate, blond chocolate, caramelized white chocolate, milkybar
+      tags: [dairy]
+      possibleTags: [soy]
+    - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla chips, white morsels
+      tags: [dairy]
+      possibleTags: [soy]
+      genericTerms: [white chocolate, chocolate chips, chocolate, chips]
+    - terms: candy melts, melting wafers, chocolate melting wafers, candy coating, almond bark, vanilla almond bark, white almond bark, confectionery coating, chocolate melts, candiquik
+      tags: [dairy]
+      possibleTags: [soy, nuts]
+    - terms: dairy-free dark chocolate, dairy-free chocolate, vegan chocolate, vegan dark chocolate
+      possibleTags: [soy]
+    - terms: dairy-free chocolate chips, vegan chocolate chips
+      possibleTags: [soy]
+    - terms: allergy-friendly chocolate chips, allergen-free chocolate chips, enjoy life chocolate chips
+      possibleTags: []
+    - terms: allergy-friendly dark chocolate, allergen-free dark chocolate
+      possibleTags: []
+    - terms: vegan white chocolate, dairy-free white chocolate
+      possibleTags: [soy, nuts]
+    - terms: vegan white chocolate chips, dairy-free white chocolate chips
+      possibleTags: [soy, nuts]
+    - terms: rice milk chocolate, vegan milk chocolate
+      possibleTags: [soy, nuts]
+    - terms: oat milk chocolate
+      possibleTags: [soy, nuts, gluten]
+    - carob chips
+- foods:
+    - terms: cocoa powder, cocoa, unsweetened cocoa powder, unsweetened cocoa, natural cocoa powder, baking cocoa, cocoa solids
+      gramsPerCup: 86
+    - terms: dutch-process cocoa, dutch-process cocoa powder, dutch-processed cocoa powder, dutch cocoa, dutch cocoa powder, dark cocoa powder, black cocoa, black cocoa powder, alkalized cocoa
+      genericTerms: [cocoa, cocoa powder]
+      gramsPerCup: 86
+    - terms: cacao powder, cacao, raw cacao
+      gramsPerCup: 86
+    - terms: carob powder, carob, carob flour
+      gramsPerCup: 103
+    - terms: cacao nibs, cocoa nibs
+      gramsPerCup: 120
+    - terms: cocoa butter, cacao butter
+      gramsPerCup: 218
+    - terms: chocolate syrup, chocolate sauce
+      possibleTags: [dairy, soy]
+      gramsPerCup: 300
+    - terms: chocolate spread
+      possibleTags: [dairy, soy, nuts]
+    - terms: ganache, chocolate ganache, hot fudge, hot fudge sauce, fudge sauce, hot fudge topping
+      tags: [dairy]
+      possibleTags: [soy]
+      gramsPerCup: 290

@@ -1,0 +1,110 @@
+- tags: [gluten]
+  possibleTags: [dairy, eggs, soy]
+  genericTerms: [cookies, biscuits, crumbs]
+  gramsPerCup: 105
+  foods:
+    - cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies, animal crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
+    - terms: graham crackers, graham cracker sheets, grahams, graham wafers, teddy grahams
+      possibleTags: [honey, soy]
+      genericTerms: [crackers, crumbs]
+      pieceGrams: 15
+      unitGrams: { sheet: 15, sleeve: 135 }
+    - terms: graham cracker crumbs, graham crumbs
+      possibleTags: [honey, soy]
+      genericTerms: [crumbs, graham crackers, cracker crumbs]
+    - terms: honey graham crackers, honey grahams, honey maid
+      tags: [gluten, honey]
+      possibleTags: [soy]
+      pieceGrams: 15
+    - terms: digestive biscuits, digestives, rich tea biscuits, marie biscuits, maria cookies, tea biscuits, hobnobs, arrowroot biscuits, parle-g
+      possibleTags: [dairy, soy]
+      pieceGrams: 15
+    - terms: chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, oreo crumbs, oreo cookie crumbs, golden oreos, sandwich cookies
+      tags: [gluten, soy]
+      possibleTags: []
+      pieceGrams: 11
+      unitGrams: { package: 405 }
+    - chocolate wafers, chocolate wafer cookies, chocolate cookies, chocolate cookie crumbs, chocolate biscuits, bourbon biscuits, bourbon creams
+    - terms: vanilla wafers, nilla wafers, vanilla wafer cookies
+      pieceGrams: 4
+      unitGrams: { box: 311 }
+    - terms: gingersnaps, ginger snaps, gingersnap cookies, ginger nuts, ginger nut biscuits, ginger biscuits, ginger cookies, gingerbread, gingerbread cookies
+      pieceGrams: 7
+    - terms: speculoos, speculoos cookies, speculaas, biscoff, biscoff cookies, biscoff biscuits, lotus biscuits
+      possibleTags: [soy, dairy]
+      pieceGrams: 8
+    - terms: shortbread, shortbread cookies, shortbread biscuits, butter cookies, butter biscuits, petit beurre, custard creams, chessmen cookies, tim tams
+      tags: [gluten, dairy]
+      possibleTags: [eggs, soy]
+    - terms: chocolate chip cookies, chips ahoy, cookie dough, sugar cookie dough, chocolate chip cookie dough
+      possibleTags: [dairy, eggs, soy, nuts]
+    - terms: ladyfingers, lady fingers, ladyfinger cookies, savoiardi, sponge fingers, boudoir biscuits
+      tags: [gluten, eggs]
+      possibleTags: [dairy]
+      pieceGrams: 9
+    - terms: biscotti, cantucci, cantuccini, florentines
+      possibleTags: [nuts, eggs, dairy]
+    - terms: pecan sandies, almond cookies
+      tags: [gluten, nuts]
+    - terms: peanut butter cookies, nutter butters
+      tags: [gluten, peanuts]
+    - terms: amaretti, amaretti cookies, amaretti biscuits, macarons, ratafia biscuits
+      tags: [nuts, eggs]
+      possibleTags: [gluten, dairy]
+    - terms: macaroons, coconut macaroons
+      tags: [eggs]
+      possibleTags: [nuts, dairy, gluten]
+    - terms: ice cream cones, waffle cones, sugar cones, wafer cones
+      genericTerms: [cones]
+- possibleTags: [dairy, eggs, soy]
+  gramsPerCup: 105
+  foods:
+    - gluten-free cookies, gluten-free biscuits
+    - terms: gluten-free vegan cookies
+      possibleTags: [soy, nuts]
+    - terms: gluten-free graham crackers
+      possibleTags: [honey, soy, eggs, dairy]
+      pieceGrams: 15
+      unitGrams: { sheet: 15 }
+    - terms: gluten-free graham cracker crumbs
+      possibleTags: [honey, soy, eggs, dairy]
+    - terms: gluten-free sandwich cookies, gluten-free oreos
+      tags: [soy]
+      possibleTags: [dairy, eggs]
+      pieceGrams: 11
+    - terms: gluten-free chocolate cookies
+      pieceGrams: 11
+    - terms: gluten-free digestive biscuits
+      pieceGrams: 15
+    - terms: gluten-free gingersnaps
+      pieceGrams: 7
+    - terms: gluten-free ladyfingers
+      tags: [eggs]
+      possibleTags: [dairy, soy]
+      pieceGrams: 9
+- tags: [gluten, eggs]
+  possibleTags: [dairy]
+  foods:
+    - sponge cake, cake, cake layers, cake crumbs, vanilla cake, chocolate cake, yellow cake, white cake, chiffon cake, genoise, swiss roll, jelly roll, trifle sponges, cupcakes, red velvet cake
+    - terms: angel food cake
+      possibleTags: []
+      genericTerms: [cake]
+    - terms: pound cake, madeira cake, butter cake, madeleines
+      tags: [gluten, eggs, dairy]
+      possibleTags: [soy]
+      genericTerms: [cake]
+    - terms: brownies, brownie bites, blondies, muffins, banana bread, carrot cake, coffee cake
+      possibleTags: [dairy, nuts, soy]
+    - terms: fruitcake, fruit cake, christmas pudding
+      possibleTags: [dairy, nuts, alcohol, meat]
+    - terms: pancakes, waffles, crêpes, blini, cheesecake
+      tags: [gluten, eggs, dairy]
+      possibleTags: [soy]
+    - terms: doughnuts, donuts, churros, beignets
+      tags: [gluten]
+      possibleTags: [dairy, eggs, soy]
+    - terms: gluten-free sponge cake
+      tags: [eggs]
+    - terms: vegan sponge cake
+      tags: [gluten]
+      possibleTags: [soy, nuts]

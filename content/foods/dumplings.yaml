@@ -1,0 +1,28 @@
+- tags: [gluten]
+  genericTerms: [wrappers]
+  possibleTags: [eggs]
+  foods:
+    - terms: wonton wrappers, wonton skins, won ton wrappers, wonton wraps, egg roll wrappers, egg roll wraps, eggroll wrappers
+      tags: [gluten, eggs]
+      possibleTags: []
+    - dumpling wrappers, dumpling skins, gyoza wrappers, gyoza skins, potsticker wrappers, mandu wrappers
+    - spring roll pastry, lumpia wrappers, samosa wrappers, samosa pastry, popiah skins, brik pastry, feuilles de brick, warka
+    - mandarin pancakes, chinese pancakes
+- genericTerms: [wrappers]
+  foods:
+    - rice paper wrappers, rice paper, rice paper sheets, rice wrappers, banh trang
+    - terms: spring roll wrappers, summer roll wrappers
+      possibleTags: [gluten, eggs]
+- tags: [gluten]
+  foods:
+    - terms: dumplings, potstickers, pot stickers, gyoza, wontons, mandu, momos, jiaozi, shumai, siu mai, dim sum, egg rolls, spring rolls, lumpia
+      possibleTags: [meat, shellfish, eggs, soy, sesame]
+    - terms: pierogi, perogies, pierogies, vareniki, pelmeni, manti, knish, empanadas, samosas, borek, spanakopita
+      possibleTags: [meat, dairy, eggs]
+    - terms: matzo balls, matzo ball mix
+      possibleTags: [eggs, meat]
+- foods:
+    - terms: tteok, korean rice cakes, tteokbokki, nian gao
+      possibleTags: [gluten]
+    - terms: mochi
+      possibleTags: [dairy, soy, sesame, peanuts]

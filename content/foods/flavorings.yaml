@@ -1,0 +1,62 @@
+- genericTerms: [extract]
+  gramsPerCup: 208
+  isLiquid: true
+  foods:
+    - terms: vanilla extract, pure vanilla extract, vanilla bean extract, bourbon vanilla extract
+      tags: [alcohol]
+      genericTerms: [vanilla, extract]
+    - terms: vanilla, vanilla essence, vanilla flavoring, vanilla flavouring, imitation vanilla, imitation vanilla extract, clear vanilla, bourbon vanilla
+      possibleTags: [alcohol]
+    - terms: vanilla bean paste, vanilla paste
+      possibleTags: [alcohol]
+      genericTerms: [vanilla]
+      gramsPerCup: 288
+    - terms: alcohol-free vanilla, alcohol-free vanilla extract, alcohol-free vanilla flavoring, non-alcoholic vanilla extract
+      genericTerms: [vanilla]
+    - terms: almond extract, almond essence, almond flavoring, almond flavouring, bitter almond extract, almond emulsion
+      possibleTags: [nuts, alcohol]
+    - terms: hazelnut extract, pistachio extract, walnut extract, pecan extract
+      possibleTags: [nuts, alcohol]
+    - terms: butter extract, butter flavoring, butter flavouring, butter emulsion, cake batter extract, caramel extract
+      possibleTags: [dairy, alcohol]
+- possibleTags: [alcohol]
+  genericTerms: [extract]
+  gramsPerCup: 208
+  isLiquid: true
+  foods:
+    - lemon extract, lemon essence, lemon flavoring
+    - orange extract, orange essence, orange flavoring, fiori di sicilia
+    - peppermint extract, mint extract, peppermint essence, peppermint flavoring, spearmint extract
+    - coconut extract, coconut essence, coconut flavoring
+    - maple extract, maple flavoring
+    - rum extract, rum essence, rum flavoring, brandy extract, bourbon extract
+    - coffee extract, coffee essence
+    - anise extract, aniseed extract
+    - pandan extract, pandan essence, pandan paste, ube extract
+    - rose extract, rose essence, lavender extract
+    - extract, essence, flavoring, flavouring, banana extract, strawberry extract, raspberry extract, cherry extract, chocolate extract, root beer extract, cinnamon extract
+- foods:
+    - terms: vanilla bean, vanilla pod, vanilla seeds, vanilla bean seeds
+      genericTerms: [vanilla]
+    - terms: vanilla powder, ground vanilla, vanilla bean powder, vanillin
+      genericTerms: [vanilla]
+      gramsPerCup: 120
+    - terms: rose water, rosewater
+      gramsPerCup: 237
+      isLiquid: true
+    - terms: orange blossom water, orange flower water
+      gramsPerCup: 237
+      isLiquid: true
+    - kewra water, kewra
+    - terms: liquid smoke, hickory liquid smoke
+      gramsPerCup: 240
+      isLiquid: true
+    - food coloring, food colouring, food color, food colour, food dye, gel coloring, gel colouring, gel color, gel paste, caramel color, caramel coloring
+    - terms: red food coloring, red food colouring, pink food coloring, pink food colouring
+      possibleTags: [meat]
+    - terms: carmine, cochineal
+      tags: [meat]
+    - vegetable glycerin, vegetable glycerine
+    - terms: glycerin, glycerine
+      possibleTags: [meat]
+    - edible glitter, luster dust, lustre dust, gold leaf, silver leaf

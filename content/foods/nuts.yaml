@@ -1,0 +1,82 @@
+- tags: [nuts]
+  genericTerms: [nuts]
+  unitGrams: { handful: 30 }
+  foods:
+    - terms: walnuts, walnut halves, walnut pieces, black walnuts, english walnuts, akhrot
+      gramsPerCup: 117
+    - terms: pecans, pecan halves, pecan pieces, pecan nuts, hickory nuts
+      gramsPerCup: 110
+    - terms: almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam
+      gramsPerCup: 143
+      pieceGrams: 1.2
+    - terms: sliced almonds, flaked almonds, slivered almonds, almond flakes, almond slices, almond slivers
+      genericTerms: [almonds, nuts]
+      gramsPerCup: 100
+    - terms: cashews, cashew nuts, cashewnuts, raw cashews, cashew pieces, kaju
+      gramsPerCup: 135
+      pieceGrams: 1.5
+    - terms: pistachios, pistachio nuts, pistachio kernels, pista
+      gramsPerCup: 123
+    - terms: hazelnuts, hazel nuts, filberts, cobnuts
+      gramsPerCup: 135
+    - terms: macadamias, macadamia nuts
+      gramsPerCup: 134
+    - terms: pine nuts, pinenuts, pine kernels, pignoli, piñon
+      gramsPerCup: 135
+    - terms: brazil nuts, pili nuts, baru nuts
+      gramsPerCup: 133
+    - candlenuts, kemiri, kukui nuts
+    - ginkgo nuts, chironji, charoli, beechnuts, apricot kernels
+    - terms: chestnuts, sweet chestnuts, marrons
+      gramsPerCup: 143
+    - terms: nuts, mixed nuts, tree nuts, nut pieces
+      possibleTags: [peanuts]
+      gramsPerCup: 130
+    - terms: candied pecans, candied walnuts, candied nuts, glazed pecans, spiced nuts, sugared almonds, jordan almonds
+      possibleTags: [dairy, eggs, honey]
+      gramsPerCup: 120
+- tags: [nuts]
+  foods:
+    - terms: almond flour, almond meal, ground almonds, blanched almond flour, almond powder
+      genericTerms: [flour, almonds]
+      gramsPerCup: 96
+    - terms: hazelnut flour, hazelnut meal, ground hazelnuts, cashew flour, pecan meal, pecan flour, walnut flour, walnut meal, pistachio flour, nut flour, nut meal
+      genericTerms: [flour]
+      gramsPerCup: 96
+    - chestnut flour
+    - terms: almond butter
+      genericTerms: [nut butter]
+      gramsPerCup: 256
+    - terms: cashew butter, cashew paste, hazelnut butter, pecan butter, walnut butter, macadamia butter, pistachio butter
+      genericTerms: [nut butter]
+      gramsPerCup: 256
+    - terms: nut butter, mixed nut butter
+      possibleTags: [peanuts]
+      gramsPerCup: 256
+    - terms: marzipan, almond paste
+      possibleTags: [eggs, gluten]
+      gramsPerCup: 260
+    - terms: pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste, praline, gianduja, nougatine
+      possibleTags: [dairy, soy]
+    - chestnut purée, chestnut paste, chestnut cream, crème de marrons, marrons glacés
+    - terms: frangipane, almond filling
+      possibleTags: [dairy, eggs, gluten]
+    - terms: chocolate hazelnut spread, hazelnut spread, hazelnut chocolate spread, hazelnut cocoa spread
+      possibleTags: [dairy, soy]
+      gramsPerCup: 296
+    - terms: nutella
+      tags: [nuts, dairy, soy]
+      gramsPerCup: 296
+- tags: [peanuts]
+  foods:
+    - terms: peanuts, roasted peanuts, dry-roasted peanuts, salted peanuts, spanish peanuts, cocktail peanuts, groundnuts, monkey nuts, beer nuts, cacahuates
+      genericTerms: [nuts]
+      gramsPerCup: 146
+      unitGrams: { handful: 30 }
+    - terms: honey-roasted peanuts
+      tags: [peanuts, honey]
+      genericTerms: [peanuts, nuts]
+      gramsPerCup: 146
+    - terms: peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter, chunky peanut butter, natural peanut butter, peanut paste, groundnut paste
+      gramsPerCup: 258
+    - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2

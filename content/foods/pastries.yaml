@@ -1,0 +1,80 @@
+- tags: [gluten]
+  genericTerms: [pastry, dough, crust]
+  foods:
+    - terms: pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry dough, pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart dough, tartlet shells, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte sablée, crust
+      possibleTags: [dairy, meat, eggs]
+      pieceGrams: 210
+      unitGrams: { sheet: 210, package: 420, box: 420 }
+    - terms: butter pie crust, all-butter pie crust, all-butter pie dough, all-butter shortcrust pastry
+      tags: [gluten, dairy]
+      possibleTags: [eggs]
+      pieceGrams: 210
+    - terms: puff pastry, puff pastry sheets, puff pastry dough, puff pastry shells, rough puff pastry, flaky pastry, vol-au-vent
+      possibleTags: [dairy, soy]
+      pieceGrams: 245
+      unitGrams: { sheet: 245, package: 490, box: 490, block: 500 }
+    - terms: all-butter puff pastry, butter puff pastry
+      tags: [gluten, dairy]
+      unitGrams: { sheet: 245 }
+    - terms: vegan puff pastry
+      possibleTags: [soy]
+      unitGrams: { sheet: 245 }
+    - terms: vegan pie crust
+      possibleTags: [soy]
+      pieceGrams: 210
+    - terms: phyllo, phyllo dough, phyllo pastry, phyllo sheets, filo, filo pastry, filo dough, filo sheets, fillo, fillo dough
+      unitGrams: { sheet: 20, package: 454, box: 454 }
+    - kataifi, kadayif, kataifi pastry, shredded phyllo, phyllo cups, phyllo shells, strudel dough
+    - terms: pizza dough, bread dough
+      possibleTags: [dairy, soy]
+      pieceGrams: 454
+    - terms: pizza crust, pizza base
+      possibleTags: [dairy, soy]
+    - terms: crescent rolls, crescent roll dough, crescent dough, biscuit dough, refrigerated biscuits, canned biscuits
+      possibleTags: [dairy, soy]
+    - terms: empanada dough, empanada discs, empanada wrappers, hot water crust
+      possibleTags: [meat, dairy, eggs]
+    - terms: suet pastry
+      tags: [gluten, meat]
+    - terms: graham cracker crust, graham cracker pie crust, graham crust, cookie crust, crumb crust, oreo crust, oreo pie crust, biscuit base
+      possibleTags: [honey, soy, dairy]
+- tags: [gluten, dairy]
+  foods:
+    - terms: croissants, pain au chocolat, danish pastry, cinnamon rolls, cinnamon buns, palmiers, scones, buttermilk biscuits
+      possibleTags: [eggs, soy, nuts]
+    - terms: choux pastry, choux, pâte à choux, profiteroles, éclairs, cream puffs, gougères
+      tags: [gluten, dairy, eggs]
+    - terms: baklava
+      tags: [gluten, dairy, nuts]
+      possibleTags: [honey]
+    - beurre manié
+- tags: [gluten]
+  foods:
+    - terms: roux
+      possibleTags: [dairy, meat]
+    - terms: streusel, streusel topping, crumble, crumble topping, crumb topping
+      possibleTags: [dairy, nuts]
+    - terms: cannoli shells, cannoli
+      possibleTags: [dairy, eggs, alcohol, meat, soy]
+- foods:
+    - terms: dough
+      possibleTags: [gluten, dairy, eggs]
+    - terms: batter
+      possibleTags: [gluten, dairy, eggs]
+    - terms: crumbs, breading
+      possibleTags: [gluten, dairy, eggs]
+    - terms: gluten-free pie crust, gluten-free shortcrust pastry, gluten-free pastry
+      possibleTags: [dairy, eggs, soy]
+      pieceGrams: 210
+    - terms: gluten-free graham cracker crust
+      possibleTags: [dairy, eggs, soy, honey]
+    - terms: gluten-free puff pastry
+      possibleTags: [dairy, eggs, soy]
+      unitGrams: { sheet: 245 }
+    - terms: gluten-free pizza dough
+      possibleTags: [dairy, eggs, soy]
+      pieceGrams: 454
+    - terms: gluten-free pizza crust, gluten-free pizza base
+      possibleTags: [dairy, eggs, soy]
+    - terms: cauliflower pizza crust, cauliflower crust
+      possibleTags: [dairy, eggs, gluten]

@@ -1,0 +1,33 @@
+- tags: [alcohol]
+  genericTerms: [wine]
+  gramsPerCup: 236
+  isLiquid: true
+  unitGrams: { bottle: 750, glass: 150, splash: 15 }
+  foods:
+    - white wine, wine, dry white wine, cooking wine, white cooking wine, sauvignon blanc, chardonnay, pinot grigio, pinot gris, pinot blanc, riesling, chenin blanc, albariño, vermentino, viognier, muscadet, chablis, sancerre, soave, gavi, verdicchio, grüner veltliner, gewürztraminer, sémillon, vinho verde, white burgundy, retsina
+    - red wine, dry red wine, red cooking wine, cabernet, cabernet sauvignon, cabernet franc, merlot, pinot noir, shiraz, syrah, malbec, zinfandel, chianti, sangiovese, rioja, tempranillo, burgundy, burgundy wine, bordeaux, claret, beaujolais, côtes du rhône, barolo, barbera, nebbiolo, montepulciano, primitivo, grenache, valpolicella, amarone, lambrusco
+    - rosé wine, blush wine, white zinfandel, dry rosé
+    - sparkling wine, champagne, prosecco, cava, crémant, spumante, asti, brut, sparkling white wine
+    - dessert wine, sweet wine, sweet white wine, moscato, muscat wine, moscatel, sauternes, vin santo, ice wine, tokaji
+    - sherry, dry sherry, cooking sherry, sherry wine, fino, fino sherry, manzanilla sherry, amontillado, oloroso, cream sherry, sweet sherry, pedro ximénez
+    - marsala, marsala wine, dry marsala, sweet marsala, madeira, madeira wine
+    - port, port wine, ruby port, tawny port
+    - dry vermouth, vermouth, white vermouth, noilly prat, lillet
+    - sweet vermouth, red vermouth, dubonnet
+    - mirin, hon mirin, aji mirin, sweet rice wine, mirin wine, mirim
+    - sake, cooking sake, japanese rice wine, cheongju
+    - terms: shaoxing wine, shaoxing, shaoxing rice wine, shaoxing cooking wine, shaohsing wine, shao hsing wine, chinese cooking wine, chinese rice wine, huangjiu
+      tags: [alcohol, gluten]
+    - terms: rice wine, rice cooking wine, michiu, makgeolli
+      possibleTags: [gluten]
+    - plum wine, umeshu, ginger wine, mulled wine, sangria, fruit wine
+    - terms: mead, honey wine
+      tags: [alcohol, honey]
+- genericTerms: [wine]
+  possibleTags: [alcohol]
+  gramsPerCup: 240
+  isLiquid: true
+  foods:
+    - alcohol-free white wine, non-alcoholic white wine, alcohol-free wine, non-alcoholic wine, dealcoholized wine
+    - alcohol-free red wine, non-alcoholic red wine
+    - alcohol-free sparkling wine, non-alcoholic sparkling wine
