@@ -32,8 +32,8 @@ function getFactor(
   weights: FoodWeights,
 ): number | null {
   if (sourceId === targetId) return 1;
-  const source = findUnit(sourceId ?? '');
-  const target = findUnit(targetId ?? '');
+  const source = findUnit(sourceId);
+  const target = findUnit(targetId);
   if (source?.kind === 'volume' && target?.kind === 'volume')
     return source.baseQty / target.baseQty;
   const sourceGrams = getGramsPerUnit(sourceId, weights);

@@ -1,7 +1,7 @@
 import { formatQuantity } from 'format-quantity';
 
 import type { Measurement } from './amount';
-import { findUnit } from './units';
+import { findUnit, isMetricUnit } from './units';
 
 /** Sixteenths and sixths cover every cup and spoon measure. Other values read better as decimals. */
 const FRACTION_DENOMINATORS = [16, 6];
@@ -24,7 +24,7 @@ function formatNumber(qty: number, isMetric: boolean): string {
 /** Formats the quantity alone: "1½", "2–3", or "1.5" with a metric unit. Empty without one. */
 export function formatQuantityRange({ qty, qtyMax, unit }: Measurement): string {
   if (qty === null) return '';
-  const isMetric = findUnit(unit ?? '')?.system === 'metric';
+  const isMetric = isMetricUnit(unit);
   const lowText = formatNumber(qty, isMetric);
   return qtyMax === null ? lowText : `${lowText}–${formatNumber(qtyMax, isMetric)}`;
 }

@@ -26,7 +26,7 @@ function isSpooned(amount: Amount, unit: Unit): boolean {
 }
 
 function listScales(amount: Amount, system: UnitSystem): readonly RoundingScale[] {
-  const unit = findUnit(amount.unit ?? '');
+  const unit = findUnit(amount.unit);
   if (unit === null || unit.kind === 'count') return listCountScales(amount.unit);
   if (system === 'metric' && isSpooned(amount, unit)) return ROUNDING_SCALES.spoons;
   return ROUNDING_SCALES[unit.kind][system];
@@ -54,7 +54,7 @@ function convertKind(
   system: UnitSystem,
   gramsPerCup: number | null,
 ): Amount | null {
-  const unit = findUnit(amount.unit ?? '');
+  const unit = findUnit(amount.unit);
   if (system === 'us') {
     return unit?.kind === 'weight' && unit.system === 'metric'
       ? convertAmount(amount, 'cup', { gramsPerCup })

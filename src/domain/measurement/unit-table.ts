@@ -60,6 +60,9 @@ const PORTIONS = `ball bar batch block branch bulb bunch bundle cake chunk clove
 
 const SMALL_MEASURES = 'dash dollop drizzle drop glug grind handful knob pinch shake splash twist';
 
+/** Count units that have a size of their own: the "14 oz" of "2 cans (14 oz)" is per can. */
+export const CONTAINER_UNIT_IDS: ReadonlySet<string> = new Set(CONTAINERS.split(/\s+/));
+
 export const COUNT_UNIT_IDS = [CONTAINERS, PORTIONS, SMALL_MEASURES].join(' ').split(/\s+/);
 
 export const COUNT_UNIT_ALIASES: Readonly<Record<string, string[]>> = {

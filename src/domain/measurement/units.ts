@@ -58,7 +58,8 @@ const UNITS_BY_SPELLING = new Map(
 );
 
 /** Finds a unit by its id or any spelling. Case matters only for "T" (tbsp) and "t" (tsp). */
-export function findUnit(text: string): Unit | null {
+export function findUnit(text: string | null): Unit | null {
+  if (text === null) return null;
   const spelling = text === 'T' || text === 'T.' ? 'tbsp' : text;
   return UNITS_BY_SPELLING.get(spelling) ?? UNITS_BY_SPELLING.get(getSpellingKey(spelling)) ?? null;
 }
@@ -69,4 +70,8 @@ export function readUnit(text: string, start: number): UnitMatch | null {
   const word = UNIT_WORD.exec(text)?.[0];
   const unit = word === undefined ? null : findUnit(word);
   return unit && { unit, end: UNIT_WORD.lastIndex };
+}
+
+export function isMetricUnit(unitId: string | null): boolean {
+  return findUnit(unitId)?.system === 'metric';
 }

@@ -1,0 +1,58 @@
+import type { Amount, Measurement } from '@domain/measurement/amount';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { formatMeasurement } from '@domain/measurement/format-measurement';
+import { findUnit } from '@domain/measurement/units';
+import type { ParsedLine } from '@domain/recipe/recipe-body';
+
+import { findNoteAmounts, NOTE_SEPARATOR, type NoteAmount, splitNote } from './note-amounts';
+
+/** A line whose note still holds its package size and alternate amount. */
+type LineParts = Omit<ParsedLine, 'packageSize' | 'alternateAmount'>;
+
+/** Authors round their conversions ("10 g / ½ oz"), and a UK pint is a fifth larger than a US one. */
+const MAX_RESTATEMENT_RATIO = 1.35;
+const MAX_RESTATEMENT_BASE_QTY = 10;
+
+function isRestatement(alternate: Amount, { qty, unit }: Measurement): boolean {
+  const converted = convertAmount(alternate, unit);
+  if (qty === null || converted === null) return true;
+  const baseDifference = Math.abs(converted.qty - qty) * (findUnit(unit)?.baseQty ?? 1);
+  const ratio = Math.max(converted.qty / qty, qty / converted.qty);
+  return (
+    ratio <= MAX_RESTATEMENT_RATIO || (ratio < 2 && baseDifference <= MAX_RESTATEMENT_BASE_QTY)
+  );
+}
+
+/** An amount with words of its own, such as "about 2 lb", also stays in the note. */
+function isBare(noteAmount: NoteAmount | null): noteAmount is NoteAmount {
+  return noteAmount?.prefix === '' && /^(?:each)?$/i.test(noteAmount.suffix);
+}
+
+/**
+ * Moves the package size and alternate amount from the note to their fields. An alternate that
+ * contradicts the quantity, or that `isStale` rejects, stays in the note and gives a warning.
+ */
+export function assembleLine(
+  line: LineParts,
+  isStale: (alternate: Amount) => boolean = () => false,
+): ParsedLine {
+  const parts = splitNote(line.note);
+  const { packageSize, alternate: candidate } = findNoteAmounts(parts, line);
+  const isRejected =
+    candidate !== null && (isStale(candidate.amount) || !isRestatement(candidate.amount, line));
+  const alternate = isRejected ? null : candidate;
+  const movedIndexes = [packageSize, alternate]
+    .filter(isBare)
+    .map(({ part }) => parts.indexOf(part));
+  const mismatchWarning = isRejected
+    ? `${formatMeasurement(candidate.amount)} doesn’t match ${formatMeasurement(line)}. Correct it in the note, or remove it.`
+    : null;
+  const nameWarning = line.name === '' && line.raw !== '' ? 'Which ingredient is this?' : null;
+  return {
+    ...line,
+    note: parts.filter((_, index) => !movedIndexes.includes(index)).join(NOTE_SEPARATOR) || null,
+    packageSize: packageSize?.amount ?? null,
+    alternateAmount: alternate?.amount ?? null,
+    parseWarning: line.parseWarning ?? mismatchWarning ?? nameWarning,
+  };
+}

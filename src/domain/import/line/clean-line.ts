@@ -1,0 +1,16 @@
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
+const BULLET_GLYPH = '(?:[•·∙‣⁃■-◿☐-☒★☆✓✔✅✦✧❖➔➜➡➢➤→⭐\uf0a7\uf0b7]|🔸|🔹|👉)\ufe0f?';
+const TYPED_BULLET = String.raw`(?:[-–—*]+|\+(?= ))`;
+const CHECKBOX = String.raw`\[[ xX]?\]`;
+const BULLET = new RegExp(`^(?:(?:${BULLET_GLYPH}|${TYPED_BULLET}|${CHECKBOX}) ?){1,3}`);
+
+/** Removes invisible characters, trims, and turns each run of whitespace into one space. */
+export function normalizeSpaces(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+}
+
+/** Removes a leading bullet or checkbox from a line whose spaces are normalized. */
+export function removeBullet(text: string): string {
+  return text.replace(BULLET, '');
+}

@@ -1,0 +1,153 @@
+import type { Amount, Measurement } from '@domain/measurement/amount';
+import type { Quantity } from '@domain/measurement/parse-quantity';
+import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
+import type { Unit } from '@domain/measurement/units';
+
+import { LineScanner } from './line-scanner';
+import { markPerItem } from './note-amounts';
+import { takeAsides, takeLength } from './take-asides';
+import { extendMeasure, takeMeasureText, takeSum } from './take-measure';
+import { APPROXIMATOR, buildAlternation, UNIT_MODIFIER } from './word-patterns';
+
+export interface AmountSplit extends Measurement {
+  /** The other words of the amount: "about", "heaped", "14 oz each", "240 ml". */
+  notes: string[];
+  /** The text that is not part of the amount. */
+  description: string;
+}
+
+const NO_QUANTITY = { qty: null, qtyMax: null };
+
+const FRUIT_PART =
+  '(?:(?:finely|freshly|grated|squeezed|fresh|the) ){0,3}(?:juice|zest|rind|peel|seeds)';
+const FRUIT_PARTS = `${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?(?: from| (?=of\\b)| (?=[\\d¼-¾]))`;
+const PREFIX = new RegExp(
+  `(?:${APPROXIMATOR}|optional(?:ly)?|an? (?:scant|generous)|scant|generous|heap(?:ed|ing))(?![a-z])|[~≈]|${FRUIT_PARTS}`,
+  'iy',
+);
+const PREFIX_END = /of\b|[:,]/iy;
+const ARTICLE = /an?(?= (?!few|little|couple|bit|lot))/iy;
+/** After an article, "squeeze of" is a vague measure and not a thing to count. */
+const VAGUE_MEASURE = /(?:[a-z-]+ ){1,2}of /iy;
+const VAGUE_COUNT = /(?:an? )?(?:few|couple(?: of)?|several|some)\b/iy;
+/** After these, a number is part of a name: "2% milk", "five-spice powder", "7up". */
+const NAME_CONTINUATION = /%|-?(?:percent|spice|grain|up|minute)\b/iy;
+const CONNECTOR = /[x×*](?![a-z])|(?:of )?an? |[-–‑]/iy;
+const MODIFIERS = new RegExp(`(?:${UNIT_MODIFIER}[.,]? ){1,3}`, 'iy');
+/** Without a name after it, a count unit is the name: "4 cloves", "2 ribs, trimmed". */
+const NAME_END = /$|[,;-]|(?:or|and|eye|roast|steak|mix|gourd)s?\b|\([^)]*\)(?:$|,)/iy;
+const PLUS = /plus\b|\+/iy;
+const OF = /of\b(?! (?:your )?choice)/iy;
+const CONTAINER = buildAlternation([...CONTAINER_UNIT_IDS, 'pkg'].join(' '));
+/** "2-14 oz cans" is a count and a size; a range of sizes would be narrow. */
+const COUNT_BEFORE_SIZE = new RegExp(
+  `[1-4](?= ?[-–] ?(?:[6-9]|\\d{2,3})(?:\\.\\d+)?[ -]?[a-z]+\\.? ${CONTAINER})`,
+  'iy',
+);
+
+function takeCount(scanner: LineScanner): Quantity | null {
+  const countText = scanner.takeText(COUNT_BEFORE_SIZE);
+  if (countText) return { qty: Number(countText), qtyMax: null };
+  const quantity = scanner.takeQuantity();
+  if (quantity) return scanner.isAt(NAME_CONTINUATION) ? null : quantity;
+  if (scanner.takeText(ARTICLE) === null) return null;
+  const isVague =
+    scanner.isAt(VAGUE_MEASURE) && !takeModifiedUnit(new LineScanner(scanner.getRest()), []);
+  return isVague ? null : { qty: 1, qtyMax: null };
+}
+
+function takePrefixedCount(scanner: LineScanner, notes: string[]): Quantity | null {
+  return scanner.tryRead(() => {
+    const prefix = scanner.takeText(PREFIX);
+    if (prefix) scanner.takeText(PREFIX_END);
+    const quantity = takeLength(scanner) === null ? takeCount(scanner) : null;
+    if (prefix && quantity) notes.push(prefix);
+    return quantity;
+  });
+}
+
+/** Takes the size of one item, which stands before its unit or name: "(14 oz)", "400g", "9-inch". */
+function takeItemSize(scanner: LineScanner): string[] {
+  const length = takeLength(scanner);
+  return [...(length ? [length] : []), ...takeAsides(scanner).map(markPerItem)];
+}
+
+function takeModifiedUnit(scanner: LineScanner, notes: string[]): Unit | null {
+  return scanner.tryRead(() => {
+    const start = scanner.index;
+    scanner.takeText(VAGUE_COUNT);
+    scanner.takeText(ARTICLE);
+    scanner.takeText(MODIFIERS);
+    const modifiers = scanner.getTextSince(start).replace(/,$/, '');
+    const itemSize = modifiers ? takeItemSize(scanner) : [];
+    const unit = scanner.takeUnit();
+    if (!unit || (unit.kind === 'count' && scanner.isAt(NAME_END))) return null;
+    notes.push(modifiers, ...itemSize);
+    return unit;
+  });
+}
+
+/** Takes the "plus 2 tbsp" of "1 stick plus 2 tbsp butter", which cannot be summed. */
+function takeUnsummedMeasure(scanner: LineScanner): string[] {
+  const start = scanner.index;
+  const measure = scanner.tryRead(() => scanner.takeText(PLUS) && takeMeasureText(scanner));
+  return measure ? [scanner.getTextSince(start)] : [];
+}
+
+/** Takes what follows the unit, and returns the total amount. */
+function takeAmountEnd(scanner: LineScanner, first: Amount, notes: string[]): Amount {
+  const amount = extendMeasure(scanner, first);
+  const asides = takeAsides(scanner);
+  const sumStart = scanner.index;
+  const sum = takeSum(scanner, amount);
+  if (!sum) {
+    notes.push(...asides, ...takeUnsummedMeasure(scanner));
+    return amount;
+  }
+  // In "1 cup (200 g) plus 2 tbsp (25 g)", each bracket restates only its own term.
+  const addendText = scanner.getTextSince(sumStart);
+  const addendAside = takeAsides(scanner).join(' / ');
+  const operator = sum.qty > amount.qty ? 'plus' : 'minus';
+  notes.push(`${asides.join(' / ')} ${addendAside ? `${operator} ${addendAside}` : addendText}`);
+  return sum;
+}
+
+/** Without a number, these units need no "of". Others may start a name: "cake flour", "round steak". */
+const SELF_EVIDENT_UNIT =
+  /^(?:pinch|dash|splash|handful|bunch|sprig|knob|drizzle|dollop|glug|piece|drop)$/;
+
+function takeUncountedUnit(scanner: LineScanner, notes: string[]): Unit | null {
+  return scanner.tryRead(() => {
+    const unitNotes: string[] = [];
+    const unit = takeModifiedUnit(scanner, unitNotes);
+    if (!unit || scanner.isAt(NAME_END)) return null;
+    const isCounted = /few|couple|several/i.test(unitNotes.join(' '));
+    const isUnit =
+      unit.kind === 'volume' || isCounted || SELF_EVIDENT_UNIT.test(unit.id) || scanner.isAt(OF);
+    if (isUnit) notes.push(...unitNotes);
+    return isUnit ? unit : null;
+  });
+}
+
+function takeMeasurement(scanner: LineScanner, notes: string[]): Measurement {
+  const quantity = takePrefixedCount(scanner, notes);
+  if (!quantity) {
+    notes.push(takeLength(scanner) ?? '');
+    return { ...NO_QUANTITY, unit: takeUncountedUnit(scanner, notes)?.id ?? null };
+  }
+  scanner.takeText(CONNECTOR);
+  notes.push(...takeItemSize(scanner));
+  const unit = takeModifiedUnit(scanner, notes);
+  return unit
+    ? takeAmountEnd(scanner, { ...quantity, unit: unit.id }, notes)
+    : { ...quantity, unit: null };
+}
+
+/** Splits the amount that `text` starts with, if any, from the rest. */
+export function splitLeadingAmount(text: string): AmountSplit {
+  const scanner = new LineScanner(text);
+  const notes: string[] = [];
+  const measurement = takeMeasurement(scanner, notes);
+  if (scanner.index > 0) scanner.takeText(OF);
+  return { ...measurement, notes: notes.filter(Boolean), description: scanner.getRest() };
+}

@@ -1,0 +1,48 @@
+import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
+
+import { LineScanner } from './line-scanner';
+import { takeMeasureText } from './take-measure';
+import { BRACKETED, LENGTH_UNIT, removeOuterBrackets } from './word-patterns';
+
+const BRACKETS = new RegExp(BRACKETED, 'y');
+const MEASURE_SEPARATOR = /[/|=;,–-]|or\b/iy;
+
+const DIMENSION = `${NUMBER_PATTERN}(?:[ -]?${LENGTH_UNIT})?`;
+const DIMENSION_SEPARATOR = '(?:[ -]{0,2}(?:to|or|by|[x×/–])[ -]?|-)';
+const LENGTH = new RegExp(
+  `(?:${DIMENSION}${DIMENSION_SEPARATOR}){0,3}${NUMBER_PATTERN}[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide))?`,
+  'iy',
+);
+
+/** Takes a length or several dimensions: "2-inch", "2.5cm/1in", "9x13 inch". */
+export function takeLength(scanner: LineScanner): string | null {
+  return scanner.takeText(LENGTH);
+}
+
+/** Takes measures that restate one another, "/ 8 oz / 225 g", each as written. */
+function takeMeasureList(scanner: LineScanner): string[] {
+  const takeNext = (): string | null => {
+    scanner.takeText(MEASURE_SEPARATOR);
+    return takeMeasureText(scanner);
+  };
+  const measures: string[] = [];
+  for (let next = scanner.tryRead(takeNext); next; next = scanner.tryRead(takeNext))
+    measures.push(next);
+  return measures;
+}
+
+/** Splits "2 sticks/226 g" into its measures. Any other text stays in one piece. */
+export function splitMeasureList(text: string): string[] {
+  const scanner = new LineScanner(text);
+  const measures = scanner.isAt(MEASURE_SEPARATOR) ? [] : takeMeasureList(scanner);
+  return scanner.getRest() === '' ? measures : [text];
+}
+
+/** Takes the bare and bracketed text between an amount and the name: "/7oz", "(240 ml)". */
+export function takeAsides(scanner: LineScanner): string[] {
+  const asides = takeMeasureList(scanner);
+  for (let text = scanner.takeText(BRACKETS); text; text = scanner.takeText(BRACKETS)) {
+    asides.push(...splitMeasureList(removeOuterBrackets(text)));
+  }
+  return asides;
+}
