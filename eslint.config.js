@@ -32,6 +32,10 @@ module.exports = defineConfig([
     rules: {
       ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
     },
   },
   {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AVOIDABLE_TAGS, type Tag } from './tags';
+import { AVOIDABLE_TAGS, type AvoidableTag, type Tag } from './tags';
 
 export const EATING_STYLES = ['none', 'vegan', 'vegetarian', 'pescatarian'] as const;
 
@@ -27,4 +27,11 @@ export function getRestrictedTags(preferences: Preferences): ReadonlySet<Tag> {
 
 export function hasRestrictions(preferences: Preferences): boolean {
   return getRestrictedTags(preferences).size > 0;
+}
+
+/** Adds or removes `toggledTag`, keeping `avoid` in the order of `AVOIDABLE_TAGS`. */
+export function toggleAvoidedTag(preferences: Preferences, toggledTag: AvoidableTag): Preferences {
+  const avoidedTags = new Set(preferences.avoid);
+  if (!avoidedTags.delete(toggledTag)) avoidedTags.add(toggledTag);
+  return { ...preferences, avoid: AVOIDABLE_TAGS.filter((tag) => avoidedTags.has(tag)) };
 }

@@ -2,6 +2,8 @@ import { TAGS, type Tag } from '@domain/diet/tags';
 
 import { getLines, type Line, type RecipeBody } from './recipe-body';
 
+export const SAFETY_MESSAGE = 'Review before cooking; check labels and cross-contact.';
+
 export function countLinesInState(body: RecipeBody, state: Line['state']): number {
   return getLines(body).filter((line) => line.state === state).length;
 }

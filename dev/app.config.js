@@ -1,0 +1,3 @@
+const { name, slug, scheme, experiments } = require('../app.json').expo;
+
+module.exports = { name, slug, scheme, experiments, platforms: ['web'] };

@@ -1,0 +1,5 @@
+import type { LibraryServices } from '@application/services/library-services';
+
+export function createLibraryServices(): LibraryServices {
+  return {};
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listRestrictions } from '@domain/diet/describe-diet';
+import type { Preferences } from '@domain/diet/preferences';
+import { capitalizeText } from '@domain/text/format-text';
+import { RADIUS, SPACE } from '@presentation/theme/metrics';
+import { createThemedStyles } from '@presentation/theme/theme';
+
+import { AppText } from '../app-text';
+import { MAX_BAR_FONT_SCALE } from '../header';
+import { Icon } from '../icon';
+import { Touchable } from '../touchable';
+
+const MAX_LABEL_LENGTH = 18;
+
+function formatChipLabel(restrictions: string[]): string {
+  if (restrictions.length === 0) return 'Set your diet';
+  const labels = restrictions.map(capitalizeText);
+  const fullLabel = labels.join(' · ');
+  return fullLabel.length <= MAX_LABEL_LENGTH ? fullLabel : `${labels[0]} +${labels.length - 1}`;
+}
+
+interface PreferencesChipProps {
+  preferences: Preferences;
+  onPress: () => void;
+}
+
+/** The header control that summarizes `preferences` and opens the Preferences sheet. */
+export function PreferencesChip({ preferences, onPress }: PreferencesChipProps): ReactElement {
+  const styles = useStyles();
+  const restrictions = listRestrictions(preferences);
+  return (
+    <Touchable
+      aria-label={`Preferences: ${restrictions.join(', ') || 'none'}`}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        <Icon name="options-outline" size={17} color="primary" />
+        <AppText
+          variant="compact"
+          weight="semibold"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
+          {formatChipLabel(restrictions)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: { flexShrink: 1, justifyContent: 'center' },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs + 2,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primarySoft,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EATING_STYLES, toggleAvoidedTag, type Preferences } from '@domain/diet/preferences';
+import { AVOIDABLE_TAGS } from '@domain/diet/tags';
+import { capitalizeText } from '@domain/text/format-text';
+import { usePreferencesStore } from '@presentation/app/app-context';
+import { SPACE } from '@presentation/theme/metrics';
+
+import { Button } from '../button';
+import { SectionHeading } from '../section-heading';
+import { Sheet } from '../sheet/sheet';
+import { STYLE_EMOJI, TAG_EMOJI } from './diet-emoji';
+import { PreferenceTile } from './preference-tile';
+import { UnitSystemControl } from './unit-system-control';
+
+interface SheetControls {
+  isVisible: boolean;
+  onClose: () => void;
+  subtitle?: string;
+  /** Called before `onClose` when the user presses Done. */
+  onDone?: () => void;
+  onDismissed?: () => void;
+}
+
+interface PreferencesSheetProps extends SheetControls {
+  preferences: Preferences;
+  /** Called at once for every change. */
+  onChange: (preferences: Preferences) => void;
+}
+
+export function PreferencesSheet({
+  preferences,
+  onChange,
+  onDone,
+  ...sheetProps
+}: PreferencesSheetProps): ReactElement {
+  function finishChoosing(): void {
+    onDone?.();
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title="How do you eat?"
+      footer={<Button label="Done" onPress={finishChoosing} />}
+    >
+      <SectionHeading title="Eating style" />
+      <View role="radiogroup" aria-label="Eating style" style={styles.grid}>
+        {EATING_STYLES.map((eatingStyle) => (
+          <PreferenceTile
+            key={eatingStyle}
+            role="radio"
+            label={capitalizeText(eatingStyle)}
+            emoji={STYLE_EMOJI[eatingStyle]}
+            isChecked={preferences.eatingStyle === eatingStyle}
+            onPress={() => onChange({ ...preferences, eatingStyle })}
+          />
+        ))}
+      </View>
+      <SectionHeading title="Avoid" />
+      <View style={styles.grid}>
+        {AVOIDABLE_TAGS.map((tag) => (
+          <PreferenceTile
+            key={tag}
+            role="checkbox"
+            label={capitalizeText(tag)}
+            emoji={TAG_EMOJI[tag]}
+            isChecked={preferences.avoid.includes(tag)}
+            onPress={() => onChange(toggleAvoidedTag(preferences, tag))}
+          />
+        ))}
+      </View>
+      <SectionHeading title="Units">
+        <UnitSystemControl
+          units={preferences.units}
+          onChange={(units) => onChange({ ...preferences, units })}
+        />
+      </SectionHeading>
+    </Sheet>
+  );
+}
+
+/** The Preferences sheet, bound to the defaults. Done also records a choice of no restrictions. */
+export function DefaultPreferencesSheet({ onDone, ...sheetControls }: SheetControls): ReactElement {
+  const preferences = usePreferencesStore((state) => state.preferences);
+  const setPreferences = usePreferencesStore((state) => state.setPreferences);
+
+  function confirmPreferences(): void {
+    void setPreferences(preferences);
+    onDone?.();
+  }
+
+  return (
+    <PreferencesSheet
+      {...sheetControls}
+      preferences={preferences}
+      onChange={setPreferences}
+      onDone={confirmPreferences}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { TONE_COLORS, type Tone } from '@presentation/theme/colors';
+import { RADIUS, SPACE } from '@presentation/theme/metrics';
+import { useTheme } from '@presentation/theme/theme';
+
+import { AppText } from './app-text';
+import { Emoji } from './emoji';
+import { Icon, type IconName } from './icon';
+
+interface StateViewProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  icon?: IconName;
+  emoji?: string;
+  tone?: Tone;
+}
+
+/** The layout of every empty, error and permission state. `children` are its buttons. */
+export function StateView({
+  title,
+  message,
+  icon,
+  emoji,
+  tone = 'primary',
+  children,
+}: StateViewProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  const tint = { backgroundColor: colors[background] };
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <View style={styles.picture}>
+        <View style={[StyleSheet.absoluteFill, styles.halo, tint]} />
+        <View style={[styles.disc, tint]}>
+          {icon && <Icon name={icon} size={46} color={foreground} />}
+          {emoji !== undefined && <Emoji emoji={emoji} size={52} />}
+        </View>
+      </View>
+      <AppText role="heading" variant="title" style={styles.text}>
+        {title}
+      </AppText>
+      <AppText color="muted" style={styles.text}>
+        {message}
+      </AppText>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xxl,
+    paddingVertical: SPACE.xl,
+  },
+  picture: { padding: 14, marginBottom: SPACE.sm },
+  halo: { borderRadius: RADIUS.pill, opacity: 0.45 },
+  disc: {
+    width: 112,
+    height: 112,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  text: { textAlign: 'center' },
+  actions: { alignSelf: 'stretch', gap: SPACE.sm + 2, marginTop: SPACE.sm },
+});

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { TabHeader } from '@presentation/components/header';
+import { Screen } from '@presentation/components/screen';
+
+export function ImportReviewScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="ImportReview" />
+    </Screen>
+  );
+}

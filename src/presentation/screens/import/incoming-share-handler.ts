@@ -1,0 +1,3 @@
+export function IncomingShareHandler(): null {
+  return null;
+}

@@ -1,0 +1,130 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { createImportDraft } from '@domain/draft/draft';
+import { MAX_TEXT_LENGTH, parseRecipeText } from '@domain/import/text/parse-recipe-text';
+import { useImportStore, useServices } from '@presentation/app/app-context';
+import { AppText } from '@presentation/components/app-text';
+import { Button, ButtonRow } from '@presentation/components/button';
+import { StackHeader } from '@presentation/components/header';
+import { BottomBar, Screen, ScreenContent } from '@presentation/components/screen';
+import { useConfirmation } from '@presentation/components/sheet/confirm-sheet';
+import { TextButton } from '@presentation/components/text-button';
+import { TextField } from '@presentation/components/text-field';
+import { useStartDraft } from '@presentation/hooks/use-start-draft';
+import { SPACE } from '@presentation/theme/metrics';
+
+import { EXAMPLE_RECIPE_TEXT } from './example-recipe';
+
+const MAX_LENGTH_TEXT = MAX_TEXT_LENGTH.toLocaleString('en-US');
+
+const FAILURE_MESSAGES = {
+  'empty-clipboard': "There's no text to paste. Copy a recipe first, and allow pasting if asked.",
+  'empty-text': 'Paste or type a recipe first.',
+  'text-too-long': `This text is over the limit of ${MAX_LENGTH_TEXT} characters. Trim it down to the recipe itself.`,
+  'no-recipe': 'No ingredients found in this text. Put each on its own line, like “2 eggs”.',
+};
+
+type PasteFailure = keyof typeof FAILURE_MESSAGES;
+
+/** `failure` opens the screen with the reason that shared text could not be read. */
+type PasteTextScreenProps = StaticScreenProps<{ failure: PasteFailure } | undefined>;
+
+export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const { clipboard } = useServices();
+  const startDraft = useStartDraft();
+  const requestConfirmation = useConfirmation();
+  const text = useImportStore((state) => state.pastedText);
+  const setPastedText = useImportStore((state) => state.setPastedText);
+  const [failure, setFailure] = useState(route.params?.failure ?? null);
+
+  function changeText(nextText: string): void {
+    setPastedText(nextText);
+    setFailure(null);
+  }
+
+  async function pasteClipboardText(): Promise<void> {
+    const clipboardText = await clipboard.readText().catch(() => '');
+    if (clipboardText.trim() === '') setFailure('empty-clipboard');
+    else changeText(clipboardText);
+  }
+
+  async function clearText(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear this text?',
+      message: "It hasn't been imported yet.",
+      confirmLabel: 'Clear text',
+      isDestructive: true,
+    });
+    if (isConfirmed) changeText('');
+  }
+
+  async function importText(): Promise<void> {
+    Keyboard.dismiss();
+    const result = parseRecipeText(text);
+    if (!result.isOk) {
+      setFailure(result.reason);
+    } else if (await startDraft(createImportDraft(result.value, 'text'))) {
+      navigation.dispatch(StackActions.replace('ImportReview'));
+      setPastedText('');
+    }
+  }
+
+  return (
+    <Screen shouldAvoidKeyboard>
+      <StackHeader title="Paste text" />
+      <ScreenContent contentContainerStyle={styles.content}>
+        <TextField
+          label="Recipe text"
+          placeholder="Paste or type the ingredients, one per line. Add the title and directions if you have them."
+          multiline
+          value={text}
+          onChangeText={changeText}
+          error={failure && FAILURE_MESSAGES[failure]}
+          containerStyle={styles.field}
+          style={styles.input}
+        />
+        {text === '' ? (
+          <ButtonRow>
+            <Button
+              label="Paste"
+              icon="clipboard-outline"
+              variant="secondary"
+              onPress={pasteClipboardText}
+            />
+            <Button
+              label="Try an example"
+              variant="secondary"
+              onPress={() => changeText(EXAMPLE_RECIPE_TEXT)}
+            />
+          </ButtonRow>
+        ) : (
+          <View style={styles.footer}>
+            <AppText
+              variant="caption"
+              color={text.length > MAX_TEXT_LENGTH ? 'danger' : 'muted'}
+              style={styles.count}
+            >
+              {text.length.toLocaleString('en-US')} of {MAX_LENGTH_TEXT} characters
+            </AppText>
+            <TextButton label="Clear" icon="close" onPress={clearText} />
+          </View>
+        )}
+      </ScreenContent>
+      <BottomBar>
+        <Button label="Read recipe" onPress={importText} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: SPACE.md },
+  field: { flexGrow: 1 },
+  // A fixed basis makes long text scroll inside the field, so that its error stays in view.
+  input: { flexGrow: 1, height: 120 },
+  footer: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACE.sm },
+  count: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import type { AppServices } from '@application/services/app-services';
+import { createApp } from '@presentation/app/create-app';
+
+import { createFakeServices } from './fakes/services';
+
+/** Starts the whole app on fake services, with the bundled guide. */
+export async function renderApp(overrides: Partial<AppServices> = {}) {
+  const services = createFakeServices(overrides);
+  const App = createApp(services);
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Guide' });
+  await act(async () => undefined);
+  return services;
+}
+
+/** Closes the app and starts it again on the same services. */
+export async function restartApp(services: AppServices) {
+  screen.unmount();
+  await renderApp(services);
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export function waitForSheetToClose() {
+  return waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
+}
+
+/** Presses each of `labels` ("Vegan", "Nuts") in the open Preferences sheet, then Done. */
+export async function choosePreferences(...labels: string[]) {
+  await screen.findByText('How do you eat?');
+  for (const label of labels) {
+    const isEatingStyle = ['None', 'Vegan', 'Vegetarian', 'Pescatarian'].includes(label);
+    await pressControl(isEatingStyle ? 'radio' : 'checkbox', label);
+  }
+  await pressButton('Done');
+  await waitForSheetToClose();
+}
+
+/** Goes from any tab through Paste text, and submits `text`. */
+export async function pasteRecipe(text: string) {
+  await openTab('Import');
+  await pressButton('Paste text');
+  await enterText('Recipe text', text);
+  await pressButton('Read recipe');
+}
+
+/** Goes from a fresh install to Conversion review of `text`. */
+export async function adaptRecipe(text: string, ...preferenceLabels: string[]) {
+  await pasteRecipe(text);
+  await pressButton('Adapt');
+  await choosePreferences(...preferenceLabels);
+  await screen.findByRole('heading', { name: 'Review swaps' });
+}

@@ -1,0 +1,5 @@
+import type { GuideServices } from '@application/services/guide-services';
+
+export function createFakeGuideServices() {
+  return {} satisfies GuideServices;
+}

@@ -1,0 +1,5 @@
+import type { ImportServices } from '@application/services/import-services';
+
+export function createFakeImportServices() {
+  return {} satisfies ImportServices;
+}
