@@ -14,7 +14,7 @@
     - scotch bonnet, scotch bonnet pepper, scotch bonnet chilli
     - thai chile, thai chili, thai chilli, bird's eye chile, bird's eye chili, bird's eye chilli
     - fresno chile, fresno chili, fresno pepper
-    - chile, chili, chilli, chilies, chillies, chile pepper, chili pepper, chilli pepper, hot pepper
+    - chile, chili, chilli, chile pepper, chili pepper, chilli pepper, hot pepper
     - red chile, red chili, red chilli
     - green chile, green chili, green chilli
     - shishito, shishito pepper, padrón pepper
@@ -35,6 +35,8 @@
     - terms: chipotle in adobo, chipotle pepper in adobo, chipotle chile in adobo, chipotle in adobo sauce, chipotle pepper in adobo sauce, chipotle chile in adobo sauce, chipotle pepper, chipotle chile, chipotle
       possibleTags: [gluten, soy]
       genericTerms: [chipotle, chile, pepper]
+      gramsPerCup: 240
+      pieceGrams: 15
 
 - gramsPerCup: 100
   foods:
@@ -53,3 +55,10 @@
     - hot paprika
     - terms: smoked paprika, pimentón, spanish paprika, smoked sweet paprika
       genericTerms: [paprika]
+
+# In these phrases "chili" is the stew.
+- tags: [meat]
+  possibleTags: [gluten, soy]
+  genericTerms: [chili, chilli]
+  foods:
+    - chili con carne, chilli con carne, canned chili, leftover chili, leftover chilli, chili with beans

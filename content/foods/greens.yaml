@@ -14,7 +14,7 @@
       unitGrams: { bunch: 340 }
     - terms: collard greens, collard, spring greens
       gramsPerCup: 36
-    - terms: bok choy, pak choi, pak choy, bok choi, baby bok choy
+    - terms: bok choy, pak choi, baby bok choy
       gramsPerCup: 70
     - terms: arugula, rocket, baby arugula, rucola
       gramsPerCup: 20
@@ -61,7 +61,7 @@
     - coleslaw mix, slaw mix, broccoli slaw
 
 - foods:
-    - terms: brussels sprout, brussel sprout
+    - terms: brussels sprout
       gramsPerCup: 88
       genericTerms: [sprouts]
     - terms: bean sprout, beansprout, mung bean sprout

@@ -94,12 +94,13 @@
     - bouquet garni
 
 - foods:
-    - bay leaf, bay leaves, bay, tej patta
+    - bay leaf, bay, tej patta
     - curry leaves
     - makrut lime leaves, kaffir lime leaves, lime leaves
     - pandan, pandan leaves
     - dried fenugreek leaves, kasuri methi, kasoori methi, fenugreek leaves, methi
-    - lemongrass paste
+    - terms: lemongrass paste
+      possibleTags: [dairy]
     - terms: lemongrass, lemon grass, lemongrass stalk
       pieceGrams: 20
       unitGrams: { stalk: 20, stick: 20 }

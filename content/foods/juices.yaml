@@ -38,7 +38,10 @@
     - ginger juice
     - fruit juice, juice
     - verjuice, verjus
-    - terms: apple cider, fresh apple cider, sweet cider, sparkling apple cider, sparkling cider
+    - terms: sweet cider, sparkling cider
+      possibleTags: [alcohol]
+      genericTerms: [cider]
+    - terms: apple cider, fresh apple cider, sparkling apple cider
       genericTerms: [cider]
 
 - genericTerms: [concentrate]

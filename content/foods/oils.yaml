@@ -66,7 +66,7 @@
     - terms: refined coconut oil
       gramsPerCup: 218
       genericTerms: [oil]
-    - terms: vegetable shortening, shortening, crisco, trex, white vegetable fat, butter-flavored shortening
+    - terms: vegetable shortening, shortening, crisco, trex, white vegetable fat
       gramsPerCup: 205
       possibleTags: [soy]
     - terms: palm shortening

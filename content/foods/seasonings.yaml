@@ -54,6 +54,8 @@
     - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala
       possibleTags: [gluten]
     - terms: taco seasoning, taco seasoning mix, fajita seasoning
+      gramsPerCup: 150
+      unitGrams: { packet: 28, package: 28, envelope: 28 }
       possibleTags: [gluten, dairy, soy]
     - terms: jerk seasoning, jerk spice
       possibleTags: [gluten, soy]
@@ -63,7 +65,7 @@
       possibleTags: [meat, gluten, soy]
     - terms: seasoning blend, seasoning mix, all-purpose seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq seasoning
       possibleTags: [gluten, soy, sesame, dairy]
-    - terms: za'atar, zaatar, zatar, za'atar seasoning
+    - terms: za'atar, zatar, za'atar seasoning
       tags: [sesame]
       possibleTags: [gluten]
     - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning, everything bagel spice, bagel seasoning

@@ -9,6 +9,8 @@
     - terms: canned tomatoes, tinned tomatoes, canned diced tomatoes, canned chopped tomatoes, tinned chopped tomatoes, whole peeled tomatoes, san marzano tomatoes, fire-roasted tomatoes, petite diced tomatoes, stewed tomatoes
       gramsPerCup: 240
       unitGrams: { can: 400 }
+    - terms: diced tomatoes, chopped tomatoes
+      unitGrams: { can: 400 }
     - terms: crushed tomatoes
       gramsPerCup: 242
     - terms: sun-dried tomato, sundried tomato, semi-dried tomato, sunblush tomato

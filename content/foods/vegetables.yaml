@@ -169,7 +169,9 @@
     - artichoke, globe artichoke
     - bamboo shoot
     - baby corn
-    - creamed corn, cream-style corn
+    - cream-style corn
+    - terms: creamed corn
+      possibleTags: [dairy]
     - nopal, nopales, cactus paddle
     - fiddlehead
     - samphire, sea bean
