@@ -10,6 +10,8 @@ export async function openApp(page: Page, ...scenarios: string[]) {
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20 },
   });
+  // Disconnects the dev server's live reload, which would restart the app during a run.
+  await page.routeWebSocket(/./, () => undefined);
   const scenarioList = [...scenarios, test.info().project.metadata.scenario].filter(Boolean).join();
   await page.goto(scenarioList ? `/?scenario=${scenarioList}` : '/');
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
