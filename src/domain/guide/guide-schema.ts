@@ -2,23 +2,28 @@ import { z } from 'zod';
 
 import { tagSchema } from '@domain/diet/tags';
 
+import { conversionRulesSchema } from './conversion-rules-schema';
+import { detectionRulesSchema } from './detection-rules-schema';
+
 /** The guide format that this release reads. A download with another version is refused. */
 export const GUIDE_SCHEMA_VERSION = 1;
 
 const textListSchema = z.array(z.string().min(1));
 const tagListSchema = z.array(tagSchema);
 
-const categorySchema = z.object({
+export const categorySchema = z.object({
   id: z.string(),
   name: z.string(),
   emoji: z.string(),
   tileColor: z.enum(['yellow', 'orange', 'blue', 'green']),
 });
 
-const foodSchema = z.object({
+export const foodSchema = z.object({
   /** The first term. */
   id: z.string(),
   terms: textListSchema.min(1),
+  /** The phrase key of each term, computed by the build so that the app starts quickly. */
+  termKeys: textListSchema.min(1),
   tags: tagListSchema,
   /** Tags that depend on the brand. */
   possibleTags: tagListSchema,
@@ -35,7 +40,10 @@ const foodSchema = z.object({
 });
 
 const componentSchema = z.object({
+  /** The term with its preparation: "silken tofu, blended". */
   name: z.string(),
+  /** The term alone, as an `addPrepStep` placeholder spells it. */
+  term: z.string(),
   foodId: z.string(),
   /** The quantity in `unit` per one `basis.unit` of the original. */
   ratio: z.number().positive(),
@@ -82,6 +90,8 @@ const ingredientSchema = z.object({
   name: z.string(),
   emoji: z.string(),
   aliases: textListSchema,
+  /** The name and aliases, as `createSearchText` joins them. */
+  searchText: z.string(),
   category: z.string(),
   tags: tagListSchema,
   roleSet: z.string().nullable(),
@@ -100,6 +110,8 @@ export const guideSchema = z.object({
   foods: z.array(foodSchema),
   /** In alphabetical order. */
   ingredients: z.array(ingredientSchema),
+  detection: detectionRulesSchema,
+  conversion: conversionRulesSchema,
 });
 
 export type Guide = z.infer<typeof guideSchema>;
@@ -108,3 +120,4 @@ export type Food = z.infer<typeof foodSchema>;
 export type GuideIngredient = z.infer<typeof ingredientSchema>;
 export type SubstitutionOption = z.infer<typeof optionSchema>;
 export type StepRule = z.infer<typeof stepRuleSchema>;
+export type OptionComponent = z.infer<typeof componentSchema>;

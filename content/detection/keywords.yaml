@@ -1,0 +1,110 @@
+# Phrases that name no food, by what they do in a line. A food word inside a longer keyword is not
+# a food: "butter knife", "bone in".
+keywords:
+  # Offers another food for the same purpose.
+  alternative:
+    - or, or use, or try, or else, or even, or just, or other, or any, or any other, or another
+    - or sub, or substitute, or swap for, sub, sub with, substitute with, swap for, replace with
+    - can sub, can substitute, can use, can also use, you can use, you can also use, alternatively
+    - and or, or sub with, or substitute with, or replace with
+
+  # Joins another food to the line.
+  addition:
+    - and, plus, +, with, in, on, over, alongside, then
+
+  # Introduces varieties of the food before it.
+  example:
+    - such as, like, e.g., i.e., for example, preferably, ideally, either, including
+    - I use, I used, I like, I prefer, I love, I recommend, we use, we used, we like, we love
+
+  # "Leg of lamb" is read as "lamb leg".
+  possessive:
+    - of, from
+
+  # Names what the line is for. The food after it is only possibly in the line.
+  purpose:
+    - for
+
+  # Ends the name of a food.
+  remark:
+    - to, at, as, if, into, by, per, until, when, while, before, after, about, around, that
+    - which, but, so, because, depending, according, see, is, are, works, will, would, should, you
+    - I, we, it, they, this, these, out of, off, through, or without, or so, or more, or less
+    - or to taste, or as needed, or enough, or two, or as, or about, or until
+
+  # The food after one of these is absent from the line.
+  negationBefore:
+    - no, not, non, never, without, free from, free of, instead of, rather than, in place of
+    - do not use, don't use, avoid, for the, for each
+
+  # The food before one of these is absent: "sugar-free", "walnut-sized".
+  negationAfter:
+    - free, sized, shaped
+
+  # "Regular or vegan butter" offers dairy butter.
+  plainVariety:
+    - regular, normal, ordinary, standard, conventional, traditional, real
+
+  # A part or form of the food before it. It adds no tag, but that food's options do not suit it.
+  form:
+    - juice, zest, peel, rind, pulp, puree, seed, root, flower, blossom, petal, shoot, flake
+    - granule, crystal, powder, brine, liquid
+
+  # Words that can stand with a food without changing what it is. Units, numbers and most words
+  # that end in -ed or -ly count as descriptors too.
+  descriptor:
+    # Determiners and amounts
+    - a, an, the, some, any, each, all, both, few, several, couple, more, extra, additional, other
+    - another, your, my, our, their, its, own, one, two, three, four, five, six, seven, eight, nine
+    - ten, twelve, dozen, half, quarter, third, double, single, x, approx, total, enough, plenty
+    - lot, little, bit, amount, scant, heaping, level, generous, good, very, well, just, only, also
+    - inch, cm, mm, count, ct, percent, degree, f, weight, volume, size, spoon, spoonful, squeeze
+    - sprinkle of, sprinkling, smidge, touch, pat, tray, case, pan, capful, fistful, quantity, up
+    # Size and shape
+    - small, medium, med, large, lg, big, jumbo, giant, mini, miniature, baby, petite, tiny, xl
+    - thick, thin, long, short, wide, flat, whole, fine, coarse, bite size, bite sized, colossal
+    # Condition
+    - fresh, frozen, dry, raw, ripe, overripe, unripe, firm, soft, hard, tender, crisp, crispy
+    - crunchy, smooth, chunky, runny, hot, warm, lukewarm, tepid, cold, cool, ice cold, boiling
+    - room temperature, room temp, temperature, leftover, stale, day old, old, young, mature, new
+    - solid, instant, quick, ready, made, pre, cooking, baking, frying, eating, table, wet
+    # Preparation
+    - cut, ground, torn, beaten, broken, split, spun, burnt, dice, julienne, chiffonade, lengthwise
+    - crosswise, lengthways, boneless, skinless, seedless, bone in, on the bone, off the bone
+    - skin on, skin off, shell on, shell off, in shell, in the shell, in their shells, tail on
+    - tail off, head on, sun dried, freeze dried, fire roasted, oven, stone, cold pressed
+    # Quality and source
+    - organic, natural, pure, plain, quality, best, high, low, light, lite, lean, full, mild, sharp
+    - strong, sweet, sour, tart, spicy, savory, savoury, salty, smoky, rich, neutral, basic, simple
+    - low fat, lowfat, full fat, non fat, nonfat, reduced fat, half fat, fat free, sodium, less
+    - lower, semi, homemade, home, store bought, storebought, shop bought, bought, brand, wild
+    - free range, cage free, grass fed, pasture raised, wild caught, grown, local, heirloom, garden
+    - kosher, halal, premium, fancy, grade, classic, original, style of, all purpose, multipurpose
+    - favorite, favourite, choice, kind, type, variety, optional, seasonal, edible, virgin, common
+    - fair trade, fairtrade, deli, easy, super, nice, similar, available, possible, necessary
+    # Colour
+    - white, black, red, green, yellow, brown, golden, gold, pink, purple, blue, grey, gray, dark
+    - pale, rainbow, color, colour, clear, bright
+    # Origin
+    - American, British, English, Irish, Scottish, French, Italian, Spanish, Greek, German, Dutch
+    - Mexican, Indian, Chinese, Japanese, Korean, Thai, Vietnamese, Asian, European, Mediterranean
+    - Turkish, Persian, Hungarian, Moroccan, African, Australian, Canadian, California, Sicilian
+    - Atlantic, Pacific, Alaskan, Norwegian, Belgian, Brazilian, Jamaican, Middle Eastern
+    # Pieces
+    - flesh, kernel, top, tip, end, frond, floret, shaving, shred, sliver, curl, ribbon, segment
+    - section, matchstick, baton, coin, thumb, core, pit, crown
+    # Words of recipe notes
+    - taste, garnish, serve, note, ingredient, below, above, follows, step, use, need, dusting
+    - greasing, brushing, drizzling, dipping, rolling, decoration, decorating, finishing
+    # Equipment and figures of speech
+    - butter knife, bread knife, cheese grater, meat thermometer, meat mallet, meat grinder
+    - meat tenderizer, meat pounder, candy thermometer, egg beater, egg whisk, egg cup, fish slice
+    - fish spatula, pastry brush, pastry cutter, pastry blender, pastry wheel, pastry scraper
+    - pizza cutter, pizza wheel, pizza stone, pizza peel, pizza pan, pizza oven, pizza steel
+    - cookie sheet, cookie cutter, cookie scoop, biscuit cutter, ice cream scoop, ice cream maker
+    - ice cream machine, cake pan, cake tin, cake stand, cake tester, cake plate, cake board
+    - muffin pan, muffin tin, muffin tray, muffin cup, cupcake pan, loaf pan, loaf tin, bread pan
+    - bread machine, bread maker, pie plate, pie dish, pie pan, pie tin, tart pan, tart tin
+    - waffle iron, waffle maker, pasta machine, pasta maker, dough hook, dough scraper, nut milk bag
+    - jelly roll pan, swiss roll tin, sandwich bag, sandwich tin, wine glass, cocktail shaker
+    - soup pot, soup bowl, soup spoon, salad spinner, tortilla press, potato masher, rice cooker

@@ -1,0 +1,59 @@
+# A qualifier changes the tags of its own food only. It stands before the food unless `position`
+# says otherwise. `cancelsTags` are removed; `weakensTags` become brand-dependent.
+qualifiers:
+  - terms: vegan, vegan friendly, plant based, plant
+    cancelsTags: [meat, fish, shellfish, dairy, eggs, honey]
+  - terms: vegetarian, vegetarian friendly, meatless, meat free
+    cancelsTags: [meat, fish, shellfish]
+  - terms: no chicken, no beef, chickenless, beefless, rennet free, gelatin free, gelatine free
+    cancelsTags: [meat]
+  - terms: fish free, fishless, anchovy free
+    cancelsTags: [fish]
+  - terms: shellfish free
+    cancelsTags: [shellfish]
+  - terms: dairy free, dairyfree, non dairy, nondairy, milk free
+    cancelsTags: [dairy]
+  - terms: egg free, eggless
+    cancelsTags: [eggs]
+  - terms: gluten free, glutenfree, gf, grain free
+    cancelsTags: [gluten]
+  - terms: gluten and dairy free, dairy and gluten free
+    cancelsTags: [gluten, dairy]
+  - terms: egg and dairy free, dairy and egg free
+    cancelsTags: [dairy, eggs]
+  # A "nut-free" label does not always cover peanuts.
+  - terms: nut free
+    cancelsTags: [nuts]
+    weakensTags: [peanuts]
+  - terms: tree nut free
+    cancelsTags: [nuts]
+  - terms: peanut free
+    cancelsTags: [peanuts]
+  - terms: soy free, soya free
+    cancelsTags: [soy]
+  - terms: sesame free
+    cancelsTags: [sesame]
+  - terms: >-
+      alcohol free, non alcoholic, nonalcoholic, non alcohol, zero proof, zero alcohol,
+      dealcoholized, dealcoholised
+    cancelsTags: [alcohol]
+  # These products may still have rye, barley or a dusting of flour.
+  - terms: wheat free, flourless
+    weakensTags: [gluten]
+  # Imitations often keep some of the original: egg white, casein, pollock.
+  - terms: imitation, mock, faux, fake, artificial
+    weakensTags: [meat, shellfish, dairy, eggs, honey, alcohol, nuts]
+  - terms: >-
+      substitute, alternative, replacer, replacement, analog, analogue, style, flavor, flavour,
+      flavored, flavoured, flavoring, flavouring
+    position: after
+    weakensTags:
+      [gluten, dairy, eggs, nuts, peanuts, soy, sesame, fish, shellfish, alcohol, meat, honey]
+
+# What a product that is made without a tag may hold in its place.
+substituteTags:
+  dairy: [soy, nuts]
+  eggs: [soy]
+  meat: [soy, gluten]
+  fish: [soy, gluten]
+  shellfish: [soy, gluten, fish]

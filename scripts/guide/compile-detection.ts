@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { tagSchema } from '@domain/diet/tags';
+import {
+  detectionRulesSchema,
+  keywordKindSchema,
+  qualifierSchema,
+  type DetectionRules,
+} from '@domain/guide/detection-rules-schema';
+import { getPhraseKey } from '@domain/guide/tokenize';
+
+import { termListSchema } from './compile-foods';
+import { parseMergedFiles, type ContentFile, type ReportError } from './content-files';
+
+const DIRECTORY = 'detection';
+const keyListSchema = termListSchema.transform((terms) => terms.map(getPhraseKey));
+const tagListSchema = z.array(tagSchema).default([]);
+
+const qualifierSourceSchema = z
+  .strictObject({
+    terms: keyListSchema,
+    position: qualifierSchema.shape.position.default('before'),
+    cancelsTags: tagListSchema,
+    weakensTags: tagListSchema,
+  })
+  .transform(({ terms, ...fields }) => ({ termKeys: terms, ...fields }));
+
+const ambiguousTermsSourceSchema = z
+  .strictObject({ terms: keyListSchema, ownerTags: tagListSchema })
+  .transform(({ terms, ownerTags }) => ({ termKeys: terms, ownerTags }));
+
+const detectionSourceSchema = z
+  .strictObject({
+    qualifiers: z.array(qualifierSourceSchema),
+    substituteTags: detectionRulesSchema.shape.substituteTags,
+    keywords: z.record(
+      keywordKindSchema,
+      z.array(keyListSchema).transform((keyLists) => keyLists.flat()),
+    ),
+    ambiguousTerms: z.array(ambiguousTermsSourceSchema),
+    vagueTerms: keyListSchema,
+    unelidedTerms: keyListSchema,
+  })
+  .transform(({ vagueTerms, unelidedTerms, ...fields }) => ({
+    ...fields,
+    vagueTermKeys: vagueTerms,
+    unelidedTermKeys: unelidedTerms,
+  }));
+
+export function compileDetectionRules(
+  files: readonly ContentFile[],
+  reportError: ReportError,
+): DetectionRules | null {
+  const rules = parseMergedFiles(files, DIRECTORY, detectionSourceSchema, reportError);
+  if (!rules) return null;
+  const qualifierKeys = rules.qualifiers.flatMap((qualifier) => qualifier.termKeys);
+  const seenKeys = new Set<string>();
+  for (const key of [...Object.values(rules.keywords).flat(), ...qualifierKeys]) {
+    if (seenKeys.has(key)) reportError(DIRECTORY, `duplicate keyword or qualifier "${key}"`);
+    seenKeys.add(key);
+  }
+  return rules;
+}

@@ -1,0 +1,49 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+import type { Food } from '@domain/guide/guide-schema';
+import { getRangeKey, type ScanContext } from '@domain/guide/scan-context';
+
+import type { Phrase } from './split-phrases';
+
+/** True when `variety` is a kind of `food`: gouda is a cheese. */
+export function isVarietyOf(variety: Food, food: Food): boolean {
+  return variety === food || (variety.genericTerms ?? []).some((term) => food.terms.includes(term));
+}
+
+/** True when the guide knows the head noun: "garlic" does not vouch for "garlic skordalia". */
+export function isPhraseRecognized(phrase: Phrase, context: ScanContext): boolean {
+  if (phrase.lastUnknownIndex === -1) return true;
+  const head = phrase.matches.at(-1);
+  if (!head || phrase.lastUnknownIndex > head.startIndex) return false;
+  return !context.lexicon.vagueTermKeys.has(getRangeKey(context, head));
+}
+
+function hasFormAfter(head: FoodMatch, phrase: Phrase, context: ScanContext): boolean {
+  return context.keywords
+    .slice(head.endIndex, phrase.endIndex)
+    .some((keyword) => keyword?.value.kind === 'form');
+}
+
+/** Returns the one food that two adjacent foods name, or null when they name a third. */
+function resolveCompound(modifier: FoodMatch, head: FoodMatch): FoodMatch | null {
+  if (isVarietyOf(modifier.food, head.food)) return modifier;
+  const { tags } = modifier.food;
+  const isSameKind = tags.length > 0 && tags.every((tag) => head.food.tags.includes(tag));
+  return isSameKind ? head : null;
+}
+
+/**
+ * Returns the food that `phrase` names. "Gouda cheese" names gouda and "venison chorizo" names
+ * chorizo, but "salmon crackers" and "kefir powder" name no food of the guide.
+ */
+export function resolvePhrase(phrase: Phrase, context: ScanContext): FoodMatch | null {
+  const head = phrase.matches.at(-1);
+  if (!head || !isPhraseRecognized(phrase, context) || hasFormAfter(head, phrase, context)) {
+    return null;
+  }
+  return phrase.matches
+    .slice(0, -1)
+    .reduceRight<FoodMatch | null>(
+      (match, modifier) => match && resolveCompound(modifier, match),
+      head,
+    );
+}

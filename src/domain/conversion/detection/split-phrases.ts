@@ -1,0 +1,84 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+import type { Keyword } from '@domain/guide/lexicon';
+import type { TokenRange } from '@domain/guide/phrase-trie';
+import { indexByToken, type ScanContext } from '@domain/guide/scan-context';
+import { isNumberToken } from '@domain/guide/tokenize';
+import { findUnit } from '@domain/measurement/units';
+
+/** A run of words between punctuation and linking words such as "or", "with" and "for". */
+export interface Phrase extends TokenRange {
+  /** The kind of the word that introduces the phrase. A slash counts as "or". */
+  link: Keyword['kind'] | null;
+  /** The punctuation before the phrase and its linking word. */
+  punctuation: string;
+  isParenthesized: boolean;
+  matches: FoodMatch[];
+  /** The token index of the last word that the guide does not know, or -1. */
+  lastUnknownIndex: number;
+  hasNumber: boolean;
+}
+
+const LINK_KINDS: ReadonlySet<Keyword['kind']> = new Set([
+  'alternative',
+  'addition',
+  'example',
+  'possessive',
+  'purpose',
+  'remark',
+]);
+/** Participles and adverbs, but not "seed", "seaweed", "jelly" or "lily". */
+const MODIFIER_ENDING = /(?:..[^e]ed|(?:[deghkmnprst]|[au]l)ly)$/;
+const OPENING_BRACKET = /[([][^)\]]*$/;
+const CLOSING_BRACKET = /[)\]]/;
+
+/** True for a word that does not change what the food beside it is: "large", "cups", "diced". */
+export function isDescriptor(tokenIndex: number, context: ScanContext): boolean {
+  const key = context.tokens[tokenIndex]?.key ?? '';
+  return context.keywords[tokenIndex]?.value.kind === 'descriptor' || findUnit(key) !== null;
+}
+
+function createPhrase(startIndex: number, punctuation: string, previous?: Phrase): Phrase {
+  const isStillParenthesized = previous?.isParenthesized && !CLOSING_BRACKET.test(punctuation);
+  return {
+    startIndex,
+    endIndex: startIndex,
+    link: punctuation === '/' ? 'alternative' : null,
+    punctuation,
+    isParenthesized: isStillParenthesized || OPENING_BRACKET.test(punctuation),
+    matches: [],
+    lastUnknownIndex: -1,
+    hasNumber: false,
+  };
+}
+
+export function splitPhrases(matches: readonly FoodMatch[], context: ScanContext): Phrase[] {
+  const matchesByToken = indexByToken(matches);
+  let phrase = createPhrase(0, '');
+  const phrases = [phrase];
+  context.tokens.forEach((token, tokenIndex) => {
+    if (tokenIndex < phrase.endIndex) return;
+    const match = matchesByToken[tokenIndex];
+    const keyword = match ? undefined : context.keywords[tokenIndex];
+    const link = keyword && LINK_KINDS.has(keyword.value.kind) ? keyword : null;
+    if (link?.startIndex === tokenIndex || token.punctuation !== '') {
+      phrase = createPhrase(tokenIndex, token.punctuation, phrase);
+      phrases.push(phrase);
+    }
+    phrase.endIndex = match?.endIndex ?? tokenIndex + 1;
+    if (match) {
+      phrase.matches.push(match);
+    } else if (link) {
+      phrase.link = link.value.kind;
+      phrase.startIndex = phrase.endIndex;
+    } else if (isNumberToken(token)) {
+      phrase.hasNumber = true;
+    } else if (!keyword && !MODIFIER_ENDING.test(token.key) && !findUnit(token.key)) {
+      phrase.lastUnknownIndex = tokenIndex;
+    }
+  });
+  return phrases;
+}
+
+export function hasContent(phrase: Phrase): boolean {
+  return phrase.matches.length > 0 || phrase.lastUnknownIndex !== -1;
+}

@@ -1,0 +1,89 @@
+import type { Qualifier } from './detection-rules-schema';
+import { addTags, subtractTags, weakenTags, type FoodSpan } from './food-span';
+import { getKeywordBefore, indexByToken, isJoined, type ScanContext } from './scan-context';
+import { isNumberToken } from './tokenize';
+
+/** The most tokens between a qualifier and its food: "gluten-free 1:1 all-purpose baking flour". */
+const MAX_QUALIFIER_DISTANCE = 6;
+
+function applyQualifier(span: FoodSpan, qualifier: Qualifier, context: ScanContext): FoodSpan {
+  const qualifiedSpan = weakenTags(
+    {
+      ...span,
+      tags: subtractTags(span.tags, qualifier.cancelsTags),
+      possibleTags: subtractTags(span.possibleTags, qualifier.cancelsTags),
+    },
+    qualifier.weakensTags,
+  );
+  const substituteTags = subtractTags(span.tags, qualifiedSpan.tags).flatMap(
+    (tag) => context.lexicon.substituteTags[tag] ?? [],
+  );
+  return addTags(qualifiedSpan, [], subtractTags(substituteTags, qualifier.cancelsTags));
+}
+
+/** A comma ends a noun phrase, except between qualifiers: "gluten-free, dairy-free bread". */
+function isInSamePhrase(context: ScanContext, tokenIndex: number): boolean {
+  if (isJoined(context, tokenIndex)) return true;
+  return (
+    context.tokens[tokenIndex]?.punctuation === ',' &&
+    context.keywords[tokenIndex]?.value.kind === 'qualifier' &&
+    context.keywords[tokenIndex - 1]?.value.kind === 'qualifier'
+  );
+}
+
+/**
+ * Reads leftward from the food across descriptors. A qualifier beyond another food may belong to
+ * that food alone ("vegan butter cookies"), so it only puts this one's tags in doubt.
+ */
+function applyLeadingQualifiers(
+  span: FoodSpan,
+  spansByToken: readonly (FoodSpan | undefined)[],
+  context: ScanContext,
+): FoodSpan {
+  const minIndex = Math.max(0, span.startIndex - MAX_QUALIFIER_DISTANCE);
+  let result = span;
+  let hasCrossedFood = false;
+  let tokenIndex = span.startIndex - 1;
+  while (tokenIndex >= minIndex && isInSamePhrase(context, tokenIndex + 1)) {
+    const keyword = context.keywords[tokenIndex];
+    const token = context.tokens[tokenIndex];
+    if (keyword?.value.kind === 'qualifier' && keyword.value.qualifier.position === 'before') {
+      if (getKeywordBefore(context, keyword)?.kind === 'negationBefore') break;
+      const { qualifier } = keyword.value;
+      result = hasCrossedFood
+        ? addTags(applyQualifier(result, qualifier, context), [], result.tags)
+        : { ...applyQualifier(result, qualifier, context), startIndex: keyword.startIndex };
+      tokenIndex = keyword.startIndex;
+    } else if (keyword?.value.kind !== 'descriptor' && !(token && isNumberToken(token))) {
+      if (!spansByToken[tokenIndex]) break;
+      hasCrossedFood = true;
+    }
+    tokenIndex -= 1;
+  }
+  return result;
+}
+
+/**
+ * Applies "substitute" or "-style" after a food, and a qualifier that is all the rest of the text:
+ * "pasta (gluten-free)", but not "pasta (gluten-free if needed)".
+ */
+function applyTrailingQualifier(span: FoodSpan, context: ScanContext): FoodSpan {
+  const keyword = context.keywords[span.endIndex];
+  if (keyword?.value.kind !== 'qualifier') return span;
+  const { qualifier } = keyword.value;
+  if (qualifier.position === 'before') {
+    const isLastPhrase = keyword.endIndex === context.tokens.length;
+    return isLastPhrase ? applyQualifier(span, qualifier, context) : span;
+  }
+  if (!isJoined(context, span.endIndex)) return span;
+  return { ...applyQualifier(span, qualifier, context), endIndex: keyword.endIndex };
+}
+
+/** Changes each span's tags as its qualifiers say, and extends its range over them. */
+export function applyQualifiers(spans: FoodSpan[], context: ScanContext): FoodSpan[] {
+  if (!context.keywords.some((keyword) => keyword?.value.kind === 'qualifier')) return spans;
+  const spansByToken = indexByToken(spans);
+  return spans.map((span) =>
+    applyTrailingQualifier(applyLeadingQualifiers(span, spansByToken, context), context),
+  );
+}
