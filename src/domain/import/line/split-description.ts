@@ -26,6 +26,8 @@ const BOUNDARY = new RegExp(
   'gi',
 );
 
+const REMARK = new RegExp(`^(?:${NOTE_OPENER}|into|or|room temperature)(?![a-z])`, 'i');
+
 const NOT_A_FOOD = `(?!(?:[a-z]*[^e ]{2}ed|[a-z]+ly|cut|torn|about|more|less|${NOTE_OPENER}|to|as|at|with|any|either|fresh|whole)\\b)`;
 const LIST_ITEM = `${NOT_A_FOOD}[^ ,;()]+(?: [^ ,;()]+)?`;
 /** The rest of "chicken, beef or vegetable stock", which names stock and not chicken. */
@@ -77,4 +79,9 @@ export function splitDescription(description: string): Description {
   const text = trimPunctuation(description);
   const nameEnd = findNameEnd(text);
   return { name: text.slice(0, nameEnd).trim(), notes: splitNotes(text.slice(nameEnd)) };
+}
+
+/** True when `text` starts with a remark on a food, such as "finely chopped", and not with a food. */
+export function isRemark(text: string): boolean {
+  return REMARK.test(text);
 }

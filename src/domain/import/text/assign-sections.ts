@@ -1,0 +1,122 @@
+import { isHeading } from './classify-line';
+import type { ContextLine } from './mark-list-items';
+import { countWords } from './sentence-patterns';
+
+/** `preamble` and `notes` are the text above and below the recipe, which is not imported. */
+type Section = 'preamble' | 'ingredients' | 'steps' | 'notes';
+
+export interface SectionLine extends ContextLine {
+  section: Section;
+}
+
+interface ReaderState {
+  section: Section;
+  /** True when a heading opened `section`, so that leaving it needs stronger evidence. */
+  isExplicit: boolean;
+  hasSteps: boolean;
+  isAfterSubheading: boolean;
+  /** The section that the next ingredients or steps heading opens. */
+  upcomingSection: Section | null;
+}
+
+const SECTION_BY_HEADING: Partial<Record<ContextLine['kind'], Section>> = {
+  'ingredients-heading': 'ingredients',
+  'steps-heading': 'steps',
+  'notes-heading': 'notes',
+};
+
+const NUTRIENT =
+  '(?:[a-z]+ )?(?:fat|saturates|carb(?:ohydrate)?s?|protein|fib(?:er|re)|sugars?|salt|sodium|cholesterol|potassium|calcium|iron)';
+const NUTRIENT_AMOUNT = String.raw`[\d.,]+ ?m?g`;
+const NUTRITION_FACT = new RegExp(
+  `^(?:${NUTRIENT}:? ${NUTRIENT_AMOUNT}\\b|${NUTRIENT_AMOUNT} ${NUTRIENT}$)`,
+  'i',
+);
+const MAX_LONE_NAME_WORD_COUNT = 2;
+
+function getSectionAfterPreamble(line: ContextLine, state: ReaderState): Section {
+  if (state.upcomingSection === 'ingredients') return 'preamble';
+  const isLoneName =
+    line.kind === 'phrase' &&
+    (line.marker === 'bullet' || countWords(line.text) <= MAX_LONE_NAME_WORD_COUNT);
+  return line.isListItem || (isLoneName && !/^(?:\(|by )/i.test(line.text))
+    ? 'ingredients'
+    : 'preamble';
+}
+
+function getSectionAfterIngredients(line: ContextLine, state: ReaderState): Section {
+  if (line.isListItem || state.upcomingSection === 'steps') return 'ingredients';
+  if (line.kind === 'instruction' || line.marker === 'number') return 'steps';
+  return line.kind === 'phrase' || (line.marker === 'bullet' && !line.isBlockStart)
+    ? 'ingredients'
+    : 'steps';
+}
+
+function getSectionAfterSteps(line: ContextLine, state: ReaderState): Section {
+  if (line.marker === 'number') return 'steps';
+  if (state.isExplicit)
+    return state.isAfterSubheading && line.isInAmountList ? 'ingredients' : 'steps';
+  const isBulletedFood = line.isListItem && line.marker === 'bullet' && line.kind === 'phrase';
+  return line.isInAmountList || isBulletedFood ? 'ingredients' : 'steps';
+}
+
+function getSectionAfterNotes(line: ContextLine, state: ReaderState): Section {
+  if (state.upcomingSection === 'ingredients' && !state.hasSteps) return 'notes';
+  const isNewList =
+    state.isAfterSubheading || (line.isBlockStart && (line.kind === 'measured' || !state.hasSteps));
+  if (isNewList && line.isInAmountList && !NUTRITION_FACT.test(line.text)) return 'ingredients';
+  const areStepsPending = !state.hasSteps && state.upcomingSection === null;
+  return areStepsPending && line.kind === 'instruction' ? 'steps' : 'notes';
+}
+
+const TRANSITIONS: Record<Section, (line: ContextLine, state: ReaderState) => Section> = {
+  preamble: getSectionAfterPreamble,
+  ingredients: getSectionAfterIngredients,
+  steps: getSectionAfterSteps,
+  notes: getSectionAfterNotes,
+};
+
+function listUpcomingSections(lines: readonly ContextLine[]): (Section | null)[] {
+  let upcomingSection: Section | null = null;
+  return [...lines]
+    .reverse()
+    .map(({ kind }) => {
+      const section = SECTION_BY_HEADING[kind];
+      if (section === 'ingredients' || section === 'steps') upcomingSection = section;
+      return upcomingSection;
+    })
+    .reverse();
+}
+
+function getSection(
+  line: ContextLine,
+  previousLine: ContextLine | undefined,
+  state: ReaderState,
+): Section {
+  if (isHeading(line) || line.kind === 'metadata')
+    return SECTION_BY_HEADING[line.kind] ?? state.section;
+  const isFirstUnderHeading = previousLine !== undefined && previousLine.kind in SECTION_BY_HEADING;
+  return isFirstUnderHeading ? state.section : TRANSITIONS[state.section](line, state);
+}
+
+/** Reads from top to bottom and says which section of the recipe each line is in. */
+export function assignSections(lines: readonly ContextLine[]): SectionLine[] {
+  const upcomingSections = listUpcomingSections(lines);
+  const state: ReaderState = {
+    section: 'preamble',
+    isExplicit: false,
+    hasSteps: false,
+    isAfterSubheading: false,
+    upcomingSection: null,
+  };
+  return lines.map((line, index) => {
+    state.upcomingSection = upcomingSections[index] ?? null;
+    const section = getSection(line, lines[index - 1], state);
+    state.isExplicit =
+      line.kind in SECTION_BY_HEADING || (state.isExplicit && section === state.section);
+    state.section = section;
+    state.hasSteps ||= section === 'steps';
+    state.isAfterSubheading = line.kind === 'subheading';
+    return { ...line, section };
+  });
+}

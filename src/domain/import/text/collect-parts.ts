@@ -1,0 +1,65 @@
+import type { GroupText, StepText } from '../build-recipe-body';
+import type { SectionLine } from './assign-sections';
+import { isHeading } from './classify-line';
+
+/** An ingredient or a step with the subheadings directly above it. */
+interface Entry {
+  line: SectionLine;
+  headings: string[];
+}
+
+function removeColon(text: string): string {
+  return text.replace(/ ?:$/, '');
+}
+
+/** A subheading with nothing under it is kept as an entry, because it may name a food. */
+function listEntries(lines: readonly SectionLine[]): Entry[] {
+  const entries: Entry[] = [];
+  const pendingHeadings: SectionLine[] = [];
+  const flushHeadings = (): void => {
+    for (const line of pendingHeadings.splice(0)) entries.push({ line, headings: [] });
+  };
+  for (const line of lines) {
+    if (line.kind === 'subheading') pendingHeadings.push(line);
+    else if (isHeading(line)) flushHeadings();
+    else if (line.kind !== 'metadata') {
+      entries.push({
+        line,
+        headings: pendingHeadings.splice(0).map(({ text }) => removeColon(text)),
+      });
+    }
+  }
+  flushHeadings();
+  return entries;
+}
+
+function collectGroups(entries: readonly Entry[]): GroupText[] {
+  const groups: GroupText[] = [];
+  for (const { line, headings } of entries) {
+    const group = groups.at(-1);
+    if (group && headings.length === 0) group.lines.push(line.text);
+    else groups.push({ name: headings.join(': '), lines: [line.text] });
+  }
+  return groups;
+}
+
+/** A note between two steps is kept as a step. The notes after the last step are not imported. */
+function collectSteps(entries: readonly Entry[]): StepText[] {
+  const stepCount =
+    entries.map(({ line }) => line.kind === 'note' && line.marker !== 'number').lastIndexOf(false) +
+    1;
+  return entries
+    .slice(0, stepCount)
+    .map(({ line, headings }) => ({ text: line.text, sectionTitle: headings.join(': ') || null }));
+}
+
+export function collectParts(lines: readonly SectionLine[]): {
+  groups: GroupText[];
+  steps: StepText[];
+} {
+  const entries = listEntries(lines);
+  return {
+    groups: collectGroups(entries.filter(({ line }) => line.section === 'ingredients')),
+    steps: collectSteps(entries.filter(({ line }) => line.section === 'steps')),
+  };
+}
