@@ -37,7 +37,6 @@
       gelatin, cherry jello, cherry jell-o, jelly cubes, jelly crystals
     - aspic
     - animal rennet, calf rennet
-    - carmine, cochineal
     - pepsin
     - terms: collagen, collagen powder, collagen peptides
       possibleTags: [fish]
@@ -55,4 +54,3 @@
     - carrageenan, kappa carrageenan
     - vegan gelatin, vege-gel, vegetarian gelatin
     - vegetable rennet, microbial rennet, vegetarian rennet
-    - gellan gum

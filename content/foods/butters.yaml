@@ -1,6 +1,6 @@
 - tags: [dairy]
   gramsPerCup: 227
-  unitGrams: { stick: 113, knob: 15, pat: 5 }
+  unitGrams: { stick: 113, knob: 15 }
   foods:
     - butter, unsalted butter, salted butter, sweet butter, sweet cream butter, cultured butter,
       european butter, european-style butter, irish butter, grass-fed butter, dairy butter, whipped
@@ -13,8 +13,6 @@
       tags: [dairy, honey]
     - terms: brandy butter, rum butter, hard sauce
       tags: [dairy, alcohol]
-    - terms: beurre manié
-      tags: [dairy, gluten]
     - terms:
         margarine, oleo, oleomargarine, stork, blue bonnet, country crock, smart balance, buttery
         spread, baking spread, sunflower spread, olive oil spread, vegetable oil spread, butter
@@ -29,7 +27,5 @@
 
 - possibleTags: [dairy]
   foods:
-    - terms: butter extract, butter flavoring, butter flavouring
-      possibleTags: [dairy, alcohol]
     - terms: butter-flavored shortening, butter flavor crisco, butter-flavored crisco
       possibleTags: [dairy, soy]

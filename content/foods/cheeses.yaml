@@ -13,6 +13,9 @@
       cheese, mature cheddar, mature cheddar cheese, white cheddar, white cheddar cheese,
       extra-sharp cheddar, extra-sharp cheddar cheese, smoked cheddar, smoked cheddar cheese, tasty
       cheese, cathedral city
+    - vegetarian cheddar
+    - terms: vegetarian blue cheese
+      gramsPerCup: 135
     - terms: swiss cheese, baby swiss
       genericTerms: [cheese, swiss]
 
@@ -308,7 +311,7 @@
   gramsPerCup: 140
   unitGrams: { log: 113 }
   foods:
-    - goat cheese, goat's cheese, goat milk cheese, goat's milk cheese, chèvre, chèvre cheese
+    - goat cheese, goat milk cheese, chèvre, chèvre cheese
     - bûcheron, bûcheron cheese
     - crottin, crottin cheese
     - humboldt fog, humboldt fog cheese
@@ -361,8 +364,8 @@
     - terms: urda, urda cheese
       gramsPerCup: 246
     - cottage cheese, small-curd cottage cheese, large-curd cottage cheese
-    - farmer cheese, farmer's cheese, curd cheese, pot cheese, tvorog, tvorog cheese, twaróg, twaróg
-      cheese, túró, túró cheese
+    - farmer cheese, curd cheese, pot cheese, tvorog, tvorog cheese, twaróg, twaróg cheese, túró,
+      túró cheese
     - quark, quark cheese, topfen, topfen cheese
     - fromage blanc, fromage frais
     - petit-suisse, petit-suisse cheese
@@ -401,7 +404,7 @@
     - cancoillotte
     - harzer
     - cheese spread, cheez whiz, easy cheese
-    - nacho cheese, nacho cheese sauce, queso dip
+    - nacho cheese
     - terms: pimento cheese
       possibleTags: [eggs]
     - terms: beer cheese

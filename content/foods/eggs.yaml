@@ -1,9 +1,7 @@
 - tags: [eggs]
   gramsPerCup: 243
   foods:
-    - terms:
-        egg, whole egg, hen egg, hen's egg, chicken egg, free-range egg, brown egg, pasteurized egg,
-        huevo
+    - terms: egg, whole egg, hen egg, chicken egg, free-range egg, brown egg, pasteurized egg, huevo
       pieceGrams: 50
     - terms: egg yolk, yolk
       pieceGrams: 18
@@ -11,7 +9,8 @@
     - terms: egg white, liquid egg white, albumen
       pieceGrams: 33
       genericTerms: [whites, egg]
-    - liquid egg, egg beaters, liquid egg substitute
+    - terms: liquid egg, egg beaters, liquid egg substitute
+      pieceGrams: 50
     - terms: egg wash, eggwash
       possibleTags: [dairy]
       genericTerms: [egg]
@@ -26,7 +25,7 @@
   genericTerms: [egg]
   foods:
     - duck egg
-    - quail egg, quail's egg
+    - quail egg
     - goose egg
     - century egg, thousand-year egg
     - salted egg, salted duck egg, salted egg yolk

@@ -5,10 +5,10 @@
   foods:
     - milk, whole milk, skim milk, skimmed milk, semi-skimmed milk, low-fat milk, lowfat milk,
       nonfat milk, non-fat milk, fat-free milk, reduced-fat milk, full-fat milk, full-cream milk,
-      cow's milk, cow milk, dairy milk, raw milk, uht milk, homogenized milk, toned milk,
-      lactose-free milk, lactaid, fairlife, leche, doodh
-    - goat milk, goat's milk
-    - sheep milk, sheep's milk, ewe's milk
+      cow milk, dairy milk, raw milk, uht milk, homogenized milk, toned milk, lactose-free milk,
+      lactaid, fairlife, leche, doodh
+    - goat milk
+    - sheep milk, ewe's milk
     - buffalo milk
     - camel milk
     - chocolate milk
@@ -54,7 +54,7 @@
         cream, single cream, light cream, pouring cream, table cream, cooking cream, fresh cream,
         coffee cream, sweet cream, dairy cream, all-purpose cream, media crema, malai, elmlea
       genericTerms: []
-    - terms: half-and-half, half & half, half n half, half-and-half cream, half & half cream, half cream
+    - terms: half-and-half, half n half, half-and-half cream, half cream
       gramsPerCup: 242
     - terms: coffee creamer, creamer, coffee mate, coffee whitener
       possibleTags: [soy]

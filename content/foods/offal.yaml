@@ -1,10 +1,9 @@
 - tags: [meat]
   foods:
-    - liver, chicken liver, beef liver, calf liver, calf's liver, calves liver, lamb liver, lamb's
-      liver, pork liver, duck liver, goose liver, turkey liver
+    - liver, chicken liver, beef liver, calf liver, lamb liver, pork liver, duck liver, goose liver,
+      turkey liver
     - foie gras
-    - beef kidney, ox kidney, lamb kidney, lamb's kidney, veal kidney, pork kidney, pig's kidney,
-      steak and kidney
+    - beef kidney, ox kidney, lamb kidney, veal kidney, pork kidney, pig's kidney, steak and kidney
     - beef heart, ox heart, chicken heart, lamb heart, duck heart
     - beef tongue, ox tongue, lamb tongue, lengua
     - tripe, honeycomb tripe, beef tripe
@@ -13,8 +12,8 @@
     - giblets
     - offal, organ meat
     - chitterlings, chitlins
-    - trotter, pig's feet, pig feet, pork feet
-    - pig ear, pig's ear
+    - trotter, pig feet, pork feet
+    - pig ear
     - pig tail
     - chicken feet
     - beef tendon

@@ -98,7 +98,7 @@
 - possibleTags: [soy, nuts]
   genericTerms: [butter]
   gramsPerCup: 227
-  unitGrams: { stick: 113, knob: 15, pat: 5 }
+  unitGrams: { stick: 113, knob: 15 }
   foods:
     - vegan butter, plant butter, plant-based butter, dairy-free butter, non-dairy butter, nondairy
       butter, vegan margarine, vegan spread, dairy-free margarine, dairy-free spread, vegan buttery
@@ -110,6 +110,9 @@
     - terms: soy yogurt, soya yogurt, soy yoghurt, soya yoghurt
       tags: [soy]
     - coconut yogurt, coconut yoghurt, coconut milk yogurt
+    - greek-style coconut yogurt
+    - terms: greek-style soy yogurt
+      tags: [soy]
     - terms: almond yogurt, almond milk yogurt
       tags: [nuts]
     - terms: cashew yogurt, cashew milk yogurt
@@ -167,5 +170,6 @@
   foods:
     - vegan ice cream, dairy-free ice cream, non-dairy ice cream, plant-based ice cream, vegan
       vanilla ice cream, dairy-free vanilla ice cream
+    - vegan chocolate ice cream
     - terms: coconut ice cream, coconut milk ice cream
       possibleTags: [dairy, eggs]

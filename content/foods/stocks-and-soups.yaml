@@ -45,7 +45,10 @@
       tags: [fish]
     - terms: dashi, dashi stock, dashi broth, awase dashi, bonito stock, katsuo dashi
       tags: [fish]
-    - terms: kombu dashi, kombu stock, kombu broth, kelp stock, kelp broth, vegan dashi
+    - terms: kombu dashi
+      possibleTags: [fish]
+      genericTerms: [dashi, broth, stock]
+    - terms: kombu stock, kombu broth, kelp stock, kelp broth, vegan dashi
       genericTerms: [dashi, broth, stock]
     - terms: shiitake dashi
       genericTerms: [dashi, broth, stock]
@@ -88,13 +91,18 @@
         stock cube
       tags: [meat]
       pieceGrams: 4
-    - vegetable bouillon, vegetable bouillon powder, vegetable bouillon paste, vegetable stock
-      powder, vegetable stock concentrate, vegetable base
-    - mushroom bouillon, mushroom bouillon powder
+    - terms:
+        vegetable bouillon, vegetable bouillon powder, vegetable bouillon paste, vegetable stock
+        powder, vegetable stock concentrate, vegetable base
+      possibleTags: [gluten, soy, dairy]
+    - terms: mushroom bouillon, mushroom bouillon powder
+      possibleTags: [gluten, soy, dairy]
     - terms: vegetable bouillon cube, vegetable stock cube, veg stock cube, vegetable stock pot
       pieceGrams: 4
+      possibleTags: [gluten, soy, dairy]
     - terms: mushroom bouillon cube, mushroom stock cube
       pieceGrams: 4
+      possibleTags: [gluten, soy, dairy]
     - terms:
         bouillon, bouillon powder, bouillon granules, stock powder, stock concentrate, soup base,
         better than bouillon

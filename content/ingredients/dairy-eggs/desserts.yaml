@@ -1,0 +1,87 @@
+- id: ice-cream
+  name: Ice cream
+  emoji: 🍨
+  foods: [ice cream, gelato, frozen yogurt, frozen custard]
+  basis: 1 cup
+  options:
+    - id: ice-cream-vegan
+      name: Vegan ice cream
+      components: [1 cup vegan ice cream]
+      prep:
+        - Let it soften for 5 minutes before scooping.
+      tradeoffs: Creamy, with a hint of its oat, soy, nut or coconut base.
+      limits: It freezes harder and melts faster.
+      verbSets: [melting]
+    - id: ice-cream-banana
+      name: Blended frozen banana
+      components: [2 banana]
+      prep:
+        - Slice and freeze the banana.
+        - Blend until smooth just before you need it.
+      tradeoffs: Like soft serve, and it tastes of banana.
+      limits: It turns icy if refrozen, so it is no use in an ice cream cake.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: blended banana
+          addPrepStep: Slice and freeze {banana}. Blend until smooth just before you need it.
+
+- id: chocolate-ice-cream
+  name: Chocolate ice cream
+  emoji: 🍨
+  foods: [chocolate ice cream]
+  basis: 1 cup
+  options:
+    - id: chocolate-ice-cream-vegan
+      name: Vegan chocolate ice cream
+      components: [1 cup vegan chocolate ice cream]
+      prep:
+        - Let it soften for 5 minutes before scooping.
+      tradeoffs: Very close, since cocoa hides the base.
+      limits: Many brands are made with nuts or soy.
+      verbSets: [melting]
+      rewrite: vegan ice cream
+    - id: chocolate-ice-cream-banana
+      name: Frozen banana and cocoa
+      components: [2 banana, 1 tbsp cocoa powder]
+      prep:
+        - Slice and freeze the banana.
+        - Blend with the cocoa powder until smooth.
+      tradeoffs: Soft and fudgy, with a banana flavor.
+      limits: Serve it at once. It turns icy if refrozen.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: blended banana
+          addPrepStep: Slice and freeze {banana}. Blend with {cocoa powder} until smooth.
+
+- id: custard
+  name: Custard
+  emoji: 🍮
+  foods: [custard, egg custard]
+  basis: 1 cup
+  options:
+    - id: custard-soy
+      name: Soy milk vanilla sauce
+      components: [1 cup soy milk, 1 tbsp cornstarch, 2 tbsp sugar, 1/2 tsp vanilla extract]
+      prep:
+        - Whisk the cornstarch and the sugar into the soy milk.
+        - Simmer for 2 minutes, stirring, then add the vanilla extract.
+      tradeoffs: Smooth and pourable, but paler and lighter.
+      limits: Double the cornstarch for a trifle layer.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vanilla sauce
+          addPrepStep:
+            Whisk {cornstarch} and {sugar} into {soy milk}. Simmer for 2 minutes, stirring, then
+            add {vanilla extract}.
+    - id: custard-coconut
+      name: Coconut and maple sauce
+      components: [1 cup coconut milk, 1 tbsp cornstarch, 2 tbsp maple syrup]
+      prep:
+        - Whisk the cornstarch and the maple syrup into the coconut milk.
+        - Simmer for 2 minutes, stirring.
+      tradeoffs: Rich, with a clear coconut flavor.
+      limits: It stiffens in the fridge, so whisk it before serving.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: coconut sauce
+          addPrepStep: Whisk {cornstarch} and {maple syrup} into {coconut milk}. Simmer for 2 minutes, stirring.

@@ -1,0 +1,318 @@
+- id: cheese
+  name: Cheese
+  emoji: 🧀
+  foods: [cheese]
+  basis: 1 cup
+  options:
+    - id: cheese-vegan
+      name: Vegan cheese
+      components: [1 cup vegan cheese]
+      prep:
+        - Choose a kind made for melting.
+        - Cover the dish for part of the cooking to help it melt.
+      tradeoffs: Creamy when hot, with less stretch.
+      limits: It browns little and firms quickly as it cools.
+      verbSets: [grating, melting]
+    - id: cheese-yeast
+      name: Nutritional yeast
+      components: [1/4 cup nutritional yeast]
+      prep:
+        - Stir it into sauces and fillings with a pinch of salt.
+      tradeoffs: A cheesy taste with none of the bulk.
+      limits: It does not melt or bind, so it cannot hold a quesadilla together.
+      convertible: false
+
+- id: cheddar
+  name: Cheddar
+  emoji: 🧀
+  foods:
+    [
+      cheddar,
+      colby,
+      colby jack,
+      cheddar jack,
+      red leicester,
+      double gloucester,
+      wensleydale,
+      caerphilly,
+      cheshire cheese,
+      lancashire cheese,
+      sage derby,
+      dubliner,
+      longhorn,
+      hoop cheese,
+      cantal,
+      mimolette,
+      coolea,
+      dunlop,
+      cornish yarg,
+      lincolnshire poacher,
+      cotswold cheese,
+      marble cheese,
+      red windsor,
+      salers,
+      laguiole,
+    ]
+  basis: 1 cup
+  options:
+    - id: cheddar-vegan
+      name: Vegan cheddar
+      components: [1 cup vegan cheddar]
+      prep:
+        - Grate it finely.
+        - Melt it over low heat or under a lid.
+      tradeoffs: A similar color and saltiness, with less bite.
+      limits: It melts more slowly and hardly browns.
+      verbSets: [grating, melting]
+    - id: cheddar-yeast
+      name: Nutritional yeast
+      components: [1/4 cup nutritional yeast]
+      prep:
+        - Whisk it into a sauce, soup or dough.
+        - Add salt and a little mustard to taste.
+      tradeoffs: A sharp, cheesy taste without the fat.
+      limits: It does not melt or thicken, so it is no use as a layer or topping.
+      convertible: false
+    - id: cheddar-cashew
+      name: Cashew sauce
+      components: [1/2 cup cashews, 1/2 cup water, 3 tbsp nutritional yeast, 1/2 tsp salt]
+      prep:
+        - Cover the cashews with boiling water for 20 minutes, then drain.
+        - Blend with the water, the nutritional yeast and the salt.
+      tradeoffs: Rich and creamy on pasta, nachos and vegetables.
+      limits: It is a sauce, so pour it instead of sprinkling. It does not stretch.
+      convertible: false
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: cashew sauce
+          addPrepStep:
+            Cover {cashews} with boiling water for 20 minutes, then drain. Blend with {water},
+            {nutritional yeast} and {salt}.
+    - id: cheddar-gouda
+      name: Gouda
+      components: [1 cup Gouda]
+      prep:
+        - Choose a young one for melting.
+      tradeoffs: Sweeter and milder.
+      limits: Aged Gouda melts poorly.
+      verbSets: [grating, melting]
+
+- id: mozzarella
+  name: Mozzarella
+  emoji: 🧀
+  foods: [mozzarella, bocconcini, string cheese, oaxaca, sulguni, akkawi]
+  basis: 1 cup
+  options:
+    - id: mozzarella-vegan
+      name: Vegan mozzarella
+      components: [1 cup vegan mozzarella]
+      prep:
+        - Use shreds for baking and a soft ball for salads.
+      tradeoffs: Mild and creamy, with less stretch.
+      limits: It dries out before it browns, so keep it in contact with the sauce.
+      verbSets: [grating, melting, shredding]
+    - id: mozzarella-tapioca
+      name: Stretchy tapioca sauce
+      components:
+        [3/4 cup coconut milk, 2 tbsp tapioca starch, 1 tbsp nutritional yeast, 1/2 tsp salt]
+      prep:
+        - Whisk the coconut milk, the tapioca starch, the nutritional yeast and the salt in a pan.
+        - Stir over medium heat for about 5 minutes, until stretchy.
+      tradeoffs: Gooey on pizza and baked pasta, with a hint of coconut.
+      limits: Spoon it on. It cannot be sliced, grated or served cold.
+      convertible: false
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: tapioca sauce
+          addPrepStep:
+            Whisk {coconut milk}, {tapioca starch}, {nutritional yeast} and {salt} in a pan. Stir
+            over medium heat for about 5 minutes, until stretchy.
+    - id: mozzarella-provolone
+      name: Provolone
+      components: [1 cup provolone]
+      prep:
+        - Choose a mild one.
+      tradeoffs: Stretches well, with a stronger flavor.
+      limits: Too firm for a caprese salad.
+      verbSets: [grating, melting, shredding]
+
+- id: provolone
+  name: Provolone
+  emoji: 🧀
+  foods: [provolone, provola, scamorza, caciocavallo]
+  basis: 4 oz
+  options:
+    - id: provolone-vegan
+      name: Vegan mozzarella
+      components: [4 oz vegan mozzarella]
+      prep:
+        - Slice it thinly and melt it under a lid.
+      tradeoffs: Milder and softer.
+      limits: It lacks the bite of an aged provolone.
+      verbSets: [grating, melting]
+    - id: provolone-mozzarella
+      name: Low-moisture mozzarella
+      components: [4 oz low-moisture mozzarella]
+      prep:
+        - Slice or grate it cold.
+      tradeoffs: The same stretch, with less flavor.
+      limits: Fresh mozzarella is too wet for sandwiches.
+      verbSets: [grating, melting]
+      rewrite: mozzarella
+
+- id: monterey-jack
+  name: Monterey Jack
+  emoji: 🧀
+  foods: [monterey jack, pepper jack, chihuahua, asadero, queso quesadilla]
+  basis: 1 cup
+  options:
+    - id: monterey-jack-vegan
+      name: Vegan cheese
+      components: [1 cup vegan cheese]
+      prep:
+        - Choose mild shreds.
+        - Add chopped jalapeño in place of pepper Jack.
+      tradeoffs: Creamy but less gooey.
+      limits: It needs a lid or foil to melt fully.
+      verbSets: [grating, melting, shredding]
+    - id: monterey-jack-avocado
+      name: Avocado
+      components: ['3/4 cup avocado, diced']
+      prep:
+        - Salt it lightly and add it after cooking.
+      tradeoffs: Cool and creamy on tacos, chili and enchiladas.
+      limits: It does not melt, and turns bitter if baked for long.
+      convertible: false
+    - id: monterey-jack-cheddar
+      name: Mild cheddar
+      components: [1 cup mild cheddar]
+      prep:
+        - Grate it from the block.
+      tradeoffs: A little sharper.
+      limits: It turns oily at high heat.
+      verbSets: [grating, melting, shredding]
+
+- id: gouda
+  name: Gouda, fontina and other mild cheeses
+  emoji: 🧀
+  foods:
+    [
+      gouda,
+      muenster,
+      havarti,
+      edam,
+      fontina,
+      fontal,
+      brick cheese,
+      butterkäse,
+      tilsit,
+      esrom,
+      danbo,
+      port salut,
+      saint-paulin,
+      bel paese,
+      kashkaval,
+      kasseri,
+      kasar,
+      mahón,
+      tetilla,
+      oka,
+      leyden,
+      beemster,
+      västerbotten,
+      herrgård,
+      prästost,
+      nøkkelost,
+      maribo,
+      samsø,
+      queijo prato,
+      são jorge,
+      arzúa-ulloa,
+      san simón,
+      teleme,
+      toma,
+      bergkäse,
+    ]
+  basis: 1 cup
+  options:
+    - id: gouda-vegan
+      name: Vegan cheese
+      components: [1 cup vegan cheese]
+      prep:
+        - Choose a mild or smoked block and grate it finely.
+      tradeoffs: Less buttery, with a softer melt.
+      limits: Sauces can turn gluey if boiled.
+      verbSets: [grating, melting, shredding]
+    - id: gouda-jack
+      name: Monterey Jack
+      components: [1 cup Monterey Jack]
+      prep:
+        - Grate it cold.
+      tradeoffs: Melts just as smoothly, with a plainer taste.
+      limits: It cannot match a smoked or aged cheese.
+      verbSets: [grating, melting, shredding]
+
+- id: swiss-cheese
+  name: Swiss cheese and Gruyère
+  emoji: 🧀
+  foods:
+    [
+      swiss cheese,
+      gruyère,
+      emmental,
+      raclette,
+      appenzeller,
+      tomme,
+      tête de moine,
+      vacherin fribourgeois,
+      montasio,
+      jarlsberg,
+      maasdam,
+      comté,
+      beaufort,
+      abondance,
+      morbier,
+    ]
+  basis: 1 cup
+  options:
+    - id: swiss-cheese-vegetarian
+      name: Vegetarian cheddar
+      components: [1 cup vegetarian cheddar]
+      prep:
+        - Choose a mature white one made with microbial rennet.
+      tradeoffs: Browns well in gratins and quiche. Sharper and less nutty.
+      limits: It can turn grainy in fondue.
+      verbSets: [grating, melting, shredding]
+    - id: swiss-cheese-vegan
+      name: Vegan cheese
+      components: [1 cup vegan cheese]
+      prep:
+        - Choose a Swiss-style or smoked kind.
+        - Grate it finely.
+      tradeoffs: Creamy, without the nutty depth.
+      limits: It will not form a brown crust or make a true fondue.
+      verbSets: [grating, melting, shredding]
+
+- id: american-cheese
+  name: American cheese
+  emoji: 🧀
+  foods: [american cheese]
+  basis: 4 oz
+  options:
+    - id: american-cheese-vegan
+      name: Vegan cheddar
+      components: [4 oz vegan cheddar]
+      prep:
+        - Use slices for burgers.
+        - Cover the pan to melt them.
+      tradeoffs: A similar mild, salty taste.
+      limits: It melts more slowly.
+      verbSets: [melting, grating]
+    - id: american-cheese-colby
+      name: Colby
+      components: [4 oz Colby]
+      prep:
+        - Slice it thinly and melt it over low heat.
+      tradeoffs: A fuller flavor and a less silky melt.
+      limits: Dips can separate as they stand.
+      verbSets: [melting, grating]

@@ -1,0 +1,259 @@
+- id: pork-shoulder
+  name: Pork shoulder
+  emoji: 🍖
+  foods: [pork shoulder]
+  roleSet: meat
+  basis: 1 lb
+  options:
+    - id: pork-shoulder-jackfruit
+      name: Young jackfruit
+      components: ['12 oz young jackfruit, drained']
+      prep:
+        - Rinse it and squeeze it dry.
+        - Simmer it in the sauce, pull it apart and crisp it in a hot oven.
+      tradeoffs: Looks and shreds like pulled pork, but is much leaner.
+      limits: It needs about 40 minutes, not hours, and some oil in place of the fat.
+      convertible: false
+      rewrite: jackfruit
+    - id: pork-shoulder-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      prep:
+        - Shred the stems with a fork.
+        - Toss with oil and the spices, then roast.
+      tradeoffs: Chewy strands with crisp edges.
+      limits: They are done in about 25 minutes. Add the sauce afterward.
+      convertible: false
+    - id: pork-shoulder-chicken
+      name: Chicken thighs
+      components: [1 lb chicken thighs]
+      prep:
+        - Use boneless thighs.
+      tradeoffs: Juicy and easy to shred, with a milder taste.
+      limits: They take about a third of the time and must reach 165°F (74°C).
+      convertible: false
+      rewrite: chicken
+
+- id: pulled-pork
+  name: Pulled pork
+  emoji: 🍖
+  foods: [pulled pork]
+  basis: 1 cup
+  options:
+    - id: pulled-pork-jackfruit
+      name: Young jackfruit
+      components: ['1 cup young jackfruit, drained', 2 tsp olive oil]
+      prep:
+        - Squeeze the young jackfruit dry and pull it apart.
+        - Fry in the olive oil until the edges brown.
+      tradeoffs: Soft strands that carry barbecue sauce well.
+      limits: Bland without a sauce, and low in protein.
+      stepRules:
+        - verbSets: [ordinary, shredding, searing]
+          rewrite: jackfruit
+          addPrepStep:
+            Squeeze {young jackfruit} dry and pull it apart. Fry in {olive oil} until the edges
+            brown.
+    - id: pulled-pork-chicken
+      name: Shredded chicken
+      components: [1 cup shredded chicken]
+      prep:
+        - Use leg meat and moisten it with sauce.
+      tradeoffs: Lighter and less smoky.
+      limits: It dries out if reheated for long.
+      verbSets: [shredding, searing]
+      rewrite: chicken
+
+- id: pork
+  name: Pork
+  emoji: 🥩
+  foods: [pork, pork loin]
+  roleSet: meat
+  basis: 1 lb
+  options:
+    - id: pork-tofu
+      name: Extra-firm tofu
+      components: [1 lb extra-firm tofu]
+      roles: [pieces, ground]
+      prep:
+        - Press it for 15 minutes, cut it up and fry until golden.
+      tradeoffs: Good with sweet, sour or spicy sauces. Softer than pork.
+      limits: It cannot replace a roast.
+      verbSets: [searing]
+      rewrite: tofu
+    - id: pork-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [pieces, shredded]
+      prep:
+        - Slice or shred them, then sear in a hot pan.
+      tradeoffs: Springy and savory.
+      limits: They shrink and have little protein.
+      verbSets: [searing, shredding]
+    - id: pork-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [shaped, ground]
+      prep:
+        - Use the soft, raw-style kind.
+      tradeoffs: Juicy in dumplings and meatballs.
+      limits: Only for dishes in which the pork is ground.
+      verbSets: [searing, shaping]
+    - id: pork-chicken
+      name: Chicken thighs
+      components: [1 lb chicken thighs]
+      prep:
+        - Use boneless thighs, cut the same way.
+      tradeoffs: Just as juicy, and milder.
+      limits: Chicken must reach 165°F (74°C), which is hotter than pork.
+      convertible: false
+      rewrite: chicken
+
+- id: pork-chops
+  name: Pork chops
+  emoji: 🥩
+  foods: [pork chop]
+  basis: 1 lb
+  options:
+    - id: pork-chops-tofu
+      name: Tofu steaks
+      components: ['1 lb extra-firm tofu, cut into thick slabs']
+      prep:
+        - Press it for 15 minutes and score both sides.
+      tradeoffs: Takes a glaze or a crumb coating well.
+      limits: It cannot be pounded or stuffed.
+      verbSets: [searing]
+      rewrite: tofu
+    - id: pork-chops-cauliflower
+      name: Cauliflower steaks
+      components: ['1 lb cauliflower, cut into thick slices']
+      prep:
+        - Slice through the core.
+        - Brown both sides, then cover until tender.
+      tradeoffs: Sweet and nutty with a pan sauce.
+      limits: Less filling, and fragile to turn.
+      verbSets: [searing]
+    - id: pork-chops-chicken
+      name: Chicken breast
+      components: [1 lb chicken breast]
+      prep:
+        - Pound it to the thickness of a chop.
+      tradeoffs: Just as lean, and milder.
+      limits: Chicken must reach 165°F (74°C), which is hotter than pork.
+      convertible: false
+      rewrite: chicken
+
+- id: pork-tenderloin
+  name: Pork tenderloin
+  emoji: 🥩
+  foods: [pork tenderloin]
+  roleSet: meat
+  basis: 1 lb
+  options:
+    - id: pork-tenderloin-tofu
+      name: Extra-firm tofu
+      components: [1 lb extra-firm tofu]
+      roles: [pieces, whole-cut]
+      prep:
+        - Press it, score it and rub it with the seasoning.
+      tradeoffs: Roasts and slices neatly under a glaze.
+      limits: The middle stays plain, so serve it with a sauce.
+      verbSets: [searing]
+      rewrite: tofu
+    - id: pork-tenderloin-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [pieces, whole-cut, shredded]
+      prep:
+        - Cut the stems into thick rounds and score them.
+      tradeoffs: Tender medallions that brown well.
+      limits: Too small to stuff or tie.
+      verbSets: [searing, shredding]
+
+- id: pork-belly
+  name: Pork belly
+  emoji: 🥓
+  foods: [pork belly]
+  roleSet: meat
+  basis: 1 lb
+  options:
+    - id: pork-belly-tofu
+      name: Firm tofu
+      components: [1 lb firm tofu]
+      roles: [pieces, whole-cut]
+      prep:
+        - Press it, cut it thickly and fry in oil until golden.
+      tradeoffs: Soaks up a sticky sauce, with much less fat.
+      limits: It makes no crackling and needs only a short simmer.
+      verbSets: [searing]
+      rewrite: tofu
+    - id: pork-belly-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [pieces, whole-cut]
+      prep:
+        - Slice them thickly, score them and fry in plenty of oil.
+      tradeoffs: Juicy, with a springy bite.
+      limits: They give off no fat for the rest of the dish.
+      verbSets: [searing]
+    - id: pork-belly-shoulder
+      name: Pork shoulder
+      components: [1 lb pork shoulder]
+      prep:
+        - Choose a well-marbled piece.
+      tradeoffs: Meatier and less silky.
+      limits: It does not crisp in the same way.
+      verbSets: [searing, slow-cooking, shredding]
+      rewrite: pork
+
+- id: pork-ribs
+  name: Pork ribs
+  emoji: 🍖
+  foods: [pork rib]
+  basis: 1 lb
+  options:
+    - id: pork-ribs-tempeh
+      name: Tempeh
+      components: [8 oz tempeh]
+      prep:
+        - Cut it into thick fingers and steam for 10 minutes.
+        - Add the rub, then bake or grill with the sauce.
+      tradeoffs: Firm and sticky. With no bones, you need half the weight.
+      limits: It needs about 30 minutes, not hours.
+      convertible: false
+    - id: pork-ribs-mushrooms
+      name: King oyster mushrooms
+      components: [12 oz king oyster mushrooms]
+      prep:
+        - Halve and score them.
+        - Add oil and the rub, roast, then glaze.
+      tradeoffs: Juicy and chewy.
+      limits: They are done in about 30 minutes.
+      convertible: false
+
+- id: ham-hock
+  name: Ham hock
+  emoji: 🍖
+  foods: [ham hock]
+  basis: 1
+  options:
+    - id: ham-hock-paprika
+      name: Smoked paprika and oil
+      components: [2 tsp smoked paprika, 2 tbsp olive oil]
+      prep:
+        - Warm the smoked paprika in the olive oil for 30 seconds.
+      tradeoffs: Gives beans, greens and soup their smoky depth.
+      limits: There is no meat to shred, and the pot will need more salt.
+      convertible: false
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: paprika oil
+          addPrepStep: Warm {smoked paprika} in {olive oil} for 30 seconds.
+    - id: ham-hock-bacon
+      name: Bacon
+      components: [4 oz bacon]
+      prep:
+        - Chop and fry it at the start.
+      tradeoffs: Just as smoky, with a thinner broth.
+      limits: There is no bone to take out or meat to shred.
+      convertible: false

@@ -1,0 +1,77 @@
+- id: chicken-bouillon
+  name: Chicken bouillon
+  emoji: 🍲
+  foods: [chicken bouillon]
+  basis: 1 tsp
+  options:
+    - id: chicken-bouillon-vegetable
+      name: Vegetable bouillon
+      components: [1 tsp vegetable bouillon]
+      prep:
+        - Use it the same way.
+      tradeoffs: Just as salty, with more herb flavor.
+      limits: Some brands contain wheat, soy or milk.
+      verbSets: [slow-cooking, melting]
+    - id: chicken-bouillon-yeast
+      name: Nutritional yeast seasoning
+      components: [2 tsp nutritional yeast, 1/4 tsp onion powder, 1/4 tsp salt]
+      prep:
+        - Mix the nutritional yeast, the onion powder and the salt.
+      tradeoffs: Golden and savory.
+      limits: It clouds a clear broth.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: nutritional yeast mixture
+          addPrepStep: Mix {nutritional yeast}, {onion powder} and {salt}.
+
+- id: beef-bouillon
+  name: Beef bouillon
+  emoji: 🍲
+  foods: [beef bouillon]
+  basis: 1 tsp
+  options:
+    - id: beef-bouillon-mushroom
+      name: Mushroom bouillon
+      components: [1 tsp mushroom bouillon]
+      prep:
+        - Use it the same way.
+      tradeoffs: Dark and earthy.
+      limits: Some brands contain wheat or soy.
+      verbSets: [slow-cooking, melting]
+    - id: beef-bouillon-powder
+      name: Mushroom powder and salt
+      components: [1 tsp mushroom powder, 1/4 tsp salt]
+      prep:
+        - Mix the mushroom powder with the salt.
+      tradeoffs: Deep and savory.
+      limits: It does not dissolve fully.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: mushroom powder
+          addPrepStep: Mix {mushroom powder} with {salt}.
+
+- id: stock-cube
+  name: Meat or fish stock cubes
+  emoji: 🍲
+  foods: [chicken bouillon cube, beef bouillon cube, bouillon cube, fish bouillon]
+  basis: 1
+  options:
+    - id: stock-cube-vegetable
+      name: Vegetable stock cube
+      components: [1 vegetable stock cube]
+      prep:
+        - Choose a cube that makes the same amount of broth.
+      tradeoffs: Lighter and a little sweeter.
+      limits: Some brands contain wheat, soy or milk.
+      verbSets: [slow-cooking, melting]
+    - id: stock-cube-yeast
+      name: Nutritional yeast seasoning
+      components: [1 tbsp nutritional yeast, 1/2 tsp onion powder, 1/2 tsp salt]
+      prep:
+        - Mix the nutritional yeast, the onion powder and the salt.
+      tradeoffs: Savory, with a mild cheesy note.
+      limits: It clouds a clear broth and adds no brown color.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: nutritional yeast mixture
+          addPrepStep: Mix {nutritional yeast}, {onion powder} and {salt}.
