@@ -11,8 +11,6 @@
       genericTerms: [butter]
     - terms: honey butter
       tags: [dairy, honey]
-    - terms: brandy butter, rum butter, hard sauce
-      tags: [dairy, alcohol]
     - terms:
         margarine, oleo, oleomargarine, stork, blue bonnet, country crock, smart balance, buttery
         spread, baking spread, sunflower spread, olive oil spread, vegetable oil spread, butter

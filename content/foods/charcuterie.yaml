@@ -156,3 +156,8 @@
   gramsPerCup: 225
   foods:
     - nduja, sobrasada
+
+- tags: [meat, gluten]
+  possibleTags: [dairy, eggs, soy]
+  foods:
+    - sausage roll

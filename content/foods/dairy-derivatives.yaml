@@ -4,6 +4,9 @@
     - casein, caseinate, sodium caseinate, calcium caseinate, casein protein
     - terms: whey protein, whey protein powder, whey protein isolate, whey isolate
       possibleTags: [soy]
+    - terms: protein powder, vanilla protein powder, chocolate protein powder
+      tags: []
+      possibleTags: [dairy, soy, eggs]
     - lactose, milk sugar
     - lactalbumin
     - lactoglobulin

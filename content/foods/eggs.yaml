@@ -46,6 +46,7 @@
     - lysozyme
     - ovomucoid
     - egg lecithin
+    - meringue, meringue nest, meringue shell, meringue cookie
     - terms: omelet, omelette
       possibleTags: [dairy]
     - terms: egg substitute

@@ -9,6 +9,7 @@
     - rice milk, rice drink
     - hemp milk
     - flax milk
+    - tiger nut milk
     - pea milk, pea protein milk
     - coconut milk beverage, carton coconut milk, coconut drink
     - terms: almond milk, almondmilk, vanilla almond milk, almond breeze, almond drink

@@ -44,6 +44,11 @@
     - terms: young jackfruit, jackfruit, green jackfruit, young green jackfruit
       gramsPerCup: 150
       unitGrams: { can: 280 }
+    - pea protein powder, pea protein
+    - hemp protein powder, hemp protein
+    - rice protein powder, rice protein
+    - terms: soy protein powder, soy protein, soy protein isolate
+      tags: [soy]
     - terms: quorn, quorn mince, mycoprotein
       possibleTags: [eggs, dairy, gluten]
 

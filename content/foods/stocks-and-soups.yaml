@@ -64,6 +64,8 @@
       tags: [shellfish]
     - terms: oyster liquor
       tags: [shellfish]
+    - terms: clamato
+      tags: [shellfish]
     - terms: seafood stock, seafood broth
       tags: [shellfish, fish]
     - terms: court bouillon

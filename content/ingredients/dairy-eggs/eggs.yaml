@@ -345,6 +345,27 @@
       limits: It scorches where it pools.
       rewrite: cream
 
+- id: meringue
+  name: Meringues
+  emoji: 🥚
+  foods: [meringue]
+  basis: 4 oz
+  options:
+    - id: meringue-aquafaba
+      name: Aquafaba meringues
+      components: [1/4 cup aquafaba, 1/2 cup sugar, 1/4 tsp cream of tartar]
+      prep:
+        - Whip the aquafaba with the cream of tartar to stiff peaks, then slowly beat in the sugar.
+        - Bake small mounds at 210°F (100°C) for 2 hours and let them cool in the oven.
+      tradeoffs: Crisp and sweet, with no chewy middle.
+      limits: They dissolve quickly under cream or fruit, so assemble at the last minute.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vegan meringue
+          addPrepStep:
+            Whip {aquafaba} with {cream of tartar} to stiff peaks, then slowly beat in {sugar}.
+            Bake small mounds at 210°F (100°C) for 2 hours and let them cool in the oven.
+
 - id: meringue-powder
   name: Meringue powder
   emoji: 🥚

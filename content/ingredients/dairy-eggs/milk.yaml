@@ -271,3 +271,24 @@
       tradeoffs: Richer, with a coconut flavor.
       limits: Many brands add milk protein, listed as caseinate.
       verbSets: [kneading, creaming]
+
+- id: whey-protein
+  name: Whey protein powder
+  emoji: 🥛
+  foods: [whey protein, protein powder]
+  basis: 1 scoop
+  options:
+    - id: whey-protein-pea
+      name: Pea protein powder
+      components: [1 scoop pea protein powder]
+      prep:
+        - Blend it in, and add a splash more liquid.
+      tradeoffs: Thicker and earthier, with about as much protein.
+      limits: It dries out bakes. Some people who react to soy or peanuts react to peas too.
+    - id: whey-protein-rice
+      name: Rice protein powder
+      components: [1 scoop rice protein powder]
+      prep:
+        - Blend it well.
+      tradeoffs: Mild and a little chalky.
+      limits: It settles in thin drinks.
