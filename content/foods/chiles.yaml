@@ -1,9 +1,9 @@
 - genericTerms: [chile, chili, chilli, pepper]
   foods:
-    - terms: jalapeño, jalapeño pepper, jalapeño chile, jalapeño chili, jalapeño chilli
+    - terms: jalapeño, jalapeño pepper, jalapeño chile, jalapeño chili, jalapeño chilli, jalapeño chile pepper
       pieceGrams: 14
       gramsPerCup: 90
-    - terms: serrano, serrano pepper, serrano chile, serrano chili
+    - terms: serrano, serrano pepper, serrano chile, serrano chili, serrano chile pepper
       pieceGrams: 6
       gramsPerCup: 105
     - terms: poblano, poblano pepper, poblano chile

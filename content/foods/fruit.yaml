@@ -1,6 +1,6 @@
 - genericTerms: [fruit]
   foods:
-    - terms: apple, granny smith, granny smith apple, honeycrisp, honeycrisp apple, gala apple, fuji apple, bramley, bramley apple, braeburn, pink lady, golden delicious, cooking apple, eating apple, green apple
+    - terms: apple, granny smith, granny smith apple, honeycrisp, honeycrisp apple, honey crisp apple, gala apple, fuji apple, bramley, bramley apple, braeburn, pink lady, golden delicious, cooking apple, eating apple, green apple
       pieceGrams: 180
       gramsPerCup: 125
     - terms: pear, bosc pear, bartlett pear, anjou pear, conference pear

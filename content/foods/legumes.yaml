@@ -69,3 +69,5 @@
       gramsPerCup: 155
     - terms: soybeans, soy beans, soya beans, black soybeans
       gramsPerCup: 172
+    - terms: fermented black beans, salted black beans, preserved black beans, chinese black beans
+      possibleTags: [gluten]

@@ -56,6 +56,9 @@
       possibleTags: [peanuts]
     - terms: chili oil, chilli oil, chile oil, rayu
       possibleTags: [sesame, soy, peanuts, shellfish]
+    - terms: sesame chili oil, chili sesame oil, hot sesame oil
+      tags: [sesame]
+      possibleTags: [soy]
     - terms: wok oil, stir-fry oil
       possibleTags: [sesame, soy, peanuts]
 

@@ -15,6 +15,8 @@
       gramsPerCup: 150
     - terms: kimchi juice, kimchi brine
       possibleTags: [fish, shellfish, soy, gluten, sesame]
+    - terms: lime pickle, mango pickle, achar
+      possibleTags: [sesame, gluten]
     - terms: sauerkraut
       gramsPerCup: 142
     - terms: roasted red pepper, roasted pepper, piquillo pepper, pimiento, pimento

@@ -23,7 +23,7 @@
       gramsPerCup: 48
     - terms: poultry seasoning
       gramsPerCup: 72
-    - pumpkin pie spice, pumpkin spice
+    - pumpkin pie spice, pumpkin spice, pumpkin pie spice mix, pumpkin pie spice blend
     - apple pie spice
     - mixed spice
     - gingerbread spice
@@ -51,7 +51,7 @@
       possibleTags: [gluten]
     - terms: sambar powder, sambar masala, rasam powder
       possibleTags: [gluten]
-    - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala
+    - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala, chana masala, chole masala, tikka masala spice
       possibleTags: [gluten]
     - terms: taco seasoning, taco seasoning mix, fajita seasoning
       gramsPerCup: 150
@@ -63,25 +63,25 @@
       possibleTags: [gluten, soy]
     - terms: chicken seasoning, chicken salt
       possibleTags: [meat, gluten, soy]
-    - terms: seasoning blend, seasoning mix, all-purpose seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq seasoning
+    - terms: seasoning blend, seasoning mix, all-purpose seasoning, seasoning, herb seasoning, garlic and herb seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq seasoning
       possibleTags: [gluten, soy, sesame, dairy]
-    - terms: za'atar, zatar, za'atar seasoning
+    - terms: za'atar, zatar, za'atar seasoning, za'atar spice, za'atar spice blend, za'atar spice mix
       tags: [sesame]
       possibleTags: [gluten]
-    - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning, everything bagel spice, bagel seasoning
+    - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning, everything bagel spice, everything bagel seasoning mix, everything bagel seasoning blend, bagel seasoning
       tags: [sesame]
       gramsPerCup: 144
     - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice
       tags: [sesame]
     - terms: gomasio, gomashio, sesame salt
       tags: [sesame]
-    - terms: furikake
+    - terms: furikake, furikake seasoning
       tags: [sesame]
       possibleTags: [fish, soy, gluten, eggs, shellfish, dairy]
     - terms: dukkah, duqqa
       tags: [sesame, nuts]
       possibleTags: [peanuts]
-    - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip mix
+    - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing mix, dry ranch dressing, dry ranch
       tags: [dairy]
       possibleTags: [soy, gluten]
       gramsPerCup: 150

@@ -61,3 +61,8 @@
     - tea bag, teabag, tea leaves, chai tea bag
     - matcha, matcha powder, green tea powder
     - hojicha
+
+- tags: [dairy]
+  foods:
+    - latte, cappuccino, flat white, café au lait
+    - milk tea, chai latte

@@ -1,6 +1,6 @@
 - genericTerms: [tomatoes]
   foods:
-    - terms: tomato, fresh tomato, roma tomato, plum tomato, vine tomato, beefsteak tomato, beef tomato, heirloom tomato
+    - terms: tomato, fresh tomato, roma tomato, plum tomato, vine tomato, beefsteak tomato, beef tomato, egg tomato, heirloom tomato
       pieceGrams: 123
       gramsPerCup: 180
     - terms: cherry tomato, grape tomato, baby plum tomato

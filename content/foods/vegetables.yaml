@@ -62,7 +62,7 @@
       gramsPerCup: 130
     - terms: rutabaga, swede
       gramsPerCup: 140
-    - terms: beet, beetroot, golden beet
+    - terms: beet, beetroot, golden beet, candy cane beet
       pieceGrams: 82
       gramsPerCup: 136
     - terms: radish, red radish, watermelon radish

@@ -143,7 +143,7 @@
 - id: chili-oil
   name: Chili oil
   emoji: 🌶️
-  foods: [chili oil]
+  foods: [chili oil, sesame chili oil]
   basis: 1 tbsp
   options:
     - id: chili-oil-homemade

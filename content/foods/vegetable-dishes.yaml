@@ -1,0 +1,29 @@
+# Prepared dishes that hold more than the vegetable in their name.
+- tags: [dairy]
+  possibleTags: [gluten]
+  foods:
+    - creamed spinach, creamed kale, creamed leeks, creamed onions, creamed mushrooms
+    - scalloped potatoes, potato gratin, dauphinoise potatoes
+
+- possibleTags: [dairy]
+  foods:
+    - mashed potatoes, creamed potatoes, whipped potatoes, colcannon
+    - mashed cauliflower, cauliflower mash
+    - glazed carrots, candied yams
+
+- possibleTags: [gluten, dairy, soy]
+  genericTerms: [potatoes]
+  foods:
+    - hash browns, hash brown potatoes
+    - tater tots, potato puffs
+    - french fries, fries, oven chips, sweet potato fries
+
+- possibleTags: [meat, dairy]
+  foods:
+    - roast potatoes
+    - stuffed peppers
+    - stuffed cabbage
+
+- possibleTags: [meat, nuts]
+  foods:
+    - stuffed grape leaves, stuffed vine leaves, dolma, dolmades
