@@ -2,16 +2,19 @@ import { createFailure, createSuccess, type Result } from '@domain/result';
 
 import { buildRecipeBody } from '../build-recipe-body';
 import type { ImportedRecipe } from '../imported-recipe';
-import { recoverGroups } from './groups/recover-groups';
+import { MAX_TEXT_LENGTH } from '../text/parse-recipe-text';
 import { readJsonLdRecipe } from './json-ld/read-json-ld-recipe';
+import { readRows } from './markup/page-rows';
+import type { TextBlock } from './markup/text-blocks';
 import type { PageRecipe } from './page-recipe';
-import { readRows } from './page-rows';
 import { readMicrodataRecipe } from './read-microdata-recipe';
+import { reconcileIngredients } from './reconciliation/reconcile-ingredients';
 import { splitPage } from './split-page';
-import type { TextBlock } from './text-blocks';
 import { readVisibleRecipe } from './visible-text/read-visible-recipe';
 
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
+
+const EMPTY_RECIPE: PageRecipe = { title: '', yieldText: null, groups: [], steps: [] };
 
 /** Reads the recipe of a web page: each part from JSON-LD, else microdata, else visible text. */
 export function extractRecipeFromHtml(
@@ -19,41 +22,54 @@ export function extractRecipeFromHtml(
 ): Result<ImportedRecipe, 'no-recipe' | 'page-too-large'> {
   // A character is at least one byte; the fetcher enforces the exact limit.
   if (html.length > MAX_PAGE_BYTES) return createFailure('page-too-large');
-  const { title, yieldText, groups, steps } = readPageRecipe(html);
-  if (groups.length === 0) return createFailure('no-recipe');
+  const recipe = readPageRecipe(html);
+  const ingredientText = getLineTexts(recipe).join('');
+  if (ingredientText === '') return createFailure('no-recipe');
+  if (ingredientText.length > MAX_TEXT_LENGTH) return createFailure('page-too-large');
   return createSuccess({
-    title,
-    yieldText: formatYield(yieldText),
+    title: recipe.title,
+    yieldText: formatYield(recipe.yieldText),
     sourceUrl: null,
-    body: buildRecipeBody(groups, steps),
+    body: buildRecipeBody(recipe.groups, recipe.steps),
   });
 }
 
 function readPageRecipe(html: string): PageRecipe {
   const { jsonLdTexts, markup } = splitPage(html);
+  // Parsing the whole page costs more than all else, and most pages never need it.
   let pageRows: TextBlock[] | undefined;
   const getPageRows = (): TextBlock[] => (pageRows ??= readRows(markup));
 
-  let recipe = readJsonLdRecipe(jsonLdTexts) ?? {
-    title: '',
-    yieldText: null,
-    groups: [],
-    steps: [],
-  };
+  let recipe = readJsonLdRecipe(jsonLdTexts) ?? EMPTY_RECIPE;
   if (!isComplete(recipe)) recipe = fillMissingParts(recipe, readMicrodataRecipe(getPageRows()));
-  recipe = { ...recipe, groups: recoverGroups(recipe.groups, markup, getPageRows) };
-  return isComplete(recipe) ? recipe : fillMissingParts(recipe, readVisibleRecipe(getPageRows()));
+  recipe = { ...recipe, groups: reconcileIngredients(recipe.groups, markup, getPageRows) };
+  if (isComplete(recipe)) return recipe;
+
+  const filledRecipe = fillMissingParts(recipe, readVisibleRecipe(getPageRows()));
+  // Amounts without steps may be a product label or a price list, so alone they make no recipe.
+  return filledRecipe.steps.length > 0 ? filledRecipe : { ...filledRecipe, groups: recipe.groups };
 }
 
-function isComplete({ title, groups, steps }: PageRecipe): boolean {
-  return title !== '' && groups.length > 0 && steps.length > 0;
+function getLineTexts({ groups }: PageRecipe): string[] {
+  return groups.flatMap((group) => group.lines);
+}
+
+/** A single line is often the whole list with its line breaks lost. */
+function hasIngredientList(recipe: PageRecipe): boolean {
+  return getLineTexts(recipe).length > 1;
+}
+
+function isComplete(recipe: PageRecipe): boolean {
+  return recipe.title !== '' && hasIngredientList(recipe) && recipe.steps.length > 0;
 }
 
 function fillMissingParts(recipe: PageRecipe, fallback: PageRecipe): PageRecipe {
+  const hasBetterList =
+    recipe.groups.length === 0 || (!hasIngredientList(recipe) && hasIngredientList(fallback));
   return {
     title: recipe.title || fallback.title,
     yieldText: recipe.yieldText ?? fallback.yieldText,
-    groups: recipe.groups.length > 0 ? recipe.groups : fallback.groups,
+    groups: hasBetterList ? fallback.groups : recipe.groups,
     steps: recipe.steps.length > 0 ? recipe.steps : fallback.steps,
   };
 }

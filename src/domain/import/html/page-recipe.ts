@@ -1,26 +1,12 @@
-import {
-  INGREDIENTS_HEADING,
-  removeListMarker,
-  STEP_NUMBER,
-  STEPS_HEADING,
-} from './section-wording';
-
-export interface PageGroup {
-  name: string;
-  lines: string[];
-}
-
-export interface PageStep {
-  text: string;
-  sectionTitle: string | null;
-}
+import type { GroupText, StepText } from '../build-recipe-body';
+import { removeBullet } from '../line/clean-line';
 
 /** What one reader (JSON-LD, microdata or visible text) found. Any part may be empty. */
 export interface PageRecipe {
   title: string;
   yieldText: string | null;
-  groups: PageGroup[];
-  steps: PageStep[];
+  groups: GroupText[];
+  steps: StepText[];
 }
 
 /** An entry of an ingredient list or of a list of steps, or a heading within it. */
@@ -29,34 +15,52 @@ export interface ListEntry {
   isHeading: boolean;
 }
 
+const LIST_TITLE = /^(?:ingredients|instructions|directions|method|preparation|steps|recipe):?$/i;
+/** "Step 2", "2." or "2)" before a step's text, but not the start of "2.5 cups" or "2 hours". */
+const STEP_NUMBER = /^(?:step ?\d{1,2}\b ?[.:)–-]?|\d{1,2}[.)](?!\d)|\d{1,2}$) ?/i;
+
 /** A heading with no line under it may be an ingredient set in bold, so it stays as a line. */
-export function buildGroups(entries: readonly ListEntry[]): PageGroup[] {
-  const groups: PageGroup[] = [{ name: '', lines: [] }];
-  const cleanEntries = entries
-    .map((entry) => ({ ...entry, text: removeListMarker(entry.text) }))
-    .filter(({ text }) => text && !INGREDIENTS_HEADING.test(text));
-  for (const [index, { text, isHeading }] of cleanEntries.entries()) {
-    const hasLines = cleanEntries[index + 1]?.isHeading === false;
-    if (isHeading && hasLines) groups.push({ name: cleanHeading(text), lines: [] });
+export function buildGroups(rawEntries: readonly ListEntry[]): GroupText[] {
+  const entries = cleanEntries(rawEntries, removeBullet);
+  const groups: GroupText[] = [{ name: '', lines: [] }];
+  for (const [index, { text, isHeading }] of entries.entries()) {
+    const hasLines = entries[index + 1]?.isHeading === false;
+    if (isHeading && hasLines) groups.push({ name: removeColon(text), lines: [] });
     else groups.at(-1)?.lines.push(text);
   }
   return groups.filter((group) => group.lines.length > 0);
 }
 
-export function buildSteps(entries: readonly ListEntry[]): PageStep[] {
-  const cleanEntries = entries
-    .map((entry) => ({ ...entry, text: removeListMarker(entry.text).replace(STEP_NUMBER, '') }))
-    .filter(({ text }) => text && !STEPS_HEADING.test(text));
-  return cleanEntries.flatMap(({ text, isHeading }, index) => {
-    if (isHeading) return [];
-    const previousEntry = cleanEntries[index - 1];
-    return {
-      text,
-      sectionTitle: previousEntry?.isHeading ? cleanHeading(previousEntry.text) : null,
-    };
-  });
+/** Consecutive headings make one title, and a final heading stays as a step: no text is lost. */
+export function buildSteps(rawEntries: readonly ListEntry[]): StepText[] {
+  const entries = cleanEntries(rawEntries, (text) => removeBullet(text).replace(STEP_NUMBER, ''));
+  const steps: StepText[] = [];
+  const headings: string[] = [];
+  for (const [index, { text, isHeading }] of entries.entries()) {
+    if (isHeading && index < entries.length - 1) headings.push(removeColon(text));
+    else steps.push({ text, sectionTitle: headings.splice(0).join(': ') || null });
+  }
+  return removeBareNumbers(steps);
 }
 
-function cleanHeading(text: string): string {
+/** A number without punctuation is a step's number only when every step has its own. */
+function removeBareNumbers(steps: StepText[]): StepText[] {
+  const isNumbered =
+    steps.length > 1 && steps.every(({ text }, index) => text.startsWith(`${index + 1} `));
+  return isNumbered
+    ? steps.map((step) => ({ ...step, text: step.text.replace(/^\d+ /, '') }))
+    : steps;
+}
+
+function cleanEntries(
+  entries: readonly ListEntry[],
+  cleanText: (text: string) => string,
+): ListEntry[] {
+  return entries
+    .map(({ text, isHeading }) => ({ text: cleanText(text), isHeading }))
+    .filter(({ text }) => text && !LIST_TITLE.test(text));
+}
+
+function removeColon(text: string): string {
   return text.replace(/ ?:$/, '');
 }

@@ -1,7 +1,7 @@
-import type { RecipePart } from './page-element';
+import type { RecipePart } from './markup/page-element';
 import { buildGroups, buildSteps, type PageRecipe } from './page-recipe';
-import { isHeadingRow } from './page-rows';
-import type { TextBlock } from './text-blocks';
+import { isHeadingRow } from './markup/row-features';
+import type { TextBlock } from './markup/text-blocks';
 
 /** Reads the rows that schema.org `itemprop` attributes mark as parts of a recipe. */
 export function readMicrodataRecipe(rows: readonly TextBlock[]): PageRecipe {

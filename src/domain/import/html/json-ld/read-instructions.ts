@@ -9,6 +9,7 @@ import {
 } from './json-values';
 
 const SECTION_HEADING = /^[^.\d]{1,50}:$/;
+const BREAK_WITHIN_SENTENCE = /([^.!:])\n(?=[a-z(]|\d+[^\d.)])/g;
 /** The space before "2. Bake" where a sentence has just ended. */
 const NUMBERED_STEP_BOUNDARY = /(?<=[a-z)][.!]) ?(?=\d{1,2}[.)] \p{Lu})/u;
 
@@ -30,6 +31,9 @@ function readEntries(item: unknown): ListEntry[] {
 
 function readTextEntries(value: unknown): ListEntry[] {
   return getTextLines(value)
+    .join('\n')
+    .replace(BREAK_WITHIN_SENTENCE, '$1 ')
+    .split('\n')
     .flatMap((line) => (/^1[.)] /.test(line) ? line.split(NUMBERED_STEP_BOUNDARY) : line))
     .map((text) => ({ text, isHeading: SECTION_HEADING.test(text) }));
 }

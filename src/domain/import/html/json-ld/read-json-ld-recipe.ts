@@ -1,3 +1,4 @@
+import { isLoneAmount } from '../../lone-amount';
 import { buildGroups, type ListEntry, type PageRecipe } from '../page-recipe';
 import {
   flattenValues,
@@ -55,9 +56,14 @@ function readYield(value: unknown): string | null {
 
 function readIngredients(value: unknown): ListEntry[] {
   const items = flattenValues(value, (node) => node.itemListElement).map(readIngredientItem);
-  // In a list, a line break within an item is only formatting. In a lone string it separates items.
-  const texts = items.length === 1 ? items.flat() : items.map((lines) => lines.join(' '));
+  const texts = items.length === 1 ? items.flat() : items.flatMap(joinItemLines);
   return texts.map((text) => ({ text, isHeading: GROUP_HEADING.test(text) }));
+}
+
+/** A line break within an item is only formatting, unless a second quantity follows one. */
+function joinItemLines(lines: string[]): string[] {
+  const hasSecondQuantity = lines.slice(1).some((line) => /^[\d¼-¾]\S* \S+ \S/.test(line));
+  return hasSecondQuantity && !isLoneAmount(lines[0] ?? '') ? lines : [lines.join(' ')];
 }
 
 /** An item is text, or a PropertyValue with the quantity, unit and name apart. */

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-import { collapseWhitespace } from './collapse-whitespace';
+import { normalizeSpaces } from '../../line/clean-line';
 import { createElement, ROOT_ELEMENT, type PageElement } from './page-element';
 
 /** A run of text that a browser shows on a line or in a paragraph of its own. */
@@ -46,7 +46,8 @@ export function readTextBlocks(markup: string): TextBlock[] {
     onopentag(name, attributes) {
       openElement = createElement(name, attributes, openElement);
       if (openElement.isBlock) openBlock = null;
-      if (name === 'sup') appendText(' '); // "1<sup>1</sup>/<sub>2</sub>" is 1 1/2, not 11/2.
+      // "1<sup>1</sup>/<sub>2</sub>" is 1 1/2, not 11/2.
+      if (name === 'sup') appendText(' ');
       if (name === 'meta' && openElement.isBlock) appendText(attributes.content ?? '');
     },
     ontext: appendText,
@@ -57,6 +58,6 @@ export function readTextBlocks(markup: string): TextBlock[] {
     },
   }).end(markup);
 
-  for (const block of blocks) block.text = collapseWhitespace(block.text);
+  for (const block of blocks) block.text = normalizeSpaces(block.text);
   return blocks.filter((block) => block.text);
 }

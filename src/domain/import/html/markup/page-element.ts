@@ -78,7 +78,10 @@ export function createElement(
     parent,
     depth: parent.depth + 1,
     isBlock: BLOCK_TAGS.has(name) || declaredPart !== null,
-    isIgnored: parent.isIgnored || IGNORED_TAGS.has(name) || SCREEN_READER_CLASS.test(className),
+    isIgnored:
+      parent.isIgnored ||
+      IGNORED_TAGS.has(name) ||
+      (name === 'span' && SCREEN_READER_CLASS.test(className)),
     isControl: parent.isControl || CONTROL_TAGS.has(name),
     isEmphasized: parent.isEmphasized || EMPHASIS_TAGS.has(name),
     headingLevel: HEADING_LEVELS.get(name) ?? parent.headingLevel,

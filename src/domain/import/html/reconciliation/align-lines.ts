@@ -6,9 +6,9 @@ interface Match {
   previous: Match | null;
 }
 
-export interface Alignment {
-  /** For each line, the index of the row that shows it. */
-  rowIndexes: (number | null)[];
+interface Alignment {
+  /** The index of the line that each matched row shows, by ascending row index. */
+  lineIndexByRow: Map<number, number>;
   /** From 0 to 1; 1 when consecutive rows show every line word for word. */
   quality: number;
 }
@@ -46,10 +46,10 @@ export function alignLines(lines: readonly string[], rowTexts: readonly string[]
     }
   }
 
-  const rowIndexes: (number | null)[] = lines.map(() => null);
+  const pairs: [number, number][] = [];
   for (let match = bestChain; match; match = match.previous)
-    rowIndexes[match.lineIndex] = match.rowIndex;
-  return { rowIndexes, quality: (bestChain?.score ?? 0) / lines.length };
+    pairs.unshift([match.rowIndex, match.lineIndex]);
+  return { lineIndexByRow: new Map(pairs), quality: (bestChain?.score ?? 0) / lines.length };
 }
 
 /** Returns the distinct lowercase words and numbers of `text`. */

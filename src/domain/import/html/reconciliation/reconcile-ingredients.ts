@@ -1,0 +1,54 @@
+import type { GroupText } from '../../build-recipe-body';
+import { readRows } from '../markup/page-rows';
+import type { TextBlock } from '../markup/text-blocks';
+import { buildGroups } from '../page-recipe';
+import { readIngredientList } from '../visible-text/read-ingredient-list';
+import { alignLines } from './align-lines';
+import { locateIngredientRegion } from './locate-ingredient-region';
+import { mergeLists, type AlignedEntry } from './merge-lists';
+
+interface VisibleList {
+  entries: AlignedEntry[];
+  quality: number;
+  /** True when the list reaches an end of the rows, so that it may continue beyond them. */
+  isAtEdge: boolean;
+}
+
+/** Alignment costs lines × rows, so a limit on lines keeps it linear in the size of the page. */
+const MAX_LINE_COUNT = 120;
+const MIN_REGION_QUALITY = 0.7;
+const MIN_PAGE_QUALITY = 0.4;
+const EDGE_ROW_COUNT = 2;
+
+/**
+ * Checks structured ingredients against the list that the page shows, which has the group
+ * headings and sometimes lines or quantities that the structured data lacks.
+ */
+export function reconcileIngredients(
+  groups: GroupText[],
+  markup: string,
+  getPageRows: () => TextBlock[],
+): GroupText[] {
+  const lines = groups.flatMap((group) => group.lines);
+  if (lines.length < 2 || lines.length > MAX_LINE_COUNT) return groups;
+
+  let list = findVisibleList(lines, readRows(locateIngredientRegion(markup, lines)));
+  if (list.quality < MIN_REGION_QUALITY || list.isAtEdge)
+    list = findVisibleList(lines, getPageRows());
+  return list.quality < MIN_PAGE_QUALITY ? groups : buildGroups(mergeLists(groups, list.entries));
+}
+
+function findVisibleList(lines: readonly string[], rows: readonly TextBlock[]): VisibleList {
+  const { lineIndexByRow, quality } = alignLines(
+    lines,
+    rows.map((row) => row.text),
+  );
+  const entries = readIngredientList(rows, [...lineIndexByRow.keys()]).map((entry) => ({
+    ...entry,
+    lineIndex: lineIndexByRow.get(entry.rowIndex) ?? null,
+  }));
+  const isAtEdge = entries.some(
+    ({ rowIndex }) => rowIndex < EDGE_ROW_COUNT || rowIndex >= rows.length - EDGE_ROW_COUNT,
+  );
+  return { entries, quality, isAtEdge };
+}

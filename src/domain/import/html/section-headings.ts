@@ -1,0 +1,27 @@
+import { buildAlternation } from '../line/word-patterns';
+import { findSectionKind, type SectionKind } from '../text/heading-patterns';
+
+export const MAX_HEADING_LENGTH = 90;
+
+const INGREDIENTS = buildAlternation('zutaten ingredi[eë]nt(?:es|i|en)');
+const STEPS = buildAlternation('zubereitung préparation preparación preparazione bereiding');
+const PAGE_FOOTER =
+  buildAlternation(`(?:recipe_)?video nutrition\\w* \\d+_(?:comments?|reviews?|responses?)
+  leave_a_(?:reply|comment|review|rating) (?:share|rate|print|pin|tried|did_you_(?:make|like|try))_(?:this|recipe)
+  (?:related|more|similar|other)_(?:\\w+_)?(?:recipes|posts) you_(?:may|might)_also tagged filed_under posted_in`);
+
+const PAGE_PATTERNS: readonly [SectionKind, RegExp][] = [
+  ['ingredients-heading', new RegExp(`^${INGREDIENTS}:?$`, 'i')],
+  ['steps-heading', new RegExp(`^${STEPS}:?$`, 'i')],
+  ['notes-heading', new RegExp(`^${PAGE_FOOTER}\\b`, 'i')],
+];
+const LEADING_SYMBOLS = /^[^\p{L}\d]+/u;
+
+/** Recognizes the section headings of typed recipes, and those that only web pages have. */
+export function findPageSectionKind(text: string): SectionKind | null {
+  if (text.length > MAX_HEADING_LENGTH) return null;
+  const words = text.replace(LEADING_SYMBOLS, '');
+  return (
+    findSectionKind(words) ?? PAGE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null
+  );
+}
