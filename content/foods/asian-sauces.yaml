@@ -13,6 +13,9 @@
     - terms: tamari, tamari sauce, tamari soy sauce
       tags: [soy]
       possibleTags: [gluten]
+    - terms: soy, soya
+      tags: [soy]
+      possibleTags: [gluten]
     - terms: gluten-free tamari, gluten-free soy sauce, wheat-free tamari
       tags: [soy]
     - terms: liquid aminos, bragg liquid aminos, soy aminos
@@ -110,10 +113,9 @@
       possibleTags: [soy, gluten, eggs, peanuts]
     - terms: wasabi paste
       possibleTags: [dairy, soy, gluten]
-    - yuzu kosho, umeboshi paste, banana ketchup
+    - yuzu kosho, banana ketchup
     - terms: shio koji, koji, rice koji
       possibleTags: [alcohol, gluten]
-    - tamarind paste, tamarind concentrate, tamarind purée
     - mango chutney, major grey's chutney
     - tamarind chutney, tamarind sauce, date chutney, tomato chutney, onion chutney, apple chutney
     - terms: chutney, green chutney, mint chutney, cilantro chutney, coriander chutney, coconut chutney
@@ -125,6 +127,8 @@
       possibleTags: [shellfish, fish]
     - terms: green curry paste, thai green curry paste, green thai curry paste
       possibleTags: [shellfish, fish]
+    - vegan red curry paste, vegan curry paste
+    - vegan green curry paste
     - terms: yellow curry paste, thai yellow curry paste
       possibleTags: [shellfish, fish]
     - terms: massaman curry paste, massaman paste, panang curry paste, panang paste

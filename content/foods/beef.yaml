@@ -38,7 +38,7 @@
     - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin
     - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
       eye fillet, tournedos
-    - terms: flank steak, beef flank, beef flank steak, bavette steak, london broil
+    - terms: flank steak, beef flank, beef flank steak, bavette steak, bavette, london broil
       pieceGrams: 680
     - terms: skirt steak, arrachera, carne asada
       pieceGrams: 680

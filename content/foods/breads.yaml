@@ -40,6 +40,9 @@
     - terms: burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel buns, burger rolls, hamburger rolls, baps
       possibleTags: [dairy, eggs, sesame]
       genericTerms: [buns]
+    - terms: plain vegan buns
+      possibleTags: [soy, sesame]
+      genericTerms: [buns]
     - terms: hot dog buns, hotdog buns, hot dog rolls
       possibleTags: [dairy, eggs, sesame]
       genericTerms: [buns]
@@ -116,6 +119,10 @@
       possibleTags: [soy]
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
+    - terms: allergy-friendly bread
+      possibleTags: []
+      gramsPerCup: 40
+      unitGrams: { slice: 30, loaf: 570 }
     - gluten-free baguette
     - gluten-free buns, gluten-free burger buns
     - gluten-free hot dog buns
@@ -142,3 +149,7 @@
     - terms: dosa, dosa batter, idli, idli batter, appam, injera, papadum, poppadom, papad
       possibleTags: [gluten]
     - socca, farinata
+    - allergy-friendly baguette
+    - allergy-friendly buns
+    - allergy-friendly rolls
+    - allergy-friendly flatbread

@@ -3,13 +3,17 @@
   foods:
     - terms: caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup, caramel ice cream topping, butterscotch sauce, toffee sauce
       gramsPerCup: 320
+    - terms: dulce de leche, cajeta, arequipe, manjar
+      possibleTags: []
+      gramsPerCup: 304
+      unitGrams: { can: 380 }
     - soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk duds, tootsie rolls, fudge, butterscotch
     - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee
       possibleTags: [soy, nuts]
       gramsPerCup: 160
     - terms: butterscotch chips, butterscotch morsels, caramel chips, cinnamon chips
       gramsPerCup: 170
-    - terms: m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses, hershey kisses, chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints, chocolate truffles
+    - terms: m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses, chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints, chocolate truffles
       tags: [dairy, soy]
       possibleTags: [peanuts, nuts]
       gramsPerCup: 200
@@ -62,7 +66,7 @@
     - terms: sprinkles, rainbow sprinkles, chocolate sprinkles, jimmies, nonpareils, hundreds and thousands, sugar strands, sugar pearls, dragées, funfetti, chocolate vermicelli
       possibleTags: [meat, soy, gluten, dairy]
       gramsPerCup: 180
-    - terms: candy, sweets, candy bar, candy pieces, smarties
+    - terms: candy, candy bar, candy pieces, smarties
       possibleTags: [dairy, soy, nuts, peanuts, gluten, meat, eggs]
     - terms: candy eyes, candy eyeballs, edible eyes, sugar flowers
       possibleTags: [eggs, meat]

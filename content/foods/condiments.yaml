@@ -59,6 +59,12 @@
       gramsPerCup: 240
     - terms: horseradish sauce, creamed horseradish, horseradish cream
       possibleTags: [dairy, eggs]
+    - terms: prepared horseradish, horseradish
+      possibleTags: [dairy, eggs]
+      gramsPerCup: 240
+    - relish, pickle relish, sweet relish, sweet pickle relish, dill relish, dill pickle relish, corn relish, tomato relish
+    - terms: piccalilli, branston pickle
+      possibleTags: [gluten]
     - mint sauce
     - terms: marmite, vegemite
       tags: [gluten]

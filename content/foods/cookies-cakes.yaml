@@ -59,7 +59,16 @@
 - possibleTags: [dairy, eggs, soy]
   gramsPerCup: 105
   foods:
-    - gluten-free cookies, gluten-free biscuits
+    - terms: gluten-free cookies, gluten-free biscuits
+      possibleTags: [dairy, eggs, soy, nuts]
+    - terms: vegan cookies
+      tags: [gluten]
+      possibleTags: [soy, nuts]
+    - terms: allergy-friendly cookies
+      possibleTags: []
+    - terms: allergy-friendly chocolate cookies
+      possibleTags: []
+      pieceGrams: 11
     - terms: gluten-free vegan cookies
       possibleTags: [soy, nuts]
     - terms: gluten-free graham crackers
@@ -105,6 +114,7 @@
       possibleTags: [dairy, eggs, soy]
     - terms: gluten-free sponge cake
       tags: [eggs]
+      possibleTags: [dairy, soy, nuts]
     - terms: vegan sponge cake
       tags: [gluten]
       possibleTags: [soy, nuts]

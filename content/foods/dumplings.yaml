@@ -7,6 +7,8 @@
       possibleTags: []
     - dumpling wrappers, dumpling skins, gyoza wrappers, gyoza skins, potsticker wrappers, mandu wrappers
     - spring roll pastry, lumpia wrappers, samosa wrappers, samosa pastry, popiah skins, brik pastry, feuilles de brick, warka
+    - terms: egg-free dumpling wrappers
+      possibleTags: []
     - mandarin pancakes, chinese pancakes
 - genericTerms: [wrappers]
   foods:
@@ -17,12 +19,14 @@
   foods:
     - terms: dumplings, potstickers, pot stickers, gyoza, wontons, mandu, momos, jiaozi, shumai, siu mai, dim sum, egg rolls, spring rolls, lumpia
       possibleTags: [meat, shellfish, eggs, soy, sesame]
-    - terms: pierogi, perogies, pierogies, vareniki, pelmeni, manti, knish, empanadas, samosas, borek, spanakopita
+    - terms: pierogi, perogies, vareniki, pelmeni, manti, knish, empanadas, samosas, borek, spanakopita
       possibleTags: [meat, dairy, eggs]
     - terms: matzo balls, matzo ball mix
       possibleTags: [eggs, meat]
 - foods:
     - terms: tteok, korean rice cakes, tteokbokki, nian gao
       possibleTags: [gluten]
+    - terms: tamales, pupusas
+      possibleTags: [meat, dairy]
     - terms: mochi
       possibleTags: [dairy, soy, sesame, peanuts]

@@ -48,15 +48,8 @@
       gramsPerCup: 237
       isLiquid: true
     - kewra water, kewra
-    - terms: liquid smoke, hickory liquid smoke
-      gramsPerCup: 240
-      isLiquid: true
-    - food coloring, food colouring, food color, food colour, food dye, gel coloring, gel colouring, gel color, gel paste, caramel color, caramel coloring
-    - terms: red food coloring, red food colouring, pink food coloring, pink food colouring
-      possibleTags: [meat]
-    - terms: carmine, cochineal
-      tags: [meat]
+    - food-grade peppermint oil
     - vegetable glycerin, vegetable glycerine
     - terms: glycerin, glycerine
       possibleTags: [meat]
-    - edible glitter, luster dust, lustre dust, gold leaf, silver leaf
+    - edible glitter, luster dust, lustre dust

@@ -37,6 +37,8 @@
     - poha, flattened rice, rice flakes, beaten rice, rice bran, cream of rice, rice cereal, idli rava
     - terms: polenta, instant polenta, coarse cornmeal
       gramsPerCup: 160
+    - terms: cooked polenta, prepared polenta
+      gramsPerCup: 240
     - terms: grits, corn grits, hominy grits, stone-ground grits
       gramsPerCup: 160
     - terms: gluten-free oats, gluten-free rolled oats, certified gluten-free oats, gluten-free quick oats

@@ -7,7 +7,7 @@
       gramsPerCup: 144
     - baker's ammonia, ammonium carbonate
     - fruit salt, eno
-    - lye, lye water, kansui
+    - lye water, kansui
     - terms: gluten-free sourdough starter
       genericTerms: [starter]
       gramsPerCup: 230

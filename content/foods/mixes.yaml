@@ -35,6 +35,8 @@
     - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix
       tags: [nuts]
       possibleTags: [dairy]
+    - terms: pudding
+      possibleTags: [dairy, eggs, gluten]
     - terms: custard powder, bird's custard powder
       possibleTags: [dairy, gluten]
       gramsPerCup: 128
@@ -42,5 +44,8 @@
       possibleTags: [gluten, soy, meat, dairy]
     - terms: hot chocolate mix, hot cocoa mix, drinking chocolate, hot chocolate powder, nesquik
       possibleTags: [dairy, soy]
-    - terms: falafel mix
+    - terms: potato flakes, instant potato flakes, instant mashed potatoes
+      possibleTags: [dairy]
+      gramsPerCup: 60
+    - terms: falafel mix, falafel
       possibleTags: [gluten, sesame]

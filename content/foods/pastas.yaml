@@ -6,7 +6,7 @@
     - terms: pasta, dried pasta, short pasta, long pasta, small pasta, pasta shapes, pasta noodles, whole wheat pasta, wholemeal pasta, wholewheat pasta, spelt pasta, semolina pasta
       possibleTags: [eggs]
     - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini, pici, bigoli
-    - linguine, linguini, linguine pasta, linguine noodles, bavette, trenette
+    - linguine, linguini, linguine pasta, linguine noodles, bavette pasta, trenette
     - terms: fettuccine, fettuccini, fettucine, fettuccine pasta, fettuccine noodles, tagliatelle, tagliatelle pasta, pappardelle, pappardelle pasta, tagliolini, taglierini, mafaldine, mafalda, reginette, tonnarelli
       possibleTags: [eggs]
     - terms: macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta, elbow macaroni noodles, elbow macaroni pasta, elbows, maccheroni, cavatappi, cavatappi pasta, cellentani, chifferi, pipe rigate
@@ -69,3 +69,14 @@
       gramsPerCup: 150
     - terms: cauliflower gnocchi
       possibleTags: [gluten, eggs]
+    - terms: gluten-free tortellini, gluten-free ravioli
+      tags: [eggs]
+      possibleTags: [dairy, meat, soy]
+    - terms: vegan tortellini, vegan ravioli
+      tags: [gluten]
+      possibleTags: [soy, nuts]
+# The pasta's own line carries the tags of its cooking water.
+- gramsPerCup: 237
+  isLiquid: true
+  foods:
+    - pasta water, pasta cooking water, pasta cooking liquid, noodle water, noodle cooking water

@@ -33,7 +33,7 @@
     - terms: tortilla chips, corn chips, corn tortilla chips, tortilla strips, nacho chips, fritos, tostitos, totopos
       genericTerms: [chips]
       gramsPerCup: 32
-    - terms: potato chips, crisps, potato crisps, kettle chips, potato sticks
+    - terms: potato chips, salted crisps, potato crisps, kettle chips, potato sticks
       possibleTags: [dairy, gluten]
       genericTerms: [chips]
     - terms: chips, pringles, veggie chips
@@ -69,3 +69,5 @@
     - terms: wasabi peas
       possibleTags: [gluten, soy]
     - corn nuts, cancha
+    - terms: roasted chickpeas, dry-roasted chickpeas
+      gramsPerCup: 110

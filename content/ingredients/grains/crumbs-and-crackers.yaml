@@ -1,0 +1,173 @@
+- id: breadcrumbs
+  name: Breadcrumbs
+  emoji: 🍞
+  foods: [breadcrumbs, italian breadcrumbs, fresh breadcrumbs, matzo meal]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: breadcrumbs-gluten-free-breadcrumbs
+      name: Gluten-free breadcrumbs
+      components: [1 cup gluten-free breadcrumbs]
+      prep: [Add dried herbs and garlic powder if the recipe calls for seasoned crumbs.]
+      tradeoffs: A little crunchier, and slower to brown.
+      limits: Use about half as much in place of soft, fresh crumbs. Some brands contain egg or soy.
+    - id: breadcrumbs-gluten-free-cornflake-crumbs
+      name: Gluten-free cornflake crumbs
+      components: [1 cup gluten-free cornflake crumbs]
+      prep:
+        - Crush gluten-free cornflakes finely, then measure.
+      tradeoffs: Golden, crisp and slightly sweet.
+      limits: Ordinary cornflakes contain barley malt. They brown fast.
+    - id: breadcrumbs-ground-gluten-free-oats
+      name: Ground gluten-free oats
+      components:
+        - 1 cup gluten-free oats, coarsely ground
+      prep: [Pulse the oats briefly., Rest the mixture for 10 minutes before shaping.]
+      tradeoffs: Keeps meatballs and burgers moist.
+      limits: For binding only, since they do not crisp.
+    - id: breadcrumbs-almond-flour
+      name: Almond flour
+      components: [1 cup almond flour]
+      prep: [Season it and press it on firmly.]
+      tradeoffs: Rich and tender.
+      limits: It burns over high heat and absorbs little liquid.
+
+- id: panko
+  name: Panko
+  emoji: 🍤
+  foods: [panko]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: panko-gluten-free-panko
+      name: Gluten-free panko
+      components: [1 cup gluten-free panko]
+      prep: [Toss it with a little oil if you are baking it.]
+      tradeoffs: Just as crunchy, but paler.
+      limits: It stays firmer in meatballs, so let the mixture rest.
+    - id: panko-crushed-gluten-free-cornflakes
+      name: Crushed gluten-free cornflakes
+      components:
+        - 1 cup gluten-free cornflakes, crushed before measuring
+      prep:
+        - Crush them coarsely, then measure.
+      tradeoffs: Very crisp and slightly sweet.
+      limits: Ordinary cornflakes contain barley malt. They brown fast.
+      rewrite: crushed gluten-free cornflakes
+    - id: panko-dry-breadcrumbs
+      name: Dry breadcrumbs
+      components: [3/4 cup dry breadcrumbs]
+      prep: [Use them the same way.]
+      tradeoffs: A finer, denser crust.
+      limits: They soak up more oil.
+      rewrite: breadcrumbs
+
+- id: croutons
+  name: Croutons
+  emoji: 🥗
+  foods: [croutons]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: croutons-gluten-free-croutons
+      name: Gluten-free croutons
+      components: [1 cup gluten-free croutons]
+      prep:
+        - Buy them, or bake oiled cubes of gluten-free bread until crisp.
+      tradeoffs: A little harder and more crumbly.
+      limits: Many contain egg or cheese.
+    - id: croutons-toasted-pumpkin-seeds
+      name: Toasted pumpkin seeds
+      components:
+        - 1/3 cup pumpkin seeds, toasted
+      prep: [Toast them in a dry pan with a pinch of salt.]
+      tradeoffs: A smaller, richer crunch.
+      limits: Only as a topping, since they soak up nothing.
+
+- id: crackers
+  name: Crackers
+  emoji: 🍘
+  foods: [crackers, butter crackers, cheese crackers, pita chips, matzo]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: crackers-gluten-free-crackers
+      name: Gluten-free crackers
+      components: [1 cup gluten-free crackers]
+      prep:
+        - Choose a plain, light kind.
+      tradeoffs: Harder and less buttery.
+      limits: Many contain sesame, nuts or soy.
+    - id: crackers-gluten-free-cornflakes
+      name: Gluten-free cornflakes
+      basis: 4 oz
+      components: [4 oz gluten-free cornflakes]
+      convertible: false
+      prep: [Crush them and add a pinch of salt.]
+      tradeoffs: Crisp and slightly sweet.
+      limits: For toppings and coatings, not for serving.
+    - id: crackers-tortilla-chips
+      name: Tortilla chips
+      basis: 4 oz
+      components: [4 oz tortilla chips]
+      convertible: false
+      prep: [Choose plain corn chips and cut back the salt.]
+      tradeoffs: Crunchier, with a taste of corn.
+      limits: Not for sweet recipes.
+
+- id: pretzels
+  name: Pretzels
+  emoji: 🥨
+  foods: [pretzels]
+  basis: 1 cup
+  options:
+    - id: pretzels-gluten-free-pretzels
+      name: Gluten-free pretzels
+      components: [1 cup gluten-free pretzels]
+      prep: [Use them the same way.]
+      tradeoffs: Lighter and even crunchier.
+      limits: Many brands contain soy.
+    - id: pretzels-salted-rice-cereal-squares
+      name: Salted rice cereal squares
+      components: [1 cup rice chex, 1/4 tsp salt]
+      prep: [Toss the cereal with the salt.]
+      tradeoffs: Airier, without the malty taste.
+      limits: They soften faster under a wet filling.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: salted Rice Chex
+          addPrepStep: Toss {rice chex} with {salt}.
+
+- id: fried-onions
+  name: Crispy fried onions
+  emoji: 🧅
+  foods: [french fried onions, fried shallots]
+  basis: 1 cup
+  options:
+    - id: fried-onions-homemade-crispy-shallots
+      name: Homemade crispy shallots
+      components:
+        - 1 1/2 cup shallots, thinly sliced
+        - 2 tbsp cornstarch
+        - 1/2 cup canola oil
+      prep:
+        - Toss the shallots in the cornstarch.
+        - Fry them in the oil over medium heat until golden, then drain and salt.
+      tradeoffs: Sweeter and more delicate.
+      limits: They burn in the oven, so add them for the last 5 minutes.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: homemade shallot topping
+          addPrepStep: Toss {shallots} with {cornstarch}. Fry in {canola oil} over medium heat until golden, about 8 minutes, then drain.
+    - id: fried-onions-crushed-potato-chips
+      name: Crushed potato chips
+      components:
+        - 1 cup potato chips, crushed
+        - 1/2 tsp onion powder
+      prep: [Toss plain chips with the onion powder.]
+      tradeoffs: Just as crisp, and saltier.
+      limits: Flavored chips often contain milk or wheat.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: crushed potato chips
+          addPrepStep: Toss {potato chips} with {onion powder}.

@@ -1,0 +1,265 @@
+- id: marshmallows
+  name: Marshmallows
+  emoji: ☁️
+  foods: [marshmallows]
+  basis: 1 cup
+  verbSets: [melting, toasting]
+  options:
+    - id: marshmallows-vegan-marshmallows
+      name: Vegan marshmallows
+      components: [1 cup vegan marshmallows]
+      prep:
+        - Melt them over low heat with a little extra fat, and allow more time.
+      tradeoffs: They taste and toast much the same.
+      limits: They will not set a mousse or pie. Many contain soy.
+    - id: marshmallows-marshmallow-creme
+      name: Marshmallow creme
+      components: [1/2 cup marshmallow creme]
+      convertible: false
+      prep: [Spoon or spread it on.]
+      tradeoffs: Soft and sticky, with no gelatin.
+      limits: It contains egg, and cereal bars stay soft.
+
+- id: marshmallow-creme
+  name: Marshmallow creme
+  emoji: ☁️
+  foods: [marshmallow creme]
+  basis: 7 oz
+  verbSets: [melting]
+  options:
+    - id: marshmallow-creme-melted-vegan-marshmallows
+      name: Melted vegan marshmallows
+      components: [7 oz vegan marshmallows, 2 tbsp light corn syrup]
+      prep:
+        - Melt them together over low heat, stirring.
+      tradeoffs: Denser and stickier.
+      limits: It firms as it cools, so use it warm.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: melted vegan marshmallows
+          addPrepStep: Melt {vegan marshmallows} with {light corn syrup} over low heat.
+    - id: marshmallow-creme-aquafaba-fluff
+      name: Aquafaba fluff
+      components: [1/2 cup aquafaba, 3/4 cup superfine sugar, 1/4 tsp cream of tartar]
+      convertible: false
+      prep:
+        - Whip the aquafaba and cream of tartar to firm peaks.
+        - Beat in the sugar a spoonful at a time.
+      tradeoffs: Lighter and glossy.
+      limits: It deflates within hours, and will not set fudge.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: aquafaba fluff
+          addPrepStep: Whip {aquafaba} with {cream of tartar} to firm peaks, then slowly beat in {superfine sugar}.
+
+- id: sprinkles
+  name: Sprinkles
+  emoji: 🎉
+  foods: [sprinkles]
+  basis: 1 tbsp
+  options:
+    - id: sprinkles-colored-sugar
+      name: Colored sugar
+      components: [1 tbsp colored sugar]
+      prep: [Scatter it on while the icing is wet.]
+      tradeoffs: Sparkly, with a finer crunch.
+      limits: It dissolves in batter. Red and pink may be dyed with carmine.
+    - id: sprinkles-freeze-dried-raspberries
+      name: Freeze-dried raspberries
+      components:
+        - 1 tbsp freeze-dried raspberries, crushed
+      prep: [Crush them and scatter just before serving.]
+      tradeoffs: Bright pink and tart.
+      limits: They soften within hours.
+    - id: sprinkles-shredded-coconut
+      name: Shredded coconut
+      components: [1 tbsp shredded coconut]
+      prep:
+        - Use it plain, or shake it with a drop of food coloring.
+      tradeoffs: Chewy, with a coconut taste.
+      limits: It gives no confetti effect in a batter.
+
+- id: chocolate-candies
+  name: Chocolate candies
+  emoji: 🍬
+  foods:
+    [
+      m&m's,
+      peanut butter cups,
+      peanut butter chips,
+      snickers,
+      heath bar,
+      toblerone,
+      ferrero rocher,
+      kit kat,
+      mars bar,
+      toffee bits,
+    ]
+  basis: 1 cup
+  verbSets: [melting]
+  options:
+    - id: chocolate-candies-allergy-friendly-chocolate-pieces
+      name: Allergy-friendly chocolate pieces
+      components:
+        - 1 cup allergy-friendly dark chocolate, in bite-size pieces
+      prep:
+        - Look for chocolate made away from milk, soy, peanuts and nuts.
+      tradeoffs: Plain chocolate, with no shell, crunch or filling.
+      limits: Pieces soften in the oven more than coated candy does.
+      rewrite: allergy-friendly chocolate
+    - id: chocolate-candies-dried-cranberries
+      name: Dried cranberries
+      components: [1 cup dried cranberries]
+      prep: [Stir them in as they are.]
+      tradeoffs: Chewy, tart and colorful.
+      limits: For cookies and snack mixes. They do not melt.
+      verbSets: []
+
+- id: caramel-sauce
+  name: Caramel sauce
+  emoji: 🍮
+  foods: [caramel sauce, dulce de leche]
+  basis: 1 cup
+  verbSets: [melting]
+  options:
+    - id: caramel-sauce-coconut-caramel
+      name: Coconut caramel
+      components: [1 cup coconut cream, 2/3 cup brown sugar, 1/4 tsp salt]
+      prep:
+        - Simmer together for 15 minutes, stirring, until it coats a spoon.
+      tradeoffs: Rich, with a light coconut taste.
+      limits: It stays pourable and will not set firm.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: coconut syrup
+          addPrepStep: Simmer {coconut cream}, {brown sugar} and {salt} for 15 minutes, stirring, until thick. Let it cool.
+    - id: caramel-sauce-date-caramel
+      name: Date caramel
+      components:
+        - 1 cup dates, pitted
+        - 1/2 cup water, hot
+        - 1/4 tsp salt
+      prep:
+        - Soak the dates in the water for 10 minutes, then blend with the salt.
+      tradeoffs: Thick and fruity.
+      limits: It spreads instead of pouring.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: date purée
+          addPrepStep: Soak {dates} in {water} for 10 minutes, then blend with {salt} until smooth.
+
+- id: frosting
+  name: Vanilla frosting
+  emoji: 🧁
+  foods: [frosting, swiss meringue buttercream, coconut pecan frosting]
+  basis: 1 cup
+  options:
+    - id: frosting-vegan-frosting
+      name: Vegan frosting
+      components: [1 cup vegan frosting]
+      prep: [Beat it briefly to lighten it.]
+      tradeoffs: Sweeter and less buttery.
+      limits: Most brands contain soy.
+    - id: frosting-coconut-oil-frosting
+      name: Coconut oil frosting
+      components:
+        - 1 1/2 cup powdered sugar
+        - 1/3 cup coconut oil, soft
+        - 2 tbsp coconut milk
+      prep: [Beat together until fluffy.]
+      tradeoffs: Bright white, with a light coconut taste.
+      limits: It melts in a warm room and hardens in the fridge.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: homemade frosting
+          addPrepStep: Beat {coconut oil}, {powdered sugar} and {coconut milk} until fluffy.
+
+- id: chocolate-frosting
+  name: Chocolate frosting and ganache
+  emoji: 🍫
+  foods: [chocolate frosting, ganache]
+  basis: 1 cup
+  verbSets: [melting]
+  options:
+    - id: chocolate-frosting-coconut-ganache
+      name: Coconut ganache
+      components: [3/4 cup allergy-friendly chocolate chips, 1/2 cup coconut cream]
+      prep:
+        - Pour the hot coconut cream over the chips and stir.
+        - Use it warm to pour, or cool and beat it to spread.
+      tradeoffs: Darker and less sweet.
+      limits: It sets firm in the fridge.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: coconut ganache
+          addPrepStep: Heat {coconut cream} and stir in {allergy-friendly chocolate chips} until smooth. Cool until as thick as you need.
+    - id: chocolate-frosting-vegan-chocolate-buttercream
+      name: Vegan chocolate buttercream
+      components:
+        - 1 1/4 cup powdered sugar
+        - 1/3 cup vegan butter
+        - 1/4 cup cocoa powder
+        - 1 tbsp water
+      prep: [Beat together until fluffy.]
+      tradeoffs: Light and sweet, and a little softer.
+      limits: It cannot be poured.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vegan frosting
+          addPrepStep: Beat {vegan butter}, {powdered sugar}, {cocoa powder} and {water} until fluffy.
+
+- id: cream-cheese-frosting
+  name: Cream cheese frosting
+  emoji: 🧁
+  foods: [cream cheese frosting]
+  basis: 1 cup
+  options:
+    - id: cream-cheese-frosting-vegan-cream-cheese-frosting
+      name: Vegan cream cheese frosting
+      components: [1 1/2 cup powdered sugar, 1/4 cup vegan cream cheese, 3 tbsp vegan butter]
+      prep:
+        - Beat the vegan butter and sugar, then briefly beat in the cold vegan cream cheese.
+      tradeoffs: Tangy, and softer than the dairy kind.
+      limits: Too soft for tall piping. Keep it chilled.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vegan frosting
+          addPrepStep: Beat {vegan butter} with {powdered sugar}, then briefly beat in {vegan cream cheese}. Chill.
+    - id: cream-cheese-frosting-lemon-icing
+      name: Lemon icing
+      components: [2 cup powdered sugar, 3 tbsp lemon juice]
+      prep: [Stir until smooth.]
+      tradeoffs: A thin, tangy layer that sets.
+      limits: For drizzling, not for filling or piping.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: lemon icing
+          addPrepStep: Stir {lemon juice} into {powdered sugar} until smooth.
+
+- id: royal-icing
+  name: Royal icing
+  emoji: 🍪
+  foods: [royal icing]
+  basis: 1 cup
+  options:
+    - id: royal-icing-aquafaba-icing
+      name: Aquafaba icing
+      components: [2 cup powdered sugar, 3 tbsp aquafaba]
+      prep:
+        - Beat together for 5 minutes, until thick and glossy.
+      tradeoffs: It pipes and floods the same way, but dries more slowly.
+      limits: Let it dry overnight before stacking.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: aquafaba icing
+          addPrepStep: Beat {aquafaba} with {powdered sugar} for 5 minutes, until thick and glossy.
+    - id: royal-icing-corn-syrup-icing
+      name: Corn syrup icing
+      components: [2 cup powdered sugar, 2 tbsp water, 1 tbsp light corn syrup]
+      prep: [Stir until smooth.]
+      tradeoffs: Shiny, with a softer bite.
+      limits: Too weak for a gingerbread house.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: icing
+          addPrepStep: Stir {powdered sugar}, {water} and {light corn syrup} until smooth.
