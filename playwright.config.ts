@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './scripts/find-chromium';
 
 const PREVIEW_URL = 'http://127.0.0.1:8090';
 
@@ -26,7 +27,7 @@ export default defineConfig({
     viewport: SCREEN_SIZES.regular,
     locale: 'en-US',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
