@@ -6,11 +6,16 @@ keywords:
     - or, or use, or try, or else, or even, or just, or other, or any, or any other, or another
     - or sub, or substitute, or swap for, sub, sub with, substitute with, swap for, replace with
     - can sub, can substitute, can use, can also use, you can use, you can also use, alternatively
+    - could use, could also use, could sub, could substitute, may substitute, optionally use
     - and or, or sub with, or substitute with, or replace with
 
   # Joins another food to the line.
   addition:
-    - and, plus, +, with, in, on, over, alongside, then
+    - and, plus, +, with, alongside, then
+
+  # Names what the food is packed or soaked in.
+  medium:
+    - in, on, over
 
   # Introduces varieties of the food before it.
   example:
@@ -21,13 +26,11 @@ keywords:
   possessive:
     - of, from
 
-  # Names what the line is for. The food after it is only possibly in the line.
-  purpose:
-    - for
-
-  # Ends the name of a food.
+  # Ends the name of a food. A food in the remark that follows ("for frying the fish") gives a
+  # caution at most.
   remark:
-    - to, at, as, if, into, by, per, until, when, while, before, after, about, around, that
+    - with its, with their, makes, helps, keeps, gives
+    - for, to, at, as, if, into, by, per, until, when, while, before, after, about, around, that
     - which, but, so, because, depending, according, see, is, are, works, will, would, should, you
     - I, we, it, they, this, these, out of, off, through, or without, or so, or more, or less
     - or to taste, or as needed, or enough, or two, or as, or about, or until
@@ -35,11 +38,21 @@ keywords:
   # The food after one of these is absent from the line.
   negationBefore:
     - no, not, non, never, without, free from, free of, instead of, rather than, in place of
-    - do not use, don't use, avoid, for the, for each
+    - do not use, don't use, avoid
 
   # The food before one of these is absent: "sugar-free", "walnut-sized".
   negationAfter:
     - free, sized, shaped
+
+  # In a note, the food before one of these is a part that is thrown away: "crusts removed".
+  removal:
+    - removed, discarded, cut off, trimmed off
+
+  # A cut of the animal before it, if that has one of `cutOwnerTags`: "marlin steak".
+  cut:
+    - meat, steak, chop, cutlet, escalope, medallion, fillet, filet, loin, tenderloin, belly, cheek
+    - leg, wing, breast, thigh, drumstick, tail, claw, rib, rack, shoulder, shank, shin, rump
+    - saddle, haunch, knuckle, collar, neck, roast, joint, tentacle
 
   # "Regular or vegan butter" offers dairy butter.
   plainVariety:
@@ -48,19 +61,23 @@ keywords:
   # A part or form of the food before it. It adds no tag, but that food's options do not suit it.
   form:
     - juice, zest, peel, rind, pulp, puree, seed, root, flower, blossom, petal, shoot, flake
-    - granule, crystal, powder, brine, liquid
+    - granule, crystal, powder, brine, liquid, skin, bone, heart, tongue, kidney, blood, groat
+    - husk, hull, germ, fiber, fibre, bud, bark, nectar
 
   # Words that can stand with a food without changing what it is. Units, numbers and most words
   # that end in -ed or -ly count as descriptors too.
   descriptor:
     # Determiners and amounts
     - a, an, the, some, any, each, all, both, few, several, couple, more, extra, additional, other
-    - another, your, my, our, their, its, own, one, two, three, four, five, six, seven, eight, nine
+    - another, your, my, our, their, own, one, two, three, four, five, six, seven, eight, nine
     - ten, twelve, dozen, half, quarter, third, double, single, x, approx, total, enough, plenty
     - lot, little, bit, amount, scant, heaping, level, generous, good, very, well, just, only, also
     - inch, cm, mm, count, ct, percent, degree, f, weight, volume, size, spoon, spoonful, squeeze
     - sprinkle of, sprinkling, smidge, touch, pat, tray, case, pan, capful, fistful, quantity, up
+    - fl, fluid, s, es, unit, item, brick, hunk, nub, turn, strand, cluster, remaining, roll
+    - combination, mixture, blend, assortment, selection, bulk, rest
     # Size and shape
+    - sm, md, lrg, smaller, larger, plump, fat, skinny, slim, narrow, deep, center, centre, loose
     - small, medium, med, large, lg, big, jumbo, giant, mini, miniature, baby, petite, tiny, xl
     - thick, thin, long, short, wide, flat, whole, fine, coarse, bite size, bite sized, colossal
     # Condition
@@ -82,6 +99,10 @@ keywords:
     - kosher, halal, premium, fancy, grade, classic, original, style of, all purpose, multipurpose
     - favorite, favourite, choice, kind, type, variety, optional, seasonal, edible, virgin, common
     - fair trade, fairtrade, deli, easy, super, nice, similar, available, possible, necessary
+    - low salt, reduced salt, no salt, no salt added, low sugar, reduced sugar, no added sugar
+    - no sugar added, oil packed, water packed, salt packed, oil cured, salt cured, gourmet, creamy
+    - fluffy, fruity, flavorful, flavorless, flavourless, neutral tasting, live, active, country
+    - aop, aoc, dop, doc, pdo, igp, pgi, product, culinary, rough, non gmo
     # Colour
     - white, black, red, green, yellow, brown, golden, gold, pink, purple, blue, grey, gray, dark
     - pale, rainbow, color, colour, clear, bright
@@ -108,3 +129,7 @@ keywords:
     - waffle iron, waffle maker, pasta machine, pasta maker, dough hook, dough scraper, nut milk bag
     - jelly roll pan, swiss roll tin, sandwich bag, sandwich tin, wine glass, cocktail shaker
     - soup pot, soup bowl, soup spoon, salad spinner, tortilla press, potato masher, rice cooker
+    - vegetable peeler, potato peeler, spice grinder, coffee grinder, coffee filter, garlic press
+    - toast it, toast them, toast these, toast first
+
+cutOwnerTags: [meat, fish, shellfish]

@@ -1,5 +1,6 @@
 # A qualifier changes the tags of its own food only. It stands before the food unless `position`
-# says otherwise. `cancelsTags` are removed; `weakensTags` become brand-dependent.
+# says otherwise. `cancelsTags` are removed, `weakensTags` become brand-dependent, and
+# `addsTags` are added.
 qualifiers:
   - terms: vegan, vegan friendly, plant based, plant
     cancelsTags: [meat, fish, shellfish, dairy, eggs, honey]
@@ -49,6 +50,10 @@ qualifiers:
     position: after
     weakensTags:
       [gluten, dairy, eggs, nuts, peanuts, soy, sesame, fish, shellfish, alcohol, meat, honey]
+  - { terms: 'buttered, creamed, cheesy, cheesey', addsTags: [dairy] }
+  - { terms: 'breaded, battered, crumbed, malted', addsTags: [gluten] }
+  - { terms: 'brandied, boozy, spiked', addsTags: [alcohol] }
+  - { terms: honeyed, addsTags: [honey] }
 
 # What a product that is made without a tag may hold in its place.
 substituteTags:

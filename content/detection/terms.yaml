@@ -1,24 +1,25 @@
-# Food terms that also name a part or a shape of another food. One of these is not a food of its
-# own when it follows a food that has any of `ownerTags` ("marlin steak"), or when it is the line's
-# unit ("1 rib celery"). Elsewhere beside the line's first food, its tags are only possible.
-ambiguousTerms:
-  - terms: >-
-      meat, steak, chop, cutlet, fillet, filet, loin, belly, cheek, leg, wing, breast, thigh, tail,
-      rib, bone, skin, heart, liver, tongue, burger, patty, mince, roast
-    ownerTags: [meat, fish, shellfish]
-  - terms: shell
-    ownerTags: [shellfish, eggs, nuts, peanuts]
-  - terms: roll, wrap, toast, loaf, cake, bitters
+# Terms of the food table that need special reading, by kind.
+specialTerms:
+  # Matches only as the food table spells it: "crisps" but not "crisp", "rosé" but not "rose".
+  exact:
+    - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, shells
 
-# Terms that say too little to vouch for an unknown word before them ("garum sauce").
-vagueTerms: >-
-  sauce, paste, oil, fat, powder, extract, essence, flavoring, flavouring, mix, seasoning, dressing,
-  dip, spread, soup, stock, broth, gravy, salad, filling, topping, glaze, marinade, syrup, juice,
-  drink, protein, meal, starch, chips, crisps, candy, sweets, relish, condiment, puree, concentrate,
-  seed, grain, cereal, flour, water, jelly
+  # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
+  headOnly:
+    - mince, chops, ribs, wings, thighs, breast, loin, tenderloin, roast, bones, kidneys, tongue
+    - sole, dab, skate, ray, char, drum, wholemeal, whole wheat, wholewheat, romano, swiss, shells
+    - speck, gluten, dairy
 
-# Terms that "A or B C" never abbreviates: "butter or coconut oil" does not offer butter oil.
-unelidedTerms: >-
-  butter oil, ghee butter, honey syrup, milk cream, butter spray, cream milk, butter milk,
-  yogurt cream, butter cream, butter fat, honey butter, milk yogurt, egg milk, milk sugar,
-  butter shortening
+  # After another food, it may be made of that food, so its tags are only possible: "acorn flour".
+  derived:
+    - flour, bran, malt, semolina, couscous, nuts, meat, steak, mince, ribs, wings, roast, chops
+
+  # Says too little to vouch for an unknown word before it: "garum sauce".
+  vague:
+    - sauce, oil, extract, essence, flavoring, flavouring, dressing, dip, stock, broth, gravy, glaze
+    - marinade, syrup, juice, starch, chips, crisps, candy, sweets, cereal, flour, jelly, noodles
+
+  # "A or B C" never abbreviates it: "butter or coconut oil" does not offer butter oil.
+  unelided:
+    - butter oil, honey syrup, honey butter, butter milk, butter cream, milk sugar, butter sauce
+    - yogurt cheese, cream soda, sugar syrup, water chestnut, honey mustard

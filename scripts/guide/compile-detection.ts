@@ -5,6 +5,7 @@ import {
   detectionRulesSchema,
   keywordKindSchema,
   qualifierSchema,
+  termKindSchema,
   type DetectionRules,
 } from '@domain/guide/detection-rules-schema';
 import { getPhraseKey } from '@domain/guide/tokenize';
@@ -22,30 +23,19 @@ const qualifierSourceSchema = z
     position: qualifierSchema.shape.position.default('before'),
     cancelsTags: tagListSchema,
     weakensTags: tagListSchema,
+    addsTags: tagListSchema,
   })
   .transform(({ terms, ...fields }) => ({ termKeys: terms, ...fields }));
 
-const ambiguousTermsSourceSchema = z
-  .strictObject({ terms: keyListSchema, ownerTags: tagListSchema })
-  .transform(({ terms, ownerTags }) => ({ termKeys: terms, ownerTags }));
+const keyRowsSchema = z.array(keyListSchema).transform((keyLists) => keyLists.flat());
 
-const detectionSourceSchema = z
-  .strictObject({
+const detectionSourceSchema = detectionRulesSchema
+  .extend({
     qualifiers: z.array(qualifierSourceSchema),
-    substituteTags: detectionRulesSchema.shape.substituteTags,
-    keywords: z.record(
-      keywordKindSchema,
-      z.array(keyListSchema).transform((keyLists) => keyLists.flat()),
-    ),
-    ambiguousTerms: z.array(ambiguousTermsSourceSchema),
-    vagueTerms: keyListSchema,
-    unelidedTerms: keyListSchema,
+    keywords: z.record(keywordKindSchema, keyRowsSchema),
+    specialTerms: z.record(termKindSchema, keyRowsSchema),
   })
-  .transform(({ vagueTerms, unelidedTerms, ...fields }) => ({
-    ...fields,
-    vagueTermKeys: vagueTerms,
-    unelidedTermKeys: unelidedTerms,
-  }));
+  .strict();
 
 export function compileDetectionRules(
   files: readonly ContentFile[],

@@ -1,7 +1,13 @@
 import type { Qualifier } from './detection-rules-schema';
 import { addTags, subtractTags, weakenTags, type FoodSpan } from './food-span';
-import { getKeywordBefore, indexByToken, isJoined, type ScanContext } from './scan-context';
-import { isNumberToken } from './tokenize';
+import {
+  getKeywordBefore,
+  getKeywordKind,
+  indexByToken,
+  isDescriptor,
+  isJoined,
+  type ScanContext,
+} from './scan-context';
 
 /** The most tokens between a qualifier and its food: "gluten-free 1:1 all-purpose baking flour". */
 const MAX_QUALIFIER_DISTANCE = 6;
@@ -18,17 +24,28 @@ function applyQualifier(span: FoodSpan, qualifier: Qualifier, context: ScanConte
   const substituteTags = subtractTags(span.tags, qualifiedSpan.tags).flatMap(
     (tag) => context.lexicon.substituteTags[tag] ?? [],
   );
-  return addTags(qualifiedSpan, [], subtractTags(substituteTags, qualifier.cancelsTags));
+  return addTags(
+    qualifiedSpan,
+    qualifier.addsTags,
+    subtractTags(substituteTags, qualifier.cancelsTags),
+  );
+}
+
+function isQualifier(context: ScanContext, tokenIndex: number): boolean {
+  return getKeywordKind(context, tokenIndex) === 'qualifier';
 }
 
 /** A comma ends a noun phrase, except between qualifiers: "gluten-free, dairy-free bread". */
 function isInSamePhrase(context: ScanContext, tokenIndex: number): boolean {
   if (isJoined(context, tokenIndex)) return true;
-  return (
-    context.tokens[tokenIndex]?.punctuation === ',' &&
-    context.keywords[tokenIndex]?.value.kind === 'qualifier' &&
-    context.keywords[tokenIndex - 1]?.value.kind === 'qualifier'
-  );
+  const hasComma = context.tokens[tokenIndex]?.punctuation === ',';
+  return hasComma && isQualifier(context, tokenIndex) && isQualifier(context, tokenIndex - 1);
+}
+
+/** True for a word that a qualifier reaches past, as in "vegan and gluten-free sliced bread". */
+function isTransparent(context: ScanContext, tokenIndex: number): boolean {
+  if (getKeywordKind(context, tokenIndex) !== 'addition') return isDescriptor(context, tokenIndex);
+  return isQualifier(context, tokenIndex - 1) && isQualifier(context, tokenIndex + 1);
 }
 
 /**
@@ -46,7 +63,6 @@ function applyLeadingQualifiers(
   let tokenIndex = span.startIndex - 1;
   while (tokenIndex >= minIndex && isInSamePhrase(context, tokenIndex + 1)) {
     const keyword = context.keywords[tokenIndex];
-    const token = context.tokens[tokenIndex];
     if (keyword?.value.kind === 'qualifier' && keyword.value.qualifier.position === 'before') {
       if (getKeywordBefore(context, keyword)?.kind === 'negationBefore') break;
       const { qualifier } = keyword.value;
@@ -54,7 +70,7 @@ function applyLeadingQualifiers(
         ? addTags(applyQualifier(result, qualifier, context), [], result.tags)
         : { ...applyQualifier(result, qualifier, context), startIndex: keyword.startIndex };
       tokenIndex = keyword.startIndex;
-    } else if (keyword?.value.kind !== 'descriptor' && !(token && isNumberToken(token))) {
+    } else if (!isTransparent(context, tokenIndex)) {
       if (!spansByToken[tokenIndex]) break;
       hasCrossedFood = true;
     }

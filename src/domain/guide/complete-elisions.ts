@@ -1,9 +1,19 @@
 import { addTags, createFoodSpan, type FoodSpan } from './food-span';
 import type { Food } from './guide-schema';
 import type { TokenRange } from './phrase-trie';
-import { getRangeKey, indexByToken, isJoined, type ScanContext } from './scan-context';
+import {
+  getKeywordKind,
+  getRangeKey,
+  indexByToken,
+  isDescriptor,
+  isJoined,
+  isOneWord,
+  isSpecialTerm,
+  type ScanContext,
+} from './scan-context';
 
-type SpansByToken = readonly (FoodSpan | undefined)[];
+/** The span that covers each token index. Completing an elision overwrites its entries. */
+type SpansByToken = (FoodSpan | undefined)[];
 
 const MAX_MODIFIER_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 6;
@@ -14,31 +24,25 @@ export function findCompletedFood(
   phrase: TokenRange,
   context: ScanContext,
 ): Food | null {
-  const { foodTrie, unelidedTermKeys } = context.lexicon;
   const modifierKey = getRangeKey(context, modifier);
   const isPlainVariety =
-    modifier.endIndex - modifier.startIndex === 1 &&
-    context.keywords[modifier.startIndex]?.value.kind === 'plainVariety';
+    isOneWord(modifier) && getKeywordKind(context, modifier.startIndex) === 'plainVariety';
   for (let startIndex = phrase.startIndex + 1; startIndex < phrase.endIndex; startIndex += 1) {
     const endingKey = getRangeKey(context, { startIndex, endIndex: phrase.endIndex });
     const key = isPlainVariety ? endingKey : `${modifierKey} ${endingKey}`;
-    const food = foodTrie.get(key);
-    if (food && !unelidedTermKeys.has(key)) return food;
+    const food = context.lexicon.foodTrie.get(key);
+    if (food && !isSpecialTerm(context, 'unelided', key)) return food;
   }
   return null;
 }
 
 /** Returns the descriptors and foods from `startIndex` to the end of their last food. */
-function readFoodPhrase(
-  startIndex: number,
-  spansByToken: SpansByToken,
-  context: ScanContext,
-): TokenRange {
+function readFoodPhrase(startIndex: number, spans: SpansByToken, context: ScanContext): TokenRange {
   let endIndex = startIndex;
   for (let tokenIndex = startIndex; tokenIndex < startIndex + MAX_PHRASE_LENGTH; tokenIndex += 1) {
     if (tokenIndex > startIndex && !isJoined(context, tokenIndex)) break;
-    if (spansByToken[tokenIndex]) endIndex = tokenIndex + 1;
-    else if (context.keywords[tokenIndex]?.value.kind !== 'descriptor') break;
+    if (spans[tokenIndex]) endIndex = tokenIndex + 1;
+    else if (!isDescriptor(context, tokenIndex)) break;
   }
   return { startIndex, endIndex };
 }
@@ -50,15 +54,14 @@ function readFoodPhrase(
 function completeModifier(
   endIndex: number,
   phrase: TokenRange,
-  spansByToken: SpansByToken,
+  spans: SpansByToken,
   context: ScanContext,
 ): FoodSpan | null {
-  const literalSpan = spansByToken[endIndex - 1];
+  const literalSpan = spans[endIndex - 1];
   const minIndex = Math.max(0, endIndex - MAX_MODIFIER_LENGTH);
   let span: FoodSpan | null = null;
   for (let startIndex = endIndex - 1; startIndex >= minIndex; startIndex -= 1) {
-    const coveringSpan = spansByToken[startIndex];
-    const isAtBoundary = (coveringSpan?.startIndex ?? startIndex) === startIndex;
+    const isAtBoundary = (spans[startIndex]?.startIndex ?? startIndex) === startIndex;
     const food = isAtBoundary && findCompletedFood({ startIndex, endIndex }, phrase, context);
     if (food) span = createFoodSpan(food, startIndex, endIndex);
     if (!isJoined(context, startIndex)) break;
@@ -66,51 +69,62 @@ function completeModifier(
   return span && literalSpan ? addTags(span, [], literalSpan.tags) : span;
 }
 
-/** Returns the tokens of the "or" at `tokenIndex`, or an empty range for a slash before it. */
-function findConjunction(tokenIndex: number, context: ScanContext): TokenRange | null {
-  const keyword = context.keywords[tokenIndex];
-  if (keyword?.value.kind === 'alternative' && keyword.startIndex === tokenIndex) return keyword;
-  const hasSlash = context.tokens[tokenIndex]?.punctuation === '/';
-  return hasSlash ? { startIndex: tokenIndex, endIndex: tokenIndex } : null;
+function setSpan(spans: SpansByToken, span: FoodSpan): void {
+  spans.fill(span, span.startIndex, span.endIndex);
 }
 
-/** Completes each item of the list before `conjunction`: "almond, oat or soy milk". */
-function completeList(
-  conjunction: TokenRange,
-  spansByToken: SpansByToken,
-  context: ScanContext,
-): FoodSpan[] {
-  const phrase = readFoodPhrase(conjunction.endIndex, spansByToken, context);
-  const spans: FoodSpan[] = [];
-  let span = completeModifier(conjunction.startIndex, phrase, spansByToken, context);
+/**
+ * Completes each item of the list before `conjunction`: "almond, oat or soy milk". An item that
+ * names the same food as the next one joins its span: "salted or unsalted butter".
+ */
+function completeList(conjunction: TokenRange, spans: SpansByToken, context: ScanContext): void {
+  const phrase = readFoodPhrase(conjunction.endIndex, spans, context);
+  let nextSpan = spans.slice(phrase.startIndex, phrase.endIndex).find(Boolean);
+  let span = completeModifier(conjunction.startIndex, phrase, spans, context);
   while (span) {
-    spans.push(span);
-    if (context.tokens[span.startIndex]?.punctuation !== ',') break;
-    span = completeModifier(span.startIndex, phrase, spansByToken, context);
+    nextSpan =
+      span.food === nextSpan?.food
+        ? addTags({ ...nextSpan, startIndex: span.startIndex }, span.tags, span.possibleTags)
+        : span;
+    setSpan(spans, nextSpan);
+    const hasEarlierItem = context.tokens[span.startIndex]?.punctuation === ',';
+    span = hasEarlierItem ? completeModifier(span.startIndex, phrase, spans, context) : null;
   }
-  // "Salted or unsalted butter" names one food once.
-  const lastSpan = spansByToken[phrase.endIndex - 1];
-  return spans.filter(
-    ({ food, tags, endIndex }) =>
-      spansByToken[endIndex - 1] || food !== lastSpan?.food || tags.length > lastSpan.tags.length,
-  );
+}
+
+/** Joins a second noun for one food to its span: "almond meal or flour" has no wheat flour. */
+function includeSynonym(conjunction: TokenRange, spans: SpansByToken, context: ScanContext): void {
+  const span = spans[conjunction.startIndex - 1];
+  const noun = spans[conjunction.endIndex];
+  if (!span || !noun || isOneWord(span) || !isOneWord(noun)) return;
+  const modifier = { startIndex: span.startIndex, endIndex: span.endIndex - 1 };
+  const key = `${getRangeKey(context, modifier)} ${getRangeKey(context, noun)}`;
+  if (context.lexicon.foodTrie.get(key) !== span.food) return;
+  setSpan(spans, addTags({ ...span, endIndex: noun.endIndex }, [], noun.tags));
+}
+
+/** Returns the tokens of each "or", and an empty range for each slash. */
+function listConjunctions({ tokens, keywords }: ScanContext): TokenRange[] {
+  const conjunctions: TokenRange[] = [];
+  for (let tokenIndex = 1; tokenIndex < tokens.length; tokenIndex += 1) {
+    const keyword = keywords[tokenIndex];
+    if (keyword?.startIndex === tokenIndex && keyword.value.kind === 'alternative') {
+      conjunctions.push(keyword);
+    } else if (tokens[tokenIndex]?.punctuation === '/') {
+      conjunctions.push({ startIndex: tokenIndex, endIndex: tokenIndex });
+    }
+  }
+  return conjunctions;
 }
 
 /** Reads the "chicken" of "chicken or vegetable stock" as chicken stock. */
 export function completeElisions(spans: FoodSpan[], context: ScanContext): FoodSpan[] {
-  const conjunctions: TokenRange[] = [];
-  for (let tokenIndex = 1; tokenIndex < context.tokens.length; tokenIndex += 1) {
-    const conjunction = findConjunction(tokenIndex, context);
-    if (conjunction) conjunctions.push(conjunction);
-  }
+  const conjunctions = listConjunctions(context);
   if (conjunctions.length === 0) return spans;
   const spansByToken = indexByToken(spans);
-  const completedSpans = conjunctions
-    .flatMap((conjunction) => completeList(conjunction, spansByToken, context))
-    .sort((first, second) => first.startIndex - second.startIndex);
-  const completedSpansByToken = indexByToken(completedSpans);
-  return spans
-    .filter((span) => !completedSpansByToken[span.startIndex])
-    .concat(completedSpans)
-    .sort((first, second) => first.startIndex - second.startIndex);
+  for (const conjunction of conjunctions) {
+    completeList(conjunction, spansByToken, context);
+    includeSynonym(conjunction, spansByToken, context);
+  }
+  return [...new Set(spansByToken)].filter((span) => span !== undefined);
 }

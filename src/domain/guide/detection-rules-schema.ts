@@ -10,16 +10,21 @@ const tagListSchema = z.array(tagSchema);
 export const keywordKindSchema = z.enum([
   'descriptor',
   'form',
+  'cut',
   'plainVariety',
   'possessive',
   'alternative',
   'addition',
+  'medium',
   'example',
-  'purpose',
   'remark',
   'negationBefore',
   'negationAfter',
+  'removal',
 ]);
+
+/** The kinds of food term that need special reading. content/detection/ describes each kind. */
+export const termKindSchema = z.enum(['exact', 'headOnly', 'derived', 'vague', 'unelided']);
 
 export const qualifierSchema = z.object({
   termKeys: keyListSchema,
@@ -28,6 +33,7 @@ export const qualifierSchema = z.object({
   cancelsTags: tagListSchema,
   /** Tags that become brand-dependent. */
   weakensTags: tagListSchema,
+  addsTags: tagListSchema,
 });
 
 export const detectionRulesSchema = z.object({
@@ -35,14 +41,12 @@ export const detectionRulesSchema = z.object({
   /** What a product that is made without a tag may hold in its place. */
   substituteTags: z.partialRecord(tagSchema, tagListSchema),
   keywords: z.record(keywordKindSchema, keyListSchema),
-  /** Terms that also name a part or shape of another food, such as one with `ownerTags`. */
-  ambiguousTerms: z.array(z.object({ termKeys: keyListSchema, ownerTags: tagListSchema })),
-  /** Terms that say too little to vouch for an unknown word before them: "sauce". */
-  vagueTermKeys: keyListSchema,
-  /** Terms that "A or B C" never abbreviates: "butter or coconut oil" is not butter oil. */
-  unelidedTermKeys: keyListSchema,
+  /** A `cut` keyword after a food with one of these tags is part of that food's name. */
+  cutOwnerTags: tagListSchema,
+  specialTerms: z.record(termKindSchema, keyListSchema),
 });
 
 export type DetectionRules = z.infer<typeof detectionRulesSchema>;
 export type KeywordKind = z.infer<typeof keywordKindSchema>;
+export type TermKind = z.infer<typeof termKindSchema>;
 export type Qualifier = z.infer<typeof qualifierSchema>;

@@ -3,7 +3,7 @@ import { completeElisions } from './complete-elisions';
 import type { FoodSpan } from './food-span';
 import type { GuideIndex } from './guide-index';
 import { matchTerms, mergeSpans } from './match-terms';
-import { createScanContext, type ScanContext } from './scan-context';
+import { createScanContext, getRangeKey, isSpecialTerm, type ScanContext } from './scan-context';
 import { tokenizeText, type Token } from './tokenize';
 
 export interface FoodMatch extends FoodSpan {
@@ -13,6 +13,7 @@ export interface FoodMatch extends FoodSpan {
   end: number;
 }
 
+/** Includes the terms that name a food only at the head of an ingredient line: "mince". */
 export function findFoodsInContext(context: ScanContext): FoodMatch[] {
   const qualifiedSpans = applyQualifiers(matchTerms(context), context);
   return completeElisions(mergeSpans(qualifiedSpans, context), context).map((span) => ({
@@ -23,7 +24,10 @@ export function findFoodsInContext(context: ScanContext): FoodMatch[] {
 }
 
 export function findFoodsInTokens(tokens: readonly Token[], index: GuideIndex): FoodMatch[] {
-  return findFoodsInContext(createScanContext(tokens, index));
+  const context = createScanContext(tokens, index);
+  return findFoodsInContext(context).filter(
+    (match) => !isSpecialTerm(context, 'headOnly', getRangeKey(context, match)),
+  );
 }
 
 /**

@@ -1,6 +1,12 @@
 import type { Tag } from '@domain/diet/tags';
 
-import { keywordKindSchema, type KeywordKind, type Qualifier } from './detection-rules-schema';
+import {
+  keywordKindSchema,
+  termKindSchema,
+  type KeywordKind,
+  type Qualifier,
+  type TermKind,
+} from './detection-rules-schema';
 import { memoizeByIndex, type GuideIndex } from './guide-index';
 import type { Food } from './guide-schema';
 import { createPhraseTrie, type PhraseTrie } from './phrase-trie';
@@ -12,9 +18,8 @@ export interface Lexicon {
   foodTrie: PhraseTrie<Food>;
   keywordTrie: PhraseTrie<Keyword>;
   substituteTags: Partial<Record<Tag, Tag[]>>;
-  ownerTagsByAmbiguousKey: ReadonlyMap<string, Tag[]>;
-  vagueTermKeys: ReadonlySet<string>;
-  unelidedTermKeys: ReadonlySet<string>;
+  cutOwnerTags: readonly Tag[];
+  termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
 }
 
 function createEntries<Value>(keys: readonly string[], value: Value): [string, Value][] {
@@ -32,11 +37,10 @@ function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
     foodTrie: createPhraseTrie(foods.flatMap((food) => createEntries(food.termKeys, food))),
     keywordTrie: createPhraseTrie([...keywordEntries, ...qualifierEntries]),
     substituteTags: detection.substituteTags,
-    ownerTagsByAmbiguousKey: new Map(
-      detection.ambiguousTerms.flatMap((group) => createEntries(group.termKeys, group.ownerTags)),
+    cutOwnerTags: detection.cutOwnerTags,
+    termKeysByKind: new Map(
+      termKindSchema.options.map((kind) => [kind, new Set(detection.specialTerms[kind])]),
     ),
-    vagueTermKeys: new Set(detection.vagueTermKeys),
-    unelidedTermKeys: new Set(detection.unelidedTermKeys),
   };
 }
 

@@ -1,14 +1,46 @@
 import { addTags, createFoodSpan, subtractTags, weakenTags, type FoodSpan } from './food-span';
 import { findPhrases, matchPhrase } from './phrase-trie';
-import { getRangeKey, isJoined, type ScanContext } from './scan-context';
+import {
+  getKeywordKind,
+  isJoined,
+  isOneWord,
+  isSpecialTerm,
+  type ScanContext,
+} from './scan-context';
 
-/** True for a food word inside a longer keyword ("butter knife") or before "free" or "sized". */
-function isMasked(span: FoodSpan, context: ScanContext): boolean {
-  const nextKeyword = context.keywords[span.endIndex];
-  if (nextKeyword?.value.kind === 'negationAfter' && isJoined(context, span.endIndex)) return true;
+const MAX_SUSPENDED_WORD_COUNT = 8;
+
+/** True for the "sugar" of "sugar-free" and the "soy" of "soy-, egg- and nut-free". */
+function isNegated({ endIndex }: FoodSpan, context: ScanContext): boolean {
+  const { tokens } = context;
+  const isNegation = (tokenIndex: number): boolean =>
+    isJoined(context, tokenIndex) &&
+    matchPhrase(tokens, tokenIndex, context.lexicon.keywordTrie)?.value.kind === 'negationAfter';
+  const hasHyphenBefore = (tokenIndex: number): boolean =>
+    tokens[tokenIndex]?.punctuation.startsWith('-') ?? false;
+  if (!hasHyphenBefore(endIndex)) return isNegation(endIndex);
+  const maxIndex = endIndex + MAX_SUSPENDED_WORD_COUNT;
+  let conjunctionIndex = endIndex;
+  while (conjunctionIndex < maxIndex && hasHyphenBefore(conjunctionIndex + 1)) {
+    conjunctionIndex += 1;
+  }
+  return (
+    getKeywordKind(context, conjunctionIndex) === 'addition' && isNegation(conjunctionIndex + 2)
+  );
+}
+
+/** True for the "butter" of "butter knife". */
+function isInsideKeyword(span: FoodSpan, context: ScanContext): boolean {
   const keyword = context.keywords[span.startIndex];
   if (!keyword || keyword.endIndex < span.endIndex) return false;
   return keyword.endIndex - keyword.startIndex > span.endIndex - span.startIndex;
+}
+
+/** True for "crisp" and "rose", which have the keys of the exact terms "crisps" and "rosé". */
+function isHomograph(span: FoodSpan, context: ScanContext): boolean {
+  const token = context.tokens[span.startIndex];
+  if (!token || !isOneWord(span) || !isSpecialTerm(context, 'exact', token.key)) return false;
+  return !span.food.terms.includes(token.word.toLowerCase().normalize());
 }
 
 /** Returns each term that is not part of a longer one. Two of them may share words. */
@@ -20,7 +52,9 @@ export function matchTerms(context: ScanContext): FoodSpan[] {
     if (!match || match.endIndex <= coveredEndIndex) continue;
     coveredEndIndex = match.endIndex;
     const span = createFoodSpan(match.value, tokenIndex, match.endIndex);
-    if (!isMasked(span, context)) spans.push(span);
+    const isMasked =
+      isNegated(span, context) || isInsideKeyword(span, context) || isHomograph(span, context);
+    if (!isMasked) spans.push(span);
   }
   return spans;
 }
@@ -41,28 +75,42 @@ function mergeOverlap(modifier: FoodSpan, head: FoodSpan, context: ScanContext):
   return addTags({ ...doubtedHead, startIndex }, modifierTags, modifier.possibleTags);
 }
 
-/** True when `part` is an ambiguous term that names a cut of `owner`: the "steak" of marlin. */
-export function isPartOf(part: FoodSpan, owner: FoodSpan, context: ScanContext): boolean {
-  const ownerTags = context.lexicon.ownerTagsByAmbiguousKey.get(getRangeKey(context, part)) ?? [];
-  return ownerTags.some((tag) => owner.food.tags.includes(tag));
+export function canHaveCuts({ food }: FoodSpan, context: ScanContext): boolean {
+  return food.tags.some((tag) => context.lexicon.cutOwnerTags.includes(tag));
 }
 
-function mergePair(first: FoodSpan, second: FoodSpan, context: ScanContext): FoodSpan | null {
-  if (second.startIndex < first.endIndex) return mergeOverlap(first, second, context);
-  const isAdjacent = second.startIndex === first.endIndex && isJoined(context, second.startIndex);
-  return isAdjacent && isPartOf(second, first, context)
-    ? { ...first, endIndex: second.endIndex }
-    : null;
+/** Extends an animal over the cuts after it, so that "marlin loin steak" has no beef steak. */
+function includeCuts(
+  span: FoodSpan,
+  nextSpan: FoodSpan | undefined,
+  context: ScanContext,
+): FoodSpan {
+  if (!canHaveCuts(span, context)) return span;
+  const maxIndex = nextSpan && !isOneWord(nextSpan) ? nextSpan.startIndex : context.tokens.length;
+  let { endIndex } = span;
+  while (
+    endIndex < maxIndex &&
+    getKeywordKind(context, endIndex) === 'cut' &&
+    isJoined(context, endIndex)
+  ) {
+    endIndex += 1;
+  }
+  return { ...span, endIndex };
 }
 
 /** Merges the spans that name one food together. The result has no overlaps. */
 export function mergeSpans(spans: readonly FoodSpan[], context: ScanContext): FoodSpan[] {
   const mergedSpans: FoodSpan[] = [];
-  spans.forEach((span) => {
-    const previousSpan = mergedSpans.at(-1);
-    const mergedSpan = previousSpan && mergePair(previousSpan, span, context);
-    if (mergedSpan) mergedSpans.pop();
-    mergedSpans.push(mergedSpan ?? span);
+  spans.forEach((span, spanIndex) => {
+    if (span.endIndex <= (mergedSpans.at(-1)?.endIndex ?? 0)) return;
+    let mergedSpan = span;
+    let previousSpan = mergedSpans.at(-1);
+    while (previousSpan && mergedSpan.startIndex < previousSpan.endIndex) {
+      mergedSpan = mergeOverlap(previousSpan, mergedSpan, context);
+      mergedSpans.pop();
+      previousSpan = mergedSpans.at(-1);
+    }
+    mergedSpans.push(includeCuts(mergedSpan, spans[spanIndex + 1], context));
   });
   return mergedSpans;
 }

@@ -1,7 +1,9 @@
+import type { TermKind } from './detection-rules-schema';
 import type { GuideIndex } from './guide-index';
+import { joinAsides } from './join-asides';
 import { getLexicon, type Keyword, type Lexicon } from './lexicon';
 import { findPhrases, type PhraseMatch, type TokenRange } from './phrase-trie';
-import { joinTokenKeys, type Token } from './tokenize';
+import { isNumberToken, joinTokenKeys, type Token } from './tokenize';
 
 /** What every stage of a scan reads. */
 export interface ScanContext {
@@ -10,6 +12,9 @@ export interface ScanContext {
   /** The keyword that covers each token index. */
   keywords: readonly (PhraseMatch<Keyword> | undefined)[];
 }
+
+/** Participles and adverbs, but not "seed", "seaweed", "jelly" or "lily". */
+const MODIFIER_ENDING = /(?:.[^e]ed|(?:[deghkmnprst]|[au]l)ly)$/;
 
 /** Returns a sparse array that gives the range that covers each token index. */
 export function indexByToken<Range extends TokenRange>(
@@ -22,7 +27,8 @@ export function indexByToken<Range extends TokenRange>(
 
 export function createScanContext(tokens: readonly Token[], index: GuideIndex): ScanContext {
   const lexicon = getLexicon(index);
-  return { lexicon, tokens, keywords: indexByToken(findPhrases(tokens, lexicon.keywordTrie)) };
+  const keywords = indexByToken(findPhrases(tokens, lexicon.keywordTrie));
+  return { lexicon, keywords, tokens: joinAsides(tokens, lexicon) };
 }
 
 /** True when a token exists at `tokenIndex` and no punctuation precedes it. */
@@ -31,7 +37,28 @@ export function isJoined({ tokens }: ScanContext, tokenIndex: number): boolean {
 }
 
 export function getRangeKey({ tokens }: ScanContext, range: TokenRange): string {
+  if (isOneWord(range)) return tokens[range.startIndex]?.key ?? '';
   return joinTokenKeys(tokens.slice(range.startIndex, range.endIndex));
+}
+
+export function isSpecialTerm({ lexicon }: ScanContext, kind: TermKind, key: string): boolean {
+  return lexicon.termKeysByKind.get(kind)?.has(key) ?? false;
+}
+
+export function getKeywordKind(context: ScanContext, tokenIndex: number): Keyword['kind'] | null {
+  return context.keywords[tokenIndex]?.value.kind ?? null;
+}
+
+/** True for a word that does not change what the food beside it is: "2", "large", "diced". */
+export function isDescriptor(context: ScanContext, tokenIndex: number): boolean {
+  const kind = getKeywordKind(context, tokenIndex);
+  if (kind !== null) return kind === 'descriptor' || kind === 'plainVariety';
+  const token = context.tokens[tokenIndex];
+  return token !== undefined && (MODIFIER_ENDING.test(token.key) || isNumberToken(token));
+}
+
+export function isOneWord(range: TokenRange): boolean {
+  return range.endIndex - range.startIndex === 1;
 }
 
 /** Returns the keyword that directly precedes `range`, without punctuation between them. */

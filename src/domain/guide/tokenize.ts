@@ -3,6 +3,7 @@ import pluralize from 'pluralize';
 import { foldText } from '@domain/text/fold-text';
 
 export interface Token {
+  word: string;
   /** The word without case, accents, apostrophes or plural ending. It is never displayed. */
   key: string;
   start: number;
@@ -25,9 +26,9 @@ const TOKEN = new RegExp(`(${WORD}|${NUMBER}|[&+])`);
 const NUMBER_TOKEN = new RegExp(`^${NUMBER}`);
 const IGNORED_IN_KEY = new RegExp(`${WORD_JOINER}|\\.`, 'g');
 const IGNORED_IN_SEPARATOR = /[\s'"%®™\u2018\u2019\u201c\u201d\u200b]/g;
-const JOINING_HYPHEN = /^[-\u2010-\u2013]\s?$/;
+const JOINING_HYPHEN = /^[-\u2010-\u2013]$/;
 /** Endings that `pluralize.singular` leaves different: "cookie" and "cooky", "quiche" and "quich". */
-const Y_ENDING = /ie?$/;
+const Y_ENDING = /(..)ie?$/;
 const SILENT_E_ENDING = /(ch|ss|o)e$/;
 
 const MAX_CACHED_KEY_COUNT = 20_000;
@@ -39,7 +40,7 @@ function computeKey(word: string): string {
   const foldedWord = foldText(word.replace(IGNORED_IN_KEY, '').normalize('NFKC'));
   const isPlural = foldedWord.length > 2 && foldedWord.endsWith('s');
   const singularWord = isPlural ? pluralize.singular(foldedWord) : foldedWord;
-  return singularWord.replace(Y_ENDING, 'y').replace(SILENT_E_ENDING, '$1');
+  return singularWord.replace(Y_ENDING, '$1y').replace(SILENT_E_ENDING, '$1');
 }
 
 function getKey(word: string): string {
@@ -54,7 +55,9 @@ function getKey(word: string): string {
 
 function getPunctuation(separator: string): string {
   if (separator === ' ' || JOINING_HYPHEN.test(separator)) return '';
-  return separator.replace(IGNORED_IN_SEPARATOR, '') || (separator.includes('\n') ? '\n' : '');
+  // After a space, a hyphen is a dash. Before one, it is suspended: "egg- and nut-free".
+  const marks = separator.replace(' -', '–').replace(IGNORED_IN_SEPARATOR, '');
+  return marks || (separator.includes('\n') ? '\n' : '');
 }
 
 /** Splits `text` into words, numbers, "&" (whose key is "and") and "+". */
@@ -67,7 +70,7 @@ export function tokenizeText(text: string): Token[] {
     const word = parts[partIndex] ?? '';
     const start = end + separator.length;
     end = start + word.length;
-    tokens.push({ key: getKey(word), start, end, punctuation: getPunctuation(separator) });
+    tokens.push({ word, key: getKey(word), start, end, punctuation: getPunctuation(separator) });
   }
   return tokens;
 }

@@ -1,67 +1,88 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
-import { weakenTags } from '@domain/guide/food-span';
-import { isPartOf } from '@domain/guide/match-terms';
-import { getKeywordBefore, getRangeKey, type ScanContext } from '@domain/guide/scan-context';
+import { subtractTags, weakenTags } from '@domain/guide/food-span';
+import { canHaveCuts } from '@domain/guide/match-terms';
+import {
+  getKeywordBefore,
+  getKeywordKind,
+  getRangeKey,
+  isJoined,
+  isOneWord,
+  isSpecialTerm,
+  type ScanContext,
+} from '@domain/guide/scan-context';
+import { findUnit } from '@domain/measurement/units';
 
-import { isDescriptor, type Phrase } from './split-phrases';
+import { hasFood, type Phrase } from './split-phrases';
 
-function isAmbiguous(match: FoodMatch, context: ScanContext): boolean {
-  return context.lexicon.ownerTagsByAmbiguousKey.has(getRangeKey(context, match));
-}
-
-/** True for a term that serves as a unit or descriptor: "2 cloves of garlic", "sweet paprika". */
-function isDescriptive(
-  match: FoodMatch,
-  phrase: Phrase,
-  nextPhrase: Phrase | undefined,
-  context: ScanContext,
-): boolean {
-  const isBeforeFood =
-    match !== phrase.matches.at(-1) ||
-    (nextPhrase?.link === 'possessive' && nextPhrase.matches.length > 0);
-  const isOneWord = match.endIndex - match.startIndex === 1;
-  return isBeforeFood && isOneWord && isDescriptor(match.startIndex, context);
-}
-
-/** True for the "skin" of "salmon, skin removed" and the "ribs" of "celery (about 2 ribs)". */
-function isDetachedPart(match: FoodMatch, owner: FoodMatch, context: ScanContext): boolean {
-  const compoundKey = `${getRangeKey(context, owner)} ${getRangeKey(context, match)}`;
+/** True for a term that serves as a unit or descriptor: "2 cloves of garlic", "1 cake yeast". */
+function isDescriptive(match: FoodMatch, context: ScanContext): boolean {
+  const key = getRangeKey(context, match);
   return (
-    isPartOf(match, owner, context) || context.lexicon.foodTrie.get(compoundKey) === owner.food
+    isSpecialTerm(context, 'headOnly', key) ||
+    findUnit(key) !== null ||
+    (isOneWord(match) && getKeywordKind(context, match.startIndex) === 'descriptor')
   );
 }
 
-function readMatch(
-  match: FoodMatch,
-  phrase: Phrase,
-  firstMatch: FoodMatch,
-  context: ScanContext,
-): FoodMatch[] {
-  const isFirst = match === firstMatch;
-  if (!isFirst && phrase.link === 'purpose') return [weakenTags(match, match.tags)];
-  if (!isAmbiguous(match, context)) return [match];
-  const isWholePhrase = phrase.matches.length === 1 && match.endIndex === phrase.endIndex;
-  if (isFirst ? match === phrase.matches.at(-1) : isWholePhrase && phrase.link === 'alternative') {
-    return [match];
-  }
-  if (!isFirst && isDetachedPart(match, firstMatch, context)) return [];
-  return [isWholePhrase ? match : weakenTags(match, match.tags)];
+/** True when a match after the line's first food, `firstMatch`, is not a food of its own. */
+function isIncidental(match: FoodMatch, firstMatch: FoodMatch, context: ScanContext): boolean {
+  const isRemoved =
+    getKeywordKind(context, match.endIndex) === 'removal' && isJoined(context, match.endIndex);
+  // The "steaks" of "cod fillets or steaks".
+  const isOtherCut =
+    isOneWord(match) &&
+    getKeywordKind(context, match.startIndex) === 'cut' &&
+    getKeywordKind(context, firstMatch.endIndex - 1) === 'cut' &&
+    canHaveCuts(firstMatch, context);
+  return isRemoved || isOtherCut || isSpecialTerm(context, 'headOnly', getRangeKey(context, match));
 }
 
-/**
- * Removes the matches that are not foods of the line ("no nuts", "1 rib celery"), and makes the
- * tags of the doubtful ones ("oil for frying the fish") possible rather than certain.
- */
-export function disambiguateMatches(phrases: readonly Phrase[], context: ScanContext): Phrase[] {
-  let firstMatch: FoodMatch | undefined;
-  return phrases.map((phrase, phraseIndex) => {
-    if (phrase.matches.length === 0) return phrase;
-    const matches = phrase.matches.flatMap((match) => {
-      if (getKeywordBefore(context, match)?.kind === 'negationBefore') return [];
-      if (isDescriptive(match, phrase, phrases[phraseIndex + 1], context)) return [];
-      firstMatch ??= match;
-      return readMatch(match, phrase, firstMatch, context);
-    });
-    return { ...phrase, matches };
+/** Puts the gluten of "acorn flour" in doubt, because the flour is made of the food before it. */
+function weakenDerivedTerms(matches: readonly FoodMatch[], context: ScanContext): FoodMatch[] {
+  return matches.map((match, matchIndex) => {
+    const source = matches[matchIndex - 1];
+    const isDerived =
+      source?.endIndex === match.startIndex &&
+      isSpecialTerm(context, 'derived', getRangeKey(context, match));
+    return isDerived ? weakenTags(match, subtractTags(match.tags, source.tags)) : match;
   });
+}
+
+/** A remark runs from "for" or "to" up to punctuation, an amount or an "or". */
+function isInRemark(phrase: Phrase, isPreviousInRemark: boolean): boolean {
+  if (phrase.hasNumber || phrase.link === 'alternative') return false;
+  return phrase.link === 'remark' || (isPreviousInRemark && phrase.punctuation === '');
+}
+
+export interface LineReading {
+  /** The phrases, with only the foods that the line calls for. */
+  phrases: Phrase[];
+  /** The foods that the line only mentions: "oil for frying the fish". No tag is certain. */
+  remarkMatches: FoodMatch[];
+}
+
+export function disambiguateMatches(phrases: readonly Phrase[], context: ScanContext): LineReading {
+  const reading: LineReading = { phrases: [], remarkMatches: [] };
+  let firstMatch: FoodMatch | undefined;
+  let isRemark = false;
+  phrases.forEach((phrase, phraseIndex) => {
+    isRemark = firstMatch !== undefined && isInRemark(phrase, isRemark);
+    const nextPhrase = phrases[phraseIndex + 1];
+    const isBeforeOwner = nextPhrase?.link === 'possessive' && hasFood(nextPhrase);
+    const matches = phrase.matches.filter((match) => {
+      if (getKeywordBefore(context, match)?.kind === 'negationBefore') return false;
+      const isBeforeFood = isBeforeOwner || match !== phrase.matches.at(-1);
+      if (isBeforeFood && isDescriptive(match, context)) return false;
+      if (firstMatch) return !isIncidental(match, firstMatch, context);
+      return true;
+    });
+    firstMatch ??= matches.at(-1);
+    if (isRemark)
+      reading.remarkMatches.push(...matches.map((match) => weakenTags(match, match.tags)));
+    reading.phrases.push({
+      ...phrase,
+      matches: isRemark ? [] : weakenDerivedTerms(matches, context),
+    });
+  });
+  return reading;
 }

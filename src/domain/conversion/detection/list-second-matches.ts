@@ -1,31 +1,28 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
-import type { Food } from '@domain/guide/guide-schema';
 
-import { isVarietyOf } from './resolve-phrase';
+import { selectChoicePhrases } from './list-alternatives';
+import { isSameKind, isVarietyOf } from './resolve-phrase';
 import type { Phrase } from './split-phrases';
 
-function isRelated(first: Food, second: Food): boolean {
-  return (
-    isVarietyOf(first, second) ||
-    isVarietyOf(second, first) ||
-    (first.ingredientId !== undefined && first.ingredientId === second.ingredientId)
-  );
-}
-
-/** True when `match` only says more about `main`: "cheese (cheddar)", "pasta (I had penne)". */
+/** True when `match` only says more about `main`: "cheese (cheddar)", "tuna in olive oil". */
 function isRestatement(match: FoodMatch, phrase: Phrase, main: FoodMatch): boolean {
-  if (phrase.link === 'addition') return match.food === main.food;
+  if (phrase.link === 'addition') return isVarietyOf(main.food, match.food);
+  const isAside = phrase.isParenthesized || phrase.link === 'medium';
   const hasNoOtherTag = match.tags.every((tag) => main.tags.includes(tag));
-  return isRelated(match.food, main.food) || (phrase.isParenthesized && hasNoOtherTag);
+  return hasNoOtherTag && (isAside || isSameKind(match.food, main.food));
 }
 
-/** Returns the foods that `otherPhrases` add to `main`, as opposed to offering in its place. */
-export function listSecondMatches(main: FoodMatch, otherPhrases: readonly Phrase[]): FoodMatch[] {
+/** Returns the foods that `laterPhrases` add to `main`, as opposed to offering in its place. */
+export function listSecondMatches(main: FoodMatch, laterPhrases: readonly Phrase[]): FoodMatch[] {
+  const choiceCount = selectChoicePhrases(laterPhrases).length;
   let isOffered = false;
-  return otherPhrases.flatMap((phrase) => {
-    const isListItem = phrase.link === null && phrase.punctuation === ',';
-    if (!isListItem) isOffered = phrase.link === 'alternative' || phrase.link === 'example';
-    if (isOffered || phrase.link === 'purpose') return [];
+  return laterPhrases.flatMap((phrase, phraseIndex) => {
+    // What follows an offered food belongs to it: "or milk with vinegar", "such as feta and brie".
+    const isContinuation =
+      phrase.punctuation === '' || (phrase.punctuation === ',' && phrase.link === null);
+    isOffered =
+      phrase.link === 'alternative' || phrase.link === 'example' || (isOffered && isContinuation);
+    if (isOffered || phraseIndex < choiceCount) return [];
     return phrase.matches.filter((match) => !isRestatement(match, phrase, main));
   });
 }

@@ -1,6 +1,7 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
+import { subtractTags } from '@domain/guide/food-span';
 import type { Food } from '@domain/guide/guide-schema';
-import { getRangeKey, type ScanContext } from '@domain/guide/scan-context';
+import { getRangeKey, isSpecialTerm, type ScanContext } from '@domain/guide/scan-context';
 
 import type { Phrase } from './split-phrases';
 
@@ -9,12 +10,21 @@ export function isVarietyOf(variety: Food, food: Food): boolean {
   return variety === food || (variety.genericTerms ?? []).some((term) => food.terms.includes(term));
 }
 
+/** True for two foods of one kind: two cheeses, or a cheese and "cheese". */
+export function isSameKind(first: Food, second: Food): boolean {
+  return (
+    isVarietyOf(first, second) ||
+    isVarietyOf(second, first) ||
+    (first.genericTerms ?? []).some((term) => second.genericTerms?.includes(term))
+  );
+}
+
 /** True when the guide knows the head noun: "garlic" does not vouch for "garlic skordalia". */
 export function isPhraseRecognized(phrase: Phrase, context: ScanContext): boolean {
   if (phrase.lastUnknownIndex === -1) return true;
   const head = phrase.matches.at(-1);
   if (!head || phrase.lastUnknownIndex > head.startIndex) return false;
-  return !context.lexicon.vagueTermKeys.has(getRangeKey(context, head));
+  return !isSpecialTerm(context, 'vague', getRangeKey(context, head));
 }
 
 function hasFormAfter(head: FoodMatch, phrase: Phrase, context: ScanContext): boolean {
@@ -27,23 +37,25 @@ function hasFormAfter(head: FoodMatch, phrase: Phrase, context: ScanContext): bo
 function resolveCompound(modifier: FoodMatch, head: FoodMatch): FoodMatch | null {
   if (isVarietyOf(modifier.food, head.food)) return modifier;
   const { tags } = modifier.food;
-  const isSameKind = tags.length > 0 && tags.every((tag) => head.food.tags.includes(tag));
-  return isSameKind ? head : null;
+  const isCovered = tags.length > 0 && subtractTags(tags, head.food.tags).length === 0;
+  return isCovered ? head : null;
 }
 
 /**
  * Returns the food that `phrase` names. "Gouda cheese" names gouda and "venison chorizo" names
- * chorizo, but "salmon crackers" and "kefir powder" name no food of the guide.
+ * chorizo, but "salmon crackers", "kefir powder" and "breaded hake" name no food of the guide.
  */
 export function resolvePhrase(phrase: Phrase, context: ScanContext): FoodMatch | null {
   const head = phrase.matches.at(-1);
   if (!head || !isPhraseRecognized(phrase, context) || hasFormAfter(head, phrase, context)) {
     return null;
   }
-  return phrase.matches
+  const resolvedMatch = phrase.matches
     .slice(0, -1)
     .reduceRight<FoodMatch | null>(
       (match, modifier) => match && resolveCompound(modifier, match),
       head,
     );
+  const hasOtherTag = resolvedMatch?.tags.some((tag) => !resolvedMatch.food.tags.includes(tag));
+  return hasOtherTag ? null : resolvedMatch;
 }

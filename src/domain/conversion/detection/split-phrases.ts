@@ -1,7 +1,7 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import type { Keyword } from '@domain/guide/lexicon';
 import type { TokenRange } from '@domain/guide/phrase-trie';
-import { indexByToken, type ScanContext } from '@domain/guide/scan-context';
+import { indexByToken, isDescriptor, type ScanContext } from '@domain/guide/scan-context';
 import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
@@ -21,21 +21,13 @@ export interface Phrase extends TokenRange {
 const LINK_KINDS: ReadonlySet<Keyword['kind']> = new Set([
   'alternative',
   'addition',
+  'medium',
   'example',
   'possessive',
-  'purpose',
   'remark',
 ]);
-/** Participles and adverbs, but not "seed", "seaweed", "jelly" or "lily". */
-const MODIFIER_ENDING = /(?:..[^e]ed|(?:[deghkmnprst]|[au]l)ly)$/;
 const OPENING_BRACKET = /[([][^)\]]*$/;
 const CLOSING_BRACKET = /[)\]]/;
-
-/** True for a word that does not change what the food beside it is: "large", "cups", "diced". */
-export function isDescriptor(tokenIndex: number, context: ScanContext): boolean {
-  const key = context.tokens[tokenIndex]?.key ?? '';
-  return context.keywords[tokenIndex]?.value.kind === 'descriptor' || findUnit(key) !== null;
-}
 
 function createPhrase(startIndex: number, punctuation: string, previous?: Phrase): Phrase {
   const isStillParenthesized = previous?.isParenthesized && !CLOSING_BRACKET.test(punctuation);
@@ -72,13 +64,27 @@ export function splitPhrases(matches: readonly FoodMatch[], context: ScanContext
       phrase.startIndex = phrase.endIndex;
     } else if (isNumberToken(token)) {
       phrase.hasNumber = true;
-    } else if (!keyword && !MODIFIER_ENDING.test(token.key) && !findUnit(token.key)) {
+    } else if (!keyword && !findUnit(token.key) && !isDescriptor(context, tokenIndex)) {
       phrase.lastUnknownIndex = tokenIndex;
     }
   });
   return phrases;
 }
 
+export function hasFood(phrase: Phrase | undefined): boolean {
+  return phrase !== undefined && phrase.matches.length > 0;
+}
+
+/** True when `phrase` has a food, or an unknown word that may be one. */
 export function hasContent(phrase: Phrase): boolean {
-  return phrase.matches.length > 0 || phrase.lastUnknownIndex !== -1;
+  return hasFood(phrase) || phrase.lastUnknownIndex !== -1;
+}
+
+/** Returns the phrases before the first one for which `isIncluded` is false. */
+export function takePhrasesWhile(
+  phrases: readonly Phrase[],
+  isIncluded: (phrase: Phrase) => boolean,
+): readonly Phrase[] {
+  const endIndex = phrases.findIndex((phrase) => !isIncluded(phrase));
+  return endIndex === -1 ? phrases : phrases.slice(0, endIndex);
 }

@@ -1,0 +1,69 @@
+import { subtractTags } from '@domain/guide/food-span';
+import { isOneWord, type ScanContext } from '@domain/guide/scan-context';
+
+import { isPhraseRecognized } from './resolve-phrase';
+import { hasContent, hasFood, takePhrasesWhile, type Phrase } from './split-phrases';
+
+/** The most words of a list item. A longer phrase is a note. */
+const MAX_ITEM_LENGTH = 2;
+
+/** Returns the phrases from the line's name on, without its amount or a label such as "Glaze:". */
+export function skipToName(phrases: readonly Phrase[]): readonly Phrase[] {
+  const isName = (phrase: Phrase): boolean => hasContent(phrase) && !phrase.isParenthesized;
+  const nameIndexes = phrases.flatMap((phrase, phraseIndex) => (isName(phrase) ? phraseIndex : []));
+  const [firstIndex = phrases.findIndex(hasContent), secondIndex = -1] = nameIndexes;
+  if (firstIndex === -1) return [];
+  const secondPhrase = phrases[secondIndex];
+  const isLabel =
+    phrases[firstIndex + 1]?.punctuation === ':' && hasFood(secondPhrase) && !secondPhrase?.link;
+  return phrases.slice(isLabel ? secondIndex : firstIndex);
+}
+
+/**
+ * True when `phrase` may only modify the noun of `nextPhrase`: the "Acme" of "Acme or other
+ * butter" and the "mango" of "mango or lemon yogurt". The next phrase is a food under both readings.
+ */
+function isPossibleModifier(phrase: Phrase, nextPhrase: Phrase | undefined): boolean {
+  const nextMatch = nextPhrase?.matches.at(-1);
+  if (!nextPhrase || !nextMatch || nextPhrase.link !== 'alternative') return false;
+  if (nextPhrase.hasNumber || nextPhrase.isParenthesized) return false;
+  const match = phrase.matches.at(-1);
+  if (!match) return true;
+  const hasOwnSwap = match.tags.length > 0 && match.food.ingredientId !== undefined;
+  const isNextRestricted = subtractTags(nextMatch.tags, match.tags).length > 0;
+  return isOneWord(match) && !isOneWord(nextPhrase) && isNextRestricted && !hasOwnSwap;
+}
+
+/** Returns `namePhrases` from the one that names the line's food on. */
+export function skipToHead(namePhrases: readonly Phrase[]): readonly Phrase[] {
+  const [firstPhrase, secondPhrase] = namePhrases;
+  const isSkipped = firstPhrase && isPossibleModifier(firstPhrase, secondPhrase);
+  return isSkipped ? namePhrases.slice(1) : namePhrases;
+}
+
+/** Returns the items of a line that is a list of foods: "rice, raita, skordalia and lime". */
+function listItems(laterPhrases: readonly Phrase[]): readonly Phrase[] {
+  const items = takePhrasesWhile(
+    laterPhrases,
+    (phrase) =>
+      !phrase.isParenthesized &&
+      hasContent(phrase) &&
+      (phrase.link === null || phrase.link === 'addition' || phrase.link === 'alternative') &&
+      (hasFood(phrase) || phrase.endIndex - phrase.startIndex <= MAX_ITEM_LENGTH),
+  );
+  return items.some(hasFood) ? items : [];
+}
+
+/** True when the guide knows the first food and each one that is joined to it or listed with it. */
+export function isNameRecognized(namePhrases: readonly Phrase[], context: ScanContext): boolean {
+  const [firstPhrase, ...laterPhrases] = namePhrases;
+  if (!firstPhrase) return false;
+  const joinedPhrases = takePhrasesWhile(
+    laterPhrases,
+    ({ link, punctuation }) =>
+      punctuation === '' && (link === 'addition' || link === 'alternative'),
+  );
+  return [firstPhrase, ...joinedPhrases, ...listItems(laterPhrases)].every((phrase) =>
+    isPhraseRecognized(phrase, context),
+  );
+}
