@@ -6,6 +6,7 @@ import {
 } from '@domain/measurement/format-measurement';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
+import { PREPARATION } from './description-words';
 import { NOTE_SEPARATOR, parseNoteAmount, splitNote } from './note-amounts';
 import { APPROXIMATOR, LENGTH_UNIT, UNIT_MODIFIER } from './word-patterns';
 
@@ -16,8 +17,9 @@ interface LineParts {
   descriptionText: string;
 }
 
-const BEFORE_QUANTITY = new RegExp(`^(?:${APPROXIMATOR}|[~≈]|.* from)$`, 'i');
-const BEFORE_UNIT = new RegExp(`(?:^|[\\d -])(?:${UNIT_MODIFIER}|${LENGTH_UNIT})$`, 'i');
+const BEFORE_QUANTITY = new RegExp(`^(?:${APPROXIMATOR}|[~≈]|.* (?:of|from))$`, 'i');
+const BEFORE_UNIT = new RegExp(`(?:^|[\\d -])(?:${UNIT_MODIFIER}|${LENGTH_UNIT}|or so)$`, 'i');
+const BEFORE_NAME = new RegExp(`\\b${PREPARATION}$`, 'i');
 
 /** Formats the package size and alternate amount. Each is empty when absent or already in the note. */
 export function formatSecondaryAmounts(line: ParsedLine): {
@@ -50,6 +52,7 @@ export function formatLineParts(line: ParsedLine): LineParts {
   const leadingParts = noteParts.filter((part) => textBeforeName.includes(part));
   const prefix = leadingParts.find((part) => BEFORE_QUANTITY.test(part));
   const modifier = leadingParts.find((part) => BEFORE_UNIT.test(part));
+  const preparation = leadingParts.find((part) => part !== modifier && BEFORE_NAME.test(part));
   const amountWords = [
     prefix,
     formatQuantityRange(line),
@@ -58,9 +61,11 @@ export function formatLineParts(line: ParsedLine): LineParts {
     formatUnit(line),
     addBrackets(alternateText),
   ];
-  const remarks = noteParts.filter((part) => part !== prefix && part !== modifier);
+  const remarks = noteParts.filter((part) => ![prefix, modifier, preparation].includes(part));
   return {
     amountText: amountWords.filter(Boolean).join(' '),
-    descriptionText: [line.name, ...remarks].filter(Boolean).join(NOTE_SEPARATOR),
+    descriptionText: [`${preparation ?? ''} ${line.name}`.trim(), ...remarks]
+      .filter(Boolean)
+      .join(NOTE_SEPARATOR),
   };
 }

@@ -1,6 +1,12 @@
 import { type Quantity, readQuantity } from '@domain/measurement/parse-quantity';
 import { readUnit, type Unit } from '@domain/measurement/units';
 
+/** `pattern` must have the `y` flag. After a match, its `lastIndex` is the match's end. */
+export function isMatchAt(pattern: RegExp, text: string, index: number): boolean {
+  pattern.lastIndex = index;
+  return pattern.test(text);
+}
+
 /** A cursor over one line. A `take` method consumes its match and one space, or returns null. */
 export class LineScanner {
   index = 0;
@@ -15,13 +21,10 @@ export class LineScanner {
     return this.text.slice(start, this.index).trim();
   }
 
-  /** `pattern` must have the `y` flag. */
   isAt(pattern: RegExp): boolean {
-    pattern.lastIndex = this.index;
-    return pattern.test(this.text);
+    return isMatchAt(pattern, this.text, this.index);
   }
 
-  /** `pattern` must have the `y` flag. */
   takeText(pattern: RegExp): string | null {
     const start = this.index;
     if (!this.isAt(pattern)) return null;

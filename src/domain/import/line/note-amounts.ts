@@ -17,7 +17,10 @@ export interface NoteAmount {
 
 export const NOTE_SEPARATOR = ', ';
 
-const PREFIX = new RegExp(`(?:each |or )?(?:${APPROXIMATOR}|~)?`, 'iy');
+const PREFIX = new RegExp(
+  `(?:each )?(?:weighing |(?:a )?total (?:of )?)?(?:${APPROXIMATOR}|~)?`,
+  'iy',
+);
 const SUFFIX = /^(?:|each|ea\.?|apiece|(?:in )?total(?: weight)?|in all)$/i;
 const PER_ITEM_WORD = /\b(?:each|ea|apiece)\b/i;
 const TOTAL_WORD = /\b(?:total|all)\b/i;

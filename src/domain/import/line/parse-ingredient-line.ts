@@ -1,34 +1,55 @@
+import type { Amount, Measurement } from '@domain/measurement/amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
 import { assembleLine } from './assemble-line';
 import { normalizeSpaces, removeBullet } from './clean-line';
+import { LineScanner } from './line-scanner';
 import { NOTE_SEPARATOR } from './note-amounts';
 import { splitAmount } from './split-amount';
 import { splitDescription } from './split-description';
 import { splitPostfixUnit } from './split-postfix-unit';
+import { takeSum } from './take-measure';
 
 /** "T" is a tablespoon only where the line has lower case to contrast with. */
 const UNCLEAR_SPOON = /^[^a-zA-Z]+(?:T\.? [^a-z]+$|(?:TS|Ts)\b)/;
-const ALTERNATIVE_WORD = /\b(?:or|with|in|of|to)\b/i;
+/** An amount after one of these belongs to a remark or an alternative. */
+const REMARK_SIGN = /[(,;]|\b(?:or|with|in|into|of|to|plus|from|about|between|for)\b|\+/i;
 
-function hasSecondAmount(name: string): boolean {
-  if (!/[\d¼-¾]/.test(name)) return false;
-  const match = findAmounts(name).find(({ amount }) => amount.unit !== null);
-  const textBefore = name.slice(0, match?.start);
-  return match !== undefined && !textBefore.includes('(') && !ALTERNATIVE_WORD.test(textBefore);
+/** Finds a line that ran into the next one: "1 cup flour 2 tbsp butter". */
+function hasSecondAmount(description: string): boolean {
+  const text = description.split(REMARK_SIGN, 1).join('');
+  if (!/[\d¼-¾⅐-⅞]/.test(text)) return false;
+  return findAmounts(text).some(({ start, end, amount }) => {
+    const isSize = text.slice(start, end).includes('-');
+    return (
+      (amount.unit !== null || start > 0) && !isSize && /^ [a-z]/i.test(text.slice(end, end + 2))
+    );
+  });
 }
 
-function findWordingWarning(raw: string, name: string): string | null {
+function findWordingWarning(raw: string, description: string): string | null {
   if (UNCLEAR_SPOON.test(raw)) return 'Is that teaspoons or tablespoons?';
-  return hasSecondAmount(name) ? 'This line has two amounts. Is it two ingredients?' : null;
+  return hasSecondAmount(description) ? 'This line has two amounts. Is it two ingredients?' : null;
 }
 
-/** Parses one ingredient line. Only the connectors "of", "a" and "x" are not kept in a field. */
+/** Adds the remark of "1 cup sugar plus 2 tbsp". One with a purpose, "for dusting", is not added. */
+function addTrailingSum(
+  { qty, qtyMax, unit }: Measurement,
+  remarks: readonly string[],
+): Amount | null {
+  const scanner = new LineScanner(remarks.join(NOTE_SEPARATOR));
+  const sum = qty === null ? null : takeSum(scanner, { qty, qtyMax, unit });
+  return scanner.getRest() === '' ? sum : null;
+}
+
+/** Parses one ingredient line. Every word but the connectors "of", "a" and "x" ends in a field. */
 export function parseIngredientLine(text: string): ParsedLine {
   const raw = removeBullet(normalizeSpaces(text));
-  const { qty, qtyMax, unit, notes, description, unclearQuantity } = splitAmount(raw);
-  const { name, notes: remarks } = splitDescription(description);
+  const split = splitAmount(raw);
+  const { name, notes: remarks } = splitDescription(split.description);
+  const sum = split.notes.length === 0 ? addTrailingSum(split, remarks) : null;
+  const { qty, qtyMax, unit } = sum ?? split;
   const postfix = qty !== null && unit === null ? splitPostfixUnit(name) : null;
   return assembleLine({
     raw,
@@ -36,8 +57,8 @@ export function parseIngredientLine(text: string): ParsedLine {
     qtyMax,
     unit: postfix?.unit ?? unit,
     name: postfix?.name ?? name,
-    note: [...notes, ...remarks].join(NOTE_SEPARATOR),
-    unparsedQuantity: unclearQuantity?.text ?? null,
-    parseWarning: unclearQuantity?.warning ?? findWordingWarning(raw, name),
+    note: sum ? null : [...split.notes, ...remarks].join(NOTE_SEPARATOR),
+    unparsedQuantity: split.unclearQuantity?.text ?? null,
+    parseWarning: split.unclearQuantity?.warning ?? findWordingWarning(raw, split.description),
   });
 }

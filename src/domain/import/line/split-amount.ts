@@ -17,7 +17,7 @@ const SEPARATOR = new RegExp(
 );
 /** After these, an amount belongs to something else: "salt and 1 tsp pepper", "type 405". */
 const LINKING_WORD = buildAlternation(
-  'and or plus with in into to of for from per by at than every type no[.]? size',
+  'and, or, plus, with, in, into, to, of, for, from, per, by, at, than, every, type, no[.]?, size',
 );
 const OPEN_ENDED_NAME = new RegExp(`(?:\\b${LINKING_WORD}|[&+\\d])$`, 'i');
 

@@ -1,84 +1,95 @@
-import { splitMeasureList } from './take-asides';
-import { BRACKETED, buildAlternation, removeOuterBrackets, SIZE_WORD } from './word-patterns';
+import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
 
-export interface Description {
+import {
+  ADJECTIVE,
+  ADVERB,
+  PREPARATION,
+  PRODUCT_PREPARATION,
+  REMARK_OPENER,
+} from './description-words';
+import { isMatchAt } from './line-scanner';
+import { markPerItem } from './note-amounts';
+import { splitRemarks, trimPunctuation } from './take-asides';
+import { BRACKETED, SIZE_WORD } from './word-patterns';
+
+interface Description {
   name: string;
   notes: string[];
 }
 
-const ADJECTIVE =
-  buildAlternation(`${SIZE_WORD} [a-z-]{2,}(?:[^e]ed|less|-free|-in|-on) fresh frozen raw ripe
-  firm soft hard cold warm hot cool dry lean thin thick fine coarse whole plain sweet tart mild spicy
-  crisp crusty creamy smooth crunchy natural organic good strong light dark red green yellow white
-  black brown young tender juicy stale neutral ground very [a-z]+ly and or`);
-const ONLY_ADJECTIVES = new RegExp(`^(?:${ADJECTIVE}(?: |$)){1,4}$`, 'i');
-
-const PREPARATION =
-  buildAlternation(`chopped minced diced sliced grated shredded crushed crumbled cubed melted
-  softened peeled toasted sifted beaten mashed drained rinsed halved quartered trimmed divided dissolved
-  mixed soaked thawed juiced zested separated`);
-const NOTE_OPENER =
-  buildAlternation(`to_(?:taste|serve|garnish|decorate|finish|cover|coat|dust|grease|top|fry)
-  for as_(?:needed|required|desired|necessary) if such_as like plus [+] optional preferably at_room
-  (?:or|and)_(?:more|less|to_taste|as_needed) cut_(?:in|into) from about (?:[a-z]+ly_)?${PREPARATION}(?=$|[,;]|_(?:and|in|into|with|[(]))`);
+const ONLY_ADJECTIVES = new RegExp(`^(?:(?:${ADJECTIVE}|${ADVERB})(?: |$)){0,4}$`, 'i');
+const FINAL_MEASURE = String.raw`\d{1,4} ?(?:g|ml)$`;
 const BOUNDARY = new RegExp(
-  `${BRACKETED}|,(?!\\d)|[;:]| [-–—]{1,2} |—| (?=${NOTE_OPENER}(?![a-z]))`,
+  `${BRACKETED}|,(?!\\d)|[;:]| [-–—]{1,2} |—| (?=${REMARK_OPENER}(?![a-z])|${FINAL_MEASURE})`,
   'gi',
 );
+const STARTS_WITH_BOUNDARY = new RegExp(`$| ?[(\\[*.]|${BOUNDARY.source}`, 'iy');
+const REMARK = new RegExp(`^(?:${REMARK_OPENER}|into|or)(?![a-z:])`, 'i');
 
-const REMARK = new RegExp(`^(?:${NOTE_OPENER}|into|or|room temperature)(?![a-z])`, 'i');
-
-const NOT_A_FOOD = `(?!(?:[a-z]*[^e ]{2}ed|[a-z]+ly|cut|torn|about|more|less|${NOTE_OPENER}|to|as|at|with|any|either|fresh|whole)\\b)`;
+const NOT_A_FOOD = `(?!(?:[a-z]*[^e ]ed|${ADVERB}|${REMARK_OPENER}|cut|torn|more|less|to|as|at|with|any|either|fresh|whole)\\b)`;
 const LIST_ITEM = `${NOT_A_FOOD}[^ ,;()]+(?: [^ ,;()]+)?`;
 /** The rest of "chicken, beef or vegetable stock", which names stock and not chicken. */
 const ALTERNATIVES = new RegExp(`(?:, ${LIST_ITEM}){1,5},? or ${NOT_A_FOOD}[a-z]`, 'iy');
-const BRACKETS_OR_TEXT = new RegExp(`(${BRACKETED})|[^(\\[]+|.`, 'g');
-const STARTS_WITH_BOUNDARY = new RegExp(`$| ?[(\\[*.]|${BOUNDARY.source}`, 'iy');
 
-function isAt(pattern: RegExp, text: string, index: number): boolean {
-  pattern.lastIndex = index;
-  return pattern.test(text);
+const PREPARATION_STEP = `(?:${ADVERB}[ -]){0,2}${PREPARATION}`;
+const LEADING_PREPARATION = new RegExp(
+  `^(${PREPARATION_STEP}(?:(?:,? (?:and|or|&)|,)? ${PREPARATION_STEP}){0,4}),? (?!and |or |[(&])`,
+  'i',
+);
+const PRODUCT_WORDS = new RegExp(`^(?:${ADVERB} )?${PRODUCT_PREPARATION}$`, 'i');
+/** The "or 3 small" of "2 large or 3 small eggs". */
+const OTHER_SIZE = new RegExp(
+  `^(${SIZE_WORD}),? (or ${NUMBER_PATTERN} (?:${SIZE_WORD}|smaller|larger)) `,
+  'i',
+);
+/** The amount in "2 large (100 g) eggs" and "1 ripe 8-ounce tomato". */
+const INNER_AMOUNT = new RegExp(
+  `^((?:${ADJECTIVE},? ){1,3})(?:(\\(\\d[^()]*\\))|(\\d[\\d./½ ]{0,6}-(?:ounce|pound|oz|lb))) `,
+  'i',
+);
+
+/** False for words that only describe, such as "large ripe", and for an empty text. */
+export function hasNoun(text: string): boolean {
+  return !ONLY_ADJECTIVES.test(text);
 }
 
 function findNameEnd(text: string): number {
   let segmentStart = 0;
   let alternativesEnd = 0;
+  let isNamed = false;
   for (const { 0: boundary, index } of text.matchAll(BOUNDARY)) {
-    const segment = text.slice(segmentStart, index).trim();
+    isNamed ||= hasNoun(text.slice(segmentStart, index).trim());
     segmentStart = index + boundary.length;
-    if (index === 0 || index < alternativesEnd) continue;
+    if (!isNamed || index < alternativesEnd) continue;
     // Brackets inside a name belong to it: "almond (or oat) milk".
-    if (/^[([]/.test(boundary) && !isAt(STARTS_WITH_BOUNDARY, text, segmentStart)) continue;
-    if (/^[, ]$/.test(boundary) && ONLY_ADJECTIVES.test(segment)) continue;
-    if (!isAt(ALTERNATIVES, text, index)) return index;
+    if (/^[([]/.test(boundary) && !isMatchAt(STARTS_WITH_BOUNDARY, text, segmentStart)) continue;
+    if (!isMatchAt(ALTERNATIVES, text, index)) return index;
     alternativesEnd = ALTERNATIVES.lastIndex;
   }
   return text.length;
 }
 
-function trimPunctuation(text: string): string {
-  return text
-    .replace(/^(?:[ ,;:–—-]|\.(?!\d))+/, '')
-    .trimEnd()
-    .replace(/ ?[,;:]$/, '');
-}
-
-/** Turns "(cold), cut up (about 1 cup)" into "cold", "cut up" and "about 1 cup". */
-function splitNotes(text: string): string[] {
-  return [...text.matchAll(BRACKETS_OR_TEXT)]
-    .flatMap(([part, bracketed]) =>
-      bracketed
-        ? splitNotes(removeOuterBrackets(bracketed))
-        : splitMeasureList(trimPunctuation(part)),
-    )
-    .filter(Boolean);
+function splitLeadingRemark(name: string): Description {
+  const [sizeText, size, otherSize] = OTHER_SIZE.exec(name) ?? [];
+  if (sizeText && otherSize)
+    return { name: `${size} ${name.slice(sizeText.length)}`, notes: [otherSize] };
+  const [amountText, adjectives, bracketed, itemSize] = INNER_AMOUNT.exec(name) ?? [];
+  if (amountText) {
+    const notes = itemSize ? [markPerItem(itemSize)] : splitRemarks(bracketed ?? '');
+    return { name: `${adjectives}${name.slice(amountText.length)}`, notes };
+  }
+  const [preparationText, preparation] = LEADING_PREPARATION.exec(name) ?? [];
+  if (!preparationText || !preparation || PRODUCT_WORDS.test(preparation))
+    return { name, notes: [] };
+  return { name: name.slice(preparationText.length), notes: [preparation] };
 }
 
 /** Splits the text beside an amount into the food's name and the remarks about it. */
 export function splitDescription(description: string): Description {
   const text = trimPunctuation(description);
   const nameEnd = findNameEnd(text);
-  return { name: text.slice(0, nameEnd).trim(), notes: splitNotes(text.slice(nameEnd)) };
+  const { name, notes } = splitLeadingRemark(text.slice(0, nameEnd).trim());
+  return { name, notes: [...notes, ...splitRemarks(text.slice(nameEnd))] };
 }
 
 /** True when `text` starts with a remark on a food, such as "finely chopped", and not with a food. */

@@ -3,11 +3,12 @@ import type { Quantity } from '@domain/measurement/parse-quantity';
 import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
 import type { Unit } from '@domain/measurement/units';
 
+import { ADVERB, PREPARATION } from './description-words';
 import { LineScanner } from './line-scanner';
 import { markPerItem } from './note-amounts';
-import { takeAsides, takeLength } from './take-asides';
+import { splitRemarks, takeAsides, takeLength } from './take-asides';
 import { extendMeasure, takeMeasureText, takeSum } from './take-measure';
-import { APPROXIMATOR, buildAlternation, UNIT_MODIFIER } from './word-patterns';
+import { APPROXIMATOR, buildAlternation, DISH_PART, UNIT_MODIFIER } from './word-patterns';
 
 export interface AmountSplit extends Measurement {
   /** The other words of the amount: "about", "heaped", "14 oz each", "240 ml". */
@@ -18,27 +19,31 @@ export interface AmountSplit extends Measurement {
 
 const NO_QUANTITY = { qty: null, qtyMax: null };
 
-const FRUIT_PART =
-  '(?:(?:finely|freshly|grated|squeezed|fresh|the) ){0,3}(?:juice|zest|rind|peel|seeds)';
-const FRUIT_PARTS = `${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?(?: from| (?=of\\b)| (?=[\\d¼-¾]))`;
+const FRUIT_PART = `(?:(?:${ADVERB}|${PREPARATION}|squeezed|fresh|the) ){0,3}(?:juice|zest|rind|peel|seeds)`;
+const FRUIT_PARTS = `${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?(?: from| of|(?= [\\d¼-¾]))`;
+const LABEL = `(?:${DISH_PART}s?|(?:for|to) [a-z ]{2,30})(?=:)|optional(?:ly)?|\\(optional\\)`;
+const FULLNESS = '(?:an? )?(?:scant|generous|heap(?:ed|ing))';
 const PREFIX = new RegExp(
-  `(?:${APPROXIMATOR}|optional(?:ly)?|an? (?:scant|generous)|scant|generous|heap(?:ed|ing))(?![a-z])|[~≈]|${FRUIT_PARTS}`,
+  `(?:${APPROXIMATOR}|${FULLNESS}|${LABEL}|${FRUIT_PARTS})(?![a-z])|[~≈]`,
   'iy',
 );
 const PREFIX_END = /of\b|[:,]/iy;
 const ARTICLE = /an?(?= (?!few|little|couple|bit|lot))/iy;
 /** After an article, "squeeze of" is a vague measure and not a thing to count. */
 const VAGUE_MEASURE = /(?:[a-z-]+ ){1,2}of /iy;
-const VAGUE_COUNT = /(?:an? )?(?:few|couple(?: of)?|several|some)\b/iy;
+const VAGUE_COUNT = /(?:an? )?(?:few|couple(?: of)?|several)\b/iy;
 /** After these, a number is part of a name: "2% milk", "five-spice powder", "7up". */
 const NAME_CONTINUATION = /%|-?(?:percent|spice|grain|up|minute)\b/iy;
+const OPEN_ENDED = /or (?:more|so)\b|\+(?! ?\d)/iy;
 const CONNECTOR = /[x×*](?![a-z])|(?:of )?an? |[-–‑]/iy;
 const MODIFIERS = new RegExp(`(?:${UNIT_MODIFIER}[.,]? ){1,3}`, 'iy');
 /** Without a name after it, a count unit is the name: "4 cloves", "2 ribs, trimmed". */
-const NAME_END = /$|[,;-]|(?:or|and|eye|roast|steak|mix|gourd)s?\b|\([^)]*\)(?:$|,)/iy;
+const NAME_END = /$|[,;-]|(?:or|and|eye|roast|steak|mix|gourd|sticker)s?\b|\([^)]*\)(?:$|,)/iy;
+/** Names whose first word only looks like a unit. */
+const UNIT_LOOKALIKE = /t[- ]bone|glass noodle|stem ginger|cake flour|(?:cup|pound) cakes?$/iy;
 const PLUS = /plus\b|\+/iy;
 const OF = /of\b(?! (?:your )?choice)/iy;
-const CONTAINER = buildAlternation([...CONTAINER_UNIT_IDS, 'pkg'].join(' '));
+const CONTAINER = buildAlternation([...CONTAINER_UNIT_IDS, 'pkg'].join(', '));
 /** "2-14 oz cans" is a count and a size; a range of sizes would be narrow. */
 const COUNT_BEFORE_SIZE = new RegExp(
   `[1-4](?= ?[-–] ?(?:[6-9]|\\d{2,3})(?:\\.\\d+)?[ -]?[a-z]+\\.? ${CONTAINER})`,
@@ -61,7 +66,7 @@ function takePrefixedCount(scanner: LineScanner, notes: string[]): Quantity | nu
     const prefix = scanner.takeText(PREFIX);
     if (prefix) scanner.takeText(PREFIX_END);
     const quantity = takeLength(scanner) === null ? takeCount(scanner) : null;
-    if (prefix && quantity) notes.push(prefix);
+    if (prefix && quantity) notes.push(...splitRemarks(prefix));
     return quantity;
   });
 }
@@ -76,18 +81,17 @@ function takeModifiedUnit(scanner: LineScanner, notes: string[]): Unit | null {
   return scanner.tryRead(() => {
     const start = scanner.index;
     scanner.takeText(VAGUE_COUNT);
-    scanner.takeText(ARTICLE);
     scanner.takeText(MODIFIERS);
     const modifiers = scanner.getTextSince(start).replace(/,$/, '');
     const itemSize = modifiers ? takeItemSize(scanner) : [];
-    const unit = scanner.takeUnit();
+    const unit = scanner.isAt(UNIT_LOOKALIKE) ? null : scanner.takeUnit();
     if (!unit || (unit.kind === 'count' && scanner.isAt(NAME_END))) return null;
     notes.push(modifiers, ...itemSize);
     return unit;
   });
 }
 
-/** Takes the "plus 2 tbsp" of "1 stick plus 2 tbsp butter", which cannot be summed. */
+/** Takes the "plus 2 tbsp" of "1 can plus 2 tbsp milk", which cannot be summed. */
 function takeUnsummedMeasure(scanner: LineScanner): string[] {
   const start = scanner.index;
   const measure = scanner.tryRead(() => scanner.takeText(PLUS) && takeMeasureText(scanner));
@@ -114,18 +118,17 @@ function takeAmountEnd(scanner: LineScanner, first: Amount, notes: string[]): Am
 
 /** Without a number, these units need no "of". Others may start a name: "cake flour", "round steak". */
 const SELF_EVIDENT_UNIT =
-  /^(?:pinch|dash|splash|handful|bunch|sprig|knob|drizzle|dollop|glug|piece|drop)$/;
+  /^(?:tsp|tbsp|pinch|dash|splash|handful|bunch|sprig|knob|dollop|glug|piece)$/;
 
 function takeUncountedUnit(scanner: LineScanner, notes: string[]): Unit | null {
   return scanner.tryRead(() => {
+    const isQuantified = scanner.isAt(VAGUE_COUNT) || scanner.isAt(PREFIX);
     const unitNotes: string[] = [];
     const unit = takeModifiedUnit(scanner, unitNotes);
     if (!unit || scanner.isAt(NAME_END)) return null;
-    const isCounted = /few|couple|several/i.test(unitNotes.join(' '));
-    const isUnit =
-      unit.kind === 'volume' || isCounted || SELF_EVIDENT_UNIT.test(unit.id) || scanner.isAt(OF);
-    if (isUnit) notes.push(...unitNotes);
-    return isUnit ? unit : null;
+    if (!isQuantified && !SELF_EVIDENT_UNIT.test(unit.id) && !scanner.isAt(OF)) return null;
+    notes.push(...unitNotes);
+    return unit;
   });
 }
 
@@ -135,6 +138,7 @@ function takeMeasurement(scanner: LineScanner, notes: string[]): Measurement {
     notes.push(takeLength(scanner) ?? '');
     return { ...NO_QUANTITY, unit: takeUncountedUnit(scanner, notes)?.id ?? null };
   }
+  notes.push(scanner.takeText(OPEN_ENDED) ?? '');
   scanner.takeText(CONNECTOR);
   notes.push(...takeItemSize(scanner));
   const unit = takeModifiedUnit(scanner, notes);

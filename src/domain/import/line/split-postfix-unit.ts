@@ -4,12 +4,13 @@ const ANY_FOOD = /./;
 
 /**
  * The foods after which a word is a unit. Elsewhere it is part of the name: fish sticks are not
- * sticks of fish, and pork ribs are not ribs of celery.
+ * sticks of fish, and pork ribs are a cut of their own.
  */
 const FOODS_BY_UNIT: Readonly<Record<string, RegExp>> = {
+  bulb: /(?:fennel|garlic)$/i,
   clove: /garlic$/i,
   head: /garlic$/i,
-  leaf: /(?:gelatine?|basil|mint|sage|garlic|lettuce)$/i,
+  leaf: /gelatine?$/i,
   rasher: ANY_FOOD,
   rib: /celery$/i,
   sheet: /gelatine?$/i,

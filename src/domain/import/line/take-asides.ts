@@ -2,9 +2,10 @@ import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
 
 import { LineScanner } from './line-scanner';
 import { takeMeasureText } from './take-measure';
-import { BRACKETED, LENGTH_UNIT, removeOuterBrackets } from './word-patterns';
+import { BRACKETED, LENGTH_UNIT } from './word-patterns';
 
 const BRACKETS = new RegExp(BRACKETED, 'y');
+const BRACKETS_OR_TEXT = new RegExp(`(${BRACKETED})|.[^([]*`, 'g');
 const MEASURE_SEPARATOR = /[/|=;,–-]|or\b/iy;
 
 const DIMENSION = `${NUMBER_PATTERN}(?:[ -]?${LENGTH_UNIT})?`;
@@ -32,17 +33,35 @@ function takeMeasureList(scanner: LineScanner): string[] {
 }
 
 /** Splits "2 sticks/226 g" into its measures. Any other text stays in one piece. */
-export function splitMeasureList(text: string): string[] {
+function splitMeasureList(text: string): string[] {
   const scanner = new LineScanner(text);
   const measures = scanner.isAt(MEASURE_SEPARATOR) ? [] : takeMeasureList(scanner);
   return scanner.getRest() === '' ? measures : [text];
+}
+
+export function trimPunctuation(text: string): string {
+  return text
+    .replace(/^(?:[ ,;:–—-]|\.(?!\d))+/, '')
+    .trimEnd()
+    .replace(/ ?[,;:]$/, '');
+}
+
+/** Turns "(cold), cut up (2 sticks/226 g)" into "cold", "cut up", "2 sticks" and "226 g". */
+export function splitRemarks(text: string): string[] {
+  return [...text.matchAll(BRACKETS_OR_TEXT)]
+    .flatMap(([part, bracketed]) =>
+      bracketed
+        ? splitRemarks(bracketed.slice(1, -1))
+        : trimPunctuation(part).split('; ').flatMap(splitMeasureList),
+    )
+    .filter(Boolean);
 }
 
 /** Takes the bare and bracketed text between an amount and the name: "/7oz", "(240 ml)". */
 export function takeAsides(scanner: LineScanner): string[] {
   const asides = takeMeasureList(scanner);
   for (let text = scanner.takeText(BRACKETS); text; text = scanner.takeText(BRACKETS)) {
-    asides.push(...splitMeasureList(removeOuterBrackets(text)));
+    asides.push(...splitRemarks(text));
   }
   return asides;
 }

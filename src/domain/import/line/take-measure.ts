@@ -8,6 +8,8 @@ const HYPHEN = /[-–‑]/y;
 const PLUS = /(?:, )?(?:plus\b|\+)|and\b|&/iy;
 const MINUS = /(?:minus|less)\b/iy;
 const RANGE_SEPARATOR = /to\b|[-–—]/iy;
+/** Sticks that are added to spoons or ounces are sticks of butter. */
+const BUTTER = { gramsPerCup: 226.8, unitGrams: { stick: 113.4 } };
 
 /** Takes a quantity with a volume, a weight or sticks, which restate amounts of butter. */
 function takeSimpleMeasure(scanner: LineScanner): Amount | null {
@@ -42,7 +44,7 @@ export function takeSum(scanner: LineScanner, first: Amount): Amount | null {
     const isSubtracted = scanner.takeText(MINUS) !== null;
     if (!isSubtracted && scanner.takeText(PLUS) === null) return null;
     const next = takeSimpleMeasure(scanner);
-    const addend = next && convertAmount(next, first.unit);
+    const addend = next && convertAmount(next, first.unit, first.unit === 'stick' ? BUTTER : {});
     return addend && addAmounts(first, addend, isSubtracted ? -1 : 1);
   });
 }

@@ -1,27 +1,36 @@
-/** Builds a regular expression group from whitespace-separated alternatives. "_" is a space. */
-export function buildAlternation(alternatives: string): string {
-  return `(?:${alternatives.trim().replace(/\s+/g, '|').replaceAll('_', ' ')})`;
+/** Builds a regular expression group from a comma-separated list of patterns. */
+export function buildAlternation(patternList: string): string {
+  if (!/,\s/.test(patternList))
+    return `(?:${patternList.trim().replace(/\s+/g, '|').replaceAll('_', ' ')})`;
+  return `(?:${patternList.trim().replace(/,\s+/g, '|')})`;
 }
 
-export const APPROXIMATOR = buildAlternation(
-  'about approximately approx[.]? around roughly circa ca[.] up_to at_least just_over just_under',
-);
+export const APPROXIMATOR = buildAlternation(`
+  about, approximately, approx[.]?, around, roughly, circa, ca[.], up to, at least, just over,
+  just under
+`);
 
-export const SIZE_WORD =
-  buildAlternation(`extra[-_]large (?:small|medium)(?:[-_]to)?[-_](?:medium|large)
-  [a-z]+[-_]sized? small medium large big jumbo sm md med lg lge`);
+export const SIZE_WORD = buildAlternation(`
+  extra[- ]large, (?:small|medium)(?:[- ]to)?[- ](?:medium|large), [a-z]{3,10}[- ]sized?, small,
+  medium, large, big, jumbo, sm, md, med, lg, lge
+`);
 
 /** Words that say how full or how big a unit is: "2 heaped tbsp", "4 thin slices". */
-export const UNIT_MODIFIER =
-  buildAlternation(`${SIZE_WORD} heaped heaping level scant rounded generous
-  (?:(?:loosely|lightly|firmly|tightly|well)[-_])?packed good hefty healthy full whole tiny little
-  very thin thick fat plump long short wide leafy fresh additional more extra`);
+export const UNIT_MODIFIER = buildAlternation(`
+  ${SIZE_WORD}, heaped, heaping, level, scant, rounded, generous,
+  (?:(?:loosely|lightly|firmly|tightly|well)[- ])?packed, good, hefty, healthy, full, whole, tiny,
+  little, very, thin, thick, fat, plump, long, short, wide, leafy, fresh, peeled, unpeeled,
+  additional, more, extra
+`);
 
 export const LENGTH_UNIT = `(?:(?:inch(?:es)?|in|cm|mm|centimet(?:er|re)s?)\\b\\.?|["”″]|'')`;
 
 /** Matches one level of nested brackets. */
 export const BRACKETED = String.raw`[(\[](?:[^()[\]]|[(\[][^()[\]]*[)\]])*[)\]]`;
 
-export function removeOuterBrackets(text: string): string {
-  return text.slice(1, -1).trim();
-}
+/** Alone these are headings. After another word they may be products: "soy sauce", "pie crust". */
+export const DISH_PART = buildAlternation(`
+  base, batter, breading, brine, cake, coating, crumble, crust, decoration, dough, dressing,
+  filling, frosting, ganache, garnish(?:es)?, glaze, icing, marinade, optional, salad, sauce,
+  sponge, streusel, stuffing, topping
+`);

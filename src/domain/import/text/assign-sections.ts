@@ -1,6 +1,6 @@
-import { isHeading } from './classify-line';
+import { isHeading, isSentence } from './classify-line';
 import type { ContextLine } from './mark-list-items';
-import { countWords } from './sentence-patterns';
+import { hasSentenceEnd } from './sentence-patterns';
 
 /** `preamble` and `notes` are the text above and below the recipe, which is not imported. */
 type Section = 'preamble' | 'ingredients' | 'steps' | 'notes';
@@ -32,24 +32,28 @@ const NUTRITION_FACT = new RegExp(
   `^(?:${NUTRIENT}:? ${NUTRIENT_AMOUNT}\\b|${NUTRIENT_AMOUNT} ${NUTRIENT}$)`,
   'i',
 );
-const MAX_LONE_NAME_WORD_COUNT = 2;
+/** The one direction that authors put above the ingredients. */
+const OVEN_STEP = /^(?:pre-?heat|heat (?:the )?oven)\b/i;
+
+function isMeasuredFood(line: ContextLine): boolean {
+  return line.kind === 'measured' && line.isListItem && !NUTRITION_FACT.test(line.text);
+}
 
 function getSectionAfterPreamble(line: ContextLine, state: ReaderState): Section {
-  if (state.upcomingSection === 'ingredients') return 'preamble';
-  const isLoneName =
-    line.kind === 'phrase' &&
-    (line.marker === 'bullet' || countWords(line.text) <= MAX_LONE_NAME_WORD_COUNT);
-  return line.isListItem || (isLoneName && !/^(?:\(|by )/i.test(line.text))
-    ? 'ingredients'
-    : 'preamble';
+  const isIngredient =
+    state.upcomingSection === 'ingredients'
+      ? isMeasuredFood(line) && !hasSentenceEnd(line.text)
+      : line.isListItem || (line.kind === 'phrase' && line.marker === 'bullet');
+  if (isIngredient) return 'ingredients';
+  return OVEN_STEP.test(line.text) ? 'steps' : 'preamble';
 }
 
 function getSectionAfterIngredients(line: ContextLine, state: ReaderState): Section {
-  if (line.isListItem || state.upcomingSection === 'steps') return 'ingredients';
+  if (line.isListItem || (state.isExplicit && state.upcomingSection === 'steps'))
+    return 'ingredients';
   if (line.kind === 'instruction' || line.marker === 'number') return 'steps';
-  return line.kind === 'phrase' || (line.marker === 'bullet' && !line.isBlockStart)
-    ? 'ingredients'
-    : 'steps';
+  if (!isSentence(line) || (line.marker === 'bullet' && !line.isBlockStart)) return 'ingredients';
+  return state.upcomingSection === 'ingredients' && !state.isExplicit ? 'preamble' : 'steps';
 }
 
 function getSectionAfterSteps(line: ContextLine, state: ReaderState): Section {
@@ -62,9 +66,9 @@ function getSectionAfterSteps(line: ContextLine, state: ReaderState): Section {
 
 function getSectionAfterNotes(line: ContextLine, state: ReaderState): Section {
   if (state.upcomingSection === 'ingredients' && !state.hasSteps) return 'notes';
-  const isNewList =
-    state.isAfterSubheading || (line.isBlockStart && (line.kind === 'measured' || !state.hasSteps));
+  const isNewList = state.isAfterSubheading || (line.isBlockStart && !state.hasSteps);
   if (isNewList && line.isInAmountList && !NUTRITION_FACT.test(line.text)) return 'ingredients';
+  if (isMeasuredFood(line) && (line.isBlockStart || !state.hasSteps)) return 'ingredients';
   const areStepsPending = !state.hasSteps && state.upcomingSection === null;
   return areStepsPending && line.kind === 'instruction' ? 'steps' : 'notes';
 }
@@ -93,7 +97,7 @@ function getSection(
   previousLine: ContextLine | undefined,
   state: ReaderState,
 ): Section {
-  if (isHeading(line) || line.kind === 'metadata')
+  if (isHeading(line) || line.kind === 'metadata' || line.kind === 'note')
     return SECTION_BY_HEADING[line.kind] ?? state.section;
   const isFirstUnderHeading = previousLine !== undefined && previousLine.kind in SECTION_BY_HEADING;
   return isFirstUnderHeading ? state.section : TRANSITIONS[state.section](line, state);

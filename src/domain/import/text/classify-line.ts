@@ -2,11 +2,11 @@ import { splitAmount } from '../line/split-amount';
 import { findSectionKind, isPartHeading, NOTES, type SectionKind } from './heading-patterns';
 import { isMetadata } from './metadata';
 import {
-  countWords,
+  canBeHeading,
+  countFirstClauseWords,
   hasSentenceEnd,
   hasSentenceGrammar,
   isInstruction,
-  isTooLongForName,
 } from './sentence-patterns';
 import type { TextLine } from './split-text-lines';
 
@@ -32,21 +32,39 @@ export interface ClassifiedLine extends TextLine {
 const NOTE_LABEL = new RegExp(`^${NOTES}(?: ?:| [-–—] )`, 'i');
 const UNSTATED_AMOUNT =
   /\b(?:to taste|as needed|for (?:frying|greasing|dusting|garnish|serving))\)?$/i;
-const MAX_HEADING_WORD_COUNT = 8;
+const MAX_NAME_WORD_COUNT = 12;
+/** "Make the glaze:" heads a section. A longer instruction is a step, colon or not. */
+const SHORT_INSTRUCTION = /^(?:\S+ ){0,3}\S+:$/;
+
+function isTooLongForName(text: string): boolean {
+  return countFirstClauseWords(text) > MAX_NAME_WORD_COUNT;
+}
+
+function getInstructionKind({ text, marker }: TextLine): LineKind {
+  const isMarked = marker === 'heading' && !hasSentenceEnd(text);
+  return isMarked || (marker !== 'number' && SHORT_INSTRUCTION.test(text))
+    ? 'subheading'
+    : 'instruction';
+}
 
 function isSubheading({ text, marker }: TextLine): boolean {
   if (marker === 'heading') return true;
-  if (marker === 'number' || countWords(text) > MAX_HEADING_WORD_COUNT) return false;
+  if (marker === 'number' || !canBeHeading(text)) return false;
   return text.endsWith(':') || (marker === null && isPartHeading(text));
 }
 
 function findAmountKind(text: string): LineKind | null {
-  const { qty, unit, unclearQuantity } = splitAmount(text);
-  const isCounted = (qty !== null || unclearQuantity !== null) && !/^an? /i.test(text);
-  const isMeasured = unit !== null || (UNSTATED_AMOUNT.test(text) && !isPartHeading(text));
-  if ((!isCounted && !isMeasured) || hasSentenceGrammar(text)) return null;
-  if (qty === null && isTooLongForName(text)) return null;
-  return isMeasured ? 'measured' : 'counted';
+  const { qty, unit, unclearQuantity, description } = splitAmount(text);
+  const hasQuantity = (qty !== null || unclearQuantity !== null) && !/^an? /i.test(text);
+  if (hasQuantity && unit !== null)
+    return hasSentenceEnd(text) && hasSentenceGrammar(description) ? null : 'measured';
+  if (
+    hasSentenceGrammar(text) ||
+    (isTooLongForName(text) && (!hasQuantity || hasSentenceEnd(text)))
+  )
+    return null;
+  if (unit !== null || (UNSTATED_AMOUNT.test(text) && !isPartHeading(text))) return 'measured';
+  return hasQuantity ? 'counted' : null;
 }
 
 function getKind(line: TextLine): LineKind {
@@ -55,8 +73,7 @@ function getKind(line: TextLine): LineKind {
   if (sectionKind) return sectionKind;
   if (marker !== 'number' && isMetadata(text)) return 'metadata';
   if (NOTE_LABEL.test(text)) return 'note';
-  if (isInstruction(text))
-    return isSubheading(line) && !hasSentenceEnd(text) ? 'subheading' : 'instruction';
+  if (isInstruction(text)) return getInstructionKind(line);
   const amountKind = findAmountKind(text);
   if (amountKind) return amountKind;
   if (isSubheading(line)) return 'subheading';

@@ -8,6 +8,14 @@ interface Entry {
   headings: string[];
 }
 
+/** Above the ingredients "Bake: 30 minutes" is a summary. Among the steps it may be the only time. */
+const TIMED_STEP = /^(?:bake|cook|chill|rest):/i;
+
+function isContent({ kind, section, text }: SectionLine): boolean {
+  if (kind === 'metadata') return section === 'steps' && TIMED_STEP.test(text);
+  return kind !== 'note' || section === 'steps';
+}
+
 function removeColon(text: string): string {
   return text.replace(/ ?:$/, '');
 }
@@ -22,7 +30,7 @@ function listEntries(lines: readonly SectionLine[]): Entry[] {
   for (const line of lines) {
     if (line.kind === 'subheading') pendingHeadings.push(line);
     else if (isHeading(line)) flushHeadings();
-    else if (line.kind !== 'metadata') {
+    else if (isContent(line)) {
       entries.push({
         line,
         headings: pendingHeadings.splice(0).map(({ text }) => removeColon(text)),
@@ -45,11 +53,14 @@ function collectGroups(entries: readonly Entry[]): GroupText[] {
 
 /** A note between two steps is kept as a step. The notes after the last step are not imported. */
 function collectSteps(entries: readonly Entry[]): StepText[] {
-  const stepCount =
-    entries.map(({ line }) => line.kind === 'note' && line.marker !== 'number').lastIndexOf(false) +
-    1;
+  const lastStepIndex = entries
+    .map(({ line }) => line.kind === 'instruction' || line.marker === 'number')
+    .lastIndexOf(true);
+  const noteIndex = entries.findIndex(
+    ({ line }, index) => line.kind === 'note' && index > lastStepIndex,
+  );
   return entries
-    .slice(0, stepCount)
+    .slice(0, noteIndex === -1 ? undefined : noteIndex)
     .map(({ line, headings }) => ({ text: line.text, sectionTitle: headings.join(': ') || null }));
 }
 

@@ -1,30 +1,27 @@
 import { buildAlternation } from '../line/word-patterns';
-import { type ClassifiedLine, hasAmount } from './classify-line';
+import { type ClassifiedLine, hasAmount, isSentence } from './classify-line';
 import { isPartHeading } from './heading-patterns';
-import { countWords } from './sentence-patterns';
+import { countWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
 
 const TITLE_LABEL = /^(?:title|recipe(?: name)?|name) ?: ?/i;
 const COUNTED_NOUN = buildAlternation(
-  'ingredient minute min hour day step layer bean cheese clove pot pan bowl',
+  'ingredient, minute, min, hour, day, step, layer, bean, cheese, clove, pot, pan, bowl',
 );
 /** "3 Bean Chili" and "One-Pot Pasta" start with a number that is no quantity. */
 const NUMBERED_TITLE = new RegExp(`^(?!1 )\\w+[ -]${COUNTED_NOUN} (?!of |garlic$)`, 'i');
+/** "Lemon Cake 2". */
+const VERSIONED_TITLE = /^(?:[^\d:, -]+ ){2,8}\(?\d\)?$/;
+const STAPLE = buildAlternation(`
+  almonds, butter, cashews, cheese, cream, eggs?, flour, honey, milk, nuts, oil, parmesan, peanuts,
+  pecans, pepper, salt, salt (?:and|&) pepper, sesame seeds, soy sauce, spray, sugar, walnuts, water
+`);
+const VARIETY = buildAlternation(
+  'all.purpose, black, cooking, olive, peanut, plain, sea, sesame, unsalted, vegetable, whole',
+);
+/** Foods that are often listed without an amount and seldom name a dish. */
+const STAPLE_LINE = new RegExp(`^(?:${VARIETY} |some )?${STAPLE}(?:$|,| \\()`, 'i');
 const MAX_TITLE_WORD_COUNT = 16;
-
-function isAmountInTitle(line: ClassifiedLine, hasIngredientsHeading: boolean): boolean {
-  if (line.marker === 'bullet' || line.marker === 'number' || countWords(line.text) < 2)
-    return false;
-  const isSetApart =
-    hasIngredientsHeading || (line.marker === 'heading' && line.kind === 'counted');
-  return NUMBERED_TITLE.test(line.text) || (isSetApart && !/^\d\S* \S+$/.test(line.text));
-}
-
-function canBeTitle({ text, kind, marker }: ClassifiedLine, isFirstLine: boolean): boolean {
-  if (countWords(text) > MAX_TITLE_WORD_COUNT) return false;
-  if (kind === 'subheading')
-    return (marker === 'heading' && isFirstLine) || !isPartHeading(text.replace(/:$/, ''));
-  return kind === 'phrase';
-}
+const MAX_PUNCTUATED_WORD_COUNT = 6;
 
 function isListStart(line: ClassifiedLine): boolean {
   const isListItem =
@@ -37,51 +34,77 @@ function isListStart(line: ClassifiedLine): boolean {
   );
 }
 
-/** A title may read like a sentence: "Make Ahead Gravy", "The Best Chili You Will Ever Eat". */
-function isUnpunctuatedSentence({ text, kind }: ClassifiedLine): boolean {
+/** True when `nextLine` follows at once as an item without a marker. */
+function isDirectlyAboveItem(nextLine: ClassifiedLine | undefined): boolean {
   return (
-    (kind === 'prose' || kind === 'instruction') &&
-    !/[.:]$|[.!?] /.test(text) &&
-    countWords(text) <= MAX_TITLE_WORD_COUNT
+    nextLine?.marker === null &&
+    !nextLine.isBlockStart &&
+    (hasAmount(nextLine) || nextLine.kind === 'phrase')
   );
+}
+
+function isTitleWithNumber(
+  { text, kind, marker }: ClassifiedLine,
+  otherLines: readonly ClassifiedLine[],
+): boolean {
+  if (NUMBERED_TITLE.test(text) || VERSIONED_TITLE.test(text)) return true;
+  const isAboveHeading =
+    !hasAmount(otherLines[0]) && otherLines.some((line) => line.kind === 'ingredients-heading');
+  return (
+    (isAboveHeading || (marker === 'heading' && kind === 'counted')) && !/^\d\S* \S+$/.test(text)
+  );
+}
+
+/** "Stuffing" is the dish, unless it is the first of several parts. */
+function isTitleHeading(
+  { text, marker }: ClassifiedLine,
+  otherLines: readonly ClassifiedLine[],
+): boolean {
+  if (!isPartHeading(text.replace(/:$/, ''))) return true;
+  if (/^for |:$/i.test(text)) return false;
+  const isOnList =
+    hasAmount(otherLines[0]) && (marker === null || otherLines[0]?.isBlockStart === false);
+  return !isOnList || !otherLines.some(({ kind }) => kind === 'subheading');
+}
+
+function isFirstLineTitle(line: ClassifiedLine, otherLines: readonly ClassifiedLine[]): boolean {
+  const { text, kind, marker } = line;
+  if (marker === 'bullet' || marker === 'number' || countWords(text) > MAX_TITLE_WORD_COUNT)
+    return false;
+  if (hasAmount(line)) return isTitleWithNumber(line, otherLines);
+  if (kind === 'subheading') return isTitleHeading(line, otherLines);
+  if (kind === 'phrase') return !(STAPLE_LINE.test(text) && isDirectlyAboveItem(otherLines[0]));
+  // A title may read like a sentence: "Make Ahead Gravy", "The Best Chili You Will Ever Eat".
+  if (!isSentence(line) || /:$|^pre-?heat/i.test(text)) return false;
+  return (
+    !hasSentenceEnd(text) ||
+    (countWords(text) <= MAX_PUNCTUATED_WORD_COUNT &&
+      !hasSentenceGrammar(text) &&
+      otherLines[0]?.kind !== 'phrase')
+  );
+}
+
+function isTitleBelowStory(
+  { text, kind }: ClassifiedLine,
+  nextLine: ClassifiedLine | undefined,
+): boolean {
+  if (kind === 'subheading') return !text.endsWith(':') && !isPartHeading(text);
+  return kind === 'phrase' && !isDirectlyAboveItem(nextLine);
 }
 
 /** Returns the index of the title, which stands before any list, or -1. */
 export function findTitleIndex(lines: readonly ClassifiedLine[]): number {
-  const [firstLine, secondLine] = lines;
-  if (!firstLine) return -1;
-  const hasIngredientsHeading =
-    !hasAmount(secondLine) && lines.some(({ kind }) => kind === 'ingredients-heading');
-  if (hasAmount(firstLine))
-    return secondLine && isAmountInTitle(firstLine, hasIngredientsHeading) ? 0 : -1;
-
-  const preamble = lines.slice(
-    0,
-    Math.max(0, lines.some(isListStart) ? lines.findIndex(isListStart) : 1),
-  );
-  if (preamble.length > 0 && isUnpunctuatedSentence(firstLine) && !/[!?]$/.test(firstLine.text))
-    return 0;
-  const index = preamble.findIndex(
-    (line, lineIndex) =>
-      canBeTitle(line, lineIndex === 0) &&
-      (lineIndex === 0 || !isAmongItems(line, lines[lineIndex + 1])),
-  );
-  return index === -1 && preamble.length > 0 && isUnpunctuatedSentence(firstLine) ? 0 : index;
-}
-
-/** True for a phrase that sits directly on a list without markers, as its first item would. */
-function isAmongItems(line: ClassifiedLine, nextLine: ClassifiedLine | undefined): boolean {
-  return (
-    line.kind === 'phrase' &&
-    hasAmount(nextLine) &&
-    nextLine?.marker === null &&
-    !nextLine.isBlockStart
-  );
+  const [firstLine, ...otherLines] = lines;
+  if (!firstLine || otherLines.length === 0) return -1;
+  if (isFirstLineTitle(firstLine, otherLines)) return 0;
+  if (firstLine.kind === 'phrase' || firstLine.kind === 'subheading') return -1;
+  const preamble = lines.slice(0, Math.max(0, lines.findIndex(isListStart)));
+  return preamble.findIndex((line, index) => isTitleBelowStory(line, lines[index + 1]));
 }
 
 export function cleanTitle(text: string): string {
   return text
     .replace(TITLE_LABEL, '')
-    .replace(/:$/, '')
+    .replace(/[:.]$/, '')
     .replace(/^"(.*)"$/, '$1');
 }

@@ -1,20 +1,25 @@
-import { buildAlternation } from '../line/word-patterns';
+import { buildAlternation, DISH_PART } from '../line/word-patterns';
 
 export type SectionKind = 'ingredients-heading' | 'steps-heading' | 'notes-heading';
 
-const INGREDIENTS = buildAlternation(`ingr[eé]di[ea]nts?(?:_list)? shopping_list what_goes_in
-  (?:what_|things_)?you(?:['’]ll|_will)?_need`);
+const INGREDIENTS = buildAlternation(`
+  ingr[eé]di[ea]nts?(?: list)?, shopping list, what goes in,
+  (?:what |things )?you(?:['’]ll| will)? need
+`);
 
-const STEPS =
-  buildAlternation(`(?:cooking_|recipe_|step[-_]by[-_]step_)?(?:directions?|instructions?|method|steps)
-  step[-_]by[-_]step preparation prep procedure process what_(?:to|you)_do how_to to_(?:make|prepare|cook)
-  how_to_(?:make|cook|prepare|do)[^.!?]{0,40}`);
+const STEPS = buildAlternation(`
+  (?:cooking |recipe |step[- ]by[- ]step )?(?:directions?|instructions?|method|steps),
+  step[- ]by[- ]step, pr[eé]paration, prep, procedure, process, what (?:to|you) do, how to,
+  to (?:make|prepare|cook), how to (?:make|cook|prepare|do)[^.!?]{0,40}
+`);
 
-export const NOTES =
-  buildAlternation(`(?:(?:recipe|cook['’]?s|chef['’]?s|additional|final|pro|top)_)?(?:notes?|tips?)(?:_(?:and|&)_[a-z]+)?
-  comments? variations? substitutions? storage nutrition(?:al)?(?:_(?:facts|info|information))?
-  (?:special_)?equipment(?:_needed)? tools utensils info based_on sources? credits? references?
-  contribut(?:ion|or)s? reviews faqs? see_also`);
+export const NOTES = buildAlternation(`
+  (?:(?:recipe|cook['’]?s|chef['’]?s|additional|final|pro|top) )?(?:notes?|tips?)(?: (?:and|&) [a-z]+)?,
+  comments?, variations?, substitutions?, storage,
+  nutrition(?:al)?(?: (?:facts|info|information))?, (?:special )?equipment(?: needed)?, tools,
+  utensils, info, based on, sources?, credits?, references?, contribut(?:ion|or)s?, reviews,
+  faqs?, see also
+`);
 
 const HEADING_END = String.raw`(?: ?\([^()]*\))?[^\p{L}\p{N}]*$`;
 
@@ -29,16 +34,13 @@ const SECTION_PATTERNS: readonly [SectionKind, RegExp][] = [
 
 /** Parts of a dish that nobody buys, so that any phrase which ends in one is a heading. */
 const MADE_PART = buildAlternation(
-  'ingredients assembly layers? to_serve to_garnish to_finish to_decorate to_assemble',
+  'ingredients, assembly, layer, to serve, to garnish, to finish, to decorate, to assemble',
 );
 
-/** Alone these are headings. After another word they may be products: "soy sauce", "pie crust". */
-const DISH_PART =
-  buildAlternation(`base batter breading brine cake coating crumble crust decoration dough dressing
-  filling frosting ganache garnish(?:es)? glaze icing marinade optional salad sauce sponge streusel stuffing topping`);
-
+const WORD = '[^\\s\\d.,:]+';
+const FOR_PART = `for (?:the(?: ${WORD}){1,4}|(?:${WORD} ){1,2}${DISH_PART}|${WORD})`;
 const PART_HEADING = new RegExp(
-  `^(?:for (?:the )?[^.,:]{2,40}|(?:the )?${DISH_PART}s?|(?:[\\w&]+ ){0,3}${MADE_PART})$`,
+  `^(?:(?:ingredients )?${FOR_PART}|(?:the )?${DISH_PART}s?|(?:${WORD} ){0,3}${MADE_PART})$`,
   'i',
 );
 const SERVING_SUGGESTION = /. to \w+$/i;

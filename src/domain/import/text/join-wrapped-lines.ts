@@ -1,5 +1,5 @@
 import { splitAmount } from '../line/split-amount';
-import { isRemark } from '../line/split-description';
+import { hasNoun, isRemark } from '../line/split-description';
 import { buildAlternation } from '../line/word-patterns';
 import {
   type ClassifiedLine,
@@ -9,7 +9,7 @@ import {
   isSentence,
 } from './classify-line';
 import { isLoneYieldLabel } from './metadata';
-import { hasSentenceEnd } from './sentence-patterns';
+import { canBeHeading, hasSentenceEnd } from './sentence-patterns';
 
 /** The physical lines of one logical line. */
 interface Run {
@@ -18,10 +18,10 @@ interface Run {
   texts: string[];
 }
 
-const OPEN_END = new RegExp(
-  ` ${buildAlternation('a an the and or of with into in on to for at about plus until & [a-z]+(?:ne|se|gh|in|sh)ly')}$`,
-  'i',
-);
+const LINKING_WORD = buildAlternation(`
+  an, the, and, or, of, with, into, (?<!bone.|skin.)(?:in|on), to, for, at, about, plus, until, &
+`);
+const OPEN_END = new RegExp(` (?:${LINKING_WORD}|(?<!grade )a)$`, 'i');
 const LOWER_CASE_START = /^\(?[a-zà-ÿ]/;
 const STEP_NUMBER = /^\d{1,2}$/;
 const WRAPPED_WORD = /([a-z])-\n(?=[a-z])/g;
@@ -31,7 +31,9 @@ function isBracketClosedBy(previousText: string, text: string): boolean {
 }
 
 function isSentenceContinued({ first, last }: Run, line: ClassifiedLine): boolean {
-  if (first.marker === 'number' && !hasAmount(line) && line.kind !== 'metadata') return true;
+  if (first.marker === 'number' && !hasAmount(line) && line.kind !== 'metadata') {
+    return !hasSentenceEnd(last.text) || !canBeHeading(line.text);
+  }
   if (hasSentenceEnd(last.text) || /^\w+:/.test(line.text)) return false;
   // In a text without capitals, a lower-case start is no sign of wrapping.
   const hasCapitals = !LOWER_CASE_START.test(first.text);
@@ -42,13 +44,20 @@ function isSentenceContinued({ first, last }: Run, line: ClassifiedLine): boolea
   );
 }
 
-function isIngredientContinued({ last }: Run, line: ClassifiedLine): boolean {
-  if (hasAmount(last) && splitAmount(last.text).description === '')
-    return !/^[\d¼-¾⅐-⅞]/.test(line.text);
-  return (
-    (LOWER_CASE_START.test(line.text) && isRemark(line.text)) ||
-    (hasAmount(last) && /^\([^()]*\)$/.test(line.text))
-  );
+function isIngredientContinued({ first, last, texts }: Run, line: ClassifiedLine): boolean {
+  if (/^[\d¼-¾⅐-⅞]/.test(line.text)) return false;
+  const isNameMissing =
+    hasAmount(first) && texts.length <= 2 && !hasNoun(splitAmount(texts.join(' ')).description);
+  if (isNameMissing) return !isSentence(line);
+  if (hasAmount(last) && /^\([^()]*\)$/.test(line.text)) return true;
+  const isUnderBullet = first.marker === 'bullet' && line.kind !== 'instruction';
+  return LOWER_CASE_START.test(line.text) && (isUnderBullet || isRemark(line.text));
+}
+
+/** "sauce." and "method" may be the end of a wrapped sentence; "Sauce" and "method:" are not. */
+function isCertainHeading(line: ClassifiedLine): boolean {
+  if (!isHeading(line) || hasSentenceEnd(line.text)) return false;
+  return line.kind !== 'subheading' || line.text.endsWith(':') || !LOWER_CASE_START.test(line.text);
 }
 
 function isContinuation(run: Run, line: ClassifiedLine): boolean {
@@ -57,12 +66,7 @@ function isContinuation(run: Run, line: ClassifiedLine): boolean {
   if (isLoneYieldLabel(last.text)) return /^\d/.test(line.text);
   if (line.isBlockStart || isHeading(first) || first.kind === 'metadata' || line.kind === 'note')
     return false;
-  if (
-    isHeading(line) &&
-    (line.kind !== 'subheading' || !LOWER_CASE_START.test(line.text) || line.text.endsWith(':')) &&
-    !hasSentenceEnd(line.text)
-  )
-    return false;
+  if (isCertainHeading(line)) return false;
   if (OPEN_END.test(last.text) || isBracketClosedBy(last.text, line.text)) return true;
   if (first.marker !== null && line.indent > first.indent && !hasAmount(line)) return true;
   return isSentence(first) ? isSentenceContinued(run, line) : isIngredientContinued(run, line);

@@ -1,52 +1,58 @@
 import { type ClassifiedLine, hasAmount, isHeading } from './classify-line';
-import { countWords, hasSentenceEnd } from './sentence-patterns';
+import { countFirstClauseWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
 
 export interface ContextLine extends ClassifiedLine {
   /** True when the line's neighbours make it part of a list of foods. */
   isListItem: boolean;
-  /** True when the list also states an amount. */
+  /** True when that list also states an amount. */
   isInAmountList: boolean;
 }
 
-const MAX_HEADING_WORD_COUNT = 6;
+const MAX_SHORT_NAME_WORD_COUNT = 4;
+const SUBTITLE_START = /^(?:\(.*\)$|(?:by|from|an?|the|my|our) (?!little|few|bit))/i;
 
-function isUpperCase(text: string): boolean {
-  return text === text.toUpperCase();
-}
-
-/** Finds a heading by its contrast with the list below: no bullet, or capitals. */
-function isBareHeading(line: ClassifiedLine, nextLine: ClassifiedLine | undefined): boolean {
-  if (!nextLine || line.kind !== 'phrase' || line.marker !== null) return false;
-  if (countWords(line.text) > MAX_HEADING_WORD_COUNT) return false;
-  const hasMarkedItems =
-    nextLine.marker === 'bullet' ||
-    (nextLine.marker === 'number' && line.isBlockStart && !nextLine.isBlockStart);
-  return hasMarkedItems && (line.isBlockStart || hasAmount(nextLine))
-    ? true
-    : line.isBlockStart &&
-        hasAmount(nextLine) &&
-        isUpperCase(line.text) &&
-        !isUpperCase(nextLine.text);
+function isShortName({ text }: ClassifiedLine): boolean {
+  return (
+    countFirstClauseWords(text) <= MAX_SHORT_NAME_WORD_COUNT &&
+    !SUBTITLE_START.test(text) &&
+    !hasSentenceGrammar(text)
+  );
 }
 
 function canBeItem(line: ClassifiedLine): boolean {
   if (isHeading(line) || line.kind === 'metadata') return false;
-  if (hasAmount(line) || line.kind === 'phrase' || line.marker === 'bullet') return true;
-  return line.kind === 'prose' && !hasSentenceEnd(line.text) && !line.text.endsWith(':');
+  if (hasAmount(line) || line.marker === 'bullet') return true;
+  if (line.kind === 'phrase') return !/^(?:\(.*\)$|by )/i.test(line.text);
+  return (
+    line.kind === 'prose' &&
+    !/[:!?]$/.test(line.text) &&
+    (!hasSentenceEnd(line.text) || isShortName(line))
+  );
+}
+
+/** A blank line ends a list, unless every item has one or only a name stands above it. */
+function isSameList(
+  previousLine: ClassifiedLine,
+  line: ClassifiedLine,
+  nextLine: ClassifiedLine | undefined,
+): boolean {
+  if (previousLine.marker !== line.marker || !canBeItem(previousLine) || !canBeItem(line))
+    return false;
+  if (!line.isBlockStart) return true;
+  if (
+    !previousLine.isBlockStart ||
+    [previousLine, line].some((item) => !hasAmount(item) && item.kind !== 'phrase')
+  )
+    return false;
+  return (nextLine?.isBlockStart ?? true) || isShortName(previousLine);
 }
 
 /** Groups neighbouring lines that could be items of one list. Every other line is alone. */
 function groupNeighbours(lines: readonly ClassifiedLine[]): ClassifiedLine[][] {
   const groups: ClassifiedLine[][] = [];
-  for (const line of lines) {
-    const group = groups.at(-1);
-    const previousLine = group?.at(-1);
-    const isSameList =
-      previousLine?.marker === line.marker &&
-      !line.isBlockStart &&
-      canBeItem(previousLine) &&
-      canBeItem(line);
-    if (group && isSameList) group.push(line);
+  for (const [index, line] of lines.entries()) {
+    const previousLine = lines[index - 1];
+    if (previousLine && isSameList(previousLine, line, lines[index + 1])) groups.at(-1)?.push(line);
     else groups.push([line]);
   }
   return groups;
@@ -58,19 +64,19 @@ function markGroup(group: readonly ClassifiedLine[]): ContextLine[] {
     ({ kind, marker }) => kind === 'phrase' && marker !== 'number',
   ).length;
   const instructionCount = group.filter(({ kind }) => kind === 'instruction').length;
-  const isList = amountCount > 0 || phraseCount > Math.max(1, instructionCount);
-  const lastItemIndex = group.map(({ kind }) => kind === 'instruction').lastIndexOf(false);
+  const isList =
+    (amountCount > 0 || phraseCount > 1) && amountCount + phraseCount >= instructionCount;
+  const lastItemIndex = group
+    .map((line) => hasAmount(line) || line.kind === 'phrase')
+    .lastIndexOf(true);
   return group.map((line, index) => {
     const isListItem =
-      isList && index <= lastItemIndex && (line.kind !== 'instruction' || instructionCount === 1);
+      isList && (index <= lastItemIndex || (line.kind === 'prose' && isShortName(line)));
     return { ...line, isListItem, isInAmountList: isListItem && amountCount > 0 };
   });
 }
 
-/** Adds what each line's neighbours say of it: whether it heads a list or belongs to one. */
+/** Adds what each line's neighbours say of it: whether it belongs to a list of foods. */
 export function markListItems(lines: readonly ClassifiedLine[]): ContextLine[] {
-  const withHeadings = lines.map((line, index): ClassifiedLine =>
-    isBareHeading(line, lines[index + 1]) ? { ...line, kind: 'subheading' } : line,
-  );
-  return groupNeighbours(withHeadings).flatMap(markGroup);
+  return groupNeighbours(lines).flatMap(markGroup);
 }

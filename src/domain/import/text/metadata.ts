@@ -5,33 +5,39 @@ import type { TextLine } from './split-text-lines';
 
 const COUNT = `(?:${APPROXIMATOR} |~ ?)?${NUMBER_PATTERN}(?: ?(?:[-–]|to|or) ?${NUMBER_PATTERN})?`;
 const DURATION = `(?:${COUNT} ?(?:h|hrs?|hours?|m|mins?|minutes?|days?)\\b\\.? ?){1,2}`;
-const PHASE = buildAlternation(
-  'prep(?:aration|[.])? cook(?:ing)? bak(?:e|ing) total active rest(?:ing)? wait(?:ing)? chill(?:ing)?',
-);
+const PHASE = buildAlternation(`
+  prep(?:aration|[.])?, cook(?:ing)?, bak(?:e|ing), total, active, rest(?:ing)?, wait(?:ing)?,
+  chill(?:ing)?
+`);
 const TIME = `(?:[a-z.-]+ )?time ?:|${PHASE} time\\b|ready in ${DURATION}|(?:prep|total):? ${DURATION}|(?:${PHASE}: )?${DURATION}(?:$|[(|·,+]|plus|total)`;
 
-const YIELD_LABEL = buildAlternation('serves servings? makes yields? portions feeds');
-const YIELD = `${YIELD_LABEL}(?: ?[:=] ?| )${COUNT}|${COUNT} (?:servings?|portions|people|persons)(?= ?(?:$|[(|·,.)]))`;
+const YIELD_LABEL = buildAlternation(
+  'serves, servings, serving(?=:? \\d+$), makes, yields?, portions, feeds',
+);
+const YIELD = `${YIELD_LABEL}(?: ?[:=] ?| )${COUNT}|${COUNT} (?:servings?|portions|people|persons)(?= ?(?:$|[|·,.)]|\\([^()]*\\)$))`;
 
 const SOURCE_LABEL = buildAlternation(
-  'source url link (?:recipe_|adapted_|taken_)?from original(?:_recipe)? via based_on',
+  'source, url, link, (?:recipe |adapted |taken )?from, original(?: recipe)?, via, based on',
 );
-const OTHER_LABEL = buildAlternation(
-  'tags? author by date category categories course cuisine difficulty keywords? calories rating layout serving_size',
-);
+const OTHER_LABEL = buildAlternation(`
+  tags?, author, by, date, category, categories, course, cuisine, difficulty, keywords?, calories,
+  rating, layout, serving size
+`);
 const CREDIT = String.raw`(?:recipe (?:by|from)|adapted from|photo(?:graph)? by) `;
 const LONE_TOKEN = String.raw`<?(?:https?://|www\.)\S+$|(?:#\w+ ?)+$|\d+ ?(?:k?cals?|calories)\b`;
 /** The labels of a recipe page's controls, which are copied along with the recipe. */
-const PAGE_CONTROL =
-  buildAlternation(`advertisement jump_to_(?:recipe|video) (?:print|pin|save|rate)(?:_recipe)? cook_mode.*
-  prevent_your_screen.* (?:[\\d/.½]{1,3}x_?){2,4} (?:(?:us_customary|metric|imperial)[-_/|]{0,3}){1,2}
-  [\\d,.]+_(?:comments|reviews|ratings|votes|likes|stars) [\\d.]+_from_\\d+_votes`);
+const PAGE_CONTROL = buildAlternation(`
+  advertisement, jump to (?:recipe|video), (?:print|pin|save|rate)(?: recipe)?, cook mode.*,
+  prevent your screen.*, (?:[\\d/.½]{1,3}x ?){2,4},
+  (?:(?:us customary|metric|imperial)[- /|]{0,3}){1,2},
+  [\\d,.]+ (?:comments|reviews|ratings|votes|likes|stars), [\\d.]+ from \\d+ votes
+`);
 
 const METADATA = new RegExp(
   `^\\(?(?:${TIME}|${YIELD}|(?:${SOURCE_LABEL}|${OTHER_LABEL}) ?:|${CREDIT}|${LONE_TOKEN}|${PAGE_CONTROL}$)`,
   'i',
 );
-const LONE_YIELD_LABEL = new RegExp(`^(?!serving:?$)${YIELD_LABEL}:?$`, 'i');
+const LONE_YIELD_LABEL = new RegExp(`^${YIELD_LABEL}:?$`, 'i');
 const YIELD_TEXT = new RegExp(`\\b(?:${YIELD})(?:(?! ${PHASE}\\b)[^|·,;.()]){0,40}`, 'i');
 const SOURCE_LINE = new RegExp(`^\\(?${SOURCE_LABEL}\\b`, 'i');
 

@@ -4,30 +4,30 @@ import { buildRecipeBody } from '../build-recipe-body';
 import type { ImportedRecipe } from '../imported-recipe';
 import { normalizeSpaces } from '../line/clean-line';
 import { assignSections, type SectionLine } from './assign-sections';
-import { classifyLine, isSentence } from './classify-line';
+import { classifyLine, hasAmount, isSentence } from './classify-line';
 import { collectParts } from './collect-parts';
 import { cleanTitle, findTitleIndex } from './find-title';
 import { joinWrappedLines } from './join-wrapped-lines';
+import { markBareHeadings } from './mark-bare-headings';
 import { markListItems } from './mark-list-items';
 import { findSourceUrl, findYieldText } from './metadata';
 import { splitTextLines } from './split-text-lines';
+import { warnDoubtfulLines } from './warn-doubtful-lines';
 
 export const MAX_TEXT_LENGTH = 20_000;
 
-/** Any text has short lines. A recipe also has a heading, a measure, a direction or nothing else. */
+/** Any text has short lines. A recipe also has a heading, amounts, a direction or nothing else. */
 function hasRecipeEvidence(lines: readonly SectionLine[]): boolean {
   const ingredientLines = lines.filter(({ section }) => section === 'ingredients');
   if (ingredientLines.some(({ kind }) => kind === 'ingredients-heading' || kind === 'measured'))
     return true;
-  const hasDirections = lines.some(
-    ({ section, kind }) =>
-      section === 'steps' && (kind === 'instruction' || kind === 'steps-heading'),
-  );
-  if (hasDirections)
-    return ingredientLines.some(({ isListItem, marker }) => isListItem || marker === 'bullet');
+  const stepLines = lines.filter(({ section }) => section === 'steps');
+  if (stepLines.some(({ kind, text }) => kind === 'steps-heading' || hasCookingVerb(text)))
+    return true;
+  if (ingredientLines.filter(hasAmount).length > 1) return true;
   return (
     !lines.some(isSentence) &&
-    ingredientLines.some(({ kind, marker }) => kind === 'counted' || marker === 'bullet')
+    ingredientLines.some((line) => hasAmount(line) || line.marker === 'bullet')
   );
 }
 
@@ -40,7 +40,8 @@ export function parseRecipeText(
 
   const allLines = joinWrappedLines(splitTextLines(text).map(classifyLine));
   const titleLine = allLines[findTitleIndex(allLines)];
-  const lines = assignSections(markListItems(allLines.filter((line) => line !== titleLine)));
+  const bodyLines = allLines.filter((line) => line !== titleLine);
+  const lines = assignSections(markListItems(markBareHeadings(bodyLines)));
   const { groups, steps } = collectParts(lines);
   if (groups.length === 0 || !hasRecipeEvidence(lines)) return createFailure('no-recipe');
 
@@ -54,6 +55,6 @@ export function parseRecipeText(
         ({ kind, section }) => kind === 'metadata' || section === 'preamble' || section === 'notes',
       ),
     ),
-    body: buildRecipeBody(groups, steps),
+    body: warnDoubtfulLines(buildRecipeBody(groups, steps), lines),
   });
 }

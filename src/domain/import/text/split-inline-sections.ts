@@ -1,8 +1,10 @@
-import { isRemark } from '../line/split-description';
+import { splitAmount } from '../line/split-amount';
+import { hasNoun, isRemark } from '../line/split-description';
 import { BRACKETED } from '../line/word-patterns';
 
 const INLINE_HEADING =
   /((?:^|(?<=[ *_]))(?:ingredients|directions|instructions|method|steps):)[*_]{0,2}(?=\s*[^\s*_])/i;
+const INGREDIENTS_LABEL = /^ingredients:$/i;
 const INLINE_BULLET = /(?<=\S\s)(?=[•▢]\s)/;
 const INLINE_STEP_NUMBER = /(?<=[a-z)][.!])\s(?=\d{1,2}[.)]\s[A-Z])/;
 const ITEM_SEPARATOR = new RegExp(`${BRACKETED}|[,;]\\s`, 'g');
@@ -25,19 +27,32 @@ function splitIngredientRun(text: string): string[] {
   return [...items, text.slice(itemStart).replace(/\.\s?$/, '')].map((item) => item.trim());
 }
 
+function isIngredientWithAmount(text: string): boolean {
+  const { qty, description } = splitAmount(text);
+  return qty !== null && hasNoun(description) && !isRemark(description);
+}
+
+/** Without a heading, a line is a list only when its first three items each have an amount. */
+function splitUnlabelledRun(line: string): string[] {
+  const items = /^\d.*, \d/.test(line) ? splitIngredientRun(line) : [];
+  return items.length >= 3 && items.slice(0, 3).every(isIngredientWithAmount) ? items : [line];
+}
+
 function splitAtHeadings(line: string): string[] {
   const parts = line.split(INLINE_HEADING);
-  const [textBefore = '', firstHeading = ''] = parts;
-  // In "Slow cooker method: …" the word belongs to a label, and does not start the directions.
-  if (/[a-z]/i.test(textBefore) && !/^ingredients/i.test(firstHeading)) return [line];
+  const [textBefore = '', firstHeading = '', firstSection = ''] = parts;
+  // In "Slow cooker method: …" the word belongs to a sentence, and does not start a section.
+  const hasAmounts = INGREDIENTS_LABEL.test(firstHeading) && /\d/.test(firstSection);
+  if (/[a-z]/i.test(textBefore) && !hasAmounts) return [line];
   return parts.flatMap((part, index) =>
-    /^ingredients:$/i.test(parts[index - 1] ?? '') ? splitIngredientRun(part) : part,
+    INGREDIENTS_LABEL.test(parts[index - 1] ?? '') ? splitIngredientRun(part) : part,
   );
 }
 
 /** Restores the line breaks of a recipe that was typed in one line, as in a message or a caption. */
 export function splitInlineSections(line: string): string[] {
   return splitAtHeadings(line)
+    .flatMap(splitUnlabelledRun)
     .flatMap((part) => part.split(INLINE_BULLET))
     .flatMap((part) => part.split(INLINE_STEP_NUMBER));
 }

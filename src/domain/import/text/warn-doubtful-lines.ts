@@ -1,0 +1,32 @@
+import type { RecipeBody } from '@domain/recipe/recipe-body';
+
+import type { SectionLine } from './assign-sections';
+import { isPossiblePartHeading } from './heading-patterns';
+
+function findWarning(line: SectionLine, nextLine: SectionLine | undefined): string | null {
+  if (line.section !== 'ingredients' || line.marker === 'bullet') return null;
+  if (line.kind === 'instruction') return 'Is this an ingredient?';
+  const isAboveList =
+    nextLine?.marker === 'bullet' ||
+    (line.isBlockStart && nextLine?.isBlockStart === false && isPossiblePartHeading(line.text));
+  return line.kind === 'subheading' || (line.kind === 'phrase' && isAboveList)
+    ? 'Is this an ingredient or a heading?'
+    : null;
+}
+
+/** Sets `parseWarning` on the lines that were kept as ingredients only because they might be. */
+export function warnDoubtfulLines(body: RecipeBody, lines: readonly SectionLine[]): RecipeBody {
+  const warningsByText = new Map<string, string>();
+  for (const [index, line] of lines.entries()) {
+    const warning = findWarning(line, lines[index + 1]);
+    if (warning) warningsByText.set(line.text, warning);
+  }
+  const groups = body.groups.map((group) => ({
+    ...group,
+    lines: group.lines.map((line) => ({
+      ...line,
+      parseWarning: warningsByText.get(line.raw) ?? line.parseWarning,
+    })),
+  }));
+  return { ...body, groups };
+}
