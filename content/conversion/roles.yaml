@@ -50,7 +50,12 @@ roleSets:
           label: quiche and frittata,
           description: In this recipe they set a savory filling.,
         }
-      - { id: wash, label: glazing, description: In this recipe egg is brushed on before baking. }
+      - {
+          id: wash,
+          isAuxiliary: true,
+          label: glazing,
+          description: In this recipe egg is brushed on before baking.,
+        }
       - {
           id: coating,
           label: coating,
@@ -238,7 +243,12 @@ roleSets:
           label: thickening,
           description: In this recipe it thickens a sauce or filling.,
         }
-      - { id: dusting, label: dusting, description: In this recipe it keeps things from sticking. }
+      - {
+          id: dusting,
+          isAuxiliary: true,
+          label: dusting,
+          description: In this recipe it keeps things from sticking.,
+        }
       - { id: coating, label: coating, description: In this recipe it coats food before cooking. }
     cues:
       - role: dusting

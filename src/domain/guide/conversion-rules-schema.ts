@@ -3,12 +3,25 @@ import { z } from 'zod';
 /** Phrases separated by commas. Matching ignores case, accents, plurals and hyphens. */
 const phraseListSchema = z.string().min(1);
 
+function isValidPattern(source: string): boolean {
+  try {
+    return new RegExp(source) instanceof RegExp;
+  } catch {
+    return false;
+  }
+}
+
+/** A regular expression that ignores case. `{name}` stands for that entry of `patternParts`. */
+const patternSchema = z.string().min(1).refine(isValidPattern, 'expected a regular expression');
+
 const roleSchema = z.object({
   id: z.string(),
   /** Completes "Best for …". */
   label: z.string(),
   /** Tells the cook what the ingredient does in the recipe. */
   description: z.string(),
+  /** True for a side use, such as a glaze, which a plain mention is not taken to mean. */
+  isAuxiliary: z.boolean().optional(),
   /** Set for a role that no option can fill: the line's review reason. */
   noSubstituteReason: z.string().optional(),
 });
@@ -48,11 +61,83 @@ const verbSetSchema = z.object({
   roleSets: z.array(z.string()).optional(),
 });
 
+const vocabularySchema = z.strictObject({
+  /** Words before a mention that describe only the original food: "large", "boneless". */
+  modifiers: phraseListSchema,
+  /** Words before a mention that, like participles, give the food's state: "cold", "finely". */
+  states: phraseListSchema,
+  /** Words after a mention that belong only to the original food: "fillets". */
+  cuts: phraseListSchema,
+  /** Last words of a line's food that a step may use alone: "the thighs". */
+  shortTerms: phraseListSchema,
+  /** Nouns that a mention may modify: "the bacon pieces". */
+  headNouns: phraseListSchema,
+  /** Phrases that hold a food term and name no food: "butter knife". */
+  nonFoodPhrases: phraseListSchema,
+  /** Food terms that use no such food when they are verbs: "cream the sugar". */
+  foodVerbs: phraseListSchema,
+  /** What a recipe makes from its lines, unless a step suggests it as a side: "the dough". */
+  intermediates: phraseListSchema,
+  /** What a recipe makes when its title or a heading says so: "the bread". */
+  dishes: phraseListSchema,
+  /** Phrases after which a food is a side that the ingredient list may not have. */
+  servingCues: phraseListSchema,
+});
+
+/** The author's words about a food, which carry over unless the replacement's name rules it out. */
+const preparationSchema = z.strictObject({
+  pattern: patternSchema,
+  replacement: patternSchema.optional(),
+  /** True for the result of an earlier step ("the browned beef"), which a line does not carry over. */
+  isStepOnly: z.boolean().optional(),
+});
+
+const phraseRuleSchema = z.strictObject({
+  /** The rule is tried only on sentences that hold one of these. */
+  keywords: phraseListSchema,
+  /** `{food}` stands for a mention of the replaced line. */
+  pattern: patternSchema,
+  /** Limits the rule to replacements whose name matches. */
+  replacement: patternSchema.optional(),
+  /** Limits the rule to lines with one of these roles. */
+  roles: z.array(z.string()).optional(),
+  /** Takes the match's place. May hold `{replacement}` and `$1`. */
+  rewrite: z.string().optional(),
+  flag: z.string().optional(),
+});
+
+/** Selects the foods that match any field. */
+const foodSelectorSchema = z.strictObject({
+  categories: z.array(z.string()).optional(),
+  roleSets: z.array(z.string()).optional(),
+  genericTerms: z.array(z.string()).optional(),
+});
+
+/** Rules for the replaced lines of the selected foods. */
+const phraseGroupSchema = foodSelectorSchema.extend({
+  /** Selects this food's ingredient. The rules then also apply where no line lists the food. */
+  food: z.string().optional(),
+  /** Where the line must be mentioned: in the sentence, or anywhere up to the sentence. */
+  scope: z.enum(['sentence', 'after-first-use', 'recipe']),
+  /** True when the rules remove doneness checks, which must stay while a selected food remains. */
+  isDoneness: z.boolean().optional(),
+  rules: z.array(phraseRuleSchema),
+});
+
 export const conversionRulesSchema = z.object({
   roleSets: z.record(z.string(), roleSetSchema),
+  /** The foods that are unsafe when undercooked. */
+  rawFoods: foodSelectorSchema,
   verbSets: z.record(z.string(), verbSetSchema),
+  vocabulary: vocabularySchema,
+  /** Count units that measure a replacement as well as the original: "a pinch", "2 slices". */
+  portableUnits: z.array(z.string()),
+  preparations: z.array(preparationSchema),
+  patternParts: z.record(z.string(), patternSchema),
+  phraseGroups: z.array(phraseGroupSchema),
 });
 
 export type ConversionRules = z.infer<typeof conversionRulesSchema>;
 export type Role = z.infer<typeof roleSchema>;
 export type Evidence = z.infer<typeof evidenceSchema>;
+export type FoodSelector = z.infer<typeof foodSelectorSchema>;

@@ -19,6 +19,8 @@ const stepOverrideSchema = z.discriminatedUnion('kind', [
     text: z.string(),
     /** Identifies the swaps that the step named when it was edited. */
     swapSignature: z.string(),
+    /** The flag of the edited text that the user marked as checked. */
+    acceptedFlag: z.string().nullable(),
   }),
   z.object({ ...sourceFields, kind: z.literal('check'), acceptedFlag: z.string() }),
 ]);

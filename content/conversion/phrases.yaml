@@ -1,0 +1,116 @@
+# Wording that belongs to a replaced food. Within a group, the first rule to match a text wins.
+phraseGroups:
+  - food: butter
+    scope: recipe
+    rules:
+      - keywords: butter
+        pattern: '(?<=^|, |\b(?:and|then|to|[a-z]+ly) )(?:{food}|butter)(?= (?:(?:and|&) (?:flour|line|sugar|dust)|or (?:grease|spray|oil)|(?:(?:the|an?|your|two|three|\d+|each|all|bottom)\b[^,.]{0,40}?)?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|cup|iron)s?\b))(?! or grease)(?<!(?:add|melt|with|the) [^,.]*(?:,|and) {food})'
+        rewrite: grease
+      - keywords: butter
+        pattern: '(?<=^|\b(?:then|[a-z]+ly) )(?:{food}|butter)(?= (?:the|one|both|each|your|all|two|\d) )'
+        rewrite: spread {replacement} on
+      - keywords: buttered
+        pattern: '\bbuttered(?=[^,.]{0,30}?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|hand|spatula|griddle)s?\b)'
+        rewrite: greased
+      - keywords: buttered side, butter side
+        pattern: '\b(?:buttered|butter)(?=[ -]side)|{food}(?=[ -]side)'
+        rewrite: spread
+  - roleSets: [fat]
+    scope: sentence
+    rules:
+      - keywords: melt
+        pattern: '\bmelt(?={object})'
+        replacement: &liquidOil '(?<!coconut) oil$'
+        rewrite: heat
+      - keywords: melted, melts
+        pattern: '(?<={food} )(?:(?:is|has) (?:completely |fully |just )?melted|melts)'
+        replacement: *liquidOil
+        rewrite: is hot
+
+  - food: flour
+    scope: recipe
+    rules:
+      - keywords: floured
+        pattern: '\b(?:(lightly |generously |very lightly )|well[ -]|lightly-)?floured,? ((?:[a-z]+ ){0,2}?(?:surface|counter ?top|counter|worktop|work top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|tray|sheet|pans?|tins?|towel|cloth|paper|parchment|mat|peel|banneton|basket|glass|area))\b'
+        rewrite: $2 $1dusted with {replacement}
+      - keywords: flour
+        pattern: '(?<=^|\b(?:then|[a-z]+ly) |\b(?:grease|butter|oil|spray) (?:and|&) )(?:{food}|flour) ((?:the|an?|your|two|three|\d+)\b[^,.]{0,40}?\b(?:surface|counter ?top|counter|worktop|board|hands|pin|pans?|tins?|dish|sheets?|trays?|dough|top))\b'
+        rewrite: dust $1 with {replacement}
+
+  - roleSets: [egg]
+    scope: sentence
+    rules:
+      - keywords: at a time, one by one
+        pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
+        rewrite: a little at a time
+      - keywords: each, next
+        pattern: '(?<=\b(?:each|next) ){food}'
+        rewrite: addition
+      - keywords: crack, break
+        pattern: '\b(?:crack|break)(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
+        rewrite: pour
+
+  - categories: [meat]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: fat, grease, drippings
+        pattern: '\b(?:drain|pour|spoon|skim|discard|remove)(?: off| out| away)?(?: (?:any|the|all|most|some|of|excess|extra|remaining|rendered|{food}))* (?:fat|grease)\b'
+        rewrite: drain off any excess liquid
+      - keywords: fat, grease, drippings
+        pattern: '\b(in|with|to) (?:the |that )?(?:same |remaining |reserved |leftover |hot )?(?:(?:rendered |{food} )+(?:fat|grease|drippings)|grease|drippings)\b'
+        rewrite: $1 a little oil
+      - keywords: fat, grease, drippings, render, rendered
+        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any) (?:fat|grease))\b|{food} (?:fat|grease)\b'
+        flag: 'There will be no drippings from the {replacement}. Use a little oil where this step needs them.'
+
+  - roleSets: [meat, seafood]
+    genericTerms: [meat, fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: thermometer
+        pattern: '\b(until|when) (?:an?|the|your) [^,.;()]{0,30}?thermometer[^.;()]{0,70}? (?:reads|registers|reaches|shows) {temperature}'
+        rewrite: $1 hot all the way through
+      - keywords: internal, inside, center, centre, thickest
+        pattern: '\b(until|when|once) (?:the |an |its |their )?(?:internal temp(?:erature)?|thickest part)[^,.;()]{0,40}? (?:reads|registers|reaches|hits|is|has reached|of) {temperature}(?: is reached)?(?: (?:on|with|using) an? [a-z -]{0,24}thermometer)?'
+        rewrite: $1 hot all the way through
+      - keywords: internal
+        pattern: '\b(?:reaches|has reached|hits|has|registers) an internal temp(?:erature)? of {temperature}(?: (?:on|with|using) an? [a-z -]{0,24}thermometer)?'
+        rewrite: '{is} hot all the way through'
+      - keywords: internal
+        pattern: ',? (?:reaching|with|to|and reach) an internal temp(?:erature)? of {temperature}'
+        rewrite: ''
+      - keywords: pink
+        pattern: '(?:,| and)(?<=(?:browned|brown|cooked|cooked through)(?:,| and)) (?:is )?no longer pink(?: (?:in the (?:middle|center|centre)|inside))?'
+        rewrite: ''
+      - keywords: pink
+        pattern: '\bno longer pink (?:in the (?:middle|center|centre)|inside)'
+        rewrite: hot all the way through
+      - keywords: pink
+        pattern: '\bno longer pink\b|(?<=until )(?:there is )?no (?:more )?pink(?: remains| is left| left)?'
+        rewrite: lightly browned
+      - keywords: run clear
+        pattern: '(?<=\b(?:until|and|or|when) )(?:the |its |their )?juices runs? clear'
+        rewrite: hot all the way through
+      - keywords: flake
+        pattern: '\b(?:(?:easily|just) flakes|flakes (?:apart )?easily|flakes)(?: (?:when (?:tested|pressed) )?with a fork)(?<!(?:pepper|chill?i) flakes.*)|\b(?:easily flakes|flakes easily)'
+        rewrite: '{is} hot all the way through'
+      - keywords: pink, opaque
+        pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b'
+        rewrite: lightly browned
+      - keywords: internal, thermometer, rare, doneness, pink, opaque, run clear, reach, register, read, hit
+        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
+        flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      - keywords: skin side, skin up, skin down
+        pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'
+        rewrite: ''
+      - keywords: >-
+          skin, bone, debone, devein, deveined, vein, tail, shell, peel, cavity, giblet, carcass, gristle,
+          sinew, silverskin, fat, grain, beard, open, opened, curl
+        pattern: '(?<!(?:potato|tomato|pepper|onion|garlic|their|a) )\bskin\b|\b(?:(?:de)?bones?\b(?! broth)|de-?vein|cavity|giblets|carcass|gristle|sinew|silverskin|(?:against|across) the grain|fat (?:cap|side)|trim[^,.]* fat|tails?\b)|\b(?:peel|shell){object}|{food} shells'
+        flag: 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
+      - keywords: hour, hr
+        pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four) ?h(?:ou)?rs?\b'
+        roles: [pieces, whole-cut]
+        flag: 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'

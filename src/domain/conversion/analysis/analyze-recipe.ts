@@ -1,0 +1,77 @@
+import type { GuideIndex } from '@domain/guide/guide-index';
+import { tokenizeText, type Token } from '@domain/guide/tokenize';
+import type { Group, RecipeBody, Step } from '@domain/recipe/recipe-body';
+
+import { scanLine } from '../detection/detect-conflicts';
+import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
+import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
+import { findMentions } from './find-mentions';
+import { createLineLookup } from './line-lookup';
+import { narrowMentions } from './narrow-mentions';
+import type { AnalyzedLine, AnalyzedStep, MentionScope, RecipeAnalysis } from './recipe-analysis';
+import { splitSentences } from './split-sentences';
+
+function collectKeys(tokens: readonly Token[]): PhraseSet {
+  return new Set(tokens.map((token) => token.key));
+}
+
+function analyzeGroup(
+  { name, lines }: Group,
+  index: GuideIndex,
+  { collector }: CompiledRules,
+): AnalyzedLine[] {
+  const nameTokens = tokenizeText(name);
+  const tokenizedLines = lines.map((line) => {
+    const tokens = tokenizeText(line.raw);
+    return { line, tokens, phrases: collectPhrases(tokens, collector) };
+  });
+  const group = {
+    nameKeys: collectKeys(nameTokens),
+    namePhrases: collectPhrases(nameTokens, collector),
+    linePhrases: mergePhraseSets(tokenizedLines.map(({ phrases }) => phrases)),
+  };
+  return tokenizedLines.map(({ line, tokens, phrases }) => {
+    const scan = scanLine(line, index);
+    const ingredient = index.ingredientsById.get(scan.mainMatch?.food.ingredientId ?? '') ?? null;
+    const tokenKeys = collectKeys(tokens);
+    return { line, scan, ingredient, group, tokens, tokenKeys, phrases, mentions: [] };
+  });
+}
+
+export function analyzeStep(step: Step, stepIndex: number, scope: MentionScope): AnalyzedStep {
+  const sentences = splitSentences(step.text, stepIndex, scope.rules.collector);
+  for (const sentence of sentences) sentence.mentions = findMentions(sentence, scope);
+  return { step, sentences, phrases: mergePhraseSets(sentences.map(({ phrases }) => phrases)) };
+}
+
+/** Identifies each line's food and links the lines to the words of the directions that mean them. */
+export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex): RecipeAnalysis {
+  const rules = getCompiledRules(index);
+  const lines = body.groups.flatMap((group) => analyzeGroup(group, index, rules));
+  const headings = [
+    title,
+    ...body.groups.map((group) => group.name),
+    ...body.steps.map((step) => step.sectionTitle ?? ''),
+  ];
+  const scope = {
+    index,
+    rules,
+    lookup: createLineLookup(lines, rules),
+    headingKeys: collectKeys(tokenizeText(headings.join(' '))),
+  };
+  const steps = body.steps.map((step, stepIndex) => analyzeStep(step, stepIndex, scope));
+  narrowMentions(steps);
+  return {
+    lines,
+    steps,
+    scope,
+    titlePhrases: collectPhrases(tokenizeText(title), rules.collector),
+    recipePhrases: mergePhraseSets([...lines, ...steps].map(({ phrases }) => phrases)),
+  };
+}
+
+/** Returns the ids of the lines that `step` mentions, each once. */
+export function listLineIds({ sentences }: AnalyzedStep): string[] {
+  const mentions = sentences.flatMap((sentence) => sentence.mentions);
+  return [...new Set(mentions.flatMap((mention) => mention.lines.map(({ line }) => line.id)))];
+}

@@ -1,0 +1,135 @@
+import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
+import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
+import { joinTokenKeys } from '@domain/guide/tokenize';
+
+import type { CompiledRules } from '../rules/compile-rules';
+import { DEFINITE_DETERMINERS } from '../rules/function-words';
+import { isRecipeProduct, isUsedAsVerb } from './classify-match';
+import { findLooseCandidates, findParentCandidates } from './find-candidates';
+import type { LineLookup } from './line-lookup';
+import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
+import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+type Reference = TokenRange & Pick<Mention, 'match' | 'lines' | 'isCollective'>;
+
+function isPluralAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
+  const token = tokens[tokenIndex];
+  return !!token && stepText.charAt(token.end - 1) === 's' && !token.key.endsWith('s');
+}
+
+function isMassNounLine({ line, scan }: AnalyzedLine): boolean {
+  return line.unit !== null && line.raw.charAt((scan.mainMatch?.end ?? 0) - 1) !== 's';
+}
+
+/** Returns null when `match` names something that the recipe makes. */
+function resolveMatch(match: FoodMatch, sentence: Sentence, scope: MentionScope): Reference | null {
+  const { lookup, rules, index } = scope;
+  const { startIndex, endIndex } = match;
+  const exactLines = lookup.byFoodId.get(match.food.id);
+  const isPlural = isPluralAt(sentence, endIndex - 1);
+  if (exactLines && !(isPlural && exactLines.every(isMassNounLine))) {
+    return { startIndex, endIndex, match, lines: exactLines, isCollective: false };
+  }
+  if (!exactLines && isRecipeProduct(match, sentence, scope)) return null;
+  const category = index.ingredientsById.get(match.food.ingredientId ?? '')?.category;
+  const query = { match, category, sentence };
+  const lines = [...new Set([...(exactLines ?? []), ...findLooseCandidates(query, lookup, rules)])];
+  return lines.length > 0
+    ? { startIndex, endIndex, match, lines, isCollective: isPlural && lines.length > 1 }
+    : {
+        startIndex,
+        endIndex,
+        match,
+        lines: findParentCandidates(query, lookup),
+        isCollective: false,
+      };
+}
+
+/** Finds the short terms that the food table lacks: "the whites", "the thighs". */
+function findShortReferences(
+  sentence: Sentence,
+  usedRanges: readonly TokenRange[],
+  lookup: LineLookup,
+): Reference[] {
+  const references: Reference[] = [];
+  sentence.tokens.forEach((token, startIndex) => {
+    const lines = lookup.byShortTerm.get(token.key);
+    // A term right after another food is a part of that food: "scallion whites".
+    const isUsed = (range: TokenRange): boolean =>
+      range.startIndex <= startIndex &&
+      startIndex < range.endIndex + Number(token.punctuation === '');
+    if (!lines || usedRanges.some(isUsed)) return;
+    const isPlural = isPluralAt(sentence, startIndex);
+    const isNoun = isPlural || DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
+    if (!isNoun || getAdjoiningKey(sentence, startIndex + 1) === 'of') return;
+    const isCollective = isPlural && lines.length > 1;
+    references.push({ startIndex, endIndex: startIndex + 1, match: null, lines, isCollective });
+  });
+  return references;
+}
+
+/** Joins the words that name one line together: "parmesan" and "cheese", "salmon" and "fillets". */
+function mergeReferences(
+  references: readonly Reference[],
+  sentence: Sentence,
+  rules: CompiledRules,
+): Reference[] {
+  const merged: Reference[] = [];
+  for (const reference of references) {
+    const previous = merged.at(-1);
+    if (previous && previous.endIndex >= reference.endIndex) continue;
+    const isAdjoining =
+      previous?.endIndex === reference.startIndex &&
+      getAdjoiningKey(sentence, reference.startIndex) !== '';
+    const commonLines = isAdjoining
+      ? previous.lines.filter((line) => reference.lines.includes(line))
+      : [];
+    const hasCut = rules.vocabulary.cuts.has(getAdjoiningKey(sentence, reference.endIndex));
+    const endIndex = reference.endIndex + Number(hasCut);
+    if (previous && commonLines.length > 0) {
+      merged[merged.length - 1] = { ...previous, lines: commonLines, endIndex };
+    } else {
+      merged.push({ ...reference, endIndex });
+    }
+  }
+  return merged;
+}
+
+function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
+  const { tokens } = sentence;
+  const matches = findFoodsInTokens(tokens, scope.index);
+  const nonFoodRanges = findPhrases(tokens, scope.rules.nonFoodPhrases);
+  const isFood = (match: FoodMatch, matchIndex: number): boolean => {
+    const key = joinTokenKeys(tokens.slice(match.startIndex, match.endIndex));
+    const isVerb =
+      scope.rules.vocabulary.foodVerbs.has(key) &&
+      isUsedAsVerb(match, matches[matchIndex + 1], sentence);
+    const isInside = (range: TokenRange): boolean =>
+      range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
+    return !isVerb && !nonFoodRanges.some(isInside);
+  };
+  const references = [
+    ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope) ?? []),
+    ...findShortReferences(sentence, [...matches, ...nonFoodRanges], scope.lookup),
+  ].sort((first, second) => first.startIndex - second.startIndex);
+  return mergeReferences(references, sentence, scope.rules);
+}
+
+/** Finds the foods that `sentence` names, each with every line that it may mean. */
+export function findMentions(sentence: Sentence, scope: MentionScope): Mention[] {
+  return findReferences(sentence, scope).map((reference, referenceIndex, references) => {
+    const { startIndex, endIndex, lines } = reference;
+    const minIndex = references[referenceIndex - 1]?.endIndex ?? 0;
+    const range = { minIndex, startIndex };
+    const descriptorIndex = findDescriptorIndex(sentence, range, lines, scope.rules);
+    return {
+      ...reference,
+      start: sentence.tokens[startIndex]?.start ?? 0,
+      end: sentence.tokens[endIndex - 1]?.end ?? 0,
+      descriptorIndex,
+      sentence,
+      amount: findMentionAmount(sentence, minIndex, descriptorIndex),
+    };
+  });
+}

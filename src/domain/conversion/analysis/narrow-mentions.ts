@@ -1,0 +1,80 @@
+import { tokenizeText } from '@domain/guide/tokenize';
+
+import { isFunctionWord } from '../rules/function-words';
+import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
+
+/** What is known at one point of the directions. */
+interface ReadingState {
+  sectionKeys: string[];
+  stepGroups: ReadonlySet<AnalyzedGroup>;
+  /** The group of the last mention that could mean one line only. */
+  recentGroup: AnalyzedGroup | null;
+  /** The lines that some mention means beyond doubt. */
+  claimedLines: ReadonlySet<AnalyzedLine>;
+}
+
+export function isWholeLineAmount({ amount }: Mention, { line }: AnalyzedLine): boolean {
+  return [line, line.alternateAmount].some(
+    (other) => !!amount && other?.qty === amount.amount.qty && other.unit === amount.amount.unit,
+  );
+}
+
+function listCertainLines(mentions: readonly Mention[]): AnalyzedLine[] {
+  return mentions.flatMap((mention) => (mention.lines.length === 1 ? mention.lines : []));
+}
+
+function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
+  return new Set(listCertainLines(mentions).map((line) => line.group));
+}
+
+function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
+  const { sentence, match } = mention;
+  const words = sentence.tokens.slice(mention.descriptorIndex, mention.endIndex);
+  const sentenceGroups = findGroups(sentence.mentions);
+  const groupTests = [
+    (line: AnalyzedLine) => state.sectionKeys.some((key) => line.group.nameKeys.has(key)),
+    (line: AnalyzedLine) => sentenceGroups.has(line.group),
+    (line: AnalyzedLine) => state.stepGroups.has(line.group),
+    (line: AnalyzedLine) => line.group === state.recentGroup,
+  ] satisfies ((line: AnalyzedLine) => boolean)[];
+  const tests: ((line: AnalyzedLine) => boolean)[] = [
+    (line) => isWholeLineAmount(mention, line),
+    (line) => line.scan.mainMatch?.food === match?.food,
+    (line) => words.length > 1 && words.every((word) => line.tokenKeys.has(word.key)),
+    ...groupTests,
+    (line) => !state.claimedLines.has(line),
+  ];
+  const minCount = mention.isCollective ? 2 : 1;
+  return (mention.isCollective ? groupTests : tests).reduce((lines, test) => {
+    if (lines.length <= minCount) return lines;
+    const passingLines = lines.filter(test);
+    return passingLines.length >= minCount ? passingLines : lines;
+  }, mention.lines);
+}
+
+/**
+ * Where a mention may mean several lines, keeps those that its amount, its wording and its group
+ * point to. Then records each mention on its lines.
+ */
+export function narrowMentions(steps: readonly AnalyzedStep[]): void {
+  const mentionsByStep = steps.map((step) => step.sentences.flatMap(({ mentions }) => mentions));
+  const state: ReadingState = {
+    sectionKeys: [],
+    stepGroups: new Set(),
+    recentGroup: null,
+    claimedLines: new Set(listCertainLines(mentionsByStep.flat())),
+  };
+  mentionsByStep.forEach((mentions, stepIndex) => {
+    const sectionTitle = steps[stepIndex]?.step.sectionTitle;
+    if (sectionTitle) {
+      const keys = tokenizeText(sectionTitle).map((token) => token.key);
+      state.sectionKeys = keys.filter((key) => !isFunctionWord(key));
+    }
+    state.stepGroups = findGroups(mentions);
+    for (const mention of mentions) {
+      if (mention.lines.length === 1) state.recentGroup = mention.lines[0]?.group ?? null;
+      if (mention.lines.length > 1) mention.lines = narrowLines(mention, state);
+      mention.lines.forEach((line) => line.mentions.push(mention));
+    }
+  });
+}

@@ -1,0 +1,86 @@
+import { isNumberToken, joinTokenKeys } from '@domain/guide/tokenize';
+import { findAmounts, type AmountMatch } from '@domain/measurement/find-amounts';
+import { findUnit } from '@domain/measurement/units';
+
+import type { CompiledRules } from '../rules/compile-rules';
+import { isFunctionWord } from '../rules/function-words';
+import type { AnalyzedLine, Sentence } from './recipe-analysis';
+
+const MAX_MODIFIER_LENGTH = 2;
+const AMOUNT_WINDOW_LENGTH = 56;
+const QUANTITY_HINT = /[\d¼-¾⅐-⅞]|\b(?:an?|one|two|three|four|five|six)\b/i;
+const SECOND_MEASURE = '(?: ?\\([^()]{1,24}\\)| ?/ ?[\\d¼-¾⅐-⅞][^ ]* ?[a-z]*)?';
+const AMOUNT_GAP = new RegExp(
+  `^\\.?${SECOND_MEASURE}(?: more| each)?(?: of)?(?: the| your)?(?: remaining| reserved)? $`,
+  'i',
+);
+
+/** Returns the token count of the modifier that ends before `endIndex`, or 0. */
+export function measureModifier(
+  { tokens }: Sentence,
+  endIndex: number,
+  rules: CompiledRules,
+): number {
+  for (let length = Math.min(MAX_MODIFIER_LENGTH, endIndex); length > 0; length -= 1) {
+    const key = joinTokenKeys(tokens.slice(endIndex - length, endIndex));
+    if (rules.vocabulary.modifiers.has(key)) return length;
+  }
+  return 0;
+}
+
+/** True for a word that says how the food was prepared: "finely", "chopped". */
+export function isPreparationWord(key: string, rules: CompiledRules): boolean {
+  return rules.verbs.get(key)?.form === 'participle' || rules.vocabulary.states.has(key);
+}
+
+function isLineWord(key: string, lines: readonly AnalyzedLine[], rules: CompiledRules): boolean {
+  if (isFunctionWord(key) || rules.verbs.get(key)) return false;
+  const isInName = lines.some(({ tokens, scan }) =>
+    tokens.slice(0, scan.mainMatch?.endIndex).some((token) => token.key === key),
+  );
+  return isInName && !findUnit(key);
+}
+
+/** Returns the index of the first word from `minIndex` on that describes the food at `startIndex`. */
+export function findDescriptorIndex(
+  sentence: Sentence,
+  { minIndex, startIndex }: { minIndex: number; startIndex: number },
+  lines: readonly AnalyzedLine[],
+  rules: CompiledRules,
+): number {
+  let index = startIndex;
+  while (index > minIndex) {
+    const token = sentence.tokens[index - 1];
+    const punctuation = sentence.tokens[index]?.punctuation;
+    if (!token || isNumberToken(token)) break;
+    const modifierLength = measureModifier(sentence, index, rules);
+    const isInSeries = punctuation === ',' && index < startIndex && modifierLength > 0;
+    if (punctuation !== '' && !isInSeries) break;
+    const isDescriptor =
+      modifierLength > 0 ||
+      isPreparationWord(token.key, rules) ||
+      isLineWord(token.key, lines, rules);
+    if (!isDescriptor) break;
+    index -= Math.max(1, modifierLength);
+  }
+  return Math.max(minIndex, index);
+}
+
+/** Finds the amount that measures the noun phrase at `descriptorIndex`: "2 tbsp of the butter". */
+export function findMentionAmount(
+  { tokens, stepText }: Sentence,
+  minIndex: number,
+  descriptorIndex: number,
+): AmountMatch | null {
+  const end = tokens[descriptorIndex]?.start ?? 0;
+  const firstToken = tokens
+    .slice(minIndex, descriptorIndex)
+    .find((token) => end - token.start <= AMOUNT_WINDOW_LENGTH);
+  if (!firstToken) return null;
+  const offset = firstToken.start;
+  const text = stepText.slice(offset, end);
+  const match = QUANTITY_HINT.test(text)
+    ? findAmounts(text).find((amount) => AMOUNT_GAP.test(text.slice(amount.end)))
+    : undefined;
+  return match ? { ...match, start: match.start + offset, end: match.end + offset } : null;
+}

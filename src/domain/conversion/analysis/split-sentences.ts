@@ -1,0 +1,54 @@
+import { tokenizeText, type Token } from '@domain/guide/tokenize';
+import { findUnit } from '@domain/measurement/units';
+
+import { collectPhrases, type PhraseCollector } from '../rules/phrase-list';
+import type { Sentence } from './recipe-analysis';
+
+const SENTENCE_END = /[.!?;:\n]/;
+const CAPITAL_LETTER = /[A-Z]/;
+
+function isSentenceStart(token: Token, previousToken: Token, text: string): boolean {
+  if (token.punctuation === '' || !SENTENCE_END.test(token.punctuation)) return false;
+  const isAfterAbbreviation = token.punctuation.startsWith('.') && findUnit(previousToken.key);
+  return !isAfterAbbreviation || CAPITAL_LETTER.test(text.charAt(token.start));
+}
+
+/** The sentences cover all of `stepText`. Their `mentions` are still empty. */
+export function splitSentences(
+  stepText: string,
+  stepIndex: number,
+  collector: PhraseCollector,
+): Sentence[] {
+  const stepTokens = tokenizeText(stepText);
+  const startIndexes = [0];
+  stepTokens.forEach((token, tokenIndex) => {
+    const previousToken = stepTokens[tokenIndex - 1];
+    if (previousToken && isSentenceStart(token, previousToken, stepText)) {
+      startIndexes.push(tokenIndex);
+    }
+  });
+  return startIndexes.map((startIndex, sentenceIndex) => {
+    const endIndex = startIndexes[sentenceIndex + 1] ?? stepTokens.length;
+    const tokens = stepTokens.slice(startIndex, endIndex);
+    return {
+      start: tokens[0]?.start ?? 0,
+      end: stepTokens[endIndex]?.start ?? stepText.length,
+      stepIndex,
+      stepText,
+      tokens,
+      phrases: collectPhrases(tokens, collector),
+      mentions: [],
+    };
+  });
+}
+
+/** Returns the key of the token before `tokenIndex`, or "" when punctuation separates them. */
+export function getKeyBefore({ tokens }: Sentence, tokenIndex: number): string {
+  return tokens[tokenIndex]?.punctuation === '' ? (tokens[tokenIndex - 1]?.key ?? '') : '';
+}
+
+/** Returns the key of the token at `tokenIndex`, or "" when punctuation precedes it. */
+export function getAdjoiningKey({ tokens }: Sentence, tokenIndex: number): string {
+  const token = tokens[tokenIndex];
+  return token?.punctuation === '' ? token.key : '';
+}

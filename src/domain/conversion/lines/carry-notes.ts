@@ -1,0 +1,51 @@
+import { findFoods } from '@domain/guide/find-foods';
+import type { LineComponent } from '@domain/recipe/recipe-body';
+
+import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
+import type { Preparation } from '../rules/compile-patterns';
+
+/** Returns the parts of `text` that still apply to `replacementName`, in order. */
+export function findPreparations(
+  text: string,
+  replacementName: string,
+  rules: readonly Preparation[],
+): string[] {
+  const matches = rules
+    .flatMap(({ pattern, replacement }) => {
+      const patternMatches = [...text.matchAll(pattern)];
+      const isRuledOut = patternMatches.length > 0 && replacement?.test(replacementName) === false;
+      return isRuledOut ? [] : patternMatches;
+    })
+    .sort((first, second) => first.index - second.index);
+  const preparations: string[] = [];
+  let end = 0;
+  for (const { 0: preparation, index: start } of matches) {
+    if (start < end || replacementName.includes(preparation.toLowerCase())) continue;
+    preparations.push(preparation.trim());
+    end = start + preparation.length;
+  }
+  return preparations;
+}
+
+/** Adds the author's notes that still apply ("softened", "divided") to the first component. */
+export function carryNotes(
+  components: readonly LineComponent[],
+  { line }: AnalyzedLine,
+  context: ConversionContext,
+): LineComponent[] {
+  const [first, ...others] = components;
+  if (!first) return [];
+  const isPermitted = (note: string): boolean =>
+    findFoods(note, context.index).every(
+      (match) => filterRestrictedTags(match.tags, context).length === 0,
+    );
+  const notes = findPreparations(
+    `${line.name}, ${line.note ?? ''}`,
+    first.name,
+    context.rules.preparations.line,
+  )
+    .map((note) => note.toLowerCase())
+    .filter(isPermitted);
+  return [{ ...first, name: [first.name, ...new Set(notes)].join(', ') }, ...others];
+}

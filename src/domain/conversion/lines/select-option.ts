@@ -1,0 +1,78 @@
+import type { Tag } from '@domain/diet/tags';
+import type { Role } from '@domain/guide/conversion-rules-schema';
+import type { GuideIngredient, SubstitutionOption } from '@domain/guide/guide-schema';
+import { formatMeasurement } from '@domain/measurement/format-measurement';
+import { roundAmount } from '@domain/measurement/round-amount';
+
+import { acceptsTechnique } from '../analysis/find-usage';
+import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
+import type { Technique } from '../rules/compile-verbs';
+import { convertToBasis, type Portion } from './scale-components';
+
+/** What a recipe asks of a replacement. */
+export interface Requirements {
+  ingredient: GuideIngredient;
+  portion: Portion;
+  role: Role | null;
+  techniques: readonly Technique[];
+}
+
+export interface OptionAssessment {
+  option: SubstitutionOption;
+  /** The restricted tags that the option always has. */
+  conflictTags: Tag[];
+  /** The restricted tags that some brands of it have. */
+  cautionTags: Tag[];
+  unsuitableReason: string | null;
+}
+
+function findUnsuitableReason(
+  option: SubstitutionOption,
+  { ingredient, portion, role }: Requirements,
+  { preferences: { units } }: ConversionContext,
+): string | null {
+  if (role && option.roles.length > 0 && !option.roles.includes(role.id)) {
+    return `${option.name} is not a good swap for ${role.label}.`;
+  }
+  const { maxQty, basis } = option;
+  if (maxQty === null || (convertToBasis(portion, option, units)?.qty ?? 0) <= maxQty) return null;
+  const limit = formatMeasurement(roundAmount({ ...basis, qty: maxQty, qtyMax: null }, units));
+  const limitText = `${limit} ${basis.unit === null ? '' : 'of '}${ingredient.name.toLowerCase()}`;
+  return `${option.name} replaces up to ${limitText}, and this is more.`;
+}
+
+export function assessOptions(
+  requirements: Requirements,
+  context: ConversionContext,
+): OptionAssessment[] {
+  return requirements.ingredient.options.map((option) => ({
+    option,
+    conflictTags: filterRestrictedTags(option.unsafeFor, context),
+    cautionTags: filterRestrictedTags(option.possibleTags, context),
+    unsuitableReason: findUnsuitableReason(option, requirements, context),
+  }));
+}
+
+/** Returns the first permitted option that fits best, or null when every option conflicts. */
+export function selectOption(
+  requirements: Requirements,
+  context: ConversionContext,
+): OptionAssessment | null {
+  const { ingredient, role, techniques } = requirements;
+  // Without its role, only an ingredient's first option is known to be a reasonable swap.
+  const isRoleUnknown = role === null && ingredient.options.some(({ roles }) => roles.length > 0);
+  const criteria: ((assessment: OptionAssessment) => boolean)[] = [
+    ({ option }) => !role || option.roles.length === 0 || option.roles.includes(role.id),
+    ({ unsuitableReason }) => unsuitableReason === null,
+    ({ option }) => techniques.every((technique) => acceptsTechnique(option, technique)),
+    ({ cautionTags }) => isRoleUnknown || cautionTags.length === 0,
+  ];
+  const permitted = assessOptions(requirements, context).filter(
+    ({ conflictTags }) => conflictTags.length === 0,
+  );
+  const [best] = criteria.reduce((remaining, isMet) => {
+    const passing = remaining.filter(isMet);
+    return passing.length > 0 ? passing : remaining;
+  }, permitted);
+  return best ?? null;
+}

@@ -1,0 +1,106 @@
+import type { ConversionRules, Evidence, Role } from '@domain/guide/conversion-rules-schema';
+import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
+import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
+
+import {
+  compilePhraseGroups,
+  compilePreparations,
+  type PhraseGroup,
+  type Preparation,
+} from './compile-patterns';
+import { compileTechniques, compileVerbs, type Technique, type VerbForm } from './compile-verbs';
+import {
+  createPhraseCollector,
+  createPhraseSet,
+  type PhraseCollector,
+  type PhraseSet,
+} from './phrase-list';
+
+export type EvidenceSource = keyof Evidence;
+
+export interface Condition {
+  source: EvidenceSource;
+  phrases: PhraseSet;
+}
+
+export interface Cue {
+  role: Role | null;
+  conditions: Condition[];
+  exceptions: Condition[];
+}
+
+type Vocabulary = Record<keyof ConversionRules['vocabulary'], PhraseSet>;
+
+/** The guide's conversion rules, in the form in which they are matched. */
+export interface CompiledRules {
+  cuesByRoleSet: ReadonlyMap<string, Cue[]>;
+  verbs: PhraseTrie<VerbForm>;
+  techniques: Technique[];
+  vocabulary: Vocabulary;
+  nonFoodPhrases: PhraseTrie<true>;
+  preparations: Record<'line' | 'step', Preparation[]>;
+  phraseGroups: PhraseGroup[];
+  /** Finds every cue, technique phrase and keyword in one pass over a text. */
+  collector: PhraseCollector;
+}
+
+/** Cheapest first. */
+const EVIDENCE_SOURCES: readonly EvidenceSource[] = [
+  'line',
+  'group',
+  'title',
+  'siblings',
+  'recipe',
+  'sentence',
+  'step',
+];
+
+function compileConditions(evidence: Evidence = {}): Condition[] {
+  return EVIDENCE_SOURCES.filter((source) => evidence[source] !== undefined).map((source) => ({
+    source,
+    phrases: createPhraseSet(evidence[source]),
+  }));
+}
+
+function compileCues({ roles, cues }: ConversionRules['roleSets'][string]): Cue[] {
+  return cues.map((cue) => ({
+    role: roles.find((role) => role.id === cue.role) ?? null,
+    conditions: compileConditions(cue),
+    exceptions: compileConditions(cue.unless),
+  }));
+}
+
+function compileVocabulary(vocabulary: ConversionRules['vocabulary']): Vocabulary {
+  const entries = Object.entries(vocabulary).map(([name, list]) => [name, createPhraseSet(list)]);
+  return Object.fromEntries(entries);
+}
+
+function compileRules(index: GuideIndex): CompiledRules {
+  const source = index.guide.conversion;
+  const cuesByRoleSet = new Map(
+    Object.entries(source.roleSets).map(([id, roleSet]) => [id, compileCues(roleSet)]),
+  );
+  const conditions = [...cuesByRoleSet.values()]
+    .flat()
+    .flatMap((cue) => [...cue.conditions, ...cue.exceptions]);
+  const techniques = compileTechniques(source.verbSets);
+  const vocabulary = compileVocabulary(source.vocabulary);
+  const phraseGroups = compilePhraseGroups(source);
+  return {
+    cuesByRoleSet,
+    verbs: compileVerbs(index),
+    techniques,
+    vocabulary,
+    nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
+    preparations: compilePreparations(source),
+    phraseGroups,
+    collector: createPhraseCollector([
+      ...conditions.map((condition) => condition.phrases),
+      ...techniques.map((technique) => technique.sentencePhrases),
+      ...phraseGroups.map((group) => group.keywords),
+      vocabulary.servingCues,
+    ]),
+  };
+}
+
+export const getCompiledRules = memoizeByIndex(compileRules);

@@ -1,0 +1,142 @@
+import { findFoods } from '@domain/guide/find-foods';
+import type { Food } from '@domain/guide/guide-schema';
+
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { filterRestrictedTags } from '../conversion-context';
+import type { LineDecision, Swap } from '../lines/line-decision';
+import { MENTION_MASK, type PhraseGroup, type PhraseRule } from '../rules/compile-patterns';
+import { hasCommonPhrase } from '../rules/phrase-list';
+import { isPluralName, matchCapitalization } from './agree-grammar';
+import { findUnlistedSwap, type Resolution } from './resolve-mention';
+import { isFoodSelected, listLinesWithFood, type RewriteContext } from './rewrite-context';
+import { addEdit, fillTemplate, formatFlag, isEdited, type StepChanges } from './step-changes';
+
+/** A phrase group with what it applies to in one recipe. */
+export interface ActiveGroup {
+  group: PhraseGroup;
+  /** The replaced lines that the group is about. */
+  decisions: LineDecision[];
+  /** The group's food when it is restricted, for a step that implies it without a line. */
+  unlistedFood: Food | null;
+  /** True when a line of the group's kind is still cooked from raw, so its checks must stay. */
+  hasRawFood: boolean;
+}
+
+interface Subject {
+  swap: Swap;
+  decision: LineDecision | null;
+  mentions: Mention[];
+}
+
+const MASKED_MENTION = new RegExp(`${MENTION_MASK}+`, 'g');
+const DONENESS_FLAG =
+  'This describes the original ingredient. Cook the {replacement} until done, and keep the checks for any meat or fish.';
+
+export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
+  const swappedDecisions = [...context.decisionsByLine.values()].filter(({ swap }) => swap);
+  return context.rules.phraseGroups.flatMap((group) => {
+    const food = group.food ? (findFoods(group.food, context.index)[0]?.food ?? null) : null;
+    const decisions = swappedDecisions.filter(({ source: { scan, ingredient } }) =>
+      food
+        ? ingredient?.id === food.ingredientId
+        : scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index),
+    );
+    const unlistedFood = food && filterRestrictedTags(food.tags, context).length > 0 ? food : null;
+    const hasRawFood = !!group.isDoneness && listLinesWithFood(group, context).length > 0;
+    return decisions.length > 0 || unlistedFood
+      ? { group, decisions, unlistedFood, hasRawFood }
+      : [];
+  });
+}
+
+function isUsedBy({ source }: LineDecision, sentence: Sentence): boolean {
+  const firstSentence = source.mentions[0]?.sentence;
+  if (!firstSentence || firstSentence.stepIndex < sentence.stepIndex) return true;
+  return firstSentence.stepIndex === sentence.stepIndex && firstSentence.start <= sentence.start;
+}
+
+function findSubject(
+  { group, decisions, unlistedFood, hasRawFood }: ActiveGroup,
+  sentence: Sentence,
+  resolutions: readonly Resolution[],
+  context: RewriteContext,
+): Subject | null {
+  const subjects = resolutions
+    .filter((resolution) => resolution.kind === 'swap')
+    .filter(({ decision, swap }) =>
+      decision
+        ? decisions.includes(decision)
+        : unlistedFood !== null && swap.option?.ingredientId === unlistedFood.ingredientId,
+    );
+  const [subject] = subjects;
+  if (subject) {
+    const sameSubjects = subjects.filter(({ swap }) => swap.name === subject.swap.name);
+    return { ...subject, mentions: sameSubjects.map(({ mention }) => mention) };
+  }
+  if (group.scope === 'sentence' || hasRawFood) return null;
+  const decision =
+    decisions.find((item) => group.scope === 'recipe' || isUsedBy(item, sentence)) ?? null;
+  const swap =
+    decision?.swap ?? (unlistedFood && findUnlistedSwap(unlistedFood, sentence, context));
+  return swap ? { swap, decision, mentions: [] } : null;
+}
+
+function maskMentions(sentence: Sentence, mentions: readonly Mention[]): string {
+  let text = '';
+  let offset = sentence.start;
+  for (const { start, end } of mentions) {
+    text += sentence.stepText.slice(offset, start) + MENTION_MASK.repeat(end - start);
+    offset = end;
+  }
+  return text + sentence.stepText.slice(offset, sentence.end);
+}
+
+function isRuleApplicable(
+  rule: PhraseRule,
+  sentence: Sentence,
+  { swap, decision }: Subject,
+): boolean {
+  return (
+    hasCommonPhrase(rule.keywords, sentence.phrases) &&
+    (rule.roles?.includes(decision?.role?.id ?? '') ?? true) &&
+    (rule.replacement?.test(swap.name) ?? true)
+  );
+}
+
+function expandRewrite(template: string, match: RegExpMatchArray, { name }: Swap): string {
+  const values = new Map([
+    ['replacement', name],
+    ['is', isPluralName(name) ? 'are' : 'is'],
+    ...match.map((group, groupNumber) => [String(groupNumber), group ?? ''] as const),
+  ]);
+  return fillTemplate(template, values).replace(MASKED_MENTION, () => name);
+}
+
+/** Rewrites or flags the wording that belongs to a replaced food: "butter the pan", "no longer pink". */
+export function applyPhraseRules(
+  activeGroup: ActiveGroup,
+  { sentence, resolutions }: { sentence: Sentence; resolutions: readonly Resolution[] },
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  if (!hasCommonPhrase(activeGroup.group.keywords, sentence.phrases)) return;
+  const subject = findSubject(activeGroup, sentence, resolutions, context);
+  if (!subject) return;
+  const maskedText = maskMentions(sentence, subject.mentions);
+  for (const rule of activeGroup.group.rules) {
+    if (!isRuleApplicable(rule, sentence, subject)) continue;
+    for (const match of maskedText.matchAll(rule.pattern)) {
+      const start = sentence.start + match.index;
+      const range = { start, end: start + match[0].length };
+      if (isEdited(changes, range)) continue;
+      const flag = activeGroup.hasRawFood ? DONENESS_FLAG : rule.flag;
+      if (flag) changes.flags.push(formatFlag(flag, subject.swap.name));
+      if (rule.rewrite === null || activeGroup.hasRawFood) continue;
+      const text = expandRewrite(rule.rewrite, match, subject.swap);
+      addEdit(changes, { ...range, text: matchCapitalization(text, sentence, start) });
+      if (!subject.decision && text.includes(subject.swap.name)) {
+        changes.possibleTags.push(...(subject.swap.option?.possibleTags ?? []));
+      }
+    }
+  }
+}

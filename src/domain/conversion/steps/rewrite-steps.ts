@@ -1,0 +1,100 @@
+import type { Overrides } from '@domain/recipe/overrides';
+import type { Step } from '@domain/recipe/recipe-body';
+
+import { listLineIds } from '../analysis/analyze-recipe';
+import type { RecipeAnalysis, Sentence } from '../analysis/recipe-analysis';
+import type { ConversionContext } from '../conversion-context';
+import type { LineDecision } from '../lines/line-decision';
+import { adjustTime } from './adjust-time';
+import { applyPhraseRules, listActiveGroups, type ActiveGroup } from './apply-phrase-rules';
+import { applyStepOverride } from './apply-step-override';
+import {
+  insertPrepSteps,
+  listStepNumbers,
+  planPrepSteps,
+  renumberReferences,
+} from './insert-prep-steps';
+import { pruneLists } from './prune-lists';
+import { getMentionText, resolveMention, type Resolution } from './resolve-mention';
+import { createRewriteContext, type RewriteContext } from './rewrite-context';
+import { rewriteMention } from './rewrite-mention';
+import { applyStepChanges, createStepChanges, isEdited, type StepChanges } from './step-changes';
+
+function applyResolution(
+  resolution: Resolution,
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  const { mention } = resolution;
+  if (resolution.kind === 'swap') {
+    rewriteMention(resolution, changes, context);
+  } else if (resolution.kind === 'leave') {
+    changes.remainingTags.push(...resolution.tags);
+    if (resolution.flag) changes.flags.push(resolution.flag);
+    if (mention.lines.length === 0)
+      changes.possibleTags.push(...(mention.match?.possibleTags ?? []));
+  } else if (!isEdited(changes, mention)) {
+    changes.remainingTags.push(...resolution.tags);
+    changes.flags.push(`You left out the ${getMentionText(mention)}. Edit this step to match.`);
+  }
+}
+
+function rewriteSentence(
+  sentence: Sentence,
+  activeGroups: readonly ActiveGroup[],
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  const resolutions = sentence.mentions.map((mention) => resolveMention(mention, context));
+  if (resolutions.some(({ kind }) => kind !== 'leave')) pruneLists(resolutions, changes);
+  for (const group of activeGroups)
+    applyPhraseRules(group, { sentence, resolutions }, changes, context);
+  for (const resolution of resolutions) applyResolution(resolution, changes, context);
+}
+
+function flagUnsuitableSwap(
+  { swap, source }: LineDecision,
+  changesByStep: readonly StepChanges[],
+): void {
+  if (!swap?.unsuitableReason) return;
+  const changes = changesByStep[source.mentions[0]?.sentence.stepIndex ?? 0];
+  changes?.flags.push(`${swap.unsuitableReason} Expect a different result, or use your own swap.`);
+}
+
+/** Makes the directions follow the line decisions, and flags whatever they cannot follow. */
+export function rewriteSteps(
+  analysis: RecipeAnalysis,
+  decisions: readonly LineDecision[],
+  overrides: Overrides['steps'],
+  conversionContext: ConversionContext,
+): Step[] {
+  const context = createRewriteContext(analysis, decisions, conversionContext);
+  const activeGroups = listActiveGroups(context);
+  const prepSteps = planPrepSteps(decisions);
+  const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
+  const changesByStep = analysis.steps.map(({ step, sentences }) => {
+    const changes = createStepChanges();
+    for (const sentence of sentences) rewriteSentence(sentence, activeGroups, changes, context);
+    if (prepSteps.size > 0) renumberReferences(step.text, stepNumbers, changes);
+    return changes;
+  });
+  for (const decision of decisions) {
+    flagUnsuitableSwap(decision, changesByStep);
+    adjustTime(decision, changesByStep, context);
+  }
+
+  const steps = analysis.steps.flatMap((source, stepIndex) => {
+    const step = { ...source.step, lineIds: listLineIds(source) };
+    const changes = changesByStep[stepIndex] ?? createStepChanges();
+    return insertPrepSteps(
+      applyStepChanges(step, changes, context),
+      prepSteps.get(stepIndex) ?? [],
+    );
+  });
+  const linesById = new Map(decisions.map(({ line }) => [line.id, line]));
+  const sourceStepsById = new Map(analysis.steps.map(({ step }) => [step.id, step]));
+  return (steps.length > 0 ? steps : (prepSteps.get(0) ?? [])).map((step, stepIndex) => {
+    const target = { step, sourceStep: sourceStepsById.get(step.id), linesById };
+    return { ...applyStepOverride(target, overrides[step.id], context), n: stepIndex + 1 };
+  });
+}
