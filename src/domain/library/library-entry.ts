@@ -30,9 +30,9 @@ export function createLibraryEntry(recipe: Recipe): LibraryEntry {
   };
 }
 
-/** Returns `entries` with the most recently saved first. */
-export function sortEntries(entries: Iterable<LibraryEntry>): LibraryEntry[] {
-  return [...entries].sort(({ recipe: first }, { recipe: second }) => {
+/** Lists the entries with the most recently saved first. */
+export function sortEntries(entriesById: ReadonlyMap<string, LibraryEntry>): LibraryEntry[] {
+  return [...entriesById.values()].sort(({ recipe: first }, { recipe: second }) => {
     if (first.updatedAt === second.updatedAt) return 0;
     return first.updatedAt > second.updatedAt ? -1 : 1;
   });

@@ -27,3 +27,8 @@ export function describeAdaptation(recipe: Adaptation): string {
   const isPartial = listWarnings(recipe).length > 0;
   return `${isPartial ? 'Partly adapted' : 'Adapted'} for ${restrictionText}`;
 }
+
+/** Returns the description and the warnings as one line of text. */
+export function formatStatus(recipe: Adaptation): string {
+  return [describeAdaptation(recipe), ...listWarnings(recipe)].join(' · ');
+}

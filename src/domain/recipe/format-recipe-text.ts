@@ -1,6 +1,6 @@
 import { formatMeasurement } from '@domain/measurement/format-measurement';
 
-import { describeAdaptation, listWarnings } from './adaptation-status';
+import { formatStatus } from './adaptation-status';
 import { getDisplayTitle, type Recipe } from './recipe';
 import type { Group, Line, Step } from './recipe-body';
 import { getCurrentBody } from './recipe-version';
@@ -44,11 +44,10 @@ function formatStep({ n, text, flag, caution, sectionTitle }: Step): string {
 /** Formats the current version of `recipe` as the plain text that Share sends. */
 export function formatRecipeText(recipe: SharedRecipe): string {
   const { groups, steps } = getCurrentBody(recipe);
-  const statusText = [describeAdaptation(recipe), ...listWarnings(recipe)].join(' · ');
   const ingredientText = groups.map(formatGroup).join('\n\n');
   const directionText = steps.map(formatStep).join('\n');
   const sections = [
-    joinPresent([getDisplayTitle(recipe.title), statusText, recipe.yieldText], '\n'),
+    joinPresent([getDisplayTitle(recipe.title), formatStatus(recipe), recipe.yieldText], '\n'),
     ingredientText && `Ingredients\n${ingredientText}`,
     directionText && `Directions\n${directionText}`,
     recipe.sourceUrl && `Source: ${recipe.sourceUrl}`,

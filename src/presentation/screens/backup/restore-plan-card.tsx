@@ -2,23 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RestorePlan } from '@domain/library/plan-restore';
+import { summarizeNames } from '@domain/library/summarize-names';
 import { getDisplayTitle } from '@domain/recipe/recipe';
-import { formatCount, formatList } from '@domain/text/format-text';
+import { formatCount } from '@domain/text/format-text';
 import { AppText } from '@presentation/components/app-text';
 import { Card } from '@presentation/components/card';
 import type { IconName } from '@presentation/components/icon';
 import { IconTile } from '@presentation/components/tile';
 import type { Tone } from '@presentation/theme/colors';
 import { SPACE } from '@presentation/theme/metrics';
-
-const MAX_NAME_COUNT = 3;
-
-function summarizeNames(names: readonly string[]): string {
-  const hiddenCount = names.length - MAX_NAME_COUNT;
-  return formatList(
-    hiddenCount > 0 ? [...names.slice(0, MAX_NAME_COUNT), `${hiddenCount} more`] : names,
-  );
-}
 
 export function RestorePlanCard({ plan }: { plan: RestorePlan }): ReactElement {
   const { recipes, folders, existingRecipeCount } = plan;

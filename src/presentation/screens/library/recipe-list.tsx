@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { filterRecipesByQuery } from '@domain/library/filter-recipes-by-query';
+import type { LibraryEntry } from '@domain/library/library-entry';
+import { formatCount } from '@domain/text/format-text';
+import { SearchField } from '@presentation/components/search-field';
+import { SectionHeading } from '@presentation/components/section-heading';
+import { StateView } from '@presentation/components/state-view';
+import { PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
+
+import { RecipeCard } from './recipe-card';
+
+/** By default FlashList keeps the first visible row in place, which would hide new top results. */
+const UNANCHORED_SCROLLING = { disabled: true };
+
+interface RecipeListProps {
+  entries: readonly LibraryEntry[];
+  searchLabel: string;
+  /** Scrolls above the recipes while nothing is searched. */
+  header: ReactElement;
+  bottomInset?: number;
+}
+
+/** A search field over a list of recipe cards. */
+export function RecipeList({
+  entries,
+  searchLabel,
+  header,
+  bottomInset = 0,
+}: RecipeListProps): ReactElement {
+  const listRef = useRef<FlashListRef<LibraryEntry>>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query).trim();
+  const results = filterRecipesByQuery(entries, deferredQuery);
+  const isSearching = deferredQuery !== '';
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={searchLabel}
+          placeholder="Search titles and ingredients"
+          value={query}
+          onChangeText={changeQuery}
+        />
+      </View>
+      {isSearching && results.length === 0 ? (
+        <StateView
+          icon="search-outline"
+          title="No recipes found"
+          message="Check the spelling, or try a single ingredient."
+        />
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={results}
+          keyExtractor={({ recipe }) => recipe.id}
+          renderItem={({ item }) => <RecipeCard recipe={item.recipe} />}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {isSearching ? (
+                <SectionHeading title={formatCount(results.length, 'result')} />
+              ) : (
+                header
+              )}
+            </View>
+          }
+          maintainVisibleContentPosition={UNANCHORED_SCROLLING}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            paddingHorizontal: PAGE_MARGIN,
+            paddingBottom: bottomInset + SPACE.xs,
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.md },
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
+});

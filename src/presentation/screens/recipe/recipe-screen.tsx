@@ -1,0 +1,116 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { combinePreferences } from '@domain/library/combine-preferences';
+import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust-amount';
+import { scaleYield } from '@domain/recipe/display/scale-yield';
+import { getDisplayTitle, type Recipe } from '@domain/recipe/recipe';
+import { getCurrentBody, getVersionBody, type RecipeVersion } from '@domain/recipe/recipe-version';
+import { SAFETY_MESSAGE } from '@domain/recipe/review-status';
+import { usePreferencesStore } from '@presentation/app/app-context';
+import { AppText } from '@presentation/components/app-text';
+import { Button } from '@presentation/components/button';
+import { MAX_BAR_FONT_SCALE } from '@presentation/components/header';
+import { BottomBar } from '@presentation/components/screen';
+import { SectionHeading } from '@presentation/components/section-heading';
+import { SegmentedControl } from '@presentation/components/segmented-control';
+import { TextButton } from '@presentation/components/text-button';
+import { SPACE } from '@presentation/theme/metrics';
+
+import { CoverLayout } from './cover-layout';
+import { CurrentConflictNotice } from './current-conflict-notice';
+import { DirectionList } from './direction-list';
+import { DisplayControls } from './display-controls';
+import { IngredientChecklist } from './ingredient-checklist';
+import { RecipeMenu } from './recipe-menu';
+import { RecipeSummary } from './recipe-summary';
+import { useDisplayedRecipe } from './use-displayed-recipe';
+import { useRecipeActions } from './use-recipe-actions';
+
+function EditForPreferencesButton({ recipe }: { recipe: Recipe }): ReactElement {
+  const preferences = usePreferencesStore((state) => state.preferences);
+  const { editRecipe } = useRecipeActions(recipe);
+  // A copy of an original-only recipe already follows the current preferences.
+  const editPreferences = recipe.reviewed
+    ? combinePreferences(recipe.prefsUsed, preferences)
+    : undefined;
+  return (
+    <TextButton
+      label="Edit for my preferences"
+      icon="pencil-outline"
+      color="text"
+      onPress={() => editRecipe(editPreferences)}
+      style={styles.noticeAction}
+    />
+  );
+}
+
+export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const recipe = useDisplayedRecipe(route.params.recipeId);
+  const [version, setVersion] = useState<RecipeVersion>('current');
+  const [factor, setFactor] = useState(1);
+  const [chosenUnits, setChosenUnits] = useState<DisplayUnits | null>(null);
+  const body = getVersionBody(recipe, version);
+  // Replacements are stored in the cook's units, so the lines beside them default to the same.
+  const defaultUnits = body === recipe.reviewed ? recipe.prefsUsed.units : 'as-written';
+  const options: DisplayOptions = { factor, units: chosenUnits ?? defaultUnits };
+  const yieldSuffix = recipe.yieldText ? ` · ${scaleYield(recipe.yieldText, factor)}` : '';
+  const hasSteps = body.steps.length > 0;
+
+  return (
+    <>
+      <CoverLayout title={getDisplayTitle(recipe.title)} controls={<RecipeMenu recipe={recipe} />}>
+        <RecipeSummary recipe={recipe} version={version} />
+        {getCurrentBody(recipe) !== recipe.original && (
+          <SegmentedControl
+            label="Version"
+            segments={[
+              { value: 'current', label: recipe.reviewed ? 'Adapted' : 'Edited' },
+              { value: 'original', label: 'Original' },
+            ]}
+            value={version}
+            onChange={setVersion}
+          />
+        )}
+        <CurrentConflictNotice recipe={recipe} version={version}>
+          {version === 'current' && <EditForPreferencesButton recipe={recipe} />}
+        </CurrentConflictNotice>
+        <SectionHeading title={`Ingredients${yieldSuffix}`} />
+        <DisplayControls
+          options={options}
+          onChangeFactor={setFactor}
+          onChangeUnits={setChosenUnits}
+        />
+        <IngredientChecklist groups={body.groups} options={options} />
+        {hasSteps && <DirectionList steps={body.steps} options={options} />}
+      </CoverLayout>
+      <BottomBar>
+        <AppText
+          variant="label"
+          weight="semibold"
+          color="muted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.safetyMessage}
+        >
+          {SAFETY_MESSAGE}
+        </AppText>
+        {hasSteps && (
+          <Button
+            label="Start cooking"
+            icon="play"
+            onPress={() =>
+              navigation.navigate('Cooking', { recipeId: recipe.id, version, options })
+            }
+          />
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  noticeAction: { marginBottom: -SPACE.sm },
+  safetyMessage: { marginTop: -SPACE.xs, textAlign: 'center' },
+});
