@@ -1,5 +1,4 @@
 import type { Amount, Measurement } from '@domain/measurement/amount';
-import { findAmounts } from '@domain/measurement/find-amounts';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
 import { assembleLine } from './assemble-line';
@@ -10,28 +9,7 @@ import { splitAmount } from './split-amount';
 import { splitDescription } from './split-description';
 import { splitPostfixUnit } from './split-postfix-unit';
 import { takeSum } from './take-measure';
-
-/** "T" is a tablespoon only where the line has lower case to contrast with. */
-const UNCLEAR_SPOON = /^[^a-zA-Z]+(?:T\.? [^a-z]+$|(?:TS|Ts)\b)/;
-/** An amount after one of these belongs to a remark or an alternative. */
-const REMARK_SIGN = /[(,;]|\b(?:or|with|in|into|of|to|plus|from|about|between|for)\b|\+/i;
-
-/** Finds a line that ran into the next one: "1 cup flour 2 tbsp butter". */
-function hasSecondAmount(description: string): boolean {
-  const text = description.split(REMARK_SIGN, 1).join('');
-  if (!/[\d¼-¾⅐-⅞]/.test(text)) return false;
-  return findAmounts(text).some(({ start, end, amount }) => {
-    const isSize = text.slice(start, end).includes('-');
-    return (
-      (amount.unit !== null || start > 0) && !isSize && /^ [a-z]/i.test(text.slice(end, end + 2))
-    );
-  });
-}
-
-function findWordingWarning(raw: string, description: string): string | null {
-  if (UNCLEAR_SPOON.test(raw)) return 'Is that teaspoons or tablespoons?';
-  return hasSecondAmount(description) ? 'This line has two amounts. Is it two ingredients?' : null;
-}
+import { findWordingWarning } from './wording-warning';
 
 /** Adds the remark of "1 cup sugar plus 2 tbsp". One with a purpose, "for dusting", is not added. */
 function addTrailingSum(
@@ -59,6 +37,6 @@ export function parseIngredientLine(text: string): ParsedLine {
     name: postfix?.name ?? name,
     note: sum ? null : [...split.notes, ...remarks].join(NOTE_SEPARATOR),
     unparsedQuantity: split.unclearQuantity?.text ?? null,
-    parseWarning: split.unclearQuantity?.warning ?? findWordingWarning(raw, split.description),
+    parseWarning: split.unclearQuantity?.warning ?? findWordingWarning(raw, split),
   });
 }

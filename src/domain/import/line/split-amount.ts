@@ -50,7 +50,12 @@ function splitTrailingAmount(text: string): CheckedSplit | null {
   if (!match) return null;
   const [separator, labelSeparator] = match;
   const name = text.slice(0, match.index);
-  if (name === '' || OPEN_ENDED_NAME.test(name) || name.lastIndexOf('(') > name.lastIndexOf(')'))
+  if (
+    name === '' ||
+    /[a-z]{3}\. /.test(name) ||
+    OPEN_ENDED_NAME.test(name) ||
+    name.lastIndexOf('(') > name.lastIndexOf(')')
+  )
     return null;
 
   const split = readFinalUnit(splitCheckedAmount(text.slice(match.index + separator.length)));

@@ -32,8 +32,9 @@ const ARTICLE = /an?(?= (?!few|little|couple|bit|lot))/iy;
 /** After an article, "squeeze of" is a vague measure and not a thing to count. */
 const VAGUE_MEASURE = /(?:[a-z-]+ ){1,2}of /iy;
 const VAGUE_COUNT = /(?:an? )?(?:few|couple(?: of)?|several)\b/iy;
-/** After these, a number is part of a name: "2% milk", "five-spice powder", "7up". */
-const NAME_CONTINUATION = /%|-?(?:percent|spice|grain|up|minute)\b/iy;
+/** After these, a number is no quantity: "2% milk", "five-spice powder", "20 minutes". */
+const NAME_CONTINUATION =
+  /[%°º]|-?(?:percent|spice|grain|up|(?:second|minute|min|hour|degree)s?)\b/iy;
 const OPEN_ENDED = /or (?:more|so)\b|\+(?! ?\d)/iy;
 const CONNECTOR = /[x×*](?![a-z])|(?:of )?an? |[-–‑]/iy;
 const MODIFIERS = new RegExp(`(?:${UNIT_MODIFIER}[.,]? ){1,3}`, 'iy');

@@ -17,9 +17,11 @@ const FRACTION_WITHOUT_SLASH = /^(1[2348]|23|34) (?:cup|teaspoon|tsp)\b/i;
 const AMBIGUOUS_SEPARATOR =
   /^[1-9]\d?(?:,(?!000 ?(?:g|ml))\d{3}(?!\d)|\.\d{3}(?= ?(?:g|grams?|ml)\b))/i;
 const NUMBERS = new RegExp(`^${NUMBER_PATTERN}(?: ?[-–] ?${NUMBER_PATTERN})?`, 'i');
+const SYMBOLS = String.raw`[\d/.,%?\ufffd|!'"^&#Â¼-¾]{1,4}`;
 /** What text recognition and wrong encodings make of digits and fraction glyphs. */
-const GARBLED_NUMBER =
-  /^(?:\d+ )?(?:[\d/.,%?�|!'"^&#Â¼-¾]{1,4}[A-Za-z]{0,2}\d{0,2}|[A-Za-z][/\d]{1,3}|[lI][Oo]*|[VY][az])(?= )/;
+const GARBLED_NUMBER = new RegExp(
+  `^(?:\\d+ )?(?:${SYMBOLS}[A-Za-z]{0,2}\\d{0,2}|[A-Za-z][/%\\d]{1,3}|[lI][Oo]*|[VY][az])(?= )`,
+);
 const LETTER_FOR_ONE = /^[lI|](?:\/\d)?(?= )/;
 
 export function describeUnreadableQuantity(text: string): string {

@@ -1,6 +1,7 @@
 import { isHeading, isSentence } from './classify-line';
 import type { ContextLine } from './mark-list-items';
 import { hasSentenceEnd } from './sentence-patterns';
+import { isStapleFood } from './staple-foods';
 
 /** `preamble` and `notes` are the text above and below the recipe, which is not imported. */
 type Section = 'preamble' | 'ingredients' | 'steps' | 'notes';
@@ -40,12 +41,13 @@ function isMeasuredFood(line: ContextLine): boolean {
 }
 
 function getSectionAfterPreamble(line: ContextLine, state: ReaderState): Section {
-  const isIngredient =
-    state.upcomingSection === 'ingredients'
-      ? isMeasuredFood(line) && !hasSentenceEnd(line.text)
-      : line.isListItem || (line.kind === 'phrase' && line.marker === 'bullet');
-  if (isIngredient) return 'ingredients';
-  return OVEN_STEP.test(line.text) ? 'steps' : 'preamble';
+  if (OVEN_STEP.test(line.text)) return 'steps';
+  if (state.upcomingSection === 'ingredients') {
+    return isMeasuredFood(line) && !hasSentenceEnd(line.text) ? 'ingredients' : 'preamble';
+  }
+  const isLoneFood =
+    line.kind === 'phrase' && (line.marker === 'bullet' || isStapleFood(line.text));
+  return line.isListItem || isLoneFood ? 'ingredients' : 'preamble';
 }
 
 function getSectionAfterIngredients(line: ContextLine, state: ReaderState): Section {

@@ -90,6 +90,10 @@ export function hasAmount(line: ClassifiedLine | undefined): boolean {
   return line?.kind === 'measured' || line?.kind === 'counted';
 }
 
+export function isNameOrAmount(line: ClassifiedLine | undefined): boolean {
+  return hasAmount(line) || line?.kind === 'phrase';
+}
+
 export function isSentence(line: ClassifiedLine): boolean {
   return line.kind === 'instruction' || line.kind === 'prose' || line.kind === 'note';
 }

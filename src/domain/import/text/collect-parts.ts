@@ -1,6 +1,7 @@
 import type { GroupText, StepText } from '../build-recipe-body';
 import type { SectionLine } from './assign-sections';
 import { isHeading } from './classify-line';
+import { hasSentenceGrammar } from './sentence-patterns';
 
 /** An ingredient or a step with the subheadings directly above it. */
 interface Entry {
@@ -14,6 +15,16 @@ const TIMED_STEP = /^(?:bake|cook|chill|rest):/i;
 function isContent({ kind, section, text }: SectionLine): boolean {
   if (kind === 'metadata') return section === 'steps' && TIMED_STEP.test(text);
   return kind !== 'note' || section === 'steps';
+}
+
+/** A sentence that stands apart among the ingredients is kept as a step. */
+function isAside(line: SectionLine): boolean {
+  const isApart =
+    line.section === 'ingredients' && line.marker === null && line.isBlockStart && !line.isListItem;
+  return (
+    isApart &&
+    (line.kind === 'instruction' || (line.kind === 'prose' && hasSentenceGrammar(line.text)))
+  );
 }
 
 function removeColon(text: string): string {
@@ -70,7 +81,9 @@ export function collectParts(lines: readonly SectionLine[]): {
 } {
   const entries = listEntries(lines);
   return {
-    groups: collectGroups(entries.filter(({ line }) => line.section === 'ingredients')),
-    steps: collectSteps(entries.filter(({ line }) => line.section === 'steps')),
+    groups: collectGroups(
+      entries.filter(({ line }) => line.section === 'ingredients' && !isAside(line)),
+    ),
+    steps: collectSteps(entries.filter(({ line }) => line.section === 'steps' || isAside(line))),
   };
 }

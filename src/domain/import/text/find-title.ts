@@ -1,7 +1,8 @@
 import { buildAlternation } from '../line/word-patterns';
-import { type ClassifiedLine, hasAmount, isSentence } from './classify-line';
+import { type ClassifiedLine, hasAmount, isNameOrAmount, isSentence } from './classify-line';
 import { isPartHeading } from './heading-patterns';
 import { countWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
+import { isStapleFood } from './staple-foods';
 
 const TITLE_LABEL = /^(?:title|recipe(?: name)?|name) ?: ?/i;
 const COUNTED_NOUN = buildAlternation(
@@ -11,15 +12,6 @@ const COUNTED_NOUN = buildAlternation(
 const NUMBERED_TITLE = new RegExp(`^(?!1 )\\w+[ -]${COUNTED_NOUN} (?!of |garlic$)`, 'i');
 /** "Lemon Cake 2". */
 const VERSIONED_TITLE = /^(?:[^\d:, -]+ ){2,8}\(?\d\)?$/;
-const STAPLE = buildAlternation(`
-  almonds, butter, cashews, cheese, cream, eggs?, flour, honey, milk, nuts, oil, parmesan, peanuts,
-  pecans, pepper, salt, salt (?:and|&) pepper, sesame seeds, soy sauce, spray, sugar, walnuts, water
-`);
-const VARIETY = buildAlternation(
-  'all.purpose, black, cooking, olive, peanut, plain, sea, sesame, unsalted, vegetable, whole',
-);
-/** Foods that are often listed without an amount and seldom name a dish. */
-const STAPLE_LINE = new RegExp(`^(?:${VARIETY} |some )?${STAPLE}(?:$|,| \\()`, 'i');
 const MAX_TITLE_WORD_COUNT = 16;
 const MAX_PUNCTUATED_WORD_COUNT = 6;
 
@@ -36,11 +28,7 @@ function isListStart(line: ClassifiedLine): boolean {
 
 /** True when `nextLine` follows at once as an item without a marker. */
 function isDirectlyAboveItem(nextLine: ClassifiedLine | undefined): boolean {
-  return (
-    nextLine?.marker === null &&
-    !nextLine.isBlockStart &&
-    (hasAmount(nextLine) || nextLine.kind === 'phrase')
-  );
+  return nextLine?.marker === null && !nextLine.isBlockStart && isNameOrAmount(nextLine);
 }
 
 function isTitleWithNumber(
@@ -72,8 +60,9 @@ function isFirstLineTitle(line: ClassifiedLine, otherLines: readonly ClassifiedL
   if (marker === 'bullet' || marker === 'number' || countWords(text) > MAX_TITLE_WORD_COUNT)
     return false;
   if (hasAmount(line)) return isTitleWithNumber(line, otherLines);
+  if (kind === 'steps-heading') return /^how to \w+ (?!it\b)/i.test(text);
   if (kind === 'subheading') return isTitleHeading(line, otherLines);
-  if (kind === 'phrase') return !(STAPLE_LINE.test(text) && isDirectlyAboveItem(otherLines[0]));
+  if (kind === 'phrase') return !(isStapleFood(text) && isDirectlyAboveItem(otherLines[0]));
   // A title may read like a sentence: "Make Ahead Gravy", "The Best Chili You Will Ever Eat".
   if (!isSentence(line) || /:$|^pre-?heat/i.test(text)) return false;
   return (

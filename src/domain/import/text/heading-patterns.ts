@@ -34,7 +34,7 @@ const SECTION_PATTERNS: readonly [SectionKind, RegExp][] = [
 
 /** Parts of a dish that nobody buys, so that any phrase which ends in one is a heading. */
 const MADE_PART = buildAlternation(
-  'ingredients, assembly, layer, to serve, to garnish, to finish, to decorate, to assemble',
+  'ingredients, instructions, directions, assembly, layer, to serve, to garnish, to finish, to decorate, to assemble',
 );
 
 const WORD = '[^\\s\\d.,:]+';

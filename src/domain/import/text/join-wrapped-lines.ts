@@ -8,6 +8,7 @@ import {
   isHeading,
   isSentence,
 } from './classify-line';
+import { isWholeIngredient } from './split-inline-sections';
 import { isLoneYieldLabel } from './metadata';
 import { canBeHeading, hasSentenceEnd } from './sentence-patterns';
 
@@ -23,8 +24,14 @@ const LINKING_WORD = buildAlternation(`
 `);
 const OPEN_END = new RegExp(` (?:${LINKING_WORD}|(?<!grade )a)$`, 'i');
 const LOWER_CASE_START = /^\(?[a-zà-ÿ]/;
+/** A shorter line ended because its author ended it. */
+const MIN_WRAPPED_LENGTH = 45;
 const STEP_NUMBER = /^\d{1,2}$/;
 const WRAPPED_WORD = /([a-z])-\n(?=[a-z])/g;
+
+function isFullWidth({ text }: ClassifiedLine): boolean {
+  return text.length >= MIN_WRAPPED_LENGTH && !text.endsWith(')');
+}
 
 function isBracketClosedBy(previousText: string, text: string): boolean {
   return previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(]*\)/.test(text);
@@ -35,6 +42,7 @@ function isSentenceContinued({ first, last }: Run, line: ClassifiedLine): boolea
     return !hasSentenceEnd(last.text) || !canBeHeading(line.text);
   }
   if (hasSentenceEnd(last.text) || /^\w+:/.test(line.text)) return false;
+  if (line.kind === 'metadata' && /^\d/.test(line.text)) return true;
   // In a text without capitals, a lower-case start is no sign of wrapping.
   const hasCapitals = !LOWER_CASE_START.test(first.text);
   return (
@@ -45,31 +53,34 @@ function isSentenceContinued({ first, last }: Run, line: ClassifiedLine): boolea
 }
 
 function isIngredientContinued({ first, last, texts }: Run, line: ClassifiedLine): boolean {
-  if (/^[\d¼-¾⅐-⅞]/.test(line.text)) return false;
+  if (/^[\d¼-¾⅐-⅞]/.test(line.text) || isWholeIngredient(line.text)) return false;
   const isNameMissing =
     hasAmount(first) && texts.length <= 2 && !hasNoun(splitAmount(texts.join(' ')).description);
   if (isNameMissing) return !isSentence(line);
-  if (hasAmount(last) && /^\([^()]*\)$/.test(line.text)) return true;
+  if (hasAmount(last) && /^\([^A-Z()][^()]*\)$/.test(line.text)) return true;
   const isUnderBullet = first.marker === 'bullet' && line.kind !== 'instruction';
+  if (isUnderBullet && isFullWidth(last)) return true;
   return LOWER_CASE_START.test(line.text) && (isUnderBullet || isRemark(line.text));
 }
 
-/** "sauce." and "method" may be the end of a wrapped sentence; "Sauce" and "method:" are not. */
-function isCertainHeading(line: ClassifiedLine): boolean {
+/** In lower case, "sauce" and "instructions" may be the last word of a wrapped line. */
+function isCertainHeading(line: ClassifiedLine, previousLine: ClassifiedLine): boolean {
   if (!isHeading(line) || hasSentenceEnd(line.text)) return false;
-  return line.kind !== 'subheading' || line.text.endsWith(':') || !LOWER_CASE_START.test(line.text);
+  if (line.text.endsWith(':') || !LOWER_CASE_START.test(line.text)) return true;
+  return line.kind !== 'subheading' && !isFullWidth(previousLine);
 }
 
 function isContinuation(run: Run, line: ClassifiedLine): boolean {
   const { first, last } = run;
   if (line.marker !== null) return false;
   if (isLoneYieldLabel(last.text)) return /^\d/.test(line.text);
-  if (line.isBlockStart || isHeading(first) || first.kind === 'metadata' || line.kind === 'note')
-    return false;
-  if (isCertainHeading(line)) return false;
-  if (OPEN_END.test(last.text) || isBracketClosedBy(last.text, line.text)) return true;
+  if (line.isBlockStart || isHeading(first) || first.kind === 'metadata') return false;
+  if (isBracketClosedBy(last.text, line.text)) return true;
+  if (line.kind === 'note' || isCertainHeading(line, last)) return false;
+  if (OPEN_END.test(last.text)) return true;
   if (first.marker !== null && line.indent > first.indent && !hasAmount(line)) return true;
-  return isSentence(first) ? isSentenceContinued(run, line) : isIngredientContinued(run, line);
+  const isProse = isSentence(first) || (!hasAmount(first) && isFullWidth(first));
+  return isProse ? isSentenceContinued(run, line) : isIngredientContinued(run, line);
 }
 
 function mergeRun({ first, texts }: Run): ClassifiedLine {

@@ -1,8 +1,22 @@
+import { buildAlternation, DISH_PART } from '../line/word-patterns';
 import { type ClassifiedLine, hasAmount, isHeading, isSentence } from './classify-line';
-import { isPartHeading, isPossiblePartHeading } from './heading-patterns';
+import { isPartHeading } from './heading-patterns';
 import { canBeHeading, hasSentenceEnd } from './sentence-patterns';
+import { isStapleFood } from './staple-foods';
 
 const MAX_GROUP_LINE_COUNT = 12;
+
+const CATEGORY = buildAlternation(
+  'and, dipping, dish, dry, extra, main, mix, mixture, other, seasoning, side, spice, the, vegetable, veggie, wet',
+);
+const GENERAL_WORD = new RegExp(`^(?:${DISH_PART}|${CATEGORY})s?$`);
+
+function listWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .split(/[ ,()/&]+/)
+    .filter(Boolean);
+}
 
 function isUpperCase(text: string): boolean {
   return text === text.toUpperCase();
@@ -17,16 +31,33 @@ function hasContrastingLayout(line: ClassifiedLine, nextLine: ClassifiedLine): b
 
 /** "Peanut sauce" above "2 tbsp peanut butter" is a heading. "Fish sauce" above "1 lime" is not. */
 function isMadeFromLinesBelow(text: string, linesBelow: readonly ClassifiedLine[]): boolean {
-  const groupEnd = linesBelow.findIndex((line) => !hasAmount(line) && line.kind !== 'phrase');
-  const groupText = linesBelow
-    .slice(0, groupEnd === -1 ? undefined : groupEnd)
-    .map((line) => line.text)
-    .join(' ')
-    .toLowerCase();
-  return text
-    .toLowerCase()
-    .split(' ')
-    .every((word) => isPartHeading(word) || groupText.includes(` ${word}`));
+  const groupEnd = linesBelow.findIndex((line) => !isNameOrAmount(line));
+  const group = linesBelow.slice(0, groupEnd === -1 ? undefined : groupEnd);
+  const groupWords = new Set(group.flatMap((line) => listWords(line.text)));
+  return (
+    group.some(hasAmount) &&
+    listWords(text).every((word) => GENERAL_WORD.test(word) || groupWords.has(word))
+  );
+}
+
+/** True for a phrase between blank lines, above a list that has none. */
+function isSetApart(
+  line: ClassifiedLine,
+  index: number,
+  lines: readonly ClassifiedLine[],
+): boolean {
+  const [firstItem, secondItem] = lines.slice(index + 1, index + 3);
+  const isAlone =
+    line.kind === 'phrase' &&
+    line.marker === null &&
+    line.isBlockStart &&
+    firstItem?.isBlockStart === true;
+  return (
+    isAlone &&
+    secondItem?.isBlockStart === false &&
+    isNameOrAmount(firstItem) &&
+    !isStapleFood(line.text)
+  );
 }
 
 function isFullInstruction(line: ClassifiedLine | undefined): boolean {
@@ -45,7 +76,8 @@ function isBetweenSteps(
       (previousLine?.marker === 'number' && isSentence(previousLine))
     );
   }
-  const isAfterStep = previousLine?.kind === 'steps-heading' || isFullInstruction(previousLine);
+  const isAfterList = previousLine?.kind === 'steps-heading' || previousLine?.marker === 'bullet';
+  const isAfterStep = isAfterList || isFullInstruction(previousLine);
   return line.kind === 'phrase' && line.isBlockStart && isAfterStep && isFullInstruction(nextLine);
 }
 
@@ -66,7 +98,7 @@ function isBareHeading(
     line.isBlockStart || nextLine.marker === 'bullet' || !previousLine || isHeading(previousLine);
   return (
     isListStart &&
-    isPossiblePartHeading(line.text) &&
+    !isStapleFood(line.text) &&
     isMadeFromLinesBelow(line.text, lines.slice(index + 1, index + MAX_GROUP_LINE_COUNT))
   );
 }
@@ -76,7 +108,12 @@ function isBareHeading(
  * doubtful line stays an ingredient.
  */
 export function markBareHeadings(lines: readonly ClassifiedLine[]): ClassifiedLine[] {
-  return lines.map((line, index) =>
-    isBareHeading(line, index, lines) ? { ...line, kind: 'subheading' } : line,
-  );
+  const headingCount = lines.filter(
+    (line, index) => line.kind === 'subheading' || isSetApart(line, index, lines),
+  ).length;
+  return lines.map((line, index) => {
+    const isSubheading =
+      isBareHeading(line, index, lines) || (headingCount > 1 && isSetApart(line, index, lines));
+    return isSubheading ? { ...line, kind: 'subheading' } : line;
+  });
 }

@@ -1,4 +1,4 @@
-import { type ClassifiedLine, hasAmount, isHeading } from './classify-line';
+import { type ClassifiedLine, hasAmount, isHeading, isNameOrAmount } from './classify-line';
 import { countFirstClauseWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
 
 export interface ContextLine extends ClassifiedLine {
@@ -19,15 +19,14 @@ function isShortName({ text }: ClassifiedLine): boolean {
   );
 }
 
-function canBeItem(line: ClassifiedLine): boolean {
-  if (isHeading(line) || line.kind === 'metadata') return false;
+function canBeItem(line: ClassifiedLine, nextLine: ClassifiedLine | undefined): boolean {
+  const { kind, text } = line;
+  if (isHeading(line) || kind === 'metadata') return false;
   if (hasAmount(line) || line.marker === 'bullet') return true;
-  if (line.kind === 'phrase') return !/^(?:\(.*\)$|by )/i.test(line.text);
-  return (
-    line.kind === 'prose' &&
-    !/[:!?]$/.test(line.text) &&
-    (!hasSentenceEnd(line.text) || isShortName(line))
-  );
+  if (kind === 'phrase') return !/^(?:\([^()]*\)$|by )/i.test(text);
+  if (kind !== 'prose' || /[:!?]$/.test(text)) return false;
+  const isAboveItem = nextLine?.isBlockStart === false && isNameOrAmount(nextLine);
+  return !hasSentenceEnd(text) || isShortName(line) || (isAboveItem && !hasSentenceGrammar(text));
 }
 
 /** A blank line ends a list, unless every item has one or only a name stands above it. */
@@ -36,13 +35,10 @@ function isSameList(
   line: ClassifiedLine,
   nextLine: ClassifiedLine | undefined,
 ): boolean {
-  if (previousLine.marker !== line.marker || !canBeItem(previousLine) || !canBeItem(line))
-    return false;
+  if (previousLine.marker !== line.marker) return false;
+  if (!canBeItem(previousLine, line) || !canBeItem(line, nextLine)) return false;
   if (!line.isBlockStart) return true;
-  if (
-    !previousLine.isBlockStart ||
-    [previousLine, line].some((item) => !hasAmount(item) && item.kind !== 'phrase')
-  )
+  if (!previousLine.isBlockStart || !isNameOrAmount(previousLine) || !isNameOrAmount(line))
     return false;
   return (nextLine?.isBlockStart ?? true) || isShortName(previousLine);
 }
@@ -66,9 +62,7 @@ function markGroup(group: readonly ClassifiedLine[]): ContextLine[] {
   const instructionCount = group.filter(({ kind }) => kind === 'instruction').length;
   const isList =
     (amountCount > 0 || phraseCount > 1) && amountCount + phraseCount >= instructionCount;
-  const lastItemIndex = group
-    .map((line) => hasAmount(line) || line.kind === 'phrase')
-    .lastIndexOf(true);
+  const lastItemIndex = group.map(isNameOrAmount).lastIndexOf(true);
   return group.map((line, index) => {
     const isListItem =
       isList && (index <= lastItemIndex || (line.kind === 'prose' && isShortName(line)));

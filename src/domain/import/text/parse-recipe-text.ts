@@ -11,7 +11,9 @@ import { joinWrappedLines } from './join-wrapped-lines';
 import { markBareHeadings } from './mark-bare-headings';
 import { markListItems } from './mark-list-items';
 import { findSourceUrl, findYieldText } from './metadata';
+import { hasCookingWord } from './sentence-patterns';
 import { splitTextLines } from './split-text-lines';
+import { isStapleFood } from './staple-foods';
 import { warnDoubtfulLines } from './warn-doubtful-lines';
 
 export const MAX_TEXT_LENGTH = 20_000;
@@ -22,12 +24,14 @@ function hasRecipeEvidence(lines: readonly SectionLine[]): boolean {
   if (ingredientLines.some(({ kind }) => kind === 'ingredients-heading' || kind === 'measured'))
     return true;
   const stepLines = lines.filter(({ section }) => section === 'steps');
-  if (stepLines.some(({ kind, text }) => kind === 'steps-heading' || hasCookingVerb(text)))
+  if (stepLines.some(({ kind, text }) => kind === 'steps-heading' || hasCookingWord(text)))
     return true;
   if (ingredientLines.filter(hasAmount).length > 1) return true;
   return (
     !lines.some(isSentence) &&
-    ingredientLines.some((line) => hasAmount(line) || line.marker === 'bullet')
+    ingredientLines.some(
+      (line) => hasAmount(line) || line.marker === 'bullet' || isStapleFood(line.text),
+    )
   );
 }
 

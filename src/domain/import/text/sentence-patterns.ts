@@ -1,9 +1,11 @@
+import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
+
 import { BRACKETED, buildAlternation } from '../line/word-patterns';
 
 const COOKING_VERB = buildAlternation(`
   add, bake, baste, beat, blanch, blend, blitz, boil, braise, broil, carve, chill, chop, combine,
   cook, cream(?= butter), crush, deglaze, dice, dissolve, drain, dredge, fold, freeze(?! dried), fry,
-  grate, grease, heat, knead, marinate, mash, melt, mix, peel, poach, pour, pre-?heat, refrigerate,
+  grate, grease, heat, knead, marinate, mash, melt, mix, peel, poach, pour, pre-?heat(?:ed)?, refrigerate,
   rinse, saut[eé], sear, season, serve, sift, simmer, soak, stir(?![- ]fry), strain, toss, whisk
 `);
 
@@ -29,8 +31,10 @@ const VERB_OBJECT = buildAlternation(
 );
 const LEAD_IN = buildAlternation('then, next, now, first, finally, meanwhile, just, [a-z]+ly');
 const CLAUSE_OPENER = buildAlternation(
-  'in (?:an?|the|another), once, when, while, after, using, meanwhile',
+  '(?:in|on|with) (?:an?|the|your|another|large|medium|small|bowl), start by, before, as soon, once, when, while, after, using, meanwhile',
 );
+
+const COOKWARE = buildAlternation('blender, bowl, grill, oven, (?:sauce)?pan, pot, skillet');
 
 const INSTRUCTION = new RegExp(
   `^(?:${CLAUSE_OPENER}[ ,]|(?:${LEAD_IN},? )?(?:${STEP_VERB}(?! of )(?:[ ,.!]|$)|${AMBIGUOUS_VERB} (?!of )(?:[^ ,(]+ ){0,5}${VERB_OBJECT}\\b))`,
@@ -42,8 +46,15 @@ const PRONOUN_OR_VERB = buildAlternation(`
   could, this, that, until, can be, (?:i|we|you|it|that|here|there|don|can)['’][a-z]+
 `);
 const SENTENCE_WORD = new RegExp(`(?:^| )${PRONOUN_OR_VERB}(?: |$)`, 'i');
-const COOKING_WORD = new RegExp(`\\b(?:${COOKING_VERB}|${AMBIGUOUS_VERB} the)(?![a-z])`, 'i');
+const COOKING_WORD = new RegExp(
+  `\\b(?:${COOKING_VERB}|${AMBIGUOUS_VERB} the|${COOKWARE})(?![a-z])`,
+  'i',
+);
 const MAX_HEADING_WORD_COUNT = 8;
+/** The verb of "To finish, pour over the glaze". */
+const LATER_VERB = new RegExp(`(?:[,.:;]| and| then|^to) ${STEP_VERB} `, 'i');
+const STARTS_WITH_AMOUNT = new RegExp(`^${NUMBER_PATTERN}`, 'i');
+const CLAUSE_END = /[,;:] | [-–—]{1,2} |(?<=[a-z]{5})\. | (?:that|which|if|as|whatever) /i;
 const ASIDES = new RegExp(BRACKETED, 'g');
 
 export function countWords(text: string): number {
@@ -59,19 +70,20 @@ export function canBeHeading(text: string): boolean {
 }
 
 export function isInstruction(text: string): boolean {
-  return INSTRUCTION.test(text) || (hasSentenceEnd(text) && STARTS_WITH_AMBIGUOUS_VERB.test(text));
+  if (INSTRUCTION.test(text)) return true;
+  if (STARTS_WITH_AMOUNT.test(text)) return false;
+  const mainText = text.replace(ASIDES, '');
+  const isLong = countWords(mainText) > MAX_HEADING_WORD_COUNT;
+  if (STARTS_WITH_AMBIGUOUS_VERB.test(text)) return isLong || hasSentenceEnd(text);
+  return isLong && LATER_VERB.test(mainText);
 }
 
-export function hasCookingVerb(text: string): boolean {
+export function hasCookingWord(text: string): boolean {
   return COOKING_WORD.test(text);
 }
 
 function getFirstClause(text: string): string {
-  return text
-    .replace(ASIDES, '')
-    .split(/[,;:] | [-–—]+ /, 1)
-    .join('')
-    .trim();
+  return text.replace(ASIDES, '').split(CLAUSE_END, 1).join('').trim();
 }
 
 /** Tests the first clause only, since an ingredient's remark may be a sentence. */

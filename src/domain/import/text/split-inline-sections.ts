@@ -27,7 +27,7 @@ function splitIngredientRun(text: string): string[] {
   return [...items, text.slice(itemStart).replace(/\.\s?$/, '')].map((item) => item.trim());
 }
 
-function isIngredientWithAmount(text: string): boolean {
+export function isWholeIngredient(text: string): boolean {
   const { qty, description } = splitAmount(text);
   return qty !== null && hasNoun(description) && !isRemark(description);
 }
@@ -35,7 +35,7 @@ function isIngredientWithAmount(text: string): boolean {
 /** Without a heading, a line is a list only when its first three items each have an amount. */
 function splitUnlabelledRun(line: string): string[] {
   const items = /^\d.*, \d/.test(line) ? splitIngredientRun(line) : [];
-  return items.length >= 3 && items.slice(0, 3).every(isIngredientWithAmount) ? items : [line];
+  return items.length >= 3 && items.slice(0, 3).every(isWholeIngredient) ? items : [line];
 }
 
 function splitAtHeadings(line: string): string[] {

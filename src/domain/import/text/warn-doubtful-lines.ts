@@ -2,14 +2,23 @@ import type { RecipeBody } from '@domain/recipe/recipe-body';
 
 import type { SectionLine } from './assign-sections';
 import { isPossiblePartHeading } from './heading-patterns';
+import { countWords } from './sentence-patterns';
+
+const MAX_UNQUESTIONED_WORD_COUNT = 5;
 
 function findWarning(line: SectionLine, nextLine: SectionLine | undefined): string | null {
-  if (line.section !== 'ingredients' || line.marker === 'bullet') return null;
-  if (line.kind === 'instruction') return 'Is this an ingredient?';
+  const { section, marker, kind, text } = line;
+  if (section !== 'ingredients' || marker === 'bullet') return null;
+  if (
+    kind === 'instruction' ||
+    (kind === 'prose' && countWords(text) > MAX_UNQUESTIONED_WORD_COUNT)
+  )
+    return 'Is this an ingredient?';
   const isAboveList =
     nextLine?.marker === 'bullet' ||
-    (line.isBlockStart && nextLine?.isBlockStart === false && isPossiblePartHeading(line.text));
-  return line.kind === 'subheading' || (line.kind === 'phrase' && isAboveList)
+    (line.isBlockStart && nextLine?.isBlockStart === false && isPossiblePartHeading(text));
+  const isApart = line.isBlockStart && !line.isListItem && nextLine?.kind === 'instruction';
+  return kind === 'subheading' || (kind === 'phrase' && (isAboveList || isApart))
     ? 'Is this an ingredient or a heading?'
     : null;
 }
