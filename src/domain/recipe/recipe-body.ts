@@ -120,3 +120,8 @@ export function createStep(fields: Pick<Step, 'id' | 'n' | 'text'> & Partial<Ste
 export function getLines(body: RecipeBody): Line[] {
   return body.groups.flatMap((group) => group.lines);
 }
+
+/** The heading that users see for `group`, whose name may be empty. */
+export function getGroupTitle(group: Group): string {
+  return group.name.trim() || 'Ingredients';
+}

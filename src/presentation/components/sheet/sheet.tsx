@@ -14,7 +14,7 @@ interface SheetProps extends SheetPanelProps {
 }
 
 export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactElement | null {
-  const isPresent = useSheetPresence(panelProps.isVisible, onDismissed);
+  const isPresent = useSheetPresence(panelProps.isVisible, panelProps.onClose, onDismissed);
   if (!isPresent) return null;
   return (
     <Modal

@@ -2,6 +2,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { refineUnsureLines } from '@application/import/refine-unsure-lines';
 import { createImportDraft } from '@domain/draft/draft';
 import { MAX_TEXT_LENGTH, parseRecipeText } from '@domain/import/text/parse-recipe-text';
 import { useImportStore, useServices } from '@presentation/app/app-context';
@@ -33,12 +34,13 @@ type PasteTextScreenProps = StaticScreenProps<{ failure: PasteFailure } | undefi
 
 export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
   const navigation = useNavigation();
-  const { clipboard } = useServices();
+  const { clipboard, ingredientReader } = useServices();
   const startDraft = useStartDraft();
   const requestConfirmation = useConfirmation();
   const text = useImportStore((state) => state.pastedText);
   const setPastedText = useImportStore((state) => state.setPastedText);
   const [failure, setFailure] = useState(route.params?.failure ?? null);
+  const [isReading, setIsReading] = useState(false);
 
   function changeText(nextText: string): void {
     setPastedText(nextText);
@@ -66,7 +68,12 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
     const result = parseRecipeText(text);
     if (!result.isOk) {
       setFailure(result.reason);
-    } else if (await startDraft(createImportDraft(result.value, 'text'))) {
+      return;
+    }
+    setIsReading(true);
+    const recipe = await refineUnsureLines(result.value, ingredientReader);
+    setIsReading(false);
+    if (navigation.isFocused() && (await startDraft(createImportDraft(recipe, 'text')))) {
       navigation.dispatch(StackActions.replace('ImportReview'));
       setPastedText('');
     }
@@ -114,7 +121,7 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
         )}
       </ScreenContent>
       <BottomBar>
-        <Button label="Read recipe" onPress={importText} />
+        <Button label="Read recipe" isBusy={isReading} onPress={importText} />
       </BottomBar>
     </Screen>
   );
