@@ -6,7 +6,8 @@ import { createApp } from '@presentation/app/create-app';
 import { createDevGuideServices } from './guide-services';
 import { createDevImportServices } from './import-services';
 import { simulateFontScale } from './large-text';
-import { createDevLibraryServices, createDevStorage } from './library-services';
+import { createDevLibraryServices } from './library-services';
+import { createDevStorage } from './library-storage';
 import { hasScenario } from './scenarios';
 
 if (hasScenario('large-text')) simulateFontScale(2);
