@@ -4,6 +4,7 @@ import { createCoreServices } from '@infrastructure/core/create-core-services';
 import { createApp } from '@presentation/app/create-app';
 
 import { createDevGuideServices } from './guide-services';
+import { SampleCameraPreview } from './import/sample-camera-preview';
 import { createDevImportServices } from './import-services';
 import { simulateFontScale } from './large-text';
 import { createDevLibraryServices } from './library-services';
@@ -15,12 +16,15 @@ if (hasScenario('large-text')) simulateFontScale(2);
 const coreServices = createCoreServices();
 
 registerRootComponent(
-  createApp({
-    ...coreServices,
-    storage: createDevStorage(coreServices.storage),
-    connectivity: { isOnline: () => Promise.resolve(!hasScenario('offline')) },
-    ...createDevGuideServices(),
-    ...createDevImportServices(),
-    ...createDevLibraryServices(),
-  }),
+  createApp(
+    {
+      ...coreServices,
+      storage: createDevStorage(coreServices.storage),
+      connectivity: { isOnline: () => Promise.resolve(!hasScenario('offline')) },
+      ...createDevGuideServices(),
+      ...createDevImportServices(),
+      ...createDevLibraryServices(),
+    },
+    { CameraPreview: SampleCameraPreview },
+  ),
 );

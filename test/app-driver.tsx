@@ -3,12 +3,16 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import type { AppServices } from '@application/services/app-services';
 import { createApp } from '@presentation/app/create-app';
 
+import { createFakeCameraPreview } from './fakes/camera-preview';
 import { createFakeServices } from './fakes/services';
 
 /** Starts the whole app on fake services, with the bundled guide. */
-export async function renderApp(overrides: Partial<AppServices> = {}) {
+export async function renderApp(
+  overrides: Partial<AppServices> = {},
+  CameraPreview = createFakeCameraPreview(),
+) {
   const services = createFakeServices(overrides);
-  const App = createApp(services);
+  const App = createApp(services, { CameraPreview });
   render(<App />);
   await screen.findByRole('tab', { name: 'Guide' });
   await act(async () => undefined);

@@ -10,9 +10,10 @@ import { ThemeProvider } from '@presentation/theme/theme';
 
 import { AppContext, type AppDependencies } from './app-context';
 import { AppRoot } from './app-root';
+import { DeviceViewsContext, type DeviceViews } from './device-views';
 
-/** Returns the root component of an app that runs on `services`. */
-export function createApp(services: AppServices): ComponentType {
+/** Returns the root component of an app that runs on `services` and `views`. */
+export function createApp(services: AppServices, views: DeviceViews): ComponentType {
   const dependencies: AppDependencies = { services, stores: createAppStores(services) };
   // The flows check connectivity themselves, and no result is worth caching after its screen closes.
   const queryClient = new QueryClient({
@@ -27,7 +28,9 @@ export function createApp(services: AppServices): ComponentType {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <AppRoot />
+                  <DeviceViewsContext value={views}>
+                    <AppRoot />
+                  </DeviceViewsContext>
                 </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

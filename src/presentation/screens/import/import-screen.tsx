@@ -10,6 +10,7 @@ import { IconTile } from '@presentation/components/tile';
 
 import { DraftCard } from './draft-card';
 import { LeadCard } from './lead-card';
+import { SharedInRow } from './shared-in-row';
 
 export function ImportScreen(): ReactElement {
   const navigation = useNavigation();
@@ -53,12 +54,7 @@ export function ImportScreen(): ReactElement {
             onPress={() => navigation.navigate('LinkImport')}
           />
           <Divider />
-          <ListRow
-            title="Shared-in"
-            subtitle="Sent here from another app"
-            leading={<IconTile icon="share-outline" />}
-            onPress={() => navigation.navigate('SharedImport')}
-          />
+          <SharedInRow />
         </Card>
       </ScreenContent>
     </Screen>
