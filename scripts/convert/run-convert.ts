@@ -1,3 +1,5 @@
+import { formatRecipeText } from '@domain/recipe/format-recipe-text';
+
 import { convertFile } from './convert-file';
 import { type ConvertOptions, parseOptions, USAGE } from './parse-options';
 
@@ -11,7 +13,8 @@ function getErrorMessage(error: unknown): string {
 
 function formatFile(file: string, { preferences, isJson }: ConvertOptions): string {
   const converted = convertFile(file, preferences);
-  if (!isJson) throw new Error('--json is required');
+  if (!isJson)
+    return `${formatRecipeText({ ...converted, editedBody: null, prefsUsed: preferences })}\n`;
   const { title, original, reviewed, importDurationMs, conversionDurationMs } = converted;
   return JSON.stringify({
     file,

@@ -1,5 +1,11 @@
 import { buildAlternation, DISH_PART } from '../line/word-patterns';
-import { type ClassifiedLine, hasAmount, isHeading, isSentence } from './classify-line';
+import {
+  type ClassifiedLine,
+  hasAmount,
+  isHeading,
+  isNameOrAmount,
+  isSentence,
+} from './classify-line';
 import { isPartHeading } from './heading-patterns';
 import { canBeHeading, hasSentenceEnd } from './sentence-patterns';
 import { isStapleFood } from './staple-foods';
