@@ -27,7 +27,8 @@ export default defineConfig({
     viewport: SCREEN_SIZES.regular,
     locale: 'en-US',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    // Without hinting, text has the widths that it has on a phone.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

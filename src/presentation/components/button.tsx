@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
   disabled: { opacity: 0.45 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  rowItem: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  rowItem: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
