@@ -25,7 +25,7 @@ export async function fetchText(
   signal?.addEventListener('abort', cancelRequest);
   try {
     const { data } = await axios.get<string>(url, {
-      headers: { Accept: accept },
+      headers: { Accept: accept, 'Cache-Control': 'no-cache, no-store' },
       responseType: 'text',
       withCredentials: false,
       signal: controller.signal,

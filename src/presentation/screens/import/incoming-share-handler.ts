@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { receiveShare } from '@application/import/share-flows';
 import type { IncomingShare } from '@domain/import/share/route-share';
 import { useServices } from '@presentation/app/app-context';
+import { closeAllSheets } from '@presentation/components/sheet/open-sheets';
 import { showToast } from '@presentation/components/toast';
 import { useShareContext } from '@presentation/screens/shared-import/use-share-context';
 
@@ -22,7 +23,7 @@ export function IncomingShareHandler(): null {
     if (outcome === 'repeated') showToast('info', "Already shared. It's on the Import tab.");
     if (outcome !== 'accepted') return;
     Keyboard.dismiss();
-    await Promise.resolve();
+    await closeAllSheets();
     navigation.navigate('SharedImport', { arrivalId: ids.createId() });
   });
 
