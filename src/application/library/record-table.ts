@@ -7,6 +7,7 @@ import {
   writeRecord,
   type WriteFailure,
 } from '@application/storage/stored-record';
+import type { Result } from '@domain/result';
 
 interface ReadOutcome<Item> {
   items: Item[];

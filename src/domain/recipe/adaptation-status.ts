@@ -23,7 +23,7 @@ export function describeAdaptation(recipe: Adaptation): string {
   if (!recipe.reviewed) return 'Not adapted';
   const restrictionText = listRestrictions(recipe.prefsUsed).join(', ');
   if (restrictionText === '') return 'Saved with no diet chosen';
-  if (isBodyUnchecked(recipe.reviewed)) return `Couldn't be checked for ${restrictionText}`;
+  if (isBodyUnchecked(recipe.reviewed)) return "Most ingredients weren't recognized";
   const isPartial = listWarnings(recipe).length > 0;
   return `${isPartial ? 'Partly adapted' : 'Adapted'} for ${restrictionText}`;
 }

@@ -6,7 +6,7 @@ import { Button } from '@presentation/components/button';
 import { Card, Divider } from '@presentation/components/card';
 import { FolderNameField } from '@presentation/screens/folder/folder-name-field';
 
-import { FolderOption } from './folder-option';
+import { RadioRow } from './radio-row';
 import type { FolderChoice } from './use-folder-choice';
 
 interface FolderPickerProps {
@@ -40,8 +40,8 @@ export function FolderPicker({ choice, onSubmit }: FolderPickerProps): ReactElem
         {[{ id: null, name: UNFILED_NAME }, ...folders].map(({ id, name }, index) => (
           <Fragment key={id}>
             {index > 0 && <Divider />}
-            <FolderOption
-              name={name}
+            <RadioRow
+              label={name}
               icon={id === null ? 'file-tray' : 'folder'}
               isSelected={selection.kind === 'existing' && selection.folderId === id}
               onSelect={() => setSelection({ kind: 'existing', folderId: id })}

@@ -62,7 +62,7 @@ export function FolderMenu({
         title={folder.name}
         onClose={closeSheet}
         actions={[
-          { label: 'Rename', icon: 'pencil-outline', onSelect: () => setOpenSheet('rename') },
+          { label: 'Rename', icon: 'create-outline', onSelect: () => setOpenSheet('rename') },
           {
             label: 'Delete',
             icon: 'trash-outline',

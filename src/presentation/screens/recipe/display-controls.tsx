@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust-amount';
 import { formatFactor } from '@domain/recipe/display/scale-yield';
+import { Card, Divider } from '@presentation/components/card';
 import { Chip } from '@presentation/components/chip';
-import { ActionSheet } from '@presentation/components/sheet/action-sheet';
+import { Sheet } from '@presentation/components/sheet/sheet';
 import { TextButton } from '@presentation/components/text-button';
+import { RadioRow } from '@presentation/screens/folder-picker/radio-row';
 import { SPACE } from '@presentation/theme/metrics';
 
 const SCALE_CHOICES = [
@@ -39,6 +41,12 @@ export function DisplayControls({
   onChangeUnits,
 }: DisplayControlsProps): ReactElement {
   const [isChoosingUnits, setIsChoosingUnits] = useState(false);
+
+  function selectUnits(units: DisplayUnits): void {
+    onChangeUnits(units);
+    setIsChoosingUnits(false);
+  }
+
   return (
     <View style={styles.row}>
       <View role="radiogroup" aria-label="Scale" style={styles.chips}>
@@ -58,18 +66,26 @@ export function DisplayControls({
         icon="swap-vertical"
         onPress={() => setIsChoosingUnits(true)}
       />
-      <ActionSheet
+      <Sheet
         isVisible={isChoosingUnits}
         title="Show amounts"
         subtitle="This changes only what you see, not the saved recipe."
         onClose={() => setIsChoosingUnits(false)}
-        actions={UNIT_CHOICES.map(({ units, description }) => ({
-          label: UNIT_LABELS[units],
-          description,
-          icon: units === options.units ? 'checkmark-circle' : 'ellipse-outline',
-          onSelect: () => onChangeUnits(units),
-        }))}
-      />
+      >
+        <Card isPadded={false} role="radiogroup" aria-label="Units">
+          {UNIT_CHOICES.map(({ units, description }, index) => (
+            <Fragment key={units}>
+              {index > 0 && <Divider />}
+              <RadioRow
+                label={UNIT_LABELS[units]}
+                description={description}
+                isSelected={units === options.units}
+                onSelect={() => selectUnits(units)}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      </Sheet>
     </View>
   );
 }

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACE.md,
     paddingHorizontal: 14,
     paddingVertical: SPACE.md,

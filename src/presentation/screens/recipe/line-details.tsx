@@ -63,7 +63,7 @@ export function LineDetails({
 }
 
 const styles = StyleSheet.create({
-  details: { flex: 1, gap: 1 },
+  details: { flex: 1, gap: 1, paddingTop: 1 },
   largeText: { fontSize: 17, lineHeight: 25 },
   checkedText: { textDecorationLine: 'line-through' },
   warning: { paddingVertical: SPACE.xs },

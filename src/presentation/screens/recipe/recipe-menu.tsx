@@ -29,7 +29,7 @@ export function RecipeMenu({ recipe }: { recipe: Recipe }): ReactElement {
             description: recipe.reviewed
               ? 'Change the text, diet or swaps'
               : 'Change the text, or adapt it',
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             onSelect: editRecipe,
           },
           {

@@ -28,33 +28,18 @@ import { RecipeSummary } from './recipe-summary';
 import { useDisplayedRecipe } from './use-displayed-recipe';
 import { useRecipeActions } from './use-recipe-actions';
 
-function EditForPreferencesButton({ recipe }: { recipe: Recipe }): ReactElement {
-  const preferences = usePreferencesStore((state) => state.preferences);
-  const { editRecipe } = useRecipeActions(recipe);
-  // A copy of an original-only recipe already follows the current preferences.
-  const editPreferences = recipe.reviewed
-    ? combinePreferences(recipe.prefsUsed, preferences)
-    : undefined;
-  return (
-    <TextButton
-      label="Edit for my preferences"
-      icon="pencil-outline"
-      color="text"
-      onPress={() => editRecipe(editPreferences)}
-      style={styles.noticeAction}
-    />
-  );
-}
-
 export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactElement {
   const navigation = useNavigation();
   const recipe = useDisplayedRecipe(route.params.recipeId);
+  const preferences = usePreferencesStore((state) => state.preferences);
+  const { editRecipe } = useRecipeActions(recipe);
   const [version, setVersion] = useState<RecipeVersion>('current');
   const [factor, setFactor] = useState(1);
   const [chosenUnits, setChosenUnits] = useState<DisplayUnits | null>(null);
   const body = getVersionBody(recipe, version);
+  const isAdapted = body === recipe.reviewed;
   // Replacements are stored in the cook's units, so the lines beside them default to the same.
-  const defaultUnits = body === recipe.reviewed ? recipe.prefsUsed.units : 'as-written';
+  const defaultUnits = isAdapted ? recipe.prefsUsed.units : 'as-written';
   const options: DisplayOptions = { factor, units: chosenUnits ?? defaultUnits };
   const yieldSuffix = recipe.yieldText ? ` · ${scaleYield(recipe.yieldText, factor)}` : '';
   const hasSteps = body.steps.length > 0;
@@ -75,8 +60,24 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
           />
         )}
         <CurrentConflictNotice recipe={recipe} version={version}>
-          {version === 'current' && <EditForPreferencesButton recipe={recipe} />}
+          {isAdapted && (
+            <TextButton
+              label="Edit for my preferences"
+              icon="create-outline"
+              color="text"
+              onPress={() => editRecipe(combinePreferences(recipe.prefsUsed, preferences))}
+              style={styles.noticeAction}
+            />
+          )}
         </CurrentConflictNotice>
+        {!recipe.reviewed && (
+          <Button
+            label="Adapt this recipe"
+            icon="swap-horizontal"
+            variant="secondary"
+            onPress={editRecipe}
+          />
+        )}
         <SectionHeading title={`Ingredients${yieldSuffix}`} />
         <DisplayControls
           options={options}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@presentation/components/app-text';
 import { Icon, type IconName } from '@presentation/components/icon';
@@ -6,32 +7,40 @@ import { Touchable } from '@presentation/components/touchable';
 import { BUTTON_HEIGHT, SPACE } from '@presentation/theme/metrics';
 import { createThemedStyles } from '@presentation/theme/theme';
 
-interface FolderOptionProps {
-  name: string;
-  icon: IconName;
+interface RadioRowProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function FolderOption({
-  name,
+export function RadioRow({
+  label,
+  description,
   icon,
   isSelected,
   onSelect,
-}: FolderOptionProps): ReactElement {
+}: RadioRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
-      aria-label={name}
+      aria-label={label}
+      accessibilityHint={description}
       aria-checked={isSelected}
       onPress={() => onSelect()}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <Icon name={icon} size={22} color="primary" />
-      <AppText weight="bold" style={styles.name}>
-        {name}
-      </AppText>
+      {icon && <Icon name={icon} size={22} color="primary" />}
+      <View style={styles.text}>
+        <AppText weight="bold">{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
+      </View>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={24}
@@ -48,8 +57,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: 14,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 10,
   },
   selectedRow: { backgroundColor: colors.primarySoft },
-  name: { flex: 1 },
+  text: { flex: 1 },
 }));
