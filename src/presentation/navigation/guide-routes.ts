@@ -1,1 +1,3 @@
-export const GUIDE_ROUTES = {};
+import { IngredientDetailScreen } from '@presentation/screens/ingredient-detail/ingredient-detail-screen';
+
+export const GUIDE_ROUTES = { IngredientDetail: IngredientDetailScreen };

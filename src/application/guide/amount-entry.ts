@@ -1,0 +1,50 @@
+import { getWeighedDensity } from '@domain/conversion/lines/scale-components';
+import { findPrimaryFood } from '@domain/conversion/list-options';
+import type { UnitSystem } from '@domain/diet/preferences';
+import type { GuideIndex } from '@domain/guide/guide-index';
+import type { GuideIngredient } from '@domain/guide/guide-schema';
+import type { Amount } from '@domain/measurement/amount';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { formatQuantityRange } from '@domain/measurement/format-measurement';
+import { parseQuantity } from '@domain/measurement/parse-quantity';
+import { convertToSystem } from '@domain/measurement/round-amount';
+
+const COMMON_UNITS = ['tsp', 'tbsp', 'cup', 'fl oz', 'ml', 'l', 'oz', 'lb', 'g', 'kg'];
+
+/** The contents of the "I need" fields. A null `unit` counts whole items. */
+export interface AmountEntry {
+  quantityText: string;
+  unit: string | null;
+}
+
+/** Returns the amount for which the guide states the ingredient's best option. */
+export function getBasisAmount(ingredient: GuideIngredient): Amount {
+  return { qty: 1, qtyMax: null, unit: null, ...ingredient.options[0]?.basis };
+}
+
+/** Returns the basis amount as a cook measures it in `system`. */
+export function createDefaultEntry(
+  ingredient: GuideIngredient,
+  system: UnitSystem,
+  index: GuideIndex,
+): AmountEntry {
+  const gramsPerCup = getWeighedDensity(findPrimaryFood(ingredient, index));
+  const amount = convertToSystem(getBasisAmount(ingredient), system, gramsPerCup);
+  return { quantityText: formatQuantityRange(amount), unit: amount.unit };
+}
+
+export function parseAmountEntry({ quantityText, unit }: AmountEntry): Amount | null {
+  const quantity = parseQuantity(quantityText);
+  return quantity && { ...quantity, unit };
+}
+
+/** Lists the units that convert to the basis amount. Null stands for whole items. */
+export function listConvertibleUnits(
+  ingredient: GuideIngredient,
+  index: GuideIndex,
+): (string | null)[] {
+  const food = findPrimaryFood(ingredient, index);
+  const basis = getBasisAmount(ingredient);
+  const units = new Set([null, ...Object.keys(food?.unitGrams ?? {}), ...COMMON_UNITS, basis.unit]);
+  return [...units].filter((unit) => convertAmount(basis, unit, food) !== null);
+}
