@@ -6,12 +6,12 @@ keywords:
     - or, or use, or try, or else, or even, or just, or other, or any, or any other, or another
     - or sub, or substitute, or swap for, sub, sub with, substitute with, swap for, replace with
     - can sub, can substitute, can use, can also use, you can use, you can also use, alternatively
-    - could use, could also use, could sub, could substitute, may substitute, optionally use
+    - sub for, can sub for, could use, could also use, could sub, could substitute, may substitute, optionally use
     - and or, or sub with, or substitute with, or replace with
 
   # Joins another food to the line.
   addition:
-    - and, plus, +, with, alongside, then
+    - and, plus, +, with, with or without, alongside, then, as well as, flavored with, flavoured with
 
   # Names what the food is packed or soaked in.
   medium:
@@ -30,10 +30,9 @@ keywords:
   # caution at most.
   remark:
     - with its, with their, makes, helps, keeps, gives
-    - for, to, at, as, if, into, by, per, until, when, while, before, after, about, around, that
+    - for, to, at, as, if, into, by, per, until, when, while, before, after, that
     - which, but, so, because, depending, according, see, is, are, works, will, would, should, you
-    - I, we, it, they, this, these, out of, off, through, or without, or so, or more, or less
-    - or to taste, or as needed, or enough, or two, or as, or about, or until
+    - I, we, it, they, this, these, out of, off, through, or so
 
   # The food after one of these is absent from the line.
   negationBefore:
@@ -62,7 +61,7 @@ keywords:
   form:
     - juice, zest, peel, rind, pulp, puree, seed, root, flower, blossom, petal, shoot, flake
     - granule, crystal, powder, brine, liquid, skin, bone, heart, tongue, kidney, blood, groat
-    - husk, hull, germ, fiber, fibre, bud, bark, nectar
+    - husk, hull, germ, fiber, fibre, bud, bark, nectar, vein, rose
 
   # Words that can stand with a food without changing what it is. Units, numbers and most words
   # that end in -ed or -ly count as descriptors too.
@@ -75,6 +74,7 @@ keywords:
     - inch, cm, mm, count, ct, percent, degree, f, weight, volume, size, spoon, spoonful, squeeze
     - sprinkle of, sprinkling, smidge, touch, pat, tray, case, pan, capful, fistful, quantity, up
     - fl, fluid, s, es, unit, item, brick, hunk, nub, turn, strand, cluster, remaining, roll
+    - about, around, at least, up to, etc, tad
     - combination, mixture, blend, assortment, selection, bulk, rest
     # Size and shape
     - sm, md, lrg, smaller, larger, plump, fat, skinny, slim, narrow, deep, center, centre, loose
@@ -85,6 +85,7 @@ keywords:
     - crunchy, smooth, chunky, runny, hot, warm, lukewarm, tepid, cold, cool, ice cold, boiling
     - room temperature, room temp, temperature, leftover, stale, day old, old, young, mature, new
     - solid, instant, quick, ready, made, pre, cooking, baking, frying, eating, table, wet
+    - ready to use, ready to eat, ready to spread, ready to roll, ready to bake, ready to cook
     # Preparation
     - cut, ground, torn, beaten, broken, split, spun, burnt, dice, julienne, chiffonade, lengthwise
     - crosswise, lengthways, boneless, skinless, seedless, bone in, on the bone, off the bone
@@ -99,6 +100,7 @@ keywords:
     - kosher, halal, premium, fancy, grade, classic, original, style of, all purpose, multipurpose
     - favorite, favourite, choice, kind, type, variety, optional, seasonal, edible, virgin, common
     - fair trade, fairtrade, deli, easy, super, nice, similar, available, possible, necessary
+    - sushi grade, sashimi grade
     - low salt, reduced salt, no salt, no salt added, low sugar, reduced sugar, no added sugar
     - no sugar added, oil packed, water packed, salt packed, oil cured, salt cured, gourmet, creamy
     - fluffy, fruity, flavorful, flavorless, flavourless, neutral tasting, live, active, country
@@ -130,6 +132,7 @@ keywords:
     - jelly roll pan, swiss roll tin, sandwich bag, sandwich tin, wine glass, cocktail shaker
     - soup pot, soup bowl, soup spoon, salad spinner, tortilla press, potato masher, rice cooker
     - vegetable peeler, potato peeler, spice grinder, coffee grinder, coffee filter, garlic press
+    - seeds and ribs, ribs and seeds, stems and ribs, ribs and stems, center ribs, dark roast
     - toast it, toast them, toast these, toast first
 
 cutOwnerTags: [meat, fish, shellfish]

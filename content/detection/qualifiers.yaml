@@ -2,7 +2,7 @@
 # says otherwise. `cancelsTags` are removed, `weakensTags` become brand-dependent, and
 # `addsTags` are added.
 qualifiers:
-  - terms: vegan, vegan friendly, plant based, plant
+  - terms: vegan, vegan friendly, plant based
     cancelsTags: [meat, fish, shellfish, dairy, eggs, honey]
   - terms: vegetarian, vegetarian friendly, meatless, meat free
     cancelsTags: [meat, fish, shellfish]
@@ -12,8 +12,11 @@ qualifiers:
     cancelsTags: [fish]
   - terms: shellfish free
     cancelsTags: [shellfish]
-  - terms: dairy free, dairyfree, non dairy, nondairy, milk free
+  - terms: dairy free, dairyfree, milk free
     cancelsTags: [dairy]
+  # A product labelled "non-dairy" may have casein.
+  - terms: non dairy, nondairy
+    weakensTags: [dairy]
   - terms: egg free, eggless
     cancelsTags: [eggs]
   - terms: gluten free, glutenfree, gf, grain free

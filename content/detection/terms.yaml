@@ -2,13 +2,16 @@
 specialTerms:
   # Matches only as the food table spells it: "crisps" but not "crisp", "rosé" but not "rose".
   exact:
-    - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, shells
+    - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, hops, pulses, grains, steamers, brains
+    - tarts
 
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:
     - mince, chops, ribs, wings, thighs, breast, loin, tenderloin, roast, bones, kidneys, tongue
-    - sole, dab, skate, ray, char, drum, wholemeal, whole wheat, wholewheat, romano, swiss, shells
-    - speck, gluten, dairy
+    - sole, dab, skate, ray, char, drum, wholemeal, wholegrain, romano, swiss
+    - speck, gluten, dairy, goat, sheep, ewe, buffalo, horse, hen, calf, ox, bittersweet, semisweet
+    - grains, truffle, curry, soup, stew, pie, tarts, sandwich, pizza, pudding, mousse, hops
+    - chub, flank, fries, carcass
 
   # After another food, it may be made of that food, so its tags are only possible: "acorn flour".
   derived:
@@ -18,6 +21,7 @@ specialTerms:
   vague:
     - sauce, oil, extract, essence, flavoring, flavouring, dressing, dip, stock, broth, gravy, glaze
     - marinade, syrup, juice, starch, chips, crisps, candy, sweets, cereal, flour, jelly, noodles
+    - salad, soup, stew, curry, grains, relish, soda, pudding, mousse
 
   # "A or B C" never abbreviates it: "butter or coconut oil" does not offer butter oil.
   unelided:

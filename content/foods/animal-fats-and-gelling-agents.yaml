@@ -34,7 +34,8 @@
     - jello, jell-o, flavored gelatin, strawberry gelatin, strawberry jello, strawberry jell-o, lime
       gelatin, lime jello, lime jell-o, lemon gelatin, lemon jello, lemon jell-o, orange gelatin,
       orange jello, orange jell-o, raspberry gelatin, raspberry jello, raspberry jell-o, cherry
-      gelatin, cherry jello, cherry jell-o, jelly cubes, jelly crystals
+      gelatin, cherry jello, cherry jell-o, jelly cubes, jelly crystals, gelatin mix, jello mix,
+      jell-o mix
     - aspic
     - animal rennet, calf rennet
     - pepsin
@@ -54,3 +55,12 @@
     - carrageenan, kappa carrageenan
     - vegan gelatin, vege-gel, vegetarian gelatin
     - vegetable rennet, microbial rennet, vegetarian rennet
+- tags: [meat]
+  foods:
+    - animal fat, poultry fat, turkey fat, mutton fat, veal fat, ham fat
+    - shellac, confectioner's glaze
+    - crickets, cricket flour, cricket powder
+    - grasshoppers, chapulines, locusts
+    - mealworms
+    - silkworms
+    - escamoles

@@ -1,10 +1,15 @@
 - gramsPerCup: 255
   isLiquid: true
   foods:
-    - terms: soy sauce, soya sauce, light soy sauce, light soy, low-sodium soy sauce, reduced-sodium soy sauce, thin soy sauce, shoyu, usukuchi, koikuchi, ganjang, soup soy sauce, white soy sauce, toyo
+    - terms:
+        soy sauce, soya sauce, light soy sauce, light soy, low-sodium soy sauce, reduced-sodium soy
+        sauce, thin soy sauce, shoyu, usukuchi, koikuchi, ganjang, soup soy sauce, white soy sauce,
+        toyo
       tags: [soy, gluten]
       genericTerms: [soy]
-    - terms: dark soy sauce, dark soy, dark soya sauce, black soy sauce, mushroom soy sauce, thick soy sauce
+    - terms:
+        dark soy sauce, dark soy, dark soya sauce, black soy sauce, mushroom soy sauce, thick soy
+        sauce
       tags: [soy, gluten]
       genericTerms: [soy sauce, soy]
     - terms: kecap manis, ketjap manis, sweet soy sauce
@@ -18,13 +23,14 @@
       possibleTags: [gluten]
     - terms: gluten-free tamari, gluten-free soy sauce, wheat-free tamari
       tags: [soy]
-    - terms: liquid aminos, bragg liquid aminos, soy aminos
+    - terms: liquid aminos, bragg liquid aminos, soy aminos, braggs
       tags: [soy]
     - coconut aminos, coconut amino sauce, coconut liquid aminos
     - terms: maggi seasoning, maggi sauce, golden mountain sauce, seasoning sauce
       tags: [gluten]
       possibleTags: [soy]
-    - terms: fish sauce, thai fish sauce, nam pla, nuoc mam, patis, anchovy sauce, colatura, garum, aekjeot
+    - terms: fish sauce, thai fish sauce, nam pla, nuoc mam, patis, anchovy sauce, colatura, garum,
+        aekjeot
       tags: [fish]
       gramsPerCup: 288
     - terms: vegan fish sauce, vegetarian fish sauce
@@ -41,7 +47,9 @@
       tags: [soy, gluten]
       possibleTags: [alcohol, sesame, honey]
       gramsPerCup: 288
-    - terms: stir-fry sauce, dumpling sauce, gyoza sauce, eel sauce, unagi sauce, bulgogi sauce, korean bbq sauce, yakiniku sauce, general tso sauce, szechuan sauce, kung pao sauce
+    - terms:
+        stir-fry sauce, dumpling sauce, gyoza sauce, eel sauce, unagi sauce, bulgogi sauce, korean
+        bbq sauce, yakiniku sauce, general tso sauce, szechuan sauce, kung pao sauce
       tags: [soy, gluten]
       possibleTags: [alcohol, sesame, shellfish, fish, peanuts]
 - gramsPerCup: 275
@@ -49,31 +57,40 @@
     - terms: oyster sauce, oyster-flavored sauce, abalone sauce
       tags: [shellfish]
       possibleTags: [gluten, soy]
-    - terms: vegetarian oyster sauce, vegan oyster sauce, mushroom oyster sauce, mushroom stir-fry sauce, vegetarian stir-fry sauce
+    - terms:
+        vegetarian oyster sauce, vegan oyster sauce, mushroom oyster sauce, mushroom stir-fry sauce,
+        vegetarian stir-fry sauce
       tags: [soy]
       possibleTags: [gluten]
     - terms: hoisin sauce, hoisin, peking sauce
       tags: [soy]
-      possibleTags: [gluten, sesame]
+      possibleTags: [gluten, sesame, peanuts]
     - terms: char siu sauce, chinese barbecue sauce
       tags: [soy]
       possibleTags: [gluten, honey, sesame, alcohol, shellfish]
-    - terms: miso, miso paste, white miso, white miso paste, yellow miso, yellow miso paste, red miso, red miso paste, shiro miso, aka miso, awase miso, sweet miso, brown rice miso, hatcho miso
+    - terms:
+        miso, miso paste, white miso, white miso paste, yellow miso, yellow miso paste, red miso, red
+        miso paste, shiro miso, aka miso, awase miso, sweet miso, brown rice miso, hatcho miso
       tags: [soy]
       possibleTags: [gluten]
     - terms: barley miso, mugi miso
       tags: [soy, gluten]
     - chickpea miso, chickpea miso paste, soy-free miso
-    - terms: doenjang, soybean paste, fermented soybean paste, yellow bean sauce, yellow bean paste, taucheo, ground bean sauce, bean paste
+    - terms: doenjang, soybean paste, fermented soybean paste, yellow bean sauce, yellow bean paste,
+        taucheo, ground bean sauce, bean paste
       tags: [soy]
       possibleTags: [gluten]
-    - terms: gochujang, gochujang paste, gochujang sauce, korean chili paste, korean chilli paste, korean red pepper paste, korean hot pepper paste, kochujang
+    - terms:
+        gochujang, gochujang paste, gochujang sauce, korean chili paste, korean chilli paste, korean
+        red pepper paste, korean hot pepper paste, kochujang, gochuchang, gojuchang
       tags: [soy]
       possibleTags: [gluten, alcohol]
     - terms: ssamjang
       tags: [soy, sesame]
       possibleTags: [gluten, alcohol]
-    - terms: doubanjiang, toban djan, chili bean paste, chilli bean paste, chili bean sauce, spicy bean paste, broad bean paste
+    - terms:
+        doubanjiang, toban djan, chili bean paste, chilli bean paste, chili bean sauce, spicy bean
+        paste, broad bean paste
       tags: [gluten]
       possibleTags: [soy]
     - terms: black bean sauce, black bean garlic sauce, black bean paste
@@ -91,19 +108,24 @@
       possibleTags: [soy, gluten, fish, shellfish, meat]
     - terms: plum sauce, duck sauce, sweet and sour sauce, orange sauce
       possibleTags: [soy, gluten]
-    - terms: sweet chili sauce, sweet chilli sauce, thai sweet chili sauce, sweet thai chili sauce, sweet chile sauce
+    - terms:
+        sweet chili sauce, sweet chilli sauce, thai sweet chili sauce, sweet thai chili sauce, sweet
+        chile sauce
       possibleTags: [fish]
     - sriracha, sriracha sauce, sriracha hot sauce
-    - sambal oelek, sambal ulek, chili garlic sauce, chilli garlic sauce, chile garlic sauce, garlic chili sauce, chili garlic paste
+    - sambal oelek, sambal ulek, chili garlic sauce, chilli garlic sauce, chile garlic sauce, garlic
+      chili sauce, chili garlic paste
     - terms: sambal, chili paste, chilli paste, chile paste, red chili paste
       possibleTags: [shellfish, fish, soy]
     - terms: nam prik pao, thai chili paste, thai chili jam, sambal belacan, sambal terasi
       tags: [shellfish]
       possibleTags: [fish, soy]
-    - terms: chili crisp, chilli crisp, chile crisp, chili crunch, crispy chili oil, crispy chilli oil, lao gan ma
+    - terms:
+        chili crisp, chilli crisp, chile crisp, chili crunch, crispy chili oil, crispy chilli oil,
+        lao gan ma
       possibleTags: [soy, sesame, peanuts]
       gramsPerCup: 220
-    - terms: peanut sauce, satay sauce, thai peanut sauce, peanut dressing, peanut dipping sauce
+    - terms: peanut sauce, satay sauce, thai peanut sauce, peanut dressing, peanut dipping sauce, satay
       tags: [peanuts]
       possibleTags: [soy, gluten, fish, shellfish, sesame]
     - terms: pad thai sauce, pad thai paste
@@ -135,7 +157,10 @@
       possibleTags: [shellfish, fish, peanuts]
     - terms: laksa paste, tom yum paste, rendang paste, rempah, nasi goreng paste
       possibleTags: [shellfish, fish, nuts, soy]
-    - terms: indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste, madras curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry paste, biryani paste
+    - terms:
+        indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste, madras
+        curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry paste,
+        biryani paste
       possibleTags: [nuts, dairy, gluten]
 - foods:
     - terms: japanese curry roux, curry roux, golden curry, curry cubes

@@ -4,17 +4,20 @@
   foods:
     - ground beef, minced beef, beef mince, steak mince, minced steak, ground chuck, ground sirloin,
       ground round, ground beef chuck, hamburger meat, hamburger, lean mince
-    - terms: ground meat, minced meat, keema, kheema, meatloaf mix, meatloaf blend
+    - terms: ground meat, minced meat, keema, kheema, meatloaf mix, meatloaf blend, mince
       genericTerms: [meat]
-    - terms: beef, wagyu, wagyu beef, angus beef, beef strips, stir-fry beef, shaved beef, shaved steak
+    - terms:
+        beef, wagyu, wagyu beef, angus beef, beef strips, stir-fry beef, shaved beef, shaved steak,
+        beef loin, beef knuckle, beef tips, beef cubes, ox, braciole
       genericTerms: [meat]
     - beef chuck, chuck, chuck roast, beef chuck roast, chuck steak, pot roast, stew meat, stewing
       meat, beef stew meat, stew beef, stewing beef, stewing steak, braising steak, braising beef,
-      gravy beef, beef shoulder, blade steak, blade roast, feather blade
+      gravy beef, beef shoulder, blade steak, blade roast, feather blade, chuck eye, chuck tender,
+      cross-rib roast, arm roast, clod, beef clod, casserole steak, goulash meat
     - beef shank, beef shin, shin of beef
     - beef cheek, ox cheek
     - oxtail
-    - brisket, beef brisket
+    - brisket, beef brisket, brisket point, brisket flat
     - terms: short rib, beef short rib, beef rib, beef back rib, flanken, galbi, kalbi
       genericTerms: [beef, meat, rib]
       pieceGrams: 170
@@ -38,7 +41,7 @@
     - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin
     - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
       eye fillet, tournedos
-    - terms: flank steak, beef flank, beef flank steak, bavette steak, bavette, london broil
+    - terms: flank steak, beef flank, beef flank steak, bavette steak, london broil, flank
       pieceGrams: 680
     - terms: skirt steak, arrachera, carne asada
       pieceGrams: 680
@@ -54,7 +57,8 @@
 - tags: [meat]
   genericTerms: [meat]
   foods:
-    - terms: veal, veal cutlet, veal escalope, veal scallopini, veal scallop, veal chop
+    - terms: veal, veal cutlet, veal escalope, veal scallopini, veal scallop, veal chop, calf, veal
+        scaloppine, veal scaloppini, scaloppine, breast of veal, shoulder of veal, shin of veal
       pieceGrams: 115
       genericTerms: [meat, cutlet]
     - veal shank, osso buco
@@ -75,7 +79,9 @@
       possibleTags: [gluten, eggs, dairy]
     - terms: gyro meat, doner meat, doner kebab
       possibleTags: [gluten, eggs, dairy]
-    - terms: meat, red meat
+    - terms:
+        meat, red meat, chops, roast, loin, tenderloin, animal protein, meat extract, white meat,
+        dark meat
       genericTerms: []
       gramsPerCup: 225
     - corned beef, salt beef, bully beef
@@ -84,3 +90,6 @@
     - cecina, carne seca
     - terms: beef jerky, jerky
       possibleTags: [soy, gluten]
+- possibleTags: [meat, gluten]
+  foods:
+    - bavette

@@ -5,8 +5,14 @@
   pieceGrams: 355
   unitGrams: { bottle: 355, can: 355 }
   foods:
-    - beer, lager, lager beer, light beer, pilsner, ale, pale ale, ipa, india pale ale, amber ale, brown ale, blonde ale, belgian ale, wheat beer, hefeweizen, witbier, saison, bock, kölsch, mexican beer, budweiser, heineken, barley wine, malt liquor, shandy
-    - terms: stout, stout beer, guinness, guinness stout, guinness beer, irish stout, porter, dark beer, dark ale, oatmeal stout, chocolate stout
+    - beer, lager, lager beer, light beer, pilsner, ale, pale ale, ipa, india pale ale, amber ale,
+      brown ale, blonde ale, belgian ale, wheat beer, hefeweizen, witbier, saison, bock, kölsch,
+      mexican beer, budweiser, heineken, barley wine, malt liquor, shandy, porter beer, pils,
+      dunkel, doppelbock, tripel, dubbel, lambic, gueuze, kriek, märzen, weissbier, radler, bitter
+      ale, corona beer
+    - terms:
+        stout, stout beer, guinness, guinness stout, guinness beer, irish stout, porter, dark beer,
+        dark ale, oatmeal stout, chocolate stout
       possibleTags: [dairy]
     - terms: milk stout
       tags: [alcohol, gluten, dairy]

@@ -4,18 +4,27 @@
   gramsPerCup: 40
   unitGrams: { slice: 30, loaf: 570 }
   foods:
-    - bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale bread, toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer, pain de mie, potato bread, raisin bread
-    - terms: whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread, wholegrain bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel bread
+    - bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale bread,
+      toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer, pain de
+      mie, potato bread, raisin bread
+    - terms:
+        whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread, wholegrain
+        bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel bread
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
-    - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule
+    - terms:
+        sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country bread,
+        country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule
       possibleTags: []
     - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
       possibleTags: []
-    - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard, crostini, bruschetta
+    - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard,
+        crostini, bruschetta
       possibleTags: []
       pieceGrams: 280
       unitGrams: { slice: 15, loaf: 400 }
-    - terms: ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread, cuban bread, fougasse
+    - terms:
+        ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread, cuban
+        bread, fougasse
       possibleTags: [dairy, meat]
     - terms: brioche, brioche bread, brioche loaf
       tags: [gluten, dairy, eggs]
@@ -37,24 +46,31 @@
 - tags: [gluten]
   genericTerms: [bread]
   foods:
-    - terms: burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel buns, burger rolls, hamburger rolls, baps
-      possibleTags: [dairy, eggs, sesame]
+    - terms:
+        burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel buns,
+        burger rolls, hamburger rolls, baps
+      possibleTags: [dairy, eggs, sesame, soy]
       genericTerms: [buns]
     - terms: plain vegan buns
       possibleTags: [soy, sesame]
       genericTerms: [buns]
     - terms: hot dog buns, hotdog buns, hot dog rolls
-      possibleTags: [dairy, eggs, sesame]
+      possibleTags: [dairy, eggs, sesame, soy]
       genericTerms: [buns]
-    - terms: brioche buns, brioche burger buns, brioche hamburger buns, brioche rolls, hawaiian rolls, hawaiian sweet rolls, parker house rolls
+    - terms:
+        brioche buns, brioche burger buns, brioche hamburger buns, brioche rolls, hawaiian rolls,
+        hawaiian sweet rolls, parker house rolls
       tags: [gluten, dairy, eggs]
       possibleTags: [soy, sesame]
       genericTerms: [buns, rolls]
     - terms: sesame buns, sesame seed buns, sesame bagels, everything bagels, simit
       tags: [gluten, sesame]
       possibleTags: [dairy, eggs]
-    - terms: bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies, sub rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls, bolillo, bolillo rolls, telera, pav, pandesal
-      possibleTags: [dairy, eggs]
+    - terms:
+        bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies, sub
+        rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls,
+        bolillo, bolillo rolls, telera, pav, pandesal
+      possibleTags: [dairy, eggs, soy, sesame]
       genericTerms: [rolls, bread]
     - terms: bagels, bialy
       possibleTags: [eggs, sesame]
@@ -68,24 +84,32 @@
       possibleTags: [dairy, sesame]
     - terms: roti, chapati, chapatti, phulka, paratha, parotta, puri, poori, bhatura, thepla
       possibleTags: [dairy]
-    - pita, pita bread, pitta, pitta bread, pita pockets, arabic bread, lebanese bread
-    - terms: flour tortillas, wheat tortillas, whole wheat tortillas, tortilla wraps, wraps, burrito tortillas, burrito wraps, spinach tortillas, sandwich wraps
-      possibleTags: [meat]
+    - terms: pita, pita bread, pitta, pitta bread, pita pockets, arabic bread, lebanese bread
+      possibleTags: [sesame]
+    - terms: flour tortillas, wheat tortillas, whole wheat tortillas, tortilla wraps, wraps, burrito
+        tortillas, burrito wraps, spinach tortillas, sandwich wraps, wholemeal tortillas, wholemeal
+        wraps
+      possibleTags: [meat, soy]
       genericTerms: [tortillas]
       pieceGrams: 45
 - tags: [gluten]
   genericTerms: [crumbs, breadcrumbs, bread crumbs]
   foods:
-    - terms: breadcrumbs, bread crumbs, dry breadcrumbs, dried breadcrumbs, dry bread crumbs, plain breadcrumbs, plain bread crumbs, whole wheat breadcrumbs, whole wheat bread crumbs, golden breadcrumbs, pangrattato, rusk
+    - terms: breadcrumbs, bread crumbs, dry breadcrumbs, dried breadcrumbs, dry bread crumbs, plain
+        breadcrumbs, plain bread crumbs, whole wheat breadcrumbs, whole wheat bread crumbs, golden
+        breadcrumbs, pangrattato, rusk, pretzel crumbs
       gramsPerCup: 108
-    - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white breadcrumbs, sourdough breadcrumbs
+      possibleTags: [dairy, eggs, soy, sesame]
+    - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white
+        breadcrumbs, sourdough breadcrumbs
       gramsPerCup: 50
-    - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs, italian-style breadcrumbs, italian-style bread crumbs
+    - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs,
+        italian-style breadcrumbs, italian-style bread crumbs
       possibleTags: [dairy, soy, sesame]
       gramsPerCup: 112
     - terms: panko, panko breadcrumbs, panko bread crumbs, panko crumbs, japanese breadcrumbs
       gramsPerCup: 55
-    - terms: matzo meal, matzah meal, matzo cake meal, cracker meal
+    - terms: matzo meal, matzah meal, matzo cake meal, cracker meal, matzoh meal
       gramsPerCup: 120
 - tags: [gluten]
   foods:

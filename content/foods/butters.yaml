@@ -14,7 +14,7 @@
     - terms:
         margarine, oleo, oleomargarine, stork, blue bonnet, country crock, smart balance, buttery
         spread, baking spread, sunflower spread, olive oil spread, vegetable oil spread, butter
-        substitute
+        substitute, margarine spread, i can't believe it's not butter
       tags: []
       possibleTags: [dairy, soy]
 

@@ -1,23 +1,31 @@
 - tags: [dairy]
   possibleTags: [soy]
   foods:
-    - terms: caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup, caramel ice cream topping, butterscotch sauce, toffee sauce
+    - terms:
+        caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup,
+        caramel ice cream topping, butterscotch sauce, toffee sauce
       gramsPerCup: 320
     - terms: dulce de leche, cajeta, arequipe, manjar
       possibleTags: []
       gramsPerCup: 304
       unitGrams: { can: 380 }
-    - soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk duds, tootsie rolls, fudge, butterscotch
+    - soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk duds,
+      tootsie rolls, fudge, butterscotch
     - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee
       possibleTags: [soy, nuts]
       gramsPerCup: 160
     - terms: butterscotch chips, butterscotch morsels, caramel chips, cinnamon chips
       gramsPerCup: 170
-    - terms: m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses, chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints, chocolate truffles
+    - terms:
+        m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses,
+        chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints,
+        chocolate truffles
       tags: [dairy, soy]
       possibleTags: [peanuts, nuts]
       gramsPerCup: 200
-    - terms: peanut butter cups, reese's, reese's cups, reese's peanut butter cups, reese's pieces, peanut m&m's, butterfinger, baby ruth
+    - terms:
+        peanut butter cups, reese's, reese's cups, reese's peanut butter cups, reese's pieces, peanut
+        m&m's, butterfinger, baby ruth
       tags: [dairy, peanuts, soy]
       possibleTags: []
     - terms: peanut butter chips, peanut butter morsels
@@ -49,6 +57,7 @@
       gramsPerCup: 50
       pieceGrams: 7
       unitGrams: { bag: 283, package: 283 }
+      possibleTags: [eggs]
     - terms: vegan marshmallows, vegetarian marshmallows, dandies
       possibleTags: [soy]
       gramsPerCup: 50
@@ -63,16 +72,18 @@
     - terms: candy corn
       tags: [meat]
       possibleTags: [honey, sesame, eggs, soy]
-    - terms: sprinkles, rainbow sprinkles, chocolate sprinkles, jimmies, nonpareils, hundreds and thousands, sugar strands, sugar pearls, dragées, funfetti, chocolate vermicelli
+    - terms: sprinkles, rainbow sprinkles, chocolate sprinkles, jimmies, nonpareils, hundreds and
+        thousands, sugar strands, sugar pearls, dragées, funfetti, chocolate vermicelli
       possibleTags: [meat, soy, gluten, dairy]
       gramsPerCup: 180
-    - terms: candy, candy bar, candy pieces, smarties
+    - terms: candy, candy bar, candy pieces, smarties, sweets
       possibleTags: [dairy, soy, nuts, peanuts, gluten, meat, eggs]
     - terms: candy eyes, candy eyeballs, edible eyes, sugar flowers
       possibleTags: [eggs, meat]
     - terms: jelly beans, gumdrops, gum drops, skittles, starburst, fruit snacks, conversation hearts
       possibleTags: [meat]
-    - candy canes, peppermint candies, peppermint sticks, starlight mints, hard candy, boiled sweets, lollipops, jolly ranchers, red hots, cotton candy, candy floss, lemon drops
+    - candy canes, peppermint candies, peppermint sticks, starlight mints, hard candy, boiled
+      sweets, lollipops, jolly ranchers, red hots, cotton candy, candy floss, lemon drops
     - terms: licorice candy, black licorice, red licorice, twizzlers, liquorice allsorts
       tags: [gluten]
       possibleTags: [meat, soy]

@@ -45,16 +45,36 @@
   gramsPerCup: 140
   unitGrams: { slice: 14 }
   foods:
-    - prosciutto, prosciutto crudo, prosciutto di parma, parma ham
+    - prosciutto, prosciutto crudo, prosciutto di parma, parma ham, proscuitto
     - serrano ham, jamón, jamón serrano, jamón ibérico, iberico ham
     - bayonne ham
-    - speck ham, smoked speck
+    - speck ham, smoked speck, speck
     - coppa, capicola, capocollo, gabagool
     - culatello
     - lomo
     - lonza
     - bresaola
     - basturma, pastirma
+    - san daniele
+    - westphalian ham
+    - schinken
+    - york ham
+    - jinhua ham
+    - smithfield ham
+    - presunto
+    - pršut
+    - paleta ibérica
+    - lacón
+    - bündnerfleisch, viande des grisons
+    - pancetta affumicata
+    - fenalår
+    - salo
+    - leberkäse, fleischkäse
+    - olive loaf
+    - chả lụa
+    - pork floss, rousong
+    - potted meat
+    - cotto salami
 
 - tags: [meat]
   genericTerms: [meat]
@@ -89,6 +109,18 @@
     - cervelat
     - kabanos, cabanossi
     - sucuk, sujuk
+    - rosette de lyon
+    - saucisson à l'ail
+    - ventricina
+    - spianata
+    - salame milano, milano salami
+    - felino
+    - ciauscolo
+    - strolghino
+    - chorizo ibérico
+    - lukanka
+    - lebanon bologna
+    - slim jim, meat stick
 
 - tags: [meat]
   possibleTags: [gluten]
@@ -125,6 +157,45 @@
       possibleTags: [gluten, dairy, eggs]
     - terms: boudin blanc
       possibleTags: [gluten, dairy, eggs]
+    - botifarra
+    - morteau, morteau sausage
+    - montbéliard sausage
+    - strasbourg sausage
+    - diot
+    - figatellu
+    - zampone
+    - salsiccia fresca
+    - soujouk
+    - makanek
+    - mici, mititei
+    - ćevapi, cevapcici
+    - kransky
+    - debrecener
+    - thüringer
+    - nürnberger
+    - currywurst
+    - rostbratwurst
+    - jagdwurst
+    - teewurst
+    - blutwurst
+    - leberwurst
+    - bierwurst
+    - wurst
+    - falukorv
+    - medisterpølse
+    - grillwurst
+    - rookworst
+    - alheira
+    - farinheira
+    - sai ua
+    - naem
+    - sundae sausage
+    - saucisse
+    - salchicha
+    - droëwors
+    - kulen
+    - csabai
+    - frikandel
 
 - tags: [meat]
   genericTerms: [sausage, meat]

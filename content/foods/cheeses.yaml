@@ -7,7 +7,9 @@
         vegetarian cheese, cheese blend, mexican cheese, mexican cheese blend, mexican blend cheese,
         italian cheese, italian cheese blend, italian blend cheese, pizza cheese, pizza cheese
         blend, pizza blend cheese, taco cheese, taco cheese blend, taco blend cheese, mexican blend,
-        three-cheese blend, four-cheese blend, queso, fromage, formaggio
+        three-cheese blend, four-cheese blend, queso, fromage, formaggio, cheeese, käse, kaas,
+        queijo, sheep cheese, sheep's milk cheese, ewe's milk cheese, cow's milk cheese, fresh
+        cheese, white cheese, raw milk cheese, cheese crumbles
       genericTerms: []
     - cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mild cheddar
       cheese, mature cheddar, mature cheddar cheese, white cheddar, white cheddar cheese,
@@ -16,7 +18,7 @@
     - vegetarian cheddar
     - terms: vegetarian blue cheese
       gramsPerCup: 135
-    - terms: swiss cheese, baby swiss
+    - terms: swiss cheese, baby swiss, swiss
       genericTerms: [cheese, swiss]
 
 - tags: [dairy]
@@ -55,7 +57,8 @@
   unitGrams: { slice: 21, block: 227 }
   foods:
     - monterey jack, monterey jack cheese, monterrey jack, monterrey jack cheese, jack cheese
-    - pepper jack, pepper jack cheese, pepperjack, pepperjack cheese
+    - pepper jack, pepper jack cheese, pepperjack, pepperjack cheese, jalapeño jack, jalapeño jack
+      cheese
     - muenster, muenster cheese, munster, munster cheese
     - havarti, havarti cheese
     - gouda, gouda cheese, smoked gouda, smoked gouda cheese
@@ -94,6 +97,68 @@
     - teleme, teleme cheese
     - toma, toma cheese
     - bergkäse, bergkäse cheese
+    - caciotta
+    - raschera
+    - bra cheese
+    - casera
+    - puzzone
+    - branzi
+    - spressa
+    - formai de mut
+    - ubriaco
+    - vezzena
+    - bagòss
+    - saint-albray
+    - babybel
+    - mimolette vieille
+    - bethmale
+    - tome des bauges
+    - trappist cheese
+    - chimay cheese
+    - passendale
+    - maredsous
+    - boerenkaas
+    - old amsterdam
+    - prima donna cheese
+    - grevé
+    - svecia
+    - hushållsost
+    - norvegia
+    - ridder
+    - turunmaa
+    - oltermanni
+    - fynbo
+    - elbo
+    - molbo
+    - tybo
+    - appenzell
+    - l'etivaz
+    - schabziger
+    - allgäuer
+    - räucherkäse
+    - oscypek
+    - korbáčik
+    - parenica
+    - cașcaval
+    - ibores
+    - torta del casar
+    - queso de bola
+    - serra da estrela
+    - azeitão
+    - ladotyri
+    - metsovone
+    - rumi cheese
+    - mahon curado
+    - gubbeen
+    - durrus
+    - ogleshield
+    - derby cheese
+    - gloucester cheese
+    - leicester cheese
+    - isle of mull
+    - huntsman cheese
+    - pinconning
+    - kalari
 
 - tags: [dairy]
   possibleTags: [meat]
@@ -109,7 +174,7 @@
     - tête de moine, tête de moine cheese
     - vacherin fribourgeois, vacherin fribourgeois cheese
     - montasio, montasio cheese
-    - terms: jarlsberg, jarlsberg cheese
+    - terms: jarlsberg, jarlsberg cheese, jarlsburg
       possibleTags: []
     - terms: maasdam, maasdam cheese, leerdammer, leerdammer cheese
       possibleTags: []
@@ -131,7 +196,8 @@
   genericTerms: [cheese]
   gramsPerCup: 100
   foods:
-    - parmesan, parmesan cheese, parm, parm cheese, parmesan-style cheese, italian hard cheese
+    - parmesan, parmesan cheese, parm, parm cheese, parmesan-style cheese, italian hard cheese,
+      parmesean, parmigiana cheese, parmasan
     - terms:
         parmigiano-reggiano, parmigiano-reggiano cheese, parmigiano, parmigiano cheese, reggiano,
         reggiano cheese, parmesan reggiano, parmesan reggiano cheese
@@ -143,7 +209,7 @@
       possibleTags: []
       genericTerms: [cheese, parmesan]
     - pecorino, pecorino cheese, romano cheese, pecorino toscano, pecorino toscano cheese, pecorino
-      sardo, pecorino sardo cheese, locatelli, locatelli cheese
+      sardo, pecorino sardo cheese, locatelli, locatelli cheese, romano, fior di sardegna
     - terms: pecorino romano, pecorino romano cheese
       tags: [dairy, meat]
       possibleTags: []
@@ -163,7 +229,7 @@
     - terms: bellavitano, bellavitano cheese
       possibleTags: []
     - manchego, manchego cheese, queso manchego
-    - piave, piave cheese
+    - piave, piave cheese, piave vecchio
     - sbrinz, sbrinz cheese
     - fiore sardo, fiore sardo cheese
     - idiazábal, idiazábal cheese
@@ -228,7 +294,8 @@
   gramsPerCup: 150
   unitGrams: { block: 200 }
   foods:
-    - feta, feta cheese, greek feta, greek feta cheese, sheep's milk feta, sheep's milk feta cheese
+    - feta, feta cheese, greek feta, greek feta cheese, sheep's milk feta, sheep's milk feta cheese,
+      fetta, fetta cheese, feta crumbles, feta cheese crumbles
     - sirene, sirene cheese
     - beyaz peynir, beyaz peynir cheese
     - telemea, telemea cheese
@@ -244,7 +311,7 @@
   genericTerms: [cheese]
   gramsPerCup: 135
   foods:
-    - blue cheese, bleu cheese
+    - blue cheese, bleu cheese, blue cheese crumbles
     - stilton, stilton cheese
     - danish blue, danish blue cheese, danablu, danablu cheese
     - dolcelatte, dolcelatte cheese
@@ -265,13 +332,31 @@
       tags: [dairy, meat]
     - terms: roquefort, roquefort cheese
       tags: [dairy, meat]
+    - bleu de gex
+    - bleu des causses
+    - bleu du vercors
+    - fourme de montbrison
+    - bavaria blu
+    - castello
+    - montagnolo
+    - gamonéu
+    - picón
+    - dorset blue vinney
+    - lanark blue
+    - beenleigh blue
+    - dovedale
+    - bayley hazen
+    - rogue river blue
+    - roaring forties blue
+    - aura cheese
+    - ädelost
 
 - tags: [dairy]
   genericTerms: [cheese]
   gramsPerCup: 144
   foods:
-    - brie, brie cheese
-    - camembert, camembert cheese
+    - brie, brie cheese, brie de meaux, brie de melun
+    - camembert, camembert cheese, camembert de normandie
     - brillat-savarin, brillat-savarin cheese
     - saint-andré, saint-andré cheese
     - chaource, chaource cheese
@@ -305,13 +390,36 @@
       possibleTags: [meat]
     - terms: saint-nectaire, saint-nectaire cheese
       possibleTags: [meat]
+    - caprice des dieux
+    - boursault
+    - pierre robert
+    - vignotte
+    - carré de l'est
+    - soumaintrain
+    - saint-florentin
+    - olivet
+    - rollot
+    - vieux-boulogne
+    - herve
+    - romadur
+    - brebirousse
+    - pérail
+    - gaperon
+    - pithiviers cheese
+    - la tur
+    - paglierina
+    - tomino
+    - quartirolo
+    - mt tam
+    - harbison
+    - waterloo cheese
 
 - tags: [dairy]
   genericTerms: [cheese]
   gramsPerCup: 140
   unitGrams: { log: 113 }
   foods:
-    - goat cheese, goat milk cheese, chèvre, chèvre cheese
+    - goat cheese, goat milk cheese, chèvre, chèvre cheese, goat cheese crumbles, goat curd
     - bûcheron, bûcheron cheese
     - crottin, crottin cheese
     - humboldt fog, humboldt fog cheese
@@ -323,6 +431,17 @@
     - picodon, picodon cheese
     - rocamadour, rocamadour cheese
     - banon, banon cheese
+    - pélardon
+    - cabécou
+    - charolais cheese
+    - mâconnais
+    - pouligny-saint-pierre
+    - rigotte
+    - chevrotin
+    - chavignol
+    - mothais
+    - brousse
+    - monte enebro
 
 - tags: [dairy]
   genericTerms: [cheese]
@@ -390,6 +509,40 @@
       gramsPerCup: 122
     - terms: queijo minas
       gramsPerCup: 122
+    - crowdie
+    - faisselle
+    - cervelle de canut
+    - squacquerone
+    - robiolino
+    - primo sale
+    - tuma
+    - mató
+    - queso de burgos
+    - burgos cheese
+    - xinomizithra
+    - katiki
+    - kopanisti
+    - shanklish
+    - jibneh
+    - lor cheese
+    - çökelek
+    - bundz
+    - hüttenkäse
+    - schichtkäse
+    - handkäse
+    - kochkäse
+    - gamalost
+    - pultost
+    - kesong puti
+    - chhurpi
+    - wagashi cheese
+    - ayib
+    - kiri
+    - saint-môret
+    - tartare cheese
+    - liptauer
+    - terms: obatzda
+      possibleTags: [gluten, alcohol]
 
 - tags: [dairy]
   genericTerms: [cheese]
@@ -397,7 +550,8 @@
   foods:
     - terms:
         american cheese, white american cheese, processed cheese, cheese slice, cheese singles, kraft
-        singles, velveeta, velveeta cheese, provel, dairylea, laughing cow
+        singles, velveeta, velveeta cheese, provel, dairylea, laughing cow, cheese product, cheese
+        food, processed cheese food
       unitGrams: { slice: 21 }
     - cheese curd
     - brunost, gjetost

@@ -1,6 +1,8 @@
 - genericTerms: [chile, chili, chilli, pepper]
   foods:
-    - terms: jalapeño, jalapeño pepper, jalapeño chile, jalapeño chili, jalapeño chilli, jalapeño chile pepper
+    - terms:
+        jalapeño, jalapeño pepper, jalapeño chile, jalapeño chili, jalapeño chilli, jalapeño chile
+        pepper, jalepeño
       pieceGrams: 14
       gramsPerCup: 90
     - terms: serrano, serrano pepper, serrano chile, serrano chili, serrano chile pepper
@@ -32,7 +34,9 @@
     - dried chile, dried chili, dried chilli, dried red chile, dried red chili, dried red chilli
     - kashmiri chile, kashmiri chili, kashmiri chilli
     - dried chipotle
-    - terms: chipotle in adobo, chipotle pepper in adobo, chipotle chile in adobo, chipotle in adobo sauce, chipotle pepper in adobo sauce, chipotle chile in adobo sauce, chipotle pepper, chipotle chile, chipotle
+    - terms: chipotle in adobo, chipotle pepper in adobo, chipotle chile in adobo, chipotle in adobo
+        sauce, chipotle pepper in adobo sauce, chipotle chile in adobo sauce, chipotle pepper,
+        chipotle chile, chipotle, chipotle en adobo, chipotle chile en adobo
       possibleTags: [gluten, soy]
       genericTerms: [chipotle, chile, pepper]
       gramsPerCup: 240
@@ -40,14 +44,17 @@
 
 - gramsPerCup: 100
   foods:
-    - red pepper flakes, crushed red pepper, crushed red pepper flakes, chili flakes, chilli flakes, chile flakes, red chili flakes, red chilli flakes, pepper flakes, crushed chillies
+    - red pepper flakes, crushed red pepper, crushed red pepper flakes, chili flakes, chilli flakes,
+      chile flakes, red chili flakes, red chilli flakes, pepper flakes, crushed chillies
     - cayenne, cayenne pepper, ground cayenne, cayenne powder, ground red pepper
     - chili powder, chile powder
     - chilli powder, red chili powder, red chilli powder, hot chilli powder
-    - kashmiri chili powder, kashmiri chilli powder, kashmiri chile powder, kashmiri red chili powder, deggi mirch
+    - kashmiri chili powder, kashmiri chilli powder, kashmiri chile powder, kashmiri red chili
+      powder, deggi mirch
     - ancho chile powder, ancho chili powder, ancho powder
     - chipotle powder, chipotle chile powder, chipotle chili powder, ground chipotle
-    - gochugaru, korean chili flakes, korean chilli flakes, korean red pepper flakes, korean chili powder
+    - gochugaru, korean chili flakes, korean chilli flakes, korean red pepper flakes, korean chili
+      powder
     - aleppo pepper, pul biber
     - urfa biber, urfa pepper
     - espelette pepper, piment d'espelette
@@ -61,4 +68,5 @@
   possibleTags: [gluten, soy]
   genericTerms: [chili, chilli]
   foods:
-    - chili con carne, chilli con carne, canned chili, leftover chili, leftover chilli, chili with beans
+    - chili con carne, chilli con carne, canned chili, leftover chili, leftover chilli, chili with
+      beans

@@ -3,28 +3,43 @@
   gramsPerCup: 170
   unitGrams: { bar: 100 }
   foods:
-    - dark chocolate, chocolate, semisweet chocolate, semi-sweet chocolate, bittersweet chocolate, plain chocolate, cooking chocolate, chocolate bar, dark chocolate bar, semisweet baking chocolate, semi-sweet baking chocolate, couverture, couverture chocolate, german chocolate, sweet chocolate, chocolate shavings, chocolate curls, compound chocolate
-    - terms: chocolate chips, semisweet chocolate chips, semi-sweet chocolate chips, dark chocolate chips, bittersweet chocolate chips, mini chocolate chips, chocolate chunks, dark chocolate chunks, chocolate morsels, semi-sweet morsels, choc chips, chocolate drops, chocolate callets
+    - dark chocolate, chocolate, semisweet chocolate, semi-sweet chocolate, bittersweet chocolate,
+      plain chocolate, cooking chocolate, chocolate bar, dark chocolate bar, semisweet baking
+      chocolate, semi-sweet baking chocolate, couverture, couverture chocolate, german chocolate,
+      sweet chocolate, chocolate shavings, chocolate curls, compound chocolate, bittersweet,
+      semisweet
+    - terms:
+        chocolate chips, semisweet chocolate chips, semi-sweet chocolate chips, dark chocolate chips,
+        bittersweet chocolate chips, mini chocolate chips, chocolate chunks, dark chocolate chunks,
+        chocolate morsels, semi-sweet morsels, choc chips, chocolate drops, chocolate callets
       genericTerms: [chocolate, chips]
       unitGrams: { bag: 340, package: 340 }
-    - unsweetened chocolate, baking chocolate, unsweetened baking chocolate, baker's chocolate, bitter chocolate, cocoa mass, cacao paste, chocolate liquor, cocoa liquor
+    - unsweetened chocolate, baking chocolate, unsweetened baking chocolate, baker's chocolate,
+      bitter chocolate, cocoa mass, cacao paste, chocolate liquor, cocoa liquor
     - terms: mexican chocolate, abuelita chocolate, ibarra chocolate
       possibleTags: [dairy, soy, nuts]
-    - terms: milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons, cadbury flake, ruby chocolate
+    - terms:
+        milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons,
+        cadbury flake, ruby chocolate
       tags: [dairy]
       possibleTags: [soy]
     - terms: milk chocolate chips, milk chocolate chunks, milk chocolate morsels
       tags: [dairy]
       possibleTags: [soy]
       genericTerms: [chocolate chips, chocolate, chips]
-    - terms: white chocolate, white chocolate bar, white baking chocolate, blond chocolate, caramelized white chocolate, milkybar
+    - terms:
+        white chocolate, white chocolate bar, white baking chocolate, blond chocolate, caramelized
+        white chocolate, milkybar
       tags: [dairy]
       possibleTags: [soy]
-    - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla chips, white morsels
+    - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla
+        chips, white morsels
       tags: [dairy]
       possibleTags: [soy]
       genericTerms: [white chocolate, chocolate chips, chocolate, chips]
-    - terms: candy melts, melting wafers, chocolate melting wafers, candy coating, almond bark, vanilla almond bark, white almond bark, confectionery coating, chocolate melts, candiquik
+    - terms:
+        candy melts, melting wafers, chocolate melting wafers, candy coating, almond bark, vanilla
+        almond bark, white almond bark, confectionery coating, chocolate melts, candiquik
       tags: [dairy]
       possibleTags: [soy, nuts]
     - terms: dairy-free dark chocolate, dairy-free chocolate, vegan chocolate, vegan dark chocolate
@@ -45,9 +60,12 @@
       possibleTags: [soy, nuts, gluten]
     - carob chips
 - foods:
-    - terms: cocoa powder, cocoa, unsweetened cocoa powder, unsweetened cocoa, natural cocoa powder, baking cocoa, cocoa solids
+    - terms: cocoa powder, cocoa, unsweetened cocoa powder, unsweetened cocoa, natural cocoa powder,
+        baking cocoa, cocoa solids
       gramsPerCup: 86
-    - terms: dutch-process cocoa, dutch-process cocoa powder, dutch-processed cocoa powder, dutch cocoa, dutch cocoa powder, dark cocoa powder, black cocoa, black cocoa powder, alkalized cocoa
+    - terms:
+        dutch-process cocoa, dutch-process cocoa powder, dutch-processed cocoa powder, dutch cocoa,
+        dutch cocoa powder, dark cocoa powder, black cocoa, black cocoa powder, alkalized cocoa
       genericTerms: [cocoa, cocoa powder]
       gramsPerCup: 86
     - terms: cacao powder, cacao, raw cacao

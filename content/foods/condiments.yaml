@@ -1,22 +1,34 @@
 - gramsPerCup: 225
   foods:
-    - terms: mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado oil mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream
+    - terms:
+        mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado oil
+        mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
+        mayonnaise, avocado mayo
       tags: [eggs]
+      possibleTags: [soy]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise
       tags: [eggs]
       possibleTags: [soy]
       genericTerms: [mayonnaise, mayo]
-    - terms: vegan mayonnaise, vegan mayo, egg-free mayonnaise, eggless mayonnaise, vegenaise, plant-based mayo
+    - terms:
+        vegan mayonnaise, vegan mayo, egg-free mayonnaise, eggless mayonnaise, vegenaise, plant-based
+        mayo
       possibleTags: [soy]
       genericTerms: [mayonnaise, mayo]
     - soy-free vegan mayonnaise, aquafaba mayonnaise
     - terms: aioli, garlic aioli, garlic mayonnaise, garlic mayo, alioli
       tags: [eggs]
-    - terms: spicy mayo, spicy mayonnaise, sriracha mayo, sriracha mayonnaise, chipotle mayo, chipotle mayonnaise, chipotle aioli
+      possibleTags: [soy]
+    - terms:
+        spicy mayo, spicy mayonnaise, sriracha mayo, sriracha mayonnaise, chipotle mayo, chipotle
+        mayonnaise, chipotle aioli
       tags: [eggs]
+      possibleTags: [soy]
     - terms: tartar sauce, tartare sauce
       tags: [eggs]
-    - terms: remoulade, rouille, gribiche, marie rose sauce, fry sauce, burger sauce, yum yum sauce, comeback sauce, bang bang sauce
+      possibleTags: [soy]
+    - terms: remoulade, rouille, gribiche, marie rose sauce, fry sauce, burger sauce, yum yum sauce,
+        comeback sauce, bang bang sauce
       tags: [eggs]
       possibleTags: [fish, dairy, soy, gluten]
 - genericTerms: [mustard]
@@ -24,9 +36,11 @@
   foods:
     - terms: dijon mustard, dijon, dijon-style mustard, grey poupon, french mustard
       possibleTags: [alcohol]
-    - terms: whole grain mustard, wholegrain mustard, grainy mustard, stone-ground mustard, coarse mustard, seeded mustard, creole mustard
+    - terms: whole grain mustard, wholegrain mustard, grainy mustard, stone-ground mustard, coarse
+        mustard, seeded mustard, creole mustard
       possibleTags: [alcohol]
-    - yellow mustard, mustard, prepared mustard, american mustard, spicy brown mustard, brown mustard, deli mustard, kasundi
+    - yellow mustard, mustard, prepared mustard, american mustard, spicy brown mustard, brown
+      mustard, deli mustard, kasundi
     - terms: english mustard, hot mustard, chinese mustard, karashi
       possibleTags: [gluten]
     - terms: honey mustard, honey dijon, honey dijon mustard, honey mustard dressing, honey mustard sauce
@@ -35,7 +49,8 @@
 - gramsPerCup: 270
   foods:
     - ketchup, tomato ketchup, catsup
-    - terms: worcestershire sauce, worcestershire, worcester sauce, lea & perrins, salsa inglesa
+    - terms: worcestershire sauce, worcestershire, worcester sauce, lea & perrins, salsa inglesa,
+        worchestershire, worchestershire sauce, worcestshire sauce, worstershire sauce
       tags: [fish]
       possibleTags: [gluten, soy]
       isLiquid: true
@@ -50,7 +65,10 @@
       possibleTags: [gluten, soy]
     - terms: cocktail sauce, seafood sauce
       possibleTags: [fish, eggs, soy]
-    - terms: hot sauce, hot pepper sauce, pepper sauce, tabasco, tabasco sauce, frank's redhot, frank's red hot, louisiana hot sauce, cholula, tapatío, valentina, cayenne pepper sauce, habanero sauce, peri-peri sauce, piri-piri sauce
+    - terms:
+        hot sauce, hot pepper sauce, pepper sauce, tabasco, tabasco sauce, frank's redhot, frank's
+        red hot, louisiana hot sauce, cholula, tapatío, valentina, cayenne pepper sauce, habanero
+        sauce, peri-peri sauce, piri-piri sauce
       gramsPerCup: 240
       isLiquid: true
     - chili sauce, chilli sauce, chile sauce
@@ -62,7 +80,8 @@
     - terms: prepared horseradish, horseradish
       possibleTags: [dairy, eggs]
       gramsPerCup: 240
-    - relish, pickle relish, sweet relish, sweet pickle relish, dill relish, dill pickle relish, corn relish, tomato relish
+    - relish, pickle relish, sweet relish, sweet pickle relish, dill relish, dill pickle relish,
+      corn relish, tomato relish
     - terms: piccalilli, branston pickle
       possibleTags: [gluten]
     - mint sauce
@@ -73,6 +92,7 @@
     - terms: jerk sauce, jerk marinade, jerk paste
       possibleTags: [soy, gluten]
     - harissa, harissa paste, rose harissa, harissa sauce
-    - chipotle paste, ancho paste, aji amarillo paste, aji panca paste, calabrian chili paste, red pepper paste, biber salçası, ajika, shatta, zhoug, zhug, amba
+    - chipotle paste, ancho paste, aji amarillo paste, aji panca paste, calabrian chili paste, red
+      pepper paste, biber salçası, ajika, shatta, zhoug, zhug, amba
     - terms: achiote paste, recado rojo
       possibleTags: [gluten]

@@ -3,7 +3,8 @@
   genericTerms: [cookies, biscuits, crumbs]
   gramsPerCup: 105
   foods:
-    - cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies, animal crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
+    - cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies, animal
+      crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
     - terms: graham crackers, graham cracker sheets, grahams, graham wafers, teddy grahams
       possibleTags: [honey, soy]
       genericTerms: [crackers, crumbs]
@@ -16,27 +17,38 @@
       tags: [gluten, honey]
       possibleTags: [soy]
       pieceGrams: 15
-    - terms: digestive biscuits, digestives, rich tea biscuits, marie biscuits, maria cookies, tea biscuits, hobnobs, arrowroot biscuits, parle-g
+    - terms: digestive biscuits, digestives, rich tea biscuits, marie biscuits, maria cookies, tea
+        biscuits, hobnobs, arrowroot biscuits, parle-g
       possibleTags: [dairy, soy]
       pieceGrams: 15
-    - terms: chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, oreo crumbs, oreo cookie crumbs, golden oreos, sandwich cookies
+    - terms:
+        chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, oreo crumbs, oreo cookie
+        crumbs, golden oreos, sandwich cookies
       tags: [gluten, soy]
-      possibleTags: []
+      possibleTags: [dairy]
       pieceGrams: 11
       unitGrams: { package: 405 }
-    - chocolate wafers, chocolate wafer cookies, chocolate cookies, chocolate cookie crumbs, chocolate biscuits, bourbon biscuits, bourbon creams
+    - chocolate wafers, chocolate wafer cookies, chocolate cookies, chocolate cookie crumbs,
+      chocolate biscuits, bourbon biscuits, bourbon creams
     - terms: vanilla wafers, nilla wafers, vanilla wafer cookies
       pieceGrams: 4
       unitGrams: { box: 311 }
-    - terms: gingersnaps, ginger snaps, gingersnap cookies, ginger nuts, ginger nut biscuits, ginger biscuits, ginger cookies, gingerbread, gingerbread cookies
+    - terms: gingersnaps, ginger snaps, gingersnap cookies, ginger nuts, ginger nut biscuits, ginger
+        biscuits, ginger cookies, gingerbread, gingerbread cookies
       pieceGrams: 7
-    - terms: speculoos, speculoos cookies, speculaas, biscoff, biscoff cookies, biscoff biscuits, lotus biscuits
+    - terms:
+        speculoos, speculoos cookies, speculaas, biscoff, biscoff cookies, biscoff biscuits, lotus
+        biscuits
       possibleTags: [soy, dairy]
       pieceGrams: 8
-    - terms: shortbread, shortbread cookies, shortbread biscuits, butter cookies, butter biscuits, petit beurre, custard creams, chessmen cookies, tim tams
+    - terms:
+        shortbread, shortbread cookies, shortbread biscuits, butter cookies, butter biscuits, petit
+        beurre, custard creams, chessmen cookies, tim tams
       tags: [gluten, dairy]
       possibleTags: [eggs, soy]
-    - terms: chocolate chip cookies, chips ahoy, cookie dough, sugar cookie dough, chocolate chip cookie dough
+    - terms:
+        chocolate chip cookies, chips ahoy, cookie dough, sugar cookie dough, chocolate chip cookie
+        dough
       possibleTags: [dairy, eggs, soy, nuts]
     - terms: ladyfingers, lady fingers, ladyfinger cookies, savoiardi, sponge fingers, boudoir biscuits
       tags: [gluten, eggs]
@@ -94,7 +106,8 @@
 - tags: [gluten, eggs]
   possibleTags: [dairy]
   foods:
-    - sponge cake, cake, cake layers, cake crumbs, vanilla cake, chocolate cake, yellow cake, white cake, chiffon cake, genoise, swiss roll, jelly roll, trifle sponges, cupcakes, red velvet cake
+    - sponge cake, cake, cake layers, cake crumbs, vanilla cake, chocolate cake, yellow cake, white
+      cake, chiffon cake, genoise, swiss roll, jelly roll, trifle sponges, cupcakes, red velvet cake
     - terms: angel food cake
       possibleTags: []
       genericTerms: [cake]

@@ -24,11 +24,15 @@
     - terms: coleslaw dressing, slaw dressing
       tags: [eggs]
       possibleTags: [dairy]
-    - terms: italian dressing, italian salad dressing, greek dressing
+    - terms:
+        italian dressing, italian salad dressing, greek dressing, italian dressing mix, italian salad
+        dressing mix
       possibleTags: [dairy, soy]
     - terms: french dressing, catalina dressing, poppy seed dressing
       possibleTags: [dairy, soy, eggs]
-    - terms: vinaigrette, vinaigrette dressing, balsamic vinaigrette, balsamic dressing, lemon vinaigrette, red wine vinaigrette, champagne vinaigrette, sherry vinaigrette, raspberry vinaigrette
+    - terms: vinaigrette, vinaigrette dressing, balsamic vinaigrette, balsamic dressing, lemon
+        vinaigrette, red wine vinaigrette, champagne vinaigrette, sherry vinaigrette, raspberry
+        vinaigrette
       possibleTags: [honey, dairy]
 - gramsPerCup: 245
   foods:
@@ -39,9 +43,13 @@
     - terms: baba ganoush, baba ghanoush, baba ghanouj, moutabal, mutabbal
       tags: [sesame]
       possibleTags: [dairy]
-    - terms: tzatziki, tzatziki sauce, cacik, raita, cucumber raita, yogurt sauce, yogurt dip, yogurt dressing
+    - terms:
+        tzatziki, tzatziki sauce, cacik, raita, cucumber raita, yogurt sauce, yogurt dip, yogurt
+        dressing
       tags: [dairy]
-    - terms: queso dip, cheese dip, chile con queso, salsa con queso, onion dip, french onion dip, spinach dip, artichoke dip
+    - terms:
+        queso dip, cheese dip, chile con queso, salsa con queso, onion dip, french onion dip, spinach
+        dip, artichoke dip
       tags: [dairy]
       possibleTags: [eggs, gluten, soy]
     - terms: taramasalata

@@ -1,7 +1,9 @@
 - tags: [eggs]
   gramsPerCup: 243
   foods:
-    - terms: egg, whole egg, hen egg, chicken egg, free-range egg, brown egg, pasteurized egg, huevo
+    - terms:
+        egg, whole egg, hen egg, chicken egg, free-range egg, brown egg, pasteurized egg, huevo, egg
+        free range
       pieceGrams: 50
     - terms: egg yolk, yolk
       pieceGrams: 18
@@ -46,9 +48,28 @@
     - lysozyme
     - ovomucoid
     - egg lecithin
-    - meringue, meringue nest, meringue shell, meringue cookie
+    - meringue, meringue nest, meringue shell, meringue cookie, swiss meringue
     - terms: omelet, omelette
       possibleTags: [dairy]
     - terms: egg substitute
       tags: []
       possibleTags: [eggs, soy]
+- tags: [eggs]
+  foods:
+    - terms: pavlova
+      possibleTags: [dairy]
+    - terms: frittata, spanish tortilla
+      possibleTags: [dairy, meat]
+    - terms: scrambled eggs
+      possibleTags: [dairy]
+    - terms: soufflé
+      possibleTags: [dairy, gluten]
+    - terms: zabaglione, sabayon
+      tags: [eggs, alcohol]
+    - egg salad
+    - ostrich egg
+    - turkey egg
+    - pheasant egg
+    - guinea fowl egg
+    - emu egg
+    - ovotransferrin, livetin, vitellin

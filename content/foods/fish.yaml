@@ -17,18 +17,20 @@
     - flounder, flounder fillet
     - plaice, plaice fillet
     - dover sole, dover sole fillet, lemon sole, lemon sole fillet, petrale sole, petrale sole
-      fillet, sole fillet, fillet of sole
+      fillet, sole fillet, fillet of sole, sole, grey sole, gray sole, rex sole, rock sole,
+      yellowfin sole
     - turbot, turbot fillet
     - brill, brill fillet
     - megrim, megrim fillet
-    - sand dab, sand dab fillet
+    - sand dab, sand dab fillet, dab
     - fluke, fluke fillet
     - sea bass, sea bass fillet, seabass, seabass fillet, bass, bass fillet, branzino, branzino
       fillet, loup de mer, loup de mer fillet
     - striped bass, striped bass fillet
     - chilean sea bass, chilean sea bass fillet, toothfish, toothfish fillet
-    - sea bream, sea bream fillet, bream, bream fillet, dorade, dorade fillet, orata, orata fillet
-    - porgy, porgy fillet, scup, scup fillet
+    - sea bream, sea bream fillet, bream, bream fillet, dorade, dorade fillet, orata, orata fillet,
+      seabream, gilthead, gilt-head bream, daurade, madai
+    - porgy, porgy fillet, scup, scup fillet, scuppaug
     - snapper, snapper fillet, red snapper, red snapper fillet, huachinango, huachinango fillet
     - grouper, grouper fillet, hammour, hammour fillet
     - rockfish, rockfish fillet
@@ -42,19 +44,19 @@
     - perch, perch fillet, ocean perch, ocean perch fillet
     - walleye, walleye fillet, pickerel, pickerel fillet
     - pike, pike fillet
-    - zander, zander fillet
+    - zander, zander fillet, pikeperch, pike-perch
     - carp, carp fillet
     - rohu, rohu fillet
     - katla, katla fillet
     - pomfret, pomfret fillet
     - mullet, mullet fillet, red mullet, red mullet fillet
     - gurnard, gurnard fillet
-    - redfish, redfish fillet, red drum, red drum fillet, black drum, black drum fillet
+    - redfish, redfish fillet, red drum, red drum fillet, black drum, black drum fillet, drum
     - croaker, croaker fillet
     - corvina, corvina fillet
     - tilefish, tilefish fillet
     - flathead, flathead fillet
-    - skate wing, skate wing fillet, ray wing, ray wing fillet
+    - skate wing, skate wing fillet, ray wing, ray wing fillet, skate, ray, stingray, thornback ray
     - sablefish, sablefish fillet, black cod, black cod fillet, butterfish, butterfish fillet
     - pompano, pompano fillet
     - triggerfish, triggerfish fillet
@@ -73,6 +75,62 @@
     - tarakihi, tarakihi fillet
     - milkfish, milkfish fillet, bangus, bangus fillet
     - huss, huss fillet, dogfish, dogfish fillet
+    - pouting
+    - witch flounder
+    - grenadier
+    - hapuku
+    - wreckfish
+    - dentex
+    - pandora fish
+    - meagre
+    - mulloway
+    - kabeljou
+    - seatrout
+    - surmullet, goatfish, rouget
+    - scorpionfish, rascasse
+    - weever
+    - wrasse
+    - blackfish
+    - snook
+    - tripletail
+    - spadefish
+    - lionfish
+    - rabbitfish
+    - threadfin
+    - emperor fish
+    - alfonsino, kinmedai
+    - oreo dory
+    - warehou
+    - bluenose
+    - moki
+    - morwong
+    - luderick
+    - leatherjacket
+    - stargazer
+    - sauger
+    - sunfish
+    - bullhead
+    - tench
+    - barbel
+    - chub
+    - gudgeon
+    - grayling
+    - vendace, cisco
+    - arapaima, pirarucu
+    - pacu, tambaqui
+    - gourami
+    - icefish
+    - rosefish
+    - greenling
+    - forkbeard
+    - rockling
+    - tomcod
+    - lizardfish
+    - gemfish
+    - coalfish
+    - smooth-hound
+    - spurdog
+    - rock salmon
 
 - tags: [fish]
   genericTerms: [fish, fillet, steak]
@@ -85,8 +143,8 @@
       fillet, yellowfin, yellowfin fillet, yellowfin tuna, yellowfin tuna fillet, bluefin, bluefin
       fillet, bluefin tuna, bluefin tuna fillet, bigeye tuna, bigeye tuna fillet, tuna loin, maguro,
       maguro fillet
-    - mahi-mahi, mahi-mahi fillet, mahi, mahi fillet, dorado, dorado fillet
-    - monkfish, monkfish fillet, monkfish tail
+    - mahi-mahi, mahi-mahi fillet, mahi, mahi fillet, dorado, dorado fillet, mahimahi, dolphinfish
+    - monkfish, monkfish fillet, monkfish tail, anglerfish, goosefish
     - marlin, marlin fillet
     - wahoo, wahoo fillet
     - shark, shark fillet, mako, mako fillet
@@ -109,11 +167,11 @@
     - salmon, salmon fillet, atlantic salmon, atlantic salmon fillet, king salmon, king salmon
       fillet, sockeye salmon, sockeye salmon fillet, coho salmon, coho salmon fillet, chinook
       salmon, chinook salmon fillet, wild salmon, wild salmon fillet, sockeye, sockeye fillet,
-      salmon steak, salmon filet, side of salmon
+      salmon steak, salmon filet, side of salmon, chum salmon, keta salmon, coho, chinook, kokanee
     - trout, trout fillet, rainbow trout, rainbow trout fillet, sea trout, sea trout fillet, ocean
       trout, ocean trout fillet, steelhead, steelhead fillet, steelhead trout, steelhead trout
       fillet
-    - arctic char, arctic char fillet
+    - arctic char, arctic char fillet, char
 
 - tags: [fish]
   genericTerms: [fish, fillet]
@@ -128,6 +186,32 @@
     - shad, shad fillet, hilsa, hilsa fillet
     - saury, saury fillet, sanma, sanma fillet
     - snoek, snoek fillet
+    - horse mackerel, jack mackerel
+    - scad
+    - trevally
+    - crevalle
+    - garfish, needlefish
+    - halfbeak
+    - bogue
+    - picarel
+    - sardinella
+    - menhaden
+    - alewife
+    - kahawai
+    - ribbonfish, beltfish, hairtail, cutlassfish, scabbardfish
+    - flying fish
+    - bombay duck
+    - queenfish
+    - sailfish
+    - spearfish
+    - tunny
+    - tongol
+    - kawakawa
+    - bullet tuna, frigate tuna
+    - ayu, sweetfish
+    - tarpon
+    - bonefish
+    - ladyfish
 
 - tags: [fish]
   genericTerms: [fish]
@@ -188,6 +272,28 @@
       possibleTags: [shellfish, gluten, eggs, soy]
       gramsPerCup: 135
       genericTerms: [crab]
+    - sand eel, sand lance
+    - silverfish
+    - goby
+    - loach
+    - minnow
+    - eulachon
+    - shishamo
+    - shirasu
+    - elver, angulas
+    - pufferfish, fugu, blowfish
+    - lumpfish
+    - moray
+    - bloater
+    - buckling
+    - matjes
+    - surströmming
+    - mojama
+    - tinapa
+    - dilis
+    - fish meal, fish powder, fish protein
+    - pescado
+    - poisson
 
 - tags: [fish]
   gramsPerCup: 256

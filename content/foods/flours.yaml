@@ -2,16 +2,24 @@
   genericTerms: [flour]
   gramsPerCup: 125
   foods:
-    - all-purpose flour, flour, plain flour, white flour, wheat flour, ap flour, unbleached flour, bleached flour, enriched flour, refined flour, regular flour, plain white flour, all-purpose white flour, all-purpose wheat flour, maida, maida flour
+    - all-purpose flour, flour, plain flour, white flour, wheat flour, ap flour, unbleached flour,
+      bleached flour, enriched flour, refined flour, regular flour, plain white flour, all-purpose
+      white flour, all-purpose wheat flour, maida, maida flour
     - instant flour, wondra, wondra flour, sauce flour
-    - terms: bread flour, strong flour, strong white flour, strong bread flour, strong white bread flour, white bread flour, strong plain flour, high-gluten flour, high-protein flour, baker's flour, manitoba flour, bread machine flour
+    - terms:
+        bread flour, strong flour, strong white flour, strong bread flour, strong white bread flour,
+        white bread flour, strong plain flour, high-gluten flour, high-protein flour, baker's flour,
+        manitoba flour, bread machine flour
       gramsPerCup: 130
     - 00 flour, tipo 00 flour, double zero flour, doppio zero, pizza flour, pasta flour
     - terms: cake flour, sponge flour, soft flour, low-gluten flour, cake and pastry flour
       gramsPerCup: 115
     - terms: pastry flour, soft wheat flour, whole wheat pastry flour
       gramsPerCup: 110
-    - terms: whole wheat flour, wholemeal flour, wholewheat flour, whole grain flour, wholegrain flour, white whole wheat flour, graham flour, brown flour, wholemeal bread flour, whole wheat bread flour, granary flour, malted flour, sprouted wheat flour
+    - terms:
+        whole wheat flour, wholemeal flour, wholewheat flour, whole grain flour, wholegrain flour,
+        white whole wheat flour, graham flour, brown flour, wholemeal bread flour, whole wheat bread
+        flour, granary flour, malted flour, sprouted wheat flour
       gramsPerCup: 120
     - terms: atta, atta flour, chapati flour, chapatti flour, roti flour
       gramsPerCup: 120
@@ -21,7 +29,8 @@
     - terms: rye flour, dark rye flour, light rye flour, pumpernickel flour, rye meal
       gramsPerCup: 103
     - barley flour, tsampa
-    - terms: semolina, semolina flour, durum flour, durum wheat flour, durum wheat semolina, semola, semola rimacinata, sooji, suji, rava
+    - terms: semolina, semolina flour, durum flour, durum wheat flour, durum wheat semolina, semola,
+        semola rimacinata, sooji, suji, rava
       gramsPerCup: 167
     - terms: vital wheat gluten, wheat gluten, gluten flour
       gramsPerCup: 120
@@ -34,10 +43,14 @@
     - terms: wheat bran, bran
       gramsPerCup: 58
     - wheat starch, wheat protein, hydrolyzed wheat protein
-    - malt, barley malt, malted barley, malted barley flour, malt powder, diastatic malt powder, malt flour, malt flavoring, malt flavouring
+    - malt, barley malt, malted barley, malted barley flour, malt powder, diastatic malt powder,
+      malt flour, malt flavoring, malt flavouring, rye malt, wheat malt, pale malt, crystal malt,
+      maltmeal
 - genericTerms: [flour]
   foods:
-    - terms: gluten-free flour blend, gluten-free flour, gluten-free all-purpose flour, all-purpose gluten-free flour, gluten-free plain flour, gluten-free baking flour, gluten-free flour mix, gf flour, measure for measure flour
+    - terms: gluten-free flour blend, gluten-free flour, gluten-free all-purpose flour, all-purpose
+        gluten-free flour, gluten-free plain flour, gluten-free baking flour, gluten-free flour mix,
+        gf flour, measure for measure flour
       gramsPerCup: 120
     - terms: gluten-free self-rising flour, gluten-free self-raising flour
       gramsPerCup: 120
@@ -46,13 +59,17 @@
     - terms: cup4cup, cup4cup flour
       possibleTags: [dairy]
       gramsPerCup: 128
-    - terms: rice flour, white rice flour, ground rice, rice powder, toasted rice powder
+    - terms:
+        rice flour, white rice flour, ground rice, rice powder, toasted rice powder, wholemeal rice
+        flour, whole grain rice flour, wholegrain rice flour, rice semolina
       gramsPerCup: 158
     - terms: brown rice flour
       gramsPerCup: 158
     - terms: sweet rice flour, glutinous rice flour, sticky rice flour, mochiko, mochi flour, shiratamako
       gramsPerCup: 140
-    - terms: chickpea flour, gram flour, besan, besan flour, garbanzo flour, garbanzo bean flour, chana flour, sattu
+    - terms:
+        chickpea flour, gram flour, besan, besan flour, garbanzo flour, garbanzo bean flour, chana
+        flour, sattu
       gramsPerCup: 92
     - terms: buckwheat flour, kuttu atta, kuttu flour
       gramsPerCup: 120
@@ -67,7 +84,8 @@
     - terms: coconut flour
       gramsPerCup: 120
     - potato flour
-    - lentil flour, pea flour, urad flour, mung bean flour, fava bean flour
+    - lentil flour, pea flour, urad flour, mung bean flour, fava bean flour, bean flour, black bean
+      flour, white bean flour, broad bean flour, split pea flour
     - plantain flour, banana flour
     - tigernut flour, tiger nut flour
     - water chestnut flour, singhara flour
@@ -84,5 +102,28 @@
     - terms: lupin flour
       possibleTags: [peanuts]
 - foods:
-    - terms: cornmeal, corn meal, yellow cornmeal, white cornmeal, fine cornmeal, maize meal, maize flour, mealie meal, makki ka atta
+    - terms:
+        cornmeal, corn meal, yellow cornmeal, white cornmeal, fine cornmeal, maize meal, maize flour,
+        mealie meal, makki ka atta, corn semolina, maize semolina
       gramsPerCup: 138
+- foods:
+    - flaxseed flour, flax flour, linseed flour
+    - hemp flour
+    - chia flour
+    - grape seed flour
+    - acorn flour
+    - mesquite flour
+    - sweet potato flour
+    - yam flour
+    - taro flour
+    - fonio flour
+    - apple flour
+    - mustard flour
+    - corn bran, maize bran, corn germ
+    - corn malt, sorghum malt, buckwheat malt, millet malt
+    - terms: rice malt
+      possibleTags: [gluten]
+    - terms: sesame flour
+      tags: [sesame]
+    - terms: lupin, lupine, lupin protein
+      possibleTags: [peanuts]

@@ -1,6 +1,9 @@
 - genericTerms: [fruit]
   foods:
-    - terms: apple, granny smith, granny smith apple, honeycrisp, honeycrisp apple, honey crisp apple, gala apple, fuji apple, bramley, bramley apple, braeburn, pink lady, golden delicious, cooking apple, eating apple, green apple
+    - terms:
+        apple, granny smith, granny smith apple, honeycrisp, honeycrisp apple, honey crisp apple,
+        gala apple, fuji apple, bramley, bramley apple, braeburn, pink lady, golden delicious,
+        cooking apple, eating apple, green apple
       pieceGrams: 180
       gramsPerCup: 125
     - terms: pear, bosc pear, bartlett pear, anjou pear, conference pear
@@ -9,7 +12,7 @@
     - terms: asian pear, nashi pear, korean pear
       pieceGrams: 200
       gramsPerCup: 140
-    - terms: banana, ripe banana, mashed banana, overripe banana
+    - terms: banana, ripe banana, mashed banana, overripe banana, saba banana, lady finger banana
       pieceGrams: 118
       gramsPerCup: 225
     - terms: peach, white peach, canned peaches, tinned peaches
@@ -125,3 +128,41 @@
     - tamarind pulp
     - tamarind water
     - kokum
+- foods:
+    - acerola
+    - ackee
+    - amla
+    - aronia, chokeberry
+    - baobab
+    - breadfruit
+    - camu camu
+    - cloudberry
+    - cupuaçu
+    - dewberry, tayberry, youngberry
+    - egg fruit, canistel
+    - jujube, red date
+    - jamun
+    - kaki
+    - lucuma
+    - mamey, sapote, sapodilla
+    - maqui
+    - medlar
+    - mirabelle, quetsche
+    - nance
+    - rowanberry
+    - salak
+    - saskatoon berry, serviceberry
+    - sea buckthorn
+    - sloe
+    - sugar apple
+    - tamarillo
+    - tangelo, ugli fruit
+    - sudachi, kabosu
+    - chinotto
+    - hawthorn
+    - salmonberry
+    - honeyberry, haskap
+    - butter fruit
+    - muscat grape
+    - grape must
+    - kiwano

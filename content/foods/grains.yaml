@@ -1,7 +1,8 @@
 - genericTerms: [rice]
   gramsPerCup: 185
   foods:
-    - white rice, rice, long-grain rice, long-grain white rice, medium-grain rice, parboiled rice, converted rice, easy-cook rice, broken rice, sona masoori, idli rice
+    - white rice, rice, long-grain rice, long-grain white rice, medium-grain rice, parboiled rice,
+      converted rice, easy-cook rice, broken rice, sona masoori, idli rice
     - basmati rice, basmati
     - jasmine rice, thai fragrant rice
     - brown rice, brown basmati rice, wholegrain rice, red rice, black rice, forbidden rice
@@ -9,12 +10,16 @@
       gramsPerCup: 200
     - terms: paella rice, bomba rice, calasparra rice, valencia rice
       gramsPerCup: 200
-    - terms: sushi rice, short-grain rice, short-grain white rice, japanese rice, calrose rice, pudding rice
+    - terms:
+        sushi rice, short-grain rice, short-grain white rice, japanese rice, calrose rice, pudding
+        rice
       gramsPerCup: 200
     - sticky rice, glutinous rice, sweet rice
     - terms: wild rice, wild rice blend
       gramsPerCup: 160
-    - terms: cooked rice, steamed rice, cooked white rice, cooked brown rice, cooked jasmine rice, cooked basmati rice, leftover rice, boiled rice
+    - terms:
+        cooked rice, steamed rice, cooked white rice, cooked brown rice, cooked jasmine rice, cooked
+        basmati rice, leftover rice, boiled rice
       gramsPerCup: 160
     - terms: instant rice, minute rice
       gramsPerCup: 95
@@ -34,7 +39,8 @@
     - terms: sorghum, jowar, pearled sorghum
       gramsPerCup: 192
     - amaranth, teff, kaniwa
-    - poha, flattened rice, rice flakes, beaten rice, rice bran, cream of rice, rice cereal, idli rava
+    - poha, flattened rice, rice flakes, beaten rice, rice bran, cream of rice, rice cereal, idli
+      rava
     - terms: polenta, instant polenta, coarse cornmeal
       gramsPerCup: 160
     - terms: cooked polenta, prepared polenta
@@ -49,7 +55,9 @@
       gramsPerCup: 160
 - possibleTags: [gluten]
   foods:
-    - terms: rolled oats, oats, old-fashioned oats, old-fashioned rolled oats, porridge oats, jumbo oats, oatmeal, oat flakes
+    - terms:
+        rolled oats, oats, old-fashioned oats, old-fashioned rolled oats, porridge oats, jumbo oats,
+        oatmeal, oat flakes
       genericTerms: [oats]
       gramsPerCup: 90
     - terms: quick oats, quick-cooking oats, instant oats, instant oatmeal
@@ -59,7 +67,8 @@
       genericTerms: [oats]
       gramsPerCup: 160
     - oat bran, oat fiber
-    - mixed grains, cooked grains, grain blend, ancient grains
+    - mixed grains, cooked grains, grain blend, ancient grains, grains, whole grains, multigrain,
+      wholegrain
     - terms: porridge
       possibleTags: [gluten, dairy]
     - terms: rice pilaf, pilaf, pilau, pilau rice, yellow rice, spanish rice, mexican rice, rice mix
@@ -73,17 +82,23 @@
   foods:
     - terms: pearl barley, barley, pearled barley, pot barley, hulled barley
       gramsPerCup: 200
-    - terms: farro, spelt, emmer, einkorn, kamut, khorasan, wheat berries, spelt berries, rye berries, triticale
+    - terms:
+        farro, spelt, emmer, einkorn, kamut, khorasan, wheat berries, spelt berries, rye berries,
+        triticale
       gramsPerCup: 185
     - terms: bulgur, bulgur wheat, bulghur, bulgar wheat, bulgar, burghul, cracked wheat, dalia
       gramsPerCup: 140
-    - terms: freekeh, frikeh
+    - terms: freekeh, frikeh, freekah, farik
       gramsPerCup: 160
     - terms: couscous, cous cous, whole wheat couscous
       gramsPerCup: 173
-    - terms: pearl couscous, israeli couscous, giant couscous, ptitim, maftoul, moghrabieh, fregola, fregula
+    - terms: pearl couscous, israeli couscous, giant couscous, ptitim, maftoul, moghrabieh, fregola,
+        fregula
       gramsPerCup: 150
-    - wheat, whole wheat, wholewheat, wholemeal, durum, durum wheat, rye, wheat flakes, barley flakes, rye flakes
+    - wheat, whole wheat, wholewheat, wholemeal, durum, durum wheat, rye, wheat flakes, barley
+      flakes, rye flakes, wheat groats, wheat grain, wheat kernels, rye grain, rye groats, barley
+      groats, barley grits, spelt groats, spelt flakes, wheat fiber, wheat fibre, wheatmeal, soft
+      wheat, hard wheat, tritordeum, grünkern, dinkel, bere barley, middlings
     - farina, cream of wheat
     - terms: tabbouleh, tabouli, tabouleh
     - terms: rice-a-roni

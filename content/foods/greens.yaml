@@ -75,3 +75,26 @@
     - escarole
     - frisée
     - radicchio
+- foods:
+    - salad, side salad, salad mix, mesclun mix
+    - lollo rosso, lollo bionda, batavia, oak leaf lettuce
+    - corn salad
+    - dandelion
+    - amaranth leaves
+    - orach
+    - lamb's quarters, fat hen
+    - goosefoot
+    - chickweed
+    - mallow, jute leaves, molokhia
+    - komatsuna
+    - shungiku
+    - puntarelle
+    - treviso
+    - cime di rapa
+    - sea kale
+    - terms: wheatgrass
+      possibleTags: [gluten]
+    - terms: barley grass
+      possibleTags: [gluten]
+    - alfalfa
+    - clover

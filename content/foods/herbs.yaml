@@ -12,7 +12,8 @@
       gramsPerCup: 60
       genericTerms: [parsley, herbs]
       unitGrams: { bunch: 60, handful: 15, sprig: 1 }
-    - terms: cilantro, fresh cilantro, cilantro leaves, fresh coriander, coriander leaves, chopped coriander
+    - terms: cilantro, fresh cilantro, cilantro leaves, fresh coriander, coriander leaves, chopped
+        coriander
       gramsPerCup: 45
       genericTerms: [coriander, herbs]
       unitGrams: { bunch: 60, handful: 15, sprig: 1 }
@@ -94,7 +95,7 @@
     - bouquet garni
 
 - foods:
-    - bay leaf, bay, tej patta
+    - bay leaf, bay, tej patta, bayleaf, laurel
     - curry leaves
     - makrut lime leaves, kaffir lime leaves, lime leaves
     - pandan, pandan leaves
@@ -119,3 +120,56 @@
     - squash blossom, zucchini flower, courgette flower
     - banana blossom
     - butterfly pea flower
+- foods:
+    - angelica
+    - hyssop
+    - hops, hop pellets
+    - rue
+    - woodruff
+    - mugwort
+    - wormwood
+    - yarrow
+    - meadowsweet
+    - verbena, vervain
+    - linden, lime blossom
+    - orange blossom
+    - jasmine
+    - rosehip
+    - marigold, calendula
+    - cornflower
+    - geranium
+    - pansy
+    - chrysanthemum
+    - osmanthus
+    - safflower
+    - sunflower
+    - eucalyptus
+    - myrtle, lemon myrtle
+    - gentian
+    - ginseng
+    - echinacea
+    - valerian
+    - ashwagandha
+    - milk thistle
+    - honeysuckle
+    - honeybush
+    - bee balm
+    - peppermint
+    - pennyroyal
+    - salad burnet
+    - sweet cicely
+    - recao
+    - laksa leaves
+    - huacatay
+    - papalo
+    - tulsi
+    - sassafras, filé powder, gumbo filé
+    - sarsaparilla
+    - spruce tips, pine needles
+    - dried savory
+    - wattleseed
+    - cubeb, long pepper
+    - canela
+    - guarana
+    - terms: licorice, liquorice
+      possibleTags: [gluten, meat]

@@ -43,6 +43,7 @@
       genericTerms: [cider]
     - terms: apple cider, fresh apple cider, sparkling apple cider
       genericTerms: [cider]
+      possibleTags: [alcohol]
 
 - genericTerms: [concentrate]
   gramsPerCup: 284

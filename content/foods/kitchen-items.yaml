@@ -18,3 +18,11 @@
     - banana leaf
     - lotus leaf
     - pie weights, baking beans
+- foods:
+    - mesquite, hickory chips, applewood chips, wood chunks, wood pellets, charcoal
+    - spray bottle
+    - thermometer
+    - baking dish, baking sheet, baking tray, ramekin
+    - slow cooker
+    - dowel
+    - candles

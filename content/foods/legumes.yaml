@@ -40,7 +40,7 @@
       possibleTags: [meat, gluten]
       gramsPerCup: 254
       genericTerms: [beans]
-    - terms: chili beans, chilli beans
+    - terms: chili beans, chilli beans, canned chili beans
       possibleTags: [meat, gluten, soy]
       genericTerms: [beans]
     - legume
@@ -69,5 +69,16 @@
       gramsPerCup: 155
     - terms: soybeans, soy beans, soya beans, black soybeans
       gramsPerCup: 172
-    - terms: fermented black beans, salted black beans, preserved black beans, chinese black beans
+    - terms: fermented black beans, salted black beans, preserved black beans, chinese black beans,
+        douchi, dou-chi, tausi
       possibleTags: [gluten]
+- foods:
+    - pulses
+    - dal, dhal, daal
+    - masoor
+    - red gram
+    - bengal gram
+    - horse gram
+    - moth beans
+    - marrowfat peas, mushy peas
+    - bambara beans

@@ -15,7 +15,9 @@
     - strawberry milk
     - terms: buttermilk, butter milk, cultured buttermilk, sour milk, soured milk, chaas
       gramsPerCup: 245
-    - terms: kefir, milk kefir, filmjölk, laban, leben, amasi
+    - terms:
+        kefir, milk kefir, filmjölk, laban, leben, amasi, fermented milk, cultured milk, acidophilus
+        milk, ryazhenka, viili, piimä, ymer, lait ribot, kumis, matsoni, clabber
       gramsPerCup: 245
     - terms:
         evaporated milk, evaporated skim milk, evaporated whole milk, unsweetened condensed milk,
@@ -36,7 +38,7 @@
         powder, nonfat dry milk powder, skim milk powder, skimmed milk powder, whole milk powder,
         full-cream milk powder, nido
       gramsPerCup: 120
-    - terms: buttermilk powder, powdered buttermilk, dried buttermilk
+    - terms: buttermilk powder, powdered buttermilk, dried buttermilk, dry buttermilk
       gramsPerCup: 120
     - terms: malted milk powder, malted milk, horlicks, ovaltine
       tags: [dairy, gluten]
@@ -54,7 +56,7 @@
         cream, single cream, light cream, pouring cream, table cream, cooking cream, fresh cream,
         coffee cream, sweet cream, dairy cream, all-purpose cream, media crema, malai, elmlea
       genericTerms: []
-    - terms: half-and-half, half n half, half-and-half cream, half cream
+    - terms: half-and-half, half n half, half-and-half cream, half cream, half half
       gramsPerCup: 242
     - terms: coffee creamer, creamer, coffee mate, coffee whitener
       possibleTags: [soy]

@@ -2,19 +2,23 @@
   possibleTags: [dairy, soy, eggs]
   gramsPerCup: 125
   foods:
-    - terms: cake mix, yellow cake mix, white cake mix, vanilla cake mix, chocolate cake mix, devil's food cake mix, spice cake mix, lemon cake mix, red velvet cake mix, strawberry cake mix, funfetti cake mix, butter cake mix, carrot cake mix, sponge mix
+    - terms:
+        cake mix, yellow cake mix, white cake mix, vanilla cake mix, chocolate cake mix, devil's food
+        cake mix, spice cake mix, lemon cake mix, red velvet cake mix, strawberry cake mix, funfetti
+        cake mix, butter cake mix, carrot cake mix, sponge mix
       unitGrams: { box: 432, package: 432 }
     - terms: angel food cake mix
       tags: [gluten, eggs]
       possibleTags: [soy]
     - terms: brownie mix, fudge brownie mix
       unitGrams: { box: 520, package: 520 }
-    - baking mix, biscuit mix, bisquick, pancake mix, waffle mix, scone mix
+    - baking mix, biscuit mix, bisquick, pancake mix, waffle mix, scone mix, bisquick mix
     - cookie mix, sugar cookie mix, muffin mix, bread mix, pie crust mix, pizza crust mix
     - terms: cornbread mix, corn muffin mix, jiffy mix, jiffy corn muffin mix
       possibleTags: [meat, dairy, soy, eggs]
       unitGrams: { box: 240, package: 240 }
-    - tempura batter, tempura flour, tempura mix, batter mix, frying mix, fish fry mix, coating mix, shake and bake, seasoned flour, tenkasu
+    - tempura batter, tempura flour, tempura mix, batter mix, frying mix, fish fry mix, coating mix,
+      shake and bake, seasoned flour, tenkasu, tempura
 - gramsPerCup: 125
   possibleTags: [dairy, soy]
   foods:
@@ -24,12 +28,18 @@
       unitGrams: { box: 520, package: 520 }
     - gluten-free baking mix, gluten-free pancake mix
 - foods:
-    - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla pudding, instant vanilla pudding mix, vanilla instant pudding, vanilla instant pudding mix, pudding powder
+    - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla
+        pudding, instant vanilla pudding mix, vanilla instant pudding, vanilla instant pudding mix,
+        pudding powder
       possibleTags: [dairy]
       genericTerms: [pudding]
       gramsPerCup: 190
       unitGrams: { box: 96, package: 96, packet: 96 }
-    - terms: chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix, chocolate instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch pudding mix, lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white chocolate pudding mix
+    - terms:
+        chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix, chocolate
+        instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch pudding mix,
+        lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white chocolate
+        pudding mix
       possibleTags: [dairy]
       genericTerms: [pudding, pudding mix]
     - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix

@@ -1,11 +1,13 @@
 - genericTerms: [mushrooms]
   gramsPerCup: 70
   foods:
-    - terms: mushroom, button mushroom, white mushroom, cremini, crimini, cremini mushroom, chestnut mushroom, baby bella, baby bella mushroom
+    - terms: mushroom, button mushroom, white mushroom, cremini, crimini, cremini mushroom, chestnut
+        mushroom, baby bella, baby bella mushroom
       pieceGrams: 18
-    - terms: portobello mushroom, portobello, portabella, portobello cap, portobello mushroom cap, portobello steak, field mushroom
+    - terms: portobello mushroom, portobello, portabella, portobello cap, portobello mushroom cap,
+        portobello steak, field mushroom
       pieceGrams: 84
-    - terms: shiitake mushroom, shiitake, fresh shiitake mushroom
+    - terms: shiitake mushroom, shiitake, fresh shiitake mushroom, shitake, shitake mushroom
       pieceGrams: 19
     - terms: king oyster mushroom, king trumpet mushroom, eryngii
       pieceGrams: 90
@@ -35,3 +37,28 @@
     - terms: mushroom powder, porcini powder, shiitake powder
       gramsPerCup: 96
     - black truffle, white truffle
+- foods:
+    - summer truffle, winter truffle, burgundy truffle, truffle shavings, fresh truffle
+    - terms: truffle
+      possibleTags: [dairy, soy, nuts]
+    - terms: truffle paste, truffle sauce
+      possibleTags: [dairy, fish, nuts]
+    - champignon
+    - boletus, bolete, penny bun
+    - black trumpet, horn of plenty
+    - matsutake
+    - nameko
+    - pioppino
+    - blewit
+    - milk cap, saffron milk cap
+    - hedgehog mushroom, pied de mouton
+    - puffball
+    - snow fungus
+    - reishi
+    - chaga
+    - cordyceps
+    - huitlacoche
+    - honey fungus, honey mushroom
+    - beefsteak fungus
+    - abalone mushroom
+    - fungus

@@ -6,16 +6,23 @@
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
       unitGrams: { package: 340, bag: 340 }
-    - terms: chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton noodles, hong kong noodles, yi mein
+    - terms:
+        chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton noodles,
+        hong kong noodles, yi mein
       tags: [gluten, eggs]
-    - terms: lo mein noodles, lo mein, chow mein noodles, chow mein, hokkien noodles, yakisoba, yakisoba noodles, pancit canton, chinese noodles, shanghai noodles, stir-fry noodles, hakka noodles
+    - terms:
+        lo mein noodles, lo mein, chow mein noodles, chow mein, hokkien noodles, yakisoba, yakisoba
+        noodles, pancit canton, chinese noodles, shanghai noodles, stir-fry noodles, hakka noodles
       possibleTags: [eggs]
-    - terms: ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon, ramyun, maggi noodles
+    - terms:
+        ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon, ramyun,
+        maggi noodles
       possibleTags: [eggs]
       unitGrams: { package: 85, packet: 85, block: 85 }
     - terms: udon noodles, udon, kalguksu, kishimen
       unitGrams: { package: 200, packet: 200 }
-    - wheat noodles, somen, somen noodles, somyeon, misua, knife-cut noodles, hand-pulled noodles, wheat vermicelli, seviyan, semiya, reshteh
+    - wheat noodles, somen, somen noodles, somyeon, misua, knife-cut noodles, hand-pulled noodles,
+      wheat vermicelli, seviyan, semiya, reshteh, wholemeal noodles, whole wheat noodles
     - soba noodles, soba
 - genericTerms: [noodles]
   foods:
@@ -26,14 +33,18 @@
     - terms: buckwheat noodles, buckwheat soba, buckwheat soba noodles, naengmyeon
       possibleTags: [gluten]
     - gluten-free soba noodles, juwari soba
-    - terms: rice noodles, flat rice noodles, rice stick noodles, rice sticks, pad thai noodles, pho noodles, banh pho, brown rice noodles
+    - terms: rice noodles, flat rice noodles, rice stick noodles, rice sticks, pad thai noodles, pho
+        noodles, banh pho, brown rice noodles
       gramsPerCup: 90
     - wide rice noodles, thick rice noodles, ho fun, chow fun, chow fun noodles, sen yai, kway teow
-    - rice vermicelli, rice vermicelli noodles, vermicelli rice noodles, thin rice noodles, bee hoon, bihon, mei fun, idiyappam
+    - rice vermicelli, rice vermicelli noodles, vermicelli rice noodles, thin rice noodles, bee
+      hoon, bihon, mei fun, idiyappam
     - terms: rice ramen noodles, rice ramen, brown rice ramen, millet ramen
       unitGrams: { package: 85, packet: 85, block: 85 }
-    - glass noodles, cellophane noodles, bean thread noodles, bean threads, mung bean noodles, mung bean vermicelli, harusame, sotanghon
-    - sweet potato noodles, sweet potato glass noodles, sweet potato starch noodles, dangmyeon, japchae noodles
+    - glass noodles, cellophane noodles, bean thread noodles, bean threads, mung bean noodles, mung
+      bean vermicelli, harusame, sotanghon
+    - sweet potato noodles, sweet potato glass noodles, sweet potato starch noodles, dangmyeon,
+      japchae noodles
     - kelp noodles
     - terms: shirataki noodles, shirataki, konjac noodles, konnyaku
       possibleTags: [soy]

@@ -2,14 +2,19 @@
   genericTerms: [nuts]
   unitGrams: { handful: 30 }
   foods:
-    - terms: walnuts, walnut halves, walnut pieces, black walnuts, english walnuts, akhrot
+    - terms:
+        walnuts, walnut halves, walnut pieces, black walnuts, english walnuts, akhrot, walnut meats,
+        walnut kernels, heartnuts
       gramsPerCup: 117
     - terms: pecans, pecan halves, pecan pieces, pecan nuts, hickory nuts
       gramsPerCup: 110
-    - terms: almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam
+    - terms:
+        almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam, mamra,
+        mamra almonds, almond kernels, bitter almonds
       gramsPerCup: 143
       pieceGrams: 1.2
-    - terms: sliced almonds, flaked almonds, slivered almonds, almond flakes, almond slices, almond slivers
+    - terms: sliced almonds, flaked almonds, slivered almonds, almond flakes, almond slices, almond
+        slivers
       genericTerms: [almonds, nuts]
       gramsPerCup: 100
     - terms: cashews, cashew nuts, cashewnuts, raw cashews, cashew pieces, kaju
@@ -26,13 +31,16 @@
     - terms: brazil nuts, pili nuts, baru nuts
       gramsPerCup: 133
     - candlenuts, kemiri, kukui nuts
-    - ginkgo nuts, chironji, charoli, beechnuts, apricot kernels
+    - ginkgo nuts, chironji, charoli, beechnuts, apricot kernels, kola nuts, shea nuts, mongongo,
+      sacha inchi, bunya nuts, canarium nuts, paradise nuts
     - terms: chestnuts, sweet chestnuts, marrons
       gramsPerCup: 143
-    - terms: nuts, mixed nuts, tree nuts, nut pieces
+    - terms: nuts, mixed nuts, tree nuts, nut pieces, nutmeats, nut meats
       possibleTags: [peanuts]
       gramsPerCup: 130
-    - terms: candied pecans, candied walnuts, candied nuts, glazed pecans, spiced nuts, sugared almonds, jordan almonds
+    - terms:
+        candied pecans, candied walnuts, candied nuts, glazed pecans, spiced nuts, sugared almonds,
+        jordan almonds
       possibleTags: [dairy, eggs, honey]
       gramsPerCup: 120
 - tags: [nuts]
@@ -40,14 +48,17 @@
     - terms: almond flour, almond meal, ground almonds, blanched almond flour, almond powder
       genericTerms: [flour, almonds]
       gramsPerCup: 96
-    - terms: hazelnut flour, hazelnut meal, ground hazelnuts, cashew flour, pecan meal, pecan flour, walnut flour, walnut meal, pistachio flour, nut flour, nut meal
+    - terms: hazelnut flour, hazelnut meal, ground hazelnuts, cashew flour, pecan meal, pecan flour,
+        walnut flour, walnut meal, pistachio flour, nut flour, nut meal
       genericTerms: [flour]
       gramsPerCup: 96
     - chestnut flour
     - terms: almond butter
       genericTerms: [nut butter]
       gramsPerCup: 256
-    - terms: cashew butter, cashew paste, hazelnut butter, pecan butter, walnut butter, macadamia butter, pistachio butter
+    - terms:
+        cashew butter, cashew paste, hazelnut butter, pecan butter, walnut butter, macadamia butter,
+        pistachio butter
       genericTerms: [nut butter]
       gramsPerCup: 256
     - terms: nut butter, mixed nut butter
@@ -56,7 +67,9 @@
     - terms: marzipan, almond paste
       possibleTags: [eggs, gluten]
       gramsPerCup: 260
-    - terms: pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste, praline, gianduja, nougatine
+    - terms:
+        pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste, praline,
+        gianduja, nougatine
       possibleTags: [dairy, soy]
     - chestnut purée, chestnut paste, chestnut cream, crème de marrons, marrons glacés
     - terms: frangipane, almond filling
@@ -69,7 +82,9 @@
       gramsPerCup: 296
 - tags: [peanuts]
   foods:
-    - terms: peanuts, roasted peanuts, dry-roasted peanuts, salted peanuts, spanish peanuts, cocktail peanuts, groundnuts, monkey nuts, beer nuts, cacahuates
+    - terms:
+        peanuts, roasted peanuts, dry-roasted peanuts, salted peanuts, spanish peanuts, cocktail
+        peanuts, groundnuts, monkey nuts, beer nuts, cacahuates, arachis, goober peas, moongphali
       genericTerms: [nuts]
       gramsPerCup: 146
       unitGrams: { handful: 30 }
@@ -77,6 +92,8 @@
       tags: [peanuts, honey]
       genericTerms: [peanuts, nuts]
       gramsPerCup: 146
-    - terms: peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter, chunky peanut butter, natural peanut butter, peanut paste, groundnut paste
+    - terms:
+        peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter, chunky
+        peanut butter, natural peanut butter, peanut paste, groundnut paste, pb
       gramsPerCup: 258
     - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2

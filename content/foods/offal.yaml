@@ -3,9 +3,11 @@
     - liver, chicken liver, beef liver, calf liver, lamb liver, pork liver, duck liver, goose liver,
       turkey liver
     - foie gras
-    - beef kidney, ox kidney, lamb kidney, veal kidney, pork kidney, pig's kidney, steak and kidney
-    - beef heart, ox heart, chicken heart, lamb heart, duck heart
-    - beef tongue, ox tongue, lamb tongue, lengua
+    - beef kidney, ox kidney, lamb kidney, veal kidney, pork kidney, pig's kidney, steak and kidney,
+      kidneys
+    - beef heart, ox heart, chicken heart, lamb heart, duck heart, pork heart, turkey heart, veal
+      heart
+    - beef tongue, ox tongue, lamb tongue, lengua, tongue, pork tongue, veal tongue
     - tripe, honeycomb tripe, beef tripe
     - sweetbread
     - gizzard, chicken gizzard
@@ -20,9 +22,10 @@
     - caul fat
     - bone marrow, marrow bone, marrowbone
     - beef bone, soup bone, veal bone, pork bone, lamb bone, chicken bone, turkey bone, neck bone,
-      knuckle bone
-    - chicken carcass, turkey carcass, chicken neck
-    - chicken skin
+      knuckle bone, bones
+    - chicken carcass, turkey carcass, chicken neck, chicken backs, chicken frame, duck carcass,
+      carcass
+    - chicken skin, turkey skin, duck skin
     - pork blood, pig's blood, duck blood
     - pork rind, pork skin, chicharrón, pork scratchings, pork crackling, cracklings, pork panko
     - sausage casing, hog casing, collagen casing
@@ -38,3 +41,19 @@
       possibleTags: [gluten]
     - terms: livermush
       possibleTags: [gluten]
+- tags: [meat]
+  foods:
+    - brains, calf brains, lamb brains
+    - pork intestine, intestines
+    - hog maw, pork stomach
+    - beef lung
+    - spleen
+    - lamb fries, rocky mountain oysters
+    - blood plasma, beef blood, hemoglobin
+    - pig's head, calf's head, pig snout
+    - cow foot, calf's foot, cow heel
+    - cockscomb
+    - bone meal, bone char
+    - andouillette
+    - terms: terrine
+      possibleTags: [dairy, eggs, alcohol, nuts]

@@ -75,9 +75,21 @@
     - terms: palm shortening
       gramsPerCup: 205
       genericTerms: [shortening]
-    - terms: cooking spray, nonstick spray, non-stick spray, nonstick cooking spray, non-stick cooking spray, oil spray, spray oil, olive oil spray, vegetable oil spray, pan spray, pam
+    - terms:
+        cooking spray, nonstick spray, non-stick spray, nonstick cooking spray, non-stick cooking
+        spray, oil spray, spray oil, olive oil spray, vegetable oil spray, pan spray, pam
       possibleTags: [soy]
       genericTerms: [spray]
     - terms: baking spray, nonstick baking spray
       possibleTags: [gluten, soy]
       genericTerms: [spray]
+- foods:
+    - palm fat, palm kernel, palm kernel oil, palm olein, palm stearin
+    - coconut fat, copha
+    - shea butter, shea oil, illipe butter, mango butter, kokum butter, sal butter
+    - coconut butter, coconut manna
+    - terms: vegetable fat
+      possibleTags: [soy]
+    - terms: cooking fat, frying fat
+      possibleTags: [meat, dairy, soy]
+    - algae oil

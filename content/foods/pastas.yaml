@@ -3,35 +3,59 @@
   gramsPerCup: 100
   unitGrams: { package: 454, box: 454, packet: 500 }
   foods:
-    - terms: pasta, dried pasta, short pasta, long pasta, small pasta, pasta shapes, pasta noodles, whole wheat pasta, wholemeal pasta, wholewheat pasta, spelt pasta, semolina pasta
+    - terms:
+        pasta, dried pasta, short pasta, long pasta, small pasta, pasta shapes, pasta noodles, whole
+        wheat pasta, wholemeal pasta, wholewheat pasta, spelt pasta, semolina pasta
       possibleTags: [eggs]
-    - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini, pici, bigoli
+    - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole
+      wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini,
+      pici, bigoli
     - linguine, linguini, linguine pasta, linguine noodles, bavette pasta, trenette
-    - terms: fettuccine, fettuccini, fettucine, fettuccine pasta, fettuccine noodles, tagliatelle, tagliatelle pasta, pappardelle, pappardelle pasta, tagliolini, taglierini, mafaldine, mafalda, reginette, tonnarelli
+    - terms: fettuccine, fettuccini, fettucine, fettuccine pasta, fettuccine noodles, tagliatelle,
+        tagliatelle pasta, pappardelle, pappardelle pasta, tagliolini, taglierini, mafaldine,
+        mafalda, reginette, tonnarelli
       possibleTags: [eggs]
-    - terms: macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta, elbow macaroni noodles, elbow macaroni pasta, elbows, maccheroni, cavatappi, cavatappi pasta, cellentani, chifferi, pipe rigate
+    - terms:
+        macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta, elbow
+        macaroni noodles, elbow macaroni pasta, elbows, maccheroni, cavatappi, cavatappi pasta,
+        cellentani, chifferi, pipe rigate
       gramsPerCup: 110
-    - penne, penne pasta, penne rigate, penne noodles, whole wheat penne, pennette, mostaccioli, ziti, ziti pasta, ziti noodles
-    - rigatoni, rigatoni pasta, rigatoni noodles, mezzi rigatoni, mezze maniche, tortiglioni, paccheri, calamarata
-    - fusilli, fusilli pasta, rotini, rotini pasta, spiral pasta, pasta spirals, corkscrew pasta, gemelli, gemelli pasta, casarecce, trofie, strozzapreti, radiatori, rotelle, campanelle, gigli, busiate, trottole
+    - penne, penne pasta, penne rigate, penne noodles, whole wheat penne, pennette, mostaccioli,
+      ziti, ziti pasta, ziti noodles
+    - rigatoni, rigatoni pasta, rigatoni noodles, mezzi rigatoni, mezze maniche, tortiglioni,
+      paccheri, calamarata
+    - fusilli, fusilli pasta, rotini, rotini pasta, spiral pasta, pasta spirals, corkscrew pasta,
+      gemelli, gemelli pasta, casarecce, trofie, strozzapreti, radiatori, rotelle, campanelle,
+      gigli, busiate, trottole, creste di gallo, cascatelli, fusilloni, sedani, lumaconi, gramigna,
+      riccioli
     - farfalle, farfalle pasta, bow tie pasta, bowtie pasta, bow ties, farfalline
-    - pasta shells, shell pasta, conchiglie, conchigliette, small shells, medium shells, shell macaroni, orecchiette, orecchiette pasta, cavatelli, lumache, gnocchetti, malloreddus
+    - pasta shells, shell pasta, conchiglie, conchigliette, small shells, medium shells, shell
+      macaroni, orecchiette, orecchiette pasta, cavatelli, lumache, gnocchetti, malloreddus
     - terms: orzo, orzo pasta, risoni, kritharaki
       gramsPerCup: 180
-    - terms: ditalini, ditalini pasta, ditali, tubetti, pastina, stelline, acini di pepe, anelli, anelletti, alphabet pasta, soup pasta, fideo
+    - terms: ditalini, ditalini pasta, ditali, tubetti, pastina, stelline, acini di pepe, anelli,
+        anelletti, alphabet pasta, soup pasta, fideo
       gramsPerCup: 140
-    - terms: lasagna noodles, lasagna sheets, lasagne sheets, lasagne noodles, lasagna, lasagne, lasagna pasta, no-boil lasagna noodles, oven-ready lasagna noodles, pasta sheets
+    - terms:
+        lasagna noodles, lasagna sheets, lasagne sheets, lasagne noodles, lasagna, lasagne, lasagna
+        pasta, no-boil lasagna noodles, oven-ready lasagna noodles, pasta sheets
       possibleTags: [eggs]
       pieceGrams: 25
       unitGrams: { sheet: 25, package: 454, box: 454 }
-    - terms: cannelloni, cannelloni tubes, manicotti, manicotti shells, jumbo shells, jumbo pasta shells, conchiglioni
+    - terms:
+        cannelloni, cannelloni tubes, manicotti, manicotti shells, jumbo shells, jumbo pasta shells,
+        conchiglioni
       possibleTags: [eggs]
-    - terms: fresh pasta, egg pasta, fresh egg pasta, pasta dough, egg tagliatelle, egg pappardelle, egg fettuccine, garganelli, tajarin, maltagliati
+    - terms:
+        fresh pasta, egg pasta, fresh egg pasta, pasta dough, egg tagliatelle, egg pappardelle, egg
+        fettuccine, garganelli, tajarin, maltagliati
       tags: [gluten, eggs]
     - terms: squid ink pasta, squid ink spaghetti, squid ink linguine
       tags: [gluten, shellfish]
       possibleTags: [eggs]
-    - terms: tortellini, ravioli, tortelloni, agnolotti, cappelletti, mezzelune, filled pasta, stuffed pasta
+    - terms:
+        tortellini, ravioli, tortelloni, agnolotti, cappelletti, mezzelune, filled pasta, stuffed
+        pasta
       tags: [gluten, eggs]
       possibleTags: [dairy, meat]
     - terms: cheese tortellini, cheese ravioli, ricotta ravioli, ricotta tortellini

@@ -1,15 +1,21 @@
 - tags: [gluten]
   genericTerms: [pastry, dough, crust]
   foods:
-    - terms: pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry dough, pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart dough, tartlet shells, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte sablée, crust
-      possibleTags: [dairy, meat, eggs]
+    - terms:
+        pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry dough,
+        pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart dough,
+        tartlet shells, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte
+        sablée, crust
+      possibleTags: [dairy, meat, eggs, soy]
       pieceGrams: 210
       unitGrams: { sheet: 210, package: 420, box: 420 }
     - terms: butter pie crust, all-butter pie crust, all-butter pie dough, all-butter shortcrust pastry
       tags: [gluten, dairy]
       possibleTags: [eggs]
       pieceGrams: 210
-    - terms: puff pastry, puff pastry sheets, puff pastry dough, puff pastry shells, rough puff pastry, flaky pastry, vol-au-vent
+    - terms:
+        puff pastry, puff pastry sheets, puff pastry dough, puff pastry shells, rough puff pastry,
+        flaky pastry, vol-au-vent
       possibleTags: [dairy, soy]
       pieceGrams: 245
       unitGrams: { sheet: 245, package: 490, box: 490, block: 500 }
@@ -22,7 +28,8 @@
     - terms: vegan pie crust
       possibleTags: [soy]
       pieceGrams: 210
-    - terms: phyllo, phyllo dough, phyllo pastry, phyllo sheets, filo, filo pastry, filo dough, filo sheets, fillo, fillo dough
+    - terms: phyllo, phyllo dough, phyllo pastry, phyllo sheets, filo, filo pastry, filo dough, filo
+        sheets, fillo, fillo dough
       unitGrams: { sheet: 20, package: 454, box: 454 }
     - kataifi, kadayif, kataifi pastry, shredded phyllo, phyllo cups, phyllo shells, strudel dough
     - terms: pizza dough, bread dough
@@ -30,17 +37,23 @@
       pieceGrams: 454
     - terms: pizza crust, pizza base
       possibleTags: [dairy, soy]
-    - terms: crescent rolls, crescent roll dough, crescent dough, biscuit dough, refrigerated biscuits, canned biscuits
+    - terms:
+        crescent rolls, crescent roll dough, crescent dough, biscuit dough, refrigerated biscuits,
+        canned biscuits
       possibleTags: [dairy, soy]
     - terms: empanada dough, empanada discs, empanada wrappers, hot water crust
       possibleTags: [meat, dairy, eggs]
     - terms: suet pastry
       tags: [gluten, meat]
-    - terms: graham cracker crust, graham cracker pie crust, graham crust, cookie crust, crumb crust, oreo crust, oreo pie crust, biscuit base
+    - terms:
+        graham cracker crust, graham cracker pie crust, graham crust, cookie crust, crumb crust, oreo
+        crust, oreo pie crust, biscuit base
       possibleTags: [honey, soy, dairy]
 - tags: [gluten, dairy]
   foods:
-    - terms: croissants, pain au chocolat, danish pastry, cinnamon rolls, cinnamon buns, palmiers, scones, buttermilk biscuits
+    - terms:
+        croissants, pain au chocolat, danish pastry, cinnamon rolls, cinnamon buns, palmiers, scones,
+        buttermilk biscuits
       possibleTags: [eggs, soy, nuts]
     - terms: choux pastry, choux, pâte à choux, profiteroles, éclairs, cream puffs, gougères
       tags: [gluten, dairy, eggs]
@@ -78,3 +91,32 @@
       possibleTags: [dairy, eggs, soy]
     - terms: cauliflower pizza crust, cauliflower crust
       possibleTags: [dairy, eggs, gluten]
+- tags: [gluten]
+  foods:
+    - terms: feuilletine
+      tags: [gluten, dairy]
+    - terms: sablé
+      tags: [gluten, dairy]
+      possibleTags: [eggs]
+    - terms: strudel
+      possibleTags: [dairy, nuts, eggs]
+    - terms: pie, tarts, tartlet, galette, turnover
+      possibleTags: [dairy, eggs, meat, nuts]
+    - terms: pizza
+      tags: [gluten]
+      possibleTags: [dairy, meat]
+    - terms: quiche
+      tags: [gluten, dairy, eggs]
+      possibleTags: [meat]
+    - terms: tiramisu
+      tags: [gluten, dairy, eggs]
+      possibleTags: [alcohol]
+    - terms: trifle
+      tags: [gluten, dairy, eggs]
+      possibleTags: [alcohol, meat]
+    - terms: sandwich
+      possibleTags: [dairy, eggs, meat]
+    - terms: farl, bannock, damper
+      possibleTags: [dairy]
+    - terms: zwieback, biscotte
+      possibleTags: [dairy, eggs]

@@ -2,7 +2,7 @@
   gramsPerCup: 243
   isLiquid: true
   foods:
-    - terms: soy milk, soya milk, soymilk, soy beverage, soya drink
+    - terms: soy milk, soya milk, soymilk, soy beverage, soya drink, vanilla soy milk
       tags: [soy]
     - terms: oat milk, oatmilk, oat drink, oatly
       possibleTags: [gluten]
@@ -104,6 +104,8 @@
     - vegan butter, plant butter, plant-based butter, dairy-free butter, non-dairy butter, nondairy
       butter, vegan margarine, vegan spread, dairy-free margarine, dairy-free spread, vegan buttery
       spread, earth balance, miyoko's, naturli, vitalite
+    - terms: nut-free vegan butter
+      possibleTags: [soy]
 
 - genericTerms: [yogurt, yoghurt]
   gramsPerCup: 245
@@ -121,7 +123,7 @@
     - terms: oat yogurt, oat milk yogurt, oatgurt
       possibleTags: [gluten]
     - terms: vegan yogurt, vegan yoghurt, dairy-free yogurt, dairy-free yoghurt, non-dairy yogurt,
-        non-dairy yoghurt, plant-based yogurt, plant-based yoghurt
+        non-dairy yoghurt, plant-based yogurt, plant-based yoghurt, plant yogurt, plant yoghurt
       possibleTags: [soy, nuts, gluten]
     - terms: vegan sour cream, dairy-free sour cream, vegan crème fraîche
       possibleTags: [soy, nuts]
@@ -133,7 +135,8 @@
   gramsPerCup: 113
   unitGrams: { slice: 21 }
   foods:
-    - vegan cheese, dairy-free cheese, non-dairy cheese, plant-based cheese, daiya, violife
+    - vegan cheese, dairy-free cheese, non-dairy cheese, plant-based cheese, daiya, violife, plant
+      cheese
     - vegan cheddar, vegan cheddar cheese, dairy-free cheddar
     - vegan mozzarella, vegan mozzarella cheese, dairy-free mozzarella
 

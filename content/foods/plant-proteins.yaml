@@ -3,7 +3,7 @@
   gramsPerCup: 250
   unitGrams: { block: 397, package: 397 }
   foods:
-    - terms: tofu, bean curd, beancurd, soybean curd, doufu
+    - terms: tofu, bean curd, beancurd, soybean curd, doufu, tofoo
       genericTerms: []
     - firm tofu, medium-firm tofu
     - extra-firm tofu, super-firm tofu, pressed tofu
@@ -93,3 +93,30 @@
       possibleTags: [soy, gluten, eggs, dairy]
     - terms: vegetarian sausage, veggie sausage
       possibleTags: [soy, gluten, eggs, dairy]
+- foods:
+    - potato protein
+    - chickpea tofu, burmese tofu
+    - terms: soya protein
+      tags: [soy]
+    - terms: okara, soy pulp
+      tags: [soy]
+    - terms: soy bran, soy fiber, soy grits, soy flakes, soy germ
+      tags: [soy]
+    - terms: natto
+      tags: [soy]
+      possibleTags: [gluten, fish]
+    - terms: soy nuts, roasted soybeans
+      tags: [soy]
+    - terms: cheonggukjang, meju, tauco
+      tags: [soy]
+      possibleTags: [gluten]
+    - terms: bean cake
+      tags: [soy]
+    - terms: taho, douhua, koya dofu
+      tags: [soy]
+    - terms: egg tofu
+      tags: [soy, eggs]
+    - terms: hydrolyzed vegetable protein, vegetable protein, plant protein
+      possibleTags: [soy, gluten]
+    - terms: gluten
+      tags: [gluten]

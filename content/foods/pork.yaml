@@ -2,11 +2,12 @@
   genericTerms: [pork, meat]
   gramsPerCup: 225
   foods:
-    - terms: pork, pork strips, pork stew meat
+    - terms: pork, pork strips, pork stew meat, pig, hog, piglet, swine
       genericTerms: [meat]
-    - ground pork, pork mince, minced pork
+    - ground pork, pork mince, minced pork, pork belly mince
     - pork shoulder, pork butt, boston butt, pork shoulder roast, pork butt roast, shoulder of pork,
-      picnic shoulder, picnic roast, pork collar, pork neck, pork cheek
+      picnic shoulder, picnic roast, pork collar, pork neck, pork cheek, boston butt roast, pork
+      blade
     - terms: pulled pork, shredded pork, cooked pork, roast pork, carnitas
       gramsPerCup: 140
     - terms:
@@ -23,7 +24,7 @@
       unitGrams: { slice: 40, strip: 40 }
     - terms:
         pork rib, spare rib, sparerib, pork spare rib, baby back rib, back rib, country-style rib, st
-        louis rib, rack of ribs, riblet
+        louis rib, rack of ribs, riblet, ribs
       genericTerms: [pork, meat, rib]
     - terms: ham hock, pork hock, pork knuckle, pork shank, ham bone, ham shank
       pieceGrams: 340

@@ -6,13 +6,15 @@
       genericTerms: [meat]
     - terms:
         chicken breast, chicken breast half, chicken breast fillet, chicken breast meat, chicken
-        fillet, breast of chicken, chicken supreme
+        fillet, breast of chicken, chicken supreme, breast
       pieceGrams: 200
       genericTerms: [chicken, breast, meat]
     - terms: chicken cutlet, chicken breast cutlet, chicken escalope
       pieceGrams: 115
       genericTerms: [chicken, cutlet, meat]
-    - terms: chicken thigh, chicken thigh fillet, chicken thigh meat, chicken thigh cutlet, thigh fillet
+    - terms:
+        chicken thigh, chicken thigh fillet, chicken thigh meat, chicken thigh cutlet, thigh fillet,
+        thighs
       pieceGrams: 115
       genericTerms: [chicken, thigh, meat]
     - terms: chicken tender, chicken tenderloin, chicken breast tender, chicken strip, chicken mini fillet
@@ -25,12 +27,12 @@
       genericTerms: [chicken, leg, meat]
     - terms:
         chicken wing, chicken wingette, wingette, drumette, chicken drumette, party wing, buffalo
-        wing
+        wing, wings
       pieceGrams: 60
       genericTerms: [chicken, wing, meat]
     - terms:
         whole chicken, roasting chicken, fryer chicken, broiler chicken, stewing hen, spatchcock
-        chicken, capon
+        chicken, capon, hen, rooster, cockerel, pullet, boiling fowl
       pieceGrams: 1800
       genericTerms: [chicken, bird, meat]
     - terms: cooked chicken, rotisserie chicken, shredded chicken, leftover chicken, roast chicken,
@@ -38,7 +40,7 @@
         chicken, cooked chicken breast, cooked chicken meat, shredded chicken breast, shredded
         chicken meat, rotisserie chicken breast, rotisserie chicken meat
       gramsPerCup: 140
-    - ground chicken, chicken mince, minced chicken, ground chicken breast
+    - ground chicken, chicken mince, minced chicken, ground chicken breast, duck mince, ground duck
 
 - tags: [meat, gluten]
   genericTerms: [chicken, meat]
@@ -83,3 +85,8 @@
     - poultry, fowl
     - terms: peking duck
       possibleTags: [soy, gluten, honey]
+    - ptarmigan
+    - snipe
+    - wigeon
+    - dove breast
+    - muscovy duck, barbary duck

@@ -3,7 +3,9 @@
   foods:
     - terms: sauce, dipping sauce, marinade, sauce mix
       possibleTags: [gluten, dairy, eggs, soy, fish]
-    - terms: marinara sauce, marinara, arrabbiata sauce, arrabbiata, pomodoro sauce, tomato basil sauce, napoletana sauce
+    - terms:
+        marinara sauce, marinara, arrabbiata sauce, arrabbiata, pomodoro sauce, tomato basil sauce,
+        napoletana sauce
       unitGrams: { jar: 680 }
     - terms: pasta sauce, spaghetti sauce, tomato pasta sauce
       possibleTags: [dairy, meat]
@@ -72,3 +74,12 @@
     - terms: tahini sauce, tahini dressing
       tags: [sesame]
       possibleTags: [dairy]
+- foods:
+    - terms: curry
+      possibleTags: [gluten, dairy, nuts, meat, fish, shellfish]
+    - terms: soup, stew
+      possibleTags: [meat, gluten, dairy, fish, shellfish, soy]
+    - terms: mousse
+      possibleTags: [dairy, eggs, gluten, meat]
+    - terms: sorbet, granita
+      possibleTags: [eggs, dairy]

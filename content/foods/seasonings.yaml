@@ -2,7 +2,7 @@
   foods:
     - terms: salt, table salt, fine salt, sea salt, fine sea salt, iodized salt, himalayan salt, pink salt
       gramsPerCup: 288
-    - kosher salt, coarse salt, coarse sea salt
+    - kosher salt, coarse salt, coarse sea salt, pretzel salt
     - flaky salt, flaky sea salt, sea salt flakes, salt flakes, maldon, maldon salt, fleur de sel
     - rock salt
     - pickling salt, canning salt
@@ -47,11 +47,12 @@
     - steak seasoning, montreal steak seasoning
     - terms: curry powder, madras curry powder, yellow curry powder
       possibleTags: [gluten]
-    - terms: chaat masala
+    - terms: chaat masala, chat masala
       possibleTags: [gluten]
     - terms: sambar powder, sambar masala, rasam powder
       possibleTags: [gluten]
-    - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala, chana masala, chole masala, tikka masala spice
+    - terms: tandoori masala, tandoori spice, biryani masala, pav bhaji masala, chana masala, chole
+        masala, tikka masala spice
       possibleTags: [gluten]
     - terms: taco seasoning, taco seasoning mix, fajita seasoning
       gramsPerCup: 150
@@ -61,14 +62,20 @@
       possibleTags: [gluten, soy]
     - terms: greek seasoning
       possibleTags: [gluten, soy]
-    - terms: chicken seasoning, chicken salt
+    - terms: chicken seasoning, chicken salt, chicken masala, meat masala, beef seasoning, burger
+        seasoning, pork rub, beef rub, rib rub, fish seasoning
       possibleTags: [meat, gluten, soy]
-    - terms: seasoning blend, seasoning mix, all-purpose seasoning, seasoning, herb seasoning, garlic and herb seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq seasoning
+    - terms:
+        seasoning blend, seasoning mix, all-purpose seasoning, seasoning, herb seasoning, garlic and
+        herb seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq
+        seasoning, chili rub, steak rub, chicken rub
       possibleTags: [gluten, soy, sesame, dairy]
     - terms: za'atar, zatar, za'atar seasoning, za'atar spice, za'atar spice blend, za'atar spice mix
       tags: [sesame]
       possibleTags: [gluten]
-    - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning, everything bagel spice, everything bagel seasoning mix, everything bagel seasoning blend, bagel seasoning
+    - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning,
+        everything bagel spice, everything bagel seasoning mix, everything bagel seasoning blend,
+        bagel seasoning
       tags: [sesame]
       gramsPerCup: 144
     - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice
@@ -81,7 +88,10 @@
     - terms: dukkah, duqqa
       tags: [sesame, nuts]
       possibleTags: [peanuts]
-    - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing mix, dry ranch dressing, dry ranch
+    - terms:
+        ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip
+        mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing mix, dry
+        ranch dressing, dry ranch
       tags: [dairy]
       possibleTags: [soy, gluten]
       gramsPerCup: 150

@@ -17,3 +17,9 @@
     - terms: seaweed salad
       tags: [sesame]
       possibleTags: [soy, gluten]
+- foods:
+    - algae, chlorella
+    - sea lettuce
+    - sea spaghetti
+    - sea grapes
+    - gim

@@ -12,7 +12,9 @@
       gramsPerCup: 170
     - terms: flaxseed, flax seeds, flax, linseed, golden flaxseed
       gramsPerCup: 150
-    - terms: ground flaxseed, ground flax, ground flax seeds, flaxseed meal, flax seed meal, flax meal, flaxmeal, milled flaxseed, ground linseed, milled linseed
+    - terms:
+        ground flaxseed, ground flax, ground flax seeds, flaxseed meal, flax seed meal, flax meal,
+        flaxmeal, milled flaxseed, ground linseed, milled linseed
       genericTerms: [flaxseed, flax]
       gramsPerCup: 100
     - terms: poppy seeds, poppyseeds, white poppy seeds, khus khus
@@ -24,7 +26,9 @@
     - tiger nuts, tigernuts, chufa
     - terms: mixed seeds, seed mix
       possibleTags: [sesame, nuts]
-    - terms: sesame seeds, sesame, white sesame seeds, toasted sesame seeds, roasted sesame seeds, benne seeds, til seeds, ajonjolí
+    - terms:
+        sesame seeds, sesame, white sesame seeds, toasted sesame seeds, roasted sesame seeds, benne
+        seeds, til seeds, ajonjolí, gingelly, sesamum, goma, benne
       tags: [sesame]
       gramsPerCup: 144
     - terms: black sesame seeds, black sesame
@@ -53,3 +57,10 @@
     - terms: halva, halvah, sesame snaps, sesame brittle
       tags: [sesame]
       possibleTags: [nuts, honey, eggs]
+- foods:
+    - rapeseed, colza
+    - camelina
+    - cottonseed
+    - hemp
+    - poppy
+    - acorn

@@ -4,26 +4,30 @@
   foods:
     - terms: shrimp, prawn, jumbo shrimp, tiger shrimp, rock shrimp, bay shrimp, brown shrimp, gulf
         shrimp, cocktail shrimp, salad shrimp, king prawn, tiger prawn, jumbo prawn, spot prawn,
-        gambas, camarones, ebi
+        gambas, camarones, ebi, crevette, gamberi, shrimp meat, prawn meat, carabinero
       pieceGrams: 15
     - langoustine, scampi, langostino
     - crayfish, crawfish, crawfish tail, crawdad, yabby
     - terms:
         crab, crabmeat, crab meat, lump crab, lump crabmeat, lump crab meat, blue crab, dungeness
-        crab, king crab, snow crab, brown crab, spider crab, stone crab, mud crab
+        crab, king crab, snow crab, brown crab, spider crab, stone crab, mud crab, swimming crab,
+        velvet crab, edible crab, jonah crab, peekytoe
       gramsPerCup: 135
       unitGrams: { can: 120 }
     - crab leg, crab claw
     - soft-shell crab
     - moreton bay bug
     - krill
-    - terms: lobster, lobster meat, lobster tail, lobster claw, rock lobster, spiny lobster
+    - terms: lobster, lobster meat, lobster tail, lobster claw, rock lobster, spiny lobster, slipper
+        lobster, squat lobster, norway lobster, langouste, homard
       pieceGrams: 140
-    - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop
+    - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop, queenie,
+        coquille saint-jacques
       pieceGrams: 30
     - terms:
         clam, clam meat, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam,
-        surf clam, baby clam, littleneck, quahog, vongole, pipi
+        surf clam, baby clam, littleneck, quahog, vongole, pipi, palourde, geoduck clam, tellina,
+        coquina, hard clam, ark shell, venus clam, carpet shell, razor shell, razorfish, steamers
       pieceGrams: 15
       unitGrams: { can: 184 }
     - terms: cockle
@@ -33,8 +37,9 @@
       pieceGrams: 18
     - terms: oyster
       pieceGrams: 25
-    - squid, calamari, squid ring, squid tube, calamari ring, calamari tube
-    - cuttlefish
+    - squid, calamari, squid ring, squid tube, calamari ring, calamari tube, chipirones, calamar,
+      totano
+    - cuttlefish, sepia, seppia
     - octopus, pulpo
     - terms: seafood, seafood mix, mixed seafood, frutti di mare
       possibleTags: [fish]
@@ -60,3 +65,12 @@
     - salted shrimp, saeujeot
     - tomalley
     - crab roe
+    - mantis shrimp
+    - marron crayfish
+    - balmain bug
+    - sea snail, turban shell
+    - murex
+    - jellyfish
+    - sea squirt
+    - chitosan
+    - glucosamine

@@ -2,9 +2,13 @@
   genericTerms: [crackers]
   gramsPerCup: 70
   foods:
-    - terms: crackers, saltines, saltine crackers, soda crackers, water crackers, water biscuits, cream crackers, oyster crackers, cracker crumbs, wheat thins, triscuits, melba toast, crispbread, ryvita
+    - terms:
+        crackers, saltines, saltine crackers, soda crackers, water crackers, water biscuits, cream
+        crackers, oyster crackers, cracker crumbs, wheat thins, triscuits, melba toast, crispbread,
+        ryvita
       pieceGrams: 3
       unitGrams: { sleeve: 110 }
+      possibleTags: [dairy, soy, sesame]
     - terms: butter crackers, buttery crackers, ritz, ritz crackers, club crackers, town house crackers
       possibleTags: [soy, dairy]
       pieceGrams: 3
@@ -20,6 +24,7 @@
   foods:
     - terms: pretzels, pretzel sticks, pretzel twists, pretzel rods, mini pretzels, pretzel crisps
       gramsPerCup: 50
+      possibleTags: [soy]
     - terms: french fried onions, fried onions, crispy fried onions, crispy onions, onion rings
       gramsPerCup: 56
       unitGrams: { can: 170 }
@@ -30,10 +35,11 @@
     - terms: sesame sticks
       tags: [gluten, sesame]
 - foods:
-    - terms: tortilla chips, corn chips, corn tortilla chips, tortilla strips, nacho chips, fritos, tostitos, totopos
+    - terms: tortilla chips, corn chips, corn tortilla chips, tortilla strips, nacho chips, fritos,
+        tostitos, totopos
       genericTerms: [chips]
       gramsPerCup: 32
-    - terms: potato chips, salted crisps, potato crisps, kettle chips, potato sticks
+    - terms: potato chips, salted crisps, potato crisps, kettle chips, potato sticks, crisps
       possibleTags: [dairy, gluten]
       genericTerms: [chips]
     - terms: chips, pringles, veggie chips

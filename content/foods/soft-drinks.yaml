@@ -28,7 +28,8 @@
   isLiquid: true
   genericTerms: [coffee]
   foods:
-    - coffee, brewed coffee, strong coffee, black coffee, strong brewed coffee, cold brew, cold brew coffee, decaf coffee
+    - coffee, brewed coffee, strong coffee, black coffee, strong brewed coffee, cold brew, cold brew
+      coffee, decaf coffee
     - espresso, brewed espresso, espresso shot
 
 - genericTerms: [coffee]
@@ -36,7 +37,8 @@
     - terms: espresso powder, instant espresso, instant espresso powder
       gramsPerCup: 80
       genericTerms: [espresso, coffee]
-    - terms: instant coffee, instant coffee granules, coffee granules, instant coffee powder, coffee powder
+    - terms: instant coffee, instant coffee granules, coffee granules, instant coffee powder, coffee
+        powder
       gramsPerCup: 60
     - ground coffee, coffee grounds, coffee bean, espresso bean
 
@@ -66,3 +68,23 @@
   foods:
     - latte, cappuccino, flat white, café au lait
     - milk tea, chai latte
+- foods:
+    - soda, soda pop, soft drink, fresca, mountain dew, fanta
+    - spring water, distilled water, still water, bottled water
+    - fruit punch, kool-aid, drink mix, cordial
+    - terms: margarita mix, sour mix, sweet and sour mix
+      possibleTags: [eggs]
+    - terms: bloody mary mix
+      possibleTags: [fish, shellfish, gluten, soy]
+    - terms: horchata
+      possibleTags: [dairy, nuts]
+    - terms: kvass, malt drink, malta, barley water
+      tags: [gluten]
+      possibleTags: [alcohol]
+    - terms: amazake
+      possibleTags: [alcohol]
+    - terms: cooking water, cooking liquid
+      possibleTags: [gluten]
+    - yerba mate
+    - white tea, pu-erh, sencha, darjeeling, assam tea, ceylon tea, pekoe
+    - chicory coffee, chicory root

@@ -13,7 +13,7 @@
     - terms: ground ginger, ginger powder, dried ginger, powdered ginger
       gramsPerCup: 86
       genericTerms: [ginger, spices]
-    - terms: ground turmeric, turmeric, turmeric powder, haldi
+    - terms: ground turmeric, turmeric, turmeric powder, haldi, tumeric, curcuma
       gramsPerCup: 144
       genericTerms: [turmeric, spices]
     - terms: ground cloves, clove powder
@@ -79,7 +79,8 @@
 - genericTerms: [pepper]
   gramsPerCup: 110
   foods:
-    - black pepper, pepper, ground black pepper, ground pepper, cracked pepper, cracked black pepper, freshly ground black pepper, pepper powder
+    - black pepper, pepper, ground black pepper, ground pepper, cracked pepper, cracked black
+      pepper, freshly ground black pepper, pepper powder
     - white pepper, ground white pepper
     - peppercorn, black peppercorn, white peppercorn, green peppercorn
     - sichuan peppercorn, sichuan pepper, szechuan peppercorn, szechuan pepper

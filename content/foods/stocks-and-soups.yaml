@@ -79,23 +79,31 @@
     - terms:
         chicken bouillon, chicken bouillon powder, chicken bouillon granules, chicken bouillon paste,
         chicken stock powder, chicken stock concentrate, chicken broth powder, chicken powder,
-        chicken base, chicken soup base, caldo de pollo
+        chicken base, chicken soup base, caldo de pollo, chicken boullion, chicken bullion, magic
+        sarap
       tags: [meat]
+      possibleTags: [gluten, soy, dairy]
     - terms:
         beef bouillon, beef bouillon powder, beef bouillon granules, beef bouillon paste, beef stock
-        powder, beef stock concentrate, beef base, beef extract, bovril, dasida
+        powder, beef stock concentrate, beef base, beef extract, bovril, dasida, beef boullion, beef
+        bullion
       tags: [meat]
-    - terms: chicken bouillon cube, chicken stock cube, chicken stock pot, chicken broth cube
+      possibleTags: [gluten, soy, dairy]
+    - terms:
+        chicken bouillon cube, chicken stock cube, chicken stock pot, chicken broth cube, chicken
+        boullion cube, chicken bullion cube
       tags: [meat]
       pieceGrams: 4
+      possibleTags: [gluten, soy, dairy]
     - terms:
         beef bouillon cube, beef stock cube, beef stock pot, lamb stock cube, ham stock cube, pork
         stock cube
       tags: [meat]
       pieceGrams: 4
+      possibleTags: [gluten, soy, dairy]
     - terms:
         vegetable bouillon, vegetable bouillon powder, vegetable bouillon paste, vegetable stock
-        powder, vegetable stock concentrate, vegetable base
+        powder, vegetable stock concentrate, vegetable base, vegeta
       possibleTags: [gluten, soy, dairy]
     - terms: mushroom bouillon, mushroom bouillon powder
       possibleTags: [gluten, soy, dairy]
@@ -107,11 +115,11 @@
       possibleTags: [gluten, soy, dairy]
     - terms:
         bouillon, bouillon powder, bouillon granules, stock powder, stock concentrate, soup base,
-        better than bouillon
-      possibleTags: [meat, gluten, soy]
+        better than bouillon, boullion, bullion
+      possibleTags: [meat, gluten, soy, dairy]
       genericTerms: []
     - terms: bouillon cube, stock cube, oxo, oxo cube, maggi cube, knorr cube
-      possibleTags: [meat, gluten, soy]
+      possibleTags: [meat, gluten, soy, dairy]
       pieceGrams: 4
       genericTerms: [bouillon]
     - terms: fish bouillon, fish stock cube
@@ -181,4 +189,4 @@
 - genericTerms: [soup mix]
   possibleTags: [meat, gluten, dairy, soy]
   foods:
-    - onion soup mix, french onion soup mix, vegetable soup mix
+    - onion soup mix, french onion soup mix, vegetable soup mix, mushroom soup mix, soup mix

@@ -1,7 +1,11 @@
 - tags: [honey]
   gramsPerCup: 339
   foods:
-    - honey, raw honey, runny honey, clear honey, liquid honey, set honey, creamed honey, clover honey, wildflower honey, manuka honey, acacia honey, orange blossom honey, buckwheat honey, chestnut honey
+    - honey, raw honey, runny honey, clear honey, liquid honey, set honey, creamed honey, clover
+      honey, wildflower honey, manuka honey, acacia honey, orange blossom honey, buckwheat honey,
+      chestnut honey, miel, honey powder, chunk honey, heather honey, lavender honey, thyme honey,
+      forest honey, honeydew honey, eucalyptus honey, linden honey, rosemary honey, sunflower honey,
+      tupelo honey, flower honey, blossom honey
     - hot honey, chili honey, spicy honey
     - comb honey, bee pollen, royal jelly, beeswax, propolis
     - honey syrup, honey simple syrup
@@ -14,7 +18,8 @@
     - terms: agave syrup, agave, agave nectar
       isLiquid: true
     - golden syrup, light treacle, cane syrup, invert sugar, invert syrup
-    - light corn syrup, corn syrup, karo, karo syrup, glucose syrup, liquid glucose, glucose, high-fructose corn syrup
+    - light corn syrup, corn syrup, karo, karo syrup, glucose syrup, liquid glucose, glucose,
+      high-fructose corn syrup
     - dark corn syrup
     - molasses, unsulphured molasses, dark molasses, blackstrap molasses, black treacle, treacle
     - sorghum syrup, sorghum molasses
@@ -29,7 +34,8 @@
     - terms: simple syrup, sugar syrup, gomme syrup
       gramsPerCup: 300
       isLiquid: true
-    - syrup, pancake syrup, table syrup, fruit syrup, strawberry syrup, raspberry syrup, ginger syrup, rose syrup, vanilla syrup, lavender syrup, plum syrup, maesil cheong
+    - syrup, pancake syrup, table syrup, fruit syrup, strawberry syrup, raspberry syrup, ginger
+      syrup, rose syrup, vanilla syrup, lavender syrup, plum syrup, maesil cheong
     - terms: grenadine, grenadine syrup
       isLiquid: true
     - terms: liquid sweetener

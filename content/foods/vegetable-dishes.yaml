@@ -3,7 +3,7 @@
   possibleTags: [gluten]
   foods:
     - creamed spinach, creamed kale, creamed leeks, creamed onions, creamed mushrooms
-    - scalloped potatoes, potato gratin, dauphinoise potatoes
+    - scalloped potatoes, potato gratin, dauphinoise potatoes, au gratin potatoes
 
 - possibleTags: [dairy]
   foods:

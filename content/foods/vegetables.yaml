@@ -13,7 +13,7 @@
     - pearl onion, baby onion, cipollini, pickling onion
 
 - foods:
-    - terms: shallot, banana shallot, echalion, eschalot
+    - terms: shallot, banana shallot, echalion, eschalot, eschallot
       pieceGrams: 40
       gramsPerCup: 160
     - terms: leek
@@ -35,7 +35,7 @@
       gramsPerCup: 96
       genericTerms: [ginger]
       unitGrams: { knob: 15 }
-    - terms: galangal, fresh galangal
+    - terms: galangal, fresh galangal, galangal paste
       gramsPerCup: 96
     - terms: fresh turmeric, turmeric root
       gramsPerCup: 96
@@ -43,10 +43,14 @@
     - fresh horseradish, horseradish root
 
 - foods:
-    - terms: potato, russet, russet potato, baking potato, idaho potato, yukon gold, yukon gold potato, maris piper, king edward, floury potato
+    - terms:
+        potato, russet, russet potato, baking potato, idaho potato, yukon gold, yukon gold potato,
+        maris piper, king edward, floury potato
       pieceGrams: 213
       gramsPerCup: 150
-    - terms: new potato, baby potato, waxy potato, red potato, fingerling, fingerling potato, creamer potato, butter potato, jersey royal
+    - terms:
+        new potato, baby potato, waxy potato, red potato, fingerling, fingerling potato, creamer
+        potato, butter potato, jersey royal
       gramsPerCup: 150
     - terms: sweet potato, kumara, garnet yam
       pieceGrams: 200
@@ -129,11 +133,15 @@
       gramsPerCup: 82
     - terms: cucumber, english cucumber, persian cucumber
       gramsPerCup: 120
-    - terms: bell pepper, red bell pepper, green bell pepper, yellow bell pepper, orange bell pepper, red pepper, green pepper, yellow pepper, orange pepper, sweet pepper, capsicum, romano pepper
+    - terms:
+        bell pepper, red bell pepper, green bell pepper, yellow bell pepper, orange bell pepper, red
+        pepper, green pepper, yellow pepper, orange pepper, sweet pepper, capsicum, romano pepper
       pieceGrams: 150
       gramsPerCup: 149
       genericTerms: [pepper]
-    - terms: corn, sweetcorn, sweet corn, corn kernel, corn on the cob, corn cob, ear of corn
+    - terms:
+        corn, sweetcorn, sweet corn, corn kernel, corn on the cob, corn cob, ear of corn, maize, corn
+        grain, corn niblets
       gramsPerCup: 154
     - terms: peas, green peas, garden peas, frozen peas, english peas, petits pois
       gramsPerCup: 145
@@ -159,7 +167,8 @@
       unitGrams: { can: 220 }
     - terms: hominy
       gramsPerCup: 165
-    - squash, winter squash, acorn squash, kabocha, kabocha squash, delicata, delicata squash, buttercup squash, honeynut squash
+    - squash, winter squash, acorn squash, kabocha, kabocha squash, delicata, delicata squash,
+      buttercup squash, honeynut squash
     - vegetable marrow
     - chayote
     - bitter melon, bitter gourd, karela
@@ -182,3 +191,31 @@
     - vegetable, veggie, veg, mixed vegetables, stir-fry vegetables
     - crudités
     - mirepoix, soffritto
+- foods:
+    - wasabi, wasabi root, wasabi powder
+    - terms: steak fries, oven fries, potato wedges
+      possibleTags: [gluten]
+    - terms: mashed potato flakes, instant potatoes
+      possibleTags: [dairy]
+    - broccoflower
+    - cardoon
+    - celtuce
+    - kalettes
+    - luffa, ridge gourd, snake gourd, ivy gourd, tindora, ash gourd, gourd, calabash
+    - calabaza, calabacita, hubbard squash, kuri squash, cheese pumpkin
+    - malanga, yautia, cocoyam, dasheen
+    - boniato
+    - oca
+    - yacon
+    - scorzonera, vegetable oyster
+    - crosne
+    - parsley root
+    - pea pods
+    - cluster beans, hyacinth beans, winged beans, romano beans, flat beans
+    - elephant garlic
+    - agretti
+    - drumstick pods, moringa pods
+    - cactus
+    - aloe vera
+    - sugarcane
+    - sugar beet

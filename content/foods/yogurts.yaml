@@ -8,9 +8,11 @@
     - greek yogurt, greek yoghurt, greek-style yogurt, greek-style yoghurt, strained yogurt,
       strained yoghurt, turkish yogurt, turkish yoghurt, icelandic yogurt, icelandic yoghurt, whole
       milk greek yogurt, whole milk greek yoghurt, hung curd, skyr, fage, chobani
-    - vanilla yogurt, vanilla yoghurt, vanilla greek yogurt
+    - vanilla yogurt, vanilla yoghurt, vanilla greek yogurt, vanilla low-fat yogurt, vanilla nonfat
+      yogurt, vanilla non-fat greek yogurt
     - fruit yogurt, strawberry yogurt, lemon yogurt, peach yogurt, blueberry yogurt, raspberry
-      yogurt, flavored yogurt
+      yogurt, flavored yogurt, mango yogurt, cherry yogurt, orange yogurt, apricot yogurt, pineapple
+      yogurt, berry yogurt
     - terms: honey yogurt, honey greek yogurt
       tags: [dairy, honey]
     - labneh, labne, labna, yogurt cheese

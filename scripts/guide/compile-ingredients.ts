@@ -43,15 +43,13 @@ function compileIngredient(
         reportError(path, `option "${option.id}": ${message}`),
       ) ?? [],
   );
-  const aliases = foods
-    .flatMap((food) => food.terms)
-    .filter((term) => getPhraseKey(term) !== getPhraseKey(name));
+  const terms = foods.flatMap((food) => food.terms);
   return {
     id,
     name,
     emoji,
-    aliases,
-    searchText: createSearchText([name, ...aliases]),
+    aliases: terms.filter((term) => getPhraseKey(term) !== getPhraseKey(name)),
+    searchText: createSearchText([name, ...terms]),
     category: path.split('/').at(-2) ?? '',
     tags: foods[0]?.tags ?? [],
     roleSet,

@@ -71,8 +71,9 @@ function applyLeadingQualifiers(
         : { ...applyQualifier(result, qualifier, context), startIndex: keyword.startIndex };
       tokenIndex = keyword.startIndex;
     } else if (!isTransparent(context, tokenIndex)) {
-      if (!spansByToken[tokenIndex]) break;
-      hasCrossedFood = true;
+      const crossedSpan = spansByToken[tokenIndex];
+      if (!crossedSpan) break;
+      hasCrossedFood ||= crossedSpan.endIndex <= span.startIndex;
     }
     tokenIndex -= 1;
   }
@@ -88,8 +89,9 @@ function applyTrailingQualifier(span: FoodSpan, context: ScanContext): FoodSpan 
   if (keyword?.value.kind !== 'qualifier') return span;
   const { qualifier } = keyword.value;
   if (qualifier.position === 'before') {
+    const isChoice = context.tokens[span.endIndex]?.punctuation === '/';
     const isLastPhrase = keyword.endIndex === context.tokens.length;
-    return isLastPhrase ? applyQualifier(span, qualifier, context) : span;
+    return isLastPhrase && !isChoice ? applyQualifier(span, qualifier, context) : span;
   }
   if (!isJoined(context, span.endIndex)) return span;
   return { ...applyQualifier(span, qualifier, context), endIndex: keyword.endIndex };

@@ -18,6 +18,17 @@ type SpansByToken = (FoodSpan | undefined)[];
 const MAX_MODIFIER_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 6;
 
+/** True when `modifier` means the plain food: "regular or oat milk", "seeded or vegan buns". */
+function isPlainVariety(modifier: TokenRange, phrase: TokenRange, context: ScanContext): boolean {
+  if (!isOneWord(modifier)) return false;
+  if (getKeywordKind(context, modifier.startIndex) === 'plainVariety') return true;
+  return (
+    getKeywordKind(context, phrase.startIndex) === 'qualifier' &&
+    isJoined(context, modifier.endIndex) &&
+    isDescriptor(context, modifier.startIndex)
+  );
+}
+
 /** Returns the food that `modifier` names with the longest possible ending of `phrase`. */
 export function findCompletedFood(
   modifier: TokenRange,
@@ -25,11 +36,13 @@ export function findCompletedFood(
   context: ScanContext,
 ): Food | null {
   const modifierKey = getRangeKey(context, modifier);
-  const isPlainVariety =
-    isOneWord(modifier) && getKeywordKind(context, modifier.startIndex) === 'plainVariety';
+  // "Egg or egg replacer" repeats the word, so it does not abbreviate anything.
+  if (` ${getRangeKey(context, phrase)} `.includes(` ${modifierKey} `)) return null;
   for (let startIndex = phrase.startIndex + 1; startIndex < phrase.endIndex; startIndex += 1) {
     const endingKey = getRangeKey(context, { startIndex, endIndex: phrase.endIndex });
-    const key = isPlainVariety ? endingKey : `${modifierKey} ${endingKey}`;
+    const key = isPlainVariety(modifier, phrase, context)
+      ? endingKey
+      : `${modifierKey} ${endingKey}`;
     const food = context.lexicon.foodTrie.get(key);
     if (food && !isSpecialTerm(context, 'unelided', key)) return food;
   }
@@ -99,7 +112,8 @@ function includeSynonym(conjunction: TokenRange, spans: SpansByToken, context: S
   if (!span || !noun || isOneWord(span) || !isOneWord(noun)) return;
   const modifier = { startIndex: span.startIndex, endIndex: span.endIndex - 1 };
   const key = `${getRangeKey(context, modifier)} ${getRangeKey(context, noun)}`;
-  if (context.lexicon.foodTrie.get(key) !== span.food) return;
+  // In "oat milk or milk" the noun is the same, so the second milk is another food.
+  if (context.lexicon.foodTrie.get(key) !== span.food || key === getRangeKey(context, span)) return;
   setSpan(spans, addTags({ ...span, endIndex: noun.endIndex }, [], noun.tags));
 }
 

@@ -3,13 +3,14 @@ import type { Tag } from '@domain/diet/tags';
 import {
   keywordKindSchema,
   termKindSchema,
+  type DetectionRules,
   type KeywordKind,
   type Qualifier,
   type TermKind,
 } from './detection-rules-schema';
 import { memoizeByIndex, type GuideIndex } from './guide-index';
 import type { Food } from './guide-schema';
-import { createPhraseTrie, type PhraseTrie } from './phrase-trie';
+import { addPhrase, type PhraseTrie } from './phrase-trie';
 
 export type Keyword = { kind: KeywordKind } | { kind: 'qualifier'; qualifier: Qualifier };
 
@@ -22,20 +23,27 @@ export interface Lexicon {
   termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
 }
 
-function createEntries<Value>(keys: readonly string[], value: Value): [string, Value][] {
-  return keys.map((key) => [key, value]);
+function createFoodTrie(foods: readonly Food[]): PhraseTrie<Food> {
+  const trie = new Map<string, Food | null>();
+  foods.forEach((food) => food.termKeys.forEach((key) => addPhrase(trie, key, food)));
+  return trie;
+}
+
+function createKeywordTrie({ keywords, qualifiers }: DetectionRules): PhraseTrie<Keyword> {
+  const trie = new Map<string, Keyword | null>();
+  for (const kind of keywordKindSchema.options) {
+    keywords[kind].forEach((key) => addPhrase(trie, key, { kind }));
+  }
+  for (const qualifier of qualifiers) {
+    qualifier.termKeys.forEach((key) => addPhrase(trie, key, { kind: 'qualifier', qualifier }));
+  }
+  return trie;
 }
 
 function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
-  const keywordEntries = keywordKindSchema.options.flatMap((kind) =>
-    createEntries<Keyword>(detection.keywords[kind], { kind }),
-  );
-  const qualifierEntries = detection.qualifiers.flatMap((qualifier) =>
-    createEntries<Keyword>(qualifier.termKeys, { kind: 'qualifier', qualifier }),
-  );
   return {
-    foodTrie: createPhraseTrie(foods.flatMap((food) => createEntries(food.termKeys, food))),
-    keywordTrie: createPhraseTrie([...keywordEntries, ...qualifierEntries]),
+    foodTrie: createFoodTrie(foods),
+    keywordTrie: createKeywordTrie(detection),
     substituteTags: detection.substituteTags,
     cutOwnerTags: detection.cutOwnerTags,
     termKeysByKind: new Map(

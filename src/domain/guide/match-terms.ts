@@ -1,6 +1,7 @@
 import { addTags, createFoodSpan, subtractTags, weakenTags, type FoodSpan } from './food-span';
-import { findPhrases, matchPhrase } from './phrase-trie';
+import { findPhrases, matchPhrase, type TokenRange } from './phrase-trie';
 import {
+  getKeywordBefore,
   getKeywordKind,
   isJoined,
   isOneWord,
@@ -43,13 +44,22 @@ function isHomograph(span: FoodSpan, context: ScanContext): boolean {
   return !span.food.terms.includes(token.word.toLowerCase().normalize());
 }
 
+/** True for the term "vegan butter" in "non-vegan butter". */
+function hasNegatedQualifier(range: TokenRange, context: ScanContext): boolean {
+  return (
+    getKeywordKind(context, range.startIndex) === 'qualifier' &&
+    getKeywordBefore(context, range)?.kind === 'negationBefore'
+  );
+}
+
 /** Returns each term that is not part of a longer one. Two of them may share words. */
 export function matchTerms(context: ScanContext): FoodSpan[] {
   const spans: FoodSpan[] = [];
   let coveredEndIndex = 0;
   for (let tokenIndex = 0; tokenIndex < context.tokens.length; tokenIndex += 1) {
     const match = matchPhrase(context.tokens, tokenIndex, context.lexicon.foodTrie);
-    if (!match || match.endIndex <= coveredEndIndex) continue;
+    if (!match || match.endIndex <= coveredEndIndex || hasNegatedQualifier(match, context))
+      continue;
     coveredEndIndex = match.endIndex;
     const span = createFoodSpan(match.value, tokenIndex, match.endIndex);
     const isMasked =

@@ -16,18 +16,21 @@ export interface PhraseMatch<Value> extends TokenRange {
   value: Value;
 }
 
-/** The key of each entry comes from `getPhraseKey`. Of two entries with one key, the last wins. */
+/** `key` comes from `getPhraseKey`. It replaces an earlier phrase with the same key. */
+export function addPhrase<Value>(trie: Map<string, Value | null>, key: string, value: Value): void {
+  trie.set(key, value);
+  for (let end = key.lastIndexOf(' '); end !== -1; end = key.lastIndexOf(' ', end - 1)) {
+    const prefix = key.slice(0, end);
+    if (trie.has(prefix)) return;
+    trie.set(prefix, null);
+  }
+}
+
 export function createPhraseTrie<Value>(
   entries: readonly (readonly [string, Value])[],
 ): PhraseTrie<Value> {
-  const trie = new Map<string, Value | null>(entries);
-  entries.forEach((entry) => {
-    const key = entry[0];
-    for (let end = key.indexOf(' '); end !== -1; end = key.indexOf(' ', end + 1)) {
-      const prefix = key.slice(0, end);
-      if (!trie.has(prefix)) trie.set(prefix, null);
-    }
-  });
+  const trie = new Map<string, Value | null>();
+  entries.forEach((entry) => addPhrase(trie, entry[0], entry[1]));
   return trie;
 }
 

@@ -8,6 +8,7 @@ import type { GuideIngredient } from './guide-schema';
 const APOSTROPHES = /['\u2018\u2019]/g;
 const SEPARATORS = /[\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 const NAME_SEPARATOR = ' | ';
+const WORST_RANK = 4;
 
 function normalizeName(name: string): string {
   const words = foldText(name).replace(APOSTROPHES, '').replaceAll('&', ' and ');
@@ -22,24 +23,35 @@ export function createSearchText(names: readonly string[]): string {
   return ['', ...names.map(normalizeName), ''].join(NAME_SEPARATOR).trim();
 }
 
-/** Returns `text` as typed, and in the singular when it looks plural. */
-function listSpellings(text: string): string[] {
-  return text.length > 3 && text.endsWith('s')
-    ? [text, text.slice(0, -1), pluralize.singular(text)]
-    : [text];
+/** `pluralize` alone gives "cooky" for "cookies". */
+function listSingulars(text: string): string[] {
+  const isPlural = text.length > 3 && text.endsWith('s');
+  return isPlural ? [...new Set([text.slice(0, -1), pluralize.singular(text)])] : [];
 }
 
 /**
  * Lower is better: the whole name, a whole alias, the start of the name, a later word of the name,
  * then any other match.
  */
-function getRank(searchText: string, querySpellings: readonly string[]): number {
-  const name = searchText.slice(0, searchText.indexOf('|', 1) + 1);
-  const isWholeName = (text: string): boolean =>
-    querySpellings.some((query) => text.includes(`| ${query} |`) || text.includes(`| ${query}s |`));
-  if (isWholeName(searchText)) return isWholeName(name) ? 0 : 1;
-  if (querySpellings.some((query) => name.startsWith(`| ${query}`))) return 2;
-  return querySpellings.some((query) => name.includes(` ${query}`)) ? 3 : 4;
+function getRank(searchText: string, query: string): number {
+  const matchIndex = searchText.indexOf(` ${query}`);
+  if (matchIndex === -1) return WORST_RANK;
+  const nameEnd = searchText.indexOf('|', 1);
+  const wholeNameIndex = searchText.indexOf(`| ${query} |`);
+  if (wholeNameIndex === 0 || searchText.startsWith(`| ${query}s |`)) return 0;
+  if (wholeNameIndex !== -1) return 1;
+  if (matchIndex === 1) return 2;
+  return matchIndex < nameEnd ? 3 : WORST_RANK;
+}
+
+/** A word matches as a prefix, and its singular only as a whole word: "peas" is not "peanut". */
+function filterByWord(ingredients: GuideIngredient[], word: string): GuideIngredient[] {
+  const prefix = ` ${word}`;
+  const singulars = listSingulars(word).map((singular) => ` ${singular} `);
+  return ingredients.filter(
+    ({ searchText }) =>
+      searchText.includes(prefix) || singulars.some((singular) => searchText.includes(singular)),
+  );
 }
 
 /**
@@ -56,15 +68,14 @@ export function searchGuide(
   );
   const normalizedQuery = normalizeName(query);
   if (normalizedQuery === '') return ingredients;
-  const prefixLists = normalizedQuery
-    .split(' ')
-    .map((word) => listSpellings(word).map((text) => (text === word ? ` ${text}` : ` ${text} `)));
-  const querySpellings = listSpellings(normalizedQuery);
-  return ingredients
-    .filter(({ searchText }) =>
-      prefixLists.every((prefixes) => prefixes.some((prefix) => searchText.includes(prefix))),
-    )
-    .map((ingredient) => ({ ingredient, rank: getRank(ingredient.searchText, querySpellings) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ ingredient }) => ingredient);
+  const singularQueries = listSingulars(normalizedQuery);
+  const resultsByRank = Array.from({ length: WORST_RANK + 1 }, (): GuideIngredient[] => []);
+  for (const ingredient of normalizedQuery.split(' ').reduce(filterByWord, ingredients)) {
+    let rank = getRank(ingredient.searchText, normalizedQuery);
+    for (const singularQuery of singularQueries) {
+      rank = Math.min(rank, getRank(ingredient.searchText, singularQuery));
+    }
+    resultsByRank[rank]?.push(ingredient);
+  }
+  return resultsByRank.flat();
 }

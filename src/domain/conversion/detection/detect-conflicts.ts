@@ -38,7 +38,7 @@ const UNRECOGNIZED_CAUTION = 'Not recognized — check the label';
 /** Reads the whole line. The result does not depend on the user's preferences. */
 export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
-  const { phrases, remarkMatches } = disambiguateMatches(
+  const { phrases, doubtfulMatches } = disambiguateMatches(
     splitPhrases(findFoodsInContext(context), context),
     context,
   );
@@ -48,7 +48,7 @@ export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
   const isCompound = laterPhrases[0]?.link === 'possessive' && hasFood(laterPhrases[0]);
   const mainMatch = headPhrase && !isCompound ? resolvePhrase(headPhrase, context) : null;
   return {
-    matches: [...phrases.flatMap((phrase) => phrase.matches), ...remarkMatches],
+    matches: [...phrases.flatMap((phrase) => phrase.matches), ...doubtfulMatches],
     mainMatch,
     secondMatches: mainMatch ? listSecondMatches(mainMatch, laterPhrases) : [],
     alternatives: mainMatch ? listAlternatives(line, mainMatch, laterPhrases, context) : [],

@@ -5,36 +5,68 @@ import {
   getKeywordBefore,
   getKeywordKind,
   getRangeKey,
-  isJoined,
   isOneWord,
   isSpecialTerm,
   type ScanContext,
 } from '@domain/guide/scan-context';
+import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
-import { hasFood, type Phrase } from './split-phrases';
+import { hasFood, hasKeywordAfter, type Phrase } from './split-phrases';
 
-/** True for a term that serves as a unit or descriptor: "2 cloves of garlic", "1 cake yeast". */
-function isDescriptive(match: FoodMatch, context: ScanContext): boolean {
-  const key = getRangeKey(context, match);
+interface LineReading {
+  /** The phrases, with only the foods that the line calls for. */
+  phrases: Phrase[];
+  /** The foods that the line only mentions: "oil for frying the fish". No tag is certain. */
+  doubtfulMatches: FoodMatch[];
+}
+
+function isHeadOnly(match: FoodMatch, context: ScanContext): boolean {
+  return isSpecialTerm(context, 'headOnly', getRangeKey(context, match));
+}
+
+/** True for a term that can serve as a unit or variety: "2 cloves of garlic", "goat gouda". */
+function canModifyFood(match: FoodMatch, context: ScanContext): boolean {
   return (
-    isSpecialTerm(context, 'headOnly', key) ||
-    findUnit(key) !== null ||
+    isHeadOnly(match, context) ||
+    findUnit(getRangeKey(context, match)) !== null ||
     (isOneWord(match) && getKeywordKind(context, match.startIndex) === 'descriptor')
   );
 }
 
-/** True when a match after the line's first food, `firstMatch`, is not a food of its own. */
-function isIncidental(match: FoodMatch, firstMatch: FoodMatch, context: ScanContext): boolean {
-  const isRemoved =
-    getKeywordKind(context, match.endIndex) === 'removal' && isJoined(context, match.endIndex);
-  // The "steaks" of "cod fillets or steaks".
+/** Omits a label ("For the cake:"), a negated food, and the unit or variety of another food. */
+function selectNouns(
+  phrase: Phrase,
+  nextPhrase: Phrase | undefined,
+  context: ScanContext,
+): FoodMatch[] {
+  const isLabel = phrase.link === 'remark' && nextPhrase?.punctuation === ':';
+  if (isLabel && hasFood(nextPhrase)) return [];
+  const isBeforeOwner = nextPhrase?.link === 'possessive' && hasFood(nextPhrase);
+  return phrase.matches.filter((match) => {
+    if (getKeywordBefore(context, match)?.kind === 'negationBefore') return false;
+    const isBeforeFood = isBeforeOwner || match !== phrase.matches.at(-1);
+    return !(isBeforeFood && canModifyFood(match, context));
+  });
+}
+
+/** True for a part of the line's first food: "bread, crusts removed", "cod fillets or steaks". */
+function isPartOf(
+  match: FoodMatch,
+  phrase: Phrase,
+  firstMatch: FoodMatch,
+  context: ScanContext,
+): boolean {
+  if (hasKeywordAfter(match, phrase, 'removal', context)) {
+    return isHeadOnly(match, context) || subtractTags(match.tags, firstMatch.tags).length === 0;
+  }
+  if (!isOneWord(match) || !canHaveCuts(firstMatch, context)) return false;
+  const kind = getKeywordKind(context, match.startIndex);
   const isOtherCut =
-    isOneWord(match) &&
-    getKeywordKind(context, match.startIndex) === 'cut' &&
-    getKeywordKind(context, firstMatch.endIndex - 1) === 'cut' &&
-    canHaveCuts(firstMatch, context);
-  return isRemoved || isOtherCut || isSpecialTerm(context, 'headOnly', getRangeKey(context, match));
+    kind === 'cut' &&
+    phrase.link === 'alternative' &&
+    getKeywordKind(context, firstMatch.endIndex - 1) === 'cut';
+  return isOtherCut || kind === 'form';
 }
 
 /** Puts the gluten of "acorn flour" in doubt, because the flour is made of the food before it. */
@@ -48,41 +80,32 @@ function weakenDerivedTerms(matches: readonly FoodMatch[], context: ScanContext)
   });
 }
 
-/** A remark runs from "for" or "to" up to punctuation, an amount or an "or". */
-function isInRemark(phrase: Phrase, isPreviousInRemark: boolean): boolean {
-  if (phrase.hasNumber || phrase.link === 'alternative') return false;
-  return phrase.link === 'remark' || (isPreviousInRemark && phrase.punctuation === '');
-}
-
-export interface LineReading {
-  /** The phrases, with only the foods that the line calls for. */
-  phrases: Phrase[];
-  /** The foods that the line only mentions: "oil for frying the fish". No tag is certain. */
-  remarkMatches: FoodMatch[];
+/** A remark starts at "for" or "to", except in "2 to 3", and runs on through "of" and "on". */
+function isInRemark(phrase: Phrase, isPreviousInRemark: boolean, context: ScanContext): boolean {
+  if (phrase.link !== 'remark') {
+    const isContinuation = phrase.link === 'possessive' || phrase.link === 'medium';
+    return isPreviousInRemark && isContinuation && phrase.punctuation === '';
+  }
+  const tokenBeforeLink = context.tokens[phrase.startIndex - 2];
+  return !(phrase.hasNumber && tokenBeforeLink && isNumberToken(tokenBeforeLink));
 }
 
 export function disambiguateMatches(phrases: readonly Phrase[], context: ScanContext): LineReading {
-  const reading: LineReading = { phrases: [], remarkMatches: [] };
+  const reading: LineReading = { phrases: [], doubtfulMatches: [] };
   let firstMatch: FoodMatch | undefined;
   let isRemark = false;
   phrases.forEach((phrase, phraseIndex) => {
-    isRemark = firstMatch !== undefined && isInRemark(phrase, isRemark);
-    const nextPhrase = phrases[phraseIndex + 1];
-    const isBeforeOwner = nextPhrase?.link === 'possessive' && hasFood(nextPhrase);
-    const matches = phrase.matches.filter((match) => {
-      if (getKeywordBefore(context, match)?.kind === 'negationBefore') return false;
-      const isBeforeFood = isBeforeOwner || match !== phrase.matches.at(-1);
-      if (isBeforeFood && isDescriptive(match, context)) return false;
-      if (firstMatch) return !isIncidental(match, firstMatch, context);
-      return true;
-    });
+    isRemark = firstMatch !== undefined && isInRemark(phrase, isRemark, context);
+    const matches: FoodMatch[] = [];
+    for (const match of selectNouns(phrase, phrases[phraseIndex + 1], context)) {
+      if (firstMatch && isPartOf(match, phrase, firstMatch, context)) continue;
+      const isHead = !firstMatch && match.startIndex > phrase.lastUnknownIndex;
+      const isDoubtful = isRemark || (!isHead && isHeadOnly(match, context));
+      if (isDoubtful) reading.doubtfulMatches.push(weakenTags(match, match.tags));
+      else matches.push(match);
+    }
     firstMatch ??= matches.at(-1);
-    if (isRemark)
-      reading.remarkMatches.push(...matches.map((match) => weakenTags(match, match.tags)));
-    reading.phrases.push({
-      ...phrase,
-      matches: isRemark ? [] : weakenDerivedTerms(matches, context),
-    });
+    reading.phrases.push({ ...phrase, matches: weakenDerivedTerms(matches, context) });
   });
   return reading;
 }

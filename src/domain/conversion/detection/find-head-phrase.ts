@@ -14,8 +14,9 @@ export function skipToName(phrases: readonly Phrase[]): readonly Phrase[] {
   const [firstIndex = phrases.findIndex(hasContent), secondIndex = -1] = nameIndexes;
   if (firstIndex === -1) return [];
   const secondPhrase = phrases[secondIndex];
+  const isSecondName = secondPhrase?.link === null || secondPhrase?.link === 'possessive';
   const isLabel =
-    phrases[firstIndex + 1]?.punctuation === ':' && hasFood(secondPhrase) && !secondPhrase?.link;
+    phrases[firstIndex + 1]?.punctuation === ':' && isSecondName && hasFood(secondPhrase);
   return phrases.slice(isLabel ? secondIndex : firstIndex);
 }
 

@@ -1,0 +1,48 @@
+- foods:
+    - terms: caesar salad, caesar
+      tags: [dairy, eggs, fish]
+      possibleTags: [gluten]
+    - terms: greek salad, caprese, caprese salad
+      tags: [dairy]
+    - terms: waldorf salad
+      tags: [nuts]
+      possibleTags: [eggs, dairy]
+    - terms: cobb salad
+      tags: [meat, eggs, dairy]
+    - terms: niçoise salad
+      tags: [fish, eggs]
+    - terms: fattoush, panzanella
+      tags: [gluten]
+    - terms: gratin, au gratin, dauphinoise
+      tags: [dairy]
+      possibleTags: [gluten]
+    - terms: fondue
+      tags: [dairy]
+      possibleTags: [alcohol, gluten]
+    - terms: carbonara
+      tags: [dairy, eggs, meat]
+    - terms: parmigiana
+      tags: [dairy]
+      possibleTags: [gluten, eggs]
+    - terms: stroganoff
+      tags: [dairy]
+      possibleTags: [meat, gluten]
+    - terms: amandine, almondine
+      tags: [nuts]
+      possibleTags: [dairy]
+    - terms: korma, makhani, tikka, tandoori
+      possibleTags: [dairy, nuts]
+    - terms: kung pao
+      tags: [peanuts, soy]
+      possibleTags: [gluten]
+    - terms: pad thai
+      possibleTags: [peanuts, fish, shellfish, eggs, soy]
+    - terms: katsu, schnitzel, croquettes, fritters, arancini
+      tags: [gluten]
+      possibleTags: [eggs, dairy, meat]
+    - terms: pakora, bhaji
+      possibleTags: [gluten]
+    - terms: stuffed mushrooms
+      possibleTags: [dairy, gluten, meat, nuts]
+    - terms: sushi, ceviche, poke bowl
+      possibleTags: [fish, shellfish, soy, sesame]
