@@ -13,6 +13,9 @@ export interface DisplayOptions {
 }
 
 const MAX_ROUNDING_ERROR = 0.1;
+/** A stick is a US unit of weight for these foods, and a plain count for cinnamon or celery. */
+const WEIGHED_STICK_FOOD = /\b(?:butter|margarine)\b/i;
+const OUNCES_PER_STICK = 4;
 
 /** Every unit that is not metric counts as a US unit here. */
 export function isInOtherSystem({ unit }: Amount, system: UnitSystem): boolean {
@@ -23,14 +26,18 @@ export function isCounted({ unit }: Amount): boolean {
   return (findUnit(unit)?.kind ?? 'count') === 'count';
 }
 
+function isCloseTo(rounded: Amount, exact: Amount, gramsPerCup: number | null): boolean {
+  const roundedQty = convertAmount(rounded, exact.unit, { gramsPerCup })?.qty ?? 0;
+  return Math.abs(roundedQty - exact.qty) <= exact.qty * MAX_ROUNDING_ERROR;
+}
+
 /** Keeps the author's unit where a cook can measure the result: 1½ cups, but 6 tbsp for ⅜ cup. */
 function scaleAmount(amount: Amount, factor: number): Amount {
   const exact = multiplyAmount(amount, factor);
   const isInHalves = [exact.qty, exact.qtyMax ?? 0].every((qty) => Number.isInteger(qty * 2));
   if (factor === 1 || isInHalves || isCounted(exact) || isMetricUnit(exact.unit)) return exact;
   const rounded = roundAmount(exact, 'us');
-  const roundedQty = convertAmount(rounded, exact.unit)?.qty ?? 0;
-  return Math.abs(roundedQty - exact.qty) <= exact.qty * MAX_ROUNDING_ERROR ? rounded : exact;
+  return isCloseTo(rounded, exact, null) ? rounded : exact;
 }
 
 /** Scales `amount`, and converts it unless it is a count, a few spoons or already in `units`. */
@@ -40,7 +47,22 @@ export function adjustAmount(
   { factor, units }: DisplayOptions,
 ): Amount {
   if (units === 'as-written' || !isInOtherSystem(amount, units)) return scaleAmount(amount, factor);
-  const converted = convertToSystem(multiplyAmount(amount, factor), units, gramsPerCup);
+  const exact = multiplyAmount(amount, factor);
+  const converted = convertToSystem(exact, units, gramsPerCup);
   const hasChangedSystem = findUnit(converted.unit)?.system !== findUnit(amount.unit)?.system;
-  return hasChangedSystem ? converted : scaleAmount(amount, factor);
+  return hasChangedSystem && isCloseTo(converted, exact, gramsPerCup)
+    ? converted
+    : scaleAmount(amount, factor);
+}
+
+/** Like `adjustAmount`, but also gives a metric cook the weight of a stick of butter. */
+export function adjustFoodAmount(
+  amount: Amount,
+  { name, gramsPerCup }: { name: string; gramsPerCup: number | null },
+  options: DisplayOptions,
+): Amount {
+  const isWeighedStick = amount.unit === 'stick' && WEIGHED_STICK_FOOD.test(name);
+  return isWeighedStick && options.units === 'metric'
+    ? adjustAmount({ ...multiplyAmount(amount, OUNCES_PER_STICK), unit: 'oz' }, null, options)
+    : adjustAmount(amount, gramsPerCup, options);
 }

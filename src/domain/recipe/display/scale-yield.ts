@@ -1,12 +1,12 @@
-import pluralize from 'pluralize';
-
 import { multiplyAmount } from '@domain/measurement/convert-amount';
 import { formatQuantityRange } from '@domain/measurement/format-measurement';
 import { readQuantity } from '@domain/measurement/parse-quantity';
 
+import { inflectNoun } from './inflect-noun';
+
 const PLAIN_PREFIX = /^(?:(?:serves|servings|makes|yields?|feeds|for|about|approx\.?):? )*$/i;
 /** Words alone after the quantity: " muffins", but not "-inch cake" or " bars, 2 each". */
-const PLAIN_SUFFIX = /^(?: (?!inch|cm\b|in\b|x\b)[a-z]+)*$/i;
+const PLAIN_SUFFIX = /^(?: (?!inch|(?:cm|in|x|by|or|and)\b)[a-z]+)*$/i;
 
 /** Formats a scale factor as on its control: "½×", "2×". */
 export function formatFactor(factor: number): string {
@@ -25,10 +25,6 @@ export function scaleYield(yieldText: string, factor: number): string {
   if (!PLAIN_PREFIX.test(prefix) || !PLAIN_SUFFIX.test(suffix)) return labelledText;
 
   const scaled = multiplyAmount({ ...match.quantity, unit: null }, factor);
-  const isSourcePlural = (match.quantity.qtyMax ?? match.quantity.qty) > 1;
-  const isScaledPlural = (scaled.qtyMax ?? scaled.qty) > 1;
-  const quantityText = prefix + formatQuantityRange(scaled);
-  if (suffix === '' || isSourcePlural === isScaledPlural) return quantityText + suffix;
-  // `pluralize.singular` is not reliable enough to display: it returns "cooky".
-  return isScaledPlural ? quantityText + pluralize.plural(suffix) : labelledText;
+  const noun = inflectNoun(suffix, match.quantity, scaled);
+  return noun === null ? labelledText : prefix + formatQuantityRange(scaled) + noun;
 }

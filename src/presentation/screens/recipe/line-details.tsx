@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DisplayOptions } from '@domain/recipe/display/adjust-amount';
 import { getDisplayLine } from '@domain/recipe/display/display-line';
 import type { Line } from '@domain/recipe/recipe-body';
-import { capitalizeText } from '@domain/text/format-text';
+import { capitalizeText, formatList } from '@domain/text/format-text';
 import { AppText } from '@presentation/components/app-text';
 import { Notice } from '@presentation/components/notice';
 import { CautionCaption } from '@presentation/components/recipe/caution-caption';
@@ -25,7 +25,7 @@ export function LineDetails({
   isChecked = false,
   isLarge = false,
 }: LineDetailsProps): ReactElement {
-  const { source, replacements, hasUnscaledAmount } = getDisplayLine(line, options);
+  const { source, replacements, unscaledAmounts } = getDisplayLine(line, options);
   const isReplaced = line.state === 'replaced';
   const isKept = line.state === 'unchanged' && line.remainingTags.length > 0;
   const warning = isKept ? line.caution : line.reviewReason;
@@ -51,7 +51,9 @@ export function LineDetails({
           {replacements.length > 0 ? 'Instead of' : 'Leave out'} {sourceText}
         </AppText>
       )}
-      {hasUnscaledAmount && <CautionCaption caution="Only the amounts in bold are scaled" />}
+      {unscaledAmounts.length > 0 && (
+        <CautionCaption caution={`Not scaled: ${formatList(unscaledAmounts)}`} />
+      )}
       {warning !== null && (
         <View style={styles.warning}>
           <Notice tone="warning" message={isKept ? warning : `Needs review. ${warning}`} />
