@@ -27,3 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// Reanimated identifies a scroll view by this node handle, which the preset's mock leaves undefined.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
