@@ -2,7 +2,6 @@ import { createFailure, createSuccess, type Result } from '@domain/result';
 
 import { buildRecipeBody } from '../build-recipe-body';
 import type { ImportedRecipe } from '../imported-recipe';
-import { MAX_TEXT_LENGTH } from '../text/parse-recipe-text';
 import { readJsonLdRecipe } from './json-ld/read-json-ld-recipe';
 import { readRows } from './markup/page-rows';
 import type { TextBlock } from './markup/text-blocks';
@@ -14,6 +13,7 @@ import { readVisibleRecipe } from './visible-text/read-visible-recipe';
 
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
 
+const MAX_RECIPE_LENGTH = 50_000;
 const EMPTY_RECIPE: PageRecipe = { title: '', yieldText: null, groups: [], steps: [] };
 
 /** Reads the recipe of a web page: each part from JSON-LD, else microdata, else visible text. */
@@ -23,9 +23,8 @@ export function extractRecipeFromHtml(
   // A character is at least one byte; the fetcher enforces the exact limit.
   if (html.length > MAX_PAGE_BYTES) return createFailure('page-too-large');
   const recipe = readPageRecipe(html);
-  const ingredientText = getLineTexts(recipe).join('');
-  if (ingredientText === '') return createFailure('no-recipe');
-  if (ingredientText.length > MAX_TEXT_LENGTH) return createFailure('page-too-large');
+  if (recipe.groups.length === 0) return createFailure('no-recipe');
+  if (JSON.stringify(recipe).length > MAX_RECIPE_LENGTH) return createFailure('page-too-large');
   return createSuccess({
     title: recipe.title,
     yieldText: formatYield(recipe.yieldText),

@@ -58,7 +58,7 @@ function cleanEntries(
 ): ListEntry[] {
   return entries
     .map(({ text, isHeading }) => ({ text: cleanText(text), isHeading }))
-    .filter(({ text }) => text && !LIST_TITLE.test(text));
+    .filter(({ text }) => /\p{L}/u.test(text) && !LIST_TITLE.test(text));
 }
 
 function removeColon(text: string): string {

@@ -3,12 +3,12 @@ import { findSectionKind, type SectionKind } from '../text/heading-patterns';
 
 export const MAX_HEADING_LENGTH = 90;
 
-const INGREDIENTS = buildAlternation('zutaten ingredi[eë]nt(?:es|i|en)');
-const STEPS = buildAlternation('zubereitung préparation preparación preparazione bereiding');
+const INGREDIENTS = buildAlternation('zutaten, ingredi[eë]nt(?:es|i|en)');
+const STEPS = buildAlternation('zubereitung, préparation, preparación, preparazione, bereiding');
 const PAGE_FOOTER =
-  buildAlternation(`(?:recipe_)?video nutrition\\w* \\d+_(?:comments?|reviews?|responses?)
-  leave_a_(?:reply|comment|review|rating) (?:share|rate|print|pin|tried|did_you_(?:make|like|try))_(?:this|recipe)
-  (?:related|more|similar|other)_(?:\\w+_)?(?:recipes|posts) you_(?:may|might)_also tagged filed_under posted_in`);
+  buildAlternation(`(?:recipe )?video, nutrition\\w*, \\d+ (?:comments?|reviews?|responses?),
+  leave a (?:reply|comment|review|rating), (?:share|rate|print|pin|tried|did you (?:make|like|try)) (?:this|recipe),
+  (?:related|more|similar|other) (?:\\w+ )?(?:recipes|posts), you (?:may|might) also, tagged, filed under, posted in`);
 
 const PAGE_PATTERNS: readonly [SectionKind, RegExp][] = [
   ['ingredients-heading', new RegExp(`^${INGREDIENTS}:?$`, 'i')],

@@ -11,7 +11,7 @@ const WORD_SEPARATORS = /[\s<>"“”«»\u200b\u200e\u200f]+/;
 const WEB_SCHEME = /(?:^|[^a-z\d/=])(https?):\/*/i;
 const OTHER_SCHEME = /^(?:([a-z][a-z\d+.-]*):\/\/|(javascript|data|mailto|tel|sms|blob|about):)/i;
 const HOST_AT_START = /^[\p{L}\d][\p{L}\d.-]{0,252}\.[a-z]{2,24}(?::\d{1,5})?(?:[/?#]|$)/iu;
-const LEADING_PUNCTUATION = /^[([{'‘*_]+/;
+const LEADING_PUNCTUATION = /^[([{'‘*_/]+/;
 const TRAILING_PUNCTUATION = new Set(".,;:!?…'’*。");
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 const MAX_LINK_LENGTH = 4096;

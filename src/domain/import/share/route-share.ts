@@ -16,8 +16,8 @@ export type ShareRoute =
   | { kind: 'text'; text: string }
   | { kind: 'images'; imageUris: string[] };
 
-/** A title such as "3 ingredient cookies" has one quantity; a recipe has more. */
-const MIN_MEASURED_LINE_COUNT = 2;
+/** A title such as "1 pound meatloaf" reads as one ingredient; a recipe has more. */
+const MIN_LINE_COUNT = 2;
 
 /**
  * Chooses the import for a share by its content, because apps label any text with a link as a link.
@@ -41,8 +41,9 @@ export function routeShare({
 function isWholeRecipe(text: string): boolean {
   const recipe = parseRecipeText(text);
   if (!recipe.isOk) return false;
-  const measuredLines = getLines(recipe.value.body).filter((line) => line.qty !== null);
-  return measuredLines.length >= MIN_MEASURED_LINE_COUNT;
+  const { body } = recipe.value;
+  const certainLines = getLines(body).filter((line) => body.steps.length > 0 || line.unit !== null);
+  return certainLines.length >= MIN_LINE_COUNT;
 }
 
 /** In running text a bare host may be two sentences with no space between them: "Stir.Serve". */

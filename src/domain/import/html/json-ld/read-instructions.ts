@@ -8,7 +8,7 @@ import {
   type JsonObject,
 } from './json-values';
 
-const SECTION_HEADING = /^[^.\d]{1,50}:$/;
+const SECTION_HEADING = /^[^.,\d]{1,40}:$/;
 const BREAK_WITHIN_SENTENCE = /([^.!:])\n(?=[a-z(]|\d+[^\d.)])/g;
 /** The space before "2. Bake" where a sentence has just ended. */
 const NUMBERED_STEP_BOUNDARY = /(?<=[a-z)][.!]) ?(?=\d{1,2}[.)] \p{Lu})/u;

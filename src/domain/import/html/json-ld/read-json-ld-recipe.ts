@@ -1,4 +1,4 @@
-import { isLoneAmount } from '../../lone-amount';
+import { isLoneAmount } from '../../classify-text';
 import { buildGroups, type ListEntry, type PageRecipe } from '../page-recipe';
 import {
   flattenValues,
@@ -32,10 +32,11 @@ export function readJsonLdRecipe(scriptTexts: readonly string[]): PageRecipe | n
   );
 }
 
+/** The recipes in a list belong to other pages: this one is a category or suggests them. */
 function getNestedNodes(node: JsonObject): unknown[] {
-  return hasType(node, 'Recipe')
-    ? []
-    : Object.values(node).filter((value) => typeof value === 'object');
+  const isList = Array.isArray(node.itemListElement) && node.itemListElement.length > 1;
+  if (isList || hasType(node, 'Recipe')) return [];
+  return Object.values(node).filter((value) => typeof value === 'object');
 }
 
 function readRecipeNode(node: JsonObject): PageRecipe {

@@ -8,7 +8,7 @@ export interface PageElement {
   depth: number;
   /** True when the element starts a new line of text. */
   isBlock: boolean;
-  /** True for text that a sighted reader never sees. */
+  /** True for text that a sighted reader never sees. A hidden `div` may be a collapsed section. */
   isIgnored: boolean;
   /** True in navigation, footers, buttons and links. */
   isControl: boolean;
@@ -23,8 +23,8 @@ export interface PageElement {
   recipeScope: PageElement | null;
   /** The part that a microdata property declares. */
   declaredPart: RecipePart | null;
-  /** The part that a class name or id suggests. */
-  hintedPart: RecipePart | null;
+  /** True when the nearest class name or id that names a part of a recipe names the ingredients. */
+  hasIngredientClass: boolean;
 }
 
 const createSet = (names: string): Set<string> => new Set(names.split(' '));
@@ -46,7 +46,7 @@ const PARTS_BY_PROPERTY = new Map<string, RecipePart>([
   ['recipeyield', 'yield'],
 ]);
 const SCREEN_READER_CLASS = /sr-only|screen-?reader|visually-?hidden/;
-const STEPS_CLASS = /instruction|direction|method|preparation|steps/;
+const OTHER_PART_CLASS = /instruction|direction|method|steps|nutrition|equipment/;
 
 export const ROOT_ELEMENT: PageElement = {
   name: '',
@@ -62,7 +62,7 @@ export const ROOT_ELEMENT: PageElement = {
   block: null,
   recipeScope: null,
   declaredPart: null,
-  hintedPart: null,
+  hasIngredientClass: false,
 };
 
 export function createElement(
@@ -81,7 +81,7 @@ export function createElement(
     isIgnored:
       parent.isIgnored ||
       IGNORED_TAGS.has(name) ||
-      (name === 'span' && SCREEN_READER_CLASS.test(className)),
+      (name !== 'div' && SCREEN_READER_CLASS.test(className)),
     isControl: parent.isControl || CONTROL_TAGS.has(name),
     isEmphasized: parent.isEmphasized || EMPHASIS_TAGS.has(name),
     headingLevel: HEADING_LEVELS.get(name) ?? parent.headingLevel,
@@ -89,7 +89,9 @@ export function createElement(
     block: parent.block,
     recipeScope: parent.recipeScope,
     declaredPart: declaredPart ?? parent.declaredPart,
-    hintedPart: getHintedPart(className) ?? parent.hintedPart,
+    hasIngredientClass:
+      className.includes('ingredient') ||
+      (parent.hasIngredientClass && !OTHER_PART_CLASS.test(className)),
   };
   if (name === 'li' || name === 'tr') element.item = element;
   if (element.isBlock) element.block = element;
@@ -102,9 +104,4 @@ function getDeclaredPart(propertyList: string, parent: PageElement): RecipePart 
   const properties = propertyList.toLowerCase().split(' ');
   if (properties.includes('name') && parent.recipeScope && !parent.declaredPart) return 'title';
   return properties.map((property) => PARTS_BY_PROPERTY.get(property)).find(Boolean) ?? null;
-}
-
-function getHintedPart(className: string): RecipePart | null {
-  if (className.includes('ingredient')) return 'ingredients';
-  return STEPS_CLASS.test(className) ? 'steps' : null;
 }

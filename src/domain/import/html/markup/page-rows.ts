@@ -1,10 +1,11 @@
-import { isLoneAmount } from '../../lone-amount';
+import { isLoneAmount } from '../../classify-text';
+import { findPageSectionKind } from '../section-headings';
 import { readTextBlocks, type TextBlock } from './text-blocks';
 
 /** A list item with more blocks than this is a container, not one ingredient or step. */
 const MAX_BLOCKS_PER_ITEM = 5;
 
-/** Reads `markup` as rows: blocks, with the cells of each list item or table row joined. */
+/** Reads `markup` as rows: blocks, with an amount or the cells of a list item or table row joined. */
 export function readRows(markup: string): TextBlock[] {
   const runs: TextBlock[][] = [];
   for (const block of readTextBlocks(markup)) {
@@ -16,11 +17,10 @@ export function readRows(markup: string): TextBlock[] {
   return runs.flatMap(joinCells);
 }
 
-function isSameRow(previous: TextBlock, { element }: TextBlock): boolean {
+function isSameRow(previous: TextBlock, { text, element }: TextBlock): boolean {
   if (previous.element.headingLevel > 0 || element.headingLevel > 0) return false;
-  return (
-    element.item === previous.element.item && (element.item !== null || isLoneAmount(previous.text))
-  );
+  if (element.item !== previous.element.item) return false;
+  return element.item !== null || (isLoneAmount(previous.text) && !findPageSectionKind(text));
 }
 
 function joinCells(cells: TextBlock[]): TextBlock[] {

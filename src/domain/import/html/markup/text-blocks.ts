@@ -14,6 +14,8 @@ export interface TextBlock {
   isEmphasized: boolean;
 }
 
+/** These are half of a page's markup, and removing them costs less than tokenizing them. */
+const UNUSED_ATTRIBUTE = / (?:href|src|srcset|sizes|style|alt|(?:data|aria)-[\w-]{1,40})="[^"<]*"/g;
 const PUNCTUATION_ONLY = /^[\s:.*()-]*$/;
 
 /** Reads the text of `markup` in document order. It streams, so nesting depth costs no stack. */
@@ -56,7 +58,7 @@ export function readTextBlocks(markup: string): TextBlock[] {
       openElement = openElement.parent ?? ROOT_ELEMENT;
       if (openElement.depth < outermostElement.depth) outermostElement = openElement;
     },
-  }).end(markup);
+  }).end(markup.replace(UNUSED_ATTRIBUTE, ''));
 
   for (const block of blocks) block.text = normalizeSpaces(block.text);
   return blocks.filter((block) => block.text);

@@ -1,3 +1,5 @@
+import { getWords } from '../compare-words';
+
 interface Match {
   lineIndex: number;
   rowIndex: number;
@@ -17,7 +19,7 @@ const MIN_SIMILARITY = 0.4;
 /** The cost of skipping a row, which makes one compact list beat matches spread over the page. */
 const GAP_PENALTY = 0.02;
 const MAX_ROW_LENGTH = 500;
-const WORDS = /[a-z\u00c0-\u1fff\u3040-\ud7ff]+|\d+/g;
+const MAX_AMOUNT_WORD_COUNT = 6;
 
 /** Pairs `lines` with the rows of text that show them, keeping the order of both. */
 export function alignLines(lines: readonly string[], rowTexts: readonly string[]): Alignment {
@@ -52,14 +54,13 @@ export function alignLines(lines: readonly string[], rowTexts: readonly string[]
   return { lineIndexByRow: new Map(pairs), quality: (bestChain?.score ?? 0) / lines.length };
 }
 
-/** Returns the distinct lowercase words and numbers of `text`. */
-export function getWords(text: string): string[] {
-  return [...new Set(text.toLowerCase().match(WORDS))];
-}
-
-/** The Dice coefficient of two sets of words. */
+/** The Dice coefficient of two sets of words, raised so that "flour" matches "1 1/2 cups rye flour". */
 function computeSimilarity(words: readonly string[], otherWords: ReadonlySet<string>): number {
   let sharedCount = 0;
   for (const word of words) if (otherWords.has(word)) sharedCount += 1;
-  return sharedCount === 0 ? 0 : (2 * sharedCount) / (words.length + otherWords.size);
+  if (sharedCount === 0) return 0;
+  const coefficient = (2 * sharedCount) / (words.length + otherWords.size);
+  const isShownWithAmount =
+    sharedCount === words.length && otherWords.size - sharedCount <= MAX_AMOUNT_WORD_COUNT;
+  return isShownWithAmount ? Math.max(coefficient, MIN_SIMILARITY) : coefficient;
 }

@@ -1,76 +1,105 @@
 import type { GroupText } from '../../build-recipe-body';
 import { removeBullet } from '../../line/clean-line';
 import type { ListEntry } from '../page-recipe';
-import { getWords } from './align-lines';
+import { getSharedWordRatio, NUMBER } from '../compare-words';
 
 /** An entry of the visible list. `lineIndex` is the structured line that it shows, if any. */
 export interface AlignedEntry extends ListEntry {
   lineIndex: number | null;
 }
 
-const NUMBER = /[\d¼-¾⅐-⅞]/;
-
-/** Returns every line of `groups` in order, with the headings and lines that only the page shows. */
+/**
+ * Returns every line of `groups` in order, with the lines that only the page shows. The page's
+ * headings, when it has any, take the place of those in `groups`.
+ */
 export function mergeLists(
   groups: readonly GroupText[],
   visibleEntries: readonly AlignedEntry[],
 ): ListEntry[] {
   const lines = groups.flatMap((group) => group.lines);
-  const headings = groups.flatMap((group) =>
+  const hasVisibleHeadings = visibleEntries.some((entry) => entry.isHeading);
+  const groupNames = groups.flatMap((group) =>
     group.lines.map((_, index) => (index === 0 ? group.name : '')),
   );
-  const hasStructuredHeadings = groups.length > 1;
-  const shownIndexes = new Set(visibleEntries.map((entry) => entry.lineIndex));
-  const unshownText = lines.filter((_, index) => !shownIndexes.has(index)).join(' ');
-  const entries: ListEntry[] = [];
+  const { shownEntries, addedEntries } = assignEntries(lines, visibleEntries);
+
+  const getVisibleText = (lineIndex: number): string =>
+    removeBullet(shownEntries.get(lineIndex)?.text ?? '');
+  // A number before a single line may belong to a control beside the list, such as the servings.
+  const areQuantitiesMissing =
+    lines.filter((line, lineIndex) => isQuantityMissing(line, getVisibleText(lineIndex))).length >
+    lines.length / 2;
+
+  const entries = lines.flatMap((line, lineIndex) => {
+    const groupName = hasVisibleHeadings ? '' : groupNames[lineIndex];
+    const visibleText = getVisibleText(lineIndex);
+    const isVisibleTextBetter = areQuantitiesMissing
+      ? getSharedWordRatio(line, visibleText) === 1
+      : isQuantityTruncated(line, visibleText);
+    return [
+      ...(addedEntries[lineIndex] ?? []),
+      ...(groupName ? [{ text: groupName, isHeading: true }] : []),
+      {
+        text: (isVisibleTextBetter && visibleText) || line,
+        isHeading: shownEntries.get(lineIndex)?.isHeading ?? false,
+      },
+    ];
+  });
+  return [...entries, ...(addedEntries[lines.length] ?? [])];
+}
+
+interface Assignment {
+  /** By line index, the visible entry that shows the line. */
+  shownEntries: Map<number | null, ListEntry>;
+  /** By line index, the visible entries that go before the line. The last go after every line. */
+  addedEntries: ListEntry[][];
+}
+
+function assignEntries(
+  lines: readonly string[],
+  visibleEntries: readonly AlignedEntry[],
+): Assignment {
+  const shownEntries = new Map(visibleEntries.map((entry) => [entry.lineIndex, entry]));
+  const unshownText = lines.filter((_, index) => !shownEntries.has(index)).join(' ');
+  const addedEntries: ListEntry[][] = [];
+  const pendingEntries: ListEntry[] = [];
   let nextIndex = 0;
-
-  function appendNextLine(visibleEntry?: ListEntry): void {
-    const heading = headings[nextIndex];
-    if (heading && !entries.at(-1)?.isHeading) entries.push({ text: heading, isHeading: true });
-    const text = chooseLineText(lines[nextIndex] ?? '', removeBullet(visibleEntry?.text ?? ''));
-    entries.push({ text, isHeading: visibleEntry?.isHeading ?? false });
-    nextIndex += 1;
-  }
-
   for (const entry of visibleEntries) {
-    if (entry.lineIndex !== null) {
-      // A line that the page does not show stays with the group above the heading.
-      const heading = entries.at(-1)?.isHeading && nextIndex > 0 ? entries.splice(-1) : [];
-      while (nextIndex < entry.lineIndex) appendNextLine();
-      entries.push(...heading);
-      appendNextLine(entry);
-    } else if (entry.isHeading) {
-      if (!hasStructuredHeadings || nextIndex === 0 || nextIndex === lines.length)
-        entries.push(entry);
-    } else if (
-      !shownIndexes.has(nextIndex) &&
-      getSharedWordRatio(entry.text, lines[nextIndex] ?? '') > 0
-    ) {
-      appendNextLine(entry);
-    } else {
-      const nearbyText = [lines[nextIndex - 1], lines[nextIndex], unshownText].join(' ');
-      if (getSharedWordRatio(entry.text, nearbyText) < 1) entries.push(entry);
+    const isRewording =
+      !entry.isHeading &&
+      !shownEntries.has(nextIndex) &&
+      getSharedWordRatio(entry.text, lines[nextIndex] ?? '') > 0;
+    const lineIndex = entry.lineIndex ?? (isRewording ? nextIndex : null);
+    if (lineIndex === null) {
+      // A row without its own quantity may be a part of the line above or below it.
+      const neighbours = NUMBER.test(entry.text.charAt(0))
+        ? []
+        : [lines[nextIndex - 1], lines[nextIndex]];
+      const nearbyText = [...neighbours, unshownText].join(' ');
+      if (entry.isHeading || getSharedWordRatio(entry.text, nearbyText) < 1)
+        pendingEntries.push(entry);
+      continue;
     }
+    shownEntries.set(lineIndex, entry);
+    addedEntries[nextIndex === 0 ? 0 : lineIndex] = pendingEntries.splice(0);
+    nextIndex = lineIndex + 1;
   }
-  while (nextIndex < lines.length) appendNextLine();
-  return entries;
+  addedEntries[lines.length] = pendingEntries.every((entry) => entry.isHeading)
+    ? []
+    : pendingEntries;
+  return { shownEntries, addedEntries };
 }
 
-/** The structured text wins unless it lost its quantity ("flour") or the start of it ("5" for "1.5"). */
-function chooseLineText(structuredText: string, visibleText: string): string {
-  if (!NUMBER.test(visibleText.charAt(0))) return structuredText;
-  const isQuantityLost = NUMBER.test(structuredText)
-    ? visibleText.replace(/^\d+[.,]/, '') === structuredText
-    : getSharedWordRatio(structuredText, visibleText) === 1;
-  return isQuantityLost ? visibleText : structuredText;
+/** True when the page shows `line` with a quantity that the structured data lacks. */
+function isQuantityMissing(line: string, visibleText: string): boolean {
+  return (
+    !NUMBER.test(line) &&
+    NUMBER.test(visibleText.charAt(0)) &&
+    getSharedWordRatio(line, visibleText) === 1
+  );
 }
 
-/** Returns the share of the words of `text`, numbers aside, that `otherText` also has. */
-function getSharedWordRatio(text: string, otherText: string): number {
-  const words = getWords(text).filter((word) => !NUMBER.test(word));
-  const otherWords = new Set(getWords(otherText));
-  return words.length === 0
-    ? 1
-    : words.filter((word) => otherWords.has(word)).length / words.length;
+/** True when the structured data took the "1." of "1.5 cups" for a list number. */
+function isQuantityTruncated(line: string, visibleText: string): boolean {
+  return visibleText.replace(/^\d+\.(?=\d)/, '') === line;
 }

@@ -4,7 +4,7 @@ import type { TextBlock } from '../markup/text-blocks';
 import { buildGroups } from '../page-recipe';
 import { readIngredientList } from '../visible-text/read-ingredient-list';
 import { alignLines } from './align-lines';
-import { locateIngredientRegion } from './locate-ingredient-region';
+import { locateIngredientRegions } from './locate-ingredient-regions';
 import { mergeLists, type AlignedEntry } from './merge-lists';
 
 interface VisibleList {
@@ -32,10 +32,12 @@ export function reconcileIngredients(
   const lines = groups.flatMap((group) => group.lines);
   if (lines.length < 2 || lines.length > MAX_LINE_COUNT) return groups;
 
-  let list = findVisibleList(lines, readRows(locateIngredientRegion(markup, lines)));
-  if (list.quality < MIN_REGION_QUALITY || list.isAtEdge)
-    list = findVisibleList(lines, getPageRows());
-  return list.quality < MIN_PAGE_QUALITY ? groups : buildGroups(mergeLists(groups, list.entries));
+  for (const region of locateIngredientRegions(markup, lines)) {
+    const { entries, quality, isAtEdge } = findVisibleList(lines, readRows(region));
+    if (quality >= MIN_REGION_QUALITY && !isAtEdge) return buildGroups(mergeLists(groups, entries));
+  }
+  const { entries, quality } = findVisibleList(lines, getPageRows());
+  return quality >= MIN_PAGE_QUALITY ? buildGroups(mergeLists(groups, entries)) : groups;
 }
 
 function findVisibleList(lines: readonly string[], rows: readonly TextBlock[]): VisibleList {

@@ -1,6 +1,8 @@
+import { classifyText } from '../../classify-text';
+import { isSentence } from '../../text/classify-line';
 import { isPartHeading } from '../../text/heading-patterns';
 import { isMetadata } from '../../text/metadata';
-import { hasSentenceGrammar, isInstruction, isTooLongForName } from '../../text/sentence-patterns';
+import { hasSentenceEnd } from '../../text/sentence-patterns';
 import {
   getAmountKind,
   getRowTag,
@@ -23,6 +25,9 @@ export interface ListStyle {
 }
 
 const LABEL = /^\p{L}[^.\d]{2,40}$/u;
+/** A footnote, the word between two alternatives, or a number of servings. */
+const REMARK = /^(?:\*+\p{L}|notes?:|or$|(?:\w+ )?\d+ (?:pers|porti|serving))/iu;
+const MAX_PHRASE_LENGTH = 24;
 const MAX_LINE_LENGTH = 400;
 
 function isUpperCase(text: string): boolean {
@@ -52,7 +57,8 @@ export function classifyListRow(row: TextBlock, style: ListStyle): ListRowKind {
   const { text, element } = row;
   const sectionKind = getSectionKind(row);
   if (sectionKind) return sectionKind === 'ingredients-heading' ? 'list-title' : 'boundary';
-  if (text.length > MAX_LINE_LENGTH || !/\p{L}/u.test(text) || isMetadata(text)) return 'other';
+  if (text.length > MAX_LINE_LENGTH || !/\p{L}{2}/u.test(text)) return 'other';
+  if (isMetadata(text) || REMARK.test(text)) return 'other';
 
   const hasLineTag = style.tags.has(getRowTag(row));
   const isListItem = hasLineTag && element.item !== null;
@@ -63,17 +69,21 @@ export function classifyListRow(row: TextBlock, style: ListStyle): ListRowKind {
     if (!isListItem) return LABEL.test(text) ? 'heading' : 'other';
   }
   if (isHeadingAmongLines(row, style)) return 'heading';
-  return isListItem || !isSentence(text) ? 'line' : 'other';
+  return isListItem || !isProse(text) ? 'line' : 'other';
+}
+
+/** Neither the full stop of "Salt and pepper." nor the first word of "Oil to fry in" makes prose. */
+function isProse(text: string): boolean {
+  if (text.length <= MAX_PHRASE_LENGTH && !hasSentenceEnd(text)) return false;
+  return isSentence(classifyText(text.replace(/\.$/, '')));
 }
 
 function isHeadingAmongLines(row: TextBlock, style: ListStyle): boolean {
+  // A list item in bold is more often an ingredient that links to a shop.
+  const isEmphasized = row.isEmphasized && getRowTag(row) !== 'li';
   return (
     isPartHeading(row.text) ||
-    (isHeadingRow(row) && !style.hasHeadingMarkup) ||
+    (isHeadingRow({ ...row, isEmphasized }) && !style.hasHeadingMarkup) ||
     (isUpperCase(row.text) && !style.isUpperCase)
   );
-}
-
-function isSentence(text: string): boolean {
-  return isInstruction(text) || hasSentenceGrammar(text) || isTooLongForName(text);
 }

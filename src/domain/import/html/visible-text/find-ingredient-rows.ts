@@ -1,24 +1,32 @@
-import { getAmountKind, getSectionKind } from '../markup/row-features';
+import { getAmountKind, getRowTag, getSectionKind } from '../markup/row-features';
 import type { TextBlock } from '../markup/text-blocks';
+
+interface AmountRow {
+  rowIndex: number;
+  tag: string;
+  isMeasured: boolean;
+}
 
 /** Rows with amounts that stand close together. */
 interface Cluster {
-  rowIndexes: number[];
-  measuredCount: number;
+  amountRows: AmountRow[];
   /** True under an "Ingredients" heading or in an element whose class says so. */
   isLabelled: boolean;
 }
 
 const MAX_GAP_ROW_COUNT = 6;
 const PARAGRAPH_LENGTH = 200;
-const LABEL_WEIGHT = 2;
+const LABEL_WEIGHT = 4;
+/** A conversion chart has more amounts than any recipe, so length counts only up to a point. */
+const MAX_AMOUNT_SCORE = 24;
 /** Headlines such as "12 soups for winter" are counted; only a recipe is also measured. */
 const MIN_UNLABELLED_MEASURED_COUNT = 3;
 
 /** Returns the indexes of the rows with amounts in the page's most likely ingredient list. */
 export function findIngredientRows(rows: readonly TextBlock[]): number[] {
   const clusters = findClusters(rows).filter(isIngredientList);
-  return clusters.sort((left, right) => getScore(right) - getScore(left))[0]?.rowIndexes ?? [];
+  const [cluster] = clusters.sort((left, right) => getScore(right) - getScore(left));
+  return cluster ? removeStrayRows(cluster.amountRows).map(({ rowIndex }) => rowIndex) : [];
 }
 
 function findClusters(rows: readonly TextBlock[]): Cluster[] {
@@ -33,23 +41,38 @@ function findClusters(rows: readonly TextBlock[]): Cluster[] {
       continue;
     }
     if (gapRowCount > MAX_GAP_ROW_COUNT || (isListTitle && !clusters.at(-1)?.isLabelled)) {
-      const isLabelled = isListTitle || row.element.hintedPart === 'ingredients';
-      clusters.push({ rowIndexes: [], measuredCount: 0, isLabelled });
+      const isLabelled = isListTitle || row.element.hasIngredientClass;
+      clusters.push({ amountRows: [], isLabelled });
     }
-    const cluster = clusters.at(-1);
-    if (cluster && amountKind) cluster.rowIndexes.push(rowIndex);
-    if (cluster && amountKind === 'measured') cluster.measuredCount += 1;
+    if (amountKind) {
+      clusters
+        .at(-1)
+        ?.amountRows.push({ rowIndex, tag: getRowTag(row), isMeasured: amountKind === 'measured' });
+    }
     gapRowCount = 0;
   }
   return clusters;
 }
 
-function isIngredientList({ rowIndexes, measuredCount, isLabelled }: Cluster): boolean {
-  return isLabelled
-    ? rowIndexes.length > 1 || measuredCount > 0
-    : measuredCount >= MIN_UNLABELLED_MEASURED_COUNT;
+function countMeasuredRows({ amountRows }: Cluster): number {
+  return amountRows.filter((row) => row.isMeasured).length;
 }
 
-function getScore({ rowIndexes, measuredCount, isLabelled }: Cluster): number {
-  return (rowIndexes.length + measuredCount) * (isLabelled ? LABEL_WEIGHT : 1);
+function isIngredientList(cluster: Cluster): boolean {
+  const measuredCount = countMeasuredRows(cluster);
+  if (!cluster.isLabelled) return measuredCount >= MIN_UNLABELLED_MEASURED_COUNT;
+  return measuredCount > 0 || cluster.amountRows.length > 1;
+}
+
+function getScore(cluster: Cluster): number {
+  return (
+    Math.min(cluster.amountRows.length + countMeasuredRows(cluster), MAX_AMOUNT_SCORE) *
+    (cluster.isLabelled ? LABEL_WEIGHT : 1)
+  );
+}
+
+/** Removes counts such as "12 ratings", which are written unlike any measured row. */
+function removeStrayRows(amountRows: readonly AmountRow[]): AmountRow[] {
+  const measuredTags = new Set(amountRows.filter((row) => row.isMeasured).map((row) => row.tag));
+  return amountRows.filter(({ tag }) => measuredTags.size === 0 || measuredTags.has(tag));
 }

@@ -1,5 +1,5 @@
 import { isPartHeading } from '../../text/heading-patterns';
-import { getAmountKind, isHeadingRow } from '../markup/row-features';
+import { getAmountKind, getStyleKey, isHeadingRow, isNutritionFact } from '../markup/row-features';
 import type { TextBlock } from '../markup/text-blocks';
 import type { ListEntry } from '../page-recipe';
 import {
@@ -26,8 +26,11 @@ interface Segment {
 
 const MAX_EXTENSION_ROW_COUNT = 60;
 const MAX_GAP_ROW_COUNT = 3;
-const NUTRIENT = /\b(?:k?cal|calories|carbs|carbohydrates?|saturate[sd]|cholesterol)\b/i;
-const OTHER_LIST_HEADING = /equipment|tools|utensils|hardware|metric|imperial/i;
+/** Heads the same ingredients again, in other units or as products. */
+const REPEATED_LIST_HEADING = /metric|imperial|\bshop|\bbuy\b/i;
+/** Heads foods that often have no amounts. */
+const EXTRAS_HEADING =
+  /optional|toppings?\b|garnish|decorat|\bserve\b|\bserving\b|^(?:other|extra)s?:?$/i;
 
 /**
  * Reads the whole ingredient list, with its headings, around the rows at `knownIndexes`
@@ -58,9 +61,14 @@ export function readIngredientList(
   while (isSubheaded(segments[lastIndex + 1]) && isFoodList(segments[lastIndex + 1]))
     lastIndex += 1;
 
-  return segments
+  const entryRows = segments
     .slice(firstIndex, lastIndex + 1)
-    .flatMap((segment) => [findHeading(segment) ?? [], segment.lines].flat())
+    .flatMap((segment) => [findHeading(segment) ?? [], segment.lines].flat());
+  return entryRows
+    .filter(
+      (row, index) =>
+        index > 0 || knownIndexSet.has(row.rowIndex) || !isStrayHeading(row, entryRows),
+    )
     .map(({ text, rowIndex, kind }) => ({ text, rowIndex, isHeading: kind === 'heading' }));
 }
 
@@ -98,6 +106,14 @@ function findHeading({ leadingRows }: Segment): ListRow | undefined {
   return headings.filter(isHeadingRow).at(-1) ?? headings.at(-1);
 }
 
+/** The row above a list may be anything, so it heads a group only if it is like a later heading. */
+function isStrayHeading(firstRow: ListRow, entryRows: readonly ListRow[]): boolean {
+  const isAlike = (row: ListRow): boolean =>
+    row.kind === 'heading' &&
+    (getStyleKey(row) === getStyleKey(firstRow) || /^for /i.test(firstRow.text));
+  return firstRow.kind === 'heading' && !entryRows.slice(1).some(isAlike);
+}
+
 /** True when only a subheading separates `segment` from the list above it. */
 function isSubheaded(segment: Segment | undefined): boolean {
   if (!segment || segment.leadingRows.length > MAX_GAP_ROW_COUNT) return false;
@@ -108,10 +124,15 @@ function isFoodList(segment: Segment | undefined): boolean {
   if (!segment || segment.lines.length === 0) return false;
   const { leadingRows, lines } = segment;
   const { kind, text: heading = '' } = leadingRows.at(-1) ?? {};
-  if (kind === 'boundary' || OTHER_LIST_HEADING.test(heading)) return false;
-  if (lines.some(({ text }) => NUTRIENT.test(text))) return false;
-  return (
-    isPartHeading(heading.replace(/ ?[(:].*/, '')) ||
-    lines.filter(getAmountKind).length >= lines.length / 2
-  );
+  if (kind === 'boundary' || (kind === 'heading' && REPEATED_LIST_HEADING.test(heading)))
+    return false;
+  if ([...leadingRows.slice(-1), ...lines].some(isNutritionFact)) return false;
+  if (kind === 'list-title') return true;
+  if (
+    kind === 'heading' &&
+    (isPartHeading(heading.replace(/ ?[(:].*/, '')) || EXTRAS_HEADING.test(heading))
+  )
+    return true;
+  const amountKinds = lines.map(getAmountKind).filter(Boolean);
+  return amountKinds.length >= lines.length / 2;
 }

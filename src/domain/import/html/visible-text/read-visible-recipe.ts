@@ -6,6 +6,7 @@ import { MAX_HEADING_LENGTH } from '../section-headings';
 import { findIngredientRows } from './find-ingredient-rows';
 import { readIngredientList } from './read-ingredient-list';
 import { readStepList } from './read-step-list';
+import { removeRepetitions } from './remove-repetitions';
 
 const YIELD_SEARCH_ROW_COUNT = 20;
 const MAX_TITLE_LENGTH = 300;
@@ -21,7 +22,7 @@ export function readVisibleRecipe(rows: readonly TextBlock[]): PageRecipe {
     yieldText: findYield(
       rows.slice(Math.max(0, startIndex - YIELD_SEARCH_ROW_COUNT), endIndex + 1),
     ),
-    groups: buildGroups(entries),
+    groups: buildGroups(removeRepetitions(entries)),
     steps: buildSteps(readStepList(rows, endIndex)),
   };
 }
