@@ -15,6 +15,12 @@ phraseGroups:
       - keywords: buttered side, butter side
         pattern: '\b(?:buttered|butter)(?=[ -]side)|{food}(?=[ -]side)'
         rewrite: spread
+      - keywords: buttered
+        pattern: '\bbuttered(?=[,.;)]| (?:and|or|so|on)\b|$)'
+        rewrite: spread with {replacement}
+      - keywords: buttered
+        pattern: '\b(?:well[ -]|lightly |generously )?buttered '
+        rewrite: ''
   - roleSets: [fat]
     scope: sentence
     rules:
@@ -33,6 +39,18 @@ phraseGroups:
       - keywords: floured
         pattern: '\b(?:(lightly |generously |very lightly )|well[ -]|lightly-)?floured,? ((?:[a-z]+ ){0,2}?(?:surface|counter ?top|counter|worktop|work top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|tray|sheet|pans?|tins?|towel|cloth|paper|parchment|mat|peel|banneton|basket|glass|area))\b'
         rewrite: $2 $1dusted with {replacement}
+      - keywords: floured
+        pattern: '\bfloured(?=[,.;)]| (?:and|or|so|as|to|until|with)\b|$)'
+        rewrite: dusted with {replacement}
+      - keywords: floured
+        pattern: '\bfloured\b'
+        rewrite: dusted
+      - keywords: need to flour
+        pattern: '(?<=need to )(?:{food}|flour\b)'
+        rewrite: dust
+      - keywords: flouring
+        pattern: '\bflouring\b'
+        rewrite: using {replacement} on
       - keywords: flour
         pattern: '(?<=^|\b(?:then|[a-z]+ly) |\b(?:grease|butter|oil|spray) (?:and|&) )(?:{food}|flour) ((?:the|an?|your|two|three|\d+)\b[^,.]{0,40}?\b(?:surface|counter ?top|counter|worktop|board|hands|pin|pans?|tins?|dish|sheets?|trays?|dough|top))\b'
         rewrite: dust $1 with {replacement}
@@ -46,6 +64,12 @@ phraseGroups:
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}'
         rewrite: addition
+      - keywords: each one, next one, one before
+        pattern: '(?<=\b(?:each|next) )one\b'
+        rewrite: addition
+      - keywords: one before
+        pattern: '\bone(?= before)'
+        rewrite: each addition
       - keywords: crack, break
         pattern: '\b(?:crack|break)(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
         rewrite: pour
@@ -60,6 +84,9 @@ phraseGroups:
       - keywords: fat, grease, drippings
         pattern: '\b(in|with|to) (?:the |that )?(?:same |remaining |reserved |leftover |hot )?(?:(?:rendered |{food} )+(?:fat|grease|drippings)|grease|drippings)\b'
         rewrite: $1 a little oil
+      - keywords: render, rendered
+        pattern: '(?<=until )(?:(?:most|some|all) of )?(?:the |its )?fat (?:renders|(?:is|has|has been) rendered)(?: out)?(?=[,.;]|$)'
+        rewrite: browned, adding a little oil
       - keywords: fat, grease, drippings, render, rendered
         pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any) (?:fat|grease))\b|{food} (?:fat|grease)\b'
         flag: 'There will be no drippings from the {replacement}. Use a little oil where this step needs them.'
@@ -97,10 +124,13 @@ phraseGroups:
         pattern: '\b(?:(?:easily|just) flakes|flakes (?:apart )?easily|flakes)(?: (?:when (?:tested|pressed) )?with a fork)(?<!(?:pepper|chill?i) flakes.*)|\b(?:easily flakes|flakes easily)'
         rewrite: '{is} hot all the way through'
       - keywords: pink, opaque
+        pattern: '\b(?:pink(?: and opaque)?|opaque)(?= (?:in the (?:center|centre|middle)|throughout|all the way|inside))'
+        rewrite: hot
+      - keywords: pink, opaque
         pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b'
         rewrite: lightly browned
-      - keywords: internal, thermometer, rare, doneness, pink, opaque, run clear, reach, register, read, hit
-        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
+      - keywords: internal, thermometer, rare, doneness, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
+        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
       - keywords: skin side, skin up, skin down
         pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'

@@ -34,7 +34,7 @@ preparations:
     replacement: '{cheeseLike}|chocolate|jackfruit|chicken|butter$'
   - pattern: '\b{manner}(?:chopped|diced|sliced|cubed|minced|torn|halved|cut)(?: (?:up )?(?:in|into) [^,;()]*(?:pieces|cubes|chunks|strips|slices|rounds|dice)|(?<!cut))\b'
     replacement: '{uncut}.*{cuttable}'
-  - pattern: '\b{manner}chopped\b'
+  - pattern: '\b{manner}(?:chopped|ground)\b'
     replacement: 'pumpkin seeds|sunflower seeds'
   - pattern: '\b(?:cooked and )?{manner}crumbled\b'
     replacement: '{uncut}.*(?:feta|cheese|bacon|tofu|sausage|cookies)'
@@ -51,5 +51,13 @@ preparations:
   - pattern: '\b(?:warmed|warm|split)\b'
     replacement: 'tortilla|pita|naan|flatbread|buns|rolls'
   - isStepOnly: true
+    pattern: '\b(?:homemade|store.bought|frozen|refrigerated|unbaked|chilled|leftover)\b'
+    replacement: '^(?:gluten-free|vegan|allergy-friendly) '
+  - isStepOnly: true
     pattern: '\b(?:cooked|browned|seared|grilled|fried|baked|roasted|marinated|seasoned|coated|breaded|crispy|cooled|prepared|whipped|soaked|drained|reserved|stuffed|filled|rolled)\b'
     replacement: '^(?!.*(?:butter|oil|mixture)$)'
+
+roleNotes:
+  - { roles: [whole-cut], replacement: firm tofu$, note: pressed and cut into thick slabs }
+  - { roles: [ground], replacement: firm tofu$, note: pressed and crumbled }
+  - { roles: [pieces], replacement: firm tofu$, note: pressed }

@@ -106,6 +106,10 @@ roleSets:
           side, over easy, runny, white are set, white is set, white are just set, white have set,
           ice bath, lower the egg, halve the egg, slice the egg, chop the egg, egg half
         unless: { line: 'yolk, white, beaten', sentence: 'whisk, beat, beaten, flour, sugar' }
+      - role: cooked-whole
+        sentence: crack, break
+        step: into each, in each, each well, the well, hollow, indentation, on top, muffin
+        unless: { step: 'whisk, beat, mix, blend, flour' }
       - role: savory-custard
         title: quiche, frittata, strata, omelet, omelette, egg bite, egg muffin, egg cup, egg bake, breakfast casserole, egg casserole, spanish tortilla
         unless: { group: &doughGroups 'crust, pastry, dough, base, cake, sponge, batter' }
@@ -331,7 +335,8 @@ roleSets:
       - role: whole-roast
         line: roast, brisket, shoulder, butt, loin, tenderloin, belly, shank
         unless: { line: 'chop, steak', sentence: 'cube, chunk, piece, strip, medallion' }
-      - { role: ground, sentence: 'crumble, breaking, break up, break it up' }
+      - { role: ground, sentence: 'crumble, crumbly, crumbling, breaking, break up, break it up' }
+      - { role: ground, line: 'bulk, casing' }
       - {
           role: pieces,
           sentence: 'dice, cube, chunk, strip, bite size, bite sized, inch piece, small piece, stir fry, skewer, thread',

@@ -19,7 +19,10 @@ verbSets:
       sweat, sweeten, swirl, take, taste, tear, thaw, thicken, thin, thread, throw, tip, top, toss,
       transfer, try, tuck, turn, unfold, unroll, unwrap, use, want, warm, wash, weigh, whisk, whizz,
       work, wrap, be, is, are, was, were, has, have, will, should, can, may, go, look, like, help,
-      break, brown, toast, grill, grate, shred, melt, whip, knead, shape, form, sear, cream, crack
+      stay, become, come, seem, feel, remain, absorb, release, float, sit, sizzle, bubble, foam, hold,
+      reach, cause, tend, provide, create, prevent, burn, stop, smell, harden, rise, fall, lose,
+      portion, feed, crumb, bread, batter, prick, poke, pierce, level, score, invert, unmold, peel, trim, drape, fit, seal, pinch, twist, cream, crisp, fan, save, scale,
+      half, oil, salt, swish, plunge, squish, tie, wipe, blot, test, try, drizzle, break, brown, toast, grill, grate, shred, melt, whip, knead, shape, form, sear, cream, crack
   melting:
     verbs: melt
     flag: '{replacement} will not melt the same way. Stir it in or warm it through instead.'

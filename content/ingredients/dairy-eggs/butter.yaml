@@ -14,7 +14,7 @@
       tradeoffs: Very close to butter. It softens faster and is often salted.
       limits: It does not brown like butter. Tub spreads are too wet for pastry and frosting.
       verbSets:
-        [
+        &veganButterVerbSets [
           melting,
           creaming,
           cutting-in,
@@ -26,9 +26,19 @@
           scrambling,
           shaping,
         ]
+    - id: butter-nut-free
+      name: Nut-free vegan butter
+      components: [1 cup nut-free vegan butter]
+      prep:
+        - Choose a firm block made from vegetable oils, with no cashews or almonds on its label.
+        - Use it cold, soft or melted, as the recipe asks.
+      tradeoffs: Very close to butter. It softens faster and is often salted.
+      limits: It does not brown like butter. Check the label for shared equipment.
+      verbSets: *veganButterVerbSets
+      rewrite: vegan butter
     - id: butter-coconut-oil
       name: Refined coconut oil
-      components: [1 cup refined coconut oil]
+      components: [14 tbsp refined coconut oil]
       roles: [creamed, pastry, batter, cooking-fat]
       prep:
         - Use it solid for creaming and pastry, and melted for batters.
@@ -45,7 +55,7 @@
         - Add it with the wet ingredients.
       tradeoffs: Cakes stay moist for longer. It adds a fruity flavor.
       limits: It cannot be creamed or rubbed in, so it is no use in frosting or flaky pastry.
-      verbSets: [searing, toasting, scrambling, kneading]
+      verbSets: [melting, searing, toasting, scrambling, kneading]
     - id: butter-shortening
       name: Vegetable shortening
       components: [1 cup vegetable shortening]
@@ -65,7 +75,7 @@
         - Use it where the recipe melts the butter.
       tradeoffs: A soft, moist crumb and no added flavor.
       limits: It stays liquid, so crumb crusts and no-bake bars will not set.
-      verbSets: [searing, toasting, scrambling]
+      verbSets: [melting, searing, toasting, scrambling]
     - id: butter-margarine
       name: Margarine
       components: [1 cup margarine]

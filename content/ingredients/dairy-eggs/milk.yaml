@@ -69,7 +69,7 @@
   options:
     - id: buttermilk-soy
       name: Soy milk and lemon
-      components: [15 tbsp soy milk, 1 tbsp lemon juice]
+      components: [1 cup soy milk, 1 tbsp lemon juice]
       prep:
         - Stir the lemon juice into the soy milk.
         - Leave for 15 minutes to thicken.
@@ -81,7 +81,7 @@
           addPrepStep: Stir {lemon juice} into {soy milk}. Leave for 15 minutes to thicken.
     - id: buttermilk-rice
       name: Rice milk and lemon
-      components: [15 tbsp rice milk, 1 tbsp lemon juice]
+      components: [1 cup rice milk, 1 tbsp lemon juice]
       prep:
         - Stir the lemon juice into the rice milk.
         - Leave for 15 minutes.
@@ -93,7 +93,7 @@
           addPrepStep: Stir {lemon juice} into {rice milk}. Leave for 15 minutes.
     - id: buttermilk-milk
       name: Milk and lemon
-      components: [15 tbsp milk, 1 tbsp lemon juice]
+      components: [1 cup milk, 1 tbsp lemon juice]
       prep:
         - Stir the lemon juice into the milk.
         - Leave for 5 minutes.

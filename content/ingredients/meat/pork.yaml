@@ -24,6 +24,15 @@
       tradeoffs: Chewy strands with crisp edges.
       limits: They are done in about 25 minutes. Add the sauce afterward.
       convertible: false
+    - id: pork-shoulder-plant-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped]
+      prep:
+        - Use it straight from the fridge, with a little oil in the pan.
+      tradeoffs: Close to ground meat, with less fat.
+      limits: Only for recipes that grind or mince the meat.
+      verbSets: [searing, shaping, kneading]
     - id: pork-shoulder-chicken
       name: Chicken thighs
       components: [1 lb chicken thighs]

@@ -27,6 +27,16 @@
       limits: Buy it in water or brine, never syrup.
       verbSets: [searing, shredding, slow-cooking]
       rewrite: jackfruit
+    - id: chicken-breast-oyster-mushrooms
+      name: Oyster mushrooms
+      components: [1 lb oyster mushrooms]
+      roles: [pieces]
+      prep:
+        - Tear the mushrooms into large pieces.
+        - Cook them over high heat until their water is gone and the edges brown.
+      tradeoffs: Savory and tender, with far less protein. They shrink by about half.
+      limits: They steam and turn limp in a crowded pan.
+      verbSets: [searing, shredding]
     - id: chicken-breast-chickpeas
       name: Chickpeas
       components: ['2 1/2 cup chickpeas, cooked']
@@ -105,6 +115,15 @@
       limits: Bland without a bold sauce.
       verbSets: [searing, shredding, slow-cooking]
       rewrite: jackfruit
+    - id: chicken-thighs-plant-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped]
+      prep:
+        - Use it straight from the fridge, with a little oil in the pan.
+      tradeoffs: Close to ground meat, with less fat.
+      limits: Only for recipes that grind or mince the meat.
+      verbSets: [searing, shaping, kneading]
     - id: chicken-thighs-breast
       name: Chicken breast
       components: [1 lb chicken breast]
@@ -131,6 +150,16 @@
       limits: It adds nothing to a broth, and cannot stand in for a whole bird.
       verbSets: [searing]
       rewrite: tofu
+    - id: chicken-oyster-mushrooms
+      name: Oyster mushrooms
+      components: [1 lb oyster mushrooms]
+      roles: [pieces]
+      prep:
+        - Tear the mushrooms into large pieces.
+        - Cook them over high heat until their water is gone and the edges brown.
+      tradeoffs: Savory and tender, with far less protein. They shrink by about half.
+      limits: They steam and turn limp in a crowded pan.
+      verbSets: [searing, shredding]
     - id: chicken-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
@@ -150,6 +179,15 @@
       limits: It has little protein and needs firm seasoning.
       verbSets: [searing, shredding, slow-cooking]
       rewrite: jackfruit
+    - id: chicken-plant-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped]
+      prep:
+        - Use it straight from the fridge, with a little oil in the pan.
+      tradeoffs: Close to ground meat, with less fat.
+      limits: Only for recipes that grind or mince the meat.
+      verbSets: [searing, shaping, kneading]
     - id: chicken-seitan
       name: Seitan
       components: [1 lb seitan]
@@ -310,6 +348,15 @@
       tradeoffs: Firm enough to carve.
       limits: It is wheat gluten. It only needs heating through and gives no drippings.
       convertible: false
+    - id: turkey-plant-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped]
+      prep:
+        - Use it straight from the fridge, with a little oil in the pan.
+      tradeoffs: Close to ground meat, with less fat.
+      limits: Only for recipes that grind or mince the meat.
+      verbSets: [searing, shaping, kneading]
     - id: turkey-beans
       name: White beans
       components: ['2 1/2 cup white beans, cooked']

@@ -4,6 +4,18 @@
   foods: [pesto, vegan pesto, nut-free pesto]
   basis: 1/2 cup
   options:
+    - id: pesto-nut-free-pesto
+      name: Nut-free pesto
+      components: [1/2 cup nut-free pesto]
+      prep: [Check the label for cashews and pine nuts.]
+      tradeoffs: A little thinner.
+      limits: It contains cheese.
+    - id: pesto-vegan-pesto
+      name: Vegan pesto
+      components: [1/2 cup vegan pesto]
+      prep: [Stir it well.]
+      tradeoffs: More herbal and less salty.
+      limits: Most brands contain cashews or pine nuts.
     - id: pesto-sunflower-seed-pesto
       name: Sunflower seed pesto
       components:
@@ -20,18 +32,6 @@
         - verbSets: [ordinary]
           rewrite: basil sauce
           addPrepStep: Blend {basil}, {sunflower seeds}, {olive oil}, {nutritional yeast}, {garlic} and {salt} to a coarse paste.
-    - id: pesto-nut-free-pesto
-      name: Nut-free pesto
-      components: [1/2 cup nut-free pesto]
-      prep: [Check the label for cashews and pine nuts.]
-      tradeoffs: A little thinner.
-      limits: It contains cheese.
-    - id: pesto-vegan-pesto
-      name: Vegan pesto
-      components: [1/2 cup vegan pesto]
-      prep: [Stir it well.]
-      tradeoffs: More herbal and less salty.
-      limits: Most brands contain cashews or pine nuts.
 
 - id: red-pesto
   name: Red pesto and romesco

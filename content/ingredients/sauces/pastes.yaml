@@ -101,13 +101,13 @@
   options:
     - id: shrimp-paste-red-miso
       name: Red miso
-      components: [2 tsp red miso]
+      components: [1 tsp red miso]
       prep: [Pound or stir it in without toasting.]
       tradeoffs: Salty and fermented, but far less pungent.
       limits: It contains soy, and sometimes barley.
     - id: shrimp-paste-chickpea-miso
       name: Chickpea miso
-      components: [2 tsp chickpea miso]
+      components: [1 tsp chickpea miso]
       prep: [Pound or stir it in without toasting.]
       tradeoffs: Mild and a little sweet.
       limits: The dish may need more salt.

@@ -49,8 +49,10 @@ export function listLineOptions(
 }
 
 /** Returns the food whose weights stand for `ingredient`. */
-function findPrimaryFood(ingredient: GuideIngredient, index: GuideIndex): Food | undefined {
-  const namedFoods = findFoods(ingredient.aliases[0] ?? '', index).map((match) => match.food);
+export function findPrimaryFood(ingredient: GuideIngredient, index: GuideIndex): Food | undefined {
+  const namedFoods = findFoods(`${ingredient.name}, ${ingredient.aliases[0] ?? ''}`, index).map(
+    (match) => match.food,
+  );
   const isOwnFood = (food: Food): boolean => food.ingredientId === ingredient.id;
   return namedFoods.find(isOwnFood) ?? index.guide.foods.find(isOwnFood);
 }

@@ -78,8 +78,12 @@ const vocabularySchema = z.strictObject({
   foodVerbs: phraseListSchema,
   /** What a recipe makes from its lines, unless a step suggests it as a side: "the dough". */
   intermediates: phraseListSchema,
+  /** What a recipe may make or merely suggest. It is made where a step says "the custard". */
+  accompaniments: phraseListSchema,
   /** What a recipe makes when its title or a heading says so: "the bread". */
   dishes: phraseListSchema,
+  /** Words after which a food is only a comparison: "resembles". */
+  comparisonCues: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */
   servingCues: phraseListSchema,
 });
@@ -132,7 +136,13 @@ export const conversionRulesSchema = z.object({
   vocabulary: vocabularySchema,
   /** Count units that measure a replacement as well as the original: "a pinch", "2 slices". */
   portableUnits: z.array(z.string()),
+  /** Count units in which a step hands out a food, whatever replaces it: "a piece of". */
+  portionUnits: z.array(z.string()),
   preparations: z.array(preparationSchema),
+  /** Notes that a replacement needs in some roles. The first that fits is added to its line. */
+  roleNotes: z.array(
+    z.strictObject({ roles: z.array(z.string()), replacement: patternSchema, note: z.string() }),
+  ),
   patternParts: z.record(z.string(), patternSchema),
   phraseGroups: z.array(phraseGroupSchema),
 });

@@ -1,17 +1,93 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
+import type { TokenRange } from '@domain/guide/phrase-trie';
 import { joinTokenKeys } from '@domain/guide/tokenize';
+import { findUnit } from '@domain/measurement/units';
 
+import type { CompiledRules } from '../rules/compile-rules';
 import {
   CONJUNCTIONS,
+  DEFINITE_DETERMINERS,
   DETERMINERS,
+  INDEFINITE_MARKERS,
   isAdverb,
   OBJECT_PRONOUNS,
   PARTICLES,
+  PREPOSITIONS,
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
-import { hasDefiniteDeterminer } from './find-candidates';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+const DETERMINER_DISTANCE = 3;
+
+export function getRangeKey({ tokens }: Sentence, { startIndex, endIndex }: TokenRange): string {
+  return joinTokenKeys(tokens.slice(startIndex, endIndex));
+}
+
+/** Returns the keys of the few words before `startIndex`, nearest first. */
+function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
+  const firstIndex = Math.max(0, startIndex - DETERMINER_DISTANCE);
+  return tokens
+    .slice(firstIndex, startIndex)
+    .map((token) => token.key)
+    .reverse();
+}
+
+function isDefinite(sentence: Sentence, startIndex: number): boolean {
+  const nearestKey = listKeysBefore(sentence, startIndex).find(
+    (key) => DEFINITE_DETERMINERS.has(key) || PREPOSITIONS.has(key) || CONJUNCTIONS.has(key),
+  );
+  return DEFINITE_DETERMINERS.has(nearestKey ?? '') && nearestKey !== 'your';
+}
+
+/** True for "with butter" and "a little milk", which may bring in a food that no line has. */
+export function isIndefinite(sentence: Sentence, startIndex: number): boolean {
+  return (
+    listKeysBefore(sentence, startIndex).some((key) => INDEFINITE_MARKERS.has(key)) &&
+    !isDefinite(sentence, startIndex)
+  );
+}
+
+/** True for "serve with garlic bread" and "a dash of fish sauce", which the recipe does not make. */
+export function isBought(
+  { startIndex }: TokenRange,
+  sentence: Sentence,
+  rules: CompiledRules,
+): boolean {
+  const { servingCues } = rules.vocabulary;
+  const isServed =
+    hasCommonPhrase(sentence.phrases, servingCues) &&
+    !servingCues.has(getKeyBefore(sentence, startIndex));
+  const isMeasured = listKeysBefore(sentence, startIndex)
+    .slice(0, 2)
+    .some((key) => findUnit(key)?.system === null);
+  return (isServed || isMeasured) && !isDefinite(sentence, startIndex);
+}
+
+/** True for "resembles coarse breadcrumbs", which uses no breadcrumbs. */
+export function isComparison(
+  { startIndex }: TokenRange,
+  sentence: Sentence,
+  rules: CompiledRules,
+): boolean {
+  const { comparisonCues } = rules.vocabulary;
+  for (let index = startIndex; index > startIndex - DETERMINER_DISTANCE; index -= 1) {
+    const key = getKeyBefore(sentence, index);
+    if (
+      comparisonCues.has(key) ||
+      comparisonCues.has(`${getKeyBefore(sentence, index - 1)} ${key}`)
+    )
+      return true;
+    if (
+      key === '' ||
+      CONJUNCTIONS.has(key) ||
+      PREPOSITIONS.has(key) ||
+      DEFINITE_DETERMINERS.has(key)
+    )
+      return false;
+  }
+  return false;
+}
 
 /** Tells "cream the butter" and "then roll" from "add the cream" and "milk, cream and sugar". */
 export function isUsedAsVerb(
@@ -22,32 +98,56 @@ export function isUsedAsVerb(
   const previousKey = getKeyBefore(sentence, match.startIndex);
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (match.startIndex === 0) return nextKey !== '';
-  if (isAdverb(previousKey) && previousKey !== 'more') return true;
+  if (isAdverb(previousKey) && previousKey !== 'more') return nextKey !== '';
   const isClauseStart = previousKey === '' || previousKey === 'to' || CONJUNCTIONS.has(previousKey);
+  const objectIndex = match.endIndex + Number(nextKey === 'together');
+  const objectKey = getAdjoiningKey(sentence, objectIndex);
   const hasObject =
-    DETERMINERS.has(nextKey) ||
-    OBJECT_PRONOUNS.has(nextKey) ||
-    (nextKey !== '' && nextMatch?.startIndex === match.endIndex);
-  return (isClauseStart && hasObject) || (!DETERMINERS.has(previousKey) && PARTICLES.has(nextKey));
+    (DETERMINERS.has(objectKey) && objectKey !== 'a') ||
+    OBJECT_PRONOUNS.has(objectKey) ||
+    objectKey.endsWith('ed') ||
+    (objectKey !== '' && nextMatch?.startIndex === objectIndex);
+  return isClauseStart && (hasObject || PARTICLES.has(nextKey));
 }
 
-/** True for "the dough" or "the pancakes", unless it is a side: "serve with pancakes". */
+/** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
 export function isRecipeProduct(
   match: FoodMatch,
   sentence: Sentence,
-  { rules: { vocabulary }, headingKeys, lookup }: MentionScope,
+  scope: MentionScope,
 ): boolean {
-  const key = joinTokenKeys(sentence.tokens.slice(match.startIndex, match.endIndex));
-  const lastKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
-  const isIntermediate = vocabulary.intermediates.has(key) || vocabulary.intermediates.has(lastKey);
-  const isDish = vocabulary.dishes.has(key) && headingKeys.has(lastKey);
-  if (!isIntermediate && !isDish) return false;
-  // A bought dough or bought cookies are a line. "The sauce" is never the soy sauce.
-  if (lookup.byShortTerm.has(key) || (match.tags.length > 0 && lookup.bySuffix.has(key))) {
-    return false;
+  const { rules, headingKeys, lookup } = scope;
+  const { intermediates, accompaniments, dishes, headNouns } = rules.vocabulary;
+  const key = getRangeKey(sentence, match);
+  const words = key.split(' ');
+  const nouns = [key, ...words.slice(-1)];
+  const isListedIn = (phrases: ReadonlySet<string>): boolean =>
+    nouns.some((noun) => phrases.has(noun));
+  if (words.every((word) => headingKeys.has(word) || CONJUNCTIONS.has(word))) {
+    const isDish = !match.food.ingredientId && !match.food.genericTerms?.length;
+    // A recipe for "Dip for bread" makes no bread.
+    const isSide = isIndefinite(sentence, match.startIndex) && isBought(match, sentence, rules);
+    if (isListedIn(dishes) ? !isSide : isDish || [intermediates, accompaniments].some(isListedIn))
+      return true;
   }
-  const isSide =
-    hasCommonPhrase(sentence.phrases, vocabulary.servingCues) &&
-    !hasDefiniteDeterminer(sentence, match.startIndex);
-  return !isSide || headingKeys.has(lastKey);
+  const isMadeHere =
+    accompaniments.has(key) ||
+    words.every((word) =>
+      [intermediates, accompaniments, headNouns, headingKeys, lookup.byWord].some((set) =>
+        set.has(word),
+      ),
+    );
+  if (!isMadeHere) return false;
+  if (words.some((word) => intermediates.has(word))) {
+    return (
+      !hasCommonPhrase(sentence.phrases, rules.vocabulary.servingCues) ||
+      !isIndefinite(sentence, match.startIndex)
+    );
+  }
+  return (
+    isListedIn(accompaniments) &&
+    !PREPOSITIONS.has(getKeyBefore(sentence, match.startIndex)) &&
+    !isIndefinite(sentence, match.startIndex) &&
+    !isBought(match, sentence, rules)
+  );
 }

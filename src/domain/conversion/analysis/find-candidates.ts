@@ -1,96 +1,59 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
-import { getPhraseKey, joinTokenKeys } from '@domain/guide/tokenize';
+import { getPhraseKey } from '@domain/guide/tokenize';
 
-import type { CompiledRules } from '../rules/compile-rules';
-import {
-  CONJUNCTIONS,
-  DEFINITE_DETERMINERS,
-  INDEFINITE_MARKERS,
-  PREPOSITIONS,
-} from '../rules/function-words';
-import type { LineLookup } from './line-lookup';
-import type { AnalyzedLine, Sentence } from './recipe-analysis';
+import { getRangeKey, isIndefinite } from './classify-match';
+import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';
 
-const DETERMINER_DISTANCE = 3;
-
-function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
-  const firstIndex = Math.max(0, startIndex - DETERMINER_DISTANCE);
-  return tokens.slice(firstIndex, startIndex).map((token) => token.key);
+function hasTagsOfFood({ scan }: AnalyzedLine, match: FoodMatch): boolean {
+  return match.tags.every((tag) => scan.matches.some(({ food }) => food.tags.includes(tag)));
 }
 
-export function hasDefiniteDeterminer(sentence: Sentence, startIndex: number): boolean {
-  const nearestKey = listKeysBefore(sentence, startIndex)
-    .reverse()
-    .find((key) => DEFINITE_DETERMINERS.has(key) || PREPOSITIONS.has(key) || CONJUNCTIONS.has(key));
-  return DEFINITE_DETERMINERS.has(nearestKey ?? '');
-}
-
-/** True for "with butter" and "a splash of milk", which may bring in a food that no line has. */
-function isIndefinite(sentence: Sentence, startIndex: number): boolean {
-  return (
-    listKeysBefore(sentence, startIndex).some((key) => INDEFINITE_MARKERS.has(key)) &&
-    !hasDefiniteDeterminer(sentence, startIndex)
+/** Returns the lines whose name `match` shortens: "the milk" for coconut milk, "the cheese". */
+export function findShortenedLines(
+  match: FoodMatch,
+  sentence: Sentence,
+  { lookup }: MentionScope,
+): AnalyzedLine[] {
+  const key = getRangeKey(sentence, match);
+  const lines = new Set([
+    ...(lookup.byShortTerm.get(key) ?? []),
+    ...(lookup.bySuffix.get(key) ?? []),
+  ]);
+  return [...lines].filter(
+    (line) => hasTagsOfFood(line, match) || !isIndefinite(sentence, match.startIndex),
   );
 }
 
-function hasTagsOfFood(line: AnalyzedLine, match: FoodMatch): boolean {
-  const lineTags = line.scan.matches.flatMap((lineMatch) => lineMatch.food.tags);
-  return match.tags.every((tag) => lineTags.includes(tag));
-}
-
-function isFirstWordOfLine(line: AnalyzedLine, match: FoodMatch, category?: string): boolean {
-  return hasTagsOfFood(line, match) && (!line.ingredient || line.ingredient.category === category);
-}
-
-interface CandidateQuery {
-  match: FoodMatch;
-  /** The guide category of the matched food. */
-  category: string | undefined;
-  sentence: Sentence;
-}
-
-/** Returns the lines that a shorter or more general name may mean: "the milk", "the pasta". */
-export function findLooseCandidates(
-  { match, category, sentence }: CandidateQuery,
-  lookup: LineLookup,
-  rules: CompiledRules,
+/** Returns the lines that `match` names loosely: "the pasta", "the almond mixture". */
+export function findRelatedLines(
+  match: FoodMatch,
+  sentence: Sentence,
+  { lookup, rules, index }: MentionScope,
 ): AnalyzedLine[] {
-  const key = joinTokenKeys(sentence.tokens.slice(match.startIndex, match.endIndex));
-  const isAlias = (line: AnalyzedLine): boolean =>
-    hasTagsOfFood(line, match) || !isIndefinite(sentence, match.startIndex);
+  const ingredient = index.ingredientsById.get(match.food.ingredientId ?? '');
+  // "The tenders" and "the steaks" are what an earlier step cut a line into.
+  const isCut = rules.vocabulary.shortTerms.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
+  const synonyms = [match.food.id, ...(isCut ? (match.food.genericTerms?.slice(0, 1) ?? []) : [])];
+  const synonymLines = synonyms.flatMap((term) => lookup.byShortTerm.get(getPhraseKey(term)) ?? []);
+  const lines = [
+    ...(lookup.byIngredientId.get(ingredient?.id ?? '') ?? []),
+    ...(lookup.byExampleId.get(match.food.id) ?? []),
+    ...synonymLines.filter((line) => hasTagsOfFood(line, match)),
+  ];
+  if (lines.length > 0) return [...new Set(lines)];
+  const isMixture = getAdjoiningKey(sentence, match.endIndex) === 'mixture';
   const isModifier = rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, match.endIndex));
-  const findByTerm = (term: string): AnalyzedLine[] => [
-    ...new Set([...(lookup.byShortTerm.get(term) ?? []), ...(lookup.bySuffix.get(term) ?? [])]),
-  ];
-  const strategies: (() => AnalyzedLine[] | undefined)[] = [
-    () => findByTerm(key).filter(isAlias),
-    () => findByTerm(getPhraseKey(match.food.id)).filter((line) => hasTagsOfFood(line, match)),
-    () => lookup.byIngredientId.get(match.food.ingredientId ?? ''),
-    () =>
-      lookup.byWord
-        .get(key)
-        ?.filter((line) => isModifier || isFirstWordOfLine(line, match, category)),
-  ];
-  for (const strategy of strategies) {
-    const lines = strategy();
-    if (lines?.length) return lines;
-  }
-  return [];
+  return (lookup.byWord.get(getRangeKey(sentence, match)) ?? []).filter((line) => {
+    const isSameKind = !line.ingredient || line.ingredient.category === ingredient?.category;
+    return isMixture || (hasTagsOfFood(line, match) && (isSameKind || isModifier));
+  });
 }
 
-/** Returns the lines that a more specific name may mean: "the yolks", "the shredded chicken". */
-export function findParentCandidates(
-  { match, category, sentence }: CandidateQuery,
-  lookup: LineLookup,
-): AnalyzedLine[] {
-  const wordKeys = sentence.tokens.slice(match.startIndex, match.endIndex).map(({ key }) => key);
-  const termKeys = getPhraseKey(match.food.id).split(' ');
-  const parentKeys = (match.food.genericTerms ?? [])
-    .map(getPhraseKey)
-    .filter((key) => wordKeys.includes(key) || termKeys.includes(key));
-  const lines = parentKeys.flatMap((key) => lookup.byWord.get(key) ?? []);
-  return [...new Set(lines)].filter(
-    (line) => hasTagsOfFood(line, match) && (!category || line.ingredient?.category === category),
+/** Returns the lines of which `match` is one part: "the yolks" of whole eggs. */
+export function findWholeLines(match: FoodMatch, { lookup }: MentionScope): AnalyzedLine[] {
+  const wholeFoodIds = (match.food.genericTerms ?? []).filter((term) =>
+    match.food.id.startsWith(`${term} `),
   );
+  return wholeFoodIds.flatMap((foodId) => lookup.byFoodId.get(foodId) ?? []);
 }

@@ -1,50 +1,14 @@
 import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
-import { joinTokenKeys } from '@domain/guide/tokenize';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { DEFINITE_DETERMINERS } from '../rules/function-words';
-import { isRecipeProduct, isUsedAsVerb } from './classify-match';
-import { findLooseCandidates, findParentCandidates } from './find-candidates';
+import { getRangeKey, isComparison, isUsedAsVerb } from './classify-match';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
-import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
+import type { Mention, MentionScope, Sentence } from './recipe-analysis';
+import { isPluralAt, resolveMatch, type Reference } from './resolve-match';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
-
-type Reference = TokenRange & Pick<Mention, 'match' | 'lines' | 'isCollective'>;
-
-function isPluralAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
-  const token = tokens[tokenIndex];
-  return !!token && stepText.charAt(token.end - 1) === 's' && !token.key.endsWith('s');
-}
-
-function isMassNounLine({ line, scan }: AnalyzedLine): boolean {
-  return line.unit !== null && line.raw.charAt((scan.mainMatch?.end ?? 0) - 1) !== 's';
-}
-
-/** Returns null when `match` names something that the recipe makes. */
-function resolveMatch(match: FoodMatch, sentence: Sentence, scope: MentionScope): Reference | null {
-  const { lookup, rules, index } = scope;
-  const { startIndex, endIndex } = match;
-  const exactLines = lookup.byFoodId.get(match.food.id);
-  const isPlural = isPluralAt(sentence, endIndex - 1);
-  if (exactLines && !(isPlural && exactLines.every(isMassNounLine))) {
-    return { startIndex, endIndex, match, lines: exactLines, isCollective: false };
-  }
-  if (!exactLines && isRecipeProduct(match, sentence, scope)) return null;
-  const category = index.ingredientsById.get(match.food.ingredientId ?? '')?.category;
-  const query = { match, category, sentence };
-  const lines = [...new Set([...(exactLines ?? []), ...findLooseCandidates(query, lookup, rules)])];
-  return lines.length > 0
-    ? { startIndex, endIndex, match, lines, isCollective: isPlural && lines.length > 1 }
-    : {
-        startIndex,
-        endIndex,
-        match,
-        lines: findParentCandidates(query, lookup),
-        isCollective: false,
-      };
-}
 
 /** Finds the short terms that the food table lacks: "the whites", "the thighs". */
 function findShortReferences(
@@ -63,8 +27,8 @@ function findShortReferences(
     const isPlural = isPluralAt(sentence, startIndex);
     const isNoun = isPlural || DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
     if (!isNoun || getAdjoiningKey(sentence, startIndex + 1) === 'of') return;
-    const isCollective = isPlural && lines.length > 1;
-    references.push({ startIndex, endIndex: startIndex + 1, match: null, lines, isCollective });
+    const extent = isPlural && lines.length > 1 ? 'all' : 'one';
+    references.push({ startIndex, endIndex: startIndex + 1, match: null, lines, extent });
   });
   return references;
 }
@@ -101,16 +65,15 @@ function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
   const matches = findFoodsInTokens(tokens, scope.index);
   const nonFoodRanges = findPhrases(tokens, scope.rules.nonFoodPhrases);
   const isFood = (match: FoodMatch, matchIndex: number): boolean => {
-    const key = joinTokenKeys(tokens.slice(match.startIndex, match.endIndex));
     const isVerb =
-      scope.rules.vocabulary.foodVerbs.has(key) &&
+      scope.rules.vocabulary.foodVerbs.has(getRangeKey(sentence, match)) &&
       isUsedAsVerb(match, matches[matchIndex + 1], sentence);
     const isInside = (range: TokenRange): boolean =>
       range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
-    return !isVerb && !nonFoodRanges.some(isInside);
+    return !isVerb && !nonFoodRanges.some(isInside) && !isComparison(match, sentence, scope.rules);
   };
   const references = [
-    ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope) ?? []),
+    ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope)),
     ...findShortReferences(sentence, [...matches, ...nonFoodRanges], scope.lookup),
   ].sort((first, second) => first.startIndex - second.startIndex);
   return mergeReferences(references, sentence, scope.rules);

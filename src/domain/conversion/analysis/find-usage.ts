@@ -51,6 +51,12 @@ export function isSubject(mention: Mention): boolean {
   return index === 0 || SUBORDINATORS.has(getKeyBefore(mention.sentence, index));
 }
 
+/** True for a mention that modifies a noun: "the bacon pieces". */
+export function isAttributive({ sentence, end, endIndex }: Mention, rules: CompiledRules): boolean {
+  const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
+  return isHyphenated || rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, endIndex));
+}
+
 /** Finds the "Spatchcock" of "Spatchcock the chicken". */
 function findUnknownVerb(mention: Mention): string | null {
   const { tokens, stepText } = mention.sentence;

@@ -7,7 +7,10 @@ type LineIndex = ReadonlyMap<string, AnalyzedLine[]>;
 
 /** The ways in which a step may refer to the lines of one recipe. */
 export interface LineLookup {
+  /** By the foods that the line calls for. */
   byFoodId: LineIndex;
+  /** By every food of the line: the "penne" of "pasta, such as penne". */
+  byExampleId: LineIndex;
   /** By the words that may stand alone for the line: "cheese", "thigh". */
   byShortTerm: LineIndex;
   /** By the last words of the line's food: the "milk" of "coconut milk". */
@@ -32,11 +35,22 @@ function indexLines(
   return linesByKey;
 }
 
+function listFoodIds({ scan }: AnalyzedLine): string[] {
+  const matches = scan.mainMatch
+    ? [scan.mainMatch, ...scan.secondMatches, ...scan.alternatives.map(({ match }) => match)]
+    : scan.matches;
+  return matches.map((match) => match.food.id);
+}
+
 function listSuffixes({ scan, tokens, line }: AnalyzedLine): string[] {
-  const foodTokens = scan.mainMatch
-    ? tokens.slice(scan.mainMatch.startIndex, scan.mainMatch.endIndex)
-    : tokenizeText(line.name).slice(-2);
-  return foodTokens.map((_, tokenIndex) => joinTokenKeys(foodTokens.slice(tokenIndex)));
+  const names = scan.mainMatch
+    ? [scan.mainMatch, ...scan.alternatives.map(({ match }) => match)].map((match) =>
+        tokens.slice(match.startIndex, match.endIndex),
+      )
+    : [tokenizeText(line.name).slice(-2)];
+  return names.flatMap((name) =>
+    name.map((_, tokenIndex) => joinTokenKeys(name.slice(tokenIndex))),
+  );
 }
 
 function listFoodWords({ scan, tokens }: AnalyzedLine): string[] {
@@ -56,7 +70,8 @@ function listShortTerms({ scan, tokens }: AnalyzedLine, rules: CompiledRules): s
 
 export function createLineLookup(lines: readonly AnalyzedLine[], rules: CompiledRules): LineLookup {
   return {
-    byFoodId: indexLines(lines, (line) => line.scan.matches.map((match) => match.food.id)),
+    byFoodId: indexLines(lines, listFoodIds),
+    byExampleId: indexLines(lines, (line) => line.scan.matches.map((match) => match.food.id)),
     byShortTerm: indexLines(lines, (line) => listShortTerms(line, rules)),
     bySuffix: indexLines(lines, listSuffixes),
     byIngredientId: indexLines(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),

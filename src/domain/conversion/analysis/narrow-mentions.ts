@@ -1,4 +1,5 @@
 import { tokenizeText } from '@domain/guide/tokenize';
+import type { Amount } from '@domain/measurement/amount';
 
 import { isFunctionWord } from '../rules/function-words';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
@@ -13,9 +14,9 @@ interface ReadingState {
   claimedLines: ReadonlySet<AnalyzedLine>;
 }
 
-export function isWholeLineAmount({ amount }: Mention, { line }: AnalyzedLine): boolean {
+export function isWholeLineAmount(amount: Amount | undefined, { line }: AnalyzedLine): boolean {
   return [line, line.alternateAmount].some(
-    (other) => !!amount && other?.qty === amount.amount.qty && other.unit === amount.amount.unit,
+    (other) => !!amount && other?.qty === amount.qty && other.unit === amount.unit,
   );
 }
 
@@ -38,14 +39,15 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
     (line: AnalyzedLine) => line.group === state.recentGroup,
   ] satisfies ((line: AnalyzedLine) => boolean)[];
   const tests: ((line: AnalyzedLine) => boolean)[] = [
-    (line) => isWholeLineAmount(mention, line),
+    (line) => isWholeLineAmount(mention.amount?.amount, line),
     (line) => line.scan.mainMatch?.food === match?.food,
     (line) => words.length > 1 && words.every((word) => line.tokenKeys.has(word.key)),
     ...groupTests,
     (line) => !state.claimedLines.has(line),
   ];
-  const minCount = mention.isCollective ? 2 : 1;
-  return (mention.isCollective ? groupTests : tests).reduce((lines, test) => {
+  const isCollective = mention.extent === 'all';
+  const minCount = isCollective ? 2 : 1;
+  return (isCollective ? groupTests : tests).reduce((lines, test) => {
     if (lines.length <= minCount) return lines;
     const passingLines = lines.filter(test);
     return passingLines.length >= minCount ? passingLines : lines;

@@ -7,6 +7,7 @@ import { isFunctionWord } from '../rules/function-words';
 import type { AnalyzedLine, Sentence } from './recipe-analysis';
 
 const MAX_MODIFIER_LENGTH = 2;
+const LENGTH_UNITS = new Set(['inch', 'cm']);
 const AMOUNT_WINDOW_LENGTH = 56;
 const QUANTITY_HINT = /[\d¼-¾⅐-⅞]|\b(?:an?|one|two|three|four|five|six)\b/i;
 const SECOND_MEASURE = '(?: ?\\([^()]{1,24}\\)| ?/ ?[\\d¼-¾⅐-⅞][^ ]* ?[a-z]*)?';
@@ -16,11 +17,7 @@ const AMOUNT_GAP = new RegExp(
 );
 
 /** Returns the token count of the modifier that ends before `endIndex`, or 0. */
-export function measureModifier(
-  { tokens }: Sentence,
-  endIndex: number,
-  rules: CompiledRules,
-): number {
+function measureModifier({ tokens }: Sentence, endIndex: number, rules: CompiledRules): number {
   for (let length = Math.min(MAX_MODIFIER_LENGTH, endIndex); length > 0; length -= 1) {
     const key = joinTokenKeys(tokens.slice(endIndex - length, endIndex));
     if (rules.vocabulary.modifiers.has(key)) return length;
@@ -29,7 +26,7 @@ export function measureModifier(
 }
 
 /** True for a word that says how the food was prepared: "finely", "chopped". */
-export function isPreparationWord(key: string, rules: CompiledRules): boolean {
+function isPreparationWord(key: string, rules: CompiledRules): boolean {
   return rules.verbs.get(key)?.form === 'participle' || rules.vocabulary.states.has(key);
 }
 
@@ -38,7 +35,7 @@ function isLineWord(key: string, lines: readonly AnalyzedLine[], rules: Compiled
   const isInName = lines.some(({ tokens, scan }) =>
     tokens.slice(0, scan.mainMatch?.endIndex).some((token) => token.key === key),
   );
-  return isInName && !findUnit(key);
+  return isInName && !findUnit(key) && !LENGTH_UNITS.has(key);
 }
 
 /** Returns the index of the first word from `minIndex` on that describes the food at `startIndex`. */

@@ -54,8 +54,8 @@ export interface Mention extends TokenRange {
   amount: AmountMatch | null;
   /** The lines that it may mean. Empty for a food that only the directions name. */
   lines: AnalyzedLine[];
-  /** True when it means all of `lines` together: "both cheeses". */
-  isCollective: boolean;
+  /** It means one of `lines`, all of them ("both cheeses") or a part of one ("the yolks"). */
+  extent: 'one' | 'all' | 'part';
 }
 
 export interface AnalyzedStep {

@@ -1,16 +1,14 @@
 import { tokenizeText, type Token } from '@domain/guide/tokenize';
-import { findUnit } from '@domain/measurement/units';
 
 import { collectPhrases, type PhraseCollector } from '../rules/phrase-list';
 import type { Sentence } from './recipe-analysis';
 
 const SENTENCE_END = /[.!?;:\n]/;
-const CAPITAL_LETTER = /[A-Z]/;
+const UNIT_ABBREVIATION = /^(?:tsp|tbsp|tbl?|t|c|oz|lb|pkg|approx)$/;
 
-function isSentenceStart(token: Token, previousToken: Token, text: string): boolean {
+function isSentenceStart(token: Token, previousToken: Token): boolean {
   if (token.punctuation === '' || !SENTENCE_END.test(token.punctuation)) return false;
-  const isAfterAbbreviation = token.punctuation.startsWith('.') && findUnit(previousToken.key);
-  return !isAfterAbbreviation || CAPITAL_LETTER.test(text.charAt(token.start));
+  return token.punctuation !== '.' || !UNIT_ABBREVIATION.test(previousToken.key);
 }
 
 /** The sentences cover all of `stepText`. Their `mentions` are still empty. */
@@ -23,7 +21,7 @@ export function splitSentences(
   const startIndexes = [0];
   stepTokens.forEach((token, tokenIndex) => {
     const previousToken = stepTokens[tokenIndex - 1];
-    if (previousToken && isSentenceStart(token, previousToken, stepText)) {
+    if (previousToken && isSentenceStart(token, previousToken)) {
       startIndexes.push(tokenIndex);
     }
   });

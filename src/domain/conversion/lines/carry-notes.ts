@@ -1,3 +1,4 @@
+import type { Role } from '@domain/guide/conversion-rules-schema';
 import { findFoods } from '@domain/guide/find-foods';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
@@ -31,7 +32,7 @@ export function findPreparations(
 /** Adds the author's notes that still apply ("softened", "divided") to the first component. */
 export function carryNotes(
   components: readonly LineComponent[],
-  { line }: AnalyzedLine,
+  { source: { line }, role }: { source: AnalyzedLine; role: Role | null },
   context: ConversionContext,
 ): LineComponent[] {
   const [first, ...others] = components;
@@ -40,12 +41,17 @@ export function carryNotes(
     findFoods(note, context.index).every(
       (match) => filterRestrictedTags(match.tags, context).length === 0,
     );
+  const roleNote = context.index.guide.conversion.roleNotes.find(
+    ({ roles, replacement }) =>
+      roles.includes(role?.id ?? '') && new RegExp(replacement, 'i').test(first.name),
+  );
+  const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
   const notes = findPreparations(
     `${line.name}, ${line.note ?? ''}`,
-    first.name,
+    name,
     context.rules.preparations.line,
   )
-    .map((note) => note.toLowerCase())
+    .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
     .filter(isPermitted);
-  return [{ ...first, name: [first.name, ...new Set(notes)].join(', ') }, ...others];
+  return [{ ...first, name: [name, ...new Set(notes)].join(', ') }, ...others];
 }

@@ -1,119 +1,23 @@
 import type { Tag } from '@domain/diet/tags';
-import type { FoodMatch } from '@domain/guide/find-foods';
-import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
-import { findAmounts } from '@domain/measurement/find-amounts';
-import { findUnit } from '@domain/measurement/units';
 import type { LineOverride } from '@domain/recipe/overrides';
-import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { annotateLine } from '../annotate-body';
-import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
-import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
-import { carryNotes } from './carry-notes';
-import { createOptionSwap, type LineDecision, type Swap } from './line-decision';
-import { getLineRequirements } from './line-requirements';
-import { getWeighedDensity, listLineAmounts, scaleComponents } from './scale-components';
+import type { ConversionContext } from '../conversion-context';
+import { detectConflicts } from '../detection/detect-conflicts';
+import type { LineDecision } from './line-decision';
 import {
-  assessOptions,
-  selectOption,
-  type OptionAssessment,
-  type Requirements,
-} from './select-option';
-
-interface Outcome {
-  fields: Partial<Line>;
-  swap?: Swap;
-}
-
-const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
-
-function createReview(reviewReason: string, remainingTags: Tag[]): Outcome {
-  return { fields: { state: 'review', reviewReason, remainingTags } };
-}
-
-function isRestricted(match: FoodMatch, context: ConversionContext): boolean {
-  return match.tags.some((tag) => context.restrictedTags.has(tag));
-}
-
-function findCaution(possibleTags: readonly Tag[], context: ConversionContext): string | null {
-  const cautionTags = filterRestrictedTags(possibleTags, context);
-  return cautionTags.length > 0 ? formatCaution(cautionTags) : null;
-}
-
-/** Keeps the "jam" of "butter and jam" when the butter is replaced. */
-function createSecondComponent({ food, start, end }: FoodMatch, { raw }: Line): LineComponent {
-  const amount = findAmounts(raw.slice(0, start)).find((match) =>
-    /^ (?:of )?$/.test(raw.slice(match.end, start)),
-  )?.amount;
-  const name = raw.slice(start, end);
-  return { ...(amount ?? NO_MEASUREMENT), name, gramsPerCup: getWeighedDensity(food) };
-}
-
-function replaceWithOption(
-  { option, unsuitableReason }: OptionAssessment,
-  { portion }: Requirements,
-  source: AnalyzedLine,
-  context: ConversionContext,
-): Outcome {
-  const scaled = scaleComponents(option, portion, context.preferences.units, context.index);
-  const keptMatches = source.scan.secondMatches.filter(
-    (match) => !isRestricted(match, context) && match.food.ingredientId !== option.ingredientId,
-  );
-  const components = [
-    ...carryNotes(scaled.components, source, context),
-    ...keptMatches.map((match) => createSecondComponent(match, source.line)),
-  ];
-  const possibleTags = [option, ...keptMatches].flatMap((item) => item.possibleTags);
-  const caution = findCaution(possibleTags, context);
-  return {
-    fields: { ...scaled, state: 'replaced', optionId: option.id, components, caution },
-    swap: createOptionSwap(option, unsuitableReason),
-  };
-}
-
-function replaceWithAlternative(source: AnalyzedLine, context: ConversionContext): Outcome | null {
-  const alternative = source.scan.alternatives.find(({ match }) => !isRestricted(match, context));
-  if (!alternative) return null;
-  const { name, match } = alternative;
-  const [amount = NO_MEASUREMENT] = listLineAmounts(source.line);
-  const component = { ...amount, name, gramsPerCup: getWeighedDensity(match.food) };
-  const components = carryNotes([component], source, context);
-  return {
-    fields: { state: 'replaced', components, caution: findCaution(match.possibleTags, context) },
-    swap: { name, option: null, unsuitableReason: null },
-  };
-}
-
-/** A replacement typed without a quantity takes the line's volume or weight. */
-function replaceWithOwnText(
-  text: string,
-  { line }: AnalyzedLine,
-  context: ConversionContext,
-): Outcome {
-  const ownLine = parseIngredientLine(text);
-  const scan = scanLine(ownLine, context.index);
-  const { conflictTags, caution } = detectConflicts(scan, context.restrictedTags);
-  if (conflictTags.length > 0) {
-    const reason = `Your replacement, ${ownLine.raw}, contains ${formatList(conflictTags)}. Choose another.`;
-    return createReview(reason, conflictTags);
-  }
-  const measuredAmounts = listLineAmounts(line).filter(
-    ({ unit }) => unit !== null && findUnit(unit)?.kind !== 'count',
-  );
-  const [amount = NO_MEASUREMENT] = [...listLineAmounts(ownLine), ...measuredAmounts];
-  const name = ownLine.name || ownLine.raw;
-  const component = {
-    ...amount,
-    name: ownLine.note ? `${name}, ${ownLine.note}` : name,
-    gramsPerCup: getWeighedDensity(scan.mainMatch?.food),
-  };
-  return {
-    fields: { state: 'replaced', components: [component], caution },
-    swap: { name, option: null, unsuitableReason: null },
-  };
-}
+  createReview,
+  isRestricted,
+  replaceWithAlternative,
+  replaceWithOption,
+  replaceWithOwnText,
+  type Outcome,
+} from './line-outcomes';
+import { getLineRequirements } from './line-requirements';
+import { getExtraGrams } from './second-foods';
+import { assessOptions, selectOption, type Requirements } from './select-option';
 
 interface LineFacts {
   source: AnalyzedLine;
@@ -154,7 +58,10 @@ function resolveConflict(
 ): Outcome {
   const conflictText = `Contains ${formatList(conflictTags)}`;
   const hasUncoveredFood = source.scan.secondMatches.some(
-    (match) => isRestricted(match, context) && match.food !== source.scan.mainMatch?.food,
+    (match) =>
+      isRestricted(match, context) &&
+      match.food !== source.scan.mainMatch?.food &&
+      getExtraGrams(match, source) === null,
   );
   if (hasUncoveredFood) {
     const reason = `${conflictText}, and it names more than one food. Type your own swap, or put each food on its own line.`;

@@ -1,7 +1,7 @@
 import { findUsage } from '../analysis/find-usage';
 import { inferRole } from '../analysis/infer-role';
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
-import { listLineAmounts } from './scale-components';
+import { listTotalAmounts } from './second-foods';
 import type { Requirements } from './select-option';
 
 /** Returns null for a line whose food has no options. */
@@ -9,11 +9,11 @@ export function getLineRequirements(
   source: AnalyzedLine,
   analysis: RecipeAnalysis,
 ): Requirements | null {
-  const { ingredient, scan, line, mentions } = source;
+  const { ingredient, scan, mentions } = source;
   if (!ingredient || !scan.mainMatch) return null;
   return {
     ingredient,
-    portion: { amounts: listLineAmounts(line), food: scan.mainMatch.food },
+    portion: { amounts: listTotalAmounts(source), food: scan.mainMatch.food },
     role: inferRole(source, analysis),
     techniques: mentions.flatMap(
       (mention) => findUsage(mention, ingredient, analysis.scope.rules).techniques,

@@ -8,6 +8,8 @@ import { convertToSystem, roundAmount } from '@domain/measurement/round-amount';
 import { findUnit } from '@domain/measurement/units';
 import type { LineComponent, ParsedLine } from '@domain/recipe/recipe-body';
 
+import { inflectNoun } from '../rules/inflect-noun';
+
 type Component = SubstitutionOption['components'][number];
 
 /** How much of which food is being replaced. */
@@ -24,6 +26,8 @@ export interface ScaledComponents {
 
 /** Foods whose densities are this close swap 1:1 by weight as well as by volume. */
 const DENSITY_TOLERANCE = 0.2;
+/** Units that count whole items, which `pieceGrams` weighs. */
+const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
 
 export function getWeighedDensity(food: Food | undefined): number | null {
   return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
@@ -59,7 +63,10 @@ export function convertToBasis(
   option: SubstitutionOption,
   system: UnitSystem,
 ): Amount | null {
-  const basisAmounts = sortAmounts(amounts, system).map((amount) =>
+  const itemCounts = amounts.flatMap((amount) =>
+    ITEM_UNITS.has(amount.unit ?? '') ? { ...amount, unit: null } : [],
+  );
+  const basisAmounts = [...sortAmounts(amounts, system), ...itemCounts].map((amount) =>
     convertAmount(amount, option.basis.unit, food),
   );
   return basisAmounts.find((amount) => amount !== null) ?? null;
@@ -82,20 +89,28 @@ function findAuthorAmount(
   const unit = findUnit(amount.unit ?? '');
   if (!unit || unit.kind === 'count') {
     const isPortable = index.guide.conversion.portableUnits.includes(amount.unit ?? '');
-    const isConvertible = convertToBasis(portion, option, system) !== null;
-    return amount.unit === component.unit || (isPortable && !isConvertible) ? amount : null;
+    return amount.unit === component.unit || isPortable ? amount : null;
   }
   const componentFood = index.foodsById.get(component.foodId);
   if (unit.kind !== component.unitKind && !hasSimilarDensity(portion.food, componentFood)) {
     return null;
   }
-  if ((unit.system ?? system) === system) return amount;
+  // Millilitres of a solid would be no help to a metric cook.
+  const isUnweighedSolid =
+    unit.id === 'cup' && !componentFood?.isLiquid && !componentFood?.gramsPerCup;
+  if ((unit.system ?? system) === system || isUnweighedSolid) return amount;
   return convertToBasis(portion, option, system) ? null : roundAmount(amount, system);
+}
+
+/** Puts a counted name in the plural: "2 pizza crusts". */
+function inflectName(name: string, { qty, qtyMax, unit }: Amount): string {
+  return unit === null ? name.replace(/^[^,]+/, (term) => inflectNoun(term, qtyMax ?? qty)) : name;
 }
 
 function formatBasisLabel({ basis }: SubstitutionOption, food: Food): string {
   const amountText = formatMeasurement({ ...basis, qtyMax: null });
-  return `per ${amountText} ${basis.unit === null ? '' : 'of '}${food.id}`;
+  const name = basis.unit === null ? inflectNoun(food.id, basis.qty) : `of ${food.id}`;
+  return `per ${amountText} ${name}`;
 }
 
 /** Scales `option` to `portion`, or gives the guide's amounts with a label where it cannot. */
@@ -116,7 +131,7 @@ export function scaleComponents(
     const amount =
       authorAmounts[componentIndex] ??
       convertToSystem(multiplyAmount({ qty, qtyMax, unit }, ratio), system, gramsPerCup);
-    return { ...amount, name, gramsPerCup };
+    return { ...amount, name: inflectName(name, amount), gramsPerCup };
   });
   const isScaled = basisAmount !== null || authorAmounts[0];
   return { components, basisLabel: isScaled ? null : formatBasisLabel(option, portion.food) };

@@ -58,14 +58,14 @@ export function selectOption(
   requirements: Requirements,
   context: ConversionContext,
 ): OptionAssessment | null {
-  const { ingredient, role, techniques } = requirements;
-  // Without its role, only an ingredient's first option is known to be a reasonable swap.
-  const isRoleUnknown = role === null && ingredient.options.some(({ roles }) => roles.length > 0);
+  const { role, techniques } = requirements;
   const criteria: ((assessment: OptionAssessment) => boolean)[] = [
     ({ option }) => !role || option.roles.length === 0 || option.roles.includes(role.id),
     ({ unsuitableReason }) => unsuitableReason === null,
+    ({ option }) => option.convertible,
     ({ option }) => techniques.every((technique) => acceptsTechnique(option, technique)),
-    ({ cautionTags }) => isRoleUnknown || cautionTags.length === 0,
+    // Without a known role, an option for particular roles is no better than a caution.
+    ({ option, cautionTags }) => cautionTags.length === 0 && (!!role || option.roles.length === 0),
   ];
   const permitted = assessOptions(requirements, context).filter(
     ({ conflictTags }) => conflictTags.length === 0,

@@ -10,9 +10,13 @@ export const DEFINITE_DETERMINERS = createPhraseSet(
   'the, your, our, this, that, these, those, each, both, remaining, reserved, prepared',
 );
 
+export const SINGULAR_DETERMINERS = createPhraseSet('a, an, each, every, another, per');
+
 export const INDEFINITE_MARKERS = createPhraseSet('with, a, some, or, use');
 
-export const PARTICLES = createPhraseSet('up, out, tightly, loosely, lightly, gently');
+export const QUANTIFIERS = createPhraseSet('all, most, some, half, rest, none');
+
+export const PARTICLES = createPhraseSet('up, out, back, tightly, loosely, lightly, gently');
 
 export const CONJUNCTIONS = createPhraseSet('and, or, plus, +');
 

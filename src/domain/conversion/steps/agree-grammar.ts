@@ -1,13 +1,16 @@
-import { findDeterminerIndex, isSubject } from '../analysis/find-usage';
+import { capitalizeText } from '@domain/text/format-text';
+
+import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/find-usage';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { CompiledRules } from '../rules/compile-rules';
-import { CONJUNCTIONS, isAdverb } from '../rules/function-words';
+import { CONJUNCTIONS, isAdverb, PREPOSITIONS, QUANTIFIERS } from '../rules/function-words';
+import { isPluralName, isPluralWord } from '../rules/inflect-noun';
 import { addEdit, type StepChanges } from './step-changes';
-import { capitalizeText } from '@domain/text/format-text';
 
-const PLURAL_ENDING = /(?<![su]|asse)s$/i;
 const VOWEL_SOUND = /^(?:[aeio]|u(?!ni))/i;
+/** Words that end like a plural and that "them" never refers to. */
+const NO_ANTECEDENT = /^(?:minutes|mins|seconds|sides|batches|pieces|is|as)$/;
 const SIBILANT_ENDING = /(?:ch|sh|ss|x|o)$/;
 
 const SINGULAR_BY_PLURAL_VERB = new Map([
@@ -33,16 +36,6 @@ const SINGULAR_BY_PLURAL_PRONOUN = new Map([
   ["they've", "it's"],
   ['they’ve', 'it’s'],
 ]);
-
-export function isPluralName(name: string): boolean {
-  const [head = ''] = name.split(/ (?:of|with) /);
-  return PLURAL_ENDING.test(head) || head.includes(' and ');
-}
-
-/** Returns the form that modifies a noun: the "lentil" of "lentil mixture". */
-export function toAttributiveName(name: string): string {
-  return name.replace(PLURAL_ENDING, '');
-}
 
 /** Gives `text` the capital of the text at `start` when that starts the sentence. */
 export function matchCapitalization(text: string, sentence: Sentence, start: number): string {
@@ -91,29 +84,40 @@ function agreeVerb(
   replaceWord(sentence, verbIndex, verb, changes);
 }
 
+function isInList(mention: Mention): boolean {
+  const { sentence, endIndex } = mention;
+  const nextMention = sentence.mentions.find((other) => other.startIndex >= endIndex);
+  const isFollowed = nextMention && findDeterminerIndex(nextMention) <= endIndex + 1;
+  return (
+    CONJUNCTIONS.has(getKeyBefore(sentence, findDeterminerIndex(mention))) ||
+    (!!isFollowed && !PREPOSITIONS.has(getAdjoiningKey(sentence, endIndex)))
+  );
+}
+
 /** Turns "them" into "it" for as long as no other noun could be meant. */
 function agreePronouns(mention: Mention, changes: StepChanges, rules: CompiledRules): void {
   const { sentence, endIndex } = mention;
-  if (CONJUNCTIONS.has(getKeyBefore(sentence, findDeterminerIndex(mention)))) return;
-  const nextMention = sentence.mentions.find((other) => other.startIndex >= endIndex);
-  if (
-    nextMention &&
-    nextMention.descriptorIndex <= endIndex + 2 &&
-    !/^(?:with|in|into|to|on)$/.test(getAdjoiningKey(sentence, endIndex))
-  )
-    return;
   for (let index = endIndex; index < sentence.tokens.length; index += 1) {
     const word = getWord(sentence, index);
     const pronoun = SINGULAR_BY_PLURAL_PRONOUN.get(word);
-    if (
-      !pronoun &&
-      PLURAL_ENDING.test(word) &&
-      !/^(?:minute|min|second|side|batche|piece|i|a)s$/.test(word)
-    )
-      return;
+    if (!pronoun && isPluralWord(word) && !NO_ANTECEDENT.test(word)) return;
     if (pronoun) replaceWord(sentence, index, pronoun, changes);
     if (word === 'they') agreeVerb(sentence, index + 1, false, { changes, rules });
   }
+}
+
+/** True for "all of the eggs are", and false for "the milk and eggs are" and "the tops of the eggs are". */
+function isSubjectOfAuxiliary(mention: Mention): boolean {
+  const { sentence, endIndex } = mention;
+  const verb = getWord(sentence, endIndex);
+  const phraseIndex = findDeterminerIndex(mention);
+  const previousKey = getKeyBefore(sentence, phraseIndex);
+  const isQuantified =
+    previousKey === 'of' && QUANTIFIERS.has(getKeyBefore(sentence, phraseIndex - 1));
+  return (
+    (SINGULAR_BY_PLURAL_VERB.has(verb) || PLURAL_BY_SINGULAR_VERB.has(verb)) &&
+    (isQuantified || !(CONJUNCTIONS.has(previousKey) || PREPOSITIONS.has(previousKey)))
+  );
 }
 
 function chooseDeterminer(determiner: string, phrase: string, isCountable: boolean): string {
@@ -128,20 +132,24 @@ function chooseDeterminer(determiner: string, phrase: string, isCountable: boole
 /** Makes the article, verb and pronouns around `mention` agree with its replacement `phrase`. */
 export function agreeGrammar(
   mention: Mention,
-  phrase: string,
+  phrase: { text: string; isCountable: boolean },
   changes: StepChanges,
   rules: CompiledRules,
 ): void {
   const { sentence, descriptorIndex, endIndex } = mention;
-  const isAttributive = rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, endIndex));
   const determinerIndex = findDeterminerIndex(mention);
   if (determinerIndex < descriptorIndex) {
-    const determiner = chooseDeterminer(getWord(sentence, determinerIndex), phrase, isAttributive);
+    const determiner = chooseDeterminer(
+      getWord(sentence, determinerIndex),
+      phrase.text,
+      phrase.isCountable,
+    );
     replaceWord(sentence, determinerIndex, determiner, changes);
   }
-  if (isAttributive) return;
-  const isPlural = isPluralName(phrase);
-  if (isSubject(mention)) agreeVerb(sentence, endIndex, isPlural, { changes, rules });
-  const wasPlural = PLURAL_ENDING.test(getWord(sentence, endIndex - 1));
-  if (wasPlural && !isPlural) agreePronouns(mention, changes, rules);
+  if (isAttributive(mention, rules)) return;
+  const isPlural = isPluralName(phrase.text);
+  if (isSubject(mention) || isSubjectOfAuxiliary(mention))
+    agreeVerb(sentence, endIndex, isPlural, { changes, rules });
+  const wasPlural = isPluralWord(getWord(sentence, endIndex - 1));
+  if (wasPlural && !isPlural && !isInList(mention)) agreePronouns(mention, changes, rules);
 }

@@ -5,7 +5,7 @@ import type { Line, Step } from '@domain/recipe/recipe-body';
 import { analyzeStep } from '../analysis/analyze-recipe';
 import type { Mention } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
-import { formatRemainingFlag } from './resolve-mention';
+import { formatRemainingFlag, getMentionText } from './resolve-mention';
 import type { RewriteContext } from './rewrite-context';
 import { applyStepChanges, createStepChanges } from './step-changes';
 import { getSourceText, getSwapSignature } from './step-identity';
@@ -32,7 +32,7 @@ function scanEditedStep(step: Step, hasChangedSwap: boolean, context: RewriteCon
   for (const mention of sentences.flatMap((sentence) => sentence.mentions)) {
     const tags = listMentionTags(mention, context);
     changes.remainingTags.push(...tags);
-    if (tags.length > 0) changes.flags.push(formatRemainingFlag(mention, tags));
+    if (tags.length > 0) changes.flags.push(formatRemainingFlag(getMentionText(mention), tags));
     if (mention.lines.length === 0)
       changes.possibleTags.push(...(mention.match?.possibleTags ?? []));
   }

@@ -1,11 +1,12 @@
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isFunctionWord } from '../rules/function-words';
-import type { Resolution } from './resolve-mention';
+import { getMentionText, type Resolution } from './resolve-mention';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 
 const LIST_SEPARATOR = /^(?:, ?|\/|,? (and|or|&|\+|plus) )(?:the )?$/i;
+const ASIDE_OPENING = ' (or ';
 
 function getItemStart({ amount, sentence, descriptorIndex, start }: Mention): number {
   return amount?.start ?? sentence.tokens[descriptorIndex]?.start ?? start;
@@ -29,16 +30,19 @@ function splitLists(resolutions: readonly Resolution[]): Resolution[][] {
   return lists.filter((list) => list.length > 1);
 }
 
-function isPartialAmount(mention: Mention): boolean {
-  return !!mention.amount && !mention.lines.some((line) => isWholeLineAmount(mention, line));
+function isPartialAmount({ amount, lines }: Mention): boolean {
+  return !!amount && !lines.some((line) => isWholeLineAmount(amount.amount, line));
 }
 
-/** True for an item that is left out, or whose replacement an earlier item already names. */
+/** True for an item that is left out, or whose replacement another item already names. */
 function isRedundant(item: Resolution, itemIndex: number, list: readonly Resolution[]): boolean {
   if (item.kind !== 'swap') return item.kind === 'omit';
   const isSameSwap = (other: Resolution): boolean =>
     other.kind === 'swap' && other.swap.name === item.swap.name && !isPartialAmount(other.mention);
-  return !isPartialAmount(item.mention) && list.slice(0, itemIndex).some(isSameSwap);
+  const isSameFood = (other: Resolution): boolean =>
+    other.kind === 'leave' && getMentionText(other.mention) === item.swap.name.toLowerCase();
+  const isRepeated = list.slice(0, itemIndex).some(isSameSwap) || list.some(isSameFood);
+  return isRepeated && !isPartialAmount(item.mention);
 }
 
 /** False where the words after the list hang on its last item: "and the nuts are golden". */
@@ -70,7 +74,21 @@ function pruneList(list: readonly Resolution[], changes: StepChanges): void {
   });
 }
 
+/** Drops the "(or honey)" of "maple syrup (or honey)". */
+function pruneAsides(resolutions: readonly Resolution[], changes: StepChanges): void {
+  resolutions.forEach((item, itemIndex) => {
+    const previous = resolutions[itemIndex - 1];
+    const { sentence, end } = item.mention;
+    if (!previous || sentence.stepText.charAt(end) !== ')') return;
+    const isAside = getSeparator(previous.mention, item.mention) === ASIDE_OPENING;
+    if (isAside && [previous, item].some(isRedundant) && previous.kind !== 'omit') {
+      addEdit(changes, { start: previous.mention.end, end: end + 1, text: '' });
+    }
+  });
+}
+
 /** Drops omitted and repeated foods from the lists of one sentence. */
 export function pruneLists(resolutions: readonly Resolution[], changes: StepChanges): void {
+  pruneAsides(resolutions, changes);
   splitLists(resolutions).forEach((list) => pruneList(list, changes));
 }

@@ -1,13 +1,18 @@
 import type { Tag } from '@domain/diet/tags';
 import type { FoodMatch } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
+import { getPhraseKey } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
+import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/find-usage';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type LineDecision, type Swap } from '../lines/line-decision';
 import { selectOption } from '../lines/select-option';
+import { isFunctionWord } from '../rules/function-words';
+import { isPluralName } from '../rules/inflect-noun';
 import type { RewriteContext } from './rewrite-context';
 
 /** What the directions must do about one mention. */
@@ -17,14 +22,17 @@ export type Resolution = { mention: Mention } & (
   | { kind: 'leave'; tags: Tag[]; flag: string | null }
 );
 
+export type SwapResolution = Resolution & { kind: 'swap' };
+
 export function getMentionText({ sentence, start, end }: Mention): string {
   return sentence.stepText.slice(start, end).toLowerCase();
 }
 
-export function formatRemainingFlag(mention: Mention, tags: readonly Tag[]): string {
-  const name = getMentionText(mention);
-  const isSelfEvident = tags.length === 0 || (tags.length === 1 && tags[0]?.startsWith(name));
-  const verb = /[^su]s$/.test(name) ? 'contain' : 'contains';
+export function formatRemainingFlag(name: string, tags: readonly Tag[]): string {
+  const isSelfEvident = tags.every((tag) =>
+    getPhraseKey(name).split(' ').includes(getPhraseKey(tag)),
+  );
+  const verb = isPluralName(name) ? 'contain' : 'contains';
   return `Still uses ${name}${isSelfEvident ? '' : `, which ${verb} ${formatList(tags)}`}.`;
 }
 
@@ -36,10 +44,12 @@ export function findUnlistedSwap(
 ): Swap | null {
   const ingredient = context.index.ingredientsById.get(food.ingredientId ?? '');
   if (!ingredient) return null;
-  const role = inferSentenceRole(ingredient.roleSet, sentence, context.analysis);
-  const roleSet = context.index.guide.conversion.roleSets[ingredient.roleSet ?? ''];
+  const roles = context.index.guide.conversion.roleSets[ingredient.roleSet ?? '']?.roles ?? [];
+  const sentenceRole = inferSentenceRole(ingredient.roleSet, sentence, context.analysis);
   // Without a role, "top with an egg" may mean a use that has no substitute.
-  if ((role ? [role] : roleSet?.roles)?.some((item) => item.noSubstituteReason)) return null;
+  const canLackSubstitute = roles.some((item) => item.noSubstituteReason);
+  if (canLackSubstitute && (!sentenceRole || sentenceRole.noSubstituteReason)) return null;
+  const role = (!canLackSubstitute && roles.find((item) => item.isAuxiliary)) || sentenceRole;
   const options = ingredient.options.filter(
     ({ components, convertible, stepRules }) =>
       components.length === 1 && convertible && stepRules.every((rule) => !rule.addPrepStep),
@@ -56,19 +66,29 @@ function resolveUnlisted(mention: Mention, match: FoodMatch, context: RewriteCon
   const swap = findUnlistedSwap(match.food, mention.sentence, context);
   return swap
     ? { mention, kind: 'swap', swap, decision: null }
-    : { mention, kind: 'leave', tags, flag: formatRemainingFlag(mention, tags) };
+    : { mention, kind: 'leave', tags, flag: formatRemainingFlag(getMentionText(mention), tags) };
 }
 
-/** True for "the oil" of "butter or oil", and for a step that already says "vegan butter". */
-function isOtherFood({ match }: Mention, decision: LineDecision, context: RewriteContext): boolean {
+function isAuthorAlternative({ source, swap }: LineDecision): boolean {
+  return !swap?.option && source.scan.alternatives.some(({ name }) => name === swap?.name);
+}
+
+/** True for "the oil" of "butter or oil", for "the ramen broth", and for a step that already says "vegan butter". */
+function isOtherFood(
+  { match, sentence, startIndex }: Mention,
+  decision: LineDecision,
+  context: RewriteContext,
+): boolean {
   const { scan } = decision.source;
   if (!match || filterRestrictedTags(match.tags, context).length > 0) return false;
   return (
     filterRestrictedTags(match.food.tags, context).length > 0 ||
+    (context.analysis.scope.headingKeys.has(getKeyBefore(sentence, startIndex)) &&
+      !isFunctionWord(getKeyBefore(sentence, startIndex))) ||
     scan.matches.some(
       (other) => other.food === match.food && other.food !== scan.mainMatch?.food,
     ) ||
-    scan.alternatives.some(({ name }) => name === decision.swap?.name)
+    isAuthorAlternative(decision)
   );
 }
 
@@ -80,19 +100,32 @@ function resolveLine(
   const { line, swap, source } = decision;
   if (isOtherFood(mention, decision, context))
     return { mention, kind: 'leave', tags: [], flag: null };
+  const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
+  if (isConditional && isAuthorAlternative(decision)) {
+    const flag = `Skip the part about ${getMentionText(mention)}: you are using ${swap?.name}.`;
+    return { mention, kind: 'leave', tags: [], flag };
+  }
+  if (swap && mention.extent === 'part') {
+    const flag = `This step uses only the ${getMentionText(mention)}, and the ${swap.name} cannot be split that way. Decide how much of it belongs here.`;
+    return { mention, kind: 'leave', tags: mention.match?.tags ?? [], flag };
+  }
   if (swap) return { mention, kind: 'swap', swap, decision };
   if (line.state === 'replaced') {
     return { mention, kind: 'omit', tags: source.scan.matches.flatMap((match) => match.tags) };
   }
-  const flag = line.state === 'review' ? formatRemainingFlag(mention, line.remainingTags) : null;
+  const flag =
+    line.state === 'review'
+      ? formatRemainingFlag(getFinalName(decision), line.remainingTags)
+      : null;
   return { mention, kind: 'leave', tags: line.remainingTags, flag };
 }
 
 function getFinalName({ swap, line, source: { scan } }: LineDecision): string {
-  const ownName = scan.mainMatch
-    ? line.raw.slice(scan.mainMatch.start, scan.mainMatch.end)
-    : line.name;
-  return swap?.name ?? ownName;
+  const match =
+    scan.matches.find(({ tags }) => tags.some((tag) => line.remainingTags.includes(tag))) ??
+    scan.mainMatch;
+  const ownName = match && scan.mainMatch ? line.raw.slice(match.start, match.end) : line.name;
+  return swap?.name ?? ownName.toLowerCase();
 }
 
 /** Of lines with different swaps, keeps those whose role is the one that the sentence shows. */
@@ -115,7 +148,7 @@ function hasOneOutcome(decisions: readonly LineDecision[]): boolean {
 
 export function resolveMention(mention: Mention, context: RewriteContext): Resolution {
   const allDecisions = mention.lines.flatMap((line) => context.decisionsByLine.get(line) ?? []);
-  const isClear = hasOneOutcome(allDecisions) || mention.isCollective;
+  const isClear = hasOneOutcome(allDecisions) || mention.extent === 'all';
   const decisions = isClear ? allDecisions : filterByRole(allDecisions, mention, context);
   const decision = decisions.find(({ line }) => line.remainingTags.length > 0) ?? decisions[0];
   if (!decision) {
@@ -128,10 +161,17 @@ export function resolveMention(mention: Mention, context: RewriteContext): Resol
   }
   const usedDecisions = decisions.filter(({ swap, line }) => swap || line.state !== 'replaced');
   const names = [...new Set(usedDecisions.map(getFinalName))];
-  if (mention.isCollective) {
+  if (mention.extent === 'all') {
     const swap = { name: formatList(names), option: null, unsuitableReason: null };
     return { mention, kind: 'swap', swap, decision: null };
   }
+  // "Until the cheese melts" only describes what earlier steps added.
+  const isDescriptive = isSubject(mention) || isAttributive(mention, context.rules);
+  const swap =
+    isDescriptive && mention.match && decisions.every((item) => item.swap)
+      ? findUnlistedSwap(mention.match.food, mention.sentence, context)
+      : null;
+  if (swap) return { mention, kind: 'swap', swap: { ...swap, option: null }, decision: null };
   const flag = `“${getMentionText(mention)}” fits more than one ingredient. Use the ${formatList(names, 'or')}, whichever belongs here.`;
   return { mention, kind: 'leave', tags: decision.line.remainingTags, flag };
 }

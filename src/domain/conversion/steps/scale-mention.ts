@@ -2,21 +2,26 @@ import type { UnitSystem } from '@domain/diet/preferences';
 import type { SubstitutionOption } from '@domain/guide/guide-schema';
 import type { Amount } from '@domain/measurement/amount';
 import { convertAmount } from '@domain/measurement/convert-amount';
+import { findAmounts, type AmountMatch } from '@domain/measurement/find-amounts';
 import { formatMeasurement } from '@domain/measurement/format-measurement';
 import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit } from '@domain/measurement/units';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
+import { isAttributive } from '../analysis/find-usage';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
+import { getAdjoiningKey } from '../analysis/split-sentences';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import { listLineAmounts, scaleComponents } from '../lines/scale-components';
 import { matchCapitalization } from './agree-grammar';
+import type { SwapResolution } from './resolve-mention';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, type StepChanges } from './step-changes';
 
 const DETERMINER_BEFORE = /\b(?:the|remaining|other|last|your|reserved|additional|another|all) $/i;
 const DETERMINER_AFTER = /(?:of )?(?:the|your)(?: remaining| reserved)? $/i;
+const AMOUNT_ASIDE = /^ \(((?:about )?[\d¼-¾⅐-⅞][^() ]*(?: [^() ]+){0,2})\)/;
 const CONTEXT_LENGTH = 12;
 /** Seasonings that add less than this share leave a mixture measured as its main component. */
 const MINOR_SHARE = 0.2;
@@ -58,37 +63,101 @@ function scaleByShare(amount: Amount, { line }: LineDecision, system: UnitSystem
   return roundAmount({ qty, qtyMax: null, unit: component.unit }, system);
 }
 
-/** Scales the amount that stands with `mention`, or flags the step. */
-export function scaleMention(
-  mention: Mention,
-  { swap, decision }: { swap: Swap; decision: LineDecision | null },
+function scaleAmount(
+  amount: Amount,
+  resolution: SwapResolution,
+  context: RewriteContext,
+): Amount | null {
+  const { mention, swap, decision } = resolution;
+  if (swap.option) return scaleByOption(amount, swap.option, mention, context);
+  return decision ? scaleByShare(amount, decision, context.preferences.units) : amount;
+}
+
+function isSameAmount(first: Amount, second: Amount | null): boolean {
+  return first.qty === second?.qty && first.unit === second.unit;
+}
+
+/** True for "a piece of" and "2 of the cookies", which count the replacement just as well. */
+function isPortionCount(
+  { unit }: Amount,
+  { mention, swap }: SwapResolution,
+  context: RewriteContext,
+): boolean {
+  if (unit !== null) return context.index.guide.conversion.portionUnits.includes(unit);
+  const isSolid =
+    swap.option?.components[0]?.unitKind !== 'volume' && swap.option?.components.length === 1;
+  return isSolid || isAttributive(mention, context.rules);
+}
+
+function flagAmount({ name }: Swap, changes: StepChanges): void {
+  changes.flags.push(
+    `The amount here is for the original ingredient. Use the same share of the ${name}.`,
+  );
+}
+
+function scaleLeadingAmount(
+  { amount, start, end: amountEnd }: AmountMatch,
+  resolution: SwapResolution,
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  const { sentence } = mention;
-  if (!mention.amount) return;
-  const { amount, start } = mention.amount;
-  const scaled = swap.option
-    ? scaleByOption(amount, swap.option, mention, context)
-    : decision && scaleByShare(amount, decision, context.preferences.units);
-  if (scaled?.qty === amount.qty && scaled.unit === amount.unit) return;
+  const { mention, swap } = resolution;
+  const { stepText, tokens } = mention.sentence;
+  const isWhole = mention.lines.some((line) => isWholeLineAmount(amount, line));
+  // In "1 cup of the egg mixture" the amount measures the mixture.
+  const isOfMixture = getAdjoiningKey(mention.sentence, mention.endIndex) === 'mixture';
+  if (isOfMixture || (!isWhole && isPortionCount(amount, resolution, context))) return;
+  const scaled = scaleAmount(amount, resolution, context);
+  if (isSameAmount(amount, scaled)) return;
 
-  const end = sentence.tokens[mention.descriptorIndex]?.start ?? mention.start;
-  const textBefore = sentence.stepText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  const isWhole = mention.lines.some((line) => isWholeLineAmount(mention, line));
-  if (isWhole && (!scaled || amount.unit === null || swap.option?.components.length !== 1)) {
-    const text = DETERMINER_BEFORE.test(textBefore)
-      ? ''
-      : matchCapitalization('the ', sentence, start);
+  const end = tokens[mention.descriptorIndex]?.start ?? mention.start;
+  const hasDeterminer = DETERMINER_BEFORE.test(
+    stepText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+  );
+  const isMeasured = scaled && amount.unit !== null && swap.option?.components.length === 1;
+  if (isWhole && (hasDeterminer || !isMeasured)) {
+    const text = hasDeterminer ? '' : matchCapitalization('the ', mention.sentence, start);
     addEdit(changes, { start, end, text, isMinor: true });
   } else if (scaled) {
-    addEdit(changes, { start, end: mention.amount.end, text: formatMeasurement(scaled) });
-    const determiner = DETERMINER_AFTER.exec(sentence.stepText.slice(mention.amount.end, end))?.[0];
+    addEdit(changes, { start, end: amountEnd, text: formatMeasurement(scaled) });
+    const determiner = DETERMINER_AFTER.exec(stepText.slice(amountEnd, end))?.[0];
     const text = ` ${determiner ?? (scaled.unit === null ? '' : 'of ')}`;
-    addEdit(changes, { start: mention.amount.end, end, text, isMinor: true });
+    addEdit(changes, { start: amountEnd, end, text, isMinor: true });
   } else {
-    changes.flags.push(
-      `The amount here is for the original ingredient. Use the same share of the ${swap.name}.`,
-    );
+    flagAmount(swap, changes);
   }
+}
+
+/** Scales the "(50 g)" of "the butter (50 g)". */
+function scaleTrailingAmount(
+  resolution: SwapResolution,
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  const { sentence, end } = resolution.mention;
+  const [aside, asideText = ''] =
+    AMOUNT_ASIDE.exec(sentence.stepText.slice(end, sentence.end)) ?? [];
+  const [match] = aside ? findAmounts(asideText) : [];
+  if (!aside || !match) return;
+  const scaled = scaleAmount(match.amount, resolution, context);
+  if (!scaled) {
+    flagAmount(resolution.swap, changes);
+  } else if (!isSameAmount(match.amount, scaled)) {
+    addEdit(changes, {
+      start: end + 1,
+      end: end + aside.length,
+      text: `(${formatMeasurement(scaled)})`,
+    });
+  }
+}
+
+/** Scales the amounts that stand with a mention, or flags the step. */
+export function scaleMention(
+  resolution: SwapResolution,
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  const { amount } = resolution.mention;
+  if (amount) scaleLeadingAmount(amount, resolution, changes, context);
+  scaleTrailingAmount(resolution, changes, context);
 }

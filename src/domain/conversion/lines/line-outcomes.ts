@@ -1,0 +1,116 @@
+import type { Tag } from '@domain/diet/tags';
+import type { FoodMatch } from '@domain/guide/find-foods';
+import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
+import { findUnit } from '@domain/measurement/units';
+import type { Line, LineComponent } from '@domain/recipe/recipe-body';
+import { formatList } from '@domain/text/format-text';
+
+import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
+import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
+import { carryNotes } from './carry-notes';
+import { createOptionSwap, type Swap } from './line-decision';
+import { getWeighedDensity, listLineAmounts, scaleComponents } from './scale-components';
+import { findOwnAmount } from './second-foods';
+import type { OptionAssessment, Requirements } from './select-option';
+
+export interface Outcome {
+  fields: Partial<Line>;
+  swap?: Swap;
+}
+
+const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
+
+export function createReview(reviewReason: string, remainingTags: Tag[]): Outcome {
+  return { fields: { state: 'review', reviewReason, remainingTags } };
+}
+
+export function isRestricted(match: FoodMatch, context: ConversionContext): boolean {
+  return match.tags.some((tag) => context.restrictedTags.has(tag));
+}
+
+function findCaution(possibleTags: readonly Tag[], context: ConversionContext): string | null {
+  const cautionTags = filterRestrictedTags(possibleTags, context);
+  return cautionTags.length > 0 ? formatCaution(cautionTags) : null;
+}
+
+/** Keeps the "jam" of "butter and jam" when the butter is replaced. */
+function createSecondComponent(match: FoodMatch, source: AnalyzedLine): LineComponent {
+  return {
+    ...(findOwnAmount(match, source) ?? NO_MEASUREMENT),
+    name: source.line.raw.slice(match.start, match.end),
+    gramsPerCup: getWeighedDensity(match.food),
+  };
+}
+
+export function replaceWithOption(
+  { option, unsuitableReason }: OptionAssessment,
+  { portion, role }: Requirements,
+  source: AnalyzedLine,
+  context: ConversionContext,
+): Outcome {
+  const scaled = scaleComponents(option, portion, context.preferences.units, context.index);
+  const keptMatches = source.scan.secondMatches.filter(
+    (match) => !isRestricted(match, context) && match.food.ingredientId !== option.ingredientId,
+  );
+  const components = [
+    ...carryNotes(scaled.components, { source, role }, context),
+    ...keptMatches.map((match) => createSecondComponent(match, source)),
+  ];
+  const possibleTags = [option, ...keptMatches].flatMap((item) => item.possibleTags);
+  const caution = findCaution(possibleTags, context);
+  return {
+    fields: { ...scaled, state: 'replaced', optionId: option.id, components, caution },
+    swap: createOptionSwap(option, unsuitableReason),
+  };
+}
+
+export function replaceWithAlternative(
+  source: AnalyzedLine,
+  context: ConversionContext,
+): Outcome | null {
+  // "Butter or margarine" offers no way out of dairy, so a guide option is better.
+  const lineTags = source.ingredient ? filterRestrictedTags(source.ingredient.tags, context) : [];
+  const alternative = source.scan.alternatives.find(
+    ({ match }) =>
+      !isRestricted(match, context) && !match.possibleTags.some((tag) => lineTags.includes(tag)),
+  );
+  if (!alternative) return null;
+  const { name, match } = alternative;
+  const [amount = NO_MEASUREMENT] = listLineAmounts(source.line);
+  const component = { ...amount, name, gramsPerCup: getWeighedDensity(match.food) };
+  const components = carryNotes([component], { source, role: null }, context);
+  return {
+    fields: { state: 'replaced', components, caution: findCaution(match.possibleTags, context) },
+    swap: { name, option: null, unsuitableReason: null },
+  };
+}
+
+/** A replacement typed without a quantity takes the line's volume or weight. */
+export function replaceWithOwnText(
+  text: string,
+  { line }: AnalyzedLine,
+  context: ConversionContext,
+): Outcome {
+  const ownLine = parseIngredientLine(text);
+  const scan = scanLine(ownLine, context.index);
+  const { conflictTags, caution } = detectConflicts(scan, context.restrictedTags);
+  if (conflictTags.length > 0) {
+    const reason = `Your replacement, ${ownLine.raw}, contains ${formatList(conflictTags)}. Choose another.`;
+    return createReview(reason, conflictTags);
+  }
+  const measuredAmounts = listLineAmounts(line).filter(
+    ({ unit }) => unit !== null && findUnit(unit)?.kind !== 'count',
+  );
+  const [amount = NO_MEASUREMENT] = [...listLineAmounts(ownLine), ...measuredAmounts];
+  const name = ownLine.name || ownLine.raw;
+  const component = {
+    ...amount,
+    name: ownLine.note ? `${name}, ${ownLine.note}` : name,
+    gramsPerCup: getWeighedDensity(scan.mainMatch?.food),
+  };
+  return {
+    fields: { state: 'replaced', components: [component], caution },
+    swap: { name, option: null, unsuitableReason: null },
+  };
+}

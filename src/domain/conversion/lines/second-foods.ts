@@ -1,0 +1,45 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+import type { Amount } from '@domain/measurement/amount';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { findAmounts } from '@domain/measurement/find-amounts';
+
+import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { listLineAmounts } from './scale-components';
+
+const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
+
+/** Returns the amount that stands before one of a line's foods: "beaten with 1 tbsp water". */
+export function findOwnAmount(
+  { start }: FoodMatch,
+  { line: { raw } }: AnalyzedLine,
+): Amount | null {
+  const amounts = findAmounts(raw.slice(0, start));
+  return amounts.find(({ end }) => AMOUNT_GAP.test(raw.slice(end, start)))?.amount ?? null;
+}
+
+/** Returns the weight of a food that is more of the line's own: "2 eggs plus 1 yolk". */
+export function getExtraGrams(match: FoodMatch, source: AnalyzedLine): number | null {
+  const mainFood = source.scan.mainMatch?.food;
+  const isSameKind =
+    match.food === mainFood || match.food.genericTerms?.includes(mainFood?.id ?? '');
+  const amount = isSameKind ? findOwnAmount(match, source) : null;
+  return (amount && convertAmount(amount, 'g', match.food)?.qty) ?? null;
+}
+
+/** Like `listLineAmounts`, with the extra amounts of the same food added. */
+export function listTotalAmounts(source: AnalyzedLine): Amount[] {
+  const { scan, line } = source;
+  const grams = scan.secondMatches.reduce(
+    (sum, match) => sum + (getExtraGrams(match, source) ?? 0),
+    0,
+  );
+  return listLineAmounts(line).map(({ qty, qtyMax, unit }) => {
+    const extra = convertAmount(
+      { qty: grams, qtyMax: null, unit: 'g' },
+      unit,
+      scan.mainMatch?.food,
+    );
+    const extraQty = extra?.qty ?? 0;
+    return { qty: qty + extraQty, qtyMax: qtyMax && qtyMax + extraQty, unit };
+  });
+}

@@ -1,0 +1,24 @@
+import pluralize from 'pluralize';
+
+const PLURAL_ENDING = /(?<![su'’]|asse)s$/i;
+/** `pluralize.singular` is not fit to display: it returns "cooky". */
+const PLURAL_SUFFIX = /(?<=ch|sh|to)es$|(?<![su'’]|asse)s$/i;
+
+export function isPluralWord(word: string): boolean {
+  return PLURAL_ENDING.test(word);
+}
+
+/** True for "lentils", "hearts of palm" and "tofu and rice". */
+export function isPluralName(name: string): boolean {
+  const [head = ''] = name.split(/ (?:of|with) /);
+  return isPluralWord(head) || head.includes(' and ');
+}
+
+export function toSingular(name: string): string {
+  return name.replace(PLURAL_SUFFIX, '');
+}
+
+/** Gives a counted name the number that `count` needs: "1 tortilla", "2 tortillas". */
+export function inflectNoun(name: string, count: number): string {
+  return count > 1 ? pluralize.plural(name) : toSingular(name);
+}
