@@ -100,7 +100,7 @@ keywords:
     - kosher, halal, premium, fancy, grade, classic, original, style of, all purpose, multipurpose
     - favorite, favourite, choice, kind, type, variety, optional, seasonal, edible, virgin, common
     - fair trade, fairtrade, deli, easy, super, nice, similar, available, possible, necessary
-    - sushi grade, sashimi grade
+    - whole grain, sushi grade, sashimi grade
     - low salt, reduced salt, no salt, no salt added, low sugar, reduced sugar, no added sugar
     - no sugar added, oil packed, water packed, salt packed, oil cured, salt cured, gourmet, creamy
     - fluffy, fruity, flavorful, flavorless, flavourless, neutral tasting, live, active, country

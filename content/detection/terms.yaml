@@ -27,3 +27,8 @@ specialTerms:
   unelided:
     - butter oil, honey syrup, honey butter, butter milk, butter cream, milk sugar, butter sauce
     - yogurt cheese, cream soda, sugar syrup, water chestnut, honey mustard
+
+# Nouns of foods that are used in tiny amounts. "2 tbsp soy sauce or salt" never becomes 2 tbsp salt.
+concentratedNouns: >-
+  salt, msg, extract, essence, vanilla, powder, granules, cube, bouillon, gum, agar, stevia, smoke,
+  zest, saffron, marmite

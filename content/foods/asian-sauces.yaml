@@ -4,7 +4,7 @@
     - terms:
         soy sauce, soya sauce, light soy sauce, light soy, low-sodium soy sauce, reduced-sodium soy
         sauce, thin soy sauce, shoyu, usukuchi, koikuchi, ganjang, soup soy sauce, white soy sauce,
-        toyo
+        toyo, soysauce
       tags: [soy, gluten]
       genericTerms: [soy]
     - terms:

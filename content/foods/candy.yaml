@@ -100,3 +100,13 @@
     - terms: cookie butter, biscoff spread, speculoos spread, biscoff cookie butter
       tags: [gluten, soy]
       gramsPerCup: 260
+- tags: [dairy]
+  possibleTags: [soy, nuts, peanuts, gluten]
+  foods:
+    - cadbury chocolate, galaxy chocolate, lindor, milka, kinder chocolate, aero bar, crunchie,
+      caramilk, quality street, junior mints, york peppermint patties, raisinets, sixlets
+    - terms: 3 musketeers
+      tags: [dairy, eggs]
+    - mounds bar, bounty bar
+    - terms: payday bar, mr goodbar, take 5 bar, goobers
+      tags: [dairy, peanuts]

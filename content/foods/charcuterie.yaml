@@ -137,7 +137,7 @@
       genericTerms: [meat]
     - chipolata
     - smoked sausage
-    - kielbasa, kielbasa sausage, polish sausage
+    - kielbasa, kielbasa sausage, polish sausage, kolbasa
     - andouille, andouille sausage
     - merguez, merguez sausage
     - boerewors

@@ -14,7 +14,7 @@
     - cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mild cheddar
       cheese, mature cheddar, mature cheddar cheese, white cheddar, white cheddar cheese,
       extra-sharp cheddar, extra-sharp cheddar cheese, smoked cheddar, smoked cheddar cheese, tasty
-      cheese, cathedral city
+      cheese, cathedral city, chedder, chedder cheese
     - vegetarian cheddar
     - terms: vegetarian blue cheese
       gramsPerCup: 135
@@ -166,7 +166,7 @@
   gramsPerCup: 113
   unitGrams: { slice: 21, block: 227 }
   foods:
-    - gruyère, gruyère cheese
+    - gruyère, gruyère cheese, gruyer
     - emmental, emmental cheese, emmentaler, emmentaler cheese, emmenthal, emmenthal cheese
     - raclette, raclette cheese
     - appenzeller, appenzeller cheese
@@ -272,7 +272,7 @@
       buffalo mozzarella cheese, low-moisture mozzarella, low-moisture mozzarella cheese, part-skim
       mozzarella, part-skim mozzarella cheese, whole milk mozzarella, whole milk mozzarella cheese,
       smoked mozzarella, smoked mozzarella cheese, mozzarella di bufala, fior di latte, mozarella,
-      mozarella cheese
+      mozarella cheese, mozzerella, mozzarela, mozz, mozzerella cheese
     - string cheese
     - scamorza, scamorza cheese
     - provolone, provolone cheese
@@ -461,7 +461,8 @@
   foods:
     - terms:
         cream cheese, soft cheese, philadelphia, philadelphia cream cheese, whipped cream cheese,
-        brick cream cheese, block cream cheese, cream cheese spread, neufchâtel, neufchâtel cheese
+        brick cream cheese, block cream cheese, cream cheese spread, neufchâtel, neufchâtel cheese,
+        creamcheese, philly cheese
       unitGrams: { block: 227, package: 227, tub: 227 }
     - boursin, boursin cheese, garlic and herb cheese, herb cream cheese, alouette
 
@@ -469,7 +470,7 @@
   genericTerms: [cheese]
   gramsPerCup: 227
   foods:
-    - mascarpone, mascarpone cheese, marscapone, marscapone cheese
+    - mascarpone, mascarpone cheese, marscapone, marscapone cheese, mascarpona
     - terms:
         ricotta, ricotta cheese, whole milk ricotta, whole milk ricotta cheese, part-skim ricotta,
         part-skim ricotta cheese, requesón, requesón cheese
@@ -496,7 +497,7 @@
     - stracciatella, stracciatella cheese
     - terms:
         paneer, paneer cheese, panir, panir cheese, chenna, chenna cheese, chhena, chhena cheese,
-        indian cottage cheese
+        indian cottage cheese, panneer
       gramsPerCup: 140
       unitGrams: { block: 225 }
     - terms: cotija, cotija cheese, queso cotija, queso añejo

@@ -3,7 +3,7 @@
     - terms:
         mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado oil
         mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
-        mayonnaise, avocado mayo
+        mayonnaise, avocado mayo, mayonnaisse, duke's mayo
       tags: [eggs]
       possibleTags: [soy]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise

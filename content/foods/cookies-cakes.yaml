@@ -131,3 +131,15 @@
     - terms: vegan sponge cake
       tags: [gluten]
       possibleTags: [soy, nuts]
+- tags: [gluten]
+  possibleTags: [dairy, eggs, soy, nuts]
+  foods:
+    - thin mints, samoas, tagalongs, girl scout cookies
+    - milano cookies, pirouette cookies, pocky
+    - lorna doone, fudge stripes
+    - jaffa cakes, jammie dodgers, garibaldi biscuits
+    - anzac biscuits, scotch finger biscuits
+    - twinkies, ding dongs, pop-tarts
+    - pillsbury grands, grands biscuits
+    - boboli
+    - eggo

@@ -46,3 +46,13 @@
       possibleTags: [dairy, gluten, meat, nuts]
     - terms: sushi, ceviche, poke bowl
       possibleTags: [fish, shellfish, soy, sesame]
+- foods:
+    - terms: can of chili, can chili, tin of chilli
+      possibleTags: [meat, gluten, soy]
+    - terms: mashed swede, mashed turnip, mashed parsnip, mashed vegetables, potato mash
+      possibleTags: [dairy]
+    - terms: enchiladas, burritos, quesadillas, taquitos
+      possibleTags: [gluten, dairy, meat]
+    - terms: pigs in blankets, corn dogs
+      tags: [meat]
+      possibleTags: [gluten, eggs, dairy]

@@ -4,7 +4,7 @@
   foods:
     - all-purpose flour, flour, plain flour, white flour, wheat flour, ap flour, unbleached flour,
       bleached flour, enriched flour, refined flour, regular flour, plain white flour, all-purpose
-      white flour, all-purpose wheat flour, maida, maida flour
+      white flour, all-purpose wheat flour, maida, maida flour, apf
     - instant flour, wondra, wondra flour, sauce flour
     - terms:
         bread flour, strong flour, strong white flour, strong bread flour, strong white bread flour,
@@ -21,7 +21,7 @@
         white whole wheat flour, graham flour, brown flour, wholemeal bread flour, whole wheat bread
         flour, granary flour, malted flour, sprouted wheat flour
       gramsPerCup: 120
-    - terms: atta, atta flour, chapati flour, chapatti flour, roti flour
+    - terms: atta, atta flour, chapati flour, chapatti flour, roti flour, gehun atta
       gramsPerCup: 120
     - self-rising flour, self-raising flour, self-raising white flour, wholemeal self-raising flour
     - terms: spelt flour, einkorn flour, emmer flour, kamut flour, khorasan flour, triticale flour
@@ -30,7 +30,7 @@
       gramsPerCup: 103
     - barley flour, tsampa
     - terms: semolina, semolina flour, durum flour, durum wheat flour, durum wheat semolina, semola,
-        semola rimacinata, sooji, suji, rava
+        semola rimacinata, sooji, suji, rava, ravva, suji rava
       gramsPerCup: 167
     - terms: vital wheat gluten, wheat gluten, gluten flour
       gramsPerCup: 120

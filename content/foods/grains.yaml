@@ -67,8 +67,7 @@
       genericTerms: [oats]
       gramsPerCup: 160
     - oat bran, oat fiber
-    - mixed grains, cooked grains, grain blend, ancient grains, grains, whole grains, multigrain,
-      wholegrain
+    - mixed grains, cooked grains, grain blend, ancient grains, grains, multigrain, wholegrain
     - terms: porridge
       possibleTags: [gluten, dairy]
     - terms: rice pilaf, pilaf, pilau, pilau rice, yellow rice, spanish rice, mexican rice, rice mix

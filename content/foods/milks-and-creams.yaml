@@ -66,7 +66,7 @@
   genericTerms: [cream]
   gramsPerCup: 230
   foods:
-    - terms: sour cream, soured cream, cultured cream, smetana, schmand
+    - terms: sour cream, soured cream, cultured cream, smetana, schmand, sourcream
       unitGrams: { container: 227 }
     - crème fraîche
     - mexican crema, crema, crema mexicana, crema agria
@@ -75,7 +75,7 @@
         whipped cream, whipped heavy cream, chantilly, chantilly cream, crème chantilly, squirty
         cream, reddi wip
       gramsPerCup: 120
-    - terms: whipped topping, cool whip, dream whip, truwhip, whipped cream topping
+    - terms: whipped topping, cool whip, dream whip, truwhip, whipped cream topping, coolwhip
       gramsPerCup: 75
       unitGrams: { container: 227, tub: 227 }
       genericTerms: []

@@ -94,6 +94,7 @@
       gramsPerCup: 146
     - terms:
         peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter, chunky
-        peanut butter, natural peanut butter, peanut paste, groundnut paste, pb
+        peanut butter, natural peanut butter, peanut paste, groundnut paste, pb, peanutbutter, jif,
+        skippy
       gramsPerCup: 258
     - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2

@@ -9,11 +9,11 @@
       possibleTags: [eggs]
     - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole
       wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini,
-      pici, bigoli
+      pici, bigoli, spagetti
     - linguine, linguini, linguine pasta, linguine noodles, bavette pasta, trenette
     - terms: fettuccine, fettuccini, fettucine, fettuccine pasta, fettuccine noodles, tagliatelle,
         tagliatelle pasta, pappardelle, pappardelle pasta, tagliolini, taglierini, mafaldine,
-        mafalda, reginette, tonnarelli
+        mafalda, reginette, tonnarelli, fetuccine, fettucini
       possibleTags: [eggs]
     - terms:
         macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta, elbow

@@ -15,7 +15,7 @@
       pieceGrams: 210
     - terms:
         puff pastry, puff pastry sheets, puff pastry dough, puff pastry shells, rough puff pastry,
-        flaky pastry, vol-au-vent
+        flaky pastry, vol-au-vent, jus-rol
       possibleTags: [dairy, soy]
       pieceGrams: 245
       unitGrams: { sheet: 245, package: 490, box: 490, block: 500 }

@@ -4,7 +4,7 @@
   foods:
     - yogurt, yoghurt, yogourt, plain yogurt, plain yoghurt, natural yogurt, natural yoghurt, whole
       milk yogurt, whole milk yoghurt, goat milk yogurt, goat milk yoghurt, sheep milk yogurt, sheep
-      milk yoghurt, live yogurt, live yoghurt, dahi, curd
+      milk yoghurt, live yogurt, live yoghurt, dahi, curd, yoghourt, yougurt, joghurt
     - greek yogurt, greek yoghurt, greek-style yogurt, greek-style yoghurt, strained yogurt,
       strained yoghurt, turkish yogurt, turkish yoghurt, icelandic yogurt, icelandic yoghurt, whole
       milk greek yogurt, whole milk greek yoghurt, hung curd, skyr, fage, chobani

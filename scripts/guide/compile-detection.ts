@@ -33,6 +33,7 @@ const detectionSourceSchema = detectionRulesSchema
   .extend({
     qualifiers: z.array(qualifierSourceSchema),
     keywords: z.record(keywordKindSchema, keyRowsSchema),
+    concentratedNouns: keyListSchema,
     specialTerms: z.record(termKindSchema, keyRowsSchema),
   })
   .strict();

@@ -43,6 +43,8 @@ export const detectionRulesSchema = z.object({
   keywords: z.record(keywordKindSchema, keyListSchema),
   /** A `cut` keyword after a food with one of these tags is part of that food's name. */
   cutOwnerTags: tagListSchema,
+  /** Nouns of foods that are used in tiny amounts, so never in the amount of another food. */
+  concentratedNouns: keyListSchema,
   specialTerms: z.record(termKindSchema, keyListSchema),
 });
 

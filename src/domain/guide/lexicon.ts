@@ -20,6 +20,7 @@ export interface Lexicon {
   keywordTrie: PhraseTrie<Keyword>;
   substituteTags: Partial<Record<Tag, Tag[]>>;
   cutOwnerTags: readonly Tag[];
+  concentratedNouns: readonly string[];
   termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
 }
 
@@ -46,6 +47,7 @@ function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
     keywordTrie: createKeywordTrie(detection),
     substituteTags: detection.substituteTags,
     cutOwnerTags: detection.cutOwnerTags,
+    concentratedNouns: detection.concentratedNouns,
     termKeysByKind: new Map(
       termKindSchema.options.map((kind) => [kind, new Set(detection.specialTerms[kind])]),
     ),

@@ -43,7 +43,7 @@ export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
     context,
   );
   const namePhrases = skipToName(phrases);
-  const [headPhrase, ...laterPhrases] = skipToHead(namePhrases);
+  const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);
   // "Cream of leek" is not cream.
   const isCompound = laterPhrases[0]?.link === 'possessive' && hasFood(laterPhrases[0]);
   const mainMatch = headPhrase && !isCompound ? resolvePhrase(headPhrase, context) : null;

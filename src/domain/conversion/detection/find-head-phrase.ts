@@ -1,6 +1,6 @@
-import { subtractTags } from '@domain/guide/food-span';
-import { isOneWord, type ScanContext } from '@domain/guide/scan-context';
+import type { ScanContext } from '@domain/guide/scan-context';
 
+import { canModifyNext } from './compare-choices';
 import { isPhraseRecognized } from './resolve-phrase';
 import { hasContent, hasFood, takePhrasesWhile, type Phrase } from './split-phrases';
 
@@ -24,21 +24,27 @@ export function skipToName(phrases: readonly Phrase[]): readonly Phrase[] {
  * True when `phrase` may only modify the noun of `nextPhrase`: the "Acme" of "Acme or other
  * butter" and the "mango" of "mango or lemon yogurt". The next phrase is a food under both readings.
  */
-function isPossibleModifier(phrase: Phrase, nextPhrase: Phrase | undefined): boolean {
+function isPossibleModifier(
+  phrase: Phrase,
+  nextPhrase: Phrase | undefined,
+  context: ScanContext,
+): boolean {
   const nextMatch = nextPhrase?.matches.at(-1);
   if (!nextPhrase || !nextMatch || nextPhrase.link !== 'alternative') return false;
   if (nextPhrase.hasNumber || nextPhrase.isParenthesized) return false;
   const match = phrase.matches.at(-1);
   if (!match) return true;
   const hasOwnSwap = match.tags.length > 0 && match.food.ingredientId !== undefined;
-  const isNextRestricted = subtractTags(nextMatch.tags, match.tags).length > 0;
-  return isOneWord(match) && !isOneWord(nextPhrase) && isNextRestricted && !hasOwnSwap;
+  return !hasOwnSwap && canModifyNext(match, nextMatch, context);
 }
 
 /** Returns `namePhrases` from the one that names the line's food on. */
-export function skipToHead(namePhrases: readonly Phrase[]): readonly Phrase[] {
+export function skipToHead(
+  namePhrases: readonly Phrase[],
+  context: ScanContext,
+): readonly Phrase[] {
   const [firstPhrase, secondPhrase] = namePhrases;
-  const isSkipped = firstPhrase && isPossibleModifier(firstPhrase, secondPhrase);
+  const isSkipped = firstPhrase && isPossibleModifier(firstPhrase, secondPhrase, context);
   return isSkipped ? namePhrases.slice(1) : namePhrases;
 }
 

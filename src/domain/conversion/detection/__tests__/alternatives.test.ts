@@ -32,6 +32,10 @@ it.each([
 
 it.each([
   ['has another amount', '1 cup butter or ¾ cup olive oil', ['butter']],
+  ['has an amount in words', '1 cup ghee (or two sticks vegan butter)', ['ghee']],
+  ['is far more concentrated', '2 tbsp soy sauce or salt', ['soy sauce']],
+  ['may be a variety of the next', '2 tbsp almond or wildflower honey', ['wildflower honey']],
+  ['shares the first word', '100 g queso fresco or panela', ['queso fresco']],
   ['is a mixture', '1 cup buttermilk (or rice milk with vinegar)', ['buttermilk']],
   ['cannot be counted', '1 egg or water, for brushing', ['egg']],
   ['is only a flavor', '1 cup peach yogurt (or guava)', ['peach yogurt']],

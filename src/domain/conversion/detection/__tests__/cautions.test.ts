@@ -18,6 +18,7 @@ it.each([
   ['2 tbsp sherry or cider vinegar', 'alcohol'],
   ['1 cup parsnip flour', 'gluten'],
   ['400 g tofu or mince', 'meat'],
+  ['1 can chili', 'meat'],
 ] as const)('names the tag of the doubtful food in "%s" without a conflict', (text, tag) => {
   expect(detectInText(text, [tag])).toEqual({
     conflictTags: [],
