@@ -10,18 +10,16 @@ import { PAGE_MARGIN, RADIUS, SPACE } from '@presentation/theme/metrics';
 export function PhotoFrame({ hint, children }: PropsWithChildren<{ hint: string }>): ReactElement {
   return (
     <View style={styles.frame}>
-      {children}
-      <View style={styles.hint}>
-        <AppText
-          variant="caption"
-          weight="semibold"
-          color="onLead"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.hintText}
-        >
-          {hint}
-        </AppText>
-      </View>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="onLead"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.hint}
+      >
+        {hint}
+      </AppText>
+      <View style={styles.picture}>{children}</View>
     </View>
   );
 }
@@ -29,19 +27,12 @@ export function PhotoFrame({ hint, children }: PropsWithChildren<{ hint: string 
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    alignItems: 'center',
     overflow: 'hidden',
     marginHorizontal: PAGE_MARGIN,
     marginBottom: SPACE.md,
     borderRadius: RADIUS.sheet,
     backgroundColor: DARK_COLORS.surface,
   },
-  hint: {
-    margin: SPACE.md,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs + 2,
-    borderRadius: RADIUS.card,
-    backgroundColor: DARK_COLORS.scrim,
-  },
-  hintText: { textAlign: 'center' },
+  hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm + 2, textAlign: 'center' },
+  picture: { flex: 1 },
 });

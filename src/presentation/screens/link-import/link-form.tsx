@@ -76,7 +76,12 @@ export function LinkForm({
           autoCorrect={false}
         />
         <ButtonRow>
-          <Button label="Paste" icon="clipboard-outline" variant="secondary" onPress={pasteLink} />
+          <Button
+            label="Paste link"
+            icon="clipboard-outline"
+            variant="secondary"
+            onPress={pasteLink}
+          />
           {typedLink !== '' && (
             <Button label="Clear" icon="close" variant="secondary" onPress={() => changeLink('')} />
           )}

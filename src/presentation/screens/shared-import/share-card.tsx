@@ -5,7 +5,7 @@ import type { ImportSource } from '@application/import/import-job';
 import { AppText } from '@presentation/components/app-text';
 import { Card, Divider } from '@presentation/components/card';
 import { IconTile } from '@presentation/components/tile';
-import { describeSource } from '@presentation/screens/import/job/describe-source';
+import { describeSource, SOURCE_ICONS } from '@presentation/screens/import/job/describe-source';
 import { SPACE } from '@presentation/theme/metrics';
 
 export function ShareCard({
@@ -17,7 +17,7 @@ export function ShareCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={isLink ? 'link-outline' : 'document-text-outline'} />
+        <IconTile icon={SOURCE_ICONS[share.kind]} />
         <AppText weight="bold" style={styles.title}>
           {describeSource(share)}
         </AppText>

@@ -8,10 +8,10 @@ import { BottomBar, ScreenContent } from '@presentation/components/screen';
 import { OtherSources } from '@presentation/screens/import/job/other-sources';
 import { ProgressView } from '@presentation/screens/import/job/progress-view';
 import { useImportJob } from '@presentation/screens/import/job/use-import-job';
+import { LeadCard } from '@presentation/screens/import/lead-card';
 import { PagesView } from '@presentation/screens/import/pages/pages-view';
 
 import { ShareCard } from './share-card';
-import { BROWSER_TIP } from './share-instructions';
 import { useEditSharedText } from './use-edit-shared-text';
 import { useShareContext } from './use-share-context';
 
@@ -56,14 +56,17 @@ export function WaitingShare({ share, arrivalId }: WaitingShareProps): ReactElem
   return (
     <>
       <ScreenContent>
-        {job.failureMessage !== null && <Notice tone="danger" message={job.failureMessage} />}
-        <ShareCard share={share} />
-        {job.failure === 'unreadable-site' && (
-          <>
-            <OtherSources />
-            <Notice tone="info" message={BROWSER_TIP} />
-          </>
+        {job.failureMessage === null ? (
+          <LeadCard
+            title="A share is waiting"
+            message="It stays here until you read it or close the app."
+            emoji="📬"
+          />
+        ) : (
+          <Notice tone="danger" message={job.failureMessage} />
         )}
+        <ShareCard share={share} />
+        {job.failure === 'unreadable-site' && <OtherSources />}
       </ScreenContent>
       <BottomBar>
         <Button

@@ -2,6 +2,12 @@ import type { ImportSource } from '@application/import/import-job';
 import { getSourceLink } from '@domain/recipe/source-link';
 import { formatCount } from '@domain/text/format-text';
 
+export const SOURCE_ICONS = {
+  link: 'link-outline',
+  images: 'scan-outline',
+  text: 'document-text-outline',
+} as const;
+
 export function describeSource(source: ImportSource): string {
   switch (source.kind) {
     case 'link':

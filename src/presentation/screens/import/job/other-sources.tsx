@@ -6,6 +6,8 @@ import { ListRow } from '@presentation/components/list-row';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { IconTile } from '@presentation/components/tile';
 
+import { BrowserTip } from '../browser-tip';
+
 /** The ways on from a site that could not be read. */
 export function OtherSources(): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +29,7 @@ export function OtherSources(): ReactElement {
           onPress={() => navigation.dispatch(StackActions.replace('ScreenshotImport'))}
         />
       </Card>
+      <BrowserTip />
     </>
   );
 }

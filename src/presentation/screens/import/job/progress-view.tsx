@@ -4,11 +4,11 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { ImportSource, ImportStage } from '@application/import/import-job';
 import { Button } from '@presentation/components/button';
 import { Card } from '@presentation/components/card';
-import { BottomBar, ScreenContent } from '@presentation/components/screen';
+import { BottomBar } from '@presentation/components/screen';
+import { StateView } from '@presentation/components/state-view';
 import { SPACE } from '@presentation/theme/metrics';
 
-import { LeadCard } from '../lead-card';
-import { describeSource } from './describe-source';
+import { describeSource, SOURCE_ICONS } from './describe-source';
 import { StageRow, type StageStatus } from './stage-row';
 import type { RunningImport } from './use-import-job';
 
@@ -58,12 +58,11 @@ export function ProgressView({ runningImport, onCancel }: ProgressViewProps): Re
 
   return (
     <>
-      <ScreenContent>
-        <LeadCard
-          title={isDone ? currentLabel : 'Reading your recipe'}
-          message={describeSource(source)}
-          emoji="🔎"
-        />
+      <StateView
+        icon={SOURCE_ICONS[source.kind]}
+        title={isDone ? currentLabel : 'Reading your recipe'}
+        message={describeSource(source)}
+      >
         <Card style={styles.stages}>
           {stages.map((stage, index) => (
             <StageRow
@@ -73,7 +72,7 @@ export function ProgressView({ runningImport, onCancel }: ProgressViewProps): Re
             />
           ))}
         </Card>
-      </ScreenContent>
+      </StateView>
       <BottomBar>
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
       </BottomBar>
@@ -81,4 +80,4 @@ export function ProgressView({ runningImport, onCancel }: ProgressViewProps): Re
   );
 }
 
-const styles = StyleSheet.create({ stages: { gap: SPACE.lg, padding: SPACE.lg } });
+const styles = StyleSheet.create({ stages: { gap: SPACE.md, paddingHorizontal: SPACE.lg } });

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { createImportDraft } from '@domain/draft/draft';
 import type { ImportedRecipe } from '@domain/import/imported-recipe';
@@ -22,7 +22,7 @@ export function useOpenRecipe(
     // A share can arrive above the screens of the draft that it replaces.
     navigation.dispatch((state) => {
       const routes = state.routes.filter((route) => !DRAFT_ROUTE_NAMES.includes(route.name));
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+      return { type: 'RESET', payload: { ...state, routes, index: routes.length - 1 } };
     });
     navigation.dispatch(StackActions.replace('ImportReview'));
     return true;
