@@ -4,7 +4,7 @@ import { formatMeasurement } from '@domain/measurement/format-measurement';
 import { findUnit } from '@domain/measurement/units';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
-import { findNoteAmounts, NOTE_SEPARATOR, type NoteAmount, splitNote } from './note-amounts';
+import { findNoteAmounts, isBare, NOTE_SEPARATOR, splitNote } from './note-amounts';
 
 /** A line whose note still holds its package size and alternate amount. */
 type LineParts = Omit<ParsedLine, 'packageSize' | 'alternateAmount'>;
@@ -23,34 +23,33 @@ function isRestatement(alternate: Amount, { qty, unit }: Measurement): boolean {
   );
 }
 
-/** An amount with words of its own, such as "about 2 lb", also stays in the note. */
-function isBare(noteAmount: NoteAmount | null): noteAmount is NoteAmount {
-  return noteAmount?.prefix === '' && /^(?:each)?$/i.test(noteAmount.suffix);
+function describeMismatch(alternate: Amount, measurement: Measurement): string {
+  const mismatch = `${formatMeasurement(alternate)} doesn’t match ${formatMeasurement(measurement)}`;
+  return `${mismatch}. Correct it in the note, or remove it.`;
 }
 
 /**
- * Moves the package size and alternate amount from the note to their fields. An alternate that
- * contradicts the quantity, or that `isStale` rejects, stays in the note and gives a warning.
+ * Fills the package size and alternate amount from the note, and removes them from it when bare.
+ * An alternate that contradicts the quantity, or that `isStale` rejects, gives a warning instead.
  */
 export function assembleLine(
   line: LineParts,
   isStale: (alternate: Amount) => boolean = () => false,
 ): ParsedLine {
   const parts = splitNote(line.note);
-  const { packageSize, alternate: candidate } = findNoteAmounts(parts, line);
+  const hasQuantity = line.qty !== null || line.unparsedQuantity !== null;
+  const { packageSize, alternate: candidate } = findNoteAmounts(hasQuantity ? parts : [], line);
   const isRejected =
     candidate !== null && (isStale(candidate.amount) || !isRestatement(candidate.amount, line));
   const alternate = isRejected ? null : candidate;
-  const movedIndexes = [packageSize, alternate]
-    .filter(isBare)
-    .map(({ part }) => parts.indexOf(part));
-  const mismatchWarning = isRejected
-    ? `${formatMeasurement(candidate.amount)} doesn’t match ${formatMeasurement(line)}. Correct it in the note, or remove it.`
-    : null;
+  for (const noteAmount of [packageSize, alternate]) {
+    if (noteAmount && isBare(noteAmount)) parts.splice(parts.indexOf(noteAmount.part), 1);
+  }
+  const mismatchWarning = isRejected ? describeMismatch(candidate.amount, line) : null;
   const nameWarning = line.name === '' && line.raw !== '' ? 'Which ingredient is this?' : null;
   return {
     ...line,
-    note: parts.filter((_, index) => !movedIndexes.includes(index)).join(NOTE_SEPARATOR) || null,
+    note: parts.join(NOTE_SEPARATOR) || null,
     packageSize: packageSize?.amount ?? null,
     alternateAmount: alternate?.amount ?? null,
     parseWarning: line.parseWarning ?? mismatchWarning ?? nameWarning,

@@ -7,7 +7,10 @@ const BULLET = new RegExp(`^(?:(?:${BULLET_GLYPH}|${TYPED_BULLET}|${CHECKBOX}) ?
 
 /** Removes invisible characters, trims, and turns each run of whitespace into one space. */
 export function normalizeSpaces(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
 }
 
 /** Removes a leading bullet or checkbox from a line whose spaces are normalized. */

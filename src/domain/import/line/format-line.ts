@@ -7,7 +7,7 @@ import {
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
 import { PREPARATION } from './description-words';
-import { NOTE_SEPARATOR, parseNoteAmount, splitNote } from './note-amounts';
+import { isBare, NOTE_SEPARATOR, parseNoteAmount, splitNote } from './note-amounts';
 import { APPROXIMATOR, LENGTH_UNIT, UNIT_MODIFIER } from './word-patterns';
 
 interface LineParts {
@@ -28,6 +28,7 @@ export function formatSecondaryAmounts(line: ParsedLine): {
 } {
   const notedTexts = splitNote(line.note)
     .flatMap((part) => parseNoteAmount(part) ?? [])
+    .filter((noteAmount) => !isBare(noteAmount))
     .map(({ amount }) => formatMeasurement(amount));
   const formatUnlessNoted = (amount: Amount | null): string => {
     const text = amount ? formatMeasurement(amount) : '';
@@ -47,25 +48,24 @@ function addBrackets(text: string): string {
 export function formatLineParts(line: ParsedLine): LineParts {
   if (line.qty === null) return { amountText: '', descriptionText: line.raw };
   const { packageText, alternateText } = formatSecondaryAmounts(line);
-  const noteParts = splitNote(line.note);
+  const remarks = splitNote(line.note);
+  // A remark returns to the front only if the author put it there: "1 can olives, large" stays.
   const textBeforeName = line.raw.slice(0, Math.max(0, line.raw.indexOf(line.name)));
-  const leadingParts = noteParts.filter((part) => textBeforeName.includes(part));
-  const prefix = leadingParts.find((part) => BEFORE_QUANTITY.test(part));
-  const modifier = leadingParts.find((part) => BEFORE_UNIT.test(part));
-  const preparation = leadingParts.find((part) => part !== modifier && BEFORE_NAME.test(part));
+  const takeLeadingRemark = (pattern: RegExp): string => {
+    const index = remarks.findIndex((part) => textBeforeName.includes(part) && pattern.test(part));
+    return index === -1 ? '' : remarks.splice(index, 1).join('');
+  };
   const amountWords = [
-    prefix,
+    takeLeadingRemark(BEFORE_QUANTITY),
     formatQuantityRange(line),
-    modifier,
+    takeLeadingRemark(BEFORE_UNIT),
     addBrackets(packageText),
     formatUnit(line),
     addBrackets(alternateText),
   ];
-  const remarks = noteParts.filter((part) => ![prefix, modifier, preparation].includes(part));
+  const name = `${takeLeadingRemark(BEFORE_NAME)} ${line.name}`.trim();
   return {
     amountText: amountWords.filter(Boolean).join(' '),
-    descriptionText: [`${preparation ?? ''} ${line.name}`.trim(), ...remarks]
-      .filter(Boolean)
-      .join(NOTE_SEPARATOR),
+    descriptionText: [name, ...remarks].filter(Boolean).join(NOTE_SEPARATOR),
   };
 }

@@ -11,7 +11,7 @@ import type { ParsedLine } from '@domain/recipe/recipe-body';
 import { assembleLine } from './assemble-line';
 import { normalizeSpaces } from './clean-line';
 import { formatSecondaryAmounts } from './format-line';
-import { findNoteAmounts, NOTE_SEPARATOR, splitNote } from './note-amounts';
+import { NOTE_SEPARATOR, parseNoteAmount, splitNote } from './note-amounts';
 import { describeUnreadableQuantity, findUnclearQuantity } from './unclear-quantity';
 
 /** The text of a line's four inputs in Import review. */
@@ -25,21 +25,35 @@ export interface LineFields {
 
 type QuantityFields = Pick<ParsedLine, 'qty' | 'qtyMax' | 'unparsedQuantity' | 'parseWarning'>;
 
+/** Without a quantity to agree with, a unit keeps the number that it was written in. */
+function formatUnitField(line: ParsedLine): string {
+  const plural = findUnit(line.unit)?.plural;
+  return line.qty === null && plural && line.raw.toLowerCase().includes(plural)
+    ? plural
+    : formatUnit(line);
+}
+
 export function getLineFields(line: ParsedLine): LineFields {
   const { packageText, alternateText } = formatSecondaryAmounts(line);
   const noteParts = [packageText && `${packageText} each`, alternateText, line.note];
   return {
     quantity: line.unparsedQuantity ?? formatQuantityRange(line),
-    unit: formatUnit(line),
+    unit: formatUnitField(line),
     name: line.name,
     note: noteParts.filter(Boolean).join(NOTE_SEPARATOR),
   };
 }
 
-function parseQuantityField(quantityText: string, unitText: string): QuantityFields {
+function parseQuantityField(
+  quantityText: string,
+  unitText: string,
+  isRetyped: boolean,
+): QuantityFields {
   const noQuantity = { qty: null, qtyMax: null, unparsedQuantity: null, parseWarning: null };
   if (quantityText === '') return noQuantity;
-  const unclearQuantity = findUnclearQuantity(`${quantityText} ${unitText}`);
+  // An imported "12 cup" may have lost its slash. A 12 that the user typed has not.
+  const isCertain = isRetyped && /^\d+$/.test(quantityText);
+  const unclearQuantity = isCertain ? null : findUnclearQuantity(`${quantityText} ${unitText}`);
   const quantity = unclearQuantity ? null : parseQuantity(quantityText);
   if (quantity) return { ...noQuantity, ...quantity };
   const parseWarning = unclearQuantity?.warning ?? describeUnreadableQuantity(quantityText);
@@ -52,17 +66,12 @@ function isAlternateStale(
   measurement: Measurement,
   previousLine: ParsedLine,
 ): boolean {
-  const previousParts = splitNote(getLineFields(previousLine).note);
-  const previousAlternate = findNoteAmounts(previousParts, measurement).alternate;
-  if (
-    !previousAlternate ||
-    formatMeasurement(previousAlternate.amount) !== formatMeasurement(alternate)
-  )
-    return false;
-  return (
-    previousLine.alternateAmount === null ||
-    formatMeasurement(previousLine) !== formatMeasurement(measurement)
-  );
+  const isUnedited = splitNote(getLineFields(previousLine).note)
+    .flatMap((part) => parseNoteAmount(part) ?? [])
+    .some(({ amount }) => formatMeasurement(amount) === formatMeasurement(alternate));
+  const hasAmountChanged =
+    previousLine.qty !== null && formatMeasurement(previousLine) !== formatMeasurement(measurement);
+  return isUnedited && (hasAmountChanged || previousLine.alternateAmount === null);
 }
 
 /**
@@ -75,7 +84,7 @@ export function parseLineFields(fields: LineFields, previousLine?: ParsedLine): 
   const name = normalizeSpaces(fields.name);
   const note = normalizeSpaces(fields.note);
   const line = {
-    ...parseQuantityField(quantityText, unitText),
+    ...parseQuantityField(quantityText, unitText, quantityText !== previousLine?.unparsedQuantity),
     raw: [quantityText, unitText, name, note && `(${note})`].filter(Boolean).join(' '),
     unit: findUnit(unitText)?.id ?? (unitText || null),
     name,

@@ -7,7 +7,7 @@ import { takeMeasure } from './take-measure';
 import { APPROXIMATOR } from './word-patterns';
 
 /** A part of a note that states an amount of the line's food: "240 ml", "about 6 oz each". */
-export interface NoteAmount {
+interface NoteAmount {
   part: string;
   amount: Amount;
   /** The words of `part` before and after the amount. */
@@ -42,6 +42,11 @@ export function markPerItem(part: string): string {
   return parseNoteAmount(part)?.suffix === '' ? `${part} each` : part;
 }
 
+/** False for an amount with words of its own, such as "about 2 lb". */
+export function isBare({ prefix, suffix }: NoteAmount): boolean {
+  return prefix === '' && /^(?:each)?$/i.test(suffix);
+}
+
 export function isPerItem({ part }: NoteAmount, unit: string | null): boolean {
   return PER_ITEM_WORD.test(part) || (CONTAINER_UNIT_IDS.has(unit ?? '') && !TOTAL_WORD.test(part));
 }
@@ -51,8 +56,7 @@ export function findNoteAmounts(
   parts: readonly string[],
   measurement: Measurement,
 ): { packageSize: NoteAmount | null; alternate: NoteAmount | null } {
-  const amounts =
-    measurement.qty === null ? [] : parts.flatMap((part) => parseNoteAmount(part) ?? []);
+  const amounts = parts.flatMap((part) => parseNoteAmount(part) ?? []);
   const isCounted = (findUnit(measurement.unit)?.kind ?? 'count') === 'count';
   const sizes = isCounted ? amounts.filter((amount) => isPerItem(amount, measurement.unit)) : [];
   const totals = amounts.filter((amount) => !isPerItem(amount, measurement.unit));

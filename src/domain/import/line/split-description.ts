@@ -24,7 +24,7 @@ const BOUNDARY = new RegExp(
   'gi',
 );
 const STARTS_WITH_BOUNDARY = new RegExp(`$| ?[(\\[*.]|${BOUNDARY.source}`, 'iy');
-const REMARK = new RegExp(`^(?:${REMARK_OPENER}|into|or)(?![a-z:])`, 'i');
+const REMARK = new RegExp(`^(?!optional [a-z])(?:${REMARK_OPENER}|into|or)(?![a-z:])`, 'i');
 
 const NOT_A_FOOD = `(?!(?:[a-z]*[^e ]ed|${ADVERB}|${REMARK_OPENER}|cut|torn|more|less|to|as|at|with|any|either|fresh|whole)\\b)`;
 const LIST_ITEM = `${NOT_A_FOOD}[^ ,;()]+(?: [^ ,;()]+)?`;
@@ -57,7 +57,10 @@ function findNameEnd(text: string): number {
   let segmentStart = 0;
   let alternativesEnd = 0;
   let isNamed = false;
-  for (const { 0: boundary, index } of text.matchAll(BOUNDARY)) {
+  // `matchAll` would copy this large pattern on every call.
+  BOUNDARY.lastIndex = 0;
+  for (let match = BOUNDARY.exec(text); match; match = BOUNDARY.exec(text)) {
+    const { 0: boundary, index } = match;
     isNamed ||= hasNoun(text.slice(segmentStart, index).trim());
     segmentStart = index + boundary.length;
     if (!isNamed || index < alternativesEnd) continue;

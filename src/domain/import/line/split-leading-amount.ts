@@ -27,6 +27,7 @@ const PREFIX = new RegExp(
   `(?:${APPROXIMATOR}|${FULLNESS}|${LABEL}|${FRUIT_PARTS})(?![a-z])|[~≈]`,
   'iy',
 );
+const UNIT_FULLNESS = new RegExp(FULLNESS, 'iy');
 const PREFIX_END = /of\b|[:,]/iy;
 const ARTICLE = /an?(?= (?!few|little|couple|bit|lot))/iy;
 /** After an article, "squeeze of" is a vague measure and not a thing to count. */
@@ -123,7 +124,7 @@ const SELF_EVIDENT_UNIT =
 
 function takeUncountedUnit(scanner: LineScanner, notes: string[]): Unit | null {
   return scanner.tryRead(() => {
-    const isQuantified = scanner.isAt(VAGUE_COUNT) || scanner.isAt(PREFIX);
+    const isQuantified = scanner.isAt(VAGUE_COUNT) || scanner.isAt(UNIT_FULLNESS);
     const unitNotes: string[] = [];
     const unit = takeModifiedUnit(scanner, unitNotes);
     if (!unit || scanner.isAt(NAME_END)) return null;

@@ -52,7 +52,7 @@ export function splitRemarks(text: string): string[] {
     .flatMap(([part, bracketed]) =>
       bracketed
         ? splitRemarks(bracketed.slice(1, -1))
-        : trimPunctuation(part).split('; ').flatMap(splitMeasureList),
+        : trimPunctuation(part).split(/ ?; /).flatMap(splitMeasureList),
     )
     .filter(Boolean);
 }

@@ -1,7 +1,5 @@
 /** Builds a regular expression group from a comma-separated list of patterns. */
 export function buildAlternation(patternList: string): string {
-  if (!/,\s/.test(patternList))
-    return `(?:${patternList.trim().replace(/\s+/g, '|').replaceAll('_', ' ')})`;
   return `(?:${patternList.trim().replace(/,\s+/g, '|')})`;
 }
 

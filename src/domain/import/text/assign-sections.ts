@@ -68,9 +68,9 @@ function getSectionAfterSteps(line: ContextLine, state: ReaderState): Section {
 
 function getSectionAfterNotes(line: ContextLine, state: ReaderState): Section {
   if (state.upcomingSection === 'ingredients' && !state.hasSteps) return 'notes';
-  const isNewList = state.isAfterSubheading || (line.isBlockStart && !state.hasSteps);
+  const isNewList = state.isAfterSubheading || !state.hasSteps;
   if (isNewList && line.isInAmountList && !NUTRITION_FACT.test(line.text)) return 'ingredients';
-  if (isMeasuredFood(line) && (line.isBlockStart || !state.hasSteps)) return 'ingredients';
+  if (isMeasuredFood(line) && line.isBlockStart) return 'ingredients';
   const areStepsPending = !state.hasSteps && state.upcomingSection === null;
   return areStepsPending && line.kind === 'instruction' ? 'steps' : 'notes';
 }

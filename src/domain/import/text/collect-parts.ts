@@ -39,13 +39,16 @@ function listEntries(lines: readonly SectionLine[]): Entry[] {
     for (const line of pendingHeadings.splice(0)) entries.push({ line, headings: [] });
   };
   for (const line of lines) {
-    if (line.kind === 'subheading') pendingHeadings.push(line);
-    else if (isHeading(line)) flushHeadings();
-    else if (isContent(line)) {
-      entries.push({
-        line,
-        headings: pendingHeadings.splice(0).map(({ text }) => removeColon(text)),
-      });
+    if (line.kind === 'subheading') {
+      pendingHeadings.push(line);
+    } else if (isHeading(line)) {
+      // "Sauce" between one part's steps and the next "Ingredients" names that next list.
+      const isNextPart =
+        line.kind === 'ingredients-heading' && pendingHeadings[0]?.section === 'steps';
+      if (!isNextPart) flushHeadings();
+    } else if (isContent(line)) {
+      const headings = pendingHeadings.splice(0).map(({ text }) => removeColon(text));
+      entries.push({ line, headings });
     }
   }
   flushHeadings();

@@ -37,19 +37,18 @@ function isBracketClosedBy(previousText: string, text: string): boolean {
   return previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(]*\)/.test(text);
 }
 
-function isSentenceContinued({ first, last }: Run, line: ClassifiedLine): boolean {
+function isSentenceContinued({ first, last, texts }: Run, line: ClassifiedLine): boolean {
   if (first.marker === 'number' && !hasAmount(line) && line.kind !== 'metadata') {
     return !hasSentenceEnd(last.text) || !canBeHeading(line.text);
   }
   if (hasSentenceEnd(last.text) || /^\w+:/.test(line.text)) return false;
-  if (line.kind === 'metadata' && /^\d/.test(line.text)) return true;
+  // A wordy ingredient looks like prose, but the short item under it does not.
+  const isCertainProse = first.kind === 'instruction' || texts.length > 1;
+  if (!isCertainProse && !hasSentenceEnd(line.text) && !isFullWidth(line)) return false;
+  if (last.text.endsWith(',')) return true;
+  if (/^\d/.test(line.text)) return line.kind === 'metadata' || hasSentenceEnd(line.text);
   // In a text without capitals, a lower-case start is no sign of wrapping.
-  const hasCapitals = !LOWER_CASE_START.test(first.text);
-  return (
-    last.text.endsWith(',') ||
-    (hasCapitals &&
-      (LOWER_CASE_START.test(line.text) || (/^\d/.test(line.text) && hasSentenceEnd(line.text))))
-  );
+  return LOWER_CASE_START.test(line.text) && !LOWER_CASE_START.test(first.text);
 }
 
 function isIngredientContinued({ first, last, texts }: Run, line: ClassifiedLine): boolean {

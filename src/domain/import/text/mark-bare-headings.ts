@@ -12,9 +12,10 @@ import { isStapleFood } from './staple-foods';
 
 const MAX_GROUP_LINE_COUNT = 12;
 
-const CATEGORY = buildAlternation(
-  'and, dipping, dish, dry, extra, main, mix, mixture, other, seasoning, side, spice, the, vegetable, veggie, wet',
-);
+const CATEGORY = buildAlternation(`
+  and, ball, bar, dipping, dish, drizzle, dry, extra, loaf, main, mix, mixture, other, seasoning,
+  side, spice, the, vegetable, veggie, wet
+`);
 const GENERAL_WORD = new RegExp(`^(?:${DISH_PART}|${CATEGORY})s?$`);
 
 function listWords(text: string): string[] {
@@ -35,14 +36,18 @@ function hasContrastingLayout(line: ClassifiedLine, nextLine: ClassifiedLine): b
   return hasAmount(nextLine) && isUpperCase(line.text) && !isUpperCase(nextLine.text);
 }
 
-/** "Peanut sauce" above "2 tbsp peanut butter" is a heading. "Fish sauce" above "1 lime" is not. */
+/**
+ * "Peanut sauce" above "2 tbsp peanut butter" is a heading. "Fish sauce" above "1 lime" is not,
+ * and neither is a plain food: "Yogurt" above "1 cup coconut yogurt".
+ */
 function isMadeFromLinesBelow(text: string, linesBelow: readonly ClassifiedLine[]): boolean {
+  const words = listWords(text);
+  if (!GENERAL_WORD.test(words.at(-1) ?? '')) return false;
   const groupEnd = linesBelow.findIndex((line) => !isNameOrAmount(line));
   const group = linesBelow.slice(0, groupEnd === -1 ? undefined : groupEnd);
   const groupWords = new Set(group.flatMap((line) => listWords(line.text)));
   return (
-    group.some(hasAmount) &&
-    listWords(text).every((word) => GENERAL_WORD.test(word) || groupWords.has(word))
+    group.some(hasAmount) && words.every((word) => GENERAL_WORD.test(word) || groupWords.has(word))
   );
 }
 

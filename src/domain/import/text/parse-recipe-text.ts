@@ -20,18 +20,15 @@ export const MAX_TEXT_LENGTH = 20_000;
 
 /** Any text has short lines. A recipe also has a heading, amounts, a direction or nothing else. */
 function hasRecipeEvidence(lines: readonly SectionLine[]): boolean {
-  const ingredientLines = lines.filter(({ section }) => section === 'ingredients');
-  if (ingredientLines.some(({ kind }) => kind === 'ingredients-heading' || kind === 'measured'))
-    return true;
-  const stepLines = lines.filter(({ section }) => section === 'steps');
-  if (stepLines.some(({ kind, text }) => kind === 'steps-heading' || hasCookingWord(text)))
-    return true;
-  if (ingredientLines.filter(hasAmount).length > 1) return true;
+  const items = lines.filter(({ section }) => section === 'ingredients');
+  const steps = lines.filter(({ section }) => section === 'steps');
+  const foodCount = items.filter((line) => hasAmount(line) || isStapleFood(line.text)).length;
+  const isList = foodCount > 0 || items.some(({ marker }) => marker === 'bullet');
   return (
-    !lines.some(isSentence) &&
-    ingredientLines.some(
-      (line) => hasAmount(line) || line.marker === 'bullet' || isStapleFood(line.text),
-    )
+    foodCount > 1 ||
+    items.some(({ kind }) => kind === 'ingredients-heading' || kind === 'measured') ||
+    steps.some(({ kind, text }) => kind === 'steps-heading' || hasCookingWord(text)) ||
+    (isList && !lines.some(isSentence))
   );
 }
 

@@ -36,18 +36,22 @@ const CLAUSE_OPENER = buildAlternation(
 
 const COOKWARE = buildAlternation('blender, bowl, grill, oven, (?:sauce)?pan, pot, skillet');
 
+/** "Squeeze of lime" and "butter for the pan" are nouns. */
+const VERB_BEFORE_OBJECT = `${AMBIGUOUS_VERB} (?!of |for |or |to )`;
+const CLEAR_COMMAND = `${STEP_VERB}(?! of )(?:[ ,.!]|$)|${AMBIGUOUS_VERB} for (?:about )?\\d`;
+const LIKELY_COMMAND = `${VERB_BEFORE_OBJECT}(?:(?!for )[^ ,(]+ ){0,5}${VERB_OBJECT}\\b`;
 const INSTRUCTION = new RegExp(
-  `^(?:${CLAUSE_OPENER}[ ,]|(?:${LEAD_IN},? )?(?:${STEP_VERB}(?! of )(?:[ ,.!]|$)|${AMBIGUOUS_VERB} (?!of )(?:[^ ,(]+ ){0,5}${VERB_OBJECT}\\b))`,
+  `^(?:${CLAUSE_OPENER}[ ,]|(?:${LEAD_IN},? )?(?:${CLEAR_COMMAND}|${LIKELY_COMMAND}))`,
   'i',
 );
-const STARTS_WITH_AMBIGUOUS_VERB = new RegExp(`^${AMBIGUOUS_VERB} (?!of )[^ ,]+ `, 'i');
+const STARTS_WITH_AMBIGUOUS_VERB = new RegExp(`^${VERB_BEFORE_OBJECT}[^ ,]+ `, 'i');
 const PRONOUN_OR_VERB = buildAlternation(`
   i, we, you, they, he, she, it, of us, is, are, was, were, will, would, has, have, had, should,
   could, this, that, until, can be, (?:i|we|you|it|that|here|there|don|can)['’][a-z]+
 `);
 const SENTENCE_WORD = new RegExp(`(?:^| )${PRONOUN_OR_VERB}(?: |$)`, 'i');
 const COOKING_WORD = new RegExp(
-  `\\b(?:${COOKING_VERB}|${AMBIGUOUS_VERB} the|${COOKWARE})(?![a-z])`,
+  `\\b(?:${COOKING_VERB}|${AMBIGUOUS_VERB} (?:the|until|for \\d)|${COOKWARE})(?![a-z])`,
   'i',
 );
 const MAX_HEADING_WORD_COUNT = 8;
