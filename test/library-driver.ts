@@ -56,3 +56,10 @@ export function listStoredRecipes({ entries }: ReturnType<typeof createFakeStora
     .filter(([key]) => key.startsWith('recipe:'))
     .map(([, text]) => JSON.parse(text).data);
 }
+
+/** Lists the literal text of every text element on screen, in order. */
+export function listVisibleTexts() {
+  return screen
+    .getAllByText(/./)
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+}

@@ -12,7 +12,8 @@ interface Temperature {
   scale: Scale;
 }
 
-const VALUES = String.raw`(?<![\d.,−-])(\d{2,3})(?:°?(?: ?[-–] ?| to )(\d{2,3}))?`;
+const VALUE = String.raw`(\d{2,3}(?:\.\d)?)`;
+const VALUES = String.raw`(?<![\d.,−-])${VALUE}(?:(?:°(?:F(?=.{1,9}°F))?)?(?: ?[-–] ?| to | and )${VALUE})?`;
 const DEGREE_SIGN = String.raw`( ?[°º˚]|[ -]?deg(?:rees?)?\b)?`;
 const SCALE_NAME = String.raw`(?: ?(℉|℃|(?:f|fahrenheit|c|celsius)\b))?`;
 const TEMPERATURE = new RegExp(VALUES + DEGREE_SIGN + SCALE_NAME, 'gi');
@@ -24,7 +25,7 @@ const MIN_UNSIGNED_VALUE = 50;
 const OVEN_DIALS = { F: { min: 250, step: 25 }, C: { min: 140, step: 10 } };
 const OVEN_ROUNDING_STEP = 5;
 /** Two temperatures this few characters apart are one setting in both scales. */
-const MAX_PAIR_DISTANCE = 12;
+const MAX_PAIR_DISTANCE = 16;
 
 function readScale(value: number, hasDegreeSign: boolean, scaleName?: string): Scale | null {
   if (scaleName === undefined)

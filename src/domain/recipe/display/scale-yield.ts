@@ -4,7 +4,7 @@ import { readQuantity } from '@domain/measurement/parse-quantity';
 
 import { inflectNoun } from './inflect-noun';
 
-const PLAIN_PREFIX = /^(?:(?:serves|servings|makes|yields?|feeds|for|about|approx\.?):? )*$/i;
+const PLAIN_PREFIX = /^(?:(?:serves|servings|makes|yields?|feeds|for|about|approx)[ .:–—-]+)*$/i;
 /** Words alone after the quantity: " muffins", but not "-inch cake" or " bars, 2 each". */
 const PLAIN_SUFFIX = /^(?: (?!inch|(?:cm|in|x|by|or|and)\b)[a-z]+)*$/i;
 

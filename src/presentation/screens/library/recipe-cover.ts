@@ -11,7 +11,7 @@ type CoverRow = readonly [emoji: string, color: TileColor, singularTerms: string
 const DISH_ROWS: readonly CoverRow[] = [
   ['🍰', 'orange', 'cake|cheesecake|shortcake|torte|pavlova|tiramisu|trifle|sponge'],
   ['🧁', 'blue', 'cupcake|muffin|frosting|buttercream'],
-  ['🍪', 'yellow', 'cookie|biscuit|shortbread|biscotti|gingerbread|macaroon|flapjack'],
+  ['🍪', 'yellow', 'cookie|biscuit|shortbread|biscotti|gingerbread|macaroon|flapjack|cracker|bar'],
   ['🍫', 'orange', 'brownie|blondie|fudge|truffle|ganache'],
   ['🥧', 'yellow', 'pie|tart|quiche|galette|crumble|cobbler'],
   ['🥞', 'yellow', 'pancake|crepe|fritter|latke|blini'],
@@ -19,15 +19,15 @@ const DISH_ROWS: readonly CoverRow[] = [
   ['🍮', 'blue', 'pudding|custard|flan|mousse|panna cotta|brulee'],
   ['🍨', 'blue', 'ice cream|gelato|sorbet|sundae'],
   ['🍩', 'orange', 'donut|doughnut'],
-  ['🥐', 'blue', 'croissant|pastry|scone|bun|cinnamon roll'],
+  ['🥐', 'blue', 'croissant|pastry|scone|bun|(?:cinnamon|dinner|bread) roll|eclair'],
   ['🍞', 'blue', 'bread|cornbread|loaf|toast|focaccia|brioche|sourdough|bagel'],
-  ['🫓', 'green', 'flatbread|naan|pita|roti|hummus'],
+  ['🫓', 'green', 'flatbread|naan|pita|roti|paratha|tortilla|hummus|dip'],
   ['🍕', 'green', 'pizza|calzone'],
   ['🍝', 'yellow', 'pasta|spaghetti|lasagn[ae]|penne|linguine|fettuccine|rigatoni|gnocchi'],
   ['🍝', 'yellow', 'macaroni|mac|carbonara|bolognese|alfredo|orzo|ravioli|ziti'],
   ['🍜', 'blue', 'noodle|ramen|pho|udon|soba|pad thai|laksa|mein'],
   ['🍛', 'green', 'curry|dal|dhal|dahl|masala|korma|biryani|tikka'],
-  ['🍲', 'orange', 'soup|stew|chili|chowder|bisque|broth|gumbo|tagine|minestrone'],
+  ['🍲', 'orange', 'soup|stew|chili|chowder|bisque|broth|gumbo|tagine|minestrone|gazpacho'],
   ['🥘', 'green', 'casserole|paella|shakshuka|stir fry|gratin|jambalaya|traybake|frittata'],
   ['🍚', 'blue', 'rice|risotto|pilaf|congee'],
   ['🥗', 'green', 'salad|slaw|coleslaw|tabbouleh|bowl'],
@@ -38,11 +38,18 @@ const DISH_ROWS: readonly CoverRow[] = [
   ['🧆', 'green', 'falafel|meatball|kofta|fish ?cake|crab ?cake'],
   ['🥟', 'green', 'dumpling|gyoza|potsticker|pierogi|empanada|samosa'],
   ['🥣', 'yellow', 'oat|oatmeal|porridge|granola|muesli'],
+  ['🍢', 'orange', 'skewer|kebab|kabob'],
+  ['🍬', 'blue', 'candy|caramel|toffee|meringue|marshmallow'],
+  ['🍹', 'orange', 'cocktail|mocktail|punch|sangria|margarita|spritz'],
+  ['☕', 'yellow', 'coffee|latte|tea|chai|cocoa|hot chocolate|eggnog'],
   ['🥤', 'blue', 'smoothie|shake|milkshake|lemonade|lassi'],
 ];
 
-/** Only plants, because an adapted "chicken" recipe may have no chicken in it. */
-const PRODUCE_ROWS: readonly CoverRow[] = [
+/** Meat and fish get a pan, because an adapted "chicken" recipe may have no chicken in it. */
+const INGREDIENT_ROWS: readonly CoverRow[] = [
+  ['🥘', 'orange', 'chicken|turkey|duck|beef|steak|pork|lamb|rib|sausage'],
+  ['🥘', 'blue', 'fish|salmon|tuna|cod|shrimp|prawn|scallop|tofu'],
+  ['🥫', 'yellow', 'sauce|dressing|gravy|relish|chutney'],
   ['🥑', 'green', 'avocado|guacamole'],
   ['🍅', 'green', 'tomato|salsa|marinara'],
   ['🥔', 'yellow', 'potato|fries'],
@@ -69,7 +76,7 @@ function compileRows(rows: readonly CoverRow[]): (RecipeCover & { pattern: RegEx
   }));
 }
 
-const COVER_TABLES = [compileRows(DISH_ROWS), compileRows(PRODUCE_ROWS)];
+const COVER_TABLES = [compileRows(DISH_ROWS), compileRows(INGREDIENT_ROWS)];
 
 /** The term that ends last names the dish ("taco salad"), and the longer one wins a tie. */
 function rankCovers(text: string, table: ReturnType<typeof compileRows>): RecipeCover[] {

@@ -13,6 +13,7 @@ it.each([
     expectedText: 'Bake at 375 degrees (190°C) for 1 hour',
   },
   { text: 'Bake at 400F, then 325℉', expectedText: 'Bake at 400F (205°C), then 325℉ (165°C)' },
+  { text: 'Fry at 350°F-375°F', expectedText: 'Fry at 350°F-375°F (175–190°C)' },
   { text: 'Cook to 165°F', expectedText: 'Cook to 165°F (74°C)' },
   { text: 'Warm to 105-115°F', expectedText: 'Warm to 105-115°F (41–46°C)' },
 ])('adds Celsius to "$text"', ({ text, expectedText }) => {
@@ -23,6 +24,8 @@ it.each([
   'Heat to 350°F (180°C)',
   'Heat to 180C/350F',
   'Heat to 200°C',
+  'Hold at 225°F (107.2°C)',
+  'Keep between 170°F and 190°F (77-88°C)',
   'Rotate 180 degrees',
   'Add 12 figs',
 ])('leaves "%s" for a metric cook', (text) => {
