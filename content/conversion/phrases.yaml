@@ -4,11 +4,15 @@ phraseGroups:
     scope: recipe
     rules:
       - keywords: butter
-        pattern: '(?<=^|, |\b(?:and|then|to|[a-z]+ly) )(?:{food}|butter)(?= (?:(?:and|&) (?:flour|line|sugar|dust)|or (?:grease|spray|oil)|(?:(?:the|an?|your|two|three|\d+|each|all|bottom)\b[^,.]{0,40}?)?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|cup|iron)s?\b))(?! or grease)(?<!(?:add|melt|with|the) [^,.]*(?:,|and) {food})'
+        pattern: '(?<=^|, |\b(?:and|then|to|[a-z]+ly) )(?:{food}|butter)(?= (?:(?:and|&) (?:flour|line|sugar|dust)|or (?:grease|spray|oil)|(?:(?:the|an?|your|two|three|\d+|each|all|bottom)\b[^,.]{0,40}?)?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|cup|iron|griddle|casserole|pot)s?\b))(?! or grease)(?<!(?:add|melt|with|the) [^,.]*(?:,|and) {food})'
         rewrite: grease
       - keywords: butter
-        pattern: '(?<=^|\b(?:then|[a-z]+ly) )(?:{food}|butter)(?= (?:the|one|both|each|your|all|two|\d) )'
+        pattern: '(?<=^|\b(?:then|[a-z]+ly) )(?:{food}|butter)(?= (?:the|one|both|each|your|all|two|an?|\d+|bread|toast|slices?|buns?|rolls?|tops?|outside|inside)\b)'
         rewrite: spread {replacement} on
+      - keywords: butter
+        pattern: '^(?:{food}|butter)(?= (?:generously|lightly|well|it|them)\b)'
+        flag: 'Use {replacement} for the buttering here.'
+        rewrite: coat
       - keywords: buttered
         pattern: '\bbuttered(?=[^,.]{0,30}?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|hand|spatula|griddle)s?\b)'
         rewrite: greased
@@ -37,7 +41,10 @@ phraseGroups:
     scope: recipe
     rules:
       - keywords: floured
-        pattern: '\b(?:(lightly |generously |very lightly )|well[ -]|lightly-)?floured,? ((?:[a-z]+ ){0,2}?(?:surface|counter ?top|counter|worktop|work top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|tray|sheet|pans?|tins?|towel|cloth|paper|parchment|mat|peel|banneton|basket|glass|area))\b'
+        pattern: '(?<=ed)(?:,| and| &) (lightly )?floured ({flouredThing})'
+        rewrite: ' $2 $1dusted with {replacement}'
+      - keywords: floured
+        pattern: '\b(?:(lightly |generously |very lightly )|well[ -]|lightly-)?floured,? ({flouredThing})'
         rewrite: $2 $1dusted with {replacement}
       - keywords: floured
         pattern: '\bfloured(?=[,.;)]| (?:and|or|so|as|to|until|with)\b|$)'
@@ -64,22 +71,51 @@ phraseGroups:
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}'
         rewrite: addition
+      - keywords: make, create, form
+        pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
+        roles: [wash]
+        rewrite: a glaze
+      - keywords: to egg wash
+        pattern: '(?<=\bto ){food}(?= and| the)'
+        rewrite: glaze
       - keywords: each one, next one, one before
         pattern: '(?<=\b(?:each|next) )one\b'
         rewrite: addition
       - keywords: one before
         pattern: '\bone(?= before)'
         rewrite: each addition
+      - keywords: crack, break, pour
+        pattern: '\b(?:crack|break|pour)(?=(?: in)?{object})'
+        replacement: ^crumbled
+        rewrite: tip
+      - keywords: whisk, beat
+        pattern: '\b(?:whisk|beat)\b'
+        replacement: ^crumbled
+        rewrite: stir
       - keywords: crack, break
         pattern: '\b(?:crack|break)(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
         rewrite: pour
+
+  - roleSets: [alcohol]
+    scope: after-first-use
+    rules:
+      - keywords: alcohol
+        pattern: '\b(?:burn|cook|boil) (?:off|out|away) (?:the |some of the )?(?:alcohol|{food})'
+        rewrite: reduce the liquid
+
+  - food: milk
+    scope: step
+    rules:
+      - keywords: instant pudding, pudding mix
+        pattern: '\b(?:instant pudding|pudding mix)'
+        flag: 'Instant pudding stays runny with {replacement}. Use only about two thirds of it, very cold.'
 
   - categories: [meat]
     scope: after-first-use
     isDoneness: true
     rules:
       - keywords: fat, grease, drippings
-        pattern: '\b(?:drain|pour|spoon|skim|discard|remove)(?: off| out| away)?(?: (?:any|the|all|most|some|of|excess|extra|remaining|rendered|{food}))* (?:fat|grease)\b'
+        pattern: '\b(?:drain|pour|spoon|skim|discard|remove)(?: off| out| away)?(?: (?:any|the|all|most|some|of|excess|extra|remaining|rendered|{food}))* (?:fat|grease)\b(?!.*\b(?:reserv|sav|keep|into|leav))(?<!(?:reserve|save|not|n.t) .*)'
         rewrite: drain off any excess liquid
       - keywords: fat, grease, drippings
         pattern: '\b(in|with|to) (?:the |that )?(?:same |remaining |reserved |leftover |hot )?(?:(?:rendered |{food} )+(?:fat|grease|drippings)|grease|drippings)\b'
@@ -88,7 +124,7 @@ phraseGroups:
         pattern: '(?<=until )(?:(?:most|some|all) of )?(?:the |its )?fat (?:renders|(?:is|has|has been) rendered)(?: out)?(?=[,.;]|$)'
         rewrite: browned, adding a little oil
       - keywords: fat, grease, drippings, render, rendered
-        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any) (?:fat|grease))\b|{food} (?:fat|grease)\b'
+        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional) (?:fat|grease))\b|{food} (?:fat|grease)\b'
         flag: 'There will be no drippings from the {replacement}. Use a little oil where this step needs them.'
 
   - roleSets: [meat, seafood]
@@ -104,6 +140,9 @@ phraseGroups:
         rewrite: $1 hot all the way through
       - keywords: internal
         pattern: '\b(?:reaches|has reached|hits|has|registers) an internal temp(?:erature)? of {temperature}(?: (?:on|with|using) an? [a-z -]{0,24}thermometer)?'
+        rewrite: '{is} hot all the way through'
+      - keywords: reach, register
+        pattern: '(?<=until (?:the )?{food} |until it |and )(?:reach(?:es)?|registers?) (?=(?:at least |about )?1[4-7]\d){temperature}'
         rewrite: '{is} hot all the way through'
       - keywords: internal
         pattern: ',? (?:reaching|with|to|and reach) an internal temp(?:erature)? of {temperature}'
@@ -132,13 +171,19 @@ phraseGroups:
       - keywords: internal, thermometer, rare, doneness, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
         pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      - keywords: grain
+        pattern: ' (?:against|across) (?:the )?grain\b'
+        rewrite: ''
+      - keywords: juices, juice
+        pattern: ',? (?:and|along with|with|plus) (?:its|their|any|any accumulated|the accumulated|any resting|the resting) juices\b(?<={food}.{5,36})'
+        rewrite: ''
       - keywords: skin side, skin up, skin down
         pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'
         rewrite: ''
       - keywords: >-
           skin, bone, debone, devein, deveined, vein, tail, shell, peel, cavity, giblet, carcass, gristle,
           sinew, silverskin, fat, grain, beard, open, opened, curl
-        pattern: '(?<!(?:potato|tomato|pepper|onion|garlic|their|a) )\bskin\b|\b(?:(?:de)?bones?\b(?! broth)|de-?vein|cavity|giblets|carcass|gristle|sinew|silverskin|(?:against|across) the grain|fat (?:cap|side)|trim[^,.]* fat|tails?\b)|\b(?:peel|shell){object}|{food} shells'
+        pattern: '(?<!(?:potato|tomato|pepper|onion|garlic|their|a) )\bskin\b|\b(?:(?:de)?bones?\b(?! broth)|de-?vein|cavity|giblets|carcass|gristle|sinew|silverskin|(?:against|across) (?:the )?grain|fat (?:cap|side)|trim[^,.]* fat|tails?\b)|\b(?:peel|shell){object}|{food} shells'
         flag: 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
       - keywords: hour, hr
         pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four) ?h(?:ou)?rs?\b'

@@ -76,7 +76,7 @@ roleSets:
         line: boiled, hardboiled, hard cooked, poached, fried, jammy, sunny side
       - role: wash
         line: &washWords wash, eggwash, brushing, to brush, glazing, to glaze, sealing, to seal
-        unless: { line: 'plus, divided' }
+        unless: { line: 'plus, divided, reserve, save' }
       - { role: wash, group: *washWords }
       - { role: coating, group: &coatingGroups 'breading, coating, dredge, dredging, crumbing' }
       - { role: whipped, group: meringue }
@@ -117,7 +117,7 @@ roleSets:
         title: mayonnaise, mayo, aioli, hollandaise, bearnaise, carbonara, caesar, avgolemono
         unless: { sentence: 'flour, breadcrumb, panko, dip' }
       - { role: emulsion, group: 'mayonnaise, mayo, aioli, hollandaise, bearnaise, dressing' }
-      - { role: coating, title: french toast }
+      - { role: custard, title: french toast }
       - role: scrambled
         sentence: scramble, scrambled, scrambling, curd form, omelet, omelette
         unless: { sentence: 'sugar, temper, prevent, avoid, not scramble' }

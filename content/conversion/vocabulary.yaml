@@ -8,7 +8,7 @@ vocabulary:
     whole wheat, wholemeal, strong, low sodium, reduced sodium, runny, real, pure, good quality,
     semi sweet, semisweet, bittersweet, store bought, homemade
   states: >-
-    cold, ice, soft, room, temperature, temp, fresh, freshly, finely, thinly, roughly, coarsely,
+    cold, soft, room, temperature, temp, fresh, freshly, finely, thinly, roughly, coarsely,
     lightly, beaten, ground, frozen, torn, crispy, lukewarm
   cuts: fillet, filet, breast, thigh, drumstick, cutlet, rasher, meat, loin, wash
   shortTerms: >-
@@ -20,14 +20,17 @@ vocabulary:
     paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
     shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
   nonFoodPhrases: >-
-    butter dish, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
+    butter dish, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
     board, pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut
     pan, jelly roll, swiss roll, steak knife, wine bottle, champagne flute, champagne glass, martini
     glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,
     cream until pale, cream together until light, cream together until fluffy
+  tools: >-
+    chopper, masher, scooper, consistency, texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould, liner,
+    button, setting, attachment, function, program, cycle, carrier
   comparisonCues: >-
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,
-    color of, colour of, thickness of, similar to, thick as, thick like
+    color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like, taste like, smell like
   foodVerbs: >-
     cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet,
     dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading
@@ -37,16 +40,18 @@ vocabulary:
     burger, loaf, shell, cake, cupcake, cheesecake, cookie, muffin, brownie, pancake, waffle, crepe,
     scone, doughnut, donut, dumpling, pie, tart, sponge, starter, sandwich, bechamel, omelet, omelette
   accompaniments: >-
-    gravy, custard, whipped cream, pastry cream, stuffing, roll, bun, biscuit, crouton, wrap, toast,
+    gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap, toast,
     aioli, crema
   dishes: >-
-    bread, flatbread, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
+    bread, flatbread, roti, chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
     pretzel, cornbread, shortbread, gingerbread, croissant, sourdough, pizza, cracker, granola,
-    ragu, bolognese, lasagna, lasagne, ramen, wonton, gyoza, pesto, hummus, tzatziki,
+    bolognese, lasagna, lasagne, ramen, wonton, gyoza, pesto, hummus, tzatziki,
     mayonnaise, mayo, ranch, hollandaise, alfredo, queso, ice cream, gelato, pudding, mousse, fudge,
     toffee, truffle, praline, macaron, macaroon, biscotti, tiramisu, eggnog, sausage, meatloaf,
     nugget, steak, roast, wing, chip, soup, martini, margarita, sangria
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
+
+partTerms: { whites: egg }
 
 rawFoods: { categories: [meat, seafood], roleSets: [egg], genericTerms: [meat, fish, seafood] }
 

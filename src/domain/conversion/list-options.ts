@@ -66,7 +66,7 @@ export function listIngredientOptions(
 ): OptionChoice[] {
   const food = findPrimaryFood(ingredient, index);
   if (!food) return [];
-  const portion = { amounts: amount && amount.qty > 0 ? [amount] : [], food };
+  const portion = { amounts: amount && amount.qty > 0 ? [amount] : [], food, name: food.id };
   const requirements = { ingredient, portion, role: null, techniques: [] };
   return listChoices(requirements, createConversionContext(preferences, index)).sort(
     (first, second) =>

@@ -74,6 +74,8 @@ const vocabularySchema = z.strictObject({
   headNouns: phraseListSchema,
   /** Phrases that hold a food term and name no food: "butter knife". */
   nonFoodPhrases: phraseListSchema,
+  /** Nouns that turn the food before them into equipment or a likeness: "meat chopper". */
+  tools: phraseListSchema,
   /** Food terms that use no such food when they are verbs: "cream the sugar". */
   foodVerbs: phraseListSchema,
   /** What a recipe makes from its lines, unless a step suggests it as a side: "the dough". */
@@ -119,10 +121,10 @@ const foodSelectorSchema = z.strictObject({
 
 /** Rules for the replaced lines of the selected foods. */
 const phraseGroupSchema = foodSelectorSchema.extend({
-  /** Selects this food's ingredient. The rules then also apply where no line lists the food. */
+  /** Selects this food's ingredient. With the scope `recipe`, no line need list the food. */
   food: z.string().optional(),
-  /** Where the line must be mentioned: in the sentence, or anywhere up to the sentence. */
-  scope: z.enum(['sentence', 'after-first-use', 'recipe']),
+  /** Where the line must be mentioned. `recipe` needs no mention. */
+  scope: z.enum(['sentence', 'step', 'after-first-use', 'recipe']),
   /** True when the rules remove doneness checks, which must stay while a selected food remains. */
   isDoneness: z.boolean().optional(),
   rules: z.array(phraseRuleSchema),
@@ -134,6 +136,8 @@ export const conversionRulesSchema = z.object({
   rawFoods: foodSelectorSchema,
   verbSets: z.record(z.string(), verbSetSchema),
   vocabulary: vocabularySchema,
+  /** Words for one part of a food, with the id of that food: "the whites" of eggs. */
+  partTerms: z.record(z.string(), z.string()),
   /** Count units that measure a replacement as well as the original: "a pinch", "2 slices". */
   portableUnits: z.array(z.string()),
   /** Count units in which a step hands out a food, whatever replaces it: "a piece of". */

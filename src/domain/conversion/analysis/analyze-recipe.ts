@@ -1,9 +1,10 @@
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { tokenizeText, type Token } from '@domain/guide/tokenize';
-import type { Group, RecipeBody, Step } from '@domain/recipe/recipe-body';
+import type { Group, Line, RecipeBody, Step } from '@domain/recipe/recipe-body';
 
-import { scanLine } from '../detection/detect-conflicts';
+import { scanLine, type LineScan } from '../detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
+import { isFunctionWord } from '../rules/function-words';
 import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
 import { findMentions } from './find-mentions';
 import { createLineLookup } from './line-lookup';
@@ -11,15 +12,31 @@ import { narrowMentions } from './narrow-mentions';
 import type { AnalyzedLine, AnalyzedStep, MentionScope, RecipeAnalysis } from './recipe-analysis';
 import { splitSentences } from './split-sentences';
 
+const HEADING_SCAN: LineScan = {
+  matches: [],
+  mainMatch: null,
+  secondMatches: [],
+  alternatives: [],
+  isRecognized: true,
+};
+
 function collectKeys(tokens: readonly Token[]): PhraseSet {
   return new Set(tokens.map((token) => token.key));
+}
+
+/** True for a line such as "Cake:", which names what the next lines make. */
+function isHeading({ raw }: Line, tokens: readonly Token[], rules: CompiledRules): boolean {
+  const isHeadingWord = ({ key }: Token): boolean =>
+    isFunctionWord(key) || rules.vocabulary.intermediates.has(key);
+  return raw.endsWith(':') && tokens.every(isHeadingWord);
 }
 
 function analyzeGroup(
   { name, lines }: Group,
   index: GuideIndex,
-  { collector }: CompiledRules,
+  rules: CompiledRules,
 ): AnalyzedLine[] {
+  const { collector } = rules;
   const nameTokens = tokenizeText(name);
   const tokenizedLines = lines.map((line) => {
     const tokens = tokenizeText(line.raw);
@@ -31,7 +48,7 @@ function analyzeGroup(
     linePhrases: mergePhraseSets(tokenizedLines.map(({ phrases }) => phrases)),
   };
   return tokenizedLines.map(({ line, tokens, phrases }) => {
-    const scan = scanLine(line, index);
+    const scan = isHeading(line, tokens, rules) ? HEADING_SCAN : scanLine(line, index);
     const ingredient = index.ingredientsById.get(scan.mainMatch?.food.ingredientId ?? '') ?? null;
     const tokenKeys = collectKeys(tokens);
     return { line, scan, ingredient, group, tokens, tokenKeys, phrases, mentions: [] };
@@ -56,7 +73,7 @@ export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex
   const scope = {
     index,
     rules,
-    lookup: createLineLookup(lines, rules),
+    lookup: createLineLookup(lines, index),
     headingKeys: collectKeys(tokenizeText(headings.join(' '))),
   };
   const steps = body.steps.map((step, stepIndex) => analyzeStep(step, stepIndex, scope));

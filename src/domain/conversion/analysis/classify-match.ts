@@ -7,11 +7,7 @@ import type { CompiledRules } from '../rules/compile-rules';
 import {
   CONJUNCTIONS,
   DEFINITE_DETERMINERS,
-  DETERMINERS,
   INDEFINITE_MARKERS,
-  isAdverb,
-  OBJECT_PRONOUNS,
-  PARTICLES,
   PREPOSITIONS,
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
@@ -89,25 +85,18 @@ export function isComparison(
   return false;
 }
 
-/** Tells "cream the butter" and "then roll" from "add the cream" and "milk, cream and sugar". */
-export function isUsedAsVerb(
-  match: FoodMatch,
-  nextMatch: FoodMatch | undefined,
-  sentence: Sentence,
-): boolean {
-  const previousKey = getKeyBefore(sentence, match.startIndex);
-  const nextKey = getAdjoiningKey(sentence, match.endIndex);
-  if (match.startIndex === 0) return nextKey !== '';
-  if (isAdverb(previousKey) && previousKey !== 'more') return nextKey !== '';
-  const isClauseStart = previousKey === '' || previousKey === 'to' || CONJUNCTIONS.has(previousKey);
-  const objectIndex = match.endIndex + Number(nextKey === 'together');
-  const objectKey = getAdjoiningKey(sentence, objectIndex);
-  const hasObject =
-    (DETERMINERS.has(objectKey) && objectKey !== 'a') ||
-    OBJECT_PRONOUNS.has(objectKey) ||
-    objectKey.endsWith('ed') ||
-    (objectKey !== '' && nextMatch?.startIndex === objectIndex);
-  return isClauseStart && (hasObject || PARTICLES.has(nextKey));
+/** True for "the lasagna" in a recipe of that name, although a line has lasagna noodles. */
+export function isTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const key = getRangeKey(sentence, match);
+  const { intermediates, accompaniments, dishes } = scope.rules.vocabulary;
+  const isLineName = scope.lookup.bySuffix.get(key)?.some(({ line }) => !line.raw.endsWith(':'));
+  return (
+    scope.headingKeys.has(key) &&
+    !isLineName &&
+    [intermediates, accompaniments, dishes].some((phrases) => phrases.has(key)) &&
+    !scope.rules.vocabulary.shortTerms.has(key) &&
+    isRecipeProduct(match, sentence, scope)
+  );
 }
 
 /** True for what the recipe makes from its own lines: "the dough", "the pancakes". */

@@ -3,7 +3,8 @@ import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { DEFINITE_DETERMINERS } from '../rules/function-words';
-import { getRangeKey, isComparison, isUsedAsVerb } from './classify-match';
+import { isComparison } from './classify-match';
+import { isUsedAsVerb } from './detect-verb-use';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
 import type { Mention, MentionScope, Sentence } from './recipe-analysis';
@@ -18,17 +19,28 @@ function findShortReferences(
 ): Reference[] {
   const references: Reference[] = [];
   sentence.tokens.forEach((token, startIndex) => {
-    const lines = lookup.byShortTerm.get(token.key);
+    const shortenedLines = lookup.byShortTerm.get(token.key);
+    const lines = shortenedLines ?? lookup.byPartTerm.get(token.key);
     // A term right after another food is a part of that food: "scallion whites".
     const isUsed = (range: TokenRange): boolean =>
       range.startIndex <= startIndex &&
       startIndex < range.endIndex + Number(token.punctuation === '');
     if (!lines || usedRanges.some(isUsed)) return;
     const isPlural = isPluralAt(sentence, startIndex);
-    const isNoun = isPlural || DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
-    if (!isNoun || getAdjoiningKey(sentence, startIndex + 1) === 'of') return;
+    const nextKey = getAdjoiningKey(sentence, startIndex + 1);
+    const isDefinite = DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
+    // "The white parts" and "the tender stems" use the term as an adjective.
+    const isNoun =
+      isPlural || (isDefinite && !isPluralAt(sentence, startIndex + 1) && nextKey !== 'part');
+    if (!isNoun || nextKey === 'of') return;
     const extent = isPlural && lines.length > 1 ? 'all' : 'one';
-    references.push({ startIndex, endIndex: startIndex + 1, match: null, lines, extent });
+    references.push({
+      startIndex,
+      endIndex: startIndex + 1,
+      match: null,
+      lines,
+      extent: shortenedLines ? extent : 'part',
+    });
   });
   return references;
 }
@@ -65,12 +77,16 @@ function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
   const matches = findFoodsInTokens(tokens, scope.index);
   const nonFoodRanges = findPhrases(tokens, scope.rules.nonFoodPhrases);
   const isFood = (match: FoodMatch, matchIndex: number): boolean => {
-    const isVerb =
-      scope.rules.vocabulary.foodVerbs.has(getRangeKey(sentence, match)) &&
-      isUsedAsVerb(match, matches[matchIndex + 1], sentence);
+    const isVerb = isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope);
+    const isTool = scope.rules.vocabulary.tools.has(getAdjoiningKey(sentence, match.endIndex));
     const isInside = (range: TokenRange): boolean =>
       range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
-    return !isVerb && !nonFoodRanges.some(isInside) && !isComparison(match, sentence, scope.rules);
+    return (
+      !isVerb &&
+      !isTool &&
+      !nonFoodRanges.some(isInside) &&
+      !isComparison(match, sentence, scope.rules)
+    );
   };
   const references = [
     ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope)),

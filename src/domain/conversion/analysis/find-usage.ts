@@ -3,7 +3,13 @@ import { matchPhrase } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import type { Technique } from '../rules/compile-verbs';
-import { DETERMINERS, isFunctionWord, PREPOSITIONS, SUBORDINATORS } from '../rules/function-words';
+import {
+  DETERMINERS,
+  isFunctionWord,
+  PREPOSITIONS,
+  QUANTIFIERS,
+  SUBORDINATORS,
+} from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
@@ -48,13 +54,19 @@ export function findDeterminerIndex({ sentence, descriptorIndex }: Mention): num
 
 export function isSubject(mention: Mention): boolean {
   const index = findDeterminerIndex(mention);
-  return index === 0 || SUBORDINATORS.has(getKeyBefore(mention.sentence, index));
+  const isQuantified =
+    getKeyBefore(mention.sentence, index) === 'of' &&
+    QUANTIFIERS.has(getKeyBefore(mention.sentence, index - 1));
+  const phraseIndex = isQuantified ? index - 2 : index;
+  return phraseIndex === 0 || SUBORDINATORS.has(getKeyBefore(mention.sentence, phraseIndex));
 }
 
 /** True for a mention that modifies a noun: "the bacon pieces". */
 export function isAttributive({ sentence, end, endIndex }: Mention, rules: CompiledRules): boolean {
   const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
-  return isHyphenated || rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, endIndex));
+  const nextKey = getAdjoiningKey(sentence, endIndex);
+  const { headNouns, intermediates } = rules.vocabulary;
+  return isHyphenated || headNouns.has(nextKey) || intermediates.has(nextKey);
 }
 
 /** Finds the "Spatchcock" of "Spatchcock the chicken". */

@@ -1,6 +1,8 @@
+import type { Tag } from '@domain/diet/tags';
+import type { GuideIndex } from '@domain/guide/guide-index';
 import { getPhraseKey, joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
 
-import type { CompiledRules } from '../rules/compile-rules';
+import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import type { AnalyzedLine } from './recipe-analysis';
 
 type LineIndex = ReadonlyMap<string, AnalyzedLine[]>;
@@ -13,11 +15,15 @@ export interface LineLookup {
   byExampleId: LineIndex;
   /** By the words that may stand alone for the line: "cheese", "thigh". */
   byShortTerm: LineIndex;
+  /** By the words for one part of the line's food: "white". */
+  byPartTerm: LineIndex;
   /** By the last words of the line's food: the "milk" of "coconut milk". */
   bySuffix: LineIndex;
   byIngredientId: LineIndex;
   /** By each word of the line's food: the "almond" of "almond flour". */
   byWord: LineIndex;
+  /** The tags of the lines' foods, before any qualifier. */
+  tags: ReadonlySet<Tag>;
 }
 
 function indexLines(
@@ -68,13 +74,22 @@ function listShortTerms({ scan, tokens }: AnalyzedLine, rules: CompiledRules): s
   ];
 }
 
-export function createLineLookup(lines: readonly AnalyzedLine[], rules: CompiledRules): LineLookup {
+function listPartTerms({ scan }: AnalyzedLine, index: GuideIndex): string[] {
+  return Object.entries(index.guide.conversion.partTerms)
+    .filter(([, foodId]) => foodId === scan.mainMatch?.food.id)
+    .map(([term]) => getPhraseKey(term));
+}
+
+export function createLineLookup(lines: readonly AnalyzedLine[], index: GuideIndex): LineLookup {
+  const rules = getCompiledRules(index);
   return {
     byFoodId: indexLines(lines, listFoodIds),
     byExampleId: indexLines(lines, (line) => line.scan.matches.map((match) => match.food.id)),
     byShortTerm: indexLines(lines, (line) => listShortTerms(line, rules)),
+    byPartTerm: indexLines(lines, (line) => listPartTerms(line, index)),
     bySuffix: indexLines(lines, listSuffixes),
     byIngredientId: indexLines(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),
     byWord: indexLines(lines, listFoodWords),
+    tags: new Set(lines.flatMap(({ scan }) => scan.matches.flatMap(({ food }) => food.tags))),
   };
 }

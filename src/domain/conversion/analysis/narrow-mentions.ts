@@ -40,7 +40,9 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
   ] satisfies ((line: AnalyzedLine) => boolean)[];
   const tests: ((line: AnalyzedLine) => boolean)[] = [
     (line) => isWholeLineAmount(mention.amount?.amount, line),
-    (line) => line.scan.mainMatch?.food === match?.food,
+    // "The butter" is not the peanut butter when another mention calls that by its name.
+    (line) => line.scan.mainMatch?.food === match?.food || !state.claimedLines.has(line),
+    (line) => !line.scan.secondMatches.some(({ food }) => food === match?.food),
     (line) => words.length > 1 && words.every((word) => line.tokenKeys.has(word.key)),
     ...groupTests,
     (line) => !state.claimedLines.has(line),

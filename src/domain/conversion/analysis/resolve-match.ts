@@ -2,7 +2,7 @@ import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { getRangeKey, isBought, isRecipeProduct } from './classify-match';
+import { getRangeKey, isBought, isRecipeProduct, isTitleDish } from './classify-match';
 import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
 
@@ -34,19 +34,15 @@ function resolveByName(
 ): Reference | null {
   const isIntermediate = scope.rules.vocabulary.intermediates.has(getRangeKey(sentence, match));
   const exactLines = scope.lookup.byFoodId.get(match.food.id);
-  // A line such as "Cake:" is a heading that was read as an ingredient.
-  if (isIntermediate && exactLines?.every(({ line }) => line.raw.endsWith(':'))) return null;
   const isPlural = isPluralAt(sentence, match.endIndex - 1);
-  if (exactLines && !(isPlural && exactLines.every(isMassNounLine))) {
-    return createReference(match, exactLines, 'one');
-  }
   // "The sauce" is never the soy sauce, while "the dough" may be a bought dough.
-  if (isIntermediate && match.tags.length === 0) return null;
+  if (isIntermediate && match.food.tags.length === 0) return null;
   const lines = [
     ...new Set([...(exactLines ?? []), ...findShortenedLines(match, sentence, scope)]),
   ];
   if (lines.length === 0) return null;
-  return createReference(match, lines, isPlural && lines.length > 1 ? 'all' : 'one');
+  const isCollective = isPlural && lines.length > 1 && (exactLines?.every(isMassNounLine) ?? true);
+  return createReference(match, lines, isCollective ? 'all' : 'one');
 }
 
 /** Resolves some of the words of a longer food term. */
@@ -102,22 +98,39 @@ function hasOnlyPlainWords(
   });
 }
 
+/** A crust that no line could make may be bought, so its tags become brand-dependent ones. */
+function listDoubtfulProducts(
+  match: FoodMatch,
+  sentence: Sentence,
+  { lookup, headingKeys }: MentionScope,
+): Reference[] {
+  const isAnnounced = headingKeys.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
+  const possibleTags = match.tags.filter((tag) => !lookup.tags.has(tag));
+  if (isAnnounced || !match.food.ingredientId || possibleTags.length === 0) return [];
+  return [createReference({ ...match, tags: [], possibleTags }, [], 'one')];
+}
+
 /** Links a food in a step to lines. The result is empty for something that the recipe makes. */
 export function resolveMatch(
   match: FoodMatch,
   sentence: Sentence,
   scope: MentionScope,
 ): Reference[] {
+  if (isTitleDish(match, sentence, scope)) return [];
   const namedReference = resolveByName(match, sentence, scope);
   if (namedReference) return [namedReference];
   const isQualified = match.tags.length < match.food.tags.length;
   const innerReferences = isQualified ? [] : findInnerReferences(match, sentence, scope);
-  if (isRecipeProduct(match, sentence, scope)) return innerReferences;
-  const isMadeFromLines =
-    innerReferences.length > 0 &&
-    hasOnlyPlainWords(match, innerReferences, sentence, scope) &&
-    !isBought(match, sentence, scope.rules);
-  if (isMadeFromLines) return innerReferences;
+  const isPlain =
+    innerReferences.length > 0 && hasOnlyPlainWords(match, innerReferences, sentence, scope);
+  if (isPlain && !isBought(match, sentence, scope.rules)) return innerReferences;
+  if (isRecipeProduct(match, sentence, scope)) {
+    // The "cream" of "ice cream" names the product, not the line.
+    const references = innerReferences.filter(
+      ({ endIndex }) => isPlain || endIndex < match.endIndex,
+    );
+    return references.length > 0 ? references : listDoubtfulProducts(match, sentence, scope);
+  }
   const relatedLines = findRelatedLines(match, sentence, scope);
   const wholeLines = relatedLines.length > 0 ? [] : findWholeLines(match, scope);
   return [

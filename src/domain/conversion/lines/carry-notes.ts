@@ -6,6 +6,9 @@ import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
 
+/** The start of a remark about some other choice, whose words are not this line's preparation. */
+const ADVICE = /\b(?:can|could|may|if using|substitute|see|i)\b.*/i;
+
 /** Returns the parts of `text` that still apply to `replacementName`, in order. */
 export function findPreparations(
   text: string,
@@ -29,14 +32,14 @@ export function findPreparations(
   return preparations;
 }
 
-/** Adds the author's notes that still apply ("softened", "divided") to the first component. */
+/** Adds the author's notes that still apply ("softened", "divided") to a replacement of one food. */
 export function carryNotes(
   components: readonly LineComponent[],
   { source: { line }, role }: { source: AnalyzedLine; role: Role | null },
   context: ConversionContext,
 ): LineComponent[] {
   const [first, ...others] = components;
-  if (!first) return [];
+  if (!first || others.length > 0) return [...components];
   const isPermitted = (note: string): boolean =>
     findFoods(note, context.index).every(
       (match) => filterRestrictedTags(match.tags, context).length === 0,
@@ -47,11 +50,11 @@ export function carryNotes(
   );
   const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
   const notes = findPreparations(
-    `${line.name}, ${line.note ?? ''}`,
+    `${line.name}, ${line.note ?? ''}`.replace(ADVICE, ''),
     name,
     context.rules.preparations.line,
   )
     .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
     .filter(isPermitted);
-  return [{ ...first, name: [name, ...new Set(notes)].join(', ') }, ...others];
+  return [{ ...first, name: [name, ...new Set(notes)].join(', ') }];
 }

@@ -70,7 +70,9 @@ export function replaceWithAlternative(
   context: ConversionContext,
 ): Outcome | null {
   // "Butter or margarine" offers no way out of dairy, so a guide option is better.
-  const lineTags = source.ingredient ? filterRestrictedTags(source.ingredient.tags, context) : [];
+  const lineTags = source.ingredient
+    ? filterRestrictedTags(source.scan.mainMatch?.tags ?? [], context)
+    : [];
   const alternative = source.scan.alternatives.find(
     ({ match }) =>
       !isRestricted(match, context) && !match.possibleTags.some((tag) => lineTags.includes(tag)),

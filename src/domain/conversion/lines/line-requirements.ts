@@ -11,9 +11,14 @@ export function getLineRequirements(
 ): Requirements | null {
   const { ingredient, scan, mentions } = source;
   if (!ingredient || !scan.mainMatch) return null;
+  const { food, start, end } = scan.mainMatch;
   return {
     ingredient,
-    portion: { amounts: listTotalAmounts(source), food: scan.mainMatch.food },
+    portion: {
+      amounts: listTotalAmounts(source),
+      food,
+      name: source.line.raw.slice(start, end).toLowerCase(),
+    },
     role: inferRole(source, analysis),
     techniques: mentions.flatMap(
       (mention) => findUsage(mention, ingredient, analysis.scope.rules).techniques,

@@ -17,6 +17,8 @@ export interface Portion {
   /** The same quantity in each way that the author states it. Empty without a quantity. */
   amounts: Amount[];
   food: Food;
+  /** The food as the cook knows it, for the basis label. */
+  name: string;
 }
 
 export interface ScaledComponents {
@@ -107,10 +109,9 @@ function inflectName(name: string, { qty, qtyMax, unit }: Amount): string {
   return unit === null ? name.replace(/^[^,]+/, (term) => inflectNoun(term, qtyMax ?? qty)) : name;
 }
 
-function formatBasisLabel({ basis }: SubstitutionOption, food: Food): string {
+function formatBasisLabel({ basis }: SubstitutionOption, { name }: Portion): string {
   const amountText = formatMeasurement({ ...basis, qtyMax: null });
-  const name = basis.unit === null ? inflectNoun(food.id, basis.qty) : `of ${food.id}`;
-  return `per ${amountText} ${name}`;
+  return `per ${amountText} ${basis.unit === null ? inflectNoun(name, basis.qty) : `of ${name}`}`;
 }
 
 /** Scales `option` to `portion`, or gives the guide's amounts with a label where it cannot. */
@@ -134,5 +135,5 @@ export function scaleComponents(
     return { ...amount, name: inflectName(name, amount), gramsPerCup };
   });
   const isScaled = basisAmount !== null || authorAmounts[0];
-  return { components, basisLabel: isScaled ? null : formatBasisLabel(option, portion.food) };
+  return { components, basisLabel: isScaled ? null : formatBasisLabel(option, portion) };
 }

@@ -14,6 +14,8 @@ export const SINGULAR_DETERMINERS = createPhraseSet('a, an, each, every, another
 
 export const INDEFINITE_MARKERS = createPhraseSet('with, a, some, or, use');
 
+export const DEGREE_ADVERBS = createPhraseSet('very, too, really, quite, more, less, fairly');
+
 export const QUANTIFIERS = createPhraseSet('all, most, some, half, rest, none');
 
 export const PARTICLES = createPhraseSet('up, out, back, tightly, loosely, lightly, gently');
@@ -29,6 +31,13 @@ export const PREPOSITIONS = createPhraseSet(
 export const SUBORDINATORS = createPhraseSet(
   'until, till, til, when, once, while, whilst, as, if, that, so, sure, ensure, because, since, ' +
     'after, before, unless, where',
+);
+
+/** Words after which an ambiguous word is a verb. */
+export const VERB_MARKERS = createPhraseSet('to, you, we, can, will, should, may, dont');
+
+export const AUXILIARIES = createPhraseSet(
+  'is, are, was, were, has, have, will, should, can, may, must',
 );
 
 export const OBJECT_PRONOUNS = createPhraseSet('it, them, everything');

@@ -4,7 +4,7 @@ import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/find-
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { CompiledRules } from '../rules/compile-rules';
-import { CONJUNCTIONS, isAdverb, PREPOSITIONS, QUANTIFIERS } from '../rules/function-words';
+import { CONJUNCTIONS, isAdverb, PREPOSITIONS } from '../rules/function-words';
 import { isPluralName, isPluralWord } from '../rules/inflect-noun';
 import { addEdit, type StepChanges } from './step-changes';
 
@@ -106,17 +106,15 @@ function agreePronouns(mention: Mention, changes: StepChanges, rules: CompiledRu
   }
 }
 
-/** True for "all of the eggs are", and false for "the milk and eggs are" and "the tops of the eggs are". */
+/** True for "now the eggs are", and false for "the milk and eggs are" and "the tops of the eggs are". */
 function isSubjectOfAuxiliary(mention: Mention): boolean {
   const { sentence, endIndex } = mention;
   const verb = getWord(sentence, endIndex);
-  const phraseIndex = findDeterminerIndex(mention);
-  const previousKey = getKeyBefore(sentence, phraseIndex);
-  const isQuantified =
-    previousKey === 'of' && QUANTIFIERS.has(getKeyBefore(sentence, phraseIndex - 1));
+  const previousKey = getKeyBefore(sentence, findDeterminerIndex(mention));
   return (
     (SINGULAR_BY_PLURAL_VERB.has(verb) || PLURAL_BY_SINGULAR_VERB.has(verb)) &&
-    (isQuantified || !(CONJUNCTIONS.has(previousKey) || PREPOSITIONS.has(previousKey)))
+    !CONJUNCTIONS.has(previousKey) &&
+    !PREPOSITIONS.has(previousKey)
   );
 }
 

@@ -42,7 +42,8 @@ export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
         ? ingredient?.id === food.ingredientId
         : scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index),
     );
-    const unlistedFood = food && filterRestrictedTags(food.tags, context).length > 0 ? food : null;
+    const isRestricted = filterRestrictedTags(food?.tags ?? [], context).length > 0;
+    const unlistedFood = isRestricted && group.scope === 'recipe' ? food : null;
     const hasRawFood = !!group.isDoneness && listLinesWithFood(group, context).length > 0;
     return decisions.length > 0 || unlistedFood
       ? { group, decisions, unlistedFood, hasRawFood }
@@ -50,7 +51,14 @@ export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
   });
 }
 
-function isUsedBy({ source }: LineDecision, sentence: Sentence): boolean {
+function isInScope(
+  { source }: LineDecision,
+  sentence: Sentence,
+  scope: PhraseGroup['scope'],
+): boolean {
+  if (scope === 'recipe') return true;
+  if (scope === 'step')
+    return source.mentions.some((mention) => mention.sentence.stepIndex === sentence.stepIndex);
   const firstSentence = source.mentions[0]?.sentence;
   if (!firstSentence || firstSentence.stepIndex < sentence.stepIndex) return true;
   return firstSentence.stepIndex === sentence.stepIndex && firstSentence.start <= sentence.start;
@@ -75,8 +83,7 @@ function findSubject(
     return { ...subject, mentions: sameSubjects.map(({ mention }) => mention) };
   }
   if (group.scope === 'sentence' || hasRawFood) return null;
-  const decision =
-    decisions.find((item) => group.scope === 'recipe' || isUsedBy(item, sentence)) ?? null;
+  const decision = decisions.find((item) => isInScope(item, sentence, group.scope)) ?? null;
   const swap =
     decision?.swap ?? (unlistedFood && findUnlistedSwap(unlistedFood, sentence, context));
   return swap ? { swap, decision, mentions: [] } : null;

@@ -6,7 +6,7 @@ import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { findPreparations } from '../lines/carry-notes';
 import type { Swap } from '../lines/line-decision';
 import type { CompiledRules } from '../rules/compile-rules';
-import { CONJUNCTIONS, SINGULAR_DETERMINERS } from '../rules/function-words';
+import { CONJUNCTIONS, DEGREE_ADVERBS, SINGULAR_DETERMINERS } from '../rules/function-words';
 import { inflectNoun, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar, matchCapitalization } from './agree-grammar';
 import { getMentionText } from './resolve-mention';
@@ -66,11 +66,11 @@ function filterDescriptors(
   const { sentence, descriptorIndex } = mention;
   const { modifiers, states } = rules.vocabulary;
   const partnerKey = getKeyBefore(sentence, descriptorIndex - 1);
-  // Half of "fresh or frozen" cannot go.
+  // Half of "fresh or frozen" or of "very large" cannot go.
   const isPaired =
     CONJUNCTIONS.has(getKeyBefore(sentence, descriptorIndex)) &&
     (modifiers.has(partnerKey) || states.has(partnerKey));
-  if (isPaired) return text;
+  if (isPaired || DEGREE_ADVERBS.has(getKeyBefore(sentence, descriptorIndex))) return text;
   return findPreparations(text, name, rules.preparations.step)
     .map((word) => `${word} `)
     .join('');

@@ -7,7 +7,7 @@ import { formatList } from '@domain/text/format-text';
 import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/find-usage';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
-import { getKeyBefore } from '../analysis/split-sentences';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type LineDecision, type Swap } from '../lines/line-decision';
 import { selectOption } from '../lines/select-option';
@@ -18,9 +18,11 @@ import type { RewriteContext } from './rewrite-context';
 /** What the directions must do about one mention. */
 export type Resolution = { mention: Mention } & (
   | { kind: 'swap'; swap: Swap; decision: LineDecision | null }
-  | { kind: 'omit'; tags: Tag[] }
+  | { kind: 'omit'; tags: Tag[]; flag: string }
   | { kind: 'leave'; tags: Tag[]; flag: string | null }
 );
+
+const MAX_NAME_LENGTH = 30;
 
 export type SwapResolution = Resolution & { kind: 'swap' };
 
@@ -54,7 +56,7 @@ export function findUnlistedSwap(
     ({ components, convertible, stepRules }) =>
       components.length === 1 && convertible && stepRules.every((rule) => !rule.addPrepStep),
   );
-  const portion = { amounts: [], food };
+  const portion = { amounts: [], food, name: food.id };
   const requirements = { ingredient: { ...ingredient, options }, portion, role, techniques: [] };
   const selected = selectOption(requirements, context);
   return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
@@ -63,7 +65,14 @@ export function findUnlistedSwap(
 function resolveUnlisted(mention: Mention, match: FoodMatch, context: RewriteContext): Resolution {
   const tags = filterRestrictedTags(match.tags, context);
   if (tags.length === 0) return { mention, kind: 'leave', tags, flag: null };
-  const swap = findUnlistedSwap(match.food, mention.sentence, context);
+  // A word in an unfamiliar position may not be the food at all, so the cook decides.
+  const nextKey = getAdjoiningKey(mention.sentence, mention.endIndex);
+  const isPhraseEnd =
+    nextKey === '' ||
+    isFunctionWord(nextKey) ||
+    context.rules.verbs.has(nextKey) ||
+    isAttributive(mention, context.rules);
+  const swap = isPhraseEnd && findUnlistedSwap(match.food, mention.sentence, context);
   return swap
     ? { mention, kind: 'swap', swap, decision: null }
     : { mention, kind: 'leave', tags, flag: formatRemainingFlag(getMentionText(mention), tags) };
@@ -92,6 +101,17 @@ function isOtherFood(
   );
 }
 
+/** True for "if using bison" when the line offers beef or bison and neither is used. */
+function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean {
+  const { scan, mentions } = decision.source;
+  const food = mention.match?.food;
+  const isGeneric = scan.mainMatch?.food.genericTerms?.includes(food?.id ?? '');
+  if (isGeneric || !scan.alternatives.some(({ match }) => match.food === food)) return false;
+  const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
+  if (food === scan.mainMatch?.food) return isConditional && isAuthorAlternative(decision);
+  return isConditional || mentions.some((other) => other.match?.food !== food);
+}
+
 function resolveLine(
   mention: Mention,
   decision: LineDecision,
@@ -100,10 +120,9 @@ function resolveLine(
   const { line, swap, source } = decision;
   if (isOtherFood(mention, decision, context))
     return { mention, kind: 'leave', tags: [], flag: null };
-  const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
-  if (isConditional && isAuthorAlternative(decision)) {
-    const flag = `Skip the part about ${getMentionText(mention)}: you are using ${swap?.name}.`;
-    return { mention, kind: 'leave', tags: [], flag };
+  if (swap && isUnusedAlternative(mention, decision)) {
+    const flag = `Skip the part about ${getMentionText(mention)}: you are using ${swap.name}.`;
+    return { mention, kind: 'omit', tags: [], flag };
   }
   if (swap && mention.extent === 'part') {
     const flag = `This step uses only the ${getMentionText(mention)}, and the ${swap.name} cannot be split that way. Decide how much of it belongs here.`;
@@ -111,7 +130,8 @@ function resolveLine(
   }
   if (swap) return { mention, kind: 'swap', swap, decision };
   if (line.state === 'replaced') {
-    return { mention, kind: 'omit', tags: source.scan.matches.flatMap((match) => match.tags) };
+    const flag = `You left out the ${getMentionText(mention)}. Edit this step to match.`;
+    return { mention, kind: 'omit', tags: source.scan.matches.flatMap(({ tags }) => tags), flag };
   }
   const flag =
     line.state === 'review'
@@ -124,7 +144,10 @@ function getFinalName({ swap, line, source: { scan } }: LineDecision): string {
   const match =
     scan.matches.find(({ tags }) => tags.some((tag) => line.remainingTags.includes(tag))) ??
     scan.mainMatch;
-  const ownName = match && scan.mainMatch ? line.raw.slice(match.start, match.end) : line.name;
+  const ownName =
+    match && (scan.mainMatch || line.name.length > MAX_NAME_LENGTH)
+      ? line.raw.slice(match.start, match.end)
+      : line.name;
   return swap?.name ?? ownName.toLowerCase();
 }
 
@@ -151,7 +174,12 @@ export function resolveMention(mention: Mention, context: RewriteContext): Resol
   const isClear = hasOneOutcome(allDecisions) || mention.extent === 'all';
   const decisions = isClear ? allDecisions : filterByRole(allDecisions, mention, context);
   const decision = decisions.find(({ line }) => line.remainingTags.length > 0) ?? decisions[0];
-  if (!decision) {
+  // "The oil" and "the spices" stay true whichever of several lines they mean.
+  const isNeutral =
+    !hasOneOutcome(decisions) &&
+    mention.match?.tags.length === 0 &&
+    decision?.line.state !== 'review';
+  if (!decision || isNeutral) {
     return mention.match
       ? resolveUnlisted(mention, mention.match, context)
       : { mention, kind: 'leave', tags: [], flag: null };
@@ -161,7 +189,7 @@ export function resolveMention(mention: Mention, context: RewriteContext): Resol
   }
   const usedDecisions = decisions.filter(({ swap, line }) => swap || line.state !== 'replaced');
   const names = [...new Set(usedDecisions.map(getFinalName))];
-  if (mention.extent === 'all') {
+  if (mention.extent === 'all' || isPluralName(getMentionText(mention))) {
     const swap = { name: formatList(names), option: null, unsuitableReason: null };
     return { mention, kind: 'swap', swap, decision: null };
   }

@@ -2,6 +2,7 @@ import type { StepRule, SubstitutionOption } from '@domain/guide/guide-schema';
 
 import { acceptsTechnique, findUsage, type Usage } from '../analysis/find-usage';
 import type { Mention } from '../analysis/recipe-analysis';
+import type { LineDecision } from '../lines/line-decision';
 import { replaceNounPhrase } from './replace-noun-phrase';
 import type { SwapResolution } from './resolve-mention';
 import type { RewriteContext } from './rewrite-context';
@@ -19,11 +20,16 @@ function findStepRule(
   );
 }
 
-/** The first step that uses an option with a method of its own gives that method. */
-function formatOwnMethodFlag(option: SubstitutionOption, mention: Mention, name: string): string {
-  const firstStepIndex = mention.lines[0]?.mentions[0]?.sentence.stepIndex;
-  return firstStepIndex === mention.sentence.stepIndex
-    ? [`The method has to change for ${name}.`, ...option.prep].join(' ')
+/** The first use of an option with a method of its own has a longer flag, which gives that method. */
+function findOwnMethodFlag(
+  mention: Mention,
+  decision: LineDecision | null,
+  name: string,
+): string | null {
+  const isFirstUse =
+    decision?.source.mentions[0]?.sentence.stepIndex === mention.sentence.stepIndex;
+  return isFirstUse
+    ? null
     : `This step is written for the original ingredient. Adapt it for ${name}.`;
 }
 
@@ -54,7 +60,7 @@ export function rewriteMention(
     usage &&
     (option.convertible
       ? findVerbFlag(option, usage, name)
-      : formatOwnMethodFlag(option, mention, name));
+      : findOwnMethodFlag(mention, decision, name));
   if (flag) changes.flags.push(flag);
   if (!decision) changes.possibleTags.push(...(option?.possibleTags ?? []));
   if (isEdited(changes, mention)) return;

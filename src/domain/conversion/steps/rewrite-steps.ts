@@ -15,7 +15,7 @@ import {
   renumberReferences,
 } from './insert-prep-steps';
 import { pruneLists } from './prune-lists';
-import { getMentionText, resolveMention, type Resolution } from './resolve-mention';
+import { resolveMention, type Resolution } from './resolve-mention';
 import { createRewriteContext, type RewriteContext } from './rewrite-context';
 import { rewriteMention } from './rewrite-mention';
 import { applyStepChanges, createStepChanges, isEdited, type StepChanges } from './step-changes';
@@ -35,7 +35,7 @@ function applyResolution(
       changes.possibleTags.push(...(mention.match?.possibleTags ?? []));
   } else if (!isEdited(changes, mention)) {
     changes.remainingTags.push(...resolution.tags);
-    changes.flags.push(`You left out the ${getMentionText(mention)}. Edit this step to match.`);
+    changes.flags.push(resolution.flag);
   }
 }
 
@@ -52,13 +52,16 @@ function rewriteSentence(
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
 }
 
-function flagUnsuitableSwap(
-  { swap, source }: LineDecision,
-  changesByStep: readonly StepChanges[],
-): void {
-  if (!swap?.unsuitableReason) return;
-  const changes = changesByStep[source.mentions[0]?.sentence.stepIndex ?? 0];
-  changes?.flags.push(`${swap.unsuitableReason} Expect a different result, or use your own swap.`);
+/** Flags the first step that uses a doubtful swap, or the very first step when none names it. */
+function flagFirstUse({ swap, source }: LineDecision, changesByStep: readonly StepChanges[]): void {
+  const [firstMention] = source.mentions;
+  const flags = changesByStep[firstMention?.sentence.stepIndex ?? 0]?.flags;
+  if (swap?.unsuitableReason) {
+    flags?.push(`${swap.unsuitableReason} Expect a different result, or use your own swap.`);
+  }
+  if (swap?.option?.convertible === false) {
+    flags?.unshift([`The method has to change for ${swap.name}.`, ...swap.option.prep].join(' '));
+  }
 }
 
 /** Makes the directions follow the line decisions, and flags whatever they cannot follow. */
@@ -79,7 +82,7 @@ export function rewriteSteps(
     return changes;
   });
   for (const decision of decisions) {
-    flagUnsuitableSwap(decision, changesByStep);
+    flagFirstUse(decision, changesByStep);
     adjustTime(decision, changesByStep, context);
   }
 

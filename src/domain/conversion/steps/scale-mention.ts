@@ -47,7 +47,7 @@ function scaleByOption(
   const food = mention.lines[0]?.scan.mainMatch?.food ?? mention.match?.food;
   if (!food) return null;
   const system = findUnit(amount.unit ?? '')?.system ?? preferences.units;
-  const scaled = scaleComponents(option, { amounts: [amount], food }, system, index);
+  const scaled = scaleComponents(option, { amounts: [amount], food, name: food.id }, system, index);
   return scaled.basisLabel ? null : sumComponents(scaled.components, system);
 }
 

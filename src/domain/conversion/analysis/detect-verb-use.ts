@@ -1,0 +1,61 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+
+import {
+  AUXILIARIES,
+  CONJUNCTIONS,
+  DETERMINERS,
+  isAdverb,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+  VERB_MARKERS,
+} from '../rules/function-words';
+import { getRangeKey, isIndefinite } from './classify-match';
+import type { MentionScope, Sentence } from './recipe-analysis';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+const PARTICIPLE_OR_NUMBER = /ed$|^[\d¼-¾⅐-⅞]/;
+
+function isObjectAt(
+  tokenIndex: number,
+  sentence: Sentence,
+  nextMatch: FoodMatch | undefined,
+): boolean {
+  const key = getAdjoiningKey(sentence, tokenIndex);
+  return (
+    (DETERMINERS.has(key) && key !== 'a') ||
+    OBJECT_PRONOUNS.has(key) ||
+    PARTICLES.has(key) ||
+    PARTICIPLE_OR_NUMBER.test(key) ||
+    (key !== '' && nextMatch?.startIndex === tokenIndex)
+  );
+}
+
+/** Tells "cream the butter" and "and roll into balls" from "add the cream" and "milk, cream and sugar". */
+export function isUsedAsVerb(
+  match: FoodMatch,
+  { sentence, nextMatch }: { sentence: Sentence; nextMatch: FoodMatch | undefined },
+  { lookup, rules: { vocabulary } }: MentionScope,
+): boolean {
+  const key = getRangeKey(sentence, match);
+  const previousKey = getKeyBefore(sentence, match.startIndex);
+  const nextKey = getAdjoiningKey(sentence, match.endIndex);
+  if (!vocabulary.foodVerbs.has(key) || AUXILIARIES.has(nextKey)) return false;
+
+  const isAfterConjunction = CONJUNCTIONS.has(previousKey);
+  const isImperative = match.startIndex === 0 || (isAdverb(previousKey) && previousKey !== 'more');
+  const isClauseStart =
+    isImperative || isAfterConjunction || previousKey === '' || VERB_MARKERS.has(previousKey);
+  if (!isClauseStart)
+    return (
+      PARTICLES.has(nextKey) && vocabulary.accompaniments.has(key) && !DETERMINERS.has(previousKey)
+    );
+  // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
+  const isRarelyFood =
+    (vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key)) &&
+    !lookup.bySuffix.has(key) &&
+    !isIndefinite(sentence, match.startIndex);
+  if (isRarelyFood && (nextKey !== '' || !isAfterConjunction)) return true;
+  if (nextKey === '' || CONJUNCTIONS.has(nextKey)) return false;
+  if (isImperative || (nextKey === 'together' && !isAfterConjunction)) return true;
+  return isObjectAt(match.endIndex + Number(nextKey === 'together'), sentence, nextMatch);
+}
