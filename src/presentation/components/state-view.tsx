@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TONE_COLORS, type Tone } from '@presentation/theme/colors';
 import { RADIUS, SPACE } from '@presentation/theme/metrics';
@@ -28,10 +29,12 @@ export function StateView({
 }: StateViewProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  // The picture would push the title and the buttons behind an open keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const tint = { backgroundColor: colors[background] };
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={styles.picture}>
+      <View style={[styles.picture, isKeyboardVisible && styles.hidden]}>
         <View style={[StyleSheet.absoluteFill, styles.halo, tint]} />
         <View style={[styles.disc, tint]}>
           {icon && <Icon name={icon} size={46} color={foreground} />}
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xl,
   },
   picture: { padding: 14, marginBottom: SPACE.sm },
+  hidden: { display: 'none' },
   halo: { borderRadius: RADIUS.pill, opacity: 0.45 },
   disc: {
     width: 112,
