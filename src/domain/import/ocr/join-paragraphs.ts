@@ -24,6 +24,7 @@ const MAX_PITCH_IN_CHARACTERS = 4.3;
 const MAX_SIZE_RATIO = 1.4;
 const LOWER_CASE_START = /^\(?\p{Ll}/u;
 const SEASONING = /^(?:(?:sea |kosher )?salt|(?:black )?pepper|freshly ground|(?:juice|zest) of)\b/;
+const PREPARED_FOOD = /^(?:chopped|crushed|grated|sliced|toasted|whipped) (?!\w+ly$)\w+$/;
 const FOOD_WITH_PURPOSE =
   /^(?!plus )\w+(?: \w+)?,? (?:to (?:serve|taste)|for (?:the|garnish|\w+ing))\b/;
 /** Compounds keep their hyphen. Any other word is made whole, so that "pea-" "nuts" is detected. */
@@ -106,7 +107,7 @@ function getBulletWidth(line: OcrLine): number {
 }
 
 function isUnmeasuredFood(text: string): boolean {
-  return SEASONING.test(text) || FOOD_WITH_PURPOSE.test(text);
+  return [SEASONING, PREPARED_FOOD, FOOD_WITH_PURPOSE].some((pattern) => pattern.test(text));
 }
 
 function joinText(text: string, nextText: string): string {

@@ -37,6 +37,10 @@ describe('finding the recipe', () => {
     { shape: 'CDATA markers', scriptText: `//<![CDATA[\n${RECIPE_JSON}\n//]]>` },
     { shape: 'a trailing comma', scriptText: RECIPE_JSON.replace(/}$/, ',}') },
     { shape: 'a raw line break in a string', scriptText: RECIPE_JSON.replace('in the', 'in\nthe') },
+    {
+      shape: 'an unescaped quote',
+      scriptText: RECIPE_JSON.replace('{', '{"description":"The "best" one",'),
+    },
     { shape: 'escaped quotes', scriptText: RECIPE_JSON.replaceAll('"', '&quot;') },
   ])('reads a script with $shape', ({ scriptText }) => {
     expect(extractScript(scriptText)).toEqual({

@@ -3,13 +3,16 @@ import { jsonrepair } from 'jsonrepair';
 
 /** jsonrepair is far slower than `JSON.parse`, and no recipe's data is longer than this. */
 const MAX_REPAIR_LENGTH = 100_000;
+/** Its time grows faster than the square of the number of quotes that delimit nothing. */
+const MAX_STRAY_QUOTE_COUNT = 40;
+const STRAY_QUOTE = /[^\s[{,:\\] ?"(?!\s{0,80}[,:\]}])/g;
 const CONTROL_CHARACTERS = /[\0-\x1f]/g;
 
 /** Each takes the text of a script and returns JSON, in order of cost. */
 const REPAIRS: ((text: string) => string)[] = [
   (text) => text,
   (text) => (text.includes('"') ? text : decodeHTML(text)),
-  (text) => (text.length <= MAX_REPAIR_LENGTH ? jsonrepair(text) : text),
+  (text) => (canRepairQuickly(text) ? jsonrepair(text) : text),
   (text) => text.replace(CONTROL_CHARACTERS, ' '),
 ];
 
@@ -24,6 +27,13 @@ export function parseJsonLd(scriptText: string): unknown {
     }
   }
   return null;
+}
+
+function canRepairQuickly(text: string): boolean {
+  return (
+    text.length <= MAX_REPAIR_LENGTH &&
+    (text.match(STRAY_QUOTE) ?? []).length <= MAX_STRAY_QUOTE_COUNT
+  );
 }
 
 /** Removes what surrounds the value: CDATA and comment markers, a final semicolon. */

@@ -45,6 +45,8 @@ const PARTS_BY_PROPERTY = new Map<string, RecipePart>([
   ['instructions', 'steps'],
   ['recipeyield', 'yield'],
 ]);
+/** Names are compared once for each row, so an unbounded one would make that quadratic. */
+const MAX_NAME_LENGTH = 300;
 const SCREEN_READER_CLASS = /sr-only|screen-?reader|visually-?hidden/;
 const OTHER_PART_CLASS = /instruction|direction|method|steps|nutrition|equipment/;
 
@@ -70,10 +72,12 @@ export function createElement(
   attributes: Record<string, string | undefined>,
   parent: PageElement,
 ): PageElement {
-  const className = (attributes.class ?? attributes.id ?? '').toLowerCase();
+  const className = (attributes.class ?? attributes.id ?? '')
+    .slice(0, MAX_NAME_LENGTH)
+    .toLowerCase();
   const declaredPart = attributes.itemprop ? getDeclaredPart(attributes.itemprop, parent) : null;
   const element: PageElement = {
-    name,
+    name: name.slice(0, MAX_NAME_LENGTH),
     className,
     parent,
     depth: parent.depth + 1,

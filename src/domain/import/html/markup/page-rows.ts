@@ -7,20 +7,26 @@ const MAX_BLOCKS_PER_ITEM = 5;
 
 /** Reads `markup` as rows: blocks, with an amount or the cells of a list item or table row joined. */
 export function readRows(markup: string): TextBlock[] {
+  const blocks = readTextBlocks(markup);
   const runs: TextBlock[][] = [];
-  for (const block of readTextBlocks(markup)) {
-    const run = runs.at(-1);
-    const previousBlock = run?.at(-1);
-    if (run && previousBlock && isSameRow(previousBlock, block)) run.push(block);
+  for (const [index, block] of blocks.entries()) {
+    const cells = runs.at(-1) ?? [];
+    if (isSameRow(cells, block, blocks[index + 1])) cells.push(block);
     else runs.push([block]);
   }
   return runs.flatMap(joinCells);
 }
 
-function isSameRow(previous: TextBlock, { text, element }: TextBlock): boolean {
-  if (previous.element.headingLevel > 0 || element.headingLevel > 0) return false;
-  if (element.item !== previous.element.item) return false;
-  return element.item !== null || (isLoneAmount(previous.text) && !findPageSectionKind(text));
+function isSameRow(cells: TextBlock[], block: TextBlock, next: TextBlock | undefined): boolean {
+  const previous = joinCells(cells).at(-1);
+  if (!previous || previous.element.headingLevel > 0 || block.element.headingLevel > 0)
+    return false;
+  if (previous.element.item || block.element.item)
+    return previous.element.item === block.element.item;
+  // An amount belongs to the neighbour that is nearer in the tree, or else to the one after it.
+  if (isLoneAmount(previous.text))
+    return block.sharedDepth >= previous.sharedDepth && !findPageSectionKind(block.text);
+  return isLoneAmount(block.text) && block.sharedDepth > (next?.sharedDepth ?? 0);
 }
 
 function joinCells(cells: TextBlock[]): TextBlock[] {

@@ -66,6 +66,6 @@ export function getRowTag(row: TextBlock): string {
 /** Rows that a page's template writes alike have the same key. */
 export function getStyleKey(row: TextBlock): string {
   const container = getContainer(row);
-  const firstClass = container?.className.slice(0, MAX_HEADING_LENGTH).replace(/ .*|\d/g, '');
+  const firstClass = container?.className.replace(/ .*|\d/g, '');
   return `${container?.name}.${firstClass}`;
 }

@@ -14,8 +14,9 @@ interface VisibleList {
   isAtEdge: boolean;
 }
 
-/** Alignment costs lines × rows, so a limit on lines keeps it linear in the size of the page. */
+/** Alignment costs lines × rows, so limits on the lines keep it linear in the size of the page. */
 const MAX_LINE_COUNT = 120;
+const MAX_LIST_LENGTH = 10_000;
 const MIN_REGION_QUALITY = 0.7;
 const MIN_PAGE_QUALITY = 0.4;
 const EDGE_ROW_COUNT = 2;
@@ -30,7 +31,8 @@ export function reconcileIngredients(
   getPageRows: () => TextBlock[],
 ): GroupText[] {
   const lines = groups.flatMap((group) => group.lines);
-  if (lines.length < 2 || lines.length > MAX_LINE_COUNT) return groups;
+  const isTooLong = lines.length > MAX_LINE_COUNT || lines.join('').length > MAX_LIST_LENGTH;
+  if (lines.length < 2 || isTooLong) return groups;
 
   for (const region of locateIngredientRegions(markup, lines)) {
     const { entries, quality, isAtEdge } = findVisibleList(lines, readRows(region));

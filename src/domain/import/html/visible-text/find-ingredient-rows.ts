@@ -16,7 +16,7 @@ interface Cluster {
 
 const MAX_GAP_ROW_COUNT = 6;
 const PARAGRAPH_LENGTH = 200;
-const LABEL_WEIGHT = 4;
+const LABEL_WEIGHT = 6;
 /** A conversion chart has more amounts than any recipe, so length counts only up to a point. */
 const MAX_AMOUNT_SCORE = 24;
 /** Headlines such as "12 soups for winter" are counted; only a recipe is also measured. */

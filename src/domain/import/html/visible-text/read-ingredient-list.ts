@@ -40,6 +40,7 @@ export function readIngredientList(
   rows: readonly TextBlock[],
   knownIndexes: readonly number[],
 ): VisibleEntry[] {
+  if (knownIndexes.length === 0) return [];
   const knownIndexSet = new Set(knownIndexes);
   const knownRows = knownIndexes.flatMap((rowIndex) => rows[rowIndex] ?? []);
   const style = getListStyle(knownRows);
