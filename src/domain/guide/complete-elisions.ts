@@ -17,6 +17,7 @@ type SpansByToken = (FoodSpan | undefined)[];
 
 const MAX_MODIFIER_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 6;
+const MAX_ITEM_COUNT = 8;
 
 /** True when `modifier` means the plain food: "regular or oat milk", "seeded or vegan buns". */
 function isPlainVariety(modifier: TokenRange, phrase: TokenRange, context: ScanContext): boolean {
@@ -94,7 +95,7 @@ function completeList(conjunction: TokenRange, spans: SpansByToken, context: Sca
   const phrase = readFoodPhrase(conjunction.endIndex, spans, context);
   let nextSpan = spans.slice(phrase.startIndex, phrase.endIndex).find(Boolean);
   let span = completeModifier(conjunction.startIndex, phrase, spans, context);
-  while (span) {
+  for (let itemCount = 0; span && itemCount < MAX_ITEM_COUNT; itemCount += 1) {
     nextSpan =
       span.food === nextSpan?.food
         ? addTags({ ...nextSpan, startIndex: span.startIndex }, span.tags, span.possibleTags)

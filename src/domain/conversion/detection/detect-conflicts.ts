@@ -27,7 +27,7 @@ export interface LineScan {
   isRecognized: boolean;
 }
 
-export interface LineConflicts {
+interface LineConflicts {
   conflictTags: Tag[];
   /** A check-the-label note for a brand-dependent tag or an unknown food. */
   caution: string | null;

@@ -12,7 +12,7 @@ import {
 import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
-import { hasFood, hasKeywordAfter, type Phrase } from './split-phrases';
+import { hasFood, type Phrase } from './split-phrases';
 
 interface LineReading {
   /** The phrases, with only the foods that the line calls for. */
@@ -57,7 +57,7 @@ function isPartOf(
   firstMatch: FoodMatch,
   context: ScanContext,
 ): boolean {
-  if (hasKeywordAfter(match, phrase, 'removal', context)) {
+  if (getKeywordKind(context, phrase.endIndex - 1) === 'removal') {
     return isHeadOnly(match, context) || subtractTags(match.tags, firstMatch.tags).length === 0;
   }
   if (!isOneWord(match) || !canHaveCuts(firstMatch, context)) return false;

@@ -3,7 +3,7 @@ import { subtractTags } from '@domain/guide/food-span';
 import type { Food } from '@domain/guide/guide-schema';
 import { getRangeKey, isSpecialTerm, type ScanContext } from '@domain/guide/scan-context';
 
-import { hasKeywordAfter, type Phrase } from './split-phrases';
+import type { Phrase } from './split-phrases';
 
 /** True when `variety` is a kind of `food`: gouda is a cheese. */
 export function isVarietyOf(variety: Food, food: Food): boolean {
@@ -27,6 +27,11 @@ export function isPhraseRecognized(phrase: Phrase, context: ScanContext): boolea
   return !isSpecialTerm(context, 'vague', getRangeKey(context, head));
 }
 
+function hasFormAfter(head: FoodMatch, phrase: Phrase, context: ScanContext): boolean {
+  const laterKeywords = context.keywords.slice(head.endIndex, phrase.endIndex);
+  return laterKeywords.some((keyword) => keyword?.value.kind === 'form');
+}
+
 /** Returns the one food that two adjacent foods name, or null when they name a third. */
 function resolveCompound(modifier: FoodMatch, head: FoodMatch): FoodMatch | null {
   if (isVarietyOf(modifier.food, head.food)) return modifier;
@@ -41,11 +46,7 @@ function resolveCompound(modifier: FoodMatch, head: FoodMatch): FoodMatch | null
  */
 export function resolvePhrase(phrase: Phrase, context: ScanContext): FoodMatch | null {
   const head = phrase.matches.at(-1);
-  if (
-    !head ||
-    !isPhraseRecognized(phrase, context) ||
-    hasKeywordAfter(head, phrase, 'form', context)
-  ) {
+  if (!head || !isPhraseRecognized(phrase, context) || hasFormAfter(head, phrase, context)) {
     return null;
   }
   const resolvedMatch = phrase.matches

@@ -80,16 +80,6 @@ export function hasContent(phrase: Phrase): boolean {
   return hasFood(phrase) || phrase.lastUnknownIndex !== -1;
 }
 
-export function hasKeywordAfter(
-  match: FoodMatch,
-  phrase: Phrase,
-  kind: Keyword['kind'],
-  context: ScanContext,
-): boolean {
-  const laterKeywords = context.keywords.slice(match.endIndex, phrase.endIndex);
-  return laterKeywords.some((keyword) => keyword?.value.kind === kind);
-}
-
 /** Returns the phrases before the first one for which `isIncluded` is false. */
 export function takePhrasesWhile(
   phrases: readonly Phrase[],
