@@ -97,6 +97,22 @@ export function moveLineToGroup(lineId: string, groupId: string): BodyEdit {
   };
 }
 
+/** Turns a heading that was read as a line into a new group of the lines that follow it. */
+export function convertLineToGroup(lineId: string, groupId: string): BodyEdit {
+  return (body) => ({
+    ...body,
+    groups: body.groups.flatMap((group) => {
+      const lineIndex = group.lines.findIndex((line) => line.id === lineId);
+      const headingLine = group.lines[lineIndex];
+      if (!headingLine) return group;
+      const name = headingLine.raw.replace(/:$/, '');
+      const newGroup = { id: groupId, name, lines: group.lines.slice(lineIndex + 1) };
+      if (lineIndex === 0 && group.name === '') return newGroup;
+      return [{ ...group, lines: group.lines.slice(0, lineIndex) }, newGroup];
+    }),
+  });
+}
+
 export function addStep(stepId: string): BodyEdit {
   return editSteps((steps) => [
     ...steps,

@@ -6,6 +6,7 @@ import {
   addGroup,
   addLine,
   addStep,
+  convertLineToGroup,
   moveGroup,
   moveLine,
   moveLineToGroup,
@@ -48,6 +49,12 @@ it('moves a line to the end of another group', () => {
     ['water', 'salt'],
     ['tomatoes', 'flour'],
   ]);
+});
+
+it('converts a line to the heading of the lines after it', () => {
+  const editedBody = convertLineToGroup(doughGroup.lines[1].id, 'new')(body);
+  expect(editedBody.groups.map(({ name }) => name)).toEqual(['Dough', 'water', 'Sauce']);
+  expect(listLineNames(editedBody)).toEqual([['flour'], ['salt'], ['tomatoes']]);
 });
 
 it('moves a group with its lines', () => {

@@ -155,9 +155,9 @@ const useStyles = createThemedStyles((colors) => ({
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { gap: SPACE.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  original: { flex: 2 },
+  original: { flex: 4 },
   arrow: { width: 26, alignItems: 'center', paddingTop: 2 },
-  replacement: { flex: 3 },
+  replacement: { flex: 5 },
   badge: { alignSelf: 'flex-start', marginVertical: -2 },
   footer: {
     flexDirection: 'row',

@@ -1,6 +1,12 @@
-import { moveLine, moveLineToGroup, removeLine, updateLine } from '@domain/draft/edit-body';
+import {
+  convertLineToGroup,
+  moveLine,
+  moveLineToGroup,
+  removeLine,
+  updateLine,
+} from '@domain/draft/edit-body';
 import { getGroupTitle, type Line } from '@domain/recipe/recipe-body';
-import { useStores } from '@presentation/app/app-context';
+import { useServices, useStores } from '@presentation/app/app-context';
 import type { SheetAction } from '@presentation/components/sheet/action-sheet';
 
 import { useEditor } from './editor-context';
@@ -8,6 +14,7 @@ import { listMoveActions } from './row-handle';
 
 /** Returns the function that opens a line's menu, which starts with `firstActions`. */
 export function useLineMenu(): (line: Line, firstActions: SheetAction[]) => void {
+  const { ids } = useServices();
   const stores = useStores();
   const { openMenu } = useEditor();
 
@@ -28,6 +35,13 @@ export function useLineMenu(): (line: Line, firstActions: SheetAction[]) => void
         editBody(moveLine(line.id, offset)),
       ),
     );
+    if (line.qty === null && line.raw !== '') {
+      actions.push({
+        label: 'Make this a group heading',
+        icon: 'text-outline',
+        onSelect: () => editBody(convertLineToGroup(line.id, ids.createId())),
+      });
+    }
     for (const group of groups.filter((candidate) => candidate !== ownGroup)) {
       actions.push({
         label: `Move to ${getGroupTitle(group)}`,
