@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatLineParts } from '../format-line';
 import { getLineFields, parseLineFields } from '../line-fields';
