@@ -30,6 +30,8 @@ export interface ClassifiedLine extends TextLine {
 }
 
 const NOTE_LABEL = new RegExp(`^${NOTES}(?: ?:| [-–—] )`, 'i');
+/** With a comma or a number it may be a step: "For the top, mix 2 eggs with:". */
+const PURPOSE_HEADING = /^for [^\d,.:]{1,120}:$/i;
 const UNSTATED_AMOUNT =
   /\b(?:to taste|as needed|for (?:frying|greasing|dusting|garnish|serving))\)?$/i;
 const MAX_NAME_WORD_COUNT = 12;
@@ -73,6 +75,7 @@ function getKind(line: TextLine): LineKind {
   if (sectionKind) return sectionKind;
   if (marker !== 'number' && isMetadata(text)) return 'metadata';
   if (NOTE_LABEL.test(text)) return 'note';
+  if (marker !== 'number' && PURPOSE_HEADING.test(text)) return 'subheading';
   if (isInstruction(text)) return getInstructionKind(line);
   const amountKind = findAmountKind(text);
   if (amountKind) return amountKind;

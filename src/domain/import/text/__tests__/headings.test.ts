@@ -53,3 +53,8 @@ it('names a second ingredients section after the heading above it', () => {
     ['Sauce', '1 cup cream'],
   ]);
 });
+
+it('starts a group at a long heading that begins with "For"', () => {
+  const name = 'For the syrup that you pour over the cake while it is warm';
+  expect(parseOutline(`2 eggs\n${name}:\n1 cup sugar`).groups[1]).toEqual([name, '1 cup sugar']);
+});
