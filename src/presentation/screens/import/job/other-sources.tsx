@@ -17,14 +17,14 @@ export function OtherSources(): ReactElement {
       <Card isPadded={false}>
         <ListRow
           title="Paste text"
-          subtitle="Copy the recipe from the page"
+          subtitle="Copy it from the page"
           leading={<IconTile icon="clipboard-outline" />}
           onPress={() => navigation.dispatch(StackActions.replace('PasteText'))}
         />
         <Divider />
         <ListRow
           title="Screenshot"
-          subtitle="Use screenshots of the page"
+          subtitle="Use pictures of the page"
           leading={<IconTile icon="image-outline" />}
           onPress={() => navigation.dispatch(StackActions.replace('ScreenshotImport'))}
         />

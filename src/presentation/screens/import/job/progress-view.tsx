@@ -80,4 +80,4 @@ export function ProgressView({ runningImport, onCancel }: ProgressViewProps): Re
   );
 }
 
-const styles = StyleSheet.create({ stages: { gap: SPACE.md, paddingHorizontal: SPACE.lg } });
+const styles = StyleSheet.create({ stages: { gap: SPACE.xs, paddingVertical: SPACE.md } });

@@ -2,7 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { ImportFailure, ImportProgress, ImportSource } from '@application/import/import-job';
+import type {
+  ImportFailure,
+  ImportProgress,
+  ImportResult,
+  ImportSource,
+} from '@application/import/import-job';
 import { importRecipe } from '@application/import/import-recipe';
 import type { SourceKind } from '@domain/recipe/recipe';
 import { useServices } from '@presentation/app/app-context';
@@ -30,6 +35,10 @@ interface ImportJobState {
   resetImport: () => void;
 }
 
+function getFailure(result: ImportResult | undefined): ImportFailure | null {
+  return !result || result.isOk || result.reason === 'cancelled' ? null : result.reason;
+}
+
 /** Runs one import at a time for a screen, and cancels it when the screen loses focus. */
 export function useImportJob(
   sourceKind: SourceKind,
@@ -42,28 +51,32 @@ export function useImportJob(
   const [latestImport, setLatestImport] = useState<RunningImport | null>(null);
 
   const mutation = useMutation({
-    mutationFn: async ({ source, signal }: { source: ImportSource; signal: AbortSignal }) => {
-      const result = await importRecipe(source, services, {
+    mutationFn: ({ source, signal }: { source: ImportSource; signal: AbortSignal }) =>
+      importRecipe(source, services, {
         signal,
         onProgress: (progress) => {
           if (!signal.aborted) setLatestImport({ source, progress });
         },
-      });
-      if (result.isOk) {
-        if (await openRecipe(result.value)) options.onImported?.();
-        return null;
-      }
-      if (result.reason === 'cancelled') return null;
-      options.onFailure?.(result.reason);
-      return result.reason;
-    },
+      }),
   });
+
+  async function finishImport(result: ImportResult, signal: AbortSignal): Promise<void> {
+    if (!result.isOk) {
+      if (result.reason !== 'cancelled') options.onFailure?.(result.reason);
+    } else if (await openRecipe(result.value)) {
+      options.onImported?.();
+    } else if (!signal.aborted) {
+      // The user kept the draft, and no newer import has started meanwhile.
+      mutation.reset();
+    }
+  }
 
   function startImport(source: ImportSource): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setLatestImport(null);
-    mutation.mutate({ source, signal: controllerRef.current.signal });
+    mutation.mutate({ source, signal }, { onSuccess: (result) => finishImport(result, signal) });
   }
 
   function resetImport(): void {
@@ -74,11 +87,11 @@ export function useImportJob(
   const resetOnBlur = useEffectEvent(resetImport);
   useEffect(() => (isFocused ? () => resetOnBlur() : undefined), [isFocused]);
 
-  const failure = mutation.data ?? null;
+  const failure = getFailure(mutation.data);
   const failureMessage =
     failure && latestImport && describeFailure(failure, latestImport.source, latestImport.progress);
   return {
-    runningImport: mutation.isPending ? latestImport : null,
+    runningImport: mutation.isPending || mutation.data?.isOk ? latestImport : null,
     failure,
     failureMessage: mutation.isError ? UNEXPECTED_FAILURE_MESSAGE : failureMessage,
     startImport,
