@@ -17,5 +17,5 @@ export function summarizeOptions(
   const canShowPair = names.slice(0, 2).join('').length <= MAX_NAME_PAIR_LENGTH;
   const shownNames = names.slice(0, canShowPair ? 2 : 1);
   const hiddenCount = names.length - shownNames.length;
-  return (hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames).join(' · ');
+  return (hiddenCount > 0 ? [...shownNames, `${hiddenCount}\u00a0more`] : shownNames).join(' · ');
 }

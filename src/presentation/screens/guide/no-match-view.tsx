@@ -37,7 +37,7 @@ export function NoMatchView({
     <StateView
       icon="funnel-outline"
       title={`Nothing in ${category?.name ?? 'this category'}`}
-      message={`Your search has ${formatCount(hiddenMatchCount, 'result')} elsewhere in the guide.`}
+      message={`Other categories have ${formatCount(hiddenMatchCount, 'result')}.`}
     >
       <Button label="Search all categories" onPress={onClearCategory} />
     </StateView>

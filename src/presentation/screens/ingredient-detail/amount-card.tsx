@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { parseAmountEntry, type AmountEntry } from '@application/guide/amount-entry';
+import {
+  findAmbiguityWarning,
+  parseAmountEntry,
+  type AmountEntry,
+} from '@application/guide/amount-entry';
 import type { UnitSystem } from '@domain/diet/preferences';
 import { AppText } from '@presentation/components/app-text';
 import { Card } from '@presentation/components/card';
@@ -18,6 +22,7 @@ import { UnitSheet } from './unit-sheet';
 
 const MAX_QUANTITY_LENGTH = 12;
 const QUANTITY_WIDTH = 56;
+const QUANTITY_HINT = 'Enter an amount like 2, 3/4 or 1.5.';
 
 interface AmountCardProps {
   entry: AmountEntry;
@@ -91,7 +96,7 @@ export function AmountCard({
           <UnitSystemControl units={system} onChange={onChangeSystem} />
         </View>
       </View>
-      {hasError && <Notice tone="danger" message="Enter an amount like 2, 1/2 or 1 1/2." />}
+      {hasError && <Notice tone="danger" message={findAmbiguityWarning(entry) ?? QUANTITY_HINT} />}
       <UnitSheet
         isVisible={isSheetVisible}
         units={units}
@@ -116,7 +121,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACE.sm,
   },
   label: { paddingLeft: SPACE.xs + 2 },
-  quantity: { flexGrow: 1 },
+  // The typeface's space is narrow enough for "1 1/2" to read as "11/2".
+  quantity: { flexGrow: 1, letterSpacing: 1 },
   invalidQuantity: { borderColor: colors.danger },
   unit: {
     flexGrow: 1,
