@@ -3,7 +3,7 @@ specialTerms:
   # Matches only as the food table spells it: "crisps" but not "crisp", "rosé" but not "rose".
   exact:
     - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, hops, pulses, grains, steamers, brains
-    - tarts
+    - tarts, gummies, frosties, wheaties, shreddies, smarties, crappie
 
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:
@@ -32,3 +32,6 @@ specialTerms:
 concentratedNouns: >-
   salt, msg, extract, essence, vanilla, powder, granules, cube, bouillon, gum, agar, stevia, smoke,
   zest, saffron, marmite
+
+# The word that a unit implies before the line's food: "2 cans salmon" is canned salmon.
+modifiersByUnit: { can: canned, tin: canned }

@@ -97,7 +97,7 @@
   foods:
     - terms: breadcrumbs, bread crumbs, dry breadcrumbs, dried breadcrumbs, dry bread crumbs, plain
         breadcrumbs, plain bread crumbs, whole wheat breadcrumbs, whole wheat bread crumbs, golden
-        breadcrumbs, pangrattato, rusk, pretzel crumbs
+        breadcrumbs, pangrattato, rusk
       gramsPerCup: 108
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white

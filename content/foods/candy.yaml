@@ -103,8 +103,8 @@
 - tags: [dairy]
   possibleTags: [soy, nuts, peanuts, gluten]
   foods:
-    - cadbury chocolate, galaxy chocolate, lindor, milka, kinder chocolate, aero bar, crunchie,
-      caramilk, quality street, junior mints, york peppermint patties, raisinets, sixlets
+    - cadbury chocolate, galaxy chocolate, lindor, milka, kinder chocolate, aero bar, caramilk,
+      quality street, junior mints, york peppermint patties, raisinets, sixlets, crunchie bar
     - terms: 3 musketeers
       tags: [dairy, eggs]
     - mounds bar, bounty bar

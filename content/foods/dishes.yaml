@@ -47,8 +47,6 @@
     - terms: sushi, ceviche, poke bowl
       possibleTags: [fish, shellfish, soy, sesame]
 - foods:
-    - terms: can of chili, can chili, tin of chilli
-      possibleTags: [meat, gluten, soy]
     - terms: mashed swede, mashed turnip, mashed parsnip, mashed vegetables, potato mash
       possibleTags: [dairy]
     - terms: enchiladas, burritos, quesadillas, taquitos

@@ -22,7 +22,8 @@
       genericTerms: [chips]
 - tags: [gluten]
   foods:
-    - terms: pretzels, pretzel sticks, pretzel twists, pretzel rods, mini pretzels, pretzel crisps
+    - terms: pretzels, pretzel sticks, pretzel twists, pretzel rods, mini pretzels, pretzel crisps,
+        pretzel crumbs
       gramsPerCup: 50
       possibleTags: [soy]
     - terms: french fried onions, fried onions, crispy fried onions, crispy onions, onion rings

@@ -34,6 +34,7 @@ const detectionSourceSchema = detectionRulesSchema
     qualifiers: z.array(qualifierSourceSchema),
     keywords: z.record(keywordKindSchema, keyRowsSchema),
     concentratedNouns: keyListSchema,
+    modifiersByUnit: z.record(z.string(), z.string().transform(getPhraseKey)),
     specialTerms: z.record(termKindSchema, keyRowsSchema),
   })
   .strict();

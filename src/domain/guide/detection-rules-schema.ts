@@ -45,6 +45,8 @@ export const detectionRulesSchema = z.object({
   cutOwnerTags: tagListSchema,
   /** Nouns of foods that are used in tiny amounts, so never in the amount of another food. */
   concentratedNouns: keyListSchema,
+  /** The word that a unit implies before the line's food: "canned" for "can". */
+  modifiersByUnit: z.record(z.string(), z.string()),
   specialTerms: z.record(termKindSchema, keyListSchema),
 });
 

@@ -21,6 +21,7 @@ export interface Lexicon {
   substituteTags: Partial<Record<Tag, Tag[]>>;
   cutOwnerTags: readonly Tag[];
   concentratedNouns: readonly string[];
+  modifiersByUnit: Readonly<Record<string, string>>;
   termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
 }
 
@@ -48,6 +49,7 @@ function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
     substituteTags: detection.substituteTags,
     cutOwnerTags: detection.cutOwnerTags,
     concentratedNouns: detection.concentratedNouns,
+    modifiersByUnit: detection.modifiersByUnit,
     termKeysByKind: new Map(
       termKindSchema.options.map((kind) => [kind, new Set(detection.specialTerms[kind])]),
     ),

@@ -7,6 +7,7 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
+import { applyUnit } from './apply-unit';
 import { disambiguateMatches } from './disambiguate-matches';
 import { isNameRecognized, skipToHead, skipToName } from './find-head-phrase';
 import { listAlternatives, type LineAlternative } from './list-alternatives';
@@ -38,10 +39,8 @@ const UNRECOGNIZED_CAUTION = 'Not recognized — check the label';
 /** Reads the whole line. The result does not depend on the user's preferences. */
 export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
-  const { phrases, doubtfulMatches } = disambiguateMatches(
-    splitPhrases(findFoodsInContext(context), context),
-    context,
-  );
+  const matches = applyUnit(findFoodsInContext(context), line.unit, context);
+  const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);
   const namePhrases = skipToName(phrases);
   const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);
   // "Cream of leek" is not cream.

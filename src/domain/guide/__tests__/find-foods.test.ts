@@ -27,6 +27,7 @@ it.each([
 
 it.each([
   'Line a cookie sheet.',
+  'Stop before it turns gummy, and chill until frosty.',
   'Check with a meat thermometer.',
   'Shape into walnut-sized balls.',
   'Mince finely and roast until crisp.',

@@ -44,7 +44,7 @@ it.each([
   expect(listNames(text)).toEqual(expectedNames);
 });
 
-it.each(['1 cup milk', '2 tbsp salted or unsalted butter', '2 cups beef stock or broth'])(
+it.each(['7 tbsp milk', '2 tbsp salted or unsalted butter', '2 cups beef stock or broth'])(
   'finds no choice in "%s"',
   (text) => {
     expect(listNames(text)).toEqual([]);

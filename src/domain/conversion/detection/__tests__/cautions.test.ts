@@ -18,7 +18,6 @@ it.each([
   ['2 tbsp sherry or cider vinegar', 'alcohol'],
   ['1 cup parsnip flour', 'gluten'],
   ['400 g tofu or mince', 'meat'],
-  ['1 can chili', 'meat'],
 ] as const)('names the tag of the doubtful food in "%s" without a conflict', (text, tag) => {
   expect(detectInText(text, [tag])).toEqual({
     conflictTags: [],
@@ -48,6 +47,7 @@ it.each([
   'Juice of ½ lemon',
   '4 cloves of garlic',
   '2 crisp apples',
+  '1 head crunchy lettuce',
   '200 g button or cremini mushrooms',
   'Garnish: chopped parsley',
 ])('gives no caution for the plain line "%s"', (text) => {

@@ -17,13 +17,13 @@ it.each([
 
 it.each([
   ['1 can coconut milk', []],
-  ['½ cup peanut butter', ['peanuts']],
+  ['70 g peanut butter', ['peanuts']],
   ['400 g butter beans', []],
   ['1 tsp cream of tartar', []],
   ['1 eggplant', []],
   ['¼ tsp nutmeg', []],
   ['1 cup buckwheat', []],
-  ['2 tbsp cornflour', []],
+  ['17 g cornflour', []],
   ['1 cup brown rice flour', []],
   ['3 tbsp dry white wine vinegar', []],
   ['1 cup roasted peanut butter', ['peanuts']],

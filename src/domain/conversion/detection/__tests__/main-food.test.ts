@@ -3,8 +3,10 @@ import { scanText } from './scan-text';
 it.each([
   ['2 cups shrimp stock', 'shrimp stock'],
   ['2 boneless, skinless chicken breasts', 'chicken breast'],
-  ['3 cloves garlic, crushed', 'garlic'],
+  ['7 cloves garlic, bruised', 'garlic'],
   ['2 fillets of salmon', 'salmon'],
+  ['2 (5 oz) cans salmon', 'canned salmon'],
+  ['1 can chili', 'chili con carne'],
   ['1 cup (240 ml) Zorblat Farms buttermilk', 'buttermilk'],
   ['100 g caciotta cheese', 'caciotta'],
   ['100 g venison chorizo', 'chorizo'],
