@@ -57,6 +57,12 @@ describe('group headings', () => {
     expect(extractPage([...DOUGH, ...GLAZE], markup).groups[0].name).toBe('');
   });
 
+  it('keeps an ingredient in a paragraph between two lists as a line', () => {
+    const markup = `${formatList(DOUGH)}<p>Walnuts</p>${formatList(GLAZE)}`;
+    const lines = [...DOUGH, 'Walnuts', ...GLAZE];
+    expect(extractPage(lines, markup).groups).toEqual([{ name: '', lines }]);
+  });
+
   it('keeps an ingredient in bold as a line', () => {
     const markup = formatList([...DOUGH, '<b>Walnuts</b>', ...GLAZE]);
     const lines = [...DOUGH, 'Walnuts', ...GLAZE];

@@ -1,4 +1,5 @@
-import { buildSteps, type ListEntry, type PageStep } from '../page-recipe';
+import type { StepText } from '../../build-recipe-body';
+import { buildSteps, type ListEntry } from '../page-recipe';
 import {
   flattenValues,
   getText,
@@ -14,7 +15,7 @@ const BREAK_WITHIN_SENTENCE = /([^.!:])\n(?=[a-z(]|\d+[^\d.)])/g;
 const NUMBERED_STEP_BOUNDARY = /(?<=[a-z)][.!]) ?(?=\d{1,2}[.)] \p{Lu})/u;
 
 /** Reads `recipeInstructions`: a string, or a list of strings, HowToSteps and HowToSections. */
-export function readInstructions(value: unknown): PageStep[] {
+export function readInstructions(value: unknown): StepText[] {
   return buildSteps(flattenValues(value, getChildItems).flatMap(readEntries));
 }
 

@@ -16,12 +16,13 @@ const MAX_ROW_LENGTH = 3000;
 export function locateIngredientRegions(markup: string, lines: readonly string[]): string[] {
   const [firstWord, ...otherWords] = lines.map(findLongestWord).filter(Boolean);
   if (!firstWord) return [];
-  // Of the regions that end together, the last one found is the tightest.
+  // Of equally good regions that end together, the last one found is the tightest.
   const regionsByEnd = new Map<number, Region>();
   let startIndex = markup.indexOf(firstWord);
   for (let startCount = 0; startIndex >= 0 && startCount < MAX_START_COUNT; startCount += 1) {
     const region = followWords(markup, startIndex, otherWords);
-    regionsByEnd.set(region.endIndex, region);
+    const earlierWordCount = regionsByEnd.get(region.endIndex)?.wordCount ?? 0;
+    if (region.wordCount >= earlierWordCount) regionsByEnd.set(region.endIndex, region);
     startIndex = markup.indexOf(firstWord, startIndex + firstWord.length);
   }
   // A recipe card follows the article that discusses it, so the later of equal regions is first.

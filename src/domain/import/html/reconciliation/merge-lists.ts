@@ -1,7 +1,11 @@
 import type { GroupText } from '../../build-recipe-body';
 import { removeBullet } from '../../line/clean-line';
-import type { ListEntry } from '../page-recipe';
 import { getSharedWordRatio, NUMBER } from '../compare-words';
+import type { ListEntry } from '../page-recipe';
+import { restoreQuantities } from './restore-quantities';
+
+/** "peanut oil" shares half of its words with "olive oil", and is another ingredient. */
+const MIN_REWORDING_RATIO = 0.6;
 
 /** An entry of the visible list. `lineIndex` is the structured line that it shows, if any. */
 export interface AlignedEntry extends ListEntry {
@@ -23,26 +27,14 @@ export function mergeLists(
   );
   const { shownEntries, addedEntries } = assignEntries(lines, visibleEntries);
 
-  const getVisibleText = (lineIndex: number): string =>
-    removeBullet(shownEntries.get(lineIndex)?.text ?? '');
-  // A number before a single line may belong to a control beside the list, such as the servings.
-  const areQuantitiesMissing =
-    lines.filter((line, lineIndex) => isQuantityMissing(line, getVisibleText(lineIndex))).length >
-    lines.length / 2;
+  const visibleTexts = lines.map((_, index) => removeBullet(shownEntries.get(index)?.text ?? ''));
 
-  const entries = lines.flatMap((line, lineIndex) => {
+  const entries = restoreQuantities(lines, visibleTexts).flatMap((text, lineIndex) => {
     const groupName = hasVisibleHeadings ? '' : groupNames[lineIndex];
-    const visibleText = getVisibleText(lineIndex);
-    const isVisibleTextBetter = areQuantitiesMissing
-      ? getSharedWordRatio(line, visibleText) === 1
-      : isQuantityTruncated(line, visibleText);
     return [
       ...(addedEntries[lineIndex] ?? []),
       ...(groupName ? [{ text: groupName, isHeading: true }] : []),
-      {
-        text: (isVisibleTextBetter && visibleText) || line,
-        isHeading: shownEntries.get(lineIndex)?.isHeading ?? false,
-      },
+      { text, isHeading: shownEntries.get(lineIndex)?.isHeading ?? false },
     ];
   });
   return [...entries, ...(addedEntries[lines.length] ?? [])];
@@ -65,11 +57,9 @@ function assignEntries(
   const pendingEntries: ListEntry[] = [];
   let nextIndex = 0;
   for (const entry of visibleEntries) {
-    const isRewording =
-      !entry.isHeading &&
-      !shownEntries.has(nextIndex) &&
-      getSharedWordRatio(entry.text, lines[nextIndex] ?? '') > 0;
-    const lineIndex = entry.lineIndex ?? (isRewording ? nextIndex : null);
+    const unshownLine = shownEntries.has(nextIndex) ? undefined : lines[nextIndex];
+    const isNextLine = unshownLine && !entry.isHeading && isRewording(entry.text, unshownLine);
+    const lineIndex = entry.lineIndex ?? (isNextLine ? nextIndex : null);
     if (lineIndex === null) {
       // A row without its own quantity may be a part of the line above or below it.
       const neighbours = NUMBER.test(entry.text.charAt(0))
@@ -90,16 +80,10 @@ function assignEntries(
   return { shownEntries, addedEntries };
 }
 
-/** True when the page shows `line` with a quantity that the structured data lacks. */
-function isQuantityMissing(line: string, visibleText: string): boolean {
+/** Either text may have a long remark that the other lacks. */
+function isRewording(text: string, otherText: string): boolean {
   return (
-    !NUMBER.test(line) &&
-    NUMBER.test(visibleText.charAt(0)) &&
-    getSharedWordRatio(line, visibleText) === 1
+    Math.max(getSharedWordRatio(text, otherText), getSharedWordRatio(otherText, text)) >=
+    MIN_REWORDING_RATIO
   );
-}
-
-/** True when the structured data took the "1." of "1.5 cups" for a list number. */
-function isQuantityTruncated(line: string, visibleText: string): boolean {
-  return visibleText.replace(/^\d+\.(?=\d)/, '') === line;
 }

@@ -45,10 +45,14 @@ export function getListStyle(ingredientRows: readonly TextBlock[]): ListStyle {
   };
 }
 
-/** Classifies a row that structured data or its amount says is an ingredient. */
+/**
+ * Classifies a row that structured data or its amount says is an ingredient. A heading is not
+ * checked for allergens, so the row stays a line unless the page clearly sets it apart.
+ */
 export function classifyKnownRow(row: TextBlock, style: ListStyle): ListRowKind {
   const isSetApart =
-    !style.tags.has(getRowTag(row)) || (isUpperCase(row.text) && isPartHeading(row.text));
+    (!style.tags.has(getRowTag(row)) && isHeadingRow(row)) ||
+    (isUpperCase(row.text) && isPartHeading(row.text));
   return isSetApart && LABEL.test(row.text) ? 'heading' : 'line';
 }
 
