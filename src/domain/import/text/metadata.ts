@@ -4,7 +4,9 @@ import { APPROXIMATOR, buildAlternation } from '../line/word-patterns';
 import type { TextLine } from './split-text-lines';
 
 const COUNT = `(?:${APPROXIMATOR} |~ ?)?${NUMBER_PATTERN}(?: ?(?:[-–]|to|or) ?${NUMBER_PATTERN})?`;
-const DURATION = `(?:${COUNT} ?(?:h|hrs?|hours?|m|mins?|minutes?|days?)\\b\\.? ?){1,2}`;
+/** Digits only: with `COUNT` here, `METADATA` takes half a second to compile. */
+const DURATION_NUMBER = `(?:${APPROXIMATOR} |~ ?)?[\\d¼-¾][\\d¼-¾ ./–-]*(?:(?:to|or) \\d+)?`;
+const DURATION = `(?:${DURATION_NUMBER} ?(?:h|hrs?|hours?|m|mins?|minutes?|days?)\\b\\.? ?){1,2}`;
 const PHASE = buildAlternation(`
   prep(?:aration|[.])?, cook(?:ing)?, bak(?:e|ing), total, active, rest(?:ing)?, wait(?:ing)?,
   chill(?:ing)?
