@@ -33,6 +33,7 @@
         aekjeot
       tags: [fish]
       gramsPerCup: 288
+      possibleTags: [shellfish]
     - terms: vegan fish sauce, vegetarian fish sauce
       possibleTags: [soy, gluten]
     - terms: nuoc cham, prik nam pla, nam jim, pla ra, padaek

@@ -206,7 +206,7 @@
       genericTerms: [cheese, parmesan]
     - terms: grana padano, grana padano cheese, grana, grana cheese
       tags: [dairy, meat]
-      possibleTags: []
+      possibleTags: [eggs]
       genericTerms: [cheese, parmesan]
     - pecorino, pecorino cheese, romano cheese, pecorino toscano, pecorino toscano cheese, pecorino
       sardo, pecorino sardo cheese, locatelli, locatelli cheese, romano, fior di sardegna
@@ -228,7 +228,8 @@
       possibleTags: []
     - terms: bellavitano, bellavitano cheese
       possibleTags: []
-    - manchego, manchego cheese, queso manchego
+    - terms: manchego, manchego cheese, queso manchego
+      possibleTags: [meat, eggs]
     - piave, piave cheese, piave vecchio
     - sbrinz, sbrinz cheese
     - fiore sardo, fiore sardo cheese

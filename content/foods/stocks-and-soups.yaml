@@ -33,7 +33,8 @@
       possibleTags: [meat]
     - vegetable broth, vegetable stock, veggie broth, veggie stock, veg broth, veg stock, vegan
       broth, vegan stock, vegetarian broth, vegetarian stock
-    - mushroom broth, mushroom stock
+    - terms: mushroom broth, mushroom stock
+      possibleTags: [soy, gluten]
     - terms:
         no-chicken broth, vegan chicken broth, vegan chicken stock, chicken-style broth, vegan beef
         broth
