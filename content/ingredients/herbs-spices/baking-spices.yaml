@@ -180,13 +180,6 @@
       tradeoffs: A little less fragrant, with nothing to pick out.
       limits: Burns if fried with whole spices, and speckles white rice.
       convertible: false
-    - id: cardamom-pods-cinnamon-stick-cloves
-      name: Cinnamon stick and cloves
-      components: [1/2 cinnamon stick, 2 whole cloves]
-      prep: [Add them whole and remove before serving.]
-      tradeoffs: Warm and sweet instead of floral.
-      limits: For rice, curries and tea, not for cardamom desserts.
-      rewrite: cinnamon stick and whole cloves
 
 - id: ground-ginger
   name: Ground ginger

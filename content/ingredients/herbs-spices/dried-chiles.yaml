@@ -14,6 +14,7 @@
     - id: paprika-smoked-paprika
       name: Smoked paprika
       components: [3/4 tsp smoked paprika]
+      maxQty: 2
       prep: [Choose the sweet kind.]
       tradeoffs: The same color, with a clear taste of smoke.
       limits: Overpowering by the tablespoon.

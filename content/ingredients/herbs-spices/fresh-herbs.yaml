@@ -13,6 +13,7 @@
     - id: fresh-basil-fresh-oregano
       name: Fresh oregano
       components: ['1 1/2 tsp fresh oregano, chopped']
+      maxQty: 4
       prep: [Chop the leaves finely.]
       tradeoffs: More peppery, and good with tomatoes.
       limits: Too strong to use by the cup.
@@ -139,6 +140,7 @@
     - id: fresh-dill-fresh-tarragon
       name: Fresh tarragon
       components: ['2 tsp fresh tarragon, chopped']
+      maxQty: 3
       prep: [Chop the leaves finely.]
       tradeoffs: Stronger, with a licorice note that suits fish and eggs.
       limits: Overpowering in large amounts.
@@ -312,6 +314,7 @@
       convertible: false
     - id: makrut-lime-leaves-lemongrass
       name: Lemongrass
+      basis: 4
       components: ['1 stalk lemongrass, bruised']
       prep: [Simmer it in the dish and remove before serving.]
       tradeoffs: Fragrant, and more like lemon than lime.

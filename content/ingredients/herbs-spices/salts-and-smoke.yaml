@@ -10,7 +10,7 @@
       prep:
         [
           'Start with this amount, which matches Diamond Crystal.',
-          'If the recipe was written for Morton or coarse sea salt, use half as much again.',
+          'If the recipe was written for Morton or coarse sea salt, use 50% more.',
         ]
       tradeoffs: Dissolves faster, and is harder to sprinkle evenly.
       limits: These amounts are for spoons. If the recipe gives a weight, use the same weight.
@@ -39,12 +39,6 @@
       tradeoffs: The same taste, in larger grains.
       limits: Dissolves slowly in dry doughs. If the recipe gives a weight, use the same weight.
       rewrite: salt
-    - id: table-salt-soy-sauce
-      name: Soy sauce
-      components: [2 tbsp soy sauce]
-      prep: ['Stir it in a little at a time, tasting as you go.']
-      tradeoffs: Adds color and savory depth.
-      limits: Only for soups, stews and marinades.
 
 - id: msg
   name: MSG

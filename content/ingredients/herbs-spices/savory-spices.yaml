@@ -166,7 +166,7 @@
       components: [1 tbsp Dijon mustard]
       prep: [Add it with the wet ingredients.]
       tradeoffs: Adds a little vinegar and salt.
-      limits: Too wet for dry rubs.
+      limits: Too wet for dry rubs. Many brands are made with wine.
       rewrite: Dijon mustard
     - id: mustard-powder-ground-mustard-seeds
       name: Ground mustard seeds
@@ -340,13 +340,6 @@
       prep: [Grind it finely.]
       tradeoffs: More aromatic and less earthy.
       limits: Leaves dark specks in pale sauces.
-    - id: white-pepper-ginger-black-pepper
-      name: Ginger and black pepper
-      components: [1/2 tsp ground ginger, 1/2 tsp black pepper]
-      prep: [Stir them together.]
-      tradeoffs: A sharp warmth that suits Chinese soups and stir-fries.
-      limits: Out of place in mashed potato or white sauce.
-      rewrite: ground ginger and black pepper
 
 - id: garlic-powder
   name: Garlic powder

@@ -130,7 +130,7 @@
       stepRules:
         - verbSets: [ordinary, toasting]
           rewrite: nori topping
-          addPrepStep: Stir together {nori}, {salt} and {sugar} to make the nori topping.
+          addPrepStep: Crisp {nori} in a dry pan, then crumble it finely with {salt} and {sugar}.
     - id: furikake-nori-sesame
       name: Nori and sesame
       components: ['1 sheet nori, crumbled', '4 tsp sesame seeds, toasted', 1/4 tsp salt]

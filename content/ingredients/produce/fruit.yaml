@@ -77,13 +77,6 @@
       tradeoffs: Sweeter, softer and juicier.
       limits: Ripe pears collapse in a pie.
       rewrite: pears
-    - id: apples-asian-pears
-      name: Asian pears
-      components: [1 Asian pear]
-      prep: [Core and cut it in the same way.]
-      tradeoffs: Very crisp and juicy, with little tartness.
-      limits: Does not cook down to a sauce.
-      rewrite: Asian pears
 
 - id: asian-pear
   name: Asian pear

@@ -158,7 +158,7 @@
       verbSets: []
     - id: fresh-ginger-ground
       name: Ground ginger
-      components: [1/2 tsp ground ginger]
+      components: [3/4 tsp ground ginger]
       prep: [Add it with the liquid or the other spices.]
       tradeoffs: Warm and peppery instead of bright.
       limits: Flat in tea, dipping sauces and quick stir-fries.

@@ -70,12 +70,6 @@
         - verbSets: [ordinary, slow-cooking]
           rewrite: sour cabbage
           addPrepStep: Simmer {cabbage} with {apple cider vinegar}, {water} and {salt}, covered, for 20 minutes.
-    - id: sauerkraut-rinsed-kimchi
-      name: Rinsed kimchi
-      components: ['1 cup kimchi, rinsed and sliced']
-      prep: ['Rinse off the chili paste, squeeze and slice thinly.']
-      tradeoffs: The same fermented tang, with garlic and some heat.
-      limits: Most kimchi is made with fish sauce or shrimp.
 
 - id: capers
   name: Capers
