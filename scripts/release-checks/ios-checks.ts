@@ -76,6 +76,13 @@ export function checkIosProject(projectDirectory: string): CheckResult[] {
       expected: true,
     },
     {
+      name: 'iOS keeps a shared link that a title or an image follows',
+      actual: readText(EXTENSION_TARGET, 'ShareViewController.swift').includes(
+        'let content = await mergeLinkAttachments(',
+      ),
+      expected: true,
+    },
+    {
       name: 'iOS does not link ML Kit',
       actual: /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m.test(readText('Podfile')),
       expected: true,
