@@ -87,7 +87,7 @@ test('recipe view', async ({ page }) => {
   await page.getByRole('radio', { name: 'Double recipe' }).click();
   await pressButton(page, /^Units/);
   await captureScreen(page, 'library-recipe-units');
-  await pressButton(page, 'Metric');
+  await page.getByRole('radio', { name: 'Metric' }).click();
   await page.getByRole('checkbox').first().click();
   await scrollDown(page, 230);
   await captureScreen(page, 'library-recipe-scaled');

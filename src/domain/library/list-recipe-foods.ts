@@ -1,10 +1,15 @@
 import { analyzeRecipe } from '@domain/conversion/analysis/analyze-recipe';
-import type { RecipeAnalysis, Sentence } from '@domain/conversion/analysis/recipe-analysis';
+import type {
+  Mention,
+  RecipeAnalysis,
+  Sentence,
+} from '@domain/conversion/analysis/recipe-analysis';
+import { hasCommonPhrase } from '@domain/conversion/rules/phrase-list';
 import type { Tag } from '@domain/diet/tags';
-import { findFoods, type FoodMatch } from '@domain/guide/find-foods';
+import type { FoodMatch } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
-import { createLine, type Line, type RecipeBody } from '@domain/recipe/recipe-body';
+import { createLine, getLines, type Line, type RecipeBody } from '@domain/recipe/recipe-body';
 
 /** A food that the cook will use, in the recipe's own words. */
 export interface RecipeFood {
@@ -23,22 +28,39 @@ function listUsedLines(line: Line): Line[] {
   return line.components.map(({ name }) => createLine(line.id, parseIngredientLine(name)));
 }
 
-/** Lists the foods that a verb implies and no line provides: the butter of "Butter the pan". */
-function listImpliedFoods(sentence: Sentence, { scope, lines }: RecipeAnalysis): RecipeFood[] {
+/** Lists the foods that a verb implies: the butter of "Butter the pan". */
+function listImpliedFoods(sentence: Sentence, { scope }: RecipeAnalysis): RecipeFood[] {
   const text = sentence.stepText.slice(sentence.start, sentence.end);
-  return scope.rules.phraseGroups.flatMap(({ food, rules, scope: groupScope }) => {
-    if (!food || groupScope === 'sentence' || lines.some((line) => line.tokenKeys.has(food)))
-      return [];
-    if (rules.every((rule) => text.search(rule.pattern) === -1)) return [];
-    return findFoods(food, scope.index).map((match) => createRecipeFood(food, match));
+  // The "butter side" of "vegan butter side down" belongs to that mention.
+  const isOutsideMentions = ({ index }: RegExpExecArray): boolean =>
+    sentence.mentions.every(
+      ({ start, end }) => sentence.start + index <= start || sentence.start + index >= end,
+    );
+  return scope.rules.phraseGroups.flatMap(({ food, keywords, rules, scope: groupScope }) => {
+    if (!food || groupScope !== 'recipe' || !hasCommonPhrase(keywords, sentence.phrases)) return [];
+    const isImplied = rules.some(({ pattern }) =>
+      [...text.matchAll(pattern)].some(isOutsideMentions),
+    );
+    return isImplied ? { name: food.id, tags: food.tags, possibleTags: food.possibleTags } : [];
   });
 }
 
-/** A mention that means a line is skipped: "the milk" may be the coconut milk. */
-function listUnlistedFoods({ mentions, stepText }: Sentence): RecipeFood[] {
-  return mentions.flatMap(({ match, lines }) =>
-    match && lines.length === 0 ? createRecipeFood(stepText, match) : [],
+/** True where conversion itself named a replaced food: "homemade pesto", "per 1 cup of pesto". */
+function isSwapLabel({ match, sentence, start, end }: Mention, body: RecipeBody): boolean {
+  const highlights = body.steps[sentence.stepIndex]?.highlights ?? [];
+  return (
+    highlights.some((range) => range.start <= start && end <= range.end) &&
+    getLines(body).some(
+      (line) => line.optionId !== null && line.matchedIngredientId === match?.food.ingredientId,
+    )
   );
+}
+
+/** A mention that means a line is skipped: "the milk" may be the coconut milk. */
+function listUnlistedFoods({ mentions, stepText }: Sentence, body: RecipeBody): RecipeFood[] {
+  return mentions
+    .filter((mention) => mention.lines.length === 0 && !isSwapLabel(mention, body))
+    .flatMap(({ match }) => (match ? createRecipeFood(stepText, match) : []));
 }
 
 /** Scans what `body` tells the cook to use: replacements, the other lines and the directions. */
@@ -58,7 +80,7 @@ export function listRecipeFoods(
   const stepFoods = analysis.steps
     .flatMap((step) => step.sentences)
     .flatMap((sentence) => [
-      ...listUnlistedFoods(sentence),
+      ...listUnlistedFoods(sentence, body),
       ...listImpliedFoods(sentence, analysis),
     ]);
   return {

@@ -21,7 +21,8 @@ export interface RestorePlan {
   existingRecipeCount: number;
 }
 
-function getBaseId(id: string): string {
+/** Returns the id of the record that `id` is a restored copy of, or else `id` itself. */
+export function getBaseId(id: string): string {
   return id.replaceAll(COPY_SUFFIX, '');
 }
 

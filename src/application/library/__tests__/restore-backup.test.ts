@@ -11,6 +11,8 @@ import {
   loadStore,
 } from '@test/library-store-driver';
 
+import { countMissingRecords } from '../count-missing-records';
+
 const BAKING = createFolderFixture('Baking');
 const CAKE = createNamedRecipe('cake', { folderId: 'baking' });
 const BACKUP: Backup = {
@@ -63,6 +65,13 @@ it.each(['recipe:cake', 'folder:baking'])(
     expect(storage.entries.get(key)).toBe('{');
   },
 );
+
+it('stops reporting an unreadable recipe once its copy is restored', async () => {
+  const storage = createLibraryStorage();
+  storage.entries.set('recipe:cake', '{');
+  await restoreAndRestart(storage);
+  expect(countMissingRecords((await loadStore(storage)).getState())).toBe(0);
+});
 
 it('refuses to run before the library has loaded', async () => {
   const store = createStore(createLibraryStorage());

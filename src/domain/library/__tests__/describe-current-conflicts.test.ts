@@ -53,6 +53,14 @@ it('ignores the food that a swap replaced', () => {
   expect(checkSample(LATTE_SAMPLE, ['dairy'])).toBeNull();
 });
 
+it('ignores a replaced food that an added step names as the basis of its amounts', () => {
+  const sample: RecipeSample = {
+    text: 'Pancakes\nIngredients\n1 cup flour\neggs\nDirections\n1. Whisk the eggs into the flour.',
+    diet: { avoid: ['eggs'] },
+  };
+  expect(checkSample(sample, ['eggs'])).toBeNull();
+});
+
 it('names the replaced food in the original version', () => {
   expect(checkSample(LATTE_SAMPLE, ['dairy'], 'original')?.message).toBe('Contains dairy (milk).');
 });
@@ -72,7 +80,7 @@ it('names a food that only a step has', () => {
 });
 
 it('names a food that a verb implies', () => {
-  const sample = createStepSample('1 cup rice', 'Butter the dish.');
+  const sample = createStepSample('1 cup peanut butter', 'Butter the dish.');
   expect(checkSample(sample, ['dairy'])?.message).toBe('Contains dairy (butter).');
 });
 

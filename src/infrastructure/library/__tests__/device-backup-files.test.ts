@@ -20,12 +20,10 @@ function hasSharedFile() {
 function mockPickedFile() {
   const file = new File(Paths.cache, 'picked.json');
   file.write(TEXT);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: file.name, lastModified: 0 }],
+  });
   return file;
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { pickBackup, shareBackup, type RestorePreview } from '@application/library/backup-flows';
+import { countMissingRecords } from '@application/library/count-missing-records';
 import { formatCount } from '@domain/text/format-text';
 import { useLibraryStore, useServices, useStores } from '@presentation/app/app-context';
 import { Button } from '@presentation/components/button';
@@ -25,7 +26,7 @@ export function BackupSection(): ReactElement {
   const services = useServices();
   const { library } = useStores();
   const { colors } = useTheme();
-  const unreadableCount = useLibraryStore((state) => state.unreadableIds.length);
+  const unreadableCount = useLibraryStore(countMissingRecords);
   const { isRunning, runTask } = useExclusiveTask();
   const [lastTask, setLastTask] = useState<'backup' | 'restore' | null>(null);
   const restoreSheet = useSheetState<RestorePreview>();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { countMissingRecords } from '@application/library/count-missing-records';
 import { isCollectionListed } from '@domain/library/collections';
 import { formatCount } from '@domain/text/format-text';
 import { useLibraryStore } from '@presentation/app/app-context';
@@ -16,7 +17,7 @@ import { RecipeList } from './recipe-list';
 import { useCollections } from './use-collections';
 
 function UnreadableNotice(): ReactElement | null {
-  const unreadableCount = useLibraryStore((state) => state.unreadableIds.length);
+  const unreadableCount = useLibraryStore(countMissingRecords);
   if (unreadableCount === 0) return null;
   return (
     <Notice

@@ -9,6 +9,7 @@ import { SearchField } from '@presentation/components/search-field';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { StateView } from '@presentation/components/state-view';
 import { PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
+import { useTheme } from '@presentation/theme/theme';
 
 import { RecipeCard } from './recipe-card';
 
@@ -30,6 +31,7 @@ export function RecipeList({
   header,
   bottomInset = 0,
 }: RecipeListProps): ReactElement {
+  const { isLargeText } = useTheme();
   const listRef = useRef<FlashListRef<LibraryEntry>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
@@ -46,17 +48,19 @@ export function RecipeList({
       <View style={styles.search}>
         <SearchField
           label={searchLabel}
-          placeholder="Search titles and ingredients"
+          placeholder={isLargeText ? 'Search' : 'Search titles and ingredients'}
           value={query}
           onChangeText={changeQuery}
         />
       </View>
       {isSearching && results.length === 0 ? (
-        <StateView
-          icon="search-outline"
-          title="No recipes found"
-          message="Check the spelling, or try a single ingredient."
-        />
+        <View style={styles.noResults}>
+          <StateView
+            icon="search-outline"
+            title="No recipes found"
+            message="Check the spelling, or try a single ingredient."
+          />
+        </View>
       ) : (
         <FlashList
           ref={listRef}
@@ -87,5 +91,7 @@ export function RecipeList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.md },
+  // Stays at the top of the page, where the keyboard does not cover it.
+  noResults: { flexShrink: 1 },
   header: { gap: SPACE.md, paddingBottom: SPACE.md },
 });

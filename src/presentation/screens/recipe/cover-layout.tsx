@@ -26,7 +26,7 @@ const GRADIENT_END_COLORS: Record<TileColor, TileColor> = {
   blue: 'orange',
 };
 const COVER_HEIGHT_RATIO = 0.19;
-const EMOJI_SIZE_RATIO = 0.6;
+const EMOJI_SIZE_RATIO = 0.56;
 const BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACE.sm;
 const FADE_DISTANCE = 40;
 const OVERSCROLL_HEIGHT = 600;

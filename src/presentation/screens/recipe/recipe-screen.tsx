@@ -5,13 +5,10 @@ import { StyleSheet } from 'react-native';
 import { combinePreferences } from '@domain/library/combine-preferences';
 import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust-amount';
 import { scaleYield } from '@domain/recipe/display/scale-yield';
-import { getDisplayTitle, type Recipe } from '@domain/recipe/recipe';
+import { getDisplayTitle } from '@domain/recipe/recipe';
 import { getCurrentBody, getVersionBody, type RecipeVersion } from '@domain/recipe/recipe-version';
-import { SAFETY_MESSAGE } from '@domain/recipe/review-status';
 import { usePreferencesStore } from '@presentation/app/app-context';
-import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
-import { MAX_BAR_FONT_SCALE } from '@presentation/components/header';
 import { BottomBar } from '@presentation/components/screen';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { SegmentedControl } from '@presentation/components/segmented-control';
@@ -25,6 +22,7 @@ import { DisplayControls } from './display-controls';
 import { IngredientChecklist } from './ingredient-checklist';
 import { RecipeMenu } from './recipe-menu';
 import { RecipeSummary } from './recipe-summary';
+import { SafetyCaption } from './safety-caption';
 import { useDisplayedRecipe } from './use-displayed-recipe';
 import { useRecipeActions } from './use-recipe-actions';
 
@@ -88,15 +86,7 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
         {hasSteps && <DirectionList steps={body.steps} options={options} />}
       </CoverLayout>
       <BottomBar>
-        <AppText
-          variant="label"
-          weight="semibold"
-          color="muted"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.safetyMessage}
-        >
-          {SAFETY_MESSAGE}
-        </AppText>
+        <SafetyCaption />
         {hasSteps && (
           <Button
             label="Start cooking"
@@ -113,5 +103,4 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
 
 const styles = StyleSheet.create({
   noticeAction: { marginBottom: -SPACE.sm },
-  safetyMessage: { marginTop: -SPACE.xs, textAlign: 'center' },
 });
