@@ -37,7 +37,7 @@ phraseGroups:
         replacement: *liquidOil
         rewrite: is hot
 
-  - food: flour
+  - food: all-purpose flour
     scope: recipe
     rules:
       - keywords: floured
@@ -59,7 +59,7 @@ phraseGroups:
         pattern: '\bflouring\b'
         rewrite: using {replacement} on
       - keywords: flour
-        pattern: '(?<=^|\b(?:then|[a-z]+ly) |\b(?:grease|butter|oil|spray) (?:and|&) )(?:{food}|flour) ((?:the|an?|your|two|three|\d+)\b[^,.]{0,40}?\b(?:surface|counter ?top|counter|worktop|board|hands|pin|pans?|tins?|dish|sheets?|trays?|dough|top))\b'
+        pattern: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )(?:{food}|flour) ((?:(?:the|an?|your|two|three|\d+) (?:[^ ,.]+ ){0,3}?|(?<=(?:^|ly |(?:grease|butter) and )(?:{food}|flour) )(?!(?:and|in|into|to|on|is|will|should) )){flouredThing})'
         rewrite: dust $1 with {replacement}
 
   - roleSets: [egg]
@@ -170,7 +170,10 @@ phraseGroups:
         rewrite: lightly browned
       - keywords: internal, thermometer, rare, doneness, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
         pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
-        flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+        flag: &donenessFlag 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      - keywords: 125, 130, 135, 140, 145, 150, 155, 160, 165, 170, 175, 195, 200, 203, 205, 52, 54, 57, 60, 63, 68, 71, 74, 75
+        pattern: '(?<!\b(?:oven|warm|water|oil|smoker|fan)\b.*)\b(?:(?:1[2-9]\d|20\d) ?(?:[°º˚] ?|degrees )?F|[5-7]\d ?(?:[°º˚] ?|degrees )C)\b(?!.*\b(?:oven|warm)\b)'
+        flag: *donenessFlag
       - keywords: grain
         pattern: ' (?:against|across) (?:the )?grain\b'
         rewrite: ''
@@ -189,3 +192,11 @@ phraseGroups:
         pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four) ?h(?:ou)?rs?\b'
         roles: [pieces, whole-cut]
         flag: 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
+
+  - categories: [dairy-eggs, baking, meat, seafood, nuts-beans, sweets, sauces]
+    scope: sentence
+    rules:
+      - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay
+        pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|wrap|flip|lay)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
+        replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk)$'
+        flag: 'The {replacement} cannot be cut or handled this way. Add or spoon it on instead.'

@@ -6,7 +6,7 @@ patternParts:
   manner: '(?:(?:very )?(?:finely|roughly|coarsely|thinly|thickly|freshly|lightly|slightly) )?'
   degrees: '\d{2,3}(?:\.\d)?(?: ?(?:-|–|to) ?\d{2,3})? ?(?:[°º˚] ?[FC]?|degrees?(?: (?:fahrenheit|celsius|[FC])\b)?|[FC]\b|℉|℃)'
   temperature: '(?:at least |about |around )?{degrees}(?: ?\( ?{degrees} ?\)| ?(?:/|or) ?{degrees})?'
-  flouredThing: '(?:[^ ,.]+ ){0,3}?(?:surface|counter ?top|counter|work ?top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|trays?|sheets?|pans?|tins?|dish|towel|cloth|parchment paper|paper|parchment|mat|peel|banneton|basket|glass|area)\b'
+  flouredThing: '(?:[^ ,.]+ ){0,3}?(?:surface|counter ?tops?|counters?|work ?top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|trays?|sheets?|pans?|tins?|dish|towel|cloth|parchment paper|paper|parchment|mat|peel|banneton|basket|glass|area)\b'
   solidFat: 'butter|margarine|shortening|coconut oil|ghee|lard'
   liquid: '(?:milk|cream|creamer|juice|broth|stock|water|oil|syrup|half-and-half)$'
   cheeseLike: 'cheese|cheddar|mozzarella|parmesan|feta|gouda|provolone|jack'
@@ -17,8 +17,8 @@ patternParts:
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
   - pattern: '\b(?:divided|optional|to taste|as needed|if needed|if desired)\b'
-  - pattern: '\b(?:plus|or|and) (?:a little |some )?(?:more|extra|additional)\b[^,;()\d]*(?=$|[,;()])'
-  - pattern: '\b(?:for (?:the )?[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
+  - pattern: '\b(?:(?:plus|and) (?:a little |some )?(?:more|extra|additional)|or more)\b[^,;()\d]*(?=$|[,;()])'
+  - pattern: '\b(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
   - pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'
     replacement: '{solidFat}|milk$|cream|yogurt'
   - pattern: '\b(?:very |ice[ -]|fridge[ -])?(?:cold|chilled)\b'

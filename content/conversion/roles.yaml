@@ -67,6 +67,9 @@ roleSets:
           label: creamy sauces,
           description: In this recipe they make a sauce creamy.,
         }
+      - id: base
+        label: dishes that are mostly egg
+        description: In this recipe they are most of the dish.
       - id: cooked-whole
         label: whole eggs
         description: In this recipe they are cooked whole.
@@ -80,6 +83,13 @@ roleSets:
       - { role: wash, group: *washWords }
       - { role: coating, group: &coatingGroups 'breading, coating, dredge, dredging, crumbing' }
       - { role: whipped, group: meringue }
+      - {
+          role: whipped,
+          sentence: 'egg white, the white',
+          verb: 'whip, whisk, beat',
+          recipe: fold,
+          unless: { line: yolk, sentence: 'white sugar, white chocolate' },
+        }
       - role: whipped
         line: white
         step: &foamWords peak, stiff, meringue, foamy, glossy, dry shake, shaker
@@ -106,6 +116,9 @@ roleSets:
           side, over easy, runny, white are set, white is set, white are just set, white have set,
           ice bath, lower the egg, halve the egg, slice the egg, chop the egg, egg half
         unless: { line: 'yolk, white, beaten', sentence: 'whisk, beat, beaten, flour, sugar' }
+      - role: cooked-whole
+        verb: boil, hard boil, soft boil, poach, peel, halve, quarter, slice, chop, dice, grate, fry
+        unless: { line: 'yolk, white, beaten', verb: 'whisk, beat, scramble' }
       - role: cooked-whole
         sentence: crack, break
         step: into each, in each, each well, the well, hollow, indentation, on top, muffin
@@ -149,11 +162,22 @@ roleSets:
         sentence: skillet, wok, frying pan, pan
         step: set, stir, stirring, cooked, push
         unless: { recipe: 'bake, batter, dough, patty' }
+      - role: savory-custard
+        siblings: *savoryFoods
+        recipe: &heatWords bake, oven, fry, skillet, griddle, frying pan, pan, microwave
+        unless:
+          recipe: &structureFoods >-
+            flour, meal, cornmeal, masa, semolina, oat, oatmeal, bran, crumb, breadcrumb, panko, cracker,
+            bread, cake mix, brownie mix, baking mix, muffin mix, cookie mix, pancake mix, bisquick,
+            dough, starch, cornstarch, potato, rice, quinoa, bean, lentil, chickpea, ground beef,
+            ground turkey, ground chicken, ground pork, ground lamb, mince, minced meat, patty, ricotta,
+            almond, peanut butter, tahini, coconut, cocoa, chocolate
       - { role: savory-binder, siblings: *savoryFoods }
       - role: custard
         step: temper, custard, thicken, thickened, back of a spoon
         siblings: milk, cream, lemon juice, half and half
         unless: { step: 'batter, dough' }
+      - { role: base, recipe: *heatWords, unless: { recipe: *structureFoods } }
       - { role: binder, recipe: 'flour, batter, dough, bake' }
 
   fat:

@@ -21,7 +21,7 @@ verbSets:
       work, wrap, be, is, are, was, were, has, have, will, should, can, may, go, look, like, help,
       stay, become, come, seem, feel, remain, absorb, release, float, sit, sizzle, bubble, foam, hold,
       reach, cause, tend, provide, create, prevent, burn, stop, smell, harden, rise, fall, lose,
-      portion, feed, crumb, bread, batter, prick, poke, pierce, level, score, invert, unmold, peel, trim, drape, fit, seal, pinch, twist, cream, crisp, fan, save, scale,
+      poach, hard boil, soft boil, portion, feed, crumb, bread, batter, prick, poke, pierce, level, score, invert, unmold, peel, trim, drape, fit, seal, pinch, twist, cream, crisp, fan, save, scale,
       half, oil, salt, swish, plunge, squish, tie, wipe, blot, test, try, drizzle, break, brown, toast, grill, grate, shred, melt, whip, knead, shape, form, sear, cream, crack
   melting:
     verbs: melt

@@ -15,7 +15,7 @@ vocabulary:
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib, shank,
     loin, rasher, yolk, white, wrapper, chip, stock, broth
   headNouns: >-
-    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, cavity, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
+    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
     sauce, filling, topping, layer, coating, batter, dough, base, crust, marinade, glaze, dressing,
     paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
     shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
@@ -26,7 +26,7 @@ vocabulary:
     glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,
     cream until pale, cream together until light, cream together until fluffy
   tools: >-
-    chopper, masher, scooper, consistency, texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould, liner,
+    chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency, texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould, liner,
     button, setting, attachment, function, program, cycle, carrier
   comparisonCues: >-
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,

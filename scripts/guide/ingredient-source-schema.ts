@@ -10,6 +10,7 @@ const stepRuleSourceSchema = z.strictObject({
   matchVerb: textListSchema.default([]),
   rewrite: textSchema,
   timeDeltaMin: z.number().nullable().default(null),
+  timeThresholdMin: z.number().positive().optional(),
   addPrepStep: textSchema.nullable().default(null),
 });
 

@@ -15,6 +15,15 @@
       limits: Pouring and cooking kinds do not whip.
       verbSets: [whipping, melting, tempering, creaming, scrambling]
       rewrite: vegan cream
+    - id: heavy-cream-oat
+      name: Oat cream
+      components: [1 cup oat cream]
+      roles: [savory]
+      prep:
+        - Stir it in near the end of cooking.
+      tradeoffs: Lighter and neutral in soups and pasta sauces.
+      limits: Too lean to whip or to set a ganache.
+      verbSets: [melting, tempering]
     - id: heavy-cream-coconut
       name: Coconut cream
       components: [1 cup coconut cream]
@@ -52,15 +61,6 @@
           addPrepStep:
             Cover {cashews} with boiling water for 20 minutes, then drain. Blend with {water} until
             silky.
-    - id: heavy-cream-oat
-      name: Oat cream
-      components: [1 cup oat cream]
-      roles: [savory]
-      prep:
-        - Stir it in near the end of cooking.
-      tradeoffs: Lighter and neutral in soups and pasta sauces.
-      limits: Too lean to whip or to set a ganache.
-      verbSets: [melting, tempering]
     - id: heavy-cream-milk-butter
       name: Milk and butter
       components: [3/4 cup milk, 1/4 cup butter]
@@ -89,6 +89,15 @@
         - Choose an unsweetened pouring kind.
       tradeoffs: A similar body and a milder taste.
       limits: Simmer it gently. It does not whip.
+      verbSets: [melting, tempering]
+    - id: light-cream-oat
+      name: Oat cream
+      components: [1 cup oat cream]
+      roles: [savory]
+      prep:
+        - Stir it in near the end of cooking.
+      tradeoffs: Lighter and neutral in soups and pasta sauces.
+      limits: Too lean to whip or to set a ganache.
       verbSets: [melting, tempering]
     - id: light-cream-coconut-milk
       name: Canned coconut milk

@@ -13,7 +13,12 @@
         - Sear until golden and tender.
       tradeoffs: Springy and mild, and good with garlic.
       limits: They take a few minutes longer than shrimp and do not turn pink.
-      verbSets: [searing]
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: king oyster mushrooms
+          matchVerb: [cook, saute, sear, fry, grill]
+          timeDeltaMin: 2
+          timeThresholdMin: 1
     - id: shrimp-palm
       name: Hearts of palm
       components: ['1 lb hearts of palm, drained']
@@ -139,7 +144,12 @@
         - Sear until golden, then cover until tender.
       tradeoffs: They look and brown like scallops, with more chew.
       limits: They need about 5 minutes a side.
-      verbSets: [searing]
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: king oyster mushrooms
+          matchVerb: [cook, saute, sear, fry, grill]
+          timeDeltaMin: 2
+          timeThresholdMin: 1
     - id: scallops-palm
       name: Hearts of palm rounds
       components: ['1 lb hearts of palm, cut into thick rounds']

@@ -31,6 +31,8 @@ const evidenceSchema = z.strictObject({
   line: phraseListSchema.optional(),
   group: phraseListSchema.optional(),
   title: phraseListSchema.optional(),
+  /** The verbs, from `verbSets`, whose object or subject the line's food is. */
+  verb: phraseListSchema.optional(),
   /** The sentences that mention the line. */
   sentence: phraseListSchema.optional(),
   /** The steps that mention the line. */
@@ -44,11 +46,16 @@ const evidenceSchema = z.strictObject({
 /** Matches when every source matches and no source of `unless` does. */
 const cueSchema = evidenceSchema.extend({ role: z.string(), unless: evidenceSchema.optional() });
 
-const roleSetSchema = z.object({
-  roles: z.array(roleSchema).min(1),
-  /** The first cue that matches gives the role. */
-  cues: z.array(cueSchema),
-});
+const roleSetSchema = z
+  .object({
+    roles: z.array(roleSchema).min(1),
+    /** The first cue that matches gives the role. */
+    cues: z.array(cueSchema),
+  })
+  .refine(
+    ({ roles, cues }) => cues.every((cue) => roles.some((role) => role.id === cue.role)),
+    'each cue.role must be the id of one of roles',
+  );
 
 const verbSetSchema = z.object({
   /** These apply to a food that is their object or their subject. */
@@ -121,7 +128,7 @@ const foodSelectorSchema = z.strictObject({
 
 /** Rules for the replaced lines of the selected foods. */
 const phraseGroupSchema = foodSelectorSchema.extend({
-  /** Selects this food's ingredient. With the scope `recipe`, no line need list the food. */
+  /** A food id, which selects its ingredient. With the scope `recipe`, no line need list it. */
   food: z.string().optional(),
   /** Where the line must be mentioned. `recipe` needs no mention. */
   scope: z.enum(['sentence', 'step', 'after-first-use', 'recipe']),

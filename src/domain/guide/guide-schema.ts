@@ -61,6 +61,8 @@ const stepRuleSchema = z.object({
   /** The text that takes the mention's place. */
   rewrite: z.string().min(1),
   timeDeltaMin: z.number().nullable(),
+  /** A stated time below this many minutes stays as it is. */
+  timeThresholdMin: z.number().positive().optional(),
   addPrepStep: z.string().nullable(),
 });
 

@@ -1,10 +1,6 @@
 import { analyzeRecipe } from '@domain/conversion/analysis/analyze-recipe';
-import type {
-  Mention,
-  RecipeAnalysis,
-  Sentence,
-} from '@domain/conversion/analysis/recipe-analysis';
-import { hasCommonPhrase } from '@domain/conversion/rules/phrase-list';
+import { listImpliedFoods } from '@domain/conversion/analysis/list-implied-foods';
+import type { Mention, Sentence } from '@domain/conversion/analysis/recipe-analysis';
 import type { Tag } from '@domain/diet/tags';
 import type { FoodMatch } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
@@ -26,23 +22,6 @@ function createRecipeFood(text: string, match: FoodMatch): RecipeFood {
 function listUsedLines(line: Line): Line[] {
   if (line.state !== 'replaced') return [line];
   return line.components.map(({ name }) => createLine(line.id, parseIngredientLine(name)));
-}
-
-/** Lists the foods that a verb implies: the butter of "Butter the pan". */
-function listImpliedFoods(sentence: Sentence, { scope }: RecipeAnalysis): RecipeFood[] {
-  const text = sentence.stepText.slice(sentence.start, sentence.end);
-  // The "butter side" of "vegan butter side down" belongs to that mention.
-  const isOutsideMentions = ({ index }: RegExpExecArray): boolean =>
-    sentence.mentions.every(
-      ({ start, end }) => sentence.start + index <= start || sentence.start + index >= end,
-    );
-  return scope.rules.phraseGroups.flatMap(({ food, keywords, rules, scope: groupScope }) => {
-    if (!food || groupScope !== 'recipe' || !hasCommonPhrase(keywords, sentence.phrases)) return [];
-    const isImplied = rules.some(({ pattern }) =>
-      [...text.matchAll(pattern)].some(isOutsideMentions),
-    );
-    return isImplied ? { name: food.id, tags: food.tags, possibleTags: food.possibleTags } : [];
-  });
 }
 
 /** True where conversion itself named a replaced food: "homemade pesto", "per 1 cup of pesto". */
@@ -81,7 +60,10 @@ export function listRecipeFoods(
     .flatMap((step) => step.sentences)
     .flatMap((sentence) => [
       ...listUnlistedFoods(sentence, body),
-      ...listImpliedFoods(sentence, analysis),
+      ...listImpliedFoods(sentence, analysis.scope.rules).map((food) => ({
+        ...food,
+        name: food.id,
+      })),
     ]);
   return {
     foods: [...lineFoods, ...stepFoods],

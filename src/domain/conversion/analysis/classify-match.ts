@@ -12,7 +12,7 @@ import {
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+import { getKeyBefore } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
 

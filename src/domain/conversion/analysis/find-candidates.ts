@@ -55,5 +55,7 @@ export function findWholeLines(match: FoodMatch, { lookup }: MentionScope): Anal
   const wholeFoodIds = (match.food.genericTerms ?? []).filter((term) =>
     match.food.id.startsWith(`${term} `),
   );
-  return wholeFoodIds.flatMap((foodId) => lookup.byFoodId.get(foodId) ?? []);
+  return wholeFoodIds.flatMap(
+    (foodId) => lookup.byFoodId.get(foodId) ?? lookup.bySuffix.get(foodId) ?? [],
+  );
 }

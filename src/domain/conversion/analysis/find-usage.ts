@@ -3,14 +3,9 @@ import { matchPhrase } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import type { Technique } from '../rules/compile-verbs';
-import {
-  DETERMINERS,
-  isFunctionWord,
-  PREPOSITIONS,
-  QUANTIFIERS,
-  SUBORDINATORS,
-} from '../rules/function-words';
-import { hasCommonPhrase } from '../rules/phrase-list';
+import { DETERMINERS, isFunctionWord, PREPOSITIONS } from '../rules/function-words';
+import { createPhraseSet } from '../rules/phrase-list';
+import { findDeterminerIndex, isSubject } from './mention-syntax';
 import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
@@ -23,19 +18,23 @@ export interface Usage {
   unknownVerb: string | null;
 }
 
-const LINKING_WORDS = /^(?:i|is|are|ha|has|have|be|been|start|begin|to|well|\w+ly)$/;
+const LINKING_WORDS = createPhraseSet('is, are, has, have, be, been, start, begin, to, well');
+const LOCATION_PREPOSITIONS = createPhraseSet('in, into, on, onto, over, to, around');
 
 function findGoverningVerb(mention: Mention, rules: CompiledRules): string | null {
   const { sentence } = mention;
   const isInMention = (index: number): boolean =>
     sentence.mentions.some((other) => other.descriptorIndex <= index && index < other.endIndex);
+  const phraseIndex = findDeterminerIndex(mention);
+  // In "brown the onions in the butter" the verb does nothing to the butter.
+  const isLocation = LOCATION_PREPOSITIONS.has(getKeyBefore(sentence, phraseIndex));
   for (let index = mention.descriptorIndex - 1; index >= 0; index -= 1) {
     const form = matchPhrase(sentence.tokens, index, rules.verbs)?.value;
     if (!form || form.form === 'participle' || isInMention(index)) continue;
     const previousKey = getKeyBefore(sentence, index);
     const isNoun =
       DETERMINERS.has(previousKey) || (PREPOSITIONS.has(previousKey) && previousKey !== 'to');
-    if (!isNoun) return form.verb;
+    if (!isNoun) return isLocation && index < phraseIndex - 2 ? null : form.verb;
   }
   return null;
 }
@@ -43,30 +42,9 @@ function findGoverningVerb(mention: Mention, rules: CompiledRules): string | nul
 /** Finds the "browned" of "until the butter has browned". */
 function findPredicateVerb({ sentence, endIndex }: Mention, rules: CompiledRules): string | null {
   let index = endIndex;
-  while (LINKING_WORDS.test(getAdjoiningKey(sentence, index))) index += 1;
+  const isLink = (key: string): boolean => LINKING_WORDS.has(key) || isAdverb(key);
+  while (isLink(getAdjoiningKey(sentence, index))) index += 1;
   return rules.verbs.get(getAdjoiningKey(sentence, index))?.verb ?? null;
-}
-
-/** Returns the index of the mention's determiner, or else of its first descriptor. */
-export function findDeterminerIndex({ sentence, descriptorIndex }: Mention): number {
-  return descriptorIndex - Number(DETERMINERS.has(getKeyBefore(sentence, descriptorIndex)));
-}
-
-export function isSubject(mention: Mention): boolean {
-  const index = findDeterminerIndex(mention);
-  const isQuantified =
-    getKeyBefore(mention.sentence, index) === 'of' &&
-    QUANTIFIERS.has(getKeyBefore(mention.sentence, index - 1));
-  const phraseIndex = isQuantified ? index - 2 : index;
-  return phraseIndex === 0 || SUBORDINATORS.has(getKeyBefore(mention.sentence, phraseIndex));
-}
-
-/** True for a mention that modifies a noun: "the bacon pieces". */
-export function isAttributive({ sentence, end, endIndex }: Mention, rules: CompiledRules): boolean {
-  const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
-  const nextKey = getAdjoiningKey(sentence, endIndex);
-  const { headNouns, intermediates } = rules.vocabulary;
-  return isHyphenated || headNouns.has(nextKey) || intermediates.has(nextKey);
 }
 
 /** Finds the "Spatchcock" of "Spatchcock the chicken". */
@@ -90,23 +68,34 @@ function isTechniqueRelevant(technique: Technique, ingredient: GuideIngredient):
   );
 }
 
+function readUsage(mention: Mention, rules: CompiledRules): Usage {
+  const verb = isSubject(mention)
+    ? findPredicateVerb(mention, rules)
+    : findGoverningVerb(mention, rules);
+  const techniques = [...(rules.techniquesByVerb.get(verb ?? '') ?? [])];
+  mention.sentence.phrases.forEach((phrase) => {
+    techniques.push(...(rules.techniquesByPhrase.get(phrase) ?? []));
+  });
+  return { verb, techniques, unknownVerb: verb ? null : findUnknownVerb(mention) };
+}
+
+/** Read on demand and once, because few mentions need it and several stages ask for those. */
+const usageByMention = new WeakMap<Mention, Usage>();
+
+/** Returns the usage with the techniques that concern `ingredient`. */
 export function findUsage(
   mention: Mention,
   ingredient: GuideIngredient,
   rules: CompiledRules,
 ): Usage {
-  const verb = isSubject(mention)
-    ? findPredicateVerb(mention, rules)
-    : findGoverningVerb(mention, rules);
-  const techniques = rules.techniques.filter(
-    (technique) =>
-      (technique.verbs.has(verb ?? '') ||
-        hasCommonPhrase(technique.sentencePhrases, mention.sentence.phrases)) &&
-      isTechniqueRelevant(technique, ingredient),
-  );
+  let usage = usageByMention.get(mention);
+  if (!usage) {
+    usage = readUsage(mention, rules);
+    usageByMention.set(mention, usage);
+  }
+  if (usage.techniques.length === 0) return usage;
   return {
-    verb,
-    techniques,
-    unknownVerb: verb ? null : findUnknownVerb(mention),
+    ...usage,
+    techniques: usage.techniques.filter((item) => isTechniqueRelevant(item, ingredient)),
   };
 }

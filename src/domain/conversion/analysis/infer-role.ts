@@ -1,36 +1,60 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
+import { getPhraseKey } from '@domain/guide/tokenize';
 
 import type { Condition, Cue, EvidenceSource } from '../rules/compile-rules';
-import { hasCommonPhrase, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
-import type { AnalyzedLine, RecipeAnalysis, Sentence } from './recipe-analysis';
+import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
+import { findUsage } from './find-usage';
+import type { AnalyzedLine, Mention, RecipeAnalysis, Sentence } from './recipe-analysis';
 
-type EvidenceSources = Partial<Record<EvidenceSource, PhraseSet>>;
+/** The phrases of each text that a source consists of. */
+type EvidenceSources = Partial<Record<EvidenceSource, readonly PhraseSet[]>>;
 
 function matchCues(cues: readonly Cue[], sources: EvidenceSources): Role | null {
-  const isMet = ({ source, phrases }: Condition): boolean => {
-    const foundPhrases = sources[source];
-    return foundPhrases !== undefined && hasCommonPhrase(foundPhrases, phrases);
-  };
+  const isMet = ({ source, phrases }: Condition): boolean =>
+    sources[source]?.some((foundPhrases) => hasCommonPhrase(foundPhrases, phrases)) ?? false;
   const cue = cues.find(
     ({ conditions, exceptions }) => conditions.every(isMet) && !exceptions.some(isMet),
   );
   return cue?.role ?? null;
 }
 
+/** Lines of one food are used in the order of the list, so the first shared step is the first line's. */
+function listOwnMentions(line: AnalyzedLine): Mention[] {
+  const sharedMentions = line.mentions.filter(
+    ({ lines, extent }) => lines.length > 1 && extent === 'one',
+  );
+  const firstStepIndex = sharedMentions[0]?.sentence.stepIndex;
+  const isSplit = sharedMentions.some(({ sentence }) => sentence.stepIndex !== firstStepIndex);
+  const isOwn = ({ lines, extent, sentence }: Mention): boolean =>
+    !isSplit ||
+    lines.length === 1 ||
+    extent !== 'one' ||
+    lines[0]?.ingredient !== lines[1]?.ingredient ||
+    (lines[0] === line) === (sentence.stepIndex === firstStepIndex);
+  return line.mentions.filter(isOwn);
+}
+
 /** Returns what the line does in the recipe, or null when nothing says. */
 export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | null {
-  const cues = analysis.scope.rules.cuesByRoleSet.get(line.ingredient?.roleSet ?? '');
-  if (!cues) return null;
-  const sentences = line.mentions.map((mention) => mention.sentence);
+  const { ingredient } = line;
+  const { rules } = analysis.scope;
+  const cues = rules.cuesByRoleSet.get(ingredient?.roleSet ?? '');
+  if (!ingredient || !cues) return null;
+  const mentions = listOwnMentions(line);
+  const verbs = new Set(
+    mentions.map((mention) => findUsage(mention, ingredient, rules).verb ?? ''),
+  );
+  const sentences = mentions.map((mention) => mention.sentence);
   const stepIndexes = [...new Set(sentences.map((sentence) => sentence.stepIndex))];
   return matchCues(cues, {
-    line: line.phrases,
-    group: line.group.namePhrases,
-    title: analysis.titlePhrases,
-    siblings: line.group.linePhrases,
-    recipe: analysis.recipePhrases,
-    sentence: mergePhraseSets(sentences.map((sentence) => sentence.phrases)),
-    step: mergePhraseSets(stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? [])),
+    line: [line.phrases],
+    group: [line.group.namePhrases],
+    title: [analysis.titlePhrases],
+    siblings: [line.group.linePhrases],
+    recipe: [analysis.recipePhrases],
+    verb: [new Set([...verbs].map(getPhraseKey))],
+    sentence: sentences.map((sentence) => sentence.phrases),
+    step: stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? []),
   });
 }
 
@@ -41,9 +65,9 @@ export function inferSentenceRole(
   analysis: RecipeAnalysis,
 ): Role | null {
   return matchCues(analysis.scope.rules.cuesByRoleSet.get(roleSet ?? '') ?? [], {
-    siblings: analysis.recipePhrases,
-    recipe: analysis.recipePhrases,
-    sentence: sentence.phrases,
-    step: sentence.phrases,
+    siblings: [analysis.recipePhrases],
+    recipe: [analysis.recipePhrases],
+    sentence: [sentence.phrases],
+    step: [sentence.phrases],
   });
 }

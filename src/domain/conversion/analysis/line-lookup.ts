@@ -2,6 +2,7 @@ import type { Tag } from '@domain/diet/tags';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { getPhraseKey, joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
 
+import { groupByKeys } from '../collections';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import type { AnalyzedLine } from './recipe-analysis';
 
@@ -24,21 +25,6 @@ export interface LineLookup {
   byWord: LineIndex;
   /** The tags of the lines' foods, before any qualifier. */
   tags: ReadonlySet<Tag>;
-}
-
-function indexLines(
-  lines: readonly AnalyzedLine[],
-  listKeys: (line: AnalyzedLine) => string[],
-): LineIndex {
-  const linesByKey = new Map<string, AnalyzedLine[]>();
-  for (const line of lines) {
-    for (const key of listKeys(line)) {
-      const keyLines = linesByKey.get(key);
-      if (!keyLines) linesByKey.set(key, [line]);
-      else if (keyLines.at(-1) !== line) keyLines.push(line);
-    }
-  }
-  return linesByKey;
 }
 
 function listFoodIds({ scan }: AnalyzedLine): string[] {
@@ -83,13 +69,13 @@ function listPartTerms({ scan }: AnalyzedLine, index: GuideIndex): string[] {
 export function createLineLookup(lines: readonly AnalyzedLine[], index: GuideIndex): LineLookup {
   const rules = getCompiledRules(index);
   return {
-    byFoodId: indexLines(lines, listFoodIds),
-    byExampleId: indexLines(lines, (line) => line.scan.matches.map((match) => match.food.id)),
-    byShortTerm: indexLines(lines, (line) => listShortTerms(line, rules)),
-    byPartTerm: indexLines(lines, (line) => listPartTerms(line, index)),
-    bySuffix: indexLines(lines, listSuffixes),
-    byIngredientId: indexLines(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),
-    byWord: indexLines(lines, listFoodWords),
+    byFoodId: groupByKeys(lines, listFoodIds),
+    byExampleId: groupByKeys(lines, (line) => line.scan.matches.map((match) => match.food.id)),
+    byShortTerm: groupByKeys(lines, (line) => listShortTerms(line, rules)),
+    byPartTerm: groupByKeys(lines, (line) => listPartTerms(line, index)),
+    bySuffix: groupByKeys(lines, listSuffixes),
+    byIngredientId: groupByKeys(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),
+    byWord: groupByKeys(lines, listFoodWords),
     tags: new Set(lines.flatMap(({ scan }) => scan.matches.flatMap(({ food }) => food.tags))),
   };
 }

@@ -1,6 +1,7 @@
 import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 
+import { narrowCandidates } from '../collections';
 import { isFunctionWord } from '../rules/function-words';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
 
@@ -37,7 +38,7 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
     (line: AnalyzedLine) => sentenceGroups.has(line.group),
     (line: AnalyzedLine) => state.stepGroups.has(line.group),
     (line: AnalyzedLine) => line.group === state.recentGroup,
-  ] satisfies ((line: AnalyzedLine) => boolean)[];
+  ];
   const tests: ((line: AnalyzedLine) => boolean)[] = [
     (line) => isWholeLineAmount(mention.amount?.amount, line),
     // "The butter" is not the peanut butter when another mention calls that by its name.
@@ -47,13 +48,9 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
     ...groupTests,
     (line) => !state.claimedLines.has(line),
   ];
-  const isCollective = mention.extent === 'all';
-  const minCount = isCollective ? 2 : 1;
-  return (isCollective ? groupTests : tests).reduce((lines, test) => {
-    if (lines.length <= minCount) return lines;
-    const passingLines = lines.filter(test);
-    return passingLines.length >= minCount ? passingLines : lines;
-  }, mention.lines);
+  return mention.extent === 'all'
+    ? narrowCandidates(mention.lines, groupTests, 2)
+    : narrowCandidates(mention.lines, tests);
 }
 
 /**

@@ -32,8 +32,10 @@ function isPreparationWord(key: string, rules: CompiledRules): boolean {
 
 function isLineWord(key: string, lines: readonly AnalyzedLine[], rules: CompiledRules): boolean {
   if (isFunctionWord(key) || rules.verbs.get(key)) return false;
-  const isInName = lines.some(({ tokens, scan }) =>
-    tokens.slice(0, scan.mainMatch?.endIndex).some((token) => token.key === key),
+  const isInName = lines.some(
+    ({ tokens, tokenKeys, scan }) =>
+      tokenKeys.has(key) &&
+      tokens.slice(0, scan.mainMatch?.endIndex).some((token) => token.key === key),
   );
   return isInName && !findUnit(key) && !LENGTH_UNITS.has(key);
 }
@@ -56,6 +58,7 @@ export function findDescriptorIndex(
     const isDescriptor =
       modifierLength > 0 ||
       isPreparationWord(token.key, rules) ||
+      (index < startIndex && token.key.endsWith('ly') && !rules.verbs.has(token.key)) ||
       isLineWord(token.key, lines, rules);
     if (!isDescriptor) break;
     index -= Math.max(1, modifierLength);

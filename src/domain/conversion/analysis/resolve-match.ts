@@ -93,7 +93,8 @@ function hasOnlyPlainWords(
       [headNouns, cuts, modifiers, states, verbs, PARTICLES, CONJUNCTIONS].some((words) =>
         words.has(key),
       ) ||
-      lookup.byWord.get(key)?.every(({ scan }) => scan.mainMatch?.food.tags.length === 0)
+      (offset === 0 &&
+        lookup.byWord.get(key)?.every(({ scan }) => scan.mainMatch?.food.tags.length === 0))
     );
   });
 }
@@ -119,8 +120,8 @@ export function resolveMatch(
   if (isTitleDish(match, sentence, scope)) return [];
   const namedReference = resolveByName(match, sentence, scope);
   if (namedReference) return [namedReference];
-  const isQualified = match.tags.length < match.food.tags.length;
-  const innerReferences = isQualified ? [] : findInnerReferences(match, sentence, scope);
+  const isHarmless = match.tags.length < Math.max(1, match.food.tags.length);
+  const innerReferences = isHarmless ? [] : findInnerReferences(match, sentence, scope);
   const isPlain =
     innerReferences.length > 0 && hasOnlyPlainWords(match, innerReferences, sentence, scope);
   if (isPlain && !isBought(match, sentence, scope.rules)) return innerReferences;
@@ -133,9 +134,8 @@ export function resolveMatch(
   }
   const relatedLines = findRelatedLines(match, sentence, scope);
   const wholeLines = relatedLines.length > 0 ? [] : findWholeLines(match, scope);
-  return [
-    wholeLines.length > 0
-      ? createReference(match, wholeLines, 'part')
-      : createReference(match, relatedLines, 'one'),
-  ];
+  const isPart = [...scope.lookup.byPartTerm.values()].some((lines) =>
+    wholeLines.some((line) => lines.includes(line)),
+  );
+  return [createReference(match, [...relatedLines, ...wholeLines], isPart ? 'part' : 'one')];
 }

@@ -35,11 +35,11 @@ export function findPreparations(
 /** Adds the author's notes that still apply ("softened", "divided") to a replacement of one food. */
 export function carryNotes(
   components: readonly LineComponent[],
-  { source: { line }, role }: { source: AnalyzedLine; role: Role | null },
+  { source: { line, scan }, role }: { source: AnalyzedLine; role: Role | null },
   context: ConversionContext,
 ): LineComponent[] {
   const [first, ...others] = components;
-  if (!first || others.length > 0) return [...components];
+  if (!first || others.length > 0 || scan.secondMatches.length > 0) return [...components];
   const isPermitted = (note: string): boolean =>
     findFoods(note, context.index).every(
       (match) => filterRestrictedTags(match.tags, context).length === 0,

@@ -10,7 +10,12 @@ import { filterRestrictedTags, type ConversionContext } from '../conversion-cont
 import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
-import { getWeighedDensity, listLineAmounts, scaleComponents } from './scale-components';
+import {
+  getWeighedDensity,
+  listLineAmounts,
+  scaleComponents,
+  sortAmounts,
+} from './scale-components';
 import { findOwnAmount } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
 
@@ -79,7 +84,10 @@ export function replaceWithAlternative(
   );
   if (!alternative) return null;
   const { name, match } = alternative;
-  const [amount = NO_MEASUREMENT] = listLineAmounts(source.line);
+  const [amount = NO_MEASUREMENT] = sortAmounts(
+    listLineAmounts(source.line),
+    context.preferences.units,
+  );
   const component = { ...amount, name, gramsPerCup: getWeighedDensity(match.food) };
   const components = carryNotes([component], { source, role: null }, context);
   return {

@@ -50,7 +50,7 @@ export function listLineAmounts(line: ParsedLine): Amount[] {
 }
 
 /** The user's system comes first and a count last. */
-function sortAmounts(amounts: readonly Amount[], system: UnitSystem): Amount[] {
+export function sortAmounts(amounts: readonly Amount[], system: UnitSystem): Amount[] {
   const getRank = (amount: Amount): number => {
     const unit = findUnit(amount.unit ?? '');
     if (!unit || unit.kind === 'count') return 2;
@@ -100,8 +100,23 @@ function findAuthorAmount(
   // Millilitres of a solid would be no help to a metric cook.
   const isUnweighedSolid =
     unit.id === 'cup' && !componentFood?.isLiquid && !componentFood?.gramsPerCup;
+  // "1 lb 5 oz" is parsed as one quantity, which reads badly in pounds.
+  const isCompound =
+    unit.id === 'lb' && Number.isInteger(amount.qty * 16) && !Number.isInteger(amount.qty * 4);
+  if (isCompound) return roundAmount(amount, system);
   if ((unit.system ?? system) === system || isUnweighedSolid) return amount;
   return convertToBasis(portion, option, system) ? null : roundAmount(amount, system);
+}
+
+/** A solid that is too little to weigh is measured in spoons, never in millilitres. */
+function roundComponentAmount(
+  amount: Amount,
+  system: UnitSystem,
+  gramsPerCup: number | null,
+): Amount {
+  const rounded = convertToSystem(amount, system, gramsPerCup);
+  const spoons = gramsPerCup !== null && rounded.unit === 'ml' && convertAmount(amount, 'tbsp');
+  return spoons ? roundAmount(spoons, system) : rounded;
 }
 
 /** Puts a counted name in the plural: "2 pizza crusts". */
@@ -131,7 +146,7 @@ export function scaleComponents(
     const gramsPerCup = getWeighedDensity(index.foodsById.get(foodId));
     const amount =
       authorAmounts[componentIndex] ??
-      convertToSystem(multiplyAmount({ qty, qtyMax, unit }, ratio), system, gramsPerCup);
+      roundComponentAmount(multiplyAmount({ qty, qtyMax, unit }, ratio), system, gramsPerCup);
     return { ...amount, name: inflectName(name, amount), gramsPerCup };
   });
   const isScaled = basisAmount !== null || authorAmounts[0];

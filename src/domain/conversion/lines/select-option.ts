@@ -6,6 +6,7 @@ import { roundAmount } from '@domain/measurement/round-amount';
 
 import { acceptsTechnique } from '../analysis/find-usage';
 import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
+import { narrowCandidates } from '../collections';
 import type { Technique } from '../rules/compile-verbs';
 import { convertToBasis, type Portion } from './scale-components';
 
@@ -59,20 +60,19 @@ export function selectOption(
   context: ConversionContext,
 ): OptionAssessment | null {
   const { role, techniques } = requirements;
-  const criteria: ((assessment: OptionAssessment) => boolean)[] = [
-    ({ option }) => !role || option.roles.length === 0 || option.roles.includes(role.id),
-    ({ unsuitableReason }) => unsuitableReason === null,
-    ({ option }) => option.convertible,
-    ({ option }) => techniques.every((technique) => acceptsTechnique(option, technique)),
-    // Without a known role, an option for particular roles is no better than a caution.
-    ({ option, cautionTags }) => cautionTags.length === 0 && (!!role || option.roles.length === 0),
-  ];
   const permitted = assessOptions(requirements, context).filter(
     ({ conflictTags }) => conflictTags.length === 0,
   );
-  const [best] = criteria.reduce((remaining, isMet) => {
-    const passing = remaining.filter(isMet);
-    return passing.length > 0 ? passing : remaining;
-  }, permitted);
-  return best ?? null;
+  // With no evidence of a role, an option displaces the first only if it suits all the same roles.
+  const roleIds = role ? [role.id] : (permitted[0]?.option.roles ?? []);
+  const isRoleSuited = ({ roles }: SubstitutionOption): boolean =>
+    roles.length === 0 || (roleIds.length > 0 && roleIds.every((id) => roles.includes(id)));
+  const criteria: ((assessment: OptionAssessment) => boolean)[] = [
+    ({ option }) => isRoleSuited(option),
+    ({ unsuitableReason }) => unsuitableReason === null,
+    ({ option }) => option.convertible,
+    ({ option }) => techniques.every((technique) => acceptsTechnique(option, technique)),
+    ({ cautionTags }) => cautionTags.length === 0,
+  ];
+  return narrowCandidates(permitted, criteria)[0] ?? null;
 }

@@ -1,4 +1,6 @@
 import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
+import type { GuideIndex } from '@domain/guide/guide-index';
+import type { Food } from '@domain/guide/guide-schema';
 
 import { createPhraseSet, type PhraseSet } from './phrase-list';
 
@@ -19,7 +21,8 @@ export interface PhraseRule extends Preparation {
   flag: string | null;
 }
 
-export interface PhraseGroup extends Omit<PhraseGroupSource, 'rules'> {
+export interface PhraseGroup extends Omit<PhraseGroupSource, 'rules' | 'food'> {
+  food: Food | null;
   rules: PhraseRule[];
   /** The keywords of all `rules`. */
   keywords: PhraseSet;
@@ -50,9 +53,11 @@ export function compilePreparations(
   return { step, line: step.filter((_, index) => !rules.preparations[index]?.isStepOnly) };
 }
 
-export function compilePhraseGroups(rules: ConversionRules): PhraseGroup[] {
+export function compilePhraseGroups({ guide, foodsById }: GuideIndex): PhraseGroup[] {
+  const rules = guide.conversion;
   return rules.phraseGroups.map((group) => ({
     ...group,
+    food: foodsById.get(group.food ?? '') ?? null,
     keywords: createPhraseSet(group.rules.map((rule) => rule.keywords).join()),
     rules: group.rules.map((rule) => ({
       ...compilePreparation(rule, rules),

@@ -8,7 +8,12 @@ import {
   type PhraseGroup,
   type Preparation,
 } from './compile-patterns';
-import { compileTechniques, compileVerbs, type Technique, type VerbForm } from './compile-verbs';
+import {
+  compileTechniques,
+  compileVerbs,
+  type TechniqueLookup,
+  type VerbForm,
+} from './compile-verbs';
 import {
   createPhraseCollector,
   createPhraseSet,
@@ -32,10 +37,9 @@ export interface Cue {
 type Vocabulary = Record<keyof ConversionRules['vocabulary'], PhraseSet>;
 
 /** The guide's conversion rules, in the form in which they are matched. */
-export interface CompiledRules {
+export interface CompiledRules extends TechniqueLookup {
   cuesByRoleSet: ReadonlyMap<string, Cue[]>;
   verbs: PhraseTrie<VerbForm>;
-  techniques: Technique[];
   vocabulary: Vocabulary;
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
@@ -51,6 +55,7 @@ const EVIDENCE_SOURCES: readonly EvidenceSource[] = [
   'title',
   'siblings',
   'recipe',
+  'verb',
   'sentence',
   'step',
 ];
@@ -85,18 +90,18 @@ function compileRules(index: GuideIndex): CompiledRules {
     .flatMap((cue) => [...cue.conditions, ...cue.exceptions]);
   const techniques = compileTechniques(source.verbSets);
   const vocabulary = compileVocabulary(source.vocabulary);
-  const phraseGroups = compilePhraseGroups(source);
+  const phraseGroups = compilePhraseGroups(index);
   return {
     cuesByRoleSet,
     verbs: compileVerbs(index),
-    techniques,
+    ...techniques,
     vocabulary,
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
     phraseGroups,
     collector: createPhraseCollector([
       ...conditions.map((condition) => condition.phrases),
-      ...techniques.map((technique) => technique.sentencePhrases),
+      new Set(techniques.techniquesByPhrase.keys()),
       ...phraseGroups.map((group) => group.keywords),
       vocabulary.servingCues,
     ]),

@@ -3,7 +3,8 @@ import type { GuideIndex } from '@domain/guide/guide-index';
 import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
 import { getPhraseKey } from '@domain/guide/tokenize';
 
-import { createPhraseSet, splitPhraseList, type PhraseSet } from './phrase-list';
+import { groupByKeys } from '../collections';
+import { createPhraseSet, splitPhraseList } from './phrase-list';
 
 export interface VerbForm {
   /** The infinitive, as the guide writes it. */
@@ -13,10 +14,13 @@ export interface VerbForm {
 
 export interface Technique {
   id: string;
-  verbs: ReadonlySet<string>;
-  sentencePhrases: PhraseSet;
   flag: string;
   roleSets: readonly string[];
+}
+
+export interface TechniqueLookup {
+  techniquesByVerb: ReadonlyMap<string, Technique[]>;
+  techniquesByPhrase: ReadonlyMap<string, Technique[]>;
 }
 
 /** Lists every regular spelling. A spelling that is no English word never matches. */
@@ -46,16 +50,14 @@ export function compileVerbs(index: GuideIndex): PhraseTrie<VerbForm> {
   return createPhraseTrie([...verbs].flatMap(listVerbForms));
 }
 
-export function compileTechniques(verbSets: ConversionRules['verbSets']): Technique[] {
-  return Object.entries(verbSets).flatMap(([id, { verbs, sentencePhrases, flag, roleSets }]) =>
-    flag === undefined
-      ? []
-      : {
-          id,
-          verbs: new Set(splitPhraseList(verbs)),
-          sentencePhrases: createPhraseSet(sentencePhrases),
-          flag,
-          roleSets: roleSets ?? [],
-        },
+export function compileTechniques(verbSets: ConversionRules['verbSets']): TechniqueLookup {
+  const techniques = Object.entries(verbSets).flatMap(([id, { flag, roleSets = [] }]) =>
+    flag === undefined ? [] : { id, flag, roleSets },
   );
+  return {
+    techniquesByVerb: groupByKeys(techniques, ({ id }) => splitPhraseList(verbSets[id]?.verbs)),
+    techniquesByPhrase: groupByKeys(techniques, ({ id }) => [
+      ...createPhraseSet(verbSets[id]?.sentencePhrases),
+    ]),
+  };
 }

@@ -1,6 +1,6 @@
 import { capitalizeText } from '@domain/text/format-text';
 
-import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/find-usage';
+import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/mention-syntax';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { CompiledRules } from '../rules/compile-rules';

@@ -1,4 +1,3 @@
-import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
@@ -8,7 +7,8 @@ import { MENTION_MASK, type PhraseGroup, type PhraseRule } from '../rules/compil
 import { isPluralName } from '../rules/inflect-noun';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import { matchCapitalization } from './agree-grammar';
-import { findUnlistedSwap, type Resolution } from './resolve-mention';
+import type { Resolution } from './resolution';
+import { findUnlistedSwap } from './resolve-unlisted';
 import { isFoodSelected, listLinesWithFood, type RewriteContext } from './rewrite-context';
 import { addEdit, fillTemplate, formatFlag, isEdited, type StepChanges } from './step-changes';
 
@@ -34,17 +34,25 @@ const DONENESS_FLAG =
   'This describes the original ingredient. Cook the {replacement} until done, and keep the checks for any meat or fish.';
 
 export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
-  const swappedDecisions = [...context.decisionsByLine.values()].filter(({ swap }) => swap);
+  const allDecisions = [...context.decisionsByLine.values()];
+  const swappedDecisions = allDecisions.filter(({ swap }) => swap);
+  const keptIngredientIds = new Set(
+    allDecisions
+      .filter(({ line }) => line.state === 'unchanged' && line.remainingTags.length > 0)
+      .map(({ source }) => source.ingredient?.id),
+  );
   return context.rules.phraseGroups.flatMap((group) => {
-    const food = group.food ? (findFoods(group.food, context.index)[0]?.food ?? null) : null;
+    const { food } = group;
     const decisions = swappedDecisions.filter(({ source: { scan, ingredient } }) =>
       food
         ? ingredient?.id === food.ingredientId
         : scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index),
     );
     const isRestricted = filterRestrictedTags(food?.tags ?? [], context).length > 0;
-    const unlistedFood = isRestricted && group.scope === 'recipe' ? food : null;
-    const hasRawFood = !!group.isDoneness && listLinesWithFood(group, context).length > 0;
+    const isKept = keptIngredientIds.has(food?.ingredientId);
+    const unlistedFood = isRestricted && !isKept && group.scope === 'recipe' ? food : null;
+    const hasRawFood =
+      !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
     return decisions.length > 0 || unlistedFood
       ? { group, decisions, unlistedFood, hasRawFood }
       : [];

@@ -3,9 +3,10 @@ import type { StepOverride } from '@domain/recipe/overrides';
 import type { Line, Step } from '@domain/recipe/recipe-body';
 
 import { analyzeStep } from '../analysis/analyze-recipe';
+import { listImpliedFoods } from '../analysis/list-implied-foods';
 import type { Mention } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
-import { formatRemainingFlag, getMentionText } from './resolve-mention';
+import { formatRemainingFlag, getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { applyStepChanges, createStepChanges } from './step-changes';
 import { getSourceText, getSwapSignature } from './step-identity';
@@ -29,12 +30,24 @@ function listMentionTags(mention: Mention, context: RewriteContext): Tag[] {
 function scanEditedStep(step: Step, hasChangedSwap: boolean, context: RewriteContext): Step {
   const changes = createStepChanges();
   const { sentences } = analyzeStep(step, 0, context.analysis.scope);
-  for (const mention of sentences.flatMap((sentence) => sentence.mentions)) {
-    const tags = listMentionTags(mention, context);
+  const mentions = sentences.flatMap((sentence) => sentence.mentions);
+  const impliedFoods = sentences.flatMap((sentence) => listImpliedFoods(sentence, context.rules));
+  const namedFoods = [
+    ...mentions.map((mention) => ({
+      name: getMentionText(mention),
+      tags: listMentionTags(mention, context),
+    })),
+    ...impliedFoods.map(({ id, tags }) => ({
+      name: id,
+      tags: filterRestrictedTags(tags, context),
+    })),
+  ];
+  for (const { name, tags } of namedFoods.filter((food) => food.tags.length > 0)) {
     changes.remainingTags.push(...tags);
-    if (tags.length > 0) changes.flags.push(formatRemainingFlag(getMentionText(mention), tags));
-    if (mention.lines.length === 0)
-      changes.possibleTags.push(...(mention.match?.possibleTags ?? []));
+    changes.flags.push(formatRemainingFlag(name, tags));
+  }
+  for (const { lines, match } of mentions) {
+    if (lines.length === 0) changes.possibleTags.push(...(match?.possibleTags ?? []));
   }
   if (hasChangedSwap) changes.flags.push(CHANGED_SWAP_FLAG);
   return applyStepChanges(step, changes, context);

@@ -1,12 +1,14 @@
+import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isFunctionWord } from '../rules/function-words';
-import { getMentionText, type Resolution } from './resolve-mention';
+import { getMentionText, type Resolution } from './resolution';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
-import { isWholeLineAmount } from '../analysis/narrow-mentions';
 
-const LIST_SEPARATOR = /^(?:, ?|\/|,? (and|or|&|\+|plus) )(?:the )?$/i;
-const ASIDE_OPENING = ' (or ';
+const LIST_SEPARATOR = /^(?:, ?|\/|,? (?:and|or|&|\+|plus) )(?:the )?$/i;
+const CHOICE_SEPARATOR = /\bor\b|\//i;
+const SERIAL_COMMA = /^,(?= (?:and|or) )/i;
+const ASIDE_OPENING = /^ \((?:or )?$/;
 
 function getItemStart({ amount, sentence, descriptorIndex, start }: Mention): number {
   return amount?.start ?? sentence.tokens[descriptorIndex]?.start ?? start;
@@ -34,15 +36,19 @@ function isPartialAmount({ amount, lines }: Mention): boolean {
   return !!amount && !lines.some((line) => isWholeLineAmount(amount.amount, line));
 }
 
-/** True for an item that is left out, or whose replacement another item already names. */
-function isRedundant(item: Resolution, itemIndex: number, list: readonly Resolution[]): boolean {
-  if (item.kind !== 'swap') return item.kind === 'omit';
-  const isSameSwap = (other: Resolution): boolean =>
-    other.kind === 'swap' && other.swap.name === item.swap.name && !isPartialAmount(other.mention);
-  const isSameFood = (other: Resolution): boolean =>
-    other.kind === 'leave' && getMentionText(other.mention) === item.swap.name.toLowerCase();
-  const isRepeated = list.slice(0, itemIndex).some(isSameSwap) || list.some(isSameFood);
-  return isRepeated && !isPartialAmount(item.mention);
+/** False for an item that is left out, or whose replacement another item already names. */
+function isRequired(item: Resolution, itemIndex: number, list: readonly Resolution[]): boolean {
+  if (item.kind === 'omit') return false;
+  const getName = (other: Resolution): string =>
+    other.kind === 'swap' ? other.swap.name.toLowerCase() : getMentionText(other.mention);
+  const isRepeated = list
+    .slice(0, itemIndex)
+    .some(
+      (other) =>
+        (other.kind === 'swap' || (other.kind === 'leave' && item.kind === 'swap')) &&
+        getName(other) === getName(item),
+    );
+  return !isRepeated || isPartialAmount(item.mention);
 }
 
 /** False where the words after the list hang on its last item: "and the nuts are golden". */
@@ -51,25 +57,39 @@ function hasCleanEnd({ sentence, endIndex }: Mention): boolean {
   return nextKey === '' || nextKey === 'together' || isFunctionWord(nextKey);
 }
 
+/** Chooses among the separators that stood between two kept items. An "or" goes with its choice. */
+function mergeSeparators(separators: readonly string[]): string {
+  return (
+    separators.filter((separator) => !CHOICE_SEPARATOR.test(separator)).at(-1) ??
+    separators[0] ??
+    ''
+  );
+}
+
 function pruneList(list: readonly Resolution[], changes: StepChanges): void {
   const items = list.map(({ mention }) => mention);
-  const keptItems = list.filter((...item) => !isRedundant(...item)).map(({ mention }) => mention);
-  const [first, firstKept] = [items[0], keptItems[0]];
-  const [secondLast, last, lastKept] = [items.at(-2), items.at(-1), keptItems.at(-1)];
-  if (!first || !secondLast || !last || !firstKept || !lastKept) return;
-  const isLastOmitted = list.at(-1)?.kind === 'omit';
-  if (keptItems.length === items.length || (isLastOmitted && !hasCleanEnd(last))) return;
+  const keptItems = list.filter(isRequired).map(({ mention }) => mention);
+  const [first, firstKept, last, lastKept] = [
+    items[0],
+    keptItems[0],
+    items.at(-1),
+    keptItems.at(-1),
+  ];
+  if (!first || !last || !firstKept || !lastKept || keptItems.length === items.length) return;
+  const isEndOmitted = list.slice(-2).some(({ kind }) => kind === 'omit');
+  if (isEndOmitted && !hasCleanEnd(last)) return;
   if (isEdited(changes, { start: getItemStart(first), end: last.end })) return;
 
-  const lastSeparator = getSeparator(secondLast, last);
-  const conjunction = LIST_SEPARATOR.exec(lastSeparator)?.[1];
-  const comma = keptItems.length > 2 && lastSeparator.startsWith(',') ? ',' : '';
+  const separators = items.map((item, index) => getSeparator(items[index - 1] ?? item, item));
   addEdit(changes, { start: getItemStart(first), end: getItemStart(firstKept), text: '' });
   addEdit(changes, { start: lastKept.end, end: last.end, text: '' });
-  keptItems.forEach((item, itemIndex) => {
-    const previous = keptItems[itemIndex - 1];
+  keptItems.forEach((item, keptIndex) => {
+    const previous = keptItems[keptIndex - 1];
     if (!previous) return;
-    const text = item === lastKept && conjunction ? `${comma} ${conjunction} ` : ', ';
+    // The last kept item inherits the "and" of any items that are dropped after it.
+    const endIndex = item === lastKept ? items.length : items.indexOf(item) + 1;
+    const separator = mergeSeparators(separators.slice(items.indexOf(previous) + 1, endIndex));
+    const text = keptItems.length === 2 ? separator.replace(SERIAL_COMMA, '') : separator;
     addEdit(changes, { start: previous.end, end: getItemStart(item), text, isMinor: true });
   });
 }
@@ -80,8 +100,8 @@ function pruneAsides(resolutions: readonly Resolution[], changes: StepChanges): 
     const previous = resolutions[itemIndex - 1];
     const { sentence, end } = item.mention;
     if (!previous || sentence.stepText.charAt(end) !== ')') return;
-    const isAside = getSeparator(previous.mention, item.mention) === ASIDE_OPENING;
-    if (isAside && [previous, item].some(isRedundant) && previous.kind !== 'omit') {
+    const isAside = ASIDE_OPENING.test(getSeparator(previous.mention, item.mention));
+    if (isAside && !isRequired(item, 1, [previous, item]) && previous.kind !== 'omit') {
       addEdit(changes, { start: previous.mention.end, end: end + 1, text: '' });
     }
   });

@@ -1,6 +1,6 @@
 import { tokenizeText } from '@domain/guide/tokenize';
 
-import { isAttributive } from '../analysis/find-usage';
+import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { findPreparations } from '../lines/carry-notes';
@@ -9,7 +9,7 @@ import type { CompiledRules } from '../rules/compile-rules';
 import { CONJUNCTIONS, DEGREE_ADVERBS, SINGULAR_DETERMINERS } from '../rules/function-words';
 import { inflectNoun, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar, matchCapitalization } from './agree-grammar';
-import { getMentionText } from './resolve-mention';
+import { getMentionText } from './resolution';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 const APOSTROPHE_S = /['’]s$/;

@@ -1,10 +1,11 @@
 import type { StepRule, SubstitutionOption } from '@domain/guide/guide-schema';
 
 import { acceptsTechnique, findUsage, type Usage } from '../analysis/find-usage';
+import { isDoubtfulNoun } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
 import { replaceNounPhrase } from './replace-noun-phrase';
-import type { SwapResolution } from './resolve-mention';
+import { getMentionText, type SwapResolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { scaleMention } from './scale-mention';
 import { formatFlag, isEdited, type StepChanges } from './step-changes';
@@ -64,6 +65,13 @@ export function rewriteMention(
   if (flag) changes.flags.push(flag);
   if (!decision) changes.possibleTags.push(...(option?.possibleTags ?? []));
   if (isEdited(changes, mention)) return;
+  if (isDoubtfulNoun(mention, context.rules)) {
+    changes.remainingTags.push(...(mention.match?.tags ?? []));
+    changes.flags.push(
+      `This step says “${getMentionText(mention)}”. If it means the food, use ${name}.`,
+    );
+    return;
+  }
   scaleMention(resolution, changes, context);
   replaceNounPhrase(mention, { ...swap, name }, changes, context.rules);
 }

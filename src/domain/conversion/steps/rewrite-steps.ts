@@ -15,7 +15,8 @@ import {
   renumberReferences,
 } from './insert-prep-steps';
 import { pruneLists } from './prune-lists';
-import { resolveMention, type Resolution } from './resolve-mention';
+import type { Resolution } from './resolution';
+import { resolveMention } from './resolve-mention';
 import { createRewriteContext, type RewriteContext } from './rewrite-context';
 import { rewriteMention } from './rewrite-mention';
 import { applyStepChanges, createStepChanges, isEdited, type StepChanges } from './step-changes';

@@ -8,14 +8,14 @@ import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit } from '@domain/measurement/units';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
-import { isAttributive } from '../analysis/find-usage';
+import { isAttributive } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import { listLineAmounts, scaleComponents } from '../lines/scale-components';
 import { matchCapitalization } from './agree-grammar';
-import type { SwapResolution } from './resolve-mention';
+import type { SwapResolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, type StepChanges } from './step-changes';
 

@@ -1,0 +1,37 @@
+import { convertSketch } from '@test/fixtures/conversion';
+
+describe('a preparation step', () => {
+  it("goes before the first use, with the recipe's amounts", () => {
+    const { steps } = convertSketch({
+      lines: ['2 eggs'],
+      steps: ['Find a bowl.', 'Add the eggs.'],
+    });
+    expect(steps.map(({ n, text, isInserted }) => [n, text, isInserted])).toEqual([
+      [1, 'Find a bowl.', false],
+      [2, 'Stir 2 tbsp ground flaxseed into 6 tbsp water. Leave for 10 minutes to thicken.', true],
+      [3, 'Add the flax mixture.', false],
+    ]);
+  });
+
+  it('goes first when no step names the line', () => {
+    const { steps } = convertSketch({
+      lines: ['2 eggs'],
+      steps: ['Find a bowl.', 'Mix everything.'],
+    });
+    expect(steps.map((step) => step.isInserted)).toEqual([true, false, false]);
+  });
+
+  it('renumbers references to later steps only', () => {
+    const { steps } = convertSketch({
+      lines: ['2 eggs'],
+      steps: ['Find a bowl.', 'Add the eggs.', 'Repeat steps 1 and 2.'],
+    });
+    expect(steps.at(-1).text).toBe('Repeat steps 1 and 3.');
+  });
+
+  it('keeps its id when a step is added before it', () => {
+    const findId = (steps) =>
+      convertSketch({ lines: ['2 eggs'], steps }).steps.find((step) => step.isInserted).id;
+    expect(findId(['Find a bowl.', 'Add the eggs.'])).toBe(findId(['Add the eggs.']));
+  });
+});

@@ -1,0 +1,128 @@
+import { convertSketch, convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+const NO_GLUTEN = createAvoidPreferences('gluten');
+
+describe('a short mention', () => {
+  it.each([
+    { lines: ['1 cup cheddar'], text: 'Add the cheese.', expected: 'Add the vegan cheddar.' },
+    {
+      lines: ['1 cup cheddar', '1 cup feta'],
+      text: 'Add both cheeses.',
+      expected: 'Add the vegan cheddar and vegan feta.',
+    },
+    { lines: ['3 egg whites'], text: 'Whisk the whites.', expected: 'Whisk the aquafaba.' },
+    { lines: ['1 lb ground beef'], text: 'Add the meat.', expected: 'Add the plant-based mince.' },
+    {
+      lines: ['1 cup cheddar'],
+      text: 'Pour the cheese sauce over.',
+      expected: 'Pour the vegan cheddar sauce over.',
+    },
+  ])('resolves in "$text"', ({ lines, text, expected }) => {
+    expect(convertStep(lines, text).text).toBe(expected);
+  });
+
+  it('resolves by group when two lines fit', () => {
+    const { steps } = convertSketch({
+      groups: [
+        { name: 'Filling', lines: ['2 leeks', '1 cup feta'] },
+        { name: 'Topping', lines: ['2 tomatoes', '1 cup cheddar'] },
+      ],
+      steps: ['Mix the leeks and cheese.', 'Cover with the tomatoes and cheese.'],
+    });
+    expect(steps.map((step) => step.text)).toEqual([
+      'Mix the leeks and vegan feta.',
+      'Cover with the tomatoes and vegan cheddar.',
+    ]);
+  });
+
+  it('is flagged when two lines fit equally', () => {
+    expect(convertStep(['1 cup cheddar', '1 cup feta'], 'Add the cheese.')).toMatchObject({
+      flag: '“cheese” fits more than one ingredient. Use the vegan cheddar or vegan feta, whichever belongs here.',
+      remainingTags: ['dairy'],
+    });
+  });
+
+  it('takes the tags of its line', () => {
+    expect(convertStep(['1 can coconut milk'], 'Warm the milk.')).toMatchObject({
+      text: 'Warm the milk.',
+      flag: null,
+    });
+  });
+
+  it('does not hide an unlisted food behind a similar line', () => {
+    expect(convertStep(['1 cup peanut butter'], 'Grease a tray with butter.').text).toBe(
+      'Grease a tray with vegan butter.',
+    );
+  });
+
+  it.each(['Beat the yolks.', 'Fold in the whites.'])(
+    'is flagged for a part of a replaced food in "%s"',
+    (text) => {
+      expect(convertStep(['3 eggs'], text).flag).toContain('cannot be split');
+    },
+  );
+
+  it('does not mistake a part of another food', () => {
+    expect(convertStep(['3 eggs', '2 scallions'], 'Add the scallion whites.').flag).toBeNull();
+  });
+});
+
+describe('a food that only the directions name', () => {
+  it('is rewritten when it has a ready swap', () => {
+    expect(convertStep(['1 onion'], 'Serve with naan.', NO_GLUTEN).text).toBe(
+      'Serve with gluten-free flatbread.',
+    );
+  });
+
+  it('is flagged when it has none', () => {
+    expect(convertStep(['1 onion'], 'Top with a fried egg.')).toMatchObject({
+      flag: 'Still uses fried egg.',
+      remainingTags: ['eggs'],
+    });
+  });
+
+  it('gives a caution when its tag depends on the brand', () => {
+    expect(
+      convertStep(['1 pear'], 'Finish with dark chocolate.', createAvoidPreferences('dairy'))
+        .caution,
+    ).toBe('May contain dairy — check the label');
+  });
+
+  it('is not what the recipe itself makes', () => {
+    expect(
+      convertStep(['2 cups flour'], 'Roll out the dough and bake the cookies.', NO_GLUTEN),
+    ).toMatchObject({
+      text: 'Roll out the dough and bake the cookies.',
+      flag: null,
+    });
+  });
+
+  it('is not excused by ending like something that a recipe makes', () => {
+    expect(convertStep(['1 onion'], 'Add a dash of fish sauce.').text).toBe(
+      'Add a dash of vegan fish sauce.',
+    );
+  });
+
+  it('gives a caution for a crust that no line could make', () => {
+    expect(convertStep(['4 apples'], 'Fill the pie crust.', NO_GLUTEN).caution).toBe(
+      'May contain gluten — check the label',
+    );
+  });
+
+  it('is not a comparison', () => {
+    expect(
+      convertStep(['1 cup rice'], 'Pulse until it resembles breadcrumbs.', NO_GLUTEN).highlights,
+    ).toEqual([]);
+  });
+});
+
+describe('a step that uses a line in review', () => {
+  it('is flagged with the food and its tag', () => {
+    const step = convertStep(
+      ['2 cups shrimp stock'],
+      'Pour in the stock.',
+      createAvoidPreferences('shellfish'),
+    );
+    expect(step.flag).toBe('Still uses shrimp stock, which contains shellfish.');
+  });
+});

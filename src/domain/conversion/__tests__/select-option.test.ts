@@ -1,0 +1,91 @@
+import { convertSketch, createAvoidPreferences, formatComponents } from '@test/fixtures/conversion';
+
+describe('choosing an option', () => {
+  it('takes the first permitted option when nothing shows the role', () => {
+    const { lines } = convertSketch({ lines: ['2 eggs', '1 cup milk'] });
+    expect(lines.map(formatComponents)).toEqual([
+      ['2 tbsp ground flaxseed', '6 tbsp water'],
+      ['1 cup soy milk'],
+    ]);
+  });
+
+  it('skips an option that has a restricted tag', () => {
+    const { lines } = convertSketch(
+      { lines: ['1 cup milk'] },
+      createAvoidPreferences('dairy', 'soy'),
+    );
+    expect(formatComponents(lines[0])).toEqual(['1 cup oat milk']);
+  });
+
+  it('prefers an option without a brand-dependent conflict', () => {
+    const { lines } = convertSketch(
+      { lines: ['2 tbsp butter'] },
+      createAvoidPreferences('dairy', 'nuts'),
+    );
+    expect(lines[0]).toMatchObject({ optionId: 'butter-nut-free', caution: null });
+  });
+
+  it('adds a caution when only a brand-dependent option keeps the method', () => {
+    const { lines } = convertSketch(
+      { lines: ['1 cup cheddar'] },
+      createAvoidPreferences('dairy', 'nuts'),
+    );
+    expect(lines[0].caution).toBe('May contain nuts — check the label');
+  });
+
+  it('reviews a food whose words have options but which has none itself', () => {
+    const { lines } = convertSketch(
+      { lines: ['2 cups shrimp stock'] },
+      createAvoidPreferences('shellfish'),
+    );
+    expect(lines[0]).toMatchObject({
+      state: 'review',
+      reviewReason: 'Contains shellfish, and the guide has no swap for it.',
+      remainingTags: ['shellfish'],
+    });
+  });
+
+  it('reviews a line with a second restricted food', () => {
+    expect(convertSketch({ lines: ['1 egg, beaten with 1 tbsp milk'] }).lines[0].state).toBe(
+      'review',
+    );
+  });
+
+  it('keeps a second food that is permitted', () => {
+    const { lines } = convertSketch({ lines: ['2 tbsp butter, mixed with 1 tsp paprika'] });
+    expect(formatComponents(lines[0])).toEqual(['2 tbsp vegan butter', '1 tsp paprika']);
+  });
+
+  it("uses the author's permitted alternative", () => {
+    const { lines } = convertSketch({ lines: ['3 tbsp butter or coconut oil'] });
+    expect(formatComponents(lines[0])).toEqual(['3 tbsp coconut oil']);
+  });
+
+  it("passes over an author's alternative that may have the same tag", () => {
+    const { lines } = convertSketch({ lines: ['3 tbsp butter or margarine'] });
+    expect(lines[0].optionId).toBe('butter-vegan');
+  });
+
+  it('replaces the line and flags its step when no option allows the amount', () => {
+    const { lines, steps } = convertSketch({
+      lines: ['7 eggs', '3 cups flour', '1 tsp baking powder'],
+      steps: ['Beat in the eggs.'],
+    });
+    expect(lines[0].state).toBe('replaced');
+    expect(steps.at(-1).flag).toBe(
+      'Flax egg replaces up to 3 eggs, and this is more. Expect a different result, or use your own swap.',
+    );
+  });
+
+  it('marks an unknown food as not recognized', () => {
+    expect(convertSketch({ lines: ['2 tbsp zorblat'] }).lines[0]).toMatchObject({
+      state: 'unchanged',
+      isUnrecognized: true,
+      caution: 'Not recognized — check the label',
+    });
+  });
+
+  it('does not replace a heading that was read as a line', () => {
+    expect(convertSketch({ lines: ['For the cake:'] }).lines[0].state).toBe('unchanged');
+  });
+});

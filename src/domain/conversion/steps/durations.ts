@@ -1,0 +1,50 @@
+import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
+import { parseQuantity } from '@domain/measurement/parse-quantity';
+import { formatCount } from '@domain/text/format-text';
+
+import type { Sentence } from '../analysis/recipe-analysis';
+import type { TextRange } from './step-changes';
+
+export interface Duration extends TextRange {
+  minMinutes: number;
+  /** Equal to `minMinutes` unless the text gives a range. */
+  maxMinutes: number;
+}
+
+const QUANTITY = `(?:${NUMBER_PATTERN})(?: ?(?:-|–|—|to|or) ?(?:${NUMBER_PATTERN}))?`;
+const WHOLE_HOURS = '(?:(\\d) ?h(?:ou)?rs?,? (?:and )?)?';
+const DURATION = new RegExp(
+  `(?<![\\w/.])${WHOLE_HOURS}(${QUANTITY}) ?(min(?:ute)?|h(?:ou)?r)s?\\b`,
+  'gi',
+);
+const MINUTES_PER_HOUR = 60;
+/** Longer times are stated in hours. */
+const MAX_PLAIN_MINUTES = 90;
+
+export function findDurations({ stepText, start, end }: Sentence): Duration[] {
+  return [...stepText.slice(start, end).matchAll(DURATION)].flatMap((match) => {
+    const [text, wholeHours = '0', quantityText = '', unit = ''] = match;
+    const quantity = parseQuantity(quantityText);
+    if (!quantity) return [];
+    const factor = /^h/i.test(unit) ? MINUTES_PER_HOUR : 1;
+    const baseMinutes = Number(wholeHours) * MINUTES_PER_HOUR;
+    return {
+      start: start + match.index,
+      end: start + match.index + text.length,
+      minMinutes: baseMinutes + Math.round(quantity.qty * factor),
+      maxMinutes: baseMinutes + Math.round((quantity.qtyMax ?? quantity.qty) * factor),
+    };
+  });
+}
+
+export function formatDuration(minMinutes: number, maxMinutes = minMinutes): string {
+  if (minMinutes !== maxMinutes) {
+    return maxMinutes <= MAX_PLAIN_MINUTES
+      ? `${minMinutes}–${maxMinutes} minutes`
+      : `${formatDuration(minMinutes)} to ${formatDuration(maxMinutes)}`;
+  }
+  if (minMinutes <= MAX_PLAIN_MINUTES) return formatCount(minMinutes, 'minute');
+  const hourText = formatCount(Math.floor(minMinutes / MINUTES_PER_HOUR), 'hour');
+  const remainder = minMinutes % MINUTES_PER_HOUR;
+  return remainder === 0 ? hourText : `${hourText} ${formatCount(remainder, 'minute')}`;
+}

@@ -1,0 +1,87 @@
+import { findDeterminerIndex } from '../analysis/mention-syntax';
+import type { Mention } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
+import { filterRestrictedTags } from '../conversion-context';
+import type { LineDecision } from '../lines/line-decision';
+import { isFunctionWord } from '../rules/function-words';
+import { getMentionText, leaveMention, type Resolution } from './resolution';
+import type { RewriteContext } from './rewrite-context';
+
+/** A longer name is a sentence that was read as a line. */
+const MAX_NAME_LENGTH = 30;
+
+/** Returns what the converted recipe calls the line's food. */
+export function getFinalName({ swap, line, source: { scan } }: LineDecision): string {
+  if (swap) return swap.name;
+  const match =
+    scan.matches.find(({ tags }) => tags.some((tag) => line.remainingTags.includes(tag))) ??
+    scan.mainMatch;
+  const isNamedByMatch = match && (scan.mainMatch || line.name.length > MAX_NAME_LENGTH);
+  return (isNamedByMatch ? line.raw.slice(match.start, match.end) : line.name).toLowerCase();
+}
+
+function isAuthorAlternative({ source, swap }: LineDecision): boolean {
+  return !swap?.option && source.scan.alternatives.some(({ name }) => name === swap?.name);
+}
+
+/** True for words that need no change: "vegan butter", "the ramen broth", the "oil" of "butter or oil". */
+function isAlreadyTrue(mention: Mention, decision: LineDecision, context: RewriteContext): boolean {
+  const { match, sentence, startIndex } = mention;
+  if (!match || filterRestrictedTags(match.tags, context).length > 0) return false;
+  const { matches, mainMatch } = decision.source.scan;
+  const previousKey = getKeyBefore(sentence, startIndex);
+  const isQualified = filterRestrictedTags(match.food.tags, context).length > 0;
+  const isDishName =
+    context.analysis.scope.headingKeys.has(previousKey) && !isFunctionWord(previousKey);
+  const isOtherFood =
+    match.food !== mainMatch?.food && matches.some(({ food }) => food === match.food);
+  return isQualified || isDishName || isOtherFood || isAuthorAlternative(decision);
+}
+
+/** True for "if using bison" when the line offers beef or bison and neither is used. */
+function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean {
+  const { scan, mentions } = decision.source;
+  const food = mention.match?.food;
+  const isGeneric = scan.mainMatch?.food.genericTerms?.includes(food?.id ?? '');
+  if (isGeneric || !scan.alternatives.some(({ match }) => match.food === food)) return false;
+  const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
+  if (food === scan.mainMatch?.food) return isConditional && isAuthorAlternative(decision);
+  return isConditional || mentions.some((other) => other.match?.food !== food);
+}
+
+/** Resolves a mention that is known to mean `decision`'s line. */
+export function resolveLine(
+  mention: Mention,
+  decision: LineDecision,
+  context: RewriteContext,
+): Resolution {
+  const { line, swap, source } = decision;
+  const text = getMentionText(mention);
+  if (line.state === 'unchanged')
+    return { mention, kind: 'leave', tags: line.remainingTags, flag: null };
+  if (isAlreadyTrue(mention, decision, context)) return leaveMention(mention);
+  if (line.state === 'review')
+    return leaveMention(mention, line.remainingTags, getFinalName(decision));
+
+  const tags = filterRestrictedTags(
+    source.scan.matches.flatMap((match) => match.tags),
+    context,
+  );
+  if (!swap) {
+    return {
+      mention,
+      kind: 'omit',
+      tags,
+      flag: `You left out the ${text}. Edit this step to match.`,
+    };
+  }
+  if (isUnusedAlternative(mention, decision)) {
+    const flag = `Skip the part about ${text}: you are using ${swap.name}.`;
+    return { mention, kind: 'omit', tags, flag };
+  }
+  if (mention.extent === 'part') {
+    const flag = `This step uses only the ${text}, and the ${swap.name} cannot be split that way. Decide how much of it belongs here.`;
+    return { mention, kind: 'leave', tags, flag };
+  }
+  return { mention, kind: 'swap', swap, decision };
+}

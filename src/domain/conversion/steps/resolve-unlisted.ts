@@ -1,0 +1,46 @@
+import type { Food } from '@domain/guide/guide-schema';
+
+import { isPhraseEnd } from '../analysis/mention-syntax';
+import { inferSentenceRole } from '../analysis/infer-role';
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { filterRestrictedTags } from '../conversion-context';
+import { createOptionSwap, type Swap } from '../lines/line-decision';
+import { selectOption } from '../lines/select-option';
+import { leaveMention, type Resolution } from './resolution';
+import type { RewriteContext } from './rewrite-context';
+
+/** Finds a swap for a food that no line lists. It has to be one food that is ready to use. */
+export function findUnlistedSwap(
+  food: Food,
+  sentence: Sentence,
+  context: RewriteContext,
+): Swap | null {
+  const ingredient = context.index.ingredientsById.get(food.ingredientId ?? '');
+  if (!ingredient) return null;
+  const roles = context.index.guide.conversion.roleSets[ingredient.roleSet ?? '']?.roles ?? [];
+  const sentenceRole = inferSentenceRole(ingredient.roleSet, sentence, context.analysis);
+  const auxiliaryRole = roles.find((role) => role.isAuxiliary);
+  // One sentence cannot rule out that "top with an egg" is a use that has no substitute.
+  if (roles.some((role) => role.noSubstituteReason) && !sentenceRole?.isAuxiliary) return null;
+  const options = ingredient.options.filter(
+    ({ components, convertible, stepRules }) =>
+      components.length === 1 && convertible && stepRules.every((rule) => !rule.addPrepStep),
+  );
+  const requirements = {
+    ingredient: { ...ingredient, options },
+    portion: { amounts: [], food, name: food.id },
+    role: auxiliaryRole ?? sentenceRole,
+    techniques: [],
+  };
+  const selected = selectOption(requirements, context);
+  return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
+}
+
+/** Resolves a food that only the directions name: "serve with naan". */
+export function resolveUnlisted(mention: Mention, context: RewriteContext): Resolution {
+  const { match, sentence } = mention;
+  const tags = filterRestrictedTags(match?.tags ?? [], context);
+  const canSwap = match && tags.length > 0 && isPhraseEnd(mention, context.rules);
+  const swap = canSwap && findUnlistedSwap(match.food, sentence, context);
+  return swap ? { mention, kind: 'swap', swap, decision: null } : leaveMention(mention, tags);
+}
