@@ -61,9 +61,11 @@ export function Button({
 
 /** Lays buttons side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  const { isCompact } = useTheme();
+  const itemStyle = [styles.rowItem, !isCompact && styles.halfWidth];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={itemStyle}>{child}</View>)}
     </View>
   );
 }
@@ -75,12 +77,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
   disabled: { opacity: 0.45 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  rowItem: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  rowItem: { flexGrow: 1, maxWidth: '100%' },
+  halfWidth: { minWidth: '48%' },
 });

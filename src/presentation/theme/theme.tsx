@@ -10,23 +10,32 @@ interface Theme {
   fontScale: number;
   /** True when text is too large for side-by-side columns, which then stack. */
   isLargeText: boolean;
+  /** True when a row holds little text, because the phone is narrow or its text is large. */
+  isCompact: boolean;
 }
 
 const LARGE_TEXT_SCALE = 1.3;
+const COMPACT_WIDTH = 370;
 
 const ThemeContext = createContext<Theme>({
   colors: LIGHT_COLORS,
   isDark: false,
   fontScale: 1,
   isLargeText: false,
+  isCompact: false,
 });
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const isLargeText = fontScale >= LARGE_TEXT_SCALE;
-  return <ThemeContext value={{ colors, isDark, fontScale, isLargeText }}>{children}</ThemeContext>;
+  const isCompact = width / fontScale < COMPACT_WIDTH;
+  return (
+    <ThemeContext value={{ colors, isDark, fontScale, isLargeText, isCompact }}>
+      {children}
+    </ThemeContext>
+  );
 }
 
 export function useTheme(): Theme {

@@ -5,20 +5,21 @@ import { listRestrictions } from '@domain/diet/describe-diet';
 import type { Preferences } from '@domain/diet/preferences';
 import { capitalizeText } from '@domain/text/format-text';
 import { RADIUS, SPACE } from '@presentation/theme/metrics';
-import { createThemedStyles } from '@presentation/theme/theme';
+import { createThemedStyles, useTheme } from '@presentation/theme/theme';
 
 import { AppText } from '../app-text';
 import { MAX_BAR_FONT_SCALE } from '../header';
 import { Icon } from '../icon';
 import { Touchable } from '../touchable';
 
-const MAX_LABEL_LENGTH = 18;
+const MAX_LABEL_LENGTH = 17;
 
-function formatChipLabel(restrictions: string[]): string {
-  if (restrictions.length === 0) return 'Set your diet';
+function formatChipLabel(restrictions: string[], isCompact: boolean): string {
+  if (restrictions.length === 0) return isCompact ? 'Set diet' : 'Set your diet';
   const labels = restrictions.map(capitalizeText);
   const fullLabel = labels.join(' · ');
-  return fullLabel.length <= MAX_LABEL_LENGTH ? fullLabel : `${labels[0]} +${labels.length - 1}`;
+  const canShowAll = labels.length === 1 || (!isCompact && fullLabel.length <= MAX_LABEL_LENGTH);
+  return canShowAll ? fullLabel : `${labels[0]} +${labels.length - 1}`;
 }
 
 interface PreferencesChipProps {
@@ -29,6 +30,7 @@ interface PreferencesChipProps {
 /** The header control that summarizes `preferences` and opens the Preferences sheet. */
 export function PreferencesChip({ preferences, onPress }: PreferencesChipProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const restrictions = listRestrictions(preferences);
   return (
     <Touchable
@@ -37,7 +39,7 @@ export function PreferencesChip({ preferences, onPress }: PreferencesChipProps):
       style={styles.target}
     >
       <View style={styles.pill}>
-        <Icon name="options-outline" size={17} color="primary" />
+        {!isCompact && <Icon name="options-outline" size={17} color="primary" />}
         <AppText
           variant="compact"
           weight="semibold"
@@ -46,7 +48,7 @@ export function PreferencesChip({ preferences, onPress }: PreferencesChipProps):
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
-          {formatChipLabel(restrictions)}
+          {formatChipLabel(restrictions, isCompact)}
         </AppText>
       </View>
     </Touchable>

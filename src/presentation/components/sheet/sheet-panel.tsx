@@ -15,6 +15,7 @@ import { DURATION_MS, PAGE_MARGIN, RADIUS, SPACE } from '@presentation/theme/met
 import { createThemedStyles } from '@presentation/theme/theme';
 
 import { AppText } from '../app-text';
+import { MAX_BAR_FONT_SCALE } from '../header';
 import { IconButton } from '../icon-button';
 
 const DISMISS_DISTANCE = 96;
@@ -86,7 +87,13 @@ export function SheetPanel({
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />

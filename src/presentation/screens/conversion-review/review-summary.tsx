@@ -16,6 +16,7 @@ import { Badge } from '@presentation/components/badge';
 import { Notice } from '@presentation/components/notice';
 import { Touchable } from '@presentation/components/touchable';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
+import { useTheme } from '@presentation/theme/theme';
 
 interface ReviewCountsProps {
   reviewed: RecipeBody;
@@ -24,6 +25,7 @@ interface ReviewCountsProps {
 
 /** The line counts. They stay above the list, so that the next open item is always one tap away. */
 export function ReviewCounts({ reviewed, onShowNextItem }: ReviewCountsProps): ReactElement {
+  const { isCompact } = useTheme();
   const reviewItemCount = countReviewItems(reviewed);
   const keptTags = getKeptTags(reviewed);
   return (
@@ -31,7 +33,7 @@ export function ReviewCounts({ reviewed, onShowNextItem }: ReviewCountsProps): R
       <Badge
         label={`${countLinesInState(reviewed, 'replaced')} replaced`}
         tone="primary"
-        icon="swap-horizontal"
+        icon={isCompact ? undefined : 'swap-horizontal'}
       />
       {reviewItemCount > 0 && (
         <Touchable
@@ -40,7 +42,11 @@ export function ReviewCounts({ reviewed, onShowNextItem }: ReviewCountsProps): R
           onPress={onShowNextItem}
           style={styles.reviewButton}
         >
-          <Badge label={`${reviewItemCount} to review`} tone="warning" icon="alert-circle" />
+          <Badge
+            label={`${reviewItemCount} to review`}
+            tone="warning"
+            icon={isCompact ? undefined : 'alert-circle'}
+          />
         </Touchable>
       )}
       {keptTags.length > 0 && (

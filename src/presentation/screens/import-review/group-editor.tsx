@@ -81,8 +81,11 @@ export function GroupEditor({ group, mountedLineCount }: GroupEditorProps): Reac
           placeholder="Ingredients"
           value={group.name}
           onChangeText={(name) => editBody(renameGroup(group.id, name))}
+          multiline
+          scrollEnabled={false}
           enterKeyHint="done"
-          style={[editorStyles.plainInput, styles.name]}
+          submitBehavior="blurAndSubmit"
+          style={[editorStyles.plainInput, TEXT_STYLES.heading, styles.name]}
         />
         <IconButton
           icon="ellipsis-horizontal"
@@ -110,10 +113,5 @@ export function GroupEditor({ group, mountedLineCount }: GroupEditorProps): Reac
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  name: {
-    flex: 1,
-    minWidth: 0,
-    fontFamily: TEXT_STYLES.heading.fontFamily,
-    fontSize: TEXT_STYLES.heading.fontSize,
-  },
+  name: { flex: 1, minWidth: 0 },
 });
