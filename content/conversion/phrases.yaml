@@ -198,5 +198,5 @@ phraseGroups:
     rules:
       - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay
         pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|wrap|flip|lay)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
-        replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk)$'
+        replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk|dried tomatoes)$'
         flag: 'The {replacement} cannot be cut or handled this way. Add or spoon it on instead.'

@@ -55,36 +55,6 @@ partTerms: { whites: egg }
 
 rawFoods: { categories: [meat, seafood], roleSets: [egg], genericTerms: [meat, fish, seafood] }
 
-portableUnits:
-  [
-    slice,
-    pinch,
-    dash,
-    splash,
-    drizzle,
-    drop,
-    dollop,
-    handful,
-    scoop,
-    spoonful,
-    knob,
-    sheet,
-    cube,
-    package,
-    packet,
-    box,
-    bag,
-    jar,
-    bottle,
-    can,
-    container,
-    block,
-    bar,
-    ball,
-    loaf,
-    shot,
-    sleeve,
-  ]
+portableUnits: [pinch, dash, splash, drizzle, drop, dollop, handful, scoop, spoonful, knob, shot]
 
-portionUnits:
-  [piece, slice, strip, cube, chunk, square, handful, pinch, dollop, spoonful, splash, drizzle]
+portionUnits: [piece, slice, sheet, strip, cube, square, handful, pinch, dollop, spoonful, splash]

@@ -3,7 +3,7 @@ import { createLine, type Group, type Line, type RecipeBody } from '@domain/reci
 
 import { analyzeRecipe, listLineIds } from './analysis/analyze-recipe';
 import type { AnalyzedLine } from './analysis/recipe-analysis';
-import { getWeighedDensity } from './lines/scale-components';
+import { getWeighedDensity } from './lines/portion';
 
 /** Returns the unchanged line with the facts that the guide has about its food. */
 export function annotateLine({ line, scan, ingredient }: AnalyzedLine): Line {

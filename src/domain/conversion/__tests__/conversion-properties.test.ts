@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EATING_STYLES, getRestrictedTags } from '@domain/diet/preferences';
 import { AVOIDABLE_TAGS } from '@domain/diet/tags';

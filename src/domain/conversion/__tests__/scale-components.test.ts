@@ -36,6 +36,23 @@ describe('scaling a replacement', () => {
     });
   });
 
+  it.each([
+    { text: '4 slices cheddar', preferences: VEGAN, expected: '4 slices vegan cheddar' },
+    {
+      text: '12 shortbread cookies',
+      preferences: createAvoidPreferences('gluten'),
+      expected: '12 gluten-free cookies',
+    },
+  ])('keeps the count of "$text" for the same kind of thing', ({ text, preferences, expected }) => {
+    expect(formatComponents(convertLine(text, preferences))).toEqual([expected]);
+  });
+
+  it("does not give a different food the original's container", () => {
+    expect(convertLine('1 block tofu', createAvoidPreferences('soy')).components[0].unit).toBe(
+      'oz',
+    );
+  });
+
   it('adds an extra yolk to the eggs', () => {
     expect(formatComponents(convertLine('2 eggs plus 1 yolk'))).toEqual([
       '2½ tbsp ground flaxseed',

@@ -3,7 +3,7 @@ import { matchPhrase } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import type { Technique } from '../rules/compile-verbs';
-import { DETERMINERS, isFunctionWord, PREPOSITIONS } from '../rules/function-words';
+import { DETERMINERS, isAdverb, isFunctionWord, PREPOSITIONS } from '../rules/function-words';
 import { createPhraseSet } from '../rules/phrase-list';
 import { findDeterminerIndex, isSubject } from './mention-syntax';
 import type { Mention } from './recipe-analysis';

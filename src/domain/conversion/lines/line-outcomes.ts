@@ -10,12 +10,8 @@ import { filterRestrictedTags, type ConversionContext } from '../conversion-cont
 import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
-import {
-  getWeighedDensity,
-  listLineAmounts,
-  scaleComponents,
-  sortAmounts,
-} from './scale-components';
+import { getWeighedDensity, listLineAmounts, sortAmounts } from './portion';
+import { scaleComponents } from './scale-components';
 import { findOwnAmount } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
 

@@ -4,7 +4,7 @@ import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { listLineAmounts } from './scale-components';
+import { listLineAmounts } from './portion';
 
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
 

@@ -8,7 +8,7 @@ import { acceptsTechnique } from '../analysis/find-usage';
 import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
 import { narrowCandidates } from '../collections';
 import type { Technique } from '../rules/compile-verbs';
-import { convertToBasis, type Portion } from './scale-components';
+import { convertToBasis, type Portion } from './portion';
 
 /** What a recipe asks of a replacement. */
 export interface Requirements {

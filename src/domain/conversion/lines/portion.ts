@@ -1,0 +1,61 @@
+import type { UnitSystem } from '@domain/diet/preferences';
+import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
+import type { Amount } from '@domain/measurement/amount';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { findUnit } from '@domain/measurement/units';
+import type { ParsedLine } from '@domain/recipe/recipe-body';
+
+/** How much of which food is being replaced. */
+export interface Portion {
+  /** The same quantity in each way that the author states it. Empty without a quantity. */
+  amounts: Amount[];
+  food: Food;
+  /** The food as the cook knows it, for the basis label. */
+  name: string;
+}
+
+/** Units that count whole items, which `pieceGrams` weighs. */
+const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
+
+export function getWeighedDensity(food: Food | undefined): number | null {
+  return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
+}
+
+export function listLineAmounts(line: ParsedLine): Amount[] {
+  const { qtyMax, unit, packageSize, alternateAmount } = line;
+  const qty = line.qty ?? (unit === null && packageSize === null ? null : 1);
+  if (!qty) return alternateAmount?.qty ? [alternateAmount] : [];
+  const hasRange = qtyMax !== null || packageSize?.qtyMax !== null;
+  const packageTotal = packageSize && {
+    qty: qty * packageSize.qty,
+    qtyMax: hasRange ? (qtyMax ?? qty) * (packageSize.qtyMax ?? packageSize.qty) : null,
+    unit: packageSize.unit,
+  };
+  const amounts = [packageTotal ?? { qty, qtyMax, unit }, alternateAmount];
+  return amounts.flatMap((amount) => (amount && amount.qty > 0 ? amount : []));
+}
+
+/** The user's system comes first and a count last. */
+export function sortAmounts(amounts: readonly Amount[], system: UnitSystem): Amount[] {
+  const getRank = (amount: Amount): number => {
+    const unit = findUnit(amount.unit ?? '');
+    if (!unit || unit.kind === 'count') return 2;
+    return (unit.system ?? 'us') === system ? 0 : 1;
+  };
+  return [...amounts].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Returns `portion` in the unit of the option's basis, or null when no weight allows that. */
+export function convertToBasis(
+  { amounts, food }: Portion,
+  option: SubstitutionOption,
+  system: UnitSystem,
+): Amount | null {
+  const itemCounts = amounts.flatMap((amount) =>
+    ITEM_UNITS.has(amount.unit ?? '') ? { ...amount, unit: null } : [],
+  );
+  const basisAmounts = [...sortAmounts(amounts, system), ...itemCounts].map((amount) =>
+    convertAmount(amount, option.basis.unit, food),
+  );
+  return basisAmounts.find((amount) => amount !== null) ?? null;
+}
