@@ -1,4 +1,4 @@
-import { getWeighedDensity } from '@domain/conversion/lines/scale-components';
+import { getWeighedDensity } from '@domain/conversion/lines/portion';
 import { findPrimaryFood } from '@domain/conversion/list-options';
 import type { UnitSystem } from '@domain/diet/preferences';
 import type { GuideIndex } from '@domain/guide/guide-index';
