@@ -180,6 +180,9 @@ phraseGroups:
       - keywords: juices, juice
         pattern: ',? (?:and|along with|with|plus) (?:its|their|any|any accumulated|the accumulated|any resting|the resting) juices\b(?<={food}.{5,36})'
         rewrite: ''
+      - keywords: juices
+        pattern: '{food} juices\b'
+        rewrite: pan juices
       - keywords: skin side, skin up, skin down
         pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'
         rewrite: ''

@@ -16,9 +16,9 @@ patternParts:
 
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
-  - pattern: '\b(?:divided|optional|to taste|as needed|if needed|if desired)\b'
+  - pattern: '\b(?:divided|optional|to taste|as needed)\b|(?<=, |\()if (?:needed|desired)\b'
   - pattern: '\b(?:(?:plus|and) (?:a little |some )?(?:more|extra|additional)|or more)\b[^,;()\d]*(?=$|[,;()])'
-  - pattern: '\b(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
+  - pattern: '\b(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?(?! [a-z])|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
   - pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'
     replacement: '{solidFat}|milk$|cream|yogurt'
   - pattern: '\b(?:very |ice[ -]|fridge[ -])?(?:cold|chilled)\b'

@@ -104,6 +104,11 @@ roleSets:
             line: yolk,
             siblings: &leaveners 'baking powder, baking soda, bicarbonate, self raising, self rising, yeast, cake mix',
           }
+      - role: whipped
+        verb: beat, whisk, whip
+        sentence: 4 minutes, 5 minutes, 6 minutes, 7 minutes, 8 minutes, 10 minutes, thick and pale, pale and thick
+        recipe: bake
+        unless: { line: yolk, siblings: *leaveners, sentence: 'butter, cream cheese, milk' }
       - role: cooked-whole
         title: >-
           deviled egg, devilled egg, egg salad, scotch egg, benedict, shakshuka, poached egg, fried
@@ -130,6 +135,12 @@ roleSets:
         title: mayonnaise, mayo, aioli, hollandaise, bearnaise, carbonara, caesar, avgolemono
         unless: { sentence: 'flour, breadcrumb, panko, dip' }
       - { role: emulsion, group: 'mayonnaise, mayo, aioli, hollandaise, bearnaise, dressing' }
+      - {
+          role: emulsion,
+          line: yolk,
+          siblings: *savoryFoods,
+          sentence: 'temper, tempered, ladle, soup, sauce',
+        }
       - { role: custard, title: french toast }
       - role: scrambled
         sentence: scramble, scrambled, scrambling, curd form, omelet, omelette
@@ -140,6 +151,12 @@ roleSets:
         }
       - role: coating
         sentence: &dipWords dip, dipping, dredge, dredging, dunk, shallow bowl, shallow dish, shallow plate, breading, drip off
+      - {
+          role: coating,
+          sentence: 'coat, coating',
+          step: flour,
+          siblings: 'breadcrumb, bread crumb, panko',
+        }
       - role: wash
         sentence: brush, brushing, egg wash
         unless: { sentence: 'flour, yeast, vanilla, mixer, add the egg, add egg' }
@@ -149,7 +166,7 @@ roleSets:
           custard, flan, creme brulee, creme caramel, curd, ice cream, gelato, cheesecake, pumpkin
           pie, sweet potato pie, pecan pie, lime pie, cream pie, chess pie, meringue pie, lemon bar,
           lemon tart, bread pudding, butter pudding, rice pudding, banana pudding, eggnog, tiramisu, clafoutis
-        unless: { group: *doughGroups, siblings: *leaveners }
+        unless: { group: *doughGroups, siblings: *leaveners, recipe: garlic }
       - { role: binder, siblings: *leaveners }
       - role: savory-binder
         title: meatball, meatloaf, meat loaf, burger, patty, fritter, crab cake, fish cake, fishcake, latke, lasagna, lasagne, kofta, stuffing, stuffed
@@ -358,7 +375,8 @@ roleSets:
         unless: { line: 'steak, chop, thigh, duck breast, chicken breast' }
       - role: whole-roast
         line: roast, brisket, shoulder, butt, loin, tenderloin, belly, shank
-        unless: { line: 'chop, steak', sentence: 'cube, chunk, piece, strip, medallion' }
+        unless:
+          { line: 'chop, steak, chicken, cutlet', sentence: 'cube, chunk, piece, strip, medallion' }
       - { role: ground, sentence: 'crumble, crumbly, crumbling, breaking, break up, break it up' }
       - { role: ground, line: 'bulk, casing' }
       - {

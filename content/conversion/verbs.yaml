@@ -28,7 +28,9 @@ verbSets:
     flag: '{replacement} will not melt the same way. Stir it in or warm it through instead.'
   browning-butter:
     verbs: brown, clarify
-    sentencePhrases: milk solids, beurre noisette, nutty aroma, smells nutty, nutty smell, nut brown
+    sentencePhrases: >-
+      brown butter, browned butter, milk solids, beurre noisette, nutty aroma, smells nutty, nutty
+      smell, nutty smelling, nut brown, brown specks, brown flecks, butter browns, butter turns brown
     roleSets: [fat]
     flag: '{replacement} will not brown or clarify. Just warm it, and expect a milder flavor.'
   creaming:

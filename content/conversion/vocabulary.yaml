@@ -13,14 +13,14 @@ vocabulary:
   cuts: fillet, filet, breast, thigh, drumstick, cutlet, rasher, meat, loin, wash
   shortTerms: >-
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib, shank,
-    loin, rasher, yolk, white, wrapper, chip, stock, broth
+    loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth
   headNouns: >-
     mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
     sauce, filling, topping, layer, coating, batter, dough, base, crust, marinade, glaze, dressing,
     paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
     shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
   nonFoodPhrases: >-
-    butter dish, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
+    whites and greens, whites and light green, whites from the greens, greens and whites, butter dish, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
     board, pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut
     pan, jelly roll, swiss roll, steak knife, wine bottle, champagne flute, champagne glass, martini
     glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,
@@ -38,14 +38,14 @@ vocabulary:
     dough, batter, crust, crumb, breading, crumble, streusel, roux, pastry, sauce, marinade, dip,
     dressing, glaze, icing, frosting, buttercream, ganache, caramel, curd, meringue, meatball, patty,
     burger, loaf, shell, cake, cupcake, cheesecake, cookie, muffin, brownie, pancake, waffle, crepe,
-    scone, doughnut, donut, dumpling, pie, tart, sponge, starter, sandwich, bechamel, omelet, omelette
+    scone, doughnut, donut, dumpling, pie, tart, sponge, starter, lasagna, lasagne, sandwich, bechamel, omelet, omelette
   accompaniments: >-
     gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap, toast,
     aioli, crema
   dishes: >-
     bread, flatbread, roti, chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
     pretzel, cornbread, shortbread, gingerbread, croissant, sourdough, pizza, cracker, granola,
-    bolognese, lasagna, lasagne, ramen, wonton, gyoza, pesto, hummus, tzatziki,
+    bolognese, ramen, wonton, gyoza, pesto, hummus, tzatziki,
     mayonnaise, mayo, ranch, hollandaise, alfredo, queso, ice cream, gelato, pudding, mousse, fudge,
     toffee, truffle, praline, macaron, macaroon, biscotti, tiramisu, eggnog, sausage, meatloaf,
     nugget, steak, roast, wing, chip, soup, martini, margarita, sangria

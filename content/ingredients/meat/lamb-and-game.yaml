@@ -49,6 +49,7 @@
   name: Lamb chops
   emoji: 🍖
   foods: [lamb chop]
+  roleSet: meat
   basis: 1 lb
   options:
     - id: lamb-chops-portobello

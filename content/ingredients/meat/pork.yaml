@@ -122,6 +122,7 @@
   name: Pork chops
   emoji: 🥩
   foods: [pork chop]
+  roleSet: meat
   basis: 1 lb
   options:
     - id: pork-chops-tofu

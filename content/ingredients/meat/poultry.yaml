@@ -234,6 +234,7 @@
   name: Chicken tenders
   emoji: 🍗
   foods: [chicken tender]
+  roleSet: meat
   basis: 1 lb
   options:
     - id: chicken-tenders-tofu
@@ -293,6 +294,7 @@
   name: Chicken legs
   emoji: 🍗
   foods: [chicken leg]
+  roleSet: meat
   basis: 1 lb
   options:
     - id: chicken-legs-tofu

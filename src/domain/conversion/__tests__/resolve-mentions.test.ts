@@ -42,6 +42,15 @@ describe('a short mention', () => {
     });
   });
 
+  it('is not mistaken for the dish when the title has the same word', () => {
+    const { steps } = convertSketch({
+      title: 'Ranch slaw',
+      lines: ['½ cup ranch dressing'],
+      steps: ['Toss with ranch.'],
+    });
+    expect(steps[0].text).toBe('Toss with vegan ranch dressing.');
+  });
+
   it('takes the tags of its line', () => {
     expect(convertStep(['1 can coconut milk'], 'Warm the milk.')).toMatchObject({
       text: 'Warm the milk.',

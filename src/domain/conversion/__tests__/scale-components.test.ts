@@ -25,6 +25,10 @@ describe('scaling a replacement', () => {
     ]);
   });
 
+  it('rounds a sum of two measures', () => {
+    expect(formatComponents(convertLine('⅓ cup plus 2 tbsp milk'))).toEqual(['7 tbsp soy milk']);
+  });
+
   it('converts sticks', () => {
     expect(formatComponents(convertLine('2 sticks butter'))).toEqual(['1 cup vegan butter']);
   });

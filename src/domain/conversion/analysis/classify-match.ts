@@ -1,4 +1,3 @@
-import type { FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
 import { joinTokenKeys } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
@@ -11,7 +10,7 @@ import {
   PREPOSITIONS,
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
-import type { MentionScope, Sentence } from './recipe-analysis';
+import type { Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
@@ -83,60 +82,4 @@ export function isComparison(
       return false;
   }
   return false;
-}
-
-/** True for "the lasagna" in a recipe of that name, although a line has lasagna noodles. */
-export function isTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const key = getRangeKey(sentence, match);
-  const { intermediates, accompaniments, dishes } = scope.rules.vocabulary;
-  const isLineName = scope.lookup.bySuffix.get(key)?.some(({ line }) => !line.raw.endsWith(':'));
-  return (
-    scope.headingKeys.has(key) &&
-    !isLineName &&
-    [intermediates, accompaniments, dishes].some((phrases) => phrases.has(key)) &&
-    !scope.rules.vocabulary.shortTerms.has(key) &&
-    isRecipeProduct(match, sentence, scope)
-  );
-}
-
-/** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
-export function isRecipeProduct(
-  match: FoodMatch,
-  sentence: Sentence,
-  scope: MentionScope,
-): boolean {
-  const { rules, headingKeys, lookup } = scope;
-  const { intermediates, accompaniments, dishes, headNouns } = rules.vocabulary;
-  const key = getRangeKey(sentence, match);
-  const words = key.split(' ');
-  const nouns = [key, ...words.slice(-1)];
-  const isListedIn = (phrases: ReadonlySet<string>): boolean =>
-    nouns.some((noun) => phrases.has(noun));
-  if (words.every((word) => headingKeys.has(word) || CONJUNCTIONS.has(word))) {
-    const isDish = !match.food.ingredientId && !match.food.genericTerms?.length;
-    // A recipe for "Dip for bread" makes no bread.
-    const isSide = isIndefinite(sentence, match.startIndex) && isBought(match, sentence, rules);
-    if (isListedIn(dishes) ? !isSide : isDish || [intermediates, accompaniments].some(isListedIn))
-      return true;
-  }
-  const isMadeHere =
-    accompaniments.has(key) ||
-    words.every((word) =>
-      [intermediates, accompaniments, headNouns, headingKeys, lookup.byWord].some((set) =>
-        set.has(word),
-      ),
-    );
-  if (!isMadeHere) return false;
-  if (words.some((word) => intermediates.has(word))) {
-    return (
-      !hasCommonPhrase(sentence.phrases, rules.vocabulary.servingCues) ||
-      !isIndefinite(sentence, match.startIndex)
-    );
-  }
-  return (
-    isListedIn(accompaniments) &&
-    !PREPOSITIONS.has(getKeyBefore(sentence, match.startIndex)) &&
-    !isIndefinite(sentence, match.startIndex) &&
-    !isBought(match, sentence, rules)
-  );
 }

@@ -35,7 +35,12 @@ export function findRelatedLines(
   // "The tenders" and "the steaks" are what an earlier step cut a line into.
   const isCut = rules.vocabulary.shortTerms.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
   const synonyms = [match.food.id, ...(isCut ? (match.food.genericTerms?.slice(0, 1) ?? []) : [])];
-  const synonymLines = synonyms.flatMap((term) => lookup.byShortTerm.get(getPhraseKey(term)) ?? []);
+  const synonymLines = synonyms.flatMap(
+    (term) =>
+      lookup.byShortTerm.get(getPhraseKey(term)) ??
+      lookup.byWord.get(term)?.filter((line) => isCut && !line.ingredient) ??
+      [],
+  );
   const lines = [
     ...(lookup.byIngredientId.get(ingredient?.id ?? '') ?? []),
     ...(lookup.byExampleId.get(match.food.id) ?? []),

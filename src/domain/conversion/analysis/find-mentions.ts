@@ -31,7 +31,8 @@ function findShortReferences(
     const isDefinite = DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
     // "The white parts" and "the tender stems" use the term as an adjective.
     const isNoun =
-      isPlural || (isDefinite && !isPluralAt(sentence, startIndex + 1) && nextKey !== 'part');
+      isPlural ||
+      (isDefinite && shortenedLines && !isPluralAt(sentence, startIndex + 1) && nextKey !== 'part');
     if (!isNoun || nextKey === 'of') return;
     const extent = isPlural && lines.length > 1 ? 'all' : 'one';
     references.push({

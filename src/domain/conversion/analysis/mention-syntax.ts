@@ -35,7 +35,9 @@ export function isAttributive({ sentence, end, endIndex }: Mention, rules: Compi
   const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
   const nextKey = getAdjoiningKey(sentence, endIndex);
   const { headNouns, intermediates } = rules.vocabulary;
-  return isHyphenated || headNouns.has(nextKey) || intermediates.has(nextKey);
+  const isBeforeFood =
+    nextKey !== '' && sentence.mentions.some((other) => other.startIndex === endIndex);
+  return isHyphenated || isBeforeFood || headNouns.has(nextKey) || intermediates.has(nextKey);
 }
 
 /** False when an unknown word follows, of which the mention may be only a modifier. */

@@ -3,6 +3,7 @@ import type { Amount } from '@domain/measurement/amount';
 
 import { narrowCandidates } from '../collections';
 import { isFunctionWord } from '../rules/function-words';
+import { isSubject } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
 
 /** What is known at one point of the directions. */
@@ -33,6 +34,9 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
   const { sentence, match } = mention;
   const words = sentence.tokens.slice(mention.descriptorIndex, mention.endIndex);
   const sentenceGroups = findGroups(sentence.mentions);
+  const isExact = (line: AnalyzedLine): boolean => line.scan.mainMatch?.food === match?.food;
+  const isUnclaimed = (line: AnalyzedLine): boolean => !state.claimedLines.has(line);
+  const hasExactLine = mention.lines.some(isExact);
   const groupTests = [
     (line: AnalyzedLine) => state.sectionKeys.some((key) => line.group.nameKeys.has(key)),
     (line: AnalyzedLine) => sentenceGroups.has(line.group),
@@ -42,11 +46,12 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
   const tests: ((line: AnalyzedLine) => boolean)[] = [
     (line) => isWholeLineAmount(mention.amount?.amount, line),
     // "The butter" is not the peanut butter when another mention calls that by its name.
-    (line) => line.scan.mainMatch?.food === match?.food || !state.claimedLines.has(line),
+    (line) => isExact(line) || (hasExactLine && isUnclaimed(line)),
     (line) => !line.scan.secondMatches.some(({ food }) => food === match?.food),
     (line) => words.length > 1 && words.every((word) => line.tokenKeys.has(word.key)),
     ...groupTests,
-    (line) => !state.claimedLines.has(line),
+    // A step that adds "the cheese" means the one that no other step adds.
+    (line) => isUnclaimed(line) && line.line.qty !== null && !isSubject(mention),
   ];
   return mention.extent === 'all'
     ? narrowCandidates(mention.lines, groupTests, 2)

@@ -2,7 +2,8 @@ import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { getRangeKey, isBought, isRecipeProduct, isTitleDish } from './classify-match';
+import { getRangeKey, isBought } from './classify-match';
+import { isRecipeProduct, isTitleDish } from './detect-product';
 import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
 

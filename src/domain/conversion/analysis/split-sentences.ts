@@ -4,11 +4,15 @@ import { collectPhrases, type PhraseCollector } from '../rules/phrase-list';
 import type { Sentence } from './recipe-analysis';
 
 const SENTENCE_END = /[.!?;:\n]/;
-const UNIT_ABBREVIATION = /^(?:tsp|tbsp|tbl?|t|c|oz|lb|pkg|approx)$/;
+const UNMISTAKABLE_ABBREVIATION = /^(?:tsp|tbsp|tbl?|oz|lb|pkg|approx)$/;
+/** "c." is a cup, but "180 C." ends a sentence. */
+const ANY_ABBREVIATION = new RegExp(`^[tc]$|${UNMISTAKABLE_ABBREVIATION.source}`);
 
-function isSentenceStart(token: Token, previousToken: Token): boolean {
+function isSentenceStart(token: Token, previousToken: Token, text: string): boolean {
   if (token.punctuation === '' || !SENTENCE_END.test(token.punctuation)) return false;
-  return token.punctuation !== '.' || !UNIT_ABBREVIATION.test(previousToken.key);
+  const isLowercase = /[a-z]/.test(text.charAt(token.start));
+  const abbreviation = isLowercase ? ANY_ABBREVIATION : UNMISTAKABLE_ABBREVIATION;
+  return token.punctuation !== '.' || !abbreviation.test(previousToken.key);
 }
 
 /** The sentences cover all of `stepText`. Their `mentions` are still empty. */
@@ -21,7 +25,7 @@ export function splitSentences(
   const startIndexes = [0];
   stepTokens.forEach((token, tokenIndex) => {
     const previousToken = stepTokens[tokenIndex - 1];
-    if (previousToken && isSentenceStart(token, previousToken)) {
+    if (previousToken && isSentenceStart(token, previousToken, stepText)) {
       startIndexes.push(tokenIndex);
     }
   });

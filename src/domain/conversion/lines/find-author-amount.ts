@@ -18,7 +18,8 @@ interface ComponentSwap {
 
 /** Foods whose densities are this close swap 1:1 by weight as well as by volume. */
 const DENSITY_TOLERANCE = 0.2;
-const OUNCES_PER_POUND = 16;
+const WRITTEN_DENOMINATORS = [8, 3, 100];
+const SMALLEST_WRITTEN_QTY = 1 / 8;
 
 function hasSimilarDensity(first: Food, second: Food | undefined): boolean {
   if (!first.gramsPerCup || !second?.gramsPerCup) return true;
@@ -45,10 +46,9 @@ function isCountKept(
   const headKeys = [name, food.id, ...(food.genericTerms ?? [])].map(getHeadKey);
   const componentKeys = [component.term, ...(componentFood?.genericTerms ?? [])].map(getHeadKey);
   if (unit === null) {
-    return (
-      headKeys[0] === componentKeys[0] ||
-      (isPluralName(component.term) && headKeys.includes(componentKeys[0]))
-    );
+    const isCountable =
+      isPluralName(component.term) || (isPluralName(name) && headKeys[0] === componentKeys[0]);
+    return isCountable && headKeys.includes(componentKeys[0]);
   }
   const isSameKind = componentKeys.some((key) => headKeys.includes(key));
   return isSameKind && (portionUnits.includes(unit) || !convertToBasis(portion, option, system));
@@ -63,13 +63,16 @@ function keepMeasure(
   const componentFood = index.foodsById.get(component.foodId);
   if (unit.kind !== component.unitKind && !hasSimilarDensity(portion.food, componentFood))
     return null;
-  // "1 lb 5 oz" is parsed as one quantity, which reads badly in pounds.
-  const ounces = unit.id === 'lb' ? amount.qty * OUNCES_PER_POUND : 0;
-  if (Number.isInteger(ounces) && ounces % 4 !== 0) return roundAmount(amount, system);
+  // A sum such as "⅓ cup plus 1 tbsp" is parsed into a quantity that no measure has.
+  const isMeasurable =
+    amount.qty < SMALLEST_WRITTEN_QTY ||
+    WRITTEN_DENOMINATORS.some((denominator) =>
+      Number.isInteger(Number((amount.qty * denominator).toFixed(6))),
+    );
   // Millilitres of a solid would be no help to a metric cook.
   const isUnweighedSolid =
     unit.id === 'cup' && !componentFood?.isLiquid && !componentFood?.gramsPerCup;
-  if ((unit.system ?? system) === system || isUnweighedSolid) return amount;
+  if (isMeasurable && ((unit.system ?? system) === system || isUnweighedSolid)) return amount;
   return convertToBasis(portion, option, system) ? null : roundAmount(amount, system);
 }
 

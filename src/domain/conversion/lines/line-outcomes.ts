@@ -12,7 +12,7 @@ import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
 import { getWeighedDensity, listLineAmounts, sortAmounts } from './portion';
 import { scaleComponents } from './scale-components';
-import { findOwnAmount } from './second-foods';
+import { findOwnAmount, isRemark } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
 
 export interface Outcome {
@@ -52,7 +52,10 @@ export function replaceWithOption(
 ): Outcome {
   const scaled = scaleComponents(option, portion, context.preferences.units, context.index);
   const keptMatches = source.scan.secondMatches.filter(
-    (match) => !isRestricted(match, context) && match.food.ingredientId !== option.ingredientId,
+    (match) =>
+      !isRestricted(match, context) &&
+      match.food.ingredientId !== option.ingredientId &&
+      !isRemark(match, source),
   );
   const components = [
     ...carryNotes(scaled.components, { source, role }, context),

@@ -17,6 +17,12 @@ export function findOwnAmount(
   return amounts.find(({ end }) => AMOUNT_GAP.test(raw.slice(end, start)))?.amount ?? null;
 }
 
+/** True for a food that a parenthesis names without an amount. */
+export function isRemark(match: FoodMatch, source: AnalyzedLine): boolean {
+  const textBefore = source.line.raw.slice(0, match.start);
+  return textBefore.lastIndexOf('(') > textBefore.lastIndexOf(')') && !findOwnAmount(match, source);
+}
+
 /** Returns the weight of a food that is more of the line's own: "2 eggs plus 1 yolk". */
 export function getExtraGrams(match: FoodMatch, source: AnalyzedLine): number | null {
   const mainFood = source.scan.mainMatch?.food;

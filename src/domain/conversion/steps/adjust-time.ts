@@ -45,9 +45,9 @@ export function adjustTime(
   const sentence = rule && findTimedSentence(decision, rule, context);
   const changes = sentence && changesByStep[sentence.stepIndex];
   if (!rule?.timeDeltaMin || !sentence || !changes || changes.originalTimeText) return;
-  const { timeDeltaMin: delta, timeThresholdMin: threshold } = rule;
-  const durations = findDurations(sentence);
-  if (threshold && !durations.some(({ minMinutes }) => minMinutes >= threshold)) return;
+  const { timeDeltaMin: delta, timeThresholdMin: threshold = 0 } = rule;
+  const durations = findDurations(sentence).filter(({ minMinutes }) => minMinutes >= threshold);
+  if (threshold > 0 && durations.length === 0) return;
   if (delta < 0 && isRawFoodCooked(sentence, context)) return;
 
   const [duration] = durations;

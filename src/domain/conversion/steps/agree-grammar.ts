@@ -110,10 +110,14 @@ function agreePronouns(mention: Mention, changes: StepChanges, rules: CompiledRu
 function isSubjectOfAuxiliary(mention: Mention): boolean {
   const { sentence, endIndex } = mention;
   const verb = getWord(sentence, endIndex);
-  const previousKey = getKeyBefore(sentence, findDeterminerIndex(mention));
+  const phraseIndex = findDeterminerIndex(mention);
+  const previousKey = getKeyBefore(sentence, phraseIndex);
+  const isSecondItem =
+    CONJUNCTIONS.has(previousKey) &&
+    sentence.mentions.some((other) => other.endIndex === phraseIndex - 1);
   return (
     (SINGULAR_BY_PLURAL_VERB.has(verb) || PLURAL_BY_SINGULAR_VERB.has(verb)) &&
-    !CONJUNCTIONS.has(previousKey) &&
+    !isSecondItem &&
     !PREPOSITIONS.has(previousKey)
   );
 }

@@ -39,7 +39,7 @@ export function findDurations({ stepText, start, end }: Sentence): Duration[] {
 
 export function formatDuration(minMinutes: number, maxMinutes = minMinutes): string {
   if (minMinutes !== maxMinutes) {
-    return maxMinutes <= MAX_PLAIN_MINUTES
+    return minMinutes <= MAX_PLAIN_MINUTES
       ? `${minMinutes}–${maxMinutes} minutes`
       : `${formatDuration(minMinutes)} to ${formatDuration(maxMinutes)}`;
   }

@@ -65,12 +65,12 @@ function filterDescriptors(
 ): string {
   const { sentence, descriptorIndex } = mention;
   const { modifiers, states } = rules.vocabulary;
+  const previousKey = getKeyBefore(sentence, descriptorIndex);
   const partnerKey = getKeyBefore(sentence, descriptorIndex - 1);
-  // Half of "fresh or frozen" or of "very large" cannot go.
+  // The sentence needs the descriptor of "fresh or frozen", "very large" and "if using frozen".
   const isPaired =
-    CONJUNCTIONS.has(getKeyBefore(sentence, descriptorIndex)) &&
-    (modifiers.has(partnerKey) || states.has(partnerKey));
-  if (isPaired || DEGREE_ADVERBS.has(getKeyBefore(sentence, descriptorIndex))) return text;
+    CONJUNCTIONS.has(previousKey) && (modifiers.has(partnerKey) || states.has(partnerKey));
+  if (isPaired || DEGREE_ADVERBS.has(previousKey) || previousKey === 'using') return text;
   return findPreparations(text, name, rules.preparations.step)
     .map((word) => `${word} `)
     .join('');

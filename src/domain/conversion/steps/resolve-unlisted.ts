@@ -3,6 +3,7 @@ import type { Food } from '@domain/guide/guide-schema';
 import { isPhraseEnd } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type Swap } from '../lines/line-decision';
 import { selectOption } from '../lines/select-option';
@@ -38,9 +39,13 @@ export function findUnlistedSwap(
 
 /** Resolves a food that only the directions name: "serve with naan". */
 export function resolveUnlisted(mention: Mention, context: RewriteContext): Resolution {
-  const { match, sentence } = mention;
+  const { match, sentence, startIndex } = mention;
   const tags = filterRestrictedTags(match?.tags ?? [], context);
-  const canSwap = match && tags.length > 0 && isPhraseEnd(mention, context.rules);
+  // In "almond cream" or "cheese straws" the words name something other than this food.
+  const isAfterFood =
+    getKeyBefore(sentence, startIndex) !== '' &&
+    sentence.mentions.some((other) => other.endIndex === startIndex);
+  const canSwap = match && tags.length > 0 && !isAfterFood && isPhraseEnd(mention, context.rules);
   const swap = canSwap && findUnlistedSwap(match.food, sentence, context);
   return swap ? { mention, kind: 'swap', swap, decision: null } : leaveMention(mention, tags);
 }

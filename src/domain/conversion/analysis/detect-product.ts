@@ -1,0 +1,72 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+
+import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
+import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
+import { getRangeKey, isBought, isIndefinite } from './classify-match';
+import type { MentionScope, Sentence } from './recipe-analysis';
+import { getKeyBefore } from './split-sentences';
+
+/** True when `phrases` has the term `key` or its last word. */
+function hasNoun(phrases: PhraseSet, key: string): boolean {
+  return phrases.has(key) || phrases.has(key.slice(key.lastIndexOf(' ') + 1));
+}
+
+function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  return (
+    hasCommonPhrase(sentence.phrases, rules.vocabulary.servingCues) &&
+    isIndefinite(sentence, match.startIndex)
+  );
+}
+
+function isNamedByHeading(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const { intermediates, accompaniments, dishes } = scope.rules.vocabulary;
+  const key = getRangeKey(sentence, match);
+  if (!key.split(' ').every((word) => scope.headingKeys.has(word) || CONJUNCTIONS.has(word)))
+    return false;
+  // "Chicken pitas" has a line for its pita breads, and "Dip for bread" makes no bread.
+  if (hasNoun(dishes, key))
+    return (
+      !scope.lookup.byIngredientId.has(match.food.ingredientId ?? '') &&
+      !isSuggestedSide(match, sentence, scope)
+    );
+  const isPreparedDish = !match.food.ingredientId && !match.food.genericTerms?.length;
+  return isPreparedDish || hasNoun(intermediates, key) || hasNoun(accompaniments, key);
+}
+
+/** True for "the lasagna" in a recipe of that name, although a line has lasagna noodles. */
+export function isTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const key = getRangeKey(sentence, match);
+  const { intermediates, accompaniments } = scope.rules.vocabulary;
+  return (
+    scope.headingKeys.has(key) &&
+    !scope.lookup.bySuffix.has(key) &&
+    (intermediates.has(key) || accompaniments.has(key))
+  );
+}
+
+/** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
+export function isRecipeProduct(
+  match: FoodMatch,
+  sentence: Sentence,
+  scope: MentionScope,
+): boolean {
+  if (isNamedByHeading(match, sentence, scope)) return true;
+  const { rules, headingKeys, lookup } = scope;
+  const { intermediates, accompaniments, headNouns } = rules.vocabulary;
+  const key = getRangeKey(sentence, match);
+  const words = key.split(' ');
+  // Nothing in a recipe without fish explains the first word of "fish sauce".
+  const isExplained = (word: string): boolean =>
+    [intermediates, accompaniments, headNouns, headingKeys, lookup.byWord].some((set) =>
+      set.has(word),
+    );
+  if (!accompaniments.has(key) && !words.every(isExplained)) return false;
+  if (words.some((word) => intermediates.has(word)))
+    return !isSuggestedSide(match, sentence, scope);
+  return (
+    hasNoun(accompaniments, key) &&
+    !PREPOSITIONS.has(getKeyBefore(sentence, match.startIndex)) &&
+    !isIndefinite(sentence, match.startIndex) &&
+    !isBought(match, sentence, rules)
+  );
+}
