@@ -29,7 +29,7 @@ keywords:
   # Ends the name of a food. A food in the remark that follows ("for frying the fish") gives a
   # caution at most.
   remark:
-    - with its, with their, makes, helps, keeps, gives
+    - with its, with their, makes, helps, keeps, gives, shaped into
     - for, to, at, as, if, into, by, per, until, when, while, before, after, that
     - which, but, so, because, depending, according, see, is, are, works, will, would, should, you
     - I, we, it, they, this, these, out of, off, through, or so
@@ -119,6 +119,9 @@ keywords:
     # Words of recipe notes
     - taste, garnish, serve, note, ingredient, below, above, follows, step, use, need, dusting
     - greasing, brushing, drizzling, dipping, rolling, decoration, decorating, finishing
+    # Words that would otherwise be read as misspellings of a `fuzzy` term
+    - better, bitter, butterfly, butterhead, butterball, buttercup, creamery, creaming, mill, mile
+    - floor, floury, break, broad, what, tune, homey
     # Equipment and figures of speech
     - butter knife, bread knife, cheese grater, meat thermometer, meat mallet, meat grinder
     - meat tenderizer, meat pounder, candy thermometer, egg beater, egg whisk, egg cup, fish slice

@@ -1,8 +1,8 @@
 # A qualifier changes the tags of its own food only. It stands before the food unless `position`
 # says otherwise. `cancelsTags` are removed, `weakensTags` become brand-dependent, and
-# `addsTags` are added.
+# `addsTags` and `addsPossibleTags` are added.
 qualifiers:
-  - terms: vegan, vegan friendly, plant based
+  - terms: vegan, vegan friendly, plant based, violife, daiya, alpro, gardein, follow your heart
     cancelsTags: [meat, fish, shellfish, dairy, eggs, honey]
   - terms: vegetarian, vegetarian friendly, meatless, meat free
     cancelsTags: [meat, fish, shellfish]
@@ -12,15 +12,18 @@ qualifiers:
     cancelsTags: [fish]
   - terms: shellfish free
     cancelsTags: [shellfish]
-  - terms: dairy free, dairyfree, milk free
+  - terms: dairy free, dairyfree, df, milk free
     cancelsTags: [dairy]
   # A product labelled "non-dairy" may have casein.
   - terms: non dairy, nondairy
     weakensTags: [dairy]
   - terms: egg free, eggless
     cancelsTags: [eggs]
-  - terms: gluten free, glutenfree, gf, grain free
+  - terms: gluten free, glutenfree, gf
     cancelsTags: [gluten]
+  # These products are often made with almond flour.
+  - { terms: grain free, cancelsTags: [gluten], addsPossibleTags: [nuts] }
+  - { terms: 'paleo, keto', addsPossibleTags: [nuts] }
   - terms: gluten and dairy free, dairy and gluten free
     cancelsTags: [gluten, dairy]
   - terms: egg and dairy free, dairy and egg free
@@ -54,14 +57,23 @@ qualifiers:
     weakensTags:
       [gluten, dairy, eggs, nuts, peanuts, soy, sesame, fish, shellfish, alcohol, meat, honey]
   - { terms: 'buttered, creamed, cheesy, cheesey', addsTags: [dairy] }
-  - { terms: 'breaded, battered, crumbed, malted', addsTags: [gluten] }
-  - { terms: 'brandied, boozy, spiked', addsTags: [alcohol] }
+  - { terms: 'breaded, battered, crumbed', addsTags: [gluten], addsPossibleTags: [dairy, eggs] }
+  - { terms: malted, addsTags: [gluten] }
+  - { terms: 'brandied, boozy, spiked, alcoholic', addsTags: [alcohol] }
   - { terms: honeyed, addsTags: [honey] }
+  - { terms: 'buttery, milky', addsPossibleTags: [dairy] }
+  - { terms: frosted, addsPossibleTags: [dairy, eggs] }
+  - { terms: eggy, addsPossibleTags: [eggs] }
+  - { terms: 'nutty, pralined', addsPossibleTags: [nuts, peanuts] }
+  - { terms: 'floured, dredged, malty', addsPossibleTags: [gluten] }
+  - { terms: 'crusted, encrusted, stuffed', addsPossibleTags: [gluten, dairy, eggs, nuts] }
+  - { terms: 'drunken, tipsy', addsPossibleTags: [alcohol] }
 
 # What a product that is made without a tag may hold in its place.
 substituteTags:
   dairy: [soy, nuts]
   eggs: [soy]
-  meat: [soy, gluten]
+  peanuts: [nuts, soy, sesame]
+  meat: [soy, gluten, eggs, dairy]
   fish: [soy, gluten]
   shellfish: [soy, gluten, fish]

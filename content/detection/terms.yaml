@@ -22,6 +22,18 @@ specialTerms:
     - sauce, oil, extract, essence, flavoring, flavouring, dressing, dip, stock, broth, gravy, glaze
     - marinade, syrup, juice, starch, chips, crisps, candy, sweets, cereal, flour, jelly, noodles
     - salad, soup, stew, curry, grains, relish, soda, pudding, mousse
+    - seasoning, spice, spice blend, spice mix, chocolate, cookies, biscuits, crackers, cake
+    - ice cream, popcorn
+
+  # An unknown word that is one edit away from it, or that has it as a part, may be this food:
+  # "penut", "roastedpeanuts".
+  fuzzy:
+    - peanut, almond, walnut, cashew, pecan, hazelnut, pistachio, macadamia, nutella, marzipan
+    - sesame, tahini, hummus, tofu, edamame, soybean
+    - milk, butter, buttermilk, cream, cheese, yogurt, parmesan, cheddar, mozzarella, ricotta
+    - egg, mayonnaise, meringue, flour, wheat, bread, breadcrumbs, barley, semolina
+    - anchovy, salmon, tuna, sardine, tilapia, shrimp, prawn, lobster, oyster, scallop
+    - chicken, bacon, sausage, gelatin, prosciutto, honey, bourbon, whiskey, vodka, liqueur
 
   # "A or B C" never abbreviates it: "butter or coconut oil" does not offer butter oil.
   unelided:

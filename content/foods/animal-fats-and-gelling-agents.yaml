@@ -37,6 +37,8 @@
       gelatin, cherry jello, cherry jell-o, jelly cubes, jelly crystals, gelatin mix, jello mix,
       jell-o mix
     - aspic
+    - terms: kosher gelatin
+      possibleTags: [fish]
     - animal rennet, calf rennet
     - pepsin
     - terms: collagen, collagen powder, collagen peptides

@@ -18,7 +18,7 @@
     - terms: tamari, tamari sauce, tamari soy sauce
       tags: [soy]
       possibleTags: [gluten]
-    - terms: soy, soya
+    - terms: soy, soya, soja
       tags: [soy]
       possibleTags: [gluten]
     - terms: gluten-free tamari, gluten-free soy sauce, wheat-free tamari
@@ -38,6 +38,7 @@
       possibleTags: [soy, gluten]
     - terms: nuoc cham, prik nam pla, nam jim, pla ra, padaek
       tags: [fish]
+      possibleTags: [shellfish, peanuts]
     - terms: ponzu, ponzu sauce
       tags: [soy, gluten]
       possibleTags: [fish, alcohol]
@@ -96,7 +97,7 @@
       possibleTags: [soy]
     - terms: black bean sauce, black bean garlic sauce, black bean paste
       tags: [soy]
-      possibleTags: [gluten, alcohol]
+      possibleTags: [gluten, alcohol, sesame]
     - terms: sweet bean sauce, tianmianjiang, chunjang
       tags: [soy, gluten]
     - terms: shrimp paste, belacan, belachan, terasi, kapi, bagoong, mam tom, prawn paste
@@ -104,7 +105,7 @@
       possibleTags: [fish]
     - terms: xo sauce, shacha sauce
       tags: [shellfish]
-      possibleTags: [fish, meat, soy, gluten, alcohol]
+      possibleTags: [fish, meat, soy, gluten, alcohol, peanuts, sesame]
     - terms: tonkatsu sauce, katsu sauce, okonomiyaki sauce, yakisoba sauce, takoyaki sauce
       possibleTags: [soy, gluten, fish, shellfish, meat]
     - terms: plum sauce, duck sauce, sweet and sour sauce, orange sauce
@@ -121,17 +122,16 @@
     - terms: nam prik pao, thai chili paste, thai chili jam, sambal belacan, sambal terasi
       tags: [shellfish]
       possibleTags: [fish, soy]
-    - terms:
-        chili crisp, chilli crisp, chile crisp, chili crunch, crispy chili oil, crispy chilli oil,
-        lao gan ma
-      possibleTags: [soy, sesame, peanuts]
+    - terms: chili crisp, chilli crisp, chile crisp, chili crunch, crispy chili oil, crispy chilli
+        oil, lao gan ma
+      possibleTags: [soy, sesame, peanuts, gluten, fish, shellfish]
       gramsPerCup: 220
     - terms: peanut sauce, satay sauce, thai peanut sauce, peanut dressing, peanut dipping sauce, satay
       tags: [peanuts]
       possibleTags: [soy, gluten, fish, shellfish, sesame]
     - terms: pad thai sauce, pad thai paste
       possibleTags: [fish, shellfish, soy, peanuts, gluten]
-    - terms: sesame dressing, sesame sauce, goma dare, sesame ginger dressing
+    - terms: sesame dressing, sesame sauce, goma dare, sesame ginger dressing, gomae
       tags: [sesame]
       possibleTags: [soy, gluten, eggs, peanuts]
     - terms: wasabi paste
@@ -141,13 +141,16 @@
       possibleTags: [alcohol, gluten]
     - mango chutney, major grey's chutney
     - tamarind chutney, tamarind sauce, date chutney, tomato chutney, onion chutney, apple chutney
-    - terms: chutney, green chutney, mint chutney, cilantro chutney, coriander chutney, coconut chutney
-      possibleTags: [dairy, peanuts, gluten]
+    - terms: chutney, green chutney, mint chutney, cilantro chutney, coriander chutney, coconut
+        chutney
+      possibleTags: [dairy, peanuts, gluten, nuts]
 - genericTerms: [curry paste, paste]
   gramsPerCup: 250
   foods:
-    - terms: red curry paste, thai red curry paste, red thai curry paste, thai curry paste, curry paste
+    - terms: red curry paste, thai red curry paste, red thai curry paste, thai curry paste
       possibleTags: [shellfish, fish]
+    - terms: curry paste
+      possibleTags: [shellfish, fish, nuts, peanuts, dairy, gluten]
     - terms: green curry paste, thai green curry paste, green thai curry paste
       possibleTags: [shellfish, fish]
     - vegan red curry paste, vegan curry paste
@@ -157,18 +160,17 @@
     - terms: massaman curry paste, massaman paste, panang curry paste, panang paste
       possibleTags: [shellfish, fish, peanuts]
     - terms: laksa paste, tom yum paste, rendang paste, rempah, nasi goreng paste
-      possibleTags: [shellfish, fish, nuts, soy]
-    - terms:
-        indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste, madras
-        curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry paste,
-        biryani paste
-      possibleTags: [nuts, dairy, gluten]
+      possibleTags: [shellfish, fish, nuts, soy, peanuts]
+    - terms: indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste,
+        madras curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry
+        paste, biryani paste
+      possibleTags: [nuts, dairy, gluten, peanuts]
 - foods:
     - terms: japanese curry roux, curry roux, golden curry, curry cubes
       tags: [gluten]
-      possibleTags: [dairy, soy, meat, peanuts, honey]
+      possibleTags: [dairy, soy, meat, peanuts, honey, sesame]
     - terms: curry sauce, simmer sauce
-      possibleTags: [dairy, nuts, gluten, soy, fish, shellfish]
+      possibleTags: [dairy, nuts, gluten, soy, fish, shellfish, peanuts]
     - terms: tikka masala sauce, butter chicken sauce, korma sauce, makhani sauce
       tags: [dairy]
-      possibleTags: [nuts, gluten]
+      possibleTags: [nuts, gluten, peanuts]

@@ -18,9 +18,13 @@
     - beef cheek, ox cheek
     - oxtail
     - brisket, beef brisket, brisket point, brisket flat
-    - terms: short rib, beef short rib, beef rib, beef back rib, flanken, galbi, kalbi
+    - terms: short rib, beef short rib, beef rib, beef back rib, flanken
       genericTerms: [beef, meat, rib]
       pieceGrams: 170
+    - terms: galbi, kalbi
+      genericTerms: [beef, meat, rib]
+      pieceGrams: 170
+      possibleTags: [soy, gluten, sesame]
     - prime rib, prime rib roast, rib roast, standing rib roast, rib of beef, beef roast, beef
       joint, rump roast, round roast, sirloin roast, sirloin tip roast, eye of round, topside,
       silverside, chateaubriand
@@ -45,24 +49,26 @@
       pieceGrams: 680
     - terms: skirt steak, arrachera, carne asada
       pieceGrams: 680
-    - t-bone, t-bone steak, porterhouse, porterhouse steak
+    - terms: t-bone, t-bone steak, porterhouse, porterhouse steak
+      pieceGrams: 450
     - hanger steak, onglet
     - flat iron steak
     - flap steak, flap meat
     - rump steak, beef rump, picanha
     - round steak, top round, bottom round
-    - tri-tip
+    - terms: tri-tip
+      pieceGrams: 1000
     - denver steak
 
 - tags: [meat]
   genericTerms: [meat]
   foods:
     - terms: veal, veal cutlet, veal escalope, veal scallopini, veal scallop, veal chop, calf, veal
-        scaloppine, veal scaloppini, scaloppine, breast of veal, shoulder of veal, shin of veal
+        scaloppine, veal scaloppini, scaloppine
       pieceGrams: 115
       genericTerms: [meat, cutlet]
-    - veal shank, osso buco
-    - veal shoulder, veal breast
+    - veal shank, osso buco, shin of veal
+    - veal shoulder, veal breast, shoulder of veal, breast of veal
     - terms: ground veal, veal mince, minced veal
       gramsPerCup: 225
       genericTerms: [veal, meat]

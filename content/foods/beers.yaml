@@ -31,7 +31,7 @@
       tags: []
       possibleTags: [alcohol]
       genericTerms: []
-    - terms: hard seltzer, hard lemonade
+    - terms: hard seltzer, hard lemonade, hard root beer, hard ginger beer, hard iced tea
       tags: [alcohol]
       possibleTags: [gluten]
       genericTerms: []

@@ -4,12 +4,13 @@
   gramsPerCup: 40
   unitGrams: { slice: 30, loaf: 570 }
   foods:
-    - bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale bread,
-      toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer, pain de
-      mie, potato bread, raisin bread
-    - terms:
-        whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread, wholegrain
-        bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel bread
+    - terms: bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale
+        bread, toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer,
+        pain de mie, potato bread, raisin bread
+      possibleTags: [dairy, eggs, soy, sesame]
+    - terms: whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread,
+        wholegrain bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel
+        bread, seeded rye bread, seeded sourdough, seeded loaf, seeded baguette
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
     - terms:
         sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country bread,
@@ -22,13 +23,12 @@
       possibleTags: []
       pieceGrams: 280
       unitGrams: { slice: 15, loaf: 400 }
-    - terms:
-        ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread, cuban
-        bread, fougasse
-      possibleTags: [dairy, meat]
+    - terms: ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread,
+        cuban bread, fougasse
+      possibleTags: [dairy, meat, sesame]
     - terms: brioche, brioche bread, brioche loaf
       tags: [gluten, dairy, eggs]
-      possibleTags: [soy]
+      possibleTags: [soy, sesame]
     - terms: milk bread, shokupan, soda bread
       tags: [gluten, dairy]
       possibleTags: [eggs]
@@ -42,7 +42,7 @@
       tags: [gluten, dairy, eggs]
       possibleTags: [nuts, alcohol, soy]
     - terms: cornbread, corn bread, corn muffins
-      possibleTags: [dairy, eggs, meat, honey]
+      possibleTags: [dairy, eggs, meat, honey, soy]
 - tags: [gluten]
   genericTerms: [bread]
   foods:
@@ -73,7 +73,7 @@
       possibleTags: [dairy, eggs, soy, sesame]
       genericTerms: [rolls, bread]
     - terms: bagels, bialy
-      possibleTags: [eggs, sesame]
+      possibleTags: [eggs, sesame, dairy, soy]
     - terms: english muffins, crumpets, pikelets
       possibleTags: [dairy, soy]
     - terms: bao buns, bao, steamed buns, mantou
@@ -89,7 +89,7 @@
     - terms: flour tortillas, wheat tortillas, whole wheat tortillas, tortilla wraps, wraps, burrito
         tortillas, burrito wraps, spinach tortillas, sandwich wraps, wholemeal tortillas, wholemeal
         wraps
-      possibleTags: [meat, soy]
+      possibleTags: [meat, soy, dairy]
       genericTerms: [tortillas]
       pieceGrams: 45
 - tags: [gluten]
@@ -103,21 +103,23 @@
     - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white
         breadcrumbs, sourdough breadcrumbs
       gramsPerCup: 50
+      possibleTags: [dairy, eggs, soy, sesame]
     - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs,
         italian-style breadcrumbs, italian-style bread crumbs
-      possibleTags: [dairy, soy, sesame]
+      possibleTags: [dairy, soy, sesame, eggs]
       gramsPerCup: 112
     - terms: panko, panko breadcrumbs, panko bread crumbs, panko crumbs, japanese breadcrumbs
       gramsPerCup: 55
+      possibleTags: [soy]
     - terms: matzo meal, matzah meal, matzo cake meal, cracker meal, matzoh meal
       gramsPerCup: 120
 - tags: [gluten]
   foods:
     - terms: croutons
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, sesame]
       gramsPerCup: 35
     - terms: stuffing mix, stuffing, bread stuffing, cornbread stuffing, stove top stuffing
-      possibleTags: [dairy, soy, meat, eggs]
+      possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
     - terms: breadsticks, bread sticks, grissini, taralli
       possibleTags: [dairy, sesame]
     - terms: french toast, eggy bread, yorkshire pudding, popovers, bread pudding

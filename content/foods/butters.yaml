@@ -27,3 +27,4 @@
   foods:
     - terms: butter-flavored shortening, butter flavor crisco, butter-flavored crisco
       possibleTags: [dairy, soy]
+    - dairy-free ghee

@@ -9,8 +9,9 @@
       possibleTags: []
       gramsPerCup: 304
       unitGrams: { can: 380 }
-    - soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk duds,
-      tootsie rolls, fudge, butterscotch
+    - terms: soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk
+        duds, tootsie rolls, fudge, butterscotch
+      possibleTags: [soy, nuts]
     - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee
       possibleTags: [soy, nuts]
       gramsPerCup: 160
@@ -40,7 +41,7 @@
     - terms: toblerone
       tags: [dairy, nuts, soy, eggs, honey]
       possibleTags: []
-    - terms: ferrero rocher, kinder bueno
+    - terms: ferrero rocher, kinder bueno, ferrero, raffaello
       tags: [dairy, nuts, gluten, soy]
       possibleTags: []
     - terms: kit kat, kitkat, twix, maltesers, whoppers, malted milk balls, malt balls, crunch bar

@@ -12,17 +12,25 @@
     - rice chex, corn chex, rice chex cereal, corn chex cereal, fruity pebbles, cocoa pebbles
     - terms: puffed rice, murmura, puffed quinoa, puffed millet, puffed amaranth
       gramsPerCup: 15
-    - terms: cereal, breakfast cereal, chex, chex cereal, cheerios, lucky charms, cap'n crunch, cocoa puffs
-      possibleTags: [gluten, nuts, honey, soy, dairy, meat]
+    - terms: cereal, breakfast cereal, chex, chex cereal, cheerios, lucky charms, cap'n crunch,
+        cocoa puffs
+      possibleTags: [gluten, nuts, honey, soy, dairy, meat, peanuts]
     - terms: honey nut cheerios
       tags: [honey]
       possibleTags: [nuts, gluten]
-    - terms: bran flakes, bran cereal, all-bran, raisin bran, shredded wheat, weetabix, weet-bix, wheaties, wheat chex, grape-nuts, puffed wheat, shreddies, special k, froot loops
+    - terms: honey bunches of oats
+      tags: [gluten, honey]
+      possibleTags: [nuts, dairy]
+    - terms: crunchy nut cornflakes, crunchy nut cereal
+      tags: [gluten, peanuts, honey]
+    - terms: bran flakes, bran cereal, all-bran, raisin bran, shredded wheat, weetabix, weet-bix,
+        wheaties, wheat chex, grape-nuts, puffed wheat, shreddies, special k, froot loops
       tags: [gluten]
       gramsPerCup: 45
+      possibleTags: [dairy]
     - terms: cinnamon toast crunch, golden grahams
       tags: [gluten]
       possibleTags: [soy, honey]
     - terms: granola, muesli, granola bar, cereal bar, muesli bar, flapjack
-      possibleTags: [gluten, nuts, peanuts, honey, dairy, soy, sesame]
+      possibleTags: [gluten, nuts, peanuts, honey, dairy, soy, sesame, eggs]
       gramsPerCup: 115

@@ -20,7 +20,8 @@
   gramsPerCup: 110
   genericTerms: [bacon]
   foods:
-    - bacon bits, bacon crumbles
+    - terms: bacon bits, bacon crumbles
+      possibleTags: [soy, gluten]
 
 - tags: [meat]
   genericTerms: [ham, meat]
@@ -71,8 +72,10 @@
     - salo
     - leberkäse, fleischkäse
     - olive loaf
-    - chả lụa
-    - pork floss, rousong
+    - terms: chả lụa
+      possibleTags: [fish]
+    - terms: pork floss, rousong
+      possibleTags: [soy, gluten]
     - potted meat
     - cotto salami
 
@@ -81,10 +84,12 @@
   gramsPerCup: 140
   unitGrams: { slice: 28 }
   foods:
-    - deli meat, lunch meat, cold cuts, charcuterie, cured meat
+    - terms: deli meat, lunch meat, cold cuts, charcuterie, cured meat
+      possibleTags: [dairy, soy, gluten, nuts]
     - deli turkey, smoked turkey
     - pastrami
-    - bologna, baloney, polony
+    - terms: bologna, baloney, polony
+      possibleTags: [dairy, soy, gluten]
     - terms: mortadella
       possibleTags: [nuts, dairy]
 
@@ -120,7 +125,8 @@
     - chorizo ibérico
     - lukanka
     - lebanon bologna
-    - slim jim, meat stick
+    - terms: slim jim, meat stick
+      possibleTags: [dairy, soy, gluten]
 
 - tags: [meat]
   possibleTags: [gluten]
@@ -135,9 +141,14 @@
         apple sausage, cumberland sausage, lincolnshire sausage, toulouse sausage, lorne sausage,
         sausage meat, sausage link, sausage patty, sausagemeat, salsiccia, banger
       genericTerms: [meat]
-    - chipolata
-    - smoked sausage
-    - kielbasa, kielbasa sausage, polish sausage, kolbasa
+      possibleTags: [gluten, dairy, soy]
+    - terms: chipolata
+      pieceGrams: 30
+      unitGrams: { link: 30 }
+    - terms: smoked sausage
+      possibleTags: [gluten, dairy, soy]
+    - terms: kielbasa, kielbasa sausage, polish sausage, kolbasa
+      possibleTags: [gluten, dairy, soy]
     - andouille, andouille sausage
     - merguez, merguez sausage
     - boerewors
@@ -185,8 +196,12 @@
     - medisterpølse
     - grillwurst
     - rookworst
-    - alheira
-    - farinheira
+    - terms: alheira
+      tags: [meat, gluten]
+      possibleTags: []
+    - terms: farinheira
+      tags: [meat, gluten]
+      possibleTags: []
     - sai ua
     - naem
     - sundae sausage
@@ -203,8 +218,9 @@
   pieceGrams: 75
   unitGrams: { link: 75 }
   foods:
-    - chorizo, chorizo sausage, mexican chorizo, spanish chorizo, cooking chorizo, pork chorizo,
-      beef chorizo, chouriço
+    - terms: chorizo, chorizo sausage, mexican chorizo, spanish chorizo, cooking chorizo, pork
+        chorizo, beef chorizo, chouriço
+      possibleTags: [dairy]
     - linguiça
     - chistorra
     - terms:

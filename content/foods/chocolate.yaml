@@ -80,7 +80,7 @@
       possibleTags: [dairy, soy]
       gramsPerCup: 300
     - terms: chocolate spread
-      possibleTags: [dairy, soy, nuts]
+      possibleTags: [dairy, soy, nuts, peanuts]
     - terms: ganache, chocolate ganache, hot fudge, hot fudge sauce, fudge sauce, hot fudge topping
       tags: [dairy]
       possibleTags: [soy]

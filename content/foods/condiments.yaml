@@ -1,9 +1,8 @@
 - gramsPerCup: 225
   foods:
-    - terms:
-        mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado oil
-        mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
-        mayonnaise, avocado mayo, mayonnaisse, duke's mayo
+    - terms: mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado
+        oil mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
+        mayonnaise, avocado mayo, mayonnaisse, duke's mayo, hellman's
       tags: [eggs]
       possibleTags: [soy]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise

@@ -3,8 +3,9 @@
   genericTerms: [cookies, biscuits, crumbs]
   gramsPerCup: 105
   foods:
-    - cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies, animal
-      crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
+    - terms: cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies,
+        animal crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
+      possibleTags: [dairy, eggs, soy, nuts, peanuts]
     - terms: graham crackers, graham cracker sheets, grahams, graham wafers, teddy grahams
       possibleTags: [honey, soy]
       genericTerms: [crackers, crumbs]
@@ -54,8 +55,11 @@
       tags: [gluten, eggs]
       possibleTags: [dairy]
       pieceGrams: 9
-    - terms: biscotti, cantucci, cantuccini, florentines
+    - terms: biscotti
       possibleTags: [nuts, eggs, dairy]
+    - terms: cantucci, cantuccini, florentines
+      possibleTags: [eggs, dairy]
+      tags: [gluten, nuts]
     - terms: pecan sandies, almond cookies
       tags: [gluten, nuts]
     - terms: peanut butter cookies, nutter butters
@@ -63,6 +67,9 @@
     - terms: amaretti, amaretti cookies, amaretti biscuits, macarons, ratafia biscuits
       tags: [nuts, eggs]
       possibleTags: [gluten, dairy]
+    - terms: dacquoise
+      tags: [nuts, eggs]
+      possibleTags: [dairy, soy, gluten]
     - terms: macaroons, coconut macaroons
       tags: [eggs]
       possibleTags: [nuts, dairy, gluten]
@@ -134,7 +141,11 @@
 - tags: [gluten]
   possibleTags: [dairy, eggs, soy, nuts]
   foods:
-    - thin mints, samoas, tagalongs, girl scout cookies
+    - terms: thin mints, samoas, girl scout cookies
+      possibleTags: [dairy, eggs, soy, nuts, peanuts]
+    - terms: tagalongs
+      possibleTags: [dairy, eggs, soy, nuts]
+      tags: [gluten, peanuts]
     - milano cookies, pirouette cookies, pocky
     - lorna doone, fudge stripes
     - jaffa cakes, jammie dodgers, garibaldi biscuits

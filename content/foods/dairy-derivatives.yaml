@@ -2,13 +2,12 @@
   foods:
     - whey, whey powder, sweet whey, whey solids
     - casein, caseinate, sodium caseinate, calcium caseinate, casein protein
-    - terms:
-        whey protein, whey protein powder, whey protein isolate, whey isolate, vanilla whey protein,
-        chocolate whey protein
+    - terms: whey protein, whey protein powder, whey protein isolate, whey isolate, vanilla whey
+        protein, chocolate whey protein, vegan whey, vegan whey protein
       possibleTags: [soy]
     - terms: protein powder, vanilla protein powder, chocolate protein powder
       tags: []
-      possibleTags: [dairy, soy, eggs]
+      possibleTags: [dairy, soy, eggs, nuts, peanuts, gluten]
     - lactose, milk sugar
     - lactalbumin
     - lactoglobulin

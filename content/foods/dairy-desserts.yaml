@@ -25,7 +25,7 @@
       tags: [dairy, nuts]
     - terms: rocky road ice cream
       tags: [dairy, nuts]
-      possibleTags: [eggs, meat, soy]
+      possibleTags: [eggs, meat, soy, peanuts]
     - terms: cookies and cream ice cream, cookie dough ice cream, ice cream sandwich
       tags: [dairy, gluten]
       possibleTags: [eggs, soy]

@@ -10,11 +10,14 @@
     - zeppole, bomboloni, malasadas, paczki, sufganiyot
     - funnel cake
     - cobbler, fruit crisp, apple crisp, apple pie
-    - mooncakes, wife cakes, pineapple cakes
-    - dorayaki, taiyaki, castella, hotteok
+    - terms: mooncakes, wife cakes, pineapple cakes
+      possibleTags: [dairy, nuts, eggs, peanuts, sesame, meat]
+    - terms: dorayaki, taiyaki, castella, hotteok
+      possibleTags: [dairy, nuts, eggs, peanuts, sesame, honey]
     - mandazi, puff puff, koeksisters
     - lebkuchen, pfeffernüsse, springerle
-    - polvorones, mantecados
+    - terms: polvorones, mantecados
+      possibleTags: [dairy, nuts, eggs, meat, sesame]
     - hamantaschen
 - tags: [gluten, dairy]
   possibleTags: [nuts, eggs]
@@ -46,7 +49,8 @@
     - baba au rhum, rum baba, savarin
     - mille-feuille
     - lamingtons
-    - sticky toffee pudding, spotted dick
+    - terms: sticky toffee pudding, spotted dick
+      possibleTags: [nuts, alcohol, meat]
     - pumpkin pie, key lime pie, lemon meringue pie
     - terms: financiers, friands, bakewell tart, pecan pie, linzer torte
       tags: [gluten, dairy, eggs, nuts]
@@ -67,7 +71,8 @@
     - terms: flan, natillas, crema catalana, pots de crème, île flottante, eton mess, baked alaska
       tags: [dairy, eggs]
     - halo-halo, bingsu
-    - milkshake, sundae, affogato
+    - terms: milkshake, sundae, affogato
+      possibleTags: [nuts, gluten, eggs, peanuts]
 - possibleTags: [dairy, nuts, gluten, sesame, peanuts]
   foods:
     - ladoo, laddu, laddoo

@@ -3,7 +3,7 @@
   isLiquid: true
   foods:
     - terms: dressing, salad dressing
-      possibleTags: [dairy, eggs, soy, gluten, fish, honey]
+      possibleTags: [dairy, eggs, soy, gluten, fish, honey, sesame, peanuts]
     - terms: ranch dressing, ranch, ranch salad dressing, buttermilk ranch, buttermilk dressing, ranch dip
       tags: [dairy, eggs]
       possibleTags: [soy]
@@ -11,6 +11,7 @@
       possibleTags: [soy, nuts]
     - terms: blue cheese dressing, bleu cheese dressing, blue cheese dip, roquefort dressing
       tags: [dairy, eggs]
+      possibleTags: [soy, fish]
     - terms: caesar dressing, caesar salad dressing
       tags: [dairy, eggs, fish]
       possibleTags: [soy, gluten]
@@ -23,7 +24,7 @@
       possibleTags: [fish, soy, dairy]
     - terms: coleslaw dressing, slaw dressing
       tags: [eggs]
-      possibleTags: [dairy]
+      possibleTags: [dairy, soy]
     - terms:
         italian dressing, italian salad dressing, greek dressing, italian dressing mix, italian salad
         dressing mix
@@ -33,14 +34,14 @@
     - terms: vinaigrette, vinaigrette dressing, balsamic vinaigrette, balsamic dressing, lemon
         vinaigrette, red wine vinaigrette, champagne vinaigrette, sherry vinaigrette, raspberry
         vinaigrette
-      possibleTags: [honey, dairy]
+      possibleTags: [honey, dairy, soy]
 - gramsPerCup: 245
   foods:
     - terms: dip
-      possibleTags: [dairy, eggs, soy, sesame]
-    - terms: hummus, houmous, hommus, humous, red pepper hummus
+      possibleTags: [dairy, eggs, soy, sesame, nuts]
+    - terms: hummus, houmous, hommus, humous, red pepper hummus, hummous, humus
       tags: [sesame]
-    - terms: baba ganoush, baba ghanoush, baba ghanouj, moutabal, mutabbal
+    - terms: baba ganoush, baba ghanoush, baba ghanouj, moutabal, mutabbal, baba ganouj
       tags: [sesame]
       possibleTags: [dairy]
     - terms:

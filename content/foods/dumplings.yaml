@@ -17,10 +17,12 @@
       possibleTags: [gluten, eggs]
 - tags: [gluten]
   foods:
-    - terms: dumplings, potstickers, pot stickers, gyoza, wontons, mandu, momos, jiaozi, shumai, siu mai, dim sum, egg rolls, spring rolls, lumpia
-      possibleTags: [meat, shellfish, eggs, soy, sesame]
-    - terms: pierogi, perogies, vareniki, pelmeni, manti, knish, empanadas, samosas, borek, spanakopita
-      possibleTags: [meat, dairy, eggs]
+    - terms: dumplings, potstickers, pot stickers, gyoza, wontons, mandu, momos, jiaozi, shumai, siu
+        mai, dim sum, egg rolls, spring rolls, lumpia
+      possibleTags: [meat, shellfish, eggs, soy, sesame, peanuts, fish]
+    - terms: pierogi, perogies, vareniki, pelmeni, manti, knish, empanadas, samosas, borek,
+        spanakopita
+      possibleTags: [meat, dairy, eggs, nuts]
     - terms: matzo balls, matzo ball mix
       possibleTags: [eggs, meat]
 - foods:

@@ -1,11 +1,10 @@
 - tags: [eggs]
   gramsPerCup: 243
   foods:
-    - terms:
-        egg, whole egg, hen egg, chicken egg, free-range egg, brown egg, pasteurized egg, huevo, egg
-        free range
+    - terms: egg, whole egg, hen egg, chicken egg, free-range egg, brown egg, pasteurized egg,
+        huevo, egg free range, egg free run, oeuf, œuf, uova
       pieceGrams: 50
-    - terms: egg yolk, yolk
+    - terms: egg yolk, yolk, egg yoke
       pieceGrams: 18
       genericTerms: [egg]
     - terms: egg white, liquid egg white, albumen

@@ -167,7 +167,9 @@
     - salmon, salmon fillet, atlantic salmon, atlantic salmon fillet, king salmon, king salmon
       fillet, sockeye salmon, sockeye salmon fillet, coho salmon, coho salmon fillet, chinook
       salmon, chinook salmon fillet, wild salmon, wild salmon fillet, sockeye, sockeye fillet,
-      salmon steak, salmon filet, side of salmon, chum salmon, keta salmon, coho, chinook, kokanee
+      salmon steak, salmon filet, chum salmon, keta salmon, coho, chinook, kokanee
+    - terms: side of salmon, whole salmon fillet
+      pieceGrams: 900
     - trout, trout fillet, rainbow trout, rainbow trout fillet, sea trout, sea trout fillet, ocean
       trout, ocean trout fillet, steelhead, steelhead fillet, steelhead trout, steelhead trout
       fillet

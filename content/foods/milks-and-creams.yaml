@@ -56,7 +56,8 @@
         cream, single cream, light cream, pouring cream, table cream, cooking cream, fresh cream,
         coffee cream, sweet cream, dairy cream, all-purpose cream, media crema, malai, elmlea
       genericTerms: []
-    - terms: half-and-half, half n half, half-and-half cream, half cream, half half
+    - terms: half-and-half, half n half, half-and-half cream, half cream, half half, 1/2 and 1/2, ½
+        and ½
       gramsPerCup: 242
     - terms: coffee creamer, creamer, coffee mate, coffee whitener
       possibleTags: [soy]

@@ -14,10 +14,9 @@
         lo mein noodles, lo mein, chow mein noodles, chow mein, hokkien noodles, yakisoba, yakisoba
         noodles, pancit canton, chinese noodles, shanghai noodles, stir-fry noodles, hakka noodles
       possibleTags: [eggs]
-    - terms:
-        ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon, ramyun,
-        maggi noodles
-      possibleTags: [eggs]
+    - terms: ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon,
+        ramyun, maggi noodles
+      possibleTags: [eggs, soy, sesame]
       unitGrams: { package: 85, packet: 85, block: 85 }
     - terms: udon noodles, udon, kalguksu, kishimen
       unitGrams: { package: 200, packet: 200 }

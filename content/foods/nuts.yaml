@@ -8,9 +8,8 @@
       gramsPerCup: 117
     - terms: pecans, pecan halves, pecan pieces, pecan nuts, hickory nuts
       gramsPerCup: 110
-    - terms:
-        almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam, mamra,
-        mamra almonds, almond kernels, bitter almonds
+    - terms: almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam,
+        mamra, mamra almonds, almond kernels, bitter almonds, amandes, almendras, mandorle
       gramsPerCup: 143
       pieceGrams: 1.2
     - terms: sliced almonds, flaked almonds, slivered almonds, almond flakes, almond slices, almond
@@ -22,11 +21,11 @@
       pieceGrams: 1.5
     - terms: pistachios, pistachio nuts, pistachio kernels, pista
       gramsPerCup: 123
-    - terms: hazelnuts, hazel nuts, filberts, cobnuts
+    - terms: hazelnuts, hazel nuts, filberts, cobnuts, nocciola, nocciole, avellanas
       gramsPerCup: 135
     - terms: macadamias, macadamia nuts
       gramsPerCup: 134
-    - terms: pine nuts, pinenuts, pine kernels, pignoli, piñon
+    - terms: pine nuts, pinenuts, pine kernels, pignoli, piñon, pinoli, pignolias, chilgoza
       gramsPerCup: 135
     - terms: brazil nuts, pili nuts, baru nuts
       gramsPerCup: 133
@@ -38,10 +37,9 @@
     - terms: nuts, mixed nuts, tree nuts, nut pieces, nutmeats, nut meats
       possibleTags: [peanuts]
       gramsPerCup: 130
-    - terms:
-        candied pecans, candied walnuts, candied nuts, glazed pecans, spiced nuts, sugared almonds,
-        jordan almonds
-      possibleTags: [dairy, eggs, honey]
+    - terms: candied pecans, candied walnuts, candied nuts, glazed pecans, spiced nuts, sugared
+        almonds, jordan almonds
+      possibleTags: [dairy, eggs, honey, peanuts]
       gramsPerCup: 120
 - tags: [nuts]
   foods:
@@ -49,9 +47,13 @@
       genericTerms: [flour, almonds]
       gramsPerCup: 96
     - terms: hazelnut flour, hazelnut meal, ground hazelnuts, cashew flour, pecan meal, pecan flour,
-        walnut flour, walnut meal, pistachio flour, nut flour, nut meal
+        walnut flour, walnut meal, pistachio flour
       genericTerms: [flour]
       gramsPerCup: 96
+    - terms: nut flour, nut meal
+      genericTerms: [flour]
+      gramsPerCup: 96
+      possibleTags: [peanuts]
     - chestnut flour
     - terms: almond butter
       genericTerms: [nut butter]
@@ -67,14 +69,14 @@
     - terms: marzipan, almond paste
       possibleTags: [eggs, gluten]
       gramsPerCup: 260
-    - terms:
-        pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste, praline,
-        gianduja, nougatine
+    - terms: pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste,
+        praline, gianduja, nougatine, gianduia
       possibleTags: [dairy, soy]
     - chestnut purée, chestnut paste, chestnut cream, crème de marrons, marrons glacés
     - terms: frangipane, almond filling
       possibleTags: [dairy, eggs, gluten]
-    - terms: chocolate hazelnut spread, hazelnut spread, hazelnut chocolate spread, hazelnut cocoa spread
+    - terms: chocolate hazelnut spread, hazelnut spread, hazelnut chocolate spread, hazelnut cocoa
+        spread, nocciolata
       possibleTags: [dairy, soy]
       gramsPerCup: 296
     - terms: nutella
@@ -82,9 +84,9 @@
       gramsPerCup: 296
 - tags: [peanuts]
   foods:
-    - terms:
-        peanuts, roasted peanuts, dry-roasted peanuts, salted peanuts, spanish peanuts, cocktail
-        peanuts, groundnuts, monkey nuts, beer nuts, cacahuates, arachis, goober peas, moongphali
+    - terms: peanuts, roasted peanuts, dry-roasted peanuts, salted peanuts, spanish peanuts,
+        cocktail peanuts, groundnuts, monkey nuts, beer nuts, cacahuates, arachis, goober peas,
+        moongphali, pnuts, p-nuts, arachide, cacahuètes, erdnuss, maní, kacang tanah
       genericTerms: [nuts]
       gramsPerCup: 146
       unitGrams: { handful: 30 }
@@ -92,9 +94,10 @@
       tags: [peanuts, honey]
       genericTerms: [peanuts, nuts]
       gramsPerCup: 146
-    - terms:
-        peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter, chunky
-        peanut butter, natural peanut butter, peanut paste, groundnut paste, pb, peanutbutter, jif,
-        skippy
+    - terms: peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter,
+        chunky peanut butter, natural peanut butter, peanut paste, groundnut paste, pb,
+        peanutbutter, jif, skippy, pnut butter, p-nut butter
       gramsPerCup: 258
-    - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2
+    - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2, pbfit
+    - terms: bamba, cracker jack, mazapán, kare-kare
+      possibleTags: [soy, nuts]

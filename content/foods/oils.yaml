@@ -29,11 +29,11 @@
     - peppermint oil
     - terms: sesame oil, toasted sesame oil, sesame seed oil, dark sesame oil, roasted sesame oil
       tags: [sesame]
-    - terms: untoasted sesame oil, light sesame oil, gingelly oil
+    - terms: untoasted sesame oil, light sesame oil, gingelly oil, til oil
       tags: [sesame]
     - terms: perilla oil
       possibleTags: [sesame]
-    - terms: peanut oil, groundnut oil, arachis oil
+    - terms: peanut oil, groundnut oil, arachis oil, ground nut oil
       tags: [peanuts]
     - terms: soybean oil, soya oil, soy oil, soya bean oil
       tags: [soy]

@@ -3,9 +3,9 @@
   gramsPerCup: 100
   unitGrams: { package: 454, box: 454, packet: 500 }
   foods:
-    - terms:
-        pasta, dried pasta, short pasta, long pasta, small pasta, pasta shapes, pasta noodles, whole
-        wheat pasta, wholemeal pasta, wholewheat pasta, spelt pasta, semolina pasta
+    - terms: pasta, dried pasta, short pasta, long pasta, small pasta, pasta shapes, pasta noodles,
+        whole wheat pasta, wholemeal pasta, wholewheat pasta, spelt pasta, semolina pasta, fresh
+        spaghetti, fresh linguine, fresh bucatini, fresh penne, fresh rigatoni, fresh fusilli
       possibleTags: [eggs]
     - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole
       wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini,
@@ -36,6 +36,7 @@
     - terms: ditalini, ditalini pasta, ditali, tubetti, pastina, stelline, acini di pepe, anelli,
         anelletti, alphabet pasta, soup pasta, fideo
       gramsPerCup: 140
+      possibleTags: [eggs]
     - terms:
         lasagna noodles, lasagna sheets, lasagne sheets, lasagne noodles, lasagna, lasagne, lasagna
         pasta, no-boil lasagna noodles, oven-ready lasagna noodles, pasta sheets
@@ -53,11 +54,10 @@
     - terms: squid ink pasta, squid ink spaghetti, squid ink linguine
       tags: [gluten, shellfish]
       possibleTags: [eggs]
-    - terms:
-        tortellini, ravioli, tortelloni, agnolotti, cappelletti, mezzelune, filled pasta, stuffed
-        pasta
+    - terms: tortellini, ravioli, tortelloni, agnolotti, cappelletti, mezzelune, filled pasta,
+        stuffed pasta
       tags: [gluten, eggs]
-      possibleTags: [dairy, meat]
+      possibleTags: [dairy, meat, nuts]
     - terms: cheese tortellini, cheese ravioli, ricotta ravioli, ricotta tortellini
       tags: [gluten, eggs, dairy]
       possibleTags: [meat]
@@ -69,19 +69,22 @@
 - genericTerms: [pasta, noodles]
   gramsPerCup: 100
   foods:
-    - gluten-free pasta, gf pasta, corn pasta, quinoa pasta, cassava pasta
+    - terms: gluten-free pasta, gf pasta, corn pasta, quinoa pasta, cassava pasta
+      possibleTags: [eggs]
     - gluten-free spaghetti
     - gluten-free linguine
-    - gluten-free fettuccine
+    - terms: gluten-free fettuccine
+      possibleTags: [eggs]
     - terms: gluten-free macaroni
       gramsPerCup: 110
     - gluten-free penne
     - gluten-free rigatoni
     - terms: gluten-free orzo
       gramsPerCup: 180
-    - brown rice pasta, rice pasta, brown rice spaghetti
-    - chickpea pasta, banza
-    - lentil pasta, red lentil pasta
+    - brown rice pasta, rice pasta, brown rice spaghetti, rice spaghetti, rice penne, rice fusilli,
+      rice macaroni
+    - chickpea pasta, banza, chickpea penne, chickpea fusilli, chickpea rotini, chickpea spaghetti
+    - lentil pasta, red lentil pasta, lentil penne, lentil fusilli, lentil rotini, lentil spaghetti
     - terms: edamame pasta, soybean pasta, edamame spaghetti
       tags: [soy]
     - terms: gluten-free lasagna noodles, gluten-free lasagne sheets

@@ -113,7 +113,7 @@
       possibleTags: [alcohol]
     - terms: trifle
       tags: [gluten, dairy, eggs]
-      possibleTags: [alcohol, meat]
+      possibleTags: [alcohol, meat, nuts]
     - terms: sandwich
       possibleTags: [dairy, eggs, meat]
     - terms: farl, bannock, damper

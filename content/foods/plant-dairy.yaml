@@ -4,11 +4,12 @@
   foods:
     - terms: soy milk, soya milk, soymilk, soy beverage, soya drink, vanilla soy milk
       tags: [soy]
-    - terms: oat milk, oatmilk, oat drink, oatly
+    - terms: oat milk, oatmilk, oat drink, oatly, oatly milk
       possibleTags: [gluten]
     - rice milk, rice drink
     - hemp milk
     - flax milk
+    - sunflower milk, sunflower seed milk, pumpkin seed milk, quinoa milk
     - tiger nut milk
     - pea milk, pea protein milk
     - coconut milk beverage, carton coconut milk, coconut drink
@@ -22,9 +23,8 @@
       tags: [peanuts]
     - terms: sesame milk
       tags: [sesame]
-    - terms:
-        plant milk, plant-based milk, non-dairy milk, nondairy milk, dairy-free milk, vegan milk,
-        milk alternative, milk substitute
+    - terms: plant milk, plant-based milk, non-dairy milk, nondairy milk, dairy-free milk, vegan
+        milk, milk alternative, milk substitute, silk milk, califia
       possibleTags: [soy, nuts, gluten]
     - terms:
         coconut milk, canned coconut milk, tinned coconut milk, full-fat coconut milk, light coconut
@@ -44,12 +44,14 @@
       tags: [soy]
     - terms: oat cream, oat creamer, oat milk creamer
       possibleTags: [gluten]
-    - terms: cashew cream
+    - terms: cashew cream, cashew sour cream, cashew crema
       tags: [nuts]
     - terms: almond creamer, almond milk creamer
       tags: [nuts]
-    - terms: vegan cream, plant cream, plant-based cream, dairy-free cream, non-dairy cream
+    - terms: vegan cream, plant cream, plant-based cream, dairy-free cream
       possibleTags: [soy, nuts, gluten]
+    - terms: non-dairy cream
+      possibleTags: [soy, nuts, gluten, dairy]
     - terms:
         vegan whipping cream, vegan heavy cream, plant-based heavy cream, dairy-free heavy cream,
         plant-based whipping cream, dairy-free whipping cream
@@ -87,9 +89,8 @@
     - terms: whipped coconut cream, coconut whipped cream
       gramsPerCup: 120
       genericTerms: [cream]
-    - terms:
-        vegan whipped topping, vegan whipped cream, dairy-free whipped cream, dairy-free whipped
-        topping, cocowhip
+    - terms: vegan whipped topping, vegan whipped cream, dairy-free whipped cream, dairy-free
+        whipped topping, cocowhip, coconut whipped topping
       possibleTags: [soy, nuts]
       gramsPerCup: 75
     - terms: non-dairy whipped topping, nondairy whipped topping
@@ -103,7 +104,8 @@
   foods:
     - vegan butter, plant butter, plant-based butter, dairy-free butter, non-dairy butter, nondairy
       butter, vegan margarine, vegan spread, dairy-free margarine, dairy-free spread, vegan buttery
-      spread, earth balance, miyoko's, naturli, vitalite
+      spread, earth balance, miyoko's, naturli, vitalite, earth balance butter, miyoko's butter,
+      vegan buttery stick
     - terms: nut-free vegan butter
       possibleTags: [soy]
 
@@ -135,8 +137,9 @@
   gramsPerCup: 113
   unitGrams: { slice: 21 }
   foods:
-    - vegan cheese, dairy-free cheese, non-dairy cheese, plant-based cheese, daiya, violife, plant
-      cheese
+    - vegan cheese, dairy-free cheese, plant-based cheese, daiya, violife, plant cheese
+    - terms: non-dairy cheese
+      possibleTags: [soy, nuts, dairy]
     - vegan cheddar, vegan cheddar cheese, dairy-free cheddar
     - vegan mozzarella, vegan mozzarella cheese, dairy-free mozzarella
 
@@ -155,13 +158,19 @@
       genericTerms: [cream cheese, cheese]
     - terms: vegan ricotta, dairy-free ricotta
       gramsPerCup: 246
-    - terms: cashew cheese, nut cheese, almond ricotta, kite hill
+    - terms: cashew cheese, nut cheese, almond ricotta, kite hill, cashew mozzarella, cashew
+        parmesan, cashew ricotta, cashew feta, cashew cheddar, cashew queso, cashew cream cheese,
+        almond feta, almond milk ricotta, macadamia ricotta
       tags: [nuts]
       possibleTags: [soy]
       gramsPerCup: 232
-    - terms: tofutti, tofu ricotta, soy cheese
+    - terms: tofutti, tofu ricotta, tofu feta, tofu cream cheese, tofu sour cream, tofutti cream
+        cheese, tofutti sour cream
       tags: [soy]
       possibleTags: []
+    - terms: soy cheese
+      tags: [soy]
+      possibleTags: [dairy]
     - terms: nutritional yeast, nutritional yeast flakes, nooch, yeast flakes
       possibleTags: []
       genericTerms: [yeast]
@@ -175,5 +184,9 @@
     - vegan ice cream, dairy-free ice cream, non-dairy ice cream, plant-based ice cream, vegan
       vanilla ice cream, dairy-free vanilla ice cream
     - vegan chocolate ice cream
+    - oat milk ice cream
+    - terms: soy ice cream
+      tags: [soy]
+      possibleTags: [nuts, gluten]
     - terms: coconut ice cream, coconut milk ice cream
       possibleTags: [dairy, eggs]

@@ -49,21 +49,24 @@
     - rice protein powder, rice protein
     - terms: soy protein powder, soy protein, soy protein isolate
       tags: [soy]
-    - terms: quorn, quorn mince, mycoprotein
+    - terms: quorn, quorn mince, mycoprotein, quorn chicken
       possibleTags: [eggs, dairy, gluten]
 
 - possibleTags: [soy, gluten]
   foods:
-    - terms:
-        plant-based ground, plant-based mince, vegan mince, veggie mince, vegetarian mince, meat-free
-        mince, plant-based ground beef, plant-based ground meat, plant-based meat, plant-based beef,
-        vegan ground beef, vegan ground meat, vegan meat, vegan beef, meatless crumbles, veggie
-        crumbles, beyond meat, beyond beef, impossible meat, impossible beef, meat substitute
+    - terms: plant-based ground, plant-based mince, vegan mince, plant-based ground beef,
+        plant-based ground meat, plant-based meat, plant-based beef, vegan ground beef, vegan ground
+        meat, vegan meat, vegan beef, beyond meat, beyond beef, impossible meat, impossible beef,
+        impossible ground beef
       gramsPerCup: 225
+    - terms: veggie mince, vegetarian mince, meat-free mince, meatless crumbles, veggie crumbles,
+        meat substitute
+      gramsPerCup: 225
+      possibleTags: [soy, gluten, eggs, dairy]
     - terms: plant-based chicken, vegan chicken, chick'n, mock chicken
       gramsPerCup: 140
       genericTerms: [chicken]
-    - terms: vegan sausage, plant-based sausage, beyond sausage, field roast
+    - terms: vegan sausage, plant-based sausage, beyond sausage, field roast, beyond meat sausage
       gramsPerCup: 140
       pieceGrams: 75
       unitGrams: { link: 75 }
@@ -90,8 +93,13 @@
     - vegan shrimp
     - vegan fish finger
     - terms: veggie burger, vegetarian burger, bean burger, black bean burger
-      possibleTags: [soy, gluten, eggs, dairy]
+      possibleTags: [soy, gluten, eggs, dairy, nuts, sesame]
     - terms: vegetarian sausage, veggie sausage
+      possibleTags: [soy, gluten, eggs, dairy]
+    - terms: seitan bacon, seitan chicken, seitan sausage
+      tags: [gluten]
+      possibleTags: [soy]
+    - terms: veggie bacon
       possibleTags: [soy, gluten, eggs, dairy]
 - foods:
     - potato protein

@@ -18,7 +18,8 @@
       possibleTags: [peanuts]
     - terms: pie filling, lemon pie filling
       possibleTags: [dairy, eggs, gluten]
-    - terms: lemon curd, lime curd, orange curd, passion fruit curd, fruit curd
+    - terms: lemon curd, lime curd, orange curd, passion fruit curd, fruit curd, mango curd,
+        raspberry curd, cranberry curd, grapefruit curd, rhubarb curd, citrus curd
       tags: [eggs, dairy]
       gramsPerCup: 290
     - terms: vegan lemon curd

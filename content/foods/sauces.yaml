@@ -2,7 +2,7 @@
   gramsPerCup: 250
   foods:
     - terms: sauce, dipping sauce, marinade, sauce mix
-      possibleTags: [gluten, dairy, eggs, soy, fish]
+      possibleTags: [gluten, dairy, eggs, soy, fish, peanuts, sesame, shellfish]
     - terms:
         marinara sauce, marinara, arrabbiata sauce, arrabbiata, pomodoro sauce, tomato basil sauce,
         napoletana sauce
@@ -54,14 +54,16 @@
     - terms: adobo sauce
       possibleTags: [gluten, soy]
     - taco sauce, ranchero sauce, mojo, mojo sauce, chamoy, sofrito, recaito
-    - chimichurri, chimichurri sauce, chermoula, gremolata, persillade, toum
+    - chimichurri, chimichurri sauce, chermoula, gremolata, persillade
+    - terms: toum
+      possibleTags: [eggs]
     - terms: pesto, basil pesto, pesto sauce, green pesto, pesto genovese
       tags: [nuts, dairy]
-      possibleTags: [meat]
+      possibleTags: [meat, eggs]
       unitGrams: { jar: 190 }
     - terms: red pesto, sun-dried tomato pesto, pesto rosso
       tags: [nuts, dairy]
-      possibleTags: [meat]
+      possibleTags: [meat, eggs]
     - terms: vegan pesto, dairy-free pesto
       tags: [nuts]
       possibleTags: [soy]
@@ -76,7 +78,7 @@
       possibleTags: [dairy]
 - foods:
     - terms: curry
-      possibleTags: [gluten, dairy, nuts, meat, fish, shellfish]
+      possibleTags: [gluten, dairy, nuts, meat, fish, shellfish, peanuts]
     - terms: soup, stew
       possibleTags: [meat, gluten, dairy, fish, shellfish, soy]
     - terms: mousse

@@ -31,7 +31,9 @@
     - garam masala
     - five-spice powder, five-spice, chinese five-spice, chinese five-spice powder
     - ras el hanout
-    - baharat, seven spice, lebanese seven spice
+    - baharat, lebanese seven spice
+    - terms: seven spice, 7 spice
+      possibleTags: [sesame]
     - berbere
     - advieh
     - hawaij
@@ -62,6 +64,8 @@
       possibleTags: [gluten, soy]
     - terms: greek seasoning
       possibleTags: [gluten, soy]
+    - terms: ramen seasoning, seasoning packet, flavor packet, flavour sachet
+      possibleTags: [gluten, soy, sesame, dairy, meat, fish, shellfish]
     - terms: chicken seasoning, chicken salt, chicken masala, meat masala, beef seasoning, burger
         seasoning, pork rub, beef rub, rib rub, fish seasoning
       possibleTags: [meat, gluten, soy]
@@ -70,7 +74,8 @@
         herb seasoning, spice blend, spice mix, spice rub, dry rub, barbecue rub, bbq rub, bbq
         seasoning, chili rub, steak rub, chicken rub
       possibleTags: [gluten, soy, sesame, dairy]
-    - terms: za'atar, zatar, za'atar seasoning, za'atar spice, za'atar spice blend, za'atar spice mix
+    - terms: za'atar, zatar, za'atar seasoning, za'atar spice, za'atar spice blend, za'atar spice
+        mix, zahtar
       tags: [sesame]
       possibleTags: [gluten]
     - terms: everything bagel seasoning, everything seasoning, everything but the bagel seasoning,
@@ -78,7 +83,7 @@
         bagel seasoning
       tags: [sesame]
       gramsPerCup: 144
-    - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice
+    - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice, nanami
       tags: [sesame]
     - terms: gomasio, gomashio, sesame salt
       tags: [sesame]
@@ -88,6 +93,9 @@
     - terms: dukkah, duqqa
       tags: [sesame, nuts]
       possibleTags: [peanuts]
+    - terms: suya, suya spice, yaji
+      tags: [peanuts]
+      possibleTags: [soy, gluten]
     - terms:
         ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip
         mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing mix, dry

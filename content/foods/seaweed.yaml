@@ -12,7 +12,7 @@
     - arame
     - sea moss, irish moss
     - seaweed, dried seaweed
-    - terms: roasted seaweed, seasoned seaweed, seaweed snack
+    - terms: roasted seaweed, seasoned seaweed, seaweed snack, gim, korean seaweed, nori snack
       possibleTags: [sesame, soy]
     - terms: seaweed salad
       tags: [sesame]
@@ -22,4 +22,3 @@
     - sea lettuce
     - sea spaghetti
     - sea grapes
-    - gim

@@ -41,9 +41,11 @@
     - pumpkin seed butter, pepita butter
     - terms: seed butter
       possibleTags: [sesame]
+    - terms: nut-free butter, nut-free spread
+      possibleTags: [soy, sesame, dairy]
     - terms: soy nut butter, soy butter, soynut butter, wowbutter
       tags: [soy]
-    - terms: tahini, tahini paste, tahina, tehina, sesame butter, sesame seed paste
+    - terms: tahini, tahini paste, tahina, tehina, sesame butter, sesame seed paste, tahin
       tags: [sesame]
     - terms: sesame paste, chinese sesame paste, black sesame paste, neri goma
       tags: [sesame]
@@ -56,7 +58,7 @@
       gramsPerCup: 100
     - terms: halva, halvah, sesame snaps, sesame brittle
       tags: [sesame]
-      possibleTags: [nuts, honey, eggs]
+      possibleTags: [nuts, honey, eggs, peanuts]
 - foods:
     - rapeseed, colza
     - camelina

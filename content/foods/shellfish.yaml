@@ -6,7 +6,9 @@
         shrimp, cocktail shrimp, salad shrimp, king prawn, tiger prawn, jumbo prawn, spot prawn,
         gambas, camarones, ebi, crevette, gamberi, shrimp meat, prawn meat, carabinero
       pieceGrams: 15
-    - langoustine, scampi, langostino
+    - langoustine, langostino
+    - terms: scampi
+      possibleTags: [gluten, dairy]
     - crayfish, crawfish, crawfish tail, crawdad, yabby
     - terms:
         crab, crabmeat, crab meat, lump crab, lump crabmeat, lump crab meat, blue crab, dungeness
@@ -41,7 +43,7 @@
       totano
     - cuttlefish, sepia, seppia
     - octopus, pulpo
-    - terms: seafood, seafood mix, mixed seafood, frutti di mare
+    - terms: seafood, seafood mix, mixed seafood, frutti di mare, marinara mix
       possibleTags: [fish]
       genericTerms: []
     - shellfish, crustacean, mollusc, mollusk

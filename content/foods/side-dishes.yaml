@@ -1,13 +1,16 @@
 - tags: [gluten]
   possibleTags: [dairy, eggs]
   foods:
-    - kachori, mathri, pani puri, papdi chaat, bhel puri
-    - upma
+    - terms: kachori, mathri, pani puri, papdi chaat, bhel puri
+      possibleTags: [dairy, eggs, peanuts]
+    - terms: upma
+      possibleTags: [dairy, eggs, nuts, peanuts]
     - luchi, sheermal, taftan, bolani
     - terms: manakish, manoushe, fatayer, sambousek, gözleme, lahmacun
       possibleTags: [dairy, sesame, meat]
     - msemen, baghrir, harcha, malawach, jachnun
-    - youtiao, shaobing, jianbing, scallion pancakes
+    - terms: youtiao, shaobing, jianbing, scallion pancakes
+      possibleTags: [dairy, eggs, sesame, soy]
     - terms: pajeon, okonomiyaki, takoyaki
       possibleTags: [eggs, fish, shellfish, soy]
     - knödel, knedlíky, canederli, nokedli, halušky
@@ -27,12 +30,12 @@
     - terms: biryani, pulao, plov, kabsa, maqluba
       possibleTags: [meat, dairy, nuts]
     - terms: khichdi, pongal, tadka dal, dal tadka, saag
-      possibleTags: [dairy, gluten]
+      possibleTags: [dairy, gluten, nuts]
     - terms: dal makhani, palak paneer, saag paneer, kadhi
       tags: [dairy]
       possibleTags: [nuts]
     - terms: sambar, rasam, vada, dhokla, uttapam, sabzi, aloo gobi
-      possibleTags: [dairy, gluten]
+      possibleTags: [dairy, gluten, sesame, peanuts]
     - mujaddara, ful medames, kachumber, kachumbari, shirazi salad
     - terms: tahdig
       possibleTags: [dairy, eggs]
@@ -40,12 +43,12 @@
       tags: [dairy]
       possibleTags: [nuts]
     - terms: shawarma, kebabs, kabobs, souvlaki
-      possibleTags: [meat, dairy, gluten]
+      possibleTags: [meat, dairy, gluten, sesame]
     - terms: japchae
       tags: [soy, sesame]
       possibleTags: [gluten, meat, eggs]
     - terms: banchan, namul, kimbap, gimbap, onigiri, tsukemono
-      possibleTags: [soy, sesame, fish, gluten]
+      possibleTags: [soy, sesame, fish, gluten, eggs, shellfish, meat]
     - terms: miso soup
       tags: [soy]
       possibleTags: [fish, gluten]

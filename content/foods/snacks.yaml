@@ -29,6 +29,7 @@
     - terms: french fried onions, fried onions, crispy fried onions, crispy onions, onion rings
       gramsPerCup: 56
       unitGrams: { can: 170 }
+      possibleTags: [dairy, soy]
     - terms: wonton strips, crispy noodles, crunchy chow mein noodles
       possibleTags: [eggs, soy]
     - terms: chex mix, snack mix, party mix
@@ -51,7 +52,7 @@
     - plantain chips, banana chips, apple chips, cassava chips
     - popcorn, popcorn kernels, popping corn, popped popcorn, makhana, fox nuts
     - terms: microwave popcorn, kettle corn, caramel corn
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, peanuts, nuts]
     - rice cakes, corn cakes
     - terms: rice crackers, senbei, arare
       possibleTags: [soy, gluten, sesame]

@@ -20,6 +20,8 @@
     - elderflower cordial, lime cordial
     - terms: kombucha
       possibleTags: [alcohol]
+    - terms: water kefir
+      possibleTags: [alcohol]
 
 - foods:
     - ice, ice cube, crushed ice

@@ -13,7 +13,8 @@
       southern comfort
     - rum, dark rum, white rum, light rum, gold rum, golden rum, spiced rum, aged rum, overproof
       rum, bacardi, captain morgan, cachaça, rhum, rhum agricole, stroh
-    - vodka, vanilla vodka, citrus vodka, grain alcohol, everclear, lemon vodka
+    - vodka, vanilla vodka, citrus vodka, grain alcohol, everclear, lemon vodka, smirnoff, absolut,
+      tito's
     - gin, dry gin, london dry gin, genever
     - tequila, tequila blanco, blanco tequila, silver tequila, reposado, añejo tequila, mezcal
     - kirsch, kirschwasser, cherry brandy, cherry liqueur, maraschino liqueur, cherry heering
@@ -72,5 +73,7 @@
     - negroni
     - daiquiri
     - mimosa
+    - terms: irish coffee
+      tags: [alcohol, dairy]
     - glühwein, glögg
     - tincture

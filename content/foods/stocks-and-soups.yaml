@@ -5,10 +5,12 @@
   foods:
     - terms: chicken broth, chicken stock, chicken bone broth, poultry stock, chicken consommé
       tags: [meat]
+      possibleTags: [gluten, soy]
     - terms: turkey broth, turkey stock
       tags: [meat]
     - terms: beef broth, beef stock, beef bone broth, brown stock
       tags: [meat]
+      possibleTags: [gluten, soy]
     - terms: veal stock, veal broth
       tags: [meat]
     - terms:
@@ -30,7 +32,7 @@
     - terms: pho broth, ramen broth
       possibleTags: [meat, fish, soy, gluten]
     - terms: broth, stock, soup stock
-      possibleTags: [meat]
+      possibleTags: [meat, gluten, soy]
     - vegetable broth, vegetable stock, veggie broth, veggie stock, veg broth, veg stock, vegan
       broth, vegan stock, vegetarian broth, vegetarian stock
     - terms: mushroom broth, mushroom stock

@@ -10,6 +10,8 @@
     - mashed potatoes, creamed potatoes, whipped potatoes, colcannon
     - mashed cauliflower, cauliflower mash
     - glazed carrots, candied yams
+    - creamy polenta, creamy grits, creamy tomato sauce, creamy mushrooms, creamy garlic mushrooms,
+      creamy spinach
 
 - possibleTags: [gluten, dairy, soy]
   genericTerms: [potatoes]

@@ -113,7 +113,8 @@
     - terms: zucchini, courgette, baby marrow
       pieceGrams: 200
       gramsPerCup: 124
-    - terms: zucchini noodles, zoodle, courgetti, courgette noodles, spiralized zucchini
+    - terms: zucchini noodles, zoodle, courgetti, courgette noodles, spiralized zucchini, zucchini
+        spaghetti
       gramsPerCup: 120
     - terms: yellow squash, summer squash, pattypan, crookneck squash
       pieceGrams: 200

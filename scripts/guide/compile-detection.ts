@@ -24,6 +24,7 @@ const qualifierSourceSchema = z
     cancelsTags: tagListSchema,
     weakensTags: tagListSchema,
     addsTags: tagListSchema,
+    addsPossibleTags: tagListSchema,
   })
   .transform(({ terms, ...fields }) => ({ termKeys: terms, ...fields }));
 

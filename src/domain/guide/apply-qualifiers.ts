@@ -6,6 +6,7 @@ import {
   indexByToken,
   isDescriptor,
   isJoined,
+  isPreparationWord,
   type ScanContext,
 } from './scan-context';
 
@@ -24,11 +25,10 @@ function applyQualifier(span: FoodSpan, qualifier: Qualifier, context: ScanConte
   const substituteTags = subtractTags(span.tags, qualifiedSpan.tags).flatMap(
     (tag) => context.lexicon.substituteTags[tag] ?? [],
   );
-  return addTags(
-    qualifiedSpan,
-    qualifier.addsTags,
-    subtractTags(substituteTags, qualifier.cancelsTags),
-  );
+  return addTags(qualifiedSpan, qualifier.addsTags, [
+    ...qualifier.addsPossibleTags,
+    ...subtractTags(substituteTags, qualifier.cancelsTags),
+  ]);
 }
 
 function isQualifier(context: ScanContext, tokenIndex: number): boolean {
@@ -80,8 +80,16 @@ function applyLeadingQualifiers(
   return result;
 }
 
+/** True when the text ends at `startIndex`, or has only a note such as ", finely grated" left. */
+function isEndOfName(context: ScanContext, startIndex: number): boolean {
+  if (isJoined(context, startIndex)) return false;
+  let endIndex = startIndex;
+  while (isPreparationWord(context, endIndex)) endIndex += 1;
+  return endIndex === context.tokens.length;
+}
+
 /**
- * Applies "substitute" or "-style" after a food, and a qualifier that is all the rest of the text:
+ * Applies "substitute" or "-style" after a food, and a qualifier that ends the name:
  * "pasta (gluten-free)", but not "pasta (gluten-free if needed)".
  */
 function applyTrailingQualifier(span: FoodSpan, context: ScanContext): FoodSpan {
@@ -90,8 +98,8 @@ function applyTrailingQualifier(span: FoodSpan, context: ScanContext): FoodSpan 
   const { qualifier } = keyword.value;
   if (qualifier.position === 'before') {
     const isChoice = context.tokens[span.endIndex]?.punctuation === '/';
-    const isLastPhrase = keyword.endIndex === context.tokens.length;
-    return isLastPhrase && !isChoice ? applyQualifier(span, qualifier, context) : span;
+    const isUnconditional = !isChoice && isEndOfName(context, keyword.endIndex);
+    return isUnconditional ? applyQualifier(span, qualifier, context) : span;
   }
   if (!isJoined(context, span.endIndex)) return span;
   return { ...applyQualifier(span, qualifier, context), endIndex: keyword.endIndex };

@@ -24,7 +24,14 @@ export const keywordKindSchema = z.enum([
 ]);
 
 /** The kinds of food term that need special reading. content/detection/ describes each kind. */
-export const termKindSchema = z.enum(['exact', 'headOnly', 'derived', 'vague', 'unelided']);
+export const termKindSchema = z.enum([
+  'exact',
+  'headOnly',
+  'derived',
+  'vague',
+  'fuzzy',
+  'unelided',
+]);
 
 export const qualifierSchema = z.object({
   termKeys: keyListSchema,
@@ -34,6 +41,7 @@ export const qualifierSchema = z.object({
   /** Tags that become brand-dependent. */
   weakensTags: tagListSchema,
   addsTags: tagListSchema,
+  addsPossibleTags: tagListSchema,
 });
 
 export const detectionRulesSchema = z.object({

@@ -1,8 +1,10 @@
 import { applyQualifiers } from './apply-qualifiers';
 import { completeElisions } from './complete-elisions';
-import type { FoodSpan } from './food-span';
+import { createFoodSpan, weakenTags, type FoodSpan } from './food-span';
 import type { GuideIndex } from './guide-index';
+import type { Food } from './guide-schema';
 import { matchTerms, mergeSpans } from './match-terms';
+import type { TokenRange } from './phrase-trie';
 import { createScanContext, getRangeKey, isSpecialTerm, type ScanContext } from './scan-context';
 import { tokenizeText, type Token } from './tokenize';
 
@@ -13,14 +15,29 @@ export interface FoodMatch extends FoodSpan {
   end: number;
 }
 
+function createFoodMatch(span: FoodSpan, { tokens }: ScanContext): FoodMatch {
+  return {
+    ...span,
+    start: tokens[span.startIndex]?.start ?? 0,
+    end: tokens[span.endIndex - 1]?.end ?? 0,
+  };
+}
+
+/** Returns a match for words that may mean `food`, so that none of its tags is certain. */
+export function createDoubtfulMatch(
+  food: Food,
+  range: TokenRange,
+  context: ScanContext,
+): FoodMatch {
+  const span = createFoodSpan(food, range.startIndex, range.endIndex);
+  return createFoodMatch(weakenTags(span, food.tags), context);
+}
+
 /** Includes the terms that name a food only at the head of an ingredient line: "mince". */
 export function findFoodsInContext(context: ScanContext): FoodMatch[] {
   const qualifiedSpans = applyQualifiers(matchTerms(context), context);
-  return completeElisions(mergeSpans(qualifiedSpans, context), context).map((span) => ({
-    ...span,
-    start: context.tokens[span.startIndex]?.start ?? 0,
-    end: context.tokens[span.endIndex - 1]?.end ?? 0,
-  }));
+  const spans = completeElisions(mergeSpans(qualifiedSpans, context), context);
+  return spans.map((span) => createFoodMatch(span, context));
 }
 
 export function findFoodsInTokens(tokens: readonly Token[], index: GuideIndex): FoodMatch[] {

@@ -5,6 +5,7 @@ import {
   getKeywordKind,
   isJoined,
   isOneWord,
+  isPreparationWord,
   isSpecialTerm,
   type ScanContext,
 } from './scan-context';
@@ -44,11 +45,12 @@ function isHomograph(span: FoodSpan, context: ScanContext): boolean {
   return !span.food.terms.includes(token.word.toLowerCase().normalize());
 }
 
-/** True for the term "vegan butter" in "non-vegan butter". */
-function hasNegatedQualifier(range: TokenRange, context: ScanContext): boolean {
+/** True when a negation covers only a term's first word: "non-vegan butter", "non-salted butter". */
+function hasNegatedModifier(range: TokenRange, context: ScanContext): boolean {
+  if (isOneWord(range) || getKeywordBefore(context, range)?.kind !== 'negationBefore') return false;
   return (
-    getKeywordKind(context, range.startIndex) === 'qualifier' &&
-    getKeywordBefore(context, range)?.kind === 'negationBefore'
+    getKeywordKind(context, range.startIndex) === 'qualifier' ||
+    isPreparationWord(context, range.startIndex)
   );
 }
 
@@ -58,8 +60,7 @@ export function matchTerms(context: ScanContext): FoodSpan[] {
   let coveredEndIndex = 0;
   for (let tokenIndex = 0; tokenIndex < context.tokens.length; tokenIndex += 1) {
     const match = matchPhrase(context.tokens, tokenIndex, context.lexicon.foodTrie);
-    if (!match || match.endIndex <= coveredEndIndex || hasNegatedQualifier(match, context))
-      continue;
+    if (!match || match.endIndex <= coveredEndIndex || hasNegatedModifier(match, context)) continue;
     coveredEndIndex = match.endIndex;
     const span = createFoodSpan(match.value, tokenIndex, match.endIndex);
     const isMasked =

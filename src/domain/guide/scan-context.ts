@@ -49,12 +49,18 @@ export function getKeywordKind(context: ScanContext, tokenIndex: number): Keywor
   return context.keywords[tokenIndex]?.value.kind ?? null;
 }
 
+/** True for a participle or an adverb that is not a keyword: "diced", "finely". */
+export function isPreparationWord(context: ScanContext, tokenIndex: number): boolean {
+  const key = context.tokens[tokenIndex]?.key ?? '';
+  return getKeywordKind(context, tokenIndex) === null && MODIFIER_ENDING.test(key);
+}
+
 /** True for a word that does not change what the food beside it is: "2", "large", "diced". */
 export function isDescriptor(context: ScanContext, tokenIndex: number): boolean {
   const kind = getKeywordKind(context, tokenIndex);
   if (kind !== null) return kind === 'descriptor' || kind === 'plainVariety';
   const token = context.tokens[tokenIndex];
-  return token !== undefined && (MODIFIER_ENDING.test(token.key) || isNumberToken(token));
+  return token !== undefined && (isPreparationWord(context, tokenIndex) || isNumberToken(token));
 }
 
 export function isOneWord(range: TokenRange): boolean {

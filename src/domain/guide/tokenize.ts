@@ -15,7 +15,9 @@ export interface Token {
 
 const LATIN_LETTERS = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\ufb00-\\ufb06';
 const MARKS_AND_OTHER_SCRIPTS = '\\u0300-\\u1fff\\u3040-\\ud7ff\\uff21-\\uff3a\\uff41-\\uff5a';
-const LETTER = `[${LATIN_LETTERS}${MARKS_AND_OTHER_SCRIPTS}]`;
+/** The bold and italic letters of social media captions. */
+const MATHEMATICAL_LETTER = '\\ud835[\\udc00-\\udea3]';
+const LETTER = `(?:[${LATIN_LETTERS}${MARKS_AND_OTHER_SCRIPTS}]|${MATHEMATICAL_LETTER})`;
 /** Apostrophes, the soft hyphen and zero-width characters. */
 const WORD_JOINER = "['`\\u00b4\\u02bc\\u2018\\u2019\\u00ad\\u200c\\u200d\\u2060]";
 const ABBREVIATION = '(?:St|Dr|Mrs?|[eE]\\.g|i\\.e)\\.';

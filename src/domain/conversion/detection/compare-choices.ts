@@ -13,8 +13,12 @@ function getNounKey(match: FoodMatch, context: ScanContext): string {
   return context.tokens[match.endIndex - 1]?.key ?? '';
 }
 
-/** True when `match` is the same sort of food as `main`: two cheeses, two milks. */
-export function isSameSort(match: FoodMatch, main: FoodMatch, context: ScanContext): boolean {
+/** True when `match` has the kind or the noun of `main`: two cheeses, two milks. */
+export function hasSameKindOrNoun(
+  match: FoodMatch,
+  main: FoodMatch,
+  context: ScanContext,
+): boolean {
   const ending = ` ${getNounKey(main, context)}`;
   return (
     isSameKind(match.food, main.food) || match.food.termKeys.some((key) => key.endsWith(ending))

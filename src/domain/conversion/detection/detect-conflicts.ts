@@ -7,9 +7,13 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
+import { applyDetachedQualifiers } from './apply-detached-qualifiers';
 import { applyUnit } from './apply-unit';
 import { disambiguateMatches } from './disambiguate-matches';
+import { hasEmojiNoun } from './emoji-noun';
+import { findElidedChoices } from './find-elided-choices';
 import { isNameRecognized, skipToHead, skipToName } from './find-head-phrase';
+import { findMisspelledFoods } from './find-misspelled-foods';
 import { listAlternatives, type LineAlternative } from './list-alternatives';
 import { listSecondMatches } from './list-second-matches';
 import { resolvePhrase } from './resolve-phrase';
@@ -39,7 +43,8 @@ const UNRECOGNIZED_CAUTION = 'Not recognized — check the label';
 /** Reads the whole line. The result does not depend on the user's preferences. */
 export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
-  const matches = applyUnit(findFoodsInContext(context), line.unit, context);
+  const qualifiedMatches = applyDetachedQualifiers(findFoodsInContext(context), context);
+  const matches = applyUnit(qualifiedMatches, line.unit, context);
   const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);
   const namePhrases = skipToName(phrases);
   const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);
@@ -47,11 +52,17 @@ export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
   const isCompound = laterPhrases[0]?.link === 'possessive' && hasFood(laterPhrases[0]);
   const mainMatch = headPhrase && !isCompound ? resolvePhrase(headPhrase, context) : null;
   return {
-    matches: [...phrases.flatMap((phrase) => phrase.matches), ...doubtfulMatches],
+    matches: [
+      ...phrases.flatMap((phrase) => phrase.matches),
+      ...doubtfulMatches,
+      ...phrases.flatMap((phrase) => findMisspelledFoods(phrase, context)),
+      ...findElidedChoices(phrases, context),
+    ],
     mainMatch,
     secondMatches: mainMatch ? listSecondMatches(mainMatch, laterPhrases) : [],
     alternatives: mainMatch ? listAlternatives(line, mainMatch, laterPhrases, context) : [],
-    isRecognized: isNameRecognized(namePhrases, context),
+    isRecognized:
+      isNameRecognized(namePhrases, context) && !hasEmojiNoun(line.raw, matches, context),
   };
 }
 

@@ -12,7 +12,7 @@ import {
 import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
-import { hasFood, type Phrase } from './split-phrases';
+import { hasFood, hasUnknownWordAfter, type Phrase } from './split-phrases';
 
 interface LineReading {
   /** The phrases, with only the foods that the line calls for. */
@@ -99,7 +99,7 @@ export function disambiguateMatches(phrases: readonly Phrase[], context: ScanCon
     const matches: FoodMatch[] = [];
     for (const match of selectNouns(phrase, phrases[phraseIndex + 1], context)) {
       if (firstMatch && isPartOf(match, phrase, firstMatch, context)) continue;
-      const isHead = !firstMatch && match.startIndex > phrase.lastUnknownIndex;
+      const isHead = !firstMatch && !hasUnknownWordAfter(match, phrase);
       const isDoubtful = isRemark || (!isHead && isHeadOnly(match, context));
       if (isDoubtful) reading.doubtfulMatches.push(weakenTags(match, match.tags));
       else matches.push(match);

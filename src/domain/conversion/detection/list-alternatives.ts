@@ -5,7 +5,12 @@ import { parseQuantity } from '@domain/measurement/parse-quantity';
 import { findUnit } from '@domain/measurement/units';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
-import { canModifyNext, isFragment, isMoreConcentrated, isSameSort } from './compare-choices';
+import {
+  canModifyNext,
+  isFragment,
+  isMoreConcentrated,
+  hasSameKindOrNoun,
+} from './compare-choices';
 import { resolvePhrase } from './resolve-phrase';
 import { hasContent, hasFood, takePhrasesWhile, type Phrase } from './split-phrases';
 
@@ -81,8 +86,8 @@ export function listAlternatives(
     const match = completeWithMainNoun(literalMatch, main, context);
     if (match === literalMatch && isFragment(match, main, context)) return [];
     const isNested = phrase.isParenthesized && !firstChoice.isParenthesized;
-    const isSortRequired = isVarietyList || isCounted || isNested || phrase.link === 'example';
-    return isSortRequired && !isSameSort(match, main, context) ? [] : [match];
+    const isSameKindRequired = isVarietyList || isCounted || isNested || phrase.link === 'example';
+    return isSameKindRequired && !hasSameKindOrNoun(match, main, context) ? [] : [match];
   });
   const isMainDoubtful = firstChoice.punctuation === '' && canModifyNext(main, firstMatch, context);
   return (isVarietyList || isMainDoubtful ? matches : [main, ...matches]).map((match) =>

@@ -3,7 +3,8 @@ import { subtractTags } from '@domain/guide/food-span';
 import type { Food } from '@domain/guide/guide-schema';
 import { getRangeKey, isSpecialTerm, type ScanContext } from '@domain/guide/scan-context';
 
-import type { Phrase } from './split-phrases';
+import { findMisspelledFoods } from './find-misspelled-foods';
+import { hasUnknownWordAfter, type Phrase } from './split-phrases';
 
 /** True when `variety` is a kind of `food`: gouda is a cheese. */
 export function isVarietyOf(variety: Food, food: Food): boolean {
@@ -21,9 +22,9 @@ export function isSameKind(first: Food, second: Food): boolean {
 
 /** True when the guide knows the head noun: "garlic" does not vouch for "garlic skordalia". */
 export function isPhraseRecognized(phrase: Phrase, context: ScanContext): boolean {
-  if (phrase.lastUnknownIndex === -1) return true;
+  if (phrase.unknownIndexes.length === 0) return true;
   const head = phrase.matches.at(-1);
-  if (!head || phrase.lastUnknownIndex > head.startIndex) return false;
+  if (!head || hasUnknownWordAfter(head, phrase)) return false;
   return !isSpecialTerm(context, 'vague', getRangeKey(context, head));
 }
 
@@ -49,6 +50,8 @@ export function resolvePhrase(phrase: Phrase, context: ScanContext): FoodMatch |
   if (!head || !isPhraseRecognized(phrase, context) || hasFormAfter(head, phrase, context)) {
     return null;
   }
+  // "Penut butter" is not butter.
+  if (findMisspelledFoods(phrase, context).length > 0) return null;
   const resolvedMatch = phrase.matches
     .slice(0, -1)
     .reduceRight<FoodMatch | null>(

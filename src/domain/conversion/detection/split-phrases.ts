@@ -13,8 +13,8 @@ export interface Phrase extends TokenRange {
   punctuation: string;
   isParenthesized: boolean;
   matches: FoodMatch[];
-  /** The token index of the last word that the guide does not know, or -1. */
-  lastUnknownIndex: number;
+  /** The token indexes of the words that the guide does not know. */
+  unknownIndexes: number[];
   hasNumber: boolean;
 }
 
@@ -38,7 +38,7 @@ function createPhrase(startIndex: number, punctuation: string, previous?: Phrase
     punctuation,
     isParenthesized: isStillParenthesized || OPENING_BRACKET.test(punctuation),
     matches: [],
-    lastUnknownIndex: -1,
+    unknownIndexes: [],
     hasNumber: false,
   };
 }
@@ -65,7 +65,7 @@ export function splitPhrases(matches: readonly FoodMatch[], context: ScanContext
     } else if (isNumberToken(token)) {
       phrase.hasNumber = true;
     } else if (!keyword && !findUnit(token.key) && !isDescriptor(context, tokenIndex)) {
-      phrase.lastUnknownIndex = tokenIndex;
+      phrase.unknownIndexes.push(tokenIndex);
     }
   });
   return phrases;
@@ -77,7 +77,11 @@ export function hasFood(phrase: Phrase | undefined): boolean {
 
 /** True when `phrase` has a food, or an unknown word that may be one. */
 export function hasContent(phrase: Phrase): boolean {
-  return hasFood(phrase) || phrase.lastUnknownIndex !== -1;
+  return hasFood(phrase) || phrase.unknownIndexes.length > 0;
+}
+
+export function hasUnknownWordAfter(match: FoodMatch, phrase: Phrase): boolean {
+  return (phrase.unknownIndexes.at(-1) ?? -1) > match.startIndex;
 }
 
 /** Returns the phrases before the first one for which `isIncluded` is false. */
