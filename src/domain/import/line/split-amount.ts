@@ -3,7 +3,7 @@ import { readUnit } from '@domain/measurement/units';
 
 import { type AmountSplit, splitLeadingAmount } from './split-leading-amount';
 import { findUnclearQuantity, type UnclearQuantity } from './unclear-quantity';
-import { APPROXIMATOR, buildAlternation } from './word-patterns';
+import { APPROXIMATOR, buildAlternation, hasUnclosedBracket } from './word-patterns';
 
 interface CheckedSplit extends AmountSplit {
   /** When set, `qty` is null. */
@@ -19,6 +19,7 @@ const SEPARATOR = new RegExp(
 const LINKING_WORD = buildAlternation(
   'and, or, plus, with, in, into, to, of, for, from, per, by, at, than, every, type, no[.]?, size',
 );
+const SENTENCE_BREAK = /[a-z]{3}\. /;
 const OPEN_ENDED_NAME = new RegExp(`(?:\\b${LINKING_WORD}|[&+\\d])$`, 'i');
 
 /** "Heinz 57" ends in a number that counts nothing. */
@@ -32,7 +33,7 @@ function splitCheckedAmount(text: string): CheckedSplit {
   return { ...split, qty: null, qtyMax: null, unclearQuantity };
 }
 
-function hasQuantity(split: CheckedSplit): boolean {
+export function hasQuantity(split: CheckedSplit): boolean {
   return split.qty !== null || split.unclearQuantity !== null;
 }
 
@@ -44,19 +45,22 @@ function readFinalUnit(split: CheckedSplit): CheckedSplit {
     : split;
 }
 
+function isCompleteName(text: string): boolean {
+  return (
+    text !== '' &&
+    !SENTENCE_BREAK.test(text) &&
+    !OPEN_ENDED_NAME.test(text) &&
+    !hasUnclosedBracket(text)
+  );
+}
+
 /** Splits a line whose name comes first: "Flour: 200 g", "Eggs x2", "Milk (1 cup)". */
 function splitTrailingAmount(text: string): CheckedSplit | null {
   const match = SEPARATOR.exec(text);
   if (!match) return null;
   const [separator, labelSeparator] = match;
   const name = text.slice(0, match.index);
-  if (
-    name === '' ||
-    /[a-z]{3}\. /.test(name) ||
-    OPEN_ENDED_NAME.test(name) ||
-    name.lastIndexOf('(') > name.lastIndexOf(')')
-  )
-    return null;
+  if (!isCompleteName(name)) return null;
 
   const split = readFinalUnit(splitCheckedAmount(text.slice(match.index + separator.length)));
   const rest = separator.endsWith('(')

@@ -19,7 +19,7 @@ export interface AmountSplit extends Measurement {
 
 const NO_QUANTITY = { qty: null, qtyMax: null };
 
-const FRUIT_PART = `(?:(?:${ADVERB}|${PREPARATION}|squeezed|fresh|the) ){0,3}(?:juice|zest|rind|peel|seeds)`;
+const FRUIT_PART = `(?:(?:${ADVERB}|${PREPARATION}|squeezed|fresh|the) ){0,4}(?:juice|zest|rind|peel|seeds)`;
 const FRUIT_PARTS = `${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?(?: from| of|(?= [\\d¼-¾]))`;
 const LABEL = `(?:${DISH_PART}s?|(?:for|to) [a-z ]{2,30})(?=:)|optional(?:ly)?|\\(optional\\)`;
 const FULLNESS = '(?:an? )?(?:scant|generous|heap(?:ed|ing))';

@@ -10,8 +10,9 @@ const MEASURE_SEPARATOR = /[/|=;,–-]|or\b/iy;
 
 const DIMENSION = `${NUMBER_PATTERN}(?:[ -]?${LENGTH_UNIT})?`;
 const DIMENSION_SEPARATOR = '(?:[ -]{0,2}(?:to|or|by|[x×/–])[ -]?|-)';
+// V8 unrolls a repetition whose maximum is 3 or less, which makes a large group slow to compile.
 const LENGTH = new RegExp(
-  `(?:${DIMENSION}${DIMENSION_SEPARATOR}){0,3}${NUMBER_PATTERN}[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide))?`,
+  `(?:${DIMENSION}${DIMENSION_SEPARATOR}){0,4}${NUMBER_PATTERN}[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide))?`,
   'iy',
 );
 

@@ -26,6 +26,10 @@ export const LENGTH_UNIT = `(?:(?:inch(?:es)?|in|cm|mm|centimet(?:er|re)s?)\\b\\
 /** Matches one level of nested brackets. */
 export const BRACKETED = String.raw`[(\[](?:[^()[\]]|[(\[][^()[\]]*[)\]])*[)\]]`;
 
+export function hasUnclosedBracket(text: string): boolean {
+  return text.lastIndexOf('(') > text.lastIndexOf(')');
+}
+
 /** Alone these are headings. After another word they may be products: "soy sauce", "pie crust". */
 export const DISH_PART = buildAlternation(`
   base, batter, breading, brine, cake, coating, crumble, crust, decoration, dough, dressing,

@@ -1,7 +1,8 @@
 import { isHeading, isSentence } from './classify-line';
+import { isFoodName } from './food-names';
+import { isPartHeading, isServingHeading } from './heading-patterns';
 import type { ContextLine } from './mark-list-items';
 import { hasSentenceEnd } from './sentence-patterns';
-import { isStapleFood } from './staple-foods';
 
 /** `preamble` and `notes` are the text above and below the recipe, which is not imported. */
 type Section = 'preamble' | 'ingredients' | 'steps' | 'notes';
@@ -15,7 +16,8 @@ interface ReaderState {
   /** True when a heading opened `section`, so that leaving it needs stronger evidence. */
   isExplicit: boolean;
   hasSteps: boolean;
-  isAfterSubheading: boolean;
+  /** The text of the previous line, if that is a subheading. */
+  subheading: string | null;
   /** The section that the next ingredients or steps heading opens. */
   upcomingSection: Section | null;
 }
@@ -40,13 +42,20 @@ function isMeasuredFood(line: ContextLine): boolean {
   return line.kind === 'measured' && line.isListItem && !NUTRITION_FACT.test(line.text);
 }
 
+/** True for a food under a subheading such as "To serve", or after a label: "Garnish: peanuts". */
+function isLabelledFood({ kind, text }: ContextLine, { subheading }: ReaderState): boolean {
+  if (kind !== 'phrase') return false;
+  if (subheading !== null && (isServingHeading(subheading) || isFoodName(text))) return true;
+  const [label = '', name = ''] = text.split(': ');
+  return isPartHeading(label) && isFoodName(name);
+}
+
 function getSectionAfterPreamble(line: ContextLine, state: ReaderState): Section {
   if (OVEN_STEP.test(line.text)) return 'steps';
   if (state.upcomingSection === 'ingredients') {
     return isMeasuredFood(line) && !hasSentenceEnd(line.text) ? 'ingredients' : 'preamble';
   }
-  const isLoneFood =
-    line.kind === 'phrase' && (line.marker === 'bullet' || isStapleFood(line.text));
+  const isLoneFood = line.kind === 'phrase' && (line.marker === 'bullet' || isFoodName(line.text));
   return line.isListItem || isLoneFood ? 'ingredients' : 'preamble';
 }
 
@@ -60,19 +69,21 @@ function getSectionAfterIngredients(line: ContextLine, state: ReaderState): Sect
 
 function getSectionAfterSteps(line: ContextLine, state: ReaderState): Section {
   if (line.marker === 'number') return 'steps';
+  if (isLabelledFood(line, state)) return 'ingredients';
   if (state.isExplicit)
-    return state.isAfterSubheading && line.isInAmountList ? 'ingredients' : 'steps';
+    return state.subheading !== null && line.isInAmountList ? 'ingredients' : 'steps';
   const isBulletedFood = line.isListItem && line.marker === 'bullet' && line.kind === 'phrase';
   return line.isInAmountList || isBulletedFood ? 'ingredients' : 'steps';
 }
 
 function getSectionAfterNotes(line: ContextLine, state: ReaderState): Section {
   if (state.upcomingSection === 'ingredients' && !state.hasSteps) return 'notes';
-  const isNewList = state.isAfterSubheading || !state.hasSteps;
+  if (isLabelledFood(line, state)) return 'ingredients';
+  const isNewList = state.subheading !== null || !state.hasSteps;
   if (isNewList && line.isInAmountList && !NUTRITION_FACT.test(line.text)) return 'ingredients';
   if (isMeasuredFood(line) && line.isBlockStart) return 'ingredients';
-  const areStepsPending = !state.hasSteps && state.upcomingSection === null;
-  return areStepsPending && line.kind === 'instruction' ? 'steps' : 'notes';
+  const isBeforeSteps = !state.hasSteps && state.upcomingSection === null;
+  return isBeforeSteps && line.kind === 'instruction' ? 'steps' : 'notes';
 }
 
 const TRANSITIONS: Record<Section, (line: ContextLine, state: ReaderState) => Section> = {
@@ -112,7 +123,7 @@ export function assignSections(lines: readonly ContextLine[]): SectionLine[] {
     section: 'preamble',
     isExplicit: false,
     hasSteps: false,
-    isAfterSubheading: false,
+    subheading: null,
     upcomingSection: null,
   };
   return lines.map((line, index) => {
@@ -122,7 +133,7 @@ export function assignSections(lines: readonly ContextLine[]): SectionLine[] {
       line.kind in SECTION_BY_HEADING || (state.isExplicit && section === state.section);
     state.section = section;
     state.hasSteps ||= section === 'steps';
-    state.isAfterSubheading = line.kind === 'subheading';
+    state.subheading = line.kind === 'subheading' ? line.text : null;
     return { ...line, section };
   });
 }

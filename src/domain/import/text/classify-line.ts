@@ -1,4 +1,4 @@
-import { splitAmount } from '../line/split-amount';
+import { hasQuantity, splitAmount } from '../line/split-amount';
 import { findSectionKind, isPartHeading, NOTES, type SectionKind } from './heading-patterns';
 import { isMetadata } from './metadata';
 import {
@@ -12,7 +12,8 @@ import type { TextLine } from './split-text-lines';
 
 /**
  * What a line looks like without its context. `measured` has a unit or "to taste", `counted` has
- * only a number, and `phrase` is a few words with neither: a title or an ingredient.
+ * only a number, and `phrase` is a few words with neither: a title or an ingredient. A later stage
+ * sets `doubtful-food` on a subheading that may be an ingredient.
  */
 type LineKind =
   | SectionKind
@@ -22,6 +23,7 @@ type LineKind =
   | 'measured'
   | 'counted'
   | 'phrase'
+  | 'doubtful-food'
   | 'instruction'
   | 'prose';
 
@@ -56,17 +58,15 @@ function isSubheading({ text, marker }: TextLine): boolean {
 }
 
 function findAmountKind(text: string): LineKind | null {
-  const { qty, unit, unclearQuantity, description } = splitAmount(text);
-  const hasQuantity = (qty !== null || unclearQuantity !== null) && !/^an? /i.test(text);
-  if (hasQuantity && unit !== null)
-    return hasSentenceEnd(text) && hasSentenceGrammar(description) ? null : 'measured';
-  if (
-    hasSentenceGrammar(text) ||
-    (isTooLongForName(text) && (!hasQuantity || hasSentenceEnd(text)))
-  )
-    return null;
-  if (unit !== null || (UNSTATED_AMOUNT.test(text) && !isPartHeading(text))) return 'measured';
-  return hasQuantity ? 'counted' : null;
+  const split = splitAmount(text);
+  const hasNumber = hasQuantity(split) && !/^an? /i.test(text);
+  const hasUnit = split.unit !== null;
+  if (hasNumber && hasUnit)
+    return hasSentenceEnd(text) && hasSentenceGrammar(split.description) ? null : 'measured';
+  const isLongSentence = isTooLongForName(text) && (!hasNumber || hasSentenceEnd(text));
+  if (isLongSentence || hasSentenceGrammar(text)) return null;
+  if (hasUnit || (UNSTATED_AMOUNT.test(text) && !isPartHeading(text))) return 'measured';
+  return hasNumber ? 'counted' : null;
 }
 
 function getKind(line: TextLine): LineKind {

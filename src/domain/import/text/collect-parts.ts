@@ -1,6 +1,7 @@
 import type { GroupText, StepText } from '../build-recipe-body';
 import type { SectionLine } from './assign-sections';
 import { isHeading } from './classify-line';
+import { removeColon } from './heading-patterns';
 import { hasSentenceGrammar } from './sentence-patterns';
 
 /** An ingredient or a step with the subheadings directly above it. */
@@ -25,10 +26,6 @@ function isAside(line: SectionLine): boolean {
     isApart &&
     (line.kind === 'instruction' || (line.kind === 'prose' && hasSentenceGrammar(line.text)))
   );
-}
-
-function removeColon(text: string): string {
-  return text.replace(/ ?:$/, '');
 }
 
 /** A subheading with nothing under it is kept as an entry, because it may name a food. */

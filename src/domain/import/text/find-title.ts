@@ -1,6 +1,8 @@
 import { buildAlternation } from '../line/word-patterns';
 import { type ClassifiedLine, hasAmount, isNameOrAmount, isSentence } from './classify-line';
-import { isPartHeading } from './heading-patterns';
+import { canBeIngredient, isUnlistedIngredient, listMatches } from './compare-heading';
+import { scanText } from './food-names';
+import { isPartHeading, removeColon } from './heading-patterns';
 import { countWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
 import { isStapleFood } from './staple-foods';
 
@@ -48,7 +50,7 @@ function isTitleHeading(
   { text, marker }: ClassifiedLine,
   otherLines: readonly ClassifiedLine[],
 ): boolean {
-  if (!isPartHeading(text.replace(/:$/, ''))) return true;
+  if (!isPartHeading(removeColon(text))) return true;
   if (/^for |:$/i.test(text)) return false;
   const isOnList =
     hasAmount(otherLines[0]) && (marker === null || otherLines[0]?.isBlockStart === false);
@@ -82,7 +84,7 @@ function isTitleBelowStory(
 }
 
 /** Returns the index of the title, which stands before any list, or -1. */
-export function findTitleIndex(lines: readonly ClassifiedLine[]): number {
+function findTitleIndex(lines: readonly ClassifiedLine[]): number {
   const [firstLine, ...otherLines] = lines;
   if (!firstLine || otherLines.length === 0) return -1;
   if (isFirstLineTitle(firstLine, otherLines)) return 0;
@@ -91,9 +93,41 @@ export function findTitleIndex(lines: readonly ClassifiedLine[]): number {
   return preamble.findIndex((line, index) => isTitleBelowStory(line, lines[index + 1]));
 }
 
-export function cleanTitle(text: string): string {
+function canBeFirstItem(line: ClassifiedLine, linesBelow: readonly ClassifiedLine[]): boolean {
+  if (line.text.endsWith(':') || isPartHeading(line.text) || !isNameOrAmount(linesBelow[0]))
+    return false;
+  const items = linesBelow.filter(isNameOrAmount);
+  if (isDirectlyAboveItem(linesBelow[0])) return canBeIngredient(line.text, items);
+  const { mainMatch } = scanText(line.text);
+  if (line.marker === 'heading' || !mainMatch) return false;
+  return isUnlistedIngredient(mainMatch, listMatches(items));
+}
+
+function cleanTitle(text: string): string {
   return text
     .replace(TITLE_LABEL, '')
     .replace(/[:.]$/, '')
     .replace(/^"(.*)"$/, '$1');
+}
+
+/**
+ * Takes the title out of `lines`. A title is not checked for allergens, so one that may be an
+ * ingredient stays, as a subheading that `restoreFoodHeadings` turns into a line.
+ */
+export function splitTitle(lines: readonly ClassifiedLine[]): {
+  title: string;
+  bodyLines: readonly ClassifiedLine[];
+} {
+  const titleIndex = findTitleIndex(lines);
+  const titleLine = lines[titleIndex];
+  if (!titleLine) return { title: '', bodyLines: lines };
+  const linesAbove = lines.slice(0, titleIndex);
+  const linesBelow = lines.slice(titleIndex + 1);
+  if (canBeFirstItem(titleLine, linesBelow)) {
+    return {
+      title: '',
+      bodyLines: [...linesAbove, { ...titleLine, kind: 'subheading' }, ...linesBelow],
+    };
+  }
+  return { title: cleanTitle(titleLine.text), bodyLines: [...linesAbove, ...linesBelow] };
 }

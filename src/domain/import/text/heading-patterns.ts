@@ -43,16 +43,32 @@ const PART_HEADING = new RegExp(
   `^(?:(?:ingredients )?${FOR_PART}|(?:the )?${DISH_PART}s?|(?:${WORD} ){0,3}${MADE_PART})$`,
   'i',
 );
+const SERVING_PART = buildAlternation(`
+  toppings?, garnish(?:es)?, accompaniments?, serve with, serving suggestions?, for serving, to serve
+`);
+const SERVING_HEADING = new RegExp(
+  `^(?:optional |suggested |for (?:the )?|to )?${SERVING_PART}(?: ideas| \\(optional\\))?:?$`,
+  'i',
+);
 const SERVING_SUGGESTION = /. to \w+$/i;
 const POSSIBLE_PART_HEADING = new RegExp(`^(?:[^ ,()]+ ){1,3}${DISH_PART}$`, 'i');
+
+export function removeColon(text: string): string {
+  return text.replace(/ ?:$/, '');
+}
 
 export function findSectionKind(text: string): SectionKind | null {
   return SECTION_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
+/** True for the heading of what is added at the table: "To serve", "Optional toppings". */
+export function isServingHeading(text: string): boolean {
+  return SERVING_HEADING.test(text);
+}
+
 /** True for words that can only head a part of a recipe: "Crust", "For the sauce". */
 export function isPartHeading(text: string): boolean {
-  return PART_HEADING.test(text) && !SERVING_SUGGESTION.test(text);
+  return isServingHeading(text) || (PART_HEADING.test(text) && !SERVING_SUGGESTION.test(text));
 }
 
 /** True for words that may be a heading or an ingredient: "Peanut sauce". */

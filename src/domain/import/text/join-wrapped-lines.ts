@@ -1,6 +1,6 @@
 import { splitAmount } from '../line/split-amount';
 import { hasNoun, isRemark } from '../line/split-description';
-import { buildAlternation } from '../line/word-patterns';
+import { buildAlternation, hasUnclosedBracket } from '../line/word-patterns';
 import {
   type ClassifiedLine,
   classifyLine,
@@ -34,7 +34,7 @@ function isFullWidth({ text }: ClassifiedLine): boolean {
 }
 
 function isBracketClosedBy(previousText: string, text: string): boolean {
-  return previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(]*\)/.test(text);
+  return hasUnclosedBracket(previousText) && /^[^(]*\)/.test(text);
 }
 
 function isSentenceContinued({ first, last, texts }: Run, line: ClassifiedLine): boolean {

@@ -2,7 +2,7 @@ import { type ClassifiedLine, hasAmount, isHeading, isNameOrAmount } from './cla
 import { countFirstClauseWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
 
 export interface ContextLine extends ClassifiedLine {
-  /** True when the line's neighbours make it part of a list of foods. */
+  /** True when the adjacent lines make this one part of a list of foods. */
   isListItem: boolean;
   /** True when that list also states an amount. */
   isInAmountList: boolean;
@@ -43,8 +43,8 @@ function isSameList(
   return (nextLine?.isBlockStart ?? true) || isShortName(previousLine);
 }
 
-/** Groups neighbouring lines that could be items of one list. Every other line is alone. */
-function groupNeighbours(lines: readonly ClassifiedLine[]): ClassifiedLine[][] {
+/** Groups adjacent lines that could be items of one list. Every other line is alone. */
+function groupAdjacentLines(lines: readonly ClassifiedLine[]): ClassifiedLine[][] {
   const groups: ClassifiedLine[][] = [];
   for (const [index, line] of lines.entries()) {
     const previousLine = lines[index - 1];
@@ -70,7 +70,7 @@ function markGroup(group: readonly ClassifiedLine[]): ContextLine[] {
   });
 }
 
-/** Adds what each line's neighbours say of it: whether it belongs to a list of foods. */
+/** Sets `isListItem` and `isInAmountList` from each line's adjacent lines. */
 export function markListItems(lines: readonly ClassifiedLine[]): ContextLine[] {
-  return groupNeighbours(lines).flatMap(markGroup);
+  return groupAdjacentLines(lines).flatMap(markGroup);
 }

@@ -1,10 +1,13 @@
-import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
-
 import { APPROXIMATOR, buildAlternation } from '../line/word-patterns';
 import type { TextLine } from './split-text-lines';
 
-const COUNT = `(?:${APPROXIMATOR} |~ ?)?${NUMBER_PATTERN}(?: ?(?:[-–]|to|or) ?${NUMBER_PATTERN})?`;
-/** Digits only: with `COUNT` here, `METADATA` takes half a second to compile. */
+// `NUMBER_PATTERN` would be repeated several times in `METADATA` and make it slow to compile.
+const COUNT_WORD = buildAlternation(`
+  one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, [a-z]{3,5}teen, twenty,
+  thirty, forty, fifty, half
+`);
+const COUNT_NUMBER = String.raw`(?:(?:\d{1,4}[ .,/]?){0,2}[\d¼-¾⅐-⅞]|${COUNT_WORD}\b)`;
+const COUNT = `(?:${APPROXIMATOR} |~ ?)?${COUNT_NUMBER}(?: ?(?:[-–]|to|or) ?${COUNT_NUMBER})?`;
 const DURATION_NUMBER = `(?:${APPROXIMATOR} |~ ?)?[\\d¼-¾][\\d¼-¾ ./–-]*(?:(?:to|or) \\d+)?`;
 const DURATION = `(?:${DURATION_NUMBER} ?(?:h|hrs?|hours?|m|mins?|minutes?|days?)\\b\\.? ?){1,2}`;
 const PHASE = buildAlternation(`

@@ -6,14 +6,15 @@ import { normalizeSpaces } from '../line/clean-line';
 import { assignSections, type SectionLine } from './assign-sections';
 import { classifyLine, hasAmount, isSentence } from './classify-line';
 import { collectParts } from './collect-parts';
-import { cleanTitle, findTitleIndex } from './find-title';
+import { splitTitle } from './find-title';
+import { isFoodName } from './food-names';
 import { joinWrappedLines } from './join-wrapped-lines';
 import { markBareHeadings } from './mark-bare-headings';
 import { markListItems } from './mark-list-items';
 import { findSourceUrl, findYieldText } from './metadata';
+import { restoreFoodHeadings } from './restore-food-headings';
 import { hasCookingWord } from './sentence-patterns';
 import { splitTextLines } from './split-text-lines';
-import { isStapleFood } from './staple-foods';
 import { warnDoubtfulLines } from './warn-doubtful-lines';
 
 export const MAX_TEXT_LENGTH = 20_000;
@@ -22,7 +23,7 @@ export const MAX_TEXT_LENGTH = 20_000;
 function hasRecipeEvidence(lines: readonly SectionLine[]): boolean {
   const items = lines.filter(({ section }) => section === 'ingredients');
   const steps = lines.filter(({ section }) => section === 'steps');
-  const foodCount = items.filter((line) => hasAmount(line) || isStapleFood(line.text)).length;
+  const foodCount = items.filter((line) => hasAmount(line) || isFoodName(line.text)).length;
   const isList = foodCount > 0 || items.some(({ marker }) => marker === 'bullet');
   return (
     foodCount > 1 ||
@@ -40,14 +41,13 @@ export function parseRecipeText(
   if (normalizeSpaces(text) === '') return createFailure('empty-text');
 
   const allLines = joinWrappedLines(splitTextLines(text).map(classifyLine));
-  const titleLine = allLines[findTitleIndex(allLines)];
-  const bodyLines = allLines.filter((line) => line !== titleLine);
-  const lines = assignSections(markListItems(markBareHeadings(bodyLines)));
+  const { title, bodyLines } = splitTitle(allLines);
+  const lines = restoreFoodHeadings(assignSections(markListItems(markBareHeadings(bodyLines))));
   const { groups, steps } = collectParts(lines);
   if (groups.length === 0 || !hasRecipeEvidence(lines)) return createFailure('no-recipe');
 
   return createSuccess({
-    title: cleanTitle(titleLine?.text ?? ''),
+    title,
     yieldText: findYieldText(
       lines.filter(({ kind }) => kind === 'metadata' || kind === 'ingredients-heading'),
     ),

@@ -1,6 +1,7 @@
 import { splitAmount } from '../line/split-amount';
 import { hasNoun, isRemark } from '../line/split-description';
 import { BRACKETED } from '../line/word-patterns';
+import { isFoodName } from './food-names';
 
 const INLINE_HEADING =
   /((?:^|(?<=[ *_]))(?:ingredients|directions|instructions|method|steps):)[*_]{0,2}(?=\s*[^\s*_])/i;
@@ -9,6 +10,7 @@ const INLINE_BULLET = /(?<=\S\s)(?=[•▢]\s)/;
 const INLINE_STEP_NUMBER = /(?<=[a-z)][.!])\s(?=\d{1,2}[.)]\s[A-Z])/;
 const ITEM_SEPARATOR = new RegExp(`${BRACKETED}|[,;]\\s`, 'g');
 const REMARK_PREVIEW_LENGTH = 60;
+const MIN_UNLABELLED_ITEM_COUNT = 3;
 
 /** Splits "2 eggs, 1 onion, chopped, salt" before each ingredient, but not before a remark. */
 function splitIngredientRun(text: string): string[] {
@@ -35,7 +37,16 @@ export function isWholeIngredient(text: string): boolean {
 /** Without a heading, a line is a list only when its first three items each have an amount. */
 function splitUnlabelledRun(line: string): string[] {
   const items = /^\d.*, \d/.test(line) ? splitIngredientRun(line) : [];
-  return items.length >= 3 && items.slice(0, 3).every(isWholeIngredient) ? items : [line];
+  const isList =
+    items.length >= MIN_UNLABELLED_ITEM_COUNT &&
+    items.slice(0, MIN_UNLABELLED_ITEM_COUNT).every(isWholeIngredient);
+  return isList ? items : [line];
+}
+
+/** Splits "eggs / milk / flour". Inside a recipe such a line is one ingredient or a choice. */
+export function splitFoodList(line: string): string[] {
+  const items = line.split(/[,;/]/).map((item) => item.trim());
+  return items.length >= MIN_UNLABELLED_ITEM_COUNT && items.every(isFoodName) ? items : [line];
 }
 
 function splitAtHeadings(line: string): string[] {

@@ -1,7 +1,7 @@
 import { normalizeSpaces, removeBullet } from '../line/clean-line';
 import { STEP_VERB } from './sentence-patterns';
 import { flattenTableRow, removeInlineMarkdown } from './remove-markdown';
-import { splitInlineSections } from './split-inline-sections';
+import { splitFoodList, splitInlineSections } from './split-inline-sections';
 
 /** One non-empty line of the text, without its formatting. */
 export interface TextLine {
@@ -47,9 +47,14 @@ function splitMarker(sourceText: string, isUnderlined: boolean): Pick<TextLine, 
   return { text, marker: isHeading ? 'heading' : null };
 }
 
+function splitSourceLines(text: string): string[] {
+  const lines = LINE_BREAK.test(text.trim()) ? text.split(LINE_BREAK) : splitFoodList(text.trim());
+  return lines.flatMap(splitInlineSections);
+}
+
 /** Splits `text` into lines and separates each line's words from its layout. */
 export function splitTextLines(text: string): TextLine[] {
-  const sourceLines = text.split(LINE_BREAK).flatMap(splitInlineSections);
+  const sourceLines = splitSourceLines(text);
   const lines: TextLine[] = [];
   let isBlockStart = true;
   let isAfterLoneNumber = false;

@@ -18,7 +18,8 @@ function findWarning(line: SectionLine, nextLine: SectionLine | undefined): stri
     nextLine?.marker === 'bullet' ||
     (line.isBlockStart && nextLine?.isBlockStart === false && isPossiblePartHeading(text));
   const isApart = line.isBlockStart && !line.isListItem && nextLine?.kind === 'instruction';
-  return kind === 'subheading' || (kind === 'phrase' && (isAboveList || isApart))
+  const hasHeadingLayout = kind === 'subheading' || kind === 'doubtful-food';
+  return hasHeadingLayout || (kind === 'phrase' && (isAboveList || isApart))
     ? 'Is this an ingredient or a heading?'
     : null;
 }
