@@ -178,7 +178,7 @@ phraseGroups:
         pattern: ' (?:against|across) (?:the )?grain\b'
         rewrite: ''
       - keywords: juices, juice
-        pattern: ',? (?:and|along with|with|plus) (?:its|their|any|any accumulated|the accumulated|any resting|the resting) juices\b(?<={food}.{5,36})'
+        pattern: ',? (?:and|along with|with|plus) (?:its|their|any|(?:any|the) (?:accumulated|collected|resting)) juices\b(?<={food}.{5,36})'
         rewrite: ''
       - keywords: juices
         pattern: '{food} juices\b'

@@ -151,6 +151,8 @@ roleSets:
         }
       - role: coating
         sentence: &dipWords dip, dipping, dredge, dredging, dunk, shallow bowl, shallow dish, shallow plate, breading, drip off
+        recipe: flour, crumb, breadcrumb, panko, starch, cornstarch, meal, cornmeal, cracker, cornflake, coconut, parmesan
+      - { role: savory-custard, sentence: *dipWords, siblings: *savoryFoods }
       - {
           role: coating,
           sentence: 'coat, coating',
@@ -194,6 +196,14 @@ roleSets:
         step: temper, custard, thicken, thickened, back of a spoon
         siblings: milk, cream, lemon juice, half and half
         unless: { step: 'batter, dough' }
+      - role: custard
+        sentence: sugar, vanilla
+        step: milk, cream, half and half
+        unless:
+          {
+            step: 'flour, batter, dough, butter, dry ingredients',
+            recipe: 'cake mix, brownie mix, pancake mix, oat',
+          }
       - { role: base, recipe: *heatWords, unless: { recipe: *structureFoods } }
       - { role: binder, recipe: 'flour, batter, dough, bake' }
 

@@ -43,12 +43,13 @@ vocabulary:
     gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap, toast,
     aioli, crema
   dishes: >-
-    bread, flatbread, roti, chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
+    mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti, chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
     pretzel, cornbread, shortbread, gingerbread, croissant, sourdough, pizza, cracker, granola,
     bolognese, ramen, wonton, gyoza, pesto, hummus, tzatziki,
     mayonnaise, mayo, ranch, hollandaise, alfredo, queso, ice cream, gelato, pudding, mousse, fudge,
     toffee, truffle, praline, macaron, macaroon, biscotti, tiramisu, eggnog, sausage, meatloaf,
     nugget, steak, roast, wing, chip, soup, martini, margarita, sangria
+  waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
 
 partTerms: { whites: egg }

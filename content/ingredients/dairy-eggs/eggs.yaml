@@ -244,6 +244,7 @@
       roles: [custard]
       prep:
         - Whisk the cornstarch into the coconut cream until smooth.
+        - Simmer it with the other liquids until thick, then chill it to set instead of baking.
       tradeoffs: Thick and smooth, but paler, with a hint of coconut.
       limits: It must simmer for a minute to thicken, even where the recipe says not to boil.
       convertible: false

@@ -1,7 +1,7 @@
 - id: salmon
   name: Salmon
   emoji: 🐟
-  foods: [salmon]
+  foods: [salmon, side of salmon]
   roleSet: seafood
   basis: 1 lb
   options:

@@ -93,6 +93,8 @@ const vocabularySchema = z.strictObject({
   dishes: phraseListSchema,
   /** Words after which a food is only a comparison: "resembles". */
   comparisonCues: phraseListSchema,
+  /** Verbs whose times are not cooking times: "proof", "chill". */
+  waitingVerbs: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */
   servingCues: phraseListSchema,
 });

@@ -52,6 +52,15 @@ describe('a time delta', () => {
     expect(steps.map((step) => step.originalTimeText)).toEqual([null, null, '20 minutes', null]);
   });
 
+  it('leaves a resting time', () => {
+    const [step] = convertWithDelta(
+      5,
+      ['1 cup milk'],
+      ['Simmer the milk for 10 minutes and cool it for 20 minutes.'],
+    );
+    expect(step.text).toBe('Simmer the soy milk for 15 minutes and cool it for 20 minutes.');
+  });
+
   it('reads hours and minutes as one time', () => {
     const [step] = convertWithDelta(5, ['1 cup milk'], ['Simmer the milk for 1 hour 40 minutes.']);
     expect(step.text).toBe('Simmer the soy milk for 1 hour 45 minutes.');

@@ -51,6 +51,15 @@ describe('a short mention', () => {
     expect(steps[0].text).toBe('Toss with vegan ranch dressing.');
   });
 
+  it('covers two lines that share their last words', () => {
+    const step = convertStep(
+      ['1 tbsp light soy sauce', '1 tbsp dark soy sauce'],
+      'Add the light and dark soy sauce.',
+      createAvoidPreferences('soy'),
+    );
+    expect(step.text).toBe('Add the coconut aminos.');
+  });
+
   it('takes the tags of its line', () => {
     expect(convertStep(['1 can coconut milk'], 'Warm the milk.')).toMatchObject({
       text: 'Warm the milk.',

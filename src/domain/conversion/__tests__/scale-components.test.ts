@@ -57,6 +57,12 @@ describe('scaling a replacement', () => {
     );
   });
 
+  it('adds a second amount of the same food', () => {
+    expect(formatComponents(convertLine('4 tbsp butter, melted + 2 tbsp butter'))).toEqual([
+      '6 tbsp vegan butter, melted',
+    ]);
+  });
+
   it('adds an extra yolk to the eggs', () => {
     expect(formatComponents(convertLine('2 eggs plus 1 yolk'))).toEqual([
       '2½ tbsp ground flaxseed',

@@ -71,6 +71,15 @@ describe('phrase rules', () => {
     expect(convertStep(['1 cup sugar'], text, NO_GLUTEN).text).toBe(expected);
   });
 
+  it('does not let a rewrite hide a second food', () => {
+    const step = convertStep(
+      ['1 leek'],
+      'Top with buttered breadcrumbs.',
+      createAvoidPreferences('dairy', 'gluten'),
+    );
+    expect(step.text).not.toMatch(/with (?:buttered )?breadcrumbs/);
+  });
+
   it('rewrites how eggs are cracked and counted', () => {
     expect(
       convertStep(['2 eggs'], 'Crack in the eggs one at a time, beating after each egg.').text,

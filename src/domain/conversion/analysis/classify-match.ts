@@ -28,7 +28,7 @@ function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
     .reverse();
 }
 
-function isDefinite(sentence: Sentence, startIndex: number): boolean {
+export function isDefinite(sentence: Sentence, startIndex: number): boolean {
   const nearestKey = listKeysBefore(sentence, startIndex).find(
     (key) => DEFINITE_DETERMINERS.has(key) || PREPOSITIONS.has(key) || CONJUNCTIONS.has(key),
   );

@@ -3,7 +3,7 @@ import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { DEFINITE_DETERMINERS } from '../rules/function-words';
-import { isComparison } from './classify-match';
+import { getRangeKey, isComparison } from './classify-match';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
@@ -73,6 +73,24 @@ function mergeReferences(
   return merged;
 }
 
+/** Takes in the "light and" of "light and dark soy sauce", which names a second line. */
+function extendOverElision(
+  reference: Reference,
+  minIndex: number,
+  sentence: Sentence,
+  lookup: LineLookup,
+): Reference {
+  const { startIndex, endIndex, lines } = reference;
+  const firstIndex = startIndex - 2;
+  if (firstIndex < minIndex || lines.length === 0 || getKeyBefore(sentence, startIndex) !== 'and')
+    return reference;
+  const sharedKey = getRangeKey(sentence, { startIndex: startIndex + 1, endIndex });
+  const otherLines = lookup.bySuffix.get(`${sentence.tokens[firstIndex]?.key} ${sharedKey}`);
+  return otherLines
+    ? { ...reference, startIndex: firstIndex, lines: [...otherLines, ...lines], extent: 'all' }
+    : reference;
+}
+
 function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
   const { tokens } = sentence;
   const matches = findFoodsInTokens(tokens, scope.index);
@@ -93,7 +111,9 @@ function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
     ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope)),
     ...findShortReferences(sentence, [...matches, ...nonFoodRanges], scope.lookup),
   ].sort((first, second) => first.startIndex - second.startIndex);
-  return mergeReferences(references, sentence, scope.rules);
+  return mergeReferences(references, sentence, scope.rules).map((reference, index, merged) =>
+    extendOverElision(reference, merged[index - 1]?.endIndex ?? 0, sentence, scope.lookup),
+  );
 }
 
 /** Finds the foods that `sentence` names, each with every line that it may mean. */

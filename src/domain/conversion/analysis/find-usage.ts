@@ -48,11 +48,11 @@ function findPredicateVerb({ sentence, endIndex }: Mention, rules: CompiledRules
 }
 
 /** Finds the "Spatchcock" of "Spatchcock the chicken". */
-function findUnknownVerb(mention: Mention): string | null {
+function findUnknownVerb(mention: Mention, rules: CompiledRules): string | null {
   const { tokens, stepText } = mention.sentence;
   const [token] = tokens;
   const isObject = mention.descriptorIndex === 2 && findDeterminerIndex(mention) === 1;
-  return token && isObject && !isFunctionWord(token.key)
+  return token && isObject && !isFunctionWord(token.key) && !rules.verbs.has(token.key)
     ? stepText.slice(token.start, token.end).toLowerCase()
     : null;
 }
@@ -76,7 +76,7 @@ function readUsage(mention: Mention, rules: CompiledRules): Usage {
   mention.sentence.phrases.forEach((phrase) => {
     techniques.push(...(rules.techniquesByPhrase.get(phrase) ?? []));
   });
-  return { verb, techniques, unknownVerb: verb ? null : findUnknownVerb(mention) };
+  return { verb, techniques, unknownVerb: verb ? null : findUnknownVerb(mention, rules) };
 }
 
 /** Read on demand and once, because few mentions need it and several stages ask for those. */

@@ -5,13 +5,16 @@ import { narrowCandidates } from '../collections';
 import { isFunctionWord } from '../rules/function-words';
 import { isSubject } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
+import { getAdjoiningKey } from './split-sentences';
+
+const RECENT_LINE_COUNT = 12;
 
 /** What is known at one point of the directions. */
 interface ReadingState {
   sectionKeys: string[];
   stepGroups: ReadonlySet<AnalyzedGroup>;
-  /** The group of the last mention that could mean one line only. */
-  recentGroup: AnalyzedGroup | null;
+  /** The lines of the last few mentions that could mean one line only, latest first. */
+  recentLines: AnalyzedLine[];
   /** The lines that some mention means beyond doubt. */
   claimedLines: ReadonlySet<AnalyzedLine>;
 }
@@ -37,14 +40,20 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
   const isExact = (line: AnalyzedLine): boolean => line.scan.mainMatch?.food === match?.food;
   const isUnclaimed = (line: AnalyzedLine): boolean => !state.claimedLines.has(line);
   const hasExactLine = mention.lines.some(isExact);
+  // "The egg mixture" holds whichever egg line was used last.
+  const isMixture = getAdjoiningKey(sentence, mention.endIndex) === 'mixture';
+  const mixtureLine = isMixture
+    ? state.recentLines.find((line) => mention.lines.includes(line))
+    : undefined;
   const groupTests = [
     (line: AnalyzedLine) => state.sectionKeys.some((key) => line.group.nameKeys.has(key)),
     (line: AnalyzedLine) => sentenceGroups.has(line.group),
     (line: AnalyzedLine) => state.stepGroups.has(line.group),
-    (line: AnalyzedLine) => line.group === state.recentGroup,
+    (line: AnalyzedLine) => line.group === state.recentLines[0]?.group,
   ];
   const tests: ((line: AnalyzedLine) => boolean)[] = [
     (line) => isWholeLineAmount(mention.amount?.amount, line),
+    (line) => line === mixtureLine,
     // "The butter" is not the peanut butter when another mention calls that by its name.
     (line) => isExact(line) || (hasExactLine && isUnclaimed(line)),
     (line) => !line.scan.secondMatches.some(({ food }) => food === match?.food),
@@ -67,7 +76,7 @@ export function narrowMentions(steps: readonly AnalyzedStep[]): void {
   const state: ReadingState = {
     sectionKeys: [],
     stepGroups: new Set(),
-    recentGroup: null,
+    recentLines: [],
     claimedLines: new Set(listCertainLines(mentionsByStep.flat())),
   };
   mentionsByStep.forEach((mentions, stepIndex) => {
@@ -78,7 +87,8 @@ export function narrowMentions(steps: readonly AnalyzedStep[]): void {
     }
     state.stepGroups = findGroups(mentions);
     for (const mention of mentions) {
-      if (mention.lines.length === 1) state.recentGroup = mention.lines[0]?.group ?? null;
+      if (mention.lines.length === 1)
+        state.recentLines = [...mention.lines, ...state.recentLines.slice(0, RECENT_LINE_COUNT)];
       if (mention.lines.length > 1) mention.lines = narrowLines(mention, state);
       mention.lines.forEach((line) => line.mentions.push(mention));
     }

@@ -2,10 +2,11 @@ import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { getRangeKey, isBought } from './classify-match';
+import { getRangeKey, isBought, isIndefinite } from './classify-match';
 import { isRecipeProduct, isTitleDish } from './detect-product';
 import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
+import { getKeyBefore } from './split-sentences';
 
 /** A mention before its noun phrase is read. */
 export type Reference = TokenRange & Pick<Mention, 'match' | 'lines' | 'extent'>;
@@ -52,6 +53,7 @@ function resolveWords(
   sentence: Sentence,
   scope: MentionScope,
 ): Reference | null {
+  if (scope.rules.vocabulary.intermediates.has(getRangeKey(sentence, range))) return null;
   const tokens = sentence.tokens.slice(range.startIndex, range.endIndex);
   const match = findFoodsInTokens(tokens, scope.index).find(
     ({ startIndex, endIndex }) => endIndex - startIndex === tokens.length,
@@ -100,14 +102,15 @@ function hasOnlyPlainWords(
   });
 }
 
-/** A crust that no line could make may be bought, so its tags become brand-dependent ones. */
+/** "With cookies", or a crust that no line could make, may be bought. That earns a caution. */
 function listDoubtfulProducts(
   match: FoodMatch,
   sentence: Sentence,
   { lookup, headingKeys }: MentionScope,
 ): Reference[] {
   const isAnnounced = headingKeys.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
-  const possibleTags = match.tags.filter((tag) => !lookup.tags.has(tag));
+  const isNew = isIndefinite(sentence, match.startIndex);
+  const possibleTags = match.tags.filter((tag) => isNew || !lookup.tags.has(tag));
   if (isAnnounced || !match.food.ingredientId || possibleTags.length === 0) return [];
   return [createReference({ ...match, tags: [], possibleTags }, [], 'one')];
 }
@@ -125,11 +128,16 @@ export function resolveMatch(
   const innerReferences = isHarmless ? [] : findInnerReferences(match, sentence, scope);
   const isPlain =
     innerReferences.length > 0 && hasOnlyPlainWords(match, innerReferences, sentence, scope);
-  if (isPlain && !isBought(match, sentence, scope.rules)) return innerReferences;
+  const isAccompaniment = scope.rules.vocabulary.accompaniments.has(getRangeKey(sentence, match));
+  if (isPlain && (isAccompaniment || !isBought(match, sentence, scope.rules)))
+    return innerReferences;
   if (isRecipeProduct(match, sentence, scope)) {
     // The "cream" of "ice cream" names the product, not the line.
     const references = innerReferences.filter(
-      ({ endIndex }) => isPlain || endIndex < match.endIndex,
+      ({ startIndex, endIndex }) =>
+        isPlain ||
+        endIndex < match.endIndex ||
+        CONJUNCTIONS.has(getKeyBefore(sentence, startIndex)),
     );
     return references.length > 0 ? references : listDoubtfulProducts(match, sentence, scope);
   }

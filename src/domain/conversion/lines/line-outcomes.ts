@@ -1,7 +1,6 @@
 import type { Tag } from '@domain/diet/tags';
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
-import { findUnit } from '@domain/measurement/units';
 import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
@@ -10,7 +9,7 @@ import { filterRestrictedTags, type ConversionContext } from '../conversion-cont
 import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
-import { getWeighedDensity, listLineAmounts, sortAmounts } from './portion';
+import { getWeighedDensity, isMeasure, listLineAmounts, sortAmounts } from './portion';
 import { scaleComponents } from './scale-components';
 import { findOwnAmount, isRemark } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
@@ -108,9 +107,7 @@ export function replaceWithOwnText(
     const reason = `Your replacement, ${ownLine.raw}, contains ${formatList(conflictTags)}. Choose another.`;
     return createReview(reason, conflictTags);
   }
-  const measuredAmounts = listLineAmounts(line).filter(
-    ({ unit }) => unit !== null && findUnit(unit)?.kind !== 'count',
-  );
+  const measuredAmounts = listLineAmounts(line).filter(({ unit }) => isMeasure(unit));
   const [amount = NO_MEASUREMENT] = [...listLineAmounts(ownLine), ...measuredAmounts];
   const name = ownLine.name || ownLine.raw;
   const component = {

@@ -17,6 +17,12 @@ export interface Portion {
 /** Units that count whole items, which `pieceGrams` weighs. */
 const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
 
+/** True for a unit of volume or weight. */
+export function isMeasure(unitId: string | null): boolean {
+  const kind = findUnit(unitId)?.kind;
+  return kind === 'volume' || kind === 'weight';
+}
+
 export function getWeighedDensity(food: Food | undefined): number | null {
   return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
 }

@@ -6,6 +6,7 @@ import { findAmounts } from '@domain/measurement/find-amounts';
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { listLineAmounts } from './portion';
 
+const ADDITION = /(?:\bplus|\+) [^,()]*$/i;
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
 
 /** Returns the amount that stands before one of a line's foods: "beaten with 1 tbsp water". */
@@ -35,10 +36,12 @@ export function getExtraGrams(match: FoodMatch, source: AnalyzedLine): number | 
 /** Like `listLineAmounts`, with the extra amounts of the same food added. */
 export function listTotalAmounts(source: AnalyzedLine): Amount[] {
   const { scan, line } = source;
-  const grams = scan.secondMatches.reduce(
-    (sum, match) => sum + (getExtraGrams(match, source) ?? 0),
-    0,
+  const addedMatches = scan.matches.filter(
+    (match) =>
+      scan.secondMatches.includes(match) ||
+      (match !== scan.mainMatch && ADDITION.test(line.raw.slice(scan.mainMatch?.end, match.start))),
   );
+  const grams = addedMatches.reduce((sum, match) => sum + (getExtraGrams(match, source) ?? 0), 0);
   return listLineAmounts(line).map(({ qty, qtyMax, unit }) => {
     const extra = convertAmount(
       { qty: grams, qtyMax: null, unit: 'g' },

@@ -2,7 +2,7 @@ import type { StepRule } from '@domain/guide/guide-schema';
 
 import type { Sentence } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
-import { findDurations, formatDuration } from './durations';
+import { findCookingTimes, formatDuration } from './durations';
 import { listLinesWithFood, type RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
@@ -22,7 +22,9 @@ function findTimedSentence(
   let firstSentence: Sentence | undefined;
   for (const step of analysis.steps.slice(stepIndex)) {
     const sentences = step.sentences.filter(hasVerb);
-    const timedSentence = sentences.find((sentence) => findDurations(sentence).length > 0);
+    const timedSentence = sentences.find(
+      (sentence) => findCookingTimes(sentence, rules).length > 0,
+    );
     if (timedSentence) return timedSentence;
     firstSentence ??= sentences[0];
   }
@@ -46,7 +48,9 @@ export function adjustTime(
   const changes = sentence && changesByStep[sentence.stepIndex];
   if (!rule?.timeDeltaMin || !sentence || !changes || changes.originalTimeText) return;
   const { timeDeltaMin: delta, timeThresholdMin: threshold = 0 } = rule;
-  const durations = findDurations(sentence).filter(({ minMinutes }) => minMinutes >= threshold);
+  const durations = findCookingTimes(sentence, context.rules).filter(
+    ({ minMinutes }) => minMinutes >= threshold,
+  );
   if (threshold > 0 && durations.length === 0) return;
   if (delta < 0 && isRawFoodCooked(sentence, context)) return;
 

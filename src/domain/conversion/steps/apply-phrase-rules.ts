@@ -10,7 +10,14 @@ import { matchCapitalization } from './agree-grammar';
 import type { Resolution } from './resolution';
 import { findUnlistedSwap } from './resolve-unlisted';
 import { isFoodSelected, listLinesWithFood, type RewriteContext } from './rewrite-context';
-import { addEdit, fillTemplate, formatFlag, isEdited, type StepChanges } from './step-changes';
+import {
+  addEdit,
+  fillTemplate,
+  formatFlag,
+  isEdited,
+  type StepChanges,
+  type TextRange,
+} from './step-changes';
 
 /** A phrase group with what it applies to in one recipe. */
 export interface ActiveGroup {
@@ -139,12 +146,24 @@ export function applyPhraseRules(
   const subject = findSubject(activeGroup, sentence, resolutions, context);
   if (!subject) return;
   const maskedText = maskMentions(sentence, subject.mentions);
+  // A rewrite that took in another food would keep that food from being replaced or flagged.
+  const hidesOtherFood = ({ start, end }: TextRange): boolean =>
+    resolutions.some((item) => {
+      const { mention } = item;
+      const needsAction = item.kind !== 'leave' || item.flag !== null;
+      return (
+        needsAction &&
+        mention.start < end &&
+        start < mention.end &&
+        !subject.mentions.includes(mention)
+      );
+    });
   for (const rule of activeGroup.group.rules) {
     if (!isRuleApplicable(rule, sentence, subject)) continue;
     for (const match of maskedText.matchAll(rule.pattern)) {
       const start = sentence.start + match.index;
       const range = { start, end: start + match[0].length };
-      if (isEdited(changes, range)) continue;
+      if (isEdited(changes, range) || (rule.rewrite !== null && hidesOtherFood(range))) continue;
       const flag = activeGroup.hasRawFood ? DONENESS_FLAG : rule.flag;
       if (flag) changes.flags.push(formatFlag(flag, subject.swap.name));
       if (rule.rewrite === null || activeGroup.hasRawFood) continue;

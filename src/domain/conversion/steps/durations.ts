@@ -3,9 +3,10 @@ import { parseQuantity } from '@domain/measurement/parse-quantity';
 import { formatCount } from '@domain/text/format-text';
 
 import type { Sentence } from '../analysis/recipe-analysis';
+import type { CompiledRules } from '../rules/compile-rules';
 import type { TextRange } from './step-changes';
 
-export interface Duration extends TextRange {
+interface Duration extends TextRange {
   minMinutes: number;
   /** Equal to `minMinutes` unless the text gives a range. */
   maxMinutes: number;
@@ -21,7 +22,10 @@ const MINUTES_PER_HOUR = 60;
 /** Longer times are stated in hours. */
 const MAX_PLAIN_MINUTES = 90;
 
-export function findDurations({ stepText, start, end }: Sentence): Duration[] {
+/** Finds the times before any verb such as "cool" or "proof". */
+export function findCookingTimes(sentence: Sentence, { vocabulary }: CompiledRules): Duration[] {
+  const { stepText, start, tokens } = sentence;
+  const end = tokens.find(({ key }) => vocabulary.waitingVerbs.has(key))?.start ?? sentence.end;
   return [...stepText.slice(start, end).matchAll(DURATION)].flatMap((match) => {
     const [text, wholeHours = '0', quantityText = '', unit = ''] = match;
     const quantity = parseQuantity(quantityText);

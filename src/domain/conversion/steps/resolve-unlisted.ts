@@ -1,5 +1,6 @@
 import type { Food } from '@domain/guide/guide-schema';
 
+import { getRangeKey, isBought, isDefinite } from '../analysis/classify-match';
 import { isPhraseEnd } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
@@ -37,15 +38,28 @@ export function findUnlistedSwap(
   return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
 }
 
-/** Resolves a food that only the directions name: "serve with naan". */
-export function resolveUnlisted(mention: Mention, context: RewriteContext): Resolution {
-  const { match, sentence, startIndex } = mention;
-  const tags = filterRestrictedTags(match?.tags ?? [], context);
-  // In "almond cream" or "cheese straws" the words name something other than this food.
+/** False for "the cream", "almond cream" and the title's dish, which an earlier step may have made. */
+function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): boolean {
+  const { sentence, startIndex } = mention;
   const isAfterFood =
     getKeyBefore(sentence, startIndex) !== '' &&
     sentence.mentions.some((other) => other.endIndex === startIndex);
-  const canSwap = match && tags.length > 0 && !isAfterFood && isPhraseEnd(mention, context.rules);
-  const swap = canSwap && findUnlistedSwap(match.food, sentence, context);
+  const isInTitle =
+    getRangeKey(sentence, mention)
+      .split(' ')
+      .every((key) => analysis.scope.headingKeys.has(key)) && !isBought(mention, sentence, rules);
+  return (
+    !isAfterFood && !isInTitle && !isDefinite(sentence, startIndex) && isPhraseEnd(mention, rules)
+  );
+}
+
+/** Resolves a food that only the directions name: "serve with naan". */
+export function resolveUnlisted(mention: Mention, context: RewriteContext): Resolution {
+  const { match, sentence } = mention;
+  const tags = filterRestrictedTags(match?.tags ?? [], context);
+  // Swapping the toast of "buttered toast" would miss what is wrong with it.
+  const canSwap =
+    match?.food.tags.some((tag) => tags.includes(tag)) && isPlainlyNamed(mention, context);
+  const swap = match && canSwap && findUnlistedSwap(match.food, sentence, context);
   return swap ? { mention, kind: 'swap', swap, decision: null } : leaveMention(mention, tags);
 }

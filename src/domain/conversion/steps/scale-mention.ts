@@ -13,7 +13,7 @@ import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import type { LineDecision, Swap } from '../lines/line-decision';
-import { listLineAmounts } from '../lines/portion';
+import { isMeasure, listLineAmounts } from '../lines/portion';
 import { scaleComponents } from '../lines/scale-components';
 import { matchCapitalization } from './agree-grammar';
 import type { SwapResolution } from './resolution';
@@ -47,6 +47,9 @@ function scaleByOption(
 ): Amount | null {
   const food = mention.lines[0]?.scan.mainMatch?.food ?? mention.match?.food;
   if (!food) return null;
+  // A mixture that replaces a measured food is made to the same measure.
+  const isMeasuredMixture = option.components.length > 1 && isMeasure(option.basis.unit);
+  if (isMeasuredMixture && isMeasure(amount.unit)) return amount;
   const system = findUnit(amount.unit ?? '')?.system ?? preferences.units;
   const scaled = scaleComponents(option, { amounts: [amount], food, name: food.id }, system, index);
   return scaled.basisLabel ? null : sumComponents(scaled.components, system);
