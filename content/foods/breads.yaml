@@ -18,13 +18,12 @@
       possibleTags: []
     - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
       possibleTags: []
-    - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard,
-        crostini, bruschetta
+    - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard
       possibleTags: []
       pieceGrams: 280
       unitGrams: { slice: 15, loaf: 400 }
-    - terms: ciabatta, ciabatta bread, ciabatta rolls, focaccia, focaccia bread, italian bread,
-        cuban bread, fougasse
+    - terms: ciabatta, ciabatta bread, focaccia, focaccia bread, italian bread, cuban bread,
+        fougasse
       possibleTags: [dairy, meat, sesame]
     - terms: brioche, brioche bread, brioche loaf
       tags: [gluten, dairy, eggs]
@@ -63,13 +62,15 @@
       tags: [gluten, dairy, eggs]
       possibleTags: [soy, sesame]
       genericTerms: [buns, rolls]
-    - terms: sesame buns, sesame seed buns, sesame bagels, everything bagels, simit
+    - terms: sesame buns, sesame seed buns
       tags: [gluten, sesame]
       possibleTags: [dairy, eggs]
-    - terms:
-        bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies, sub
-        rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls,
-        bolillo, bolillo rolls, telera, pav, pandesal
+    - terms: sesame bagels, everything bagels, simit
+      tags: [gluten, sesame]
+      possibleTags: [dairy, eggs]
+    - terms: bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies,
+        sub rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls,
+        bolillo, bolillo rolls, telera, pav, pandesal, ciabatta rolls
       possibleTags: [dairy, eggs, soy, sesame]
       genericTerms: [rolls, bread]
     - terms: bagels, bialy
@@ -122,6 +123,8 @@
       possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
     - terms: breadsticks, bread sticks, grissini, taralli
       possibleTags: [dairy, sesame]
+    - terms: crostini, bruschetta
+      possibleTags: [dairy]
     - terms: french toast, eggy bread, yorkshire pudding, popovers, bread pudding
       tags: [gluten, dairy, eggs]
 - genericTerms: [tortillas]

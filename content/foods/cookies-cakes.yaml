@@ -47,9 +47,9 @@
         beurre, custard creams, chessmen cookies, tim tams
       tags: [gluten, dairy]
       possibleTags: [eggs, soy]
-    - terms:
-        chocolate chip cookies, chips ahoy, cookie dough, sugar cookie dough, chocolate chip cookie
-        dough
+    - terms: chocolate chip cookies, chips ahoy
+      possibleTags: [dairy, eggs, soy, nuts]
+    - terms: cookie dough, sugar cookie dough, chocolate chip cookie dough
       possibleTags: [dairy, eggs, soy, nuts]
     - terms: ladyfingers, lady fingers, ladyfinger cookies, savoiardi, sponge fingers, boudoir biscuits
       tags: [gluten, eggs]

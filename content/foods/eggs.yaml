@@ -47,7 +47,8 @@
     - lysozyme
     - ovomucoid
     - egg lecithin
-    - meringue, meringue nest, meringue shell, meringue cookie, swiss meringue
+    - meringue, meringue nest, meringue shell, meringue cookie
+    - swiss meringue
     - terms: omelet, omelette
       possibleTags: [dairy]
     - terms: egg substitute

@@ -16,10 +16,18 @@
     - terms: vegan frosting, dairy-free frosting, vegan buttercream
       possibleTags: [soy, nuts]
       gramsPerCup: 250
-    - terms: royal icing, royal icing sugar, seven-minute frosting
+    - terms: royal icing
       tags: [eggs]
       genericTerms: [icing]
       gramsPerCup: 250
+    - terms: seven-minute frosting
+      tags: [eggs]
+      genericTerms: [icing]
+      gramsPerCup: 250
+    - terms: royal icing sugar
+      tags: [eggs]
+      genericTerms: [icing]
+      gramsPerCup: 120
     - terms: icing, cookie icing, writing icing, vanilla icing, decorating icing, glaze, vanilla glaze
       possibleTags: [dairy, eggs]
     - glacé icing, piping gel, decorating gel

@@ -96,7 +96,7 @@
       gramsPerCup: 146
     - terms: peanut butter, creamy peanut butter, smooth peanut butter, crunchy peanut butter,
         chunky peanut butter, natural peanut butter, peanut paste, groundnut paste, pb,
-        peanutbutter, jif, skippy, pnut butter, p-nut butter
+        peanutbutter, jif, skippy, pnut butter, p-nut butter, peter pan
       gramsPerCup: 258
     - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2, pbfit
     - terms: bamba, cracker jack, mazapán, kare-kare

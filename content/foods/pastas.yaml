@@ -47,9 +47,10 @@
         cannelloni, cannelloni tubes, manicotti, manicotti shells, jumbo shells, jumbo pasta shells,
         conchiglioni
       possibleTags: [eggs]
-    - terms:
-        fresh pasta, egg pasta, fresh egg pasta, pasta dough, egg tagliatelle, egg pappardelle, egg
+    - terms: fresh pasta, egg pasta, fresh egg pasta, egg tagliatelle, egg pappardelle, egg
         fettuccine, garganelli, tajarin, maltagliati
+      tags: [gluten, eggs]
+    - terms: pasta dough
       tags: [gluten, eggs]
     - terms: squid ink pasta, squid ink spaghetti, squid ink linguine
       tags: [gluten, shellfish]

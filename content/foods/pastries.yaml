@@ -1,11 +1,10 @@
 - tags: [gluten]
   genericTerms: [pastry, dough, crust]
   foods:
-    - terms:
-        pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry dough,
-        pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart dough,
-        tartlet shells, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte
-        sablée, crust
+    - terms: pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry
+        dough, pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart
+        dough, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte sablée,
+        crust
       possibleTags: [dairy, meat, eggs, soy]
       pieceGrams: 210
       unitGrams: { sheet: 210, package: 420, box: 420 }
@@ -45,6 +44,8 @@
       possibleTags: [meat, dairy, eggs]
     - terms: suet pastry
       tags: [gluten, meat]
+    - terms: tartlet shells
+      possibleTags: [dairy, meat, eggs, soy]
     - terms:
         graham cracker crust, graham cracker pie crust, graham crust, cookie crust, crumb crust, oreo
         crust, oreo pie crust, biscuit base

@@ -15,7 +15,10 @@
     - terms: bolognese sauce, bolognese, meat sauce, ragù, amatriciana sauce
       tags: [meat]
       possibleTags: [dairy, alcohol]
-    - terms: puttanesca sauce, puttanesca, bagna cauda
+    - terms: puttanesca sauce, puttanesca
+      tags: [fish]
+      possibleTags: [dairy]
+    - terms: bagna cauda
       tags: [fish]
       possibleTags: [dairy]
     - terms: vodka sauce
@@ -25,12 +28,18 @@
       tags: [dairy]
       possibleTags: [eggs, gluten, soy, meat]
       unitGrams: { jar: 425 }
-    - terms: cheese sauce, nacho cheese sauce, cream sauce, butter sauce
+    - terms: cheese sauce, nacho cheese sauce, cream sauce
+      tags: [dairy]
+      possibleTags: [gluten]
+    - terms: butter sauce
       tags: [dairy]
       possibleTags: [gluten]
     - terms: béchamel, béchamel sauce, white sauce, besciamella
       tags: [dairy, gluten]
-    - terms: mornay sauce, parsley sauce, bread sauce, velouté, peppercorn sauce
+    - terms: mornay sauce, parsley sauce, velouté
+      tags: [dairy, gluten]
+      possibleTags: [meat, alcohol]
+    - terms: bread sauce, peppercorn sauce
       tags: [dairy, gluten]
       possibleTags: [meat, alcohol]
     - terms: hollandaise, hollandaise sauce, béarnaise, béarnaise sauce
@@ -70,7 +79,13 @@
     - terms: nut-free pesto, pistou
       tags: [dairy]
       possibleTags: [meat]
-    - terms: romesco, romesco sauce, muhammara, walnut sauce, picada
+    - terms: pine nut-free pesto
+      tags: [dairy]
+      possibleTags: [nuts, meat, eggs]
+    - terms: romesco, romesco sauce, muhammara
+      tags: [nuts]
+      possibleTags: [gluten, dairy]
+    - terms: walnut sauce, picada
       tags: [nuts]
       possibleTags: [gluten, dairy]
     - terms: tahini sauce, tahini dressing

@@ -1,6 +1,9 @@
 - genericTerms: [salt]
   foods:
-    - terms: salt, table salt, fine salt, sea salt, fine sea salt, iodized salt, himalayan salt, pink salt
+    - terms: salt, table salt, fine salt, sea salt, fine sea salt, iodized salt, himalayan salt,
+        himalayan pink salt
+      gramsPerCup: 288
+    - terms: pink salt
       gramsPerCup: 288
     - kosher salt, coarse salt, coarse sea salt, pretzel salt
     - flaky salt, flaky sea salt, sea salt flakes, salt flakes, maldon, maldon salt, fleur de sel

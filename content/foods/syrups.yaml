@@ -3,9 +3,11 @@
   foods:
     - honey, raw honey, runny honey, clear honey, liquid honey, set honey, creamed honey, clover
       honey, wildflower honey, manuka honey, acacia honey, orange blossom honey, buckwheat honey,
-      chestnut honey, miel, honey powder, chunk honey, heather honey, lavender honey, thyme honey,
-      forest honey, honeydew honey, eucalyptus honey, linden honey, rosemary honey, sunflower honey,
-      tupelo honey, flower honey, blossom honey
+      chestnut honey, miel, chunk honey, heather honey, lavender honey, thyme honey, forest honey,
+      honeydew honey, eucalyptus honey, linden honey, rosemary honey, sunflower honey, tupelo honey,
+      flower honey, blossom honey
+    - terms: honey powder
+      gramsPerCup: 160
     - hot honey, chili honey, spicy honey
     - comb honey, bee pollen, royal jelly, beeswax, propolis
     - honey syrup, honey simple syrup

@@ -40,9 +40,10 @@
         shaoxing wine, shaoxing, shaoxing rice wine, shaoxing cooking wine, shaohsing wine, shao
         hsing wine, chinese cooking wine, chinese rice wine, huangjiu
       tags: [alcohol, gluten]
-    - terms:
-        rice wine, rice cooking wine, michiu, makgeolli, pulque, palm wine, toddy, chicha, tapuy,
-        sake lees, sake kasu, jiuniang, fermented rice
+    - terms: rice wine, rice cooking wine, michiu, makgeolli, pulque, palm wine, toddy, chicha,
+        tapuy
+      possibleTags: [gluten]
+    - terms: sake lees, sake kasu, jiuniang, fermented rice
       possibleTags: [gluten]
     - plum wine, umeshu, ginger wine, mulled wine, sangria, fruit wine
     - terms: mead, honey wine

@@ -4,7 +4,6 @@ import { subtractTags } from '@domain/guide/food-span';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { createScanContext } from '@domain/guide/scan-context';
 import { tokenizeText } from '@domain/guide/tokenize';
-import type { ParsedLine } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import { applyDetachedQualifiers } from './apply-detached-qualifiers';
@@ -14,7 +13,7 @@ import { hasEmojiNoun } from './emoji-noun';
 import { findElidedChoices } from './find-elided-choices';
 import { isNameRecognized, skipToHead, skipToName } from './find-head-phrase';
 import { findMisspelledFoods } from './find-misspelled-foods';
-import { listAlternatives, type LineAlternative } from './list-alternatives';
+import { listAlternatives, type LineAlternative, type ScannedFields } from './list-alternatives';
 import { listSecondMatches } from './list-second-matches';
 import { resolvePhrase } from './resolve-phrase';
 import { hasFood, splitPhrases } from './split-phrases';
@@ -41,7 +40,7 @@ interface LineConflicts {
 const UNRECOGNIZED_CAUTION = 'Not recognized — check the label';
 
 /** Reads the whole line. The result does not depend on the user's preferences. */
-export function scanLine(line: ParsedLine, index: GuideIndex): LineScan {
+export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
   const qualifiedMatches = applyDetachedQualifiers(findFoodsInContext(context), context);
   const matches = applyUnit(qualifiedMatches, line.unit, context);

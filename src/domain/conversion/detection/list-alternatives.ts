@@ -14,6 +14,8 @@ import {
 import { resolvePhrase } from './resolve-phrase';
 import { hasContent, hasFood, takePhrasesWhile, type Phrase } from './split-phrases';
 
+export type ScannedFields = Pick<ParsedLine, 'raw' | 'qty' | 'unit'>;
+
 export interface LineAlternative {
   /** The food's name in full: "beef stock" for the "beef" of "beef or vegetable stock". */
   name: string;
@@ -67,7 +69,7 @@ export function selectChoicePhrases(laterPhrases: readonly Phrase[]): readonly P
 
 /** Returns the foods that the author offers for the line's amount, or nothing without a choice. */
 export function listAlternatives(
-  line: ParsedLine,
+  line: ScannedFields,
   main: FoodMatch,
   laterPhrases: readonly Phrase[],
   context: ScanContext,

@@ -5,7 +5,7 @@ import type { Food } from '@domain/guide/guide-schema';
 
 import { type ClassifiedLine, hasAmount } from './classify-line';
 import { scanText } from './food-names';
-import { isStapleFood, isStapleVariety } from './staple-foods';
+import { isStapleOrVariety } from './staple-foods';
 
 export function listMatches(lines: readonly ClassifiedLine[]): FoodMatch[] {
   return lines.flatMap((line) => scanText(line.text).matches);
@@ -50,9 +50,8 @@ export function canBeIngredient(text: string, items: readonly ClassifiedLine[]):
   if (!mainMatch) return false;
   const { food } = mainMatch;
   const listedMatches = listMatches(items);
-  const isStaple = isStapleFood(text) || isStapleVariety(food);
   const isRepeated = listedMatches.some((match) => isNamedAfter(food, match.food));
-  if (isStaple && !isRepeated) return true;
+  if (isStapleOrVariety(text, food) && !isRepeated) return true;
   if (!isGuideIngredient(mainMatch)) return hasOnlyUnlistedTags(mainMatch, listedMatches);
   const tags = matches.flatMap((match) => match.tags);
   if (tags.length === 0) return !isRepeated && !items.some(hasAmount);

@@ -4,7 +4,7 @@ import { canBeIngredient, isUnlistedIngredient, listMatches } from './compare-he
 import { scanText } from './food-names';
 import { isPartHeading, removeColon } from './heading-patterns';
 import { countWords, hasSentenceEnd, hasSentenceGrammar } from './sentence-patterns';
-import { isStapleFood } from './staple-foods';
+import { isStapleFood, isStapleOrVariety } from './staple-foods';
 
 const TITLE_LABEL = /^(?:title|recipe(?: name)?|name) ?: ?/i;
 const COUNTED_NOUN = buildAlternation(
@@ -100,6 +100,9 @@ function canBeFirstItem(line: ClassifiedLine, linesBelow: readonly ClassifiedLin
   if (isDirectlyAboveItem(linesBelow[0])) return canBeIngredient(line.text, items);
   const { mainMatch } = scanText(line.text);
   if (line.marker === 'heading' || !mainMatch) return false;
+  // Apart from its list, "Teriyaki sauce" is the title even of a recipe without soy.
+  const isSetApart = linesBelow[0]?.isBlockStart === true && linesBelow[1]?.isBlockStart === false;
+  if (isSetApart && !isStapleOrVariety(line.text, mainMatch.food)) return false;
   return isUnlistedIngredient(mainMatch, listMatches(items));
 }
 

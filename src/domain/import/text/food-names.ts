@@ -3,11 +3,9 @@ import { getBundledGuideIndex } from '@domain/guide/bundled-guide';
 import { createScanContext, isDescriptor } from '@domain/guide/scan-context';
 import { tokenizeText } from '@domain/guide/tokenize';
 
-import { parseIngredientLine } from '../line/parse-ingredient-line';
-
 /** Uses the bundled guide, so that a guide update never changes how a text is imported. */
 export function scanText(text: string): LineScan {
-  return scanLine(parseIngredientLine(text), getBundledGuideIndex());
+  return scanLine({ raw: text, qty: null, unit: null }, getBundledGuideIndex());
 }
 
 /** True for "shrimp stock" and "chopped peanuts, to finish", but not for "thanks honey". */

@@ -20,7 +20,7 @@ export function isStapleFood(text: string): boolean {
   return STAPLE_LINE.test(text);
 }
 
-/** True for a variety of a staple: feta, pistachios. */
-export function isStapleVariety({ genericTerms = [] }: Food): boolean {
-  return genericTerms.some((term) => STAPLE_KINDS.includes(term));
+/** Also true when the food that `text` names is a variety of a staple: feta, pistachios. */
+export function isStapleOrVariety(text: string, { genericTerms = [] }: Food): boolean {
+  return isStapleFood(text) || genericTerms.some((term) => STAPLE_KINDS.includes(term));
 }

@@ -14,6 +14,7 @@ it.each([
 it.each([
   ['Pesto', 'Pesto\n2 cups basil\n¼ cup pine nuts\n½ cup parmesan'],
   ['Pancakes', 'Pancakes\n2 bananas\n2 eggs'],
+  ['Teriyaki sauce', 'Teriyaki sauce\n\n1 cup coconut aminos\n1 tbsp honey'],
   ['Guacamole', 'Guacamole\navocado\nlime'],
 ])('keeps the dish "%s" as the title', (expectedTitle, text) => {
   expect(parseOutline(text).title).toBe(expectedTitle);
