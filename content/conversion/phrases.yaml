@@ -4,7 +4,10 @@ phraseGroups:
     scope: recipe
     rules:
       - keywords: butter
-        pattern: '(?<=^|, |\b(?:and|then|to|[a-z]+ly) )(?:{food}|butter)(?= (?:(?:and|&) (?:flour|line|sugar|dust)|or (?:grease|spray|oil)|(?:(?:the|an?|your|two|three|\d+|each|all|bottom)\b[^,.]{0,40}?)?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|cup|iron|griddle|casserole|pot)s?\b))(?! or grease)(?<!(?:add|melt|with|the) [^,.]*(?:,|and) {food})'
+        pattern: '{clauseStart}(?:{food}|butter)(?= (?:(?:and|&|or) (?:line|dust|spray|oil)|(?:(?:the|an?|your|two|three|\d+|each|all|bottom)\b(?! (?:little|bit|few|t[a-z]+spoons?|piece|cube))[^,.]{0,60}?)?\b{bakeware}))'
+        rewrite: grease
+      - keywords: butter
+        pattern: '(?<=^|\b(?:then|[a-z]+ly) |\boven\b.* and )(?:{food}|butter)(?= (?:and|&) (?:lightly )?(?:flour|sugar)\b.*\b{bakeware})'
         rewrite: grease
       - keywords: butter
         pattern: '(?<=^|\b(?:then|[a-z]+ly) )(?:{food}|butter)(?= (?:the|one|both|each|your|all|two|an?|\d+|bread|toast|slices?|buns?|rolls?|tops?|outside|inside)\b)'
@@ -14,7 +17,7 @@ phraseGroups:
         flag: 'Use {replacement} for the buttering here.'
         rewrite: coat
       - keywords: buttered
-        pattern: '\bbuttered(?=[^,.]{0,30}?\b(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|hand|spatula|griddle)s?\b)'
+        pattern: '\bbuttered(?=[^,.]{0,30}?\b(?:{bakeware}|hands|spatula))'
         rewrite: greased
       - keywords: buttered side, butter side
         pattern: '\b(?:buttered|butter)(?=[ -]side)|{food}(?=[ -]side)'
@@ -168,8 +171,8 @@ phraseGroups:
       - keywords: pink, opaque
         pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b'
         rewrite: lightly browned
-      - keywords: internal, thermometer, rare, doneness, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
-        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
+      - keywords: internal, thermometer, rare, doneness, flake, flaky, translucent, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
+        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|to flake|flakes? (?:easily|apart)|(?:until|is|and) flaky(?! (?:sea )?salt)|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
         flag: &donenessFlag 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
       - keywords: 125, 130, 135, 140, 145, 150, 155, 160, 165, 170, 175, 195, 200, 203, 205, 52, 54, 57, 60, 63, 68, 71, 74, 75
         pattern: '(?<!\b(?:oven|warm|water|oil|smoker|fan)\b.*)\b(?:(?:1[2-9]\d|20\d) ?(?:[°º˚] ?|degrees )?F|[5-7]\d ?(?:[°º˚] ?|degrees )C)\b(?!.*\b(?:oven|warm)\b)'
@@ -191,6 +194,11 @@ phraseGroups:
           sinew, silverskin, fat, grain, beard, open, opened, curl
         pattern: '(?<!(?:potato|tomato|pepper|onion|garlic|their|a) )\bskin\b|\b(?:(?:de)?bones?\b(?! broth)|de-?vein|cavity|giblets|carcass|gristle|sinew|silverskin|(?:against|across) (?:the )?grain|fat (?:cap|side)|trim[^,.]* fat|tails?\b)|\b(?:peel|shell){object}|{food} shells'
         flag: 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
+      - keywords: roll, pocket
+        pattern: '\broll(?:{object})? up\b|\bpocket\b'
+        replacement: tofu|cauliflower
+        roles: [whole-cut]
+        flag: 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
       - keywords: hour, hr
         pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four) ?h(?:ou)?rs?\b'
         roles: [pieces, whole-cut]
@@ -199,7 +207,14 @@ phraseGroups:
   - categories: [dairy-eggs, baking, meat, seafood, nuts-beans, sweets, sauces]
     scope: sentence
     rules:
-      - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay
-        pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|wrap|flip|lay)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
+      - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay, submerge, unwrap
+        pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|(?:un)?wrap|flip|lay|submerge)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
         replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk|dried tomatoes)$'
         flag: 'The {replacement} cannot be cut or handled this way. Add or spoon it on instead.'
+      - keywords: melt, melted, set up, harden
+        pattern: '\bmelt{object}|{food} (?:(?:is|has) (?:fully |completely )?melted|melts|sets? up|hardens?)'
+        replacement: coconut syrup
+        flag: 'The {replacement} is already liquid and sets softly. Boil it down further if it has to hold a shape.'
+      - keywords: also use, instead of, rather than, in place of
+        pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}'
+        flag: 'This tip compares kinds of the original ingredient. It does not apply to {replacement}.'

@@ -6,6 +6,8 @@ patternParts:
   manner: '(?:(?:very )?(?:finely|roughly|coarsely|thinly|thickly|freshly|lightly|slightly) )?'
   degrees: '\d{2,3}(?:\.\d)?(?: ?(?:-|–|to) ?\d{2,3})? ?(?:[°º˚] ?[FC]?|degrees?(?: (?:fahrenheit|celsius|[FC])\b)?|[FC]\b|℉|℃)'
   temperature: '(?:at least |about |around )?{degrees}(?: ?\( ?{degrees} ?\)| ?(?:/|or) ?{degrees})?'
+  clauseStart: '(?<=^|, |\b(?:and|or|then|to|[a-z]+ly) )'
+  bakeware: '(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|(?:muffin|custard) cup|iron|griddle|casserole|pot|cooker)s?\b'
   flouredThing: '(?:[^ ,.]+ ){0,3}?(?:surface|counter ?tops?|counters?|work ?top|workspace|board|bench|table|hands?|fingers|fingertips|pin|cutter|knife|bowl|plate|trays?|sheets?|pans?|tins?|dish|towel|cloth|parchment paper|paper|parchment|mat|peel|banneton|basket|glass|area|top|dough)\b(?!-)'
   solidFat: 'butter|margarine|shortening|coconut oil|ghee|lard'
   liquid: '(?:milk|cream|creamer|juice|broth|stock|water|oil|syrup|half-and-half)$'

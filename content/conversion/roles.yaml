@@ -141,6 +141,12 @@ roleSets:
           siblings: *savoryFoods,
           sentence: 'temper, tempered, ladle, soup, sauce',
         }
+      - {
+          role: base,
+          sentence: 'strand, ribbon, wisp, egg drop',
+          recipe: 'broth, stock, soup, stew, boil',
+          siblings: *savoryFoods,
+        }
       - { role: custard, title: french toast }
       - role: scrambled
         sentence: scramble, scrambled, scrambling, curd form, omelet, omelette

@@ -20,7 +20,7 @@ vocabulary:
     paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
     shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
   nonFoodPhrases: >-
-    whites and greens, whites and light green, whites from the greens, greens and whites, butter dish, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
+    whites and greens, whites and light green, whites from the greens, greens and whites, butter dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
     board, pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut
     pan, jelly roll, swiss roll, steak knife, wine bottle, champagne flute, champagne glass, martini
     glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,

@@ -20,6 +20,7 @@
         - Blend until smooth just before you need it.
       tradeoffs: Like soft serve, and it tastes of banana.
       limits: It turns icy if refrozen, so it is no use in an ice cream cake.
+      convertible: false
       stepRules:
         - verbSets: [ordinary]
           rewrite: blended banana

@@ -49,6 +49,11 @@ describe('phrase rules', () => {
   it.each([
     { text: 'Butter the pan.', expected: 'Grease the pan.' },
     { text: 'Pour into a buttered dish.', expected: 'Pour into a greased dish.' },
+    { text: 'Oil or butter a deep dish.', expected: 'Oil or grease a deep dish.' },
+    {
+      text: 'Heat the oven and butter and line a tin.',
+      expected: 'Heat the oven and grease and line a tin.',
+    },
     { text: 'Butter each slice.', expected: 'Spread vegan butter on each slice.' },
   ])('rewrites "$text" without a butter line', ({ text, expected }) => {
     expect(convertStep(['1 cup sugar'], text)).toMatchObject({ text: expected, flag: null });

@@ -5,8 +5,10 @@ import {
   CONJUNCTIONS,
   DETERMINERS,
   isAdverb,
+  isFunctionWord,
   OBJECT_PRONOUNS,
   PARTICLES,
+  PREPOSITIONS,
   VERB_MARKERS,
 } from '../rules/function-words';
 import { getRangeKey, isIndefinite } from './classify-match';
@@ -34,7 +36,7 @@ function isObjectAt(
 export function isUsedAsVerb(
   match: FoodMatch,
   { sentence, nextMatch }: { sentence: Sentence; nextMatch: FoodMatch | undefined },
-  { lookup, rules: { vocabulary } }: MentionScope,
+  { lookup, rules: { vocabulary, verbs } }: MentionScope,
 ): boolean {
   const key = getRangeKey(sentence, match);
   const previousKey = getKeyBefore(sentence, match.startIndex);
@@ -45,10 +47,18 @@ export function isUsedAsVerb(
   const isImperative = match.startIndex === 0 || (isAdverb(previousKey) && previousKey !== 'more');
   const isClauseStart =
     isImperative || isAfterConjunction || previousKey === '' || VERB_MARKERS.has(previousKey);
-  if (!isClauseStart)
+  if (!isClauseStart) {
+    // The comma is missing in "in a bowl cream butter" and "on a board roll out the dough".
+    const hasObject = vocabulary.accompaniments.has(key)
+      ? PARTICLES.has(nextKey)
+      : nextKey !== '' && (nextKey === 'the' || nextMatch?.startIndex === match.endIndex);
     return (
-      PARTICLES.has(nextKey) && vocabulary.accompaniments.has(key) && !DETERMINERS.has(previousKey)
+      hasObject &&
+      !isFunctionWord(previousKey) &&
+      PREPOSITIONS.has(sentence.tokens[0]?.key ?? '') &&
+      !verbs.has(previousKey)
     );
+  }
   // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
   const isRarelyFood =
     (vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key)) &&

@@ -1,4 +1,5 @@
 import { isNumberToken } from '@domain/guide/tokenize';
+import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import {
@@ -13,8 +14,10 @@ import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** The empty key is the start of a sentence or any punctuation. */
-const CLAUSE_OPENERS = new Set(['', 'and', 'then']);
-const OBJECT_OPENERS = new Set(['the', 'your', 'it', 'them']);
+const CLAUSE_OPENERS = new Set(['', 'and', 'or', 'then']);
+const OBJECT_OPENERS = new Set(['the', 'a', 'an', 'your', 'it', 'them']);
+/** "And flour a little at a time" has no object. */
+const PORTION_WORDS = new Set(['little', 'bit', 'few', 'third', 'quarter']);
 
 /** Returns the index of the mention's determiner, or else of its first descriptor. */
 export function findDeterminerIndex({ sentence, descriptorIndex }: Mention): number {
@@ -58,5 +61,8 @@ export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean 
   const { sentence, descriptorIndex, endIndex } = mention;
   const previousKey = getKeyBefore(sentence, descriptorIndex);
   if (SINGULAR_DETERMINERS.has(previousKey)) return !isPhraseEnd(mention, rules);
-  return CLAUSE_OPENERS.has(previousKey) && OBJECT_OPENERS.has(getAdjoiningKey(sentence, endIndex));
+  const nextKey = getAdjoiningKey(sentence, endIndex);
+  const secondKey = getAdjoiningKey(sentence, endIndex + 1);
+  const isPortion = PORTION_WORDS.has(secondKey) || findUnit(secondKey) !== null;
+  return CLAUSE_OPENERS.has(previousKey) && OBJECT_OPENERS.has(nextKey) && !isPortion;
 }

@@ -11,7 +11,8 @@ const STEP_REFERENCE =
 function formatPrepText(template: string, option: SubstitutionOption, line: Line): string {
   const entries = option.components.map(({ term }, componentIndex) => {
     const component = line.components[componentIndex];
-    return [term, `${component ? formatMeasurement(component) : ''} ${term}`.trim()] as const;
+    const [name] = component?.name.split(',') ?? [];
+    return [term, component ? `${formatMeasurement(component)} ${name}` : term] as const;
   });
   const text = fillTemplate(template, new Map(entries));
   return line.basisLabel ? `${text} These amounts are ${line.basisLabel}.` : text;

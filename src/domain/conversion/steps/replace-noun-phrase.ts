@@ -27,7 +27,9 @@ function getCount(
   changes: StepChanges,
 ): number | null {
   if (amount)
-    return amount.amount.unit === null && !isEdited(changes, amount) ? amount.amount.qty : null;
+    return amount.amount.unit === null && !isEdited(changes, amount)
+      ? (amount.amount.qtyMax ?? amount.amount.qty)
+      : null;
   return SINGULAR_DETERMINERS.has(getKeyBefore(sentence, descriptorIndex)) ? 1 : null;
 }
 
