@@ -47,3 +47,13 @@ test('moves a library to a fresh install through a backup', async ({ page }) => 
 
   await expect(page.getByRole('button', { name: 'All recipes, 24 recipes' })).toBeVisible();
 });
+
+test('does not render a whole large library behind an open recipe', async ({ page }) => {
+  await openApp(page, 'library-200');
+  await openTab(page, 'Library');
+  await pressButton(page, /^Carrot cake,/);
+  await pressButton(page, 'Start cooking');
+  await expect(page.getByRole('heading', { name: /^Step 1 of/ })).toBeVisible();
+
+  expect(await page.getByText(/ · \d+ swaps?$/).count()).toBeLessThan(30);
+});

@@ -12,6 +12,7 @@ describe('Acceptance check 7: frozen saves', () => {
     await adaptRecipe(PANCAKE_TEXT, 'Vegan');
     await pressButton('Save');
     await saveRecipe();
+    await screen.findByText('Sift the flour into a bowl.');
     const expectedTexts = listVisibleTexts();
     const expectedRecipes = listStoredRecipes(storage);
 

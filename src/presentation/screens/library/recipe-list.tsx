@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { filterRecipesByQuery } from '@domain/library/filter-recipes-by-query';
 import type { LibraryEntry } from '@domain/library/library-entry';
@@ -78,7 +78,7 @@ export function RecipeList({
           }
           maintainVisibleContentPosition={UNANCHORED_SCROLLING}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={{
             paddingHorizontal: PAGE_MARGIN,
             paddingBottom: bottomInset + SPACE.xs,

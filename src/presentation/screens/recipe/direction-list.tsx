@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import type { DisplayOptions } from '@domain/recipe/display/adjust-amount';
 import { getDisplayStep } from '@domain/recipe/display/display-step';
@@ -8,23 +8,28 @@ import { SectionHeading } from '@presentation/components/section-heading';
 
 import { UnscaledStepNotice } from './unscaled-step-notice';
 
-export function DirectionList({
-  steps,
-  options,
-}: {
+interface DirectionListProps {
   steps: readonly Step[];
   options: DisplayOptions;
-}): ReactElement {
+}
+
+function Direction({ step, options }: { step: Step; options: DisplayOptions }): ReactElement {
+  const displayStep = getDisplayStep(step, options);
+  return (
+    <StepCard step={displayStep}>
+      {displayStep.hasUnscaledAmount && <UnscaledStepNotice factor={options.factor} />}
+    </StepCard>
+  );
+}
+
+export function DirectionList({ steps, options }: DirectionListProps): ReactElement {
+  // The steps are below the ingredients, so they render after those have painted.
+  const deferredOptions = useDeferredValue(options, null);
   return (
     <>
       <SectionHeading title={`Directions · ${steps.length}`} />
-      {steps
-        .map((step) => getDisplayStep(step, options))
-        .map((step) => (
-          <StepCard key={step.id} step={step}>
-            {step.hasUnscaledAmount && <UnscaledStepNotice factor={options.factor} />}
-          </StepCard>
-        ))}
+      {deferredOptions &&
+        steps.map((step) => <Direction key={step.id} step={step} options={deferredOptions} />)}
     </>
   );
 }
