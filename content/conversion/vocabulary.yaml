@@ -15,7 +15,7 @@ vocabulary:
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib, shank,
     loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth
   headNouns: >-
-    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
+    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, block, blob, lump, pat, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
     sauce, filling, topping, layer, coating, batter, dough, base, crust, marinade, glaze, dressing,
     paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
     shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
@@ -32,7 +32,7 @@ vocabulary:
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,
     color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like, taste like, smell like
   foodVerbs: >-
-    cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet,
+    cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet, scallop,
     dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading
   intermediates: >-
     dough, batter, crust, crumb, breading, crumble, streusel, roux, pastry, sauce, marinade, dip,

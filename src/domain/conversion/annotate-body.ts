@@ -23,7 +23,9 @@ export function regroupLines(groups: readonly Group[], lines: readonly Line[]): 
   });
 }
 
-/** Fills `gramsPerCup`, `matchedIngredientId` and `lineIds`, so that `body` renders without a guide. */
+/**
+ * Fills `gramsPerCup`, `matchedIngredientId` and `lineIds`, so that `body` renders without a guide.
+ */
 export function annotateBody(body: RecipeBody, index: GuideIndex): RecipeBody {
   const analysis = analyzeRecipe(body, '', index);
   return {

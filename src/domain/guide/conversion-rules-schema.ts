@@ -103,7 +103,9 @@ const vocabularySchema = z.strictObject({
 const preparationSchema = z.strictObject({
   pattern: patternSchema,
   replacement: patternSchema.optional(),
-  /** True for the result of an earlier step ("the browned beef"), which a line does not carry over. */
+  /**
+   * True for the result of an earlier step ("the browned beef"), which a line does not carry over.
+   */
   isStepOnly: z.boolean().optional(),
 });
 

@@ -60,6 +60,12 @@ describe('a short mention', () => {
     expect(step.text).toBe('Add the coconut aminos.');
   });
 
+  it('is found right after another food', () => {
+    expect(convertStep(['1 lb ground beef'], 'Salt and pepper meat well.').text).toBe(
+      'Salt and pepper plant-based mince well.',
+    );
+  });
+
   it('takes the tags of its line', () => {
     expect(convertStep(['1 can coconut milk'], 'Warm the milk.')).toMatchObject({
       text: 'Warm the milk.',

@@ -61,7 +61,9 @@ export function analyzeStep(step: Step, stepIndex: number, scope: MentionScope):
   return { step, sentences, phrases: mergePhraseSets(sentences.map(({ phrases }) => phrases)) };
 }
 
-/** Identifies each line's food and links the lines to the words of the directions that mean them. */
+/**
+ * Identifies each line's food and links the lines to the words of the directions that mean them.
+ */
 export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex): RecipeAnalysis {
   const rules = getCompiledRules(index);
   const lines = body.groups.flatMap((group) => analyzeGroup(group, index, rules));

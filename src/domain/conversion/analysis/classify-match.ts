@@ -43,7 +43,9 @@ export function isIndefinite(sentence: Sentence, startIndex: number): boolean {
   );
 }
 
-/** True for "serve with garlic bread" and "a dash of fish sauce", which the recipe does not make. */
+/**
+ * True for "serve with garlic bread" and "a dash of fish sauce", which the recipe does not make.
+ */
 export function isBought(
   { startIndex }: TokenRange,
   sentence: Sentence,

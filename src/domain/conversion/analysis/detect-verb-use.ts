@@ -32,7 +32,10 @@ function isObjectAt(
   );
 }
 
-/** Tells "cream the butter" and "and roll into balls" from "add the cream" and "milk, cream and sugar". */
+/**
+ * Tells "cream the butter" and "and roll into balls" from "add the cream" and "milk, cream and
+ * sugar".
+ */
 export function isUsedAsVerb(
   match: FoodMatch,
   { sentence, nextMatch }: { sentence: Sentence; nextMatch: FoodMatch | undefined },

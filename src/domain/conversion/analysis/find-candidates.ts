@@ -55,10 +55,12 @@ export function findRelatedLines(
   });
 }
 
-/** Returns the lines of which `match` is one part: "the yolks" of whole eggs. */
-export function findWholeLines(match: FoodMatch, { lookup }: MentionScope): AnalyzedLine[] {
-  const wholeFoodIds = (match.food.genericTerms ?? []).filter((term) =>
-    match.food.id.startsWith(`${term} `),
+/** Returns the lines of which `match` is a part or a state: "the yolks", "the ground turkey". */
+export function findWholeLines(match: FoodMatch, { lookup, rules }: MentionScope): AnalyzedLine[] {
+  const isStateOf = (term: string): boolean =>
+    rules.vocabulary.states.has(match.food.id.replace(` ${term}`, ''));
+  const wholeFoodIds = (match.food.genericTerms ?? []).filter(
+    (term) => match.food.id.startsWith(`${term} `) || isStateOf(term),
   );
   return wholeFoodIds.flatMap(
     (foodId) => lookup.byFoodId.get(foodId) ?? lookup.bySuffix.get(foodId) ?? [],

@@ -62,7 +62,10 @@ function mergeReferences(
     const commonLines = isAdjoining
       ? previous.lines.filter((line) => reference.lines.includes(line))
       : [];
-    const hasCut = rules.vocabulary.cuts.has(getAdjoiningKey(sentence, reference.endIndex));
+    // The last word of "salt and pepper meat" is no cut of pepper.
+    const hasCut =
+      reference.match?.food.tags.length !== 0 &&
+      rules.vocabulary.cuts.has(getAdjoiningKey(sentence, reference.endIndex));
     const endIndex = reference.endIndex + Number(hasCut);
     if (previous && commonLines.length > 0) {
       merged[merged.length - 1] = { ...previous, lines: commonLines, endIndex };

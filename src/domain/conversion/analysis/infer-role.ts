@@ -18,7 +18,10 @@ function matchCues(cues: readonly Cue[], sources: EvidenceSources): Role | null 
   return cue?.role ?? null;
 }
 
-/** Lines of one food are used in the order of the list, so the first shared step is the first line's. */
+/**
+ * Lines of one food are used in the order of the list, so the first shared step is the first
+ * line's.
+ */
 function listOwnMentions(line: AnalyzedLine): Mention[] {
   const sharedMentions = line.mentions.filter(
     ({ lines, extent }) => lines.length > 1 && extent === 'one',

@@ -15,7 +15,7 @@ interface ReadingState {
   stepGroups: ReadonlySet<AnalyzedGroup>;
   /** The lines of the last few mentions that could mean one line only, latest first. */
   recentLines: AnalyzedLine[];
-  /** The lines that some mention means beyond doubt. */
+  /** The lines that some mention calls by their own name. */
   claimedLines: ReadonlySet<AnalyzedLine>;
 }
 
@@ -27,6 +27,12 @@ export function isWholeLineAmount(amount: Amount | undefined, { line }: Analyzed
 
 function listCertainLines(mentions: readonly Mention[]): AnalyzedLine[] {
   return mentions.flatMap((mention) => (mention.lines.length === 1 ? mention.lines : []));
+}
+
+function listNamedLines({ lines, match }: Mention): AnalyzedLine[] {
+  return lines.length === 1
+    ? lines
+    : lines.filter(({ scan }) => scan.mainMatch?.food === match?.food);
 }
 
 function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
@@ -77,7 +83,7 @@ export function narrowMentions(steps: readonly AnalyzedStep[]): void {
     sectionKeys: [],
     stepGroups: new Set(),
     recentLines: [],
-    claimedLines: new Set(listCertainLines(mentionsByStep.flat())),
+    claimedLines: new Set(mentionsByStep.flat().flatMap(listNamedLines)),
   };
   mentionsByStep.forEach((mentions, stepIndex) => {
     const sectionTitle = steps[stepIndex]?.step.sectionTitle;

@@ -40,7 +40,9 @@ function isLineWord(key: string, lines: readonly AnalyzedLine[], rules: Compiled
   return isInName && !findUnit(key) && !LENGTH_UNITS.has(key);
 }
 
-/** Returns the index of the first word from `minIndex` on that describes the food at `startIndex`. */
+/**
+ * Returns the index of the first word from `minIndex` on that describes the food at `startIndex`.
+ */
 export function findDescriptorIndex(
   sentence: Sentence,
   { minIndex, startIndex }: { minIndex: number; startIndex: number },

@@ -32,7 +32,9 @@ export function findPreparations(
   return preparations;
 }
 
-/** Adds the author's notes that still apply ("softened", "divided") to a replacement of one food. */
+/**
+ * Adds the author's notes that still apply ("softened", "divided") to a replacement of one food.
+ */
 export function carryNotes(
   components: readonly LineComponent[],
   { source: { line, scan }, role }: { source: AnalyzedLine; role: Role | null },

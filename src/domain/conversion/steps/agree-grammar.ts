@@ -106,7 +106,10 @@ function agreePronouns(mention: Mention, changes: StepChanges, rules: CompiledRu
   }
 }
 
-/** True for "now the eggs are", and false for "the milk and eggs are" and "the tops of the eggs are". */
+/**
+ * True for "now the eggs are", and false for "the milk and eggs are" and "the tops of the eggs
+ * are".
+ */
 function isSubjectOfAuxiliary(mention: Mention): boolean {
   const { sentence, endIndex } = mention;
   const verb = getWord(sentence, endIndex);

@@ -135,7 +135,10 @@ function expandRewrite(template: string, match: RegExpMatchArray, { name }: Swap
   return fillTemplate(template, values).replace(MASKED_MENTION, () => name);
 }
 
-/** Rewrites or flags the wording that belongs to a replaced food: "butter the pan", "no longer pink". */
+/**
+ * Rewrites or flags the wording that belongs to a replaced food: "butter the pan", "no longer
+ * pink".
+ */
 export function applyPhraseRules(
   activeGroup: ActiveGroup,
   { sentence, resolutions }: { sentence: Sentence; resolutions: readonly Resolution[] },

@@ -60,7 +60,9 @@ interface OverrideTarget {
   linesById: ReadonlyMap<string, Line>;
 }
 
-/** Applies the user's edit and check. A check lapses when the flag is no longer the one they saw. */
+/**
+ * Applies the user's edit and check. A check lapses when the flag is no longer the one they saw.
+ */
 export function applyStepOverride(
   { step, sourceStep, linesById }: OverrideTarget,
   override: StepOverride | undefined,

@@ -24,7 +24,10 @@ function isAuthorAlternative({ source, swap }: LineDecision): boolean {
   return !swap?.option && source.scan.alternatives.some(({ name }) => name === swap?.name);
 }
 
-/** True for words that need no change: "vegan butter", "the ramen broth", the "oil" of "butter or oil". */
+/**
+ * True for words that need no change: "vegan butter", "the ramen broth", the "oil" of "butter or
+ * oil".
+ */
 function isAlreadyTrue(mention: Mention, decision: LineDecision, context: RewriteContext): boolean {
   const { match, sentence, startIndex } = mention;
   if (!match || filterRestrictedTags(match.tags, context).length > 0) return false;

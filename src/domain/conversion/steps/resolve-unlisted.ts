@@ -38,7 +38,9 @@ export function findUnlistedSwap(
   return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
 }
 
-/** False for "the cream", "almond cream" and the title's dish, which an earlier step may have made. */
+/**
+ * False for "the cream", "almond cream" and the title's dish, which an earlier step may have made.
+ */
 function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): boolean {
   const { sentence, startIndex } = mention;
   const isAfterFood =

@@ -30,7 +30,9 @@ export function isFoodSelected(food: Food, selector: FoodSelector, index: GuideI
   );
 }
 
-/** Returns the lines that put a selected food into the converted dish, listed or as a replacement. */
+/**
+ * Returns the lines that put a selected food into the converted dish, listed or as a replacement.
+ */
 export function listLinesWithFood(
   selector: FoodSelector,
   { decisionsByLine, index }: RewriteContext,

@@ -21,7 +21,9 @@ function findStepRule(
   );
 }
 
-/** The first use of an option with a method of its own has a longer flag, which gives that method. */
+/**
+ * The first use of an option with a method of its own has a longer flag, which gives that method.
+ */
 function findOwnMethodFlag(
   mention: Mention,
   decision: LineDecision | null,
