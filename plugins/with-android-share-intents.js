@@ -7,8 +7,9 @@ const ON_CREATE_SOURCE = `\
 
 const METHODS_SOURCE = `\
   override fun onNewIntent(intent: android.content.Intent) {
+    if (intent.type == null) return super.onNewIntent(intent)
     preferSharedLink(intent)
-    super.onNewIntent(intent)
+    expo.modules.shareintent.ExpoShareIntentSingleton.intent = intent
   }
 
   private fun preferSharedLink(intent: android.content.Intent) {
@@ -33,8 +34,10 @@ const INSERTIONS = [
 ];
 
 /**
- * Adjusts two kinds of intent before expo-share-intent reads them:
+ * Adjusts three kinds of intent before expo-share-intent reads them:
  * - Android repeats the launch intent when it restores the app, which would import a share again.
+ * - A share that restores an ended process arrives before React Native has started, which drops it.
+ *   It is stored like a launch share instead; the app requests that on start and on each resume.
  * - The library ignores the text of an image intent, which would lose a link with a preview image.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */

@@ -45,12 +45,14 @@ function watchPendingShares(requestShare: (url: string) => void): { remove: () =
 
 /** Each share is copied at once. The library's own hook drops it when the app goes inactive. */
 function addListener(listener: ShareListener): () => void {
-  const reportFailure = (): void => listener(createFailure('unreadable-share'));
+  /** Android keeps a share that it failed to read, and would report it on every return. */
+  const reportShare: ShareListener = (share) => {
+    void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+    listener(share);
+  };
+  const reportFailure = (): void => reportShare(createFailure('unreadable-share'));
   const subscriptions = [
-    ShareIntentModule?.addListener('onChange', ({ value }) => {
-      void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-      listener(readShare(value));
-    }),
+    ShareIntentModule?.addListener('onChange', ({ value }) => reportShare(readShare(value))),
     ShareIntentModule?.addListener('onError', reportFailure),
     // `getShareIntent` is typed as returning a string, but is asynchronous on both platforms.
     watchPendingShares(

@@ -1,6 +1,6 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { incomingShares } from '../incoming-shares';
 
@@ -87,6 +87,26 @@ it("clears the native module's copy of a share", () => {
   emitNativeEvent('onChange', { text: '2 eggs' });
 
   expect(nativeModule.clearShareIntent).toHaveBeenCalledWith('spoonswapShareKey');
+});
+
+it('clears a share that the native module fails to read', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  nativeModule.getShareIntent.mockRejectedValueOnce(new Error('Permission Denial'));
+
+  await new Promise((resolve) => incomingShares.addListener(resolve));
+
+  expect(nativeModule.clearShareIntent).toHaveBeenCalledWith('spoonswapShareKey');
+});
+
+it('requests a share each time the app becomes active on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  incomingShares.addListener(jest.fn());
+  const [[, changeAppState]] = jest.mocked(AppState.addEventListener).mock.calls;
+
+  changeAppState('background');
+  changeAppState('active');
+
+  expect(nativeModule.getShareIntent).toHaveBeenCalledTimes(2);
 });
 
 it('requests the launch share on iOS', () => {
