@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { formatCount } from '@domain/text/format-text';
 import { useConfirmation } from '@presentation/components/sheet/confirm-sheet';
@@ -18,6 +18,7 @@ export function usePhotoGuard(photoCount: number): void {
         cancelLabel: 'Keep going',
         isDestructive: true,
       }));
-    if (canLeave) navigation.dispatch(action);
+    // A share can open screens above this one, and saving its recipe then closes them all.
+    navigation.dispatch(canLeave ? action : StackActions.popTo('CameraImport'));
   });
 }

@@ -1,9 +1,8 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { refineUnsureLines } from '@application/import/refine-unsure-lines';
-import { createImportDraft } from '@domain/draft/draft';
 import { MAX_TEXT_LENGTH, parseRecipeText } from '@domain/import/text/parse-recipe-text';
 import { useImportStore, useServices } from '@presentation/app/app-context';
 import { AppText } from '@presentation/components/app-text';
@@ -13,7 +12,7 @@ import { BottomBar, Screen, ScreenContent } from '@presentation/components/scree
 import { useConfirmation } from '@presentation/components/sheet/confirm-sheet';
 import { TextButton } from '@presentation/components/text-button';
 import { TextField } from '@presentation/components/text-field';
-import { useStartDraft } from '@presentation/hooks/use-start-draft';
+import { useOpenRecipe } from '@presentation/screens/import/job/use-open-recipe';
 import { SPACE } from '@presentation/theme/metrics';
 
 import { EXAMPLE_RECIPE_TEXT } from './example-recipe';
@@ -35,7 +34,7 @@ type PasteTextScreenProps = StaticScreenProps<{ failure: PasteFailure } | undefi
 export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
   const navigation = useNavigation();
   const { clipboard, ingredientReader } = useServices();
-  const startDraft = useStartDraft();
+  const openRecipe = useOpenRecipe('text');
   const requestConfirmation = useConfirmation();
   const text = useImportStore((state) => state.pastedText);
   const setPastedText = useImportStore((state) => state.setPastedText);
@@ -73,10 +72,7 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
     setIsReading(true);
     const recipe = await refineUnsureLines(result.value, ingredientReader);
     setIsReading(false);
-    if (navigation.isFocused() && (await startDraft(createImportDraft(recipe, 'text')))) {
-      navigation.dispatch(StackActions.replace('ImportReview'));
-      setPastedText('');
-    }
+    if (navigation.isFocused() && (await openRecipe(recipe))) setPastedText('');
   }
 
   return (
@@ -88,6 +84,7 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
           placeholder="Paste or type the ingredients, one per line. Add the title and directions if you have them."
           multiline
           value={text}
+          readOnly={isReading}
           onChangeText={changeText}
           error={failure && FAILURE_MESSAGES[failure]}
           containerStyle={styles.field}

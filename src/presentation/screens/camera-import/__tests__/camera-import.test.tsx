@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderApp } from '@test/app-driver';
 import { createFakeCameraPreview } from '@test/fakes/camera-preview';
-import { createFakeTemporaryImages } from '@test/fakes/import-services';
+import {
+  createFakeIncomingShares,
+  createFakeTemporaryImages,
+  RECIPE_URL,
+} from '@test/fakes/import-services';
 import { findTitleField, openSource } from '@test/import-driver';
 
 async function openCamera(...photoUris: string[]) {
@@ -62,6 +66,20 @@ it('deletes the photos on leaving, after asking', async () => {
   await screen.findByRole('button', { name: 'Camera' });
 
   expect(deletedUris).toEqual(['front.jpg']);
+});
+
+it('returns to the photos that the user keeps after saving a shared recipe', async () => {
+  const incomingShares = createFakeIncomingShares();
+  await renderApp({ incomingShares }, createFakeCameraPreview('front.jpg'));
+  await openSource('Camera');
+  await pressButton('Take photo');
+
+  await act(async () => incomingShares.sendShare({ text: RECIPE_URL }));
+  await pressButton('Save original only');
+  await pressButton('Save recipe');
+  await pressButton('Keep going');
+
+  expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
 });
 
 it('says when a photo has no text', async () => {

@@ -95,6 +95,20 @@ it("closes the replaced draft's screens", async () => {
   expect(await screen.findByRole('tab', { name: 'Import' })).toBeOnTheScreen();
 });
 
+it("closes the replaced draft's screens when a share leads to Paste text", async () => {
+  const sendShare = await launchApp({ text: RECIPE_URL });
+  await findTitleField();
+
+  await sendShare({ text: 'See you on Sunday!' });
+  await enterText('Recipe text', RECIPE_TEXT);
+  await pressButton('Read recipe');
+  await pressButton('Replace draft');
+  await screen.findByDisplayValue('Flatbread');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Import' })).toBeOnTheScreen();
+});
+
 it('opens text without a recipe in Paste text', async () => {
   await launchApp({ text: 'See you on Sunday!' });
 
