@@ -6,6 +6,8 @@ import { EMPTY_OVERRIDES, overridesSchema } from '@domain/recipe/overrides';
 import { sourceKindSchema, type Recipe, type SourceKind } from '@domain/recipe/recipe';
 import { recipeBodySchema, type RecipeBody } from '@domain/recipe/recipe-body';
 
+import { removeStep } from './edit-body';
+
 export const draftSchema = z.object({
   title: z.string(),
   sourceUrl: z.string().nullable(),
@@ -57,12 +59,10 @@ export function createEditDraft(recipe: Recipe): DraftContent {
 
 /** Returns `body` without blank lines, blank steps and empty groups, ready to convert or save. */
 export function removeBlankRows(body: RecipeBody): RecipeBody {
-  return {
-    groups: body.groups
-      .map((group) => ({ ...group, lines: group.lines.filter((line) => line.raw.trim() !== '') }))
-      .filter((group) => group.lines.length > 0),
-    steps: body.steps
-      .filter((step) => step.text.trim() !== '')
-      .map((step, index) => ({ ...step, n: index + 1 })),
-  };
+  const groups = body.groups
+    .map((group) => ({ ...group, lines: group.lines.filter((line) => line.raw.trim() !== '') }))
+    .filter((group) => group.lines.length > 0);
+  return body.steps
+    .filter((step) => step.text.trim() === '')
+    .reduce((editedBody, step) => removeStep(step.id)(editedBody), { ...body, groups });
 }

@@ -12,6 +12,7 @@ import {
   moveLineToGroup,
   moveStep,
   removeStep,
+  updateStep,
 } from '../edit-body';
 
 const body = buildRecipeBody(
@@ -89,4 +90,12 @@ it.each([
   { row: 'step', addRow: addStep('new') },
 ])('removes a $row that was added and left blank', ({ addRow }) => {
   expect(removeBlankRows(addRow(body))).toEqual(body);
+});
+
+it("passes a blank step's section title to the next step", () => {
+  const editedBody = updateStep(body.steps[0].id, { text: ' ' })(body);
+  expect(listSteps(removeBlankRows(editedBody))).toEqual([
+    [1, 'Dough', 'Knead.'],
+    [2, 'Sauce', 'Simmer.'],
+  ]);
 });
