@@ -9,6 +9,8 @@ import { getAdjoiningKey } from './split-sentences';
 
 const RECENT_LINE_COUNT = 12;
 
+type LineCriterion = (line: AnalyzedLine) => boolean;
+
 /** What is known at one point of the directions. */
 interface ReadingState {
   sectionKeys: string[];
@@ -39,38 +41,50 @@ function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
   return new Set(listCertainLines(mentions).map((line) => line.group));
 }
 
-function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
-  const { sentence, match } = mention;
-  const words = sentence.tokens.slice(mention.descriptorIndex, mention.endIndex);
-  const sentenceGroups = findGroups(sentence.mentions);
-  const isExact = (line: AnalyzedLine): boolean => line.scan.mainMatch?.food === match?.food;
-  const isUnclaimed = (line: AnalyzedLine): boolean => !state.claimedLines.has(line);
-  const hasExactLine = mention.lines.some(isExact);
+/** The amount and the words that stand with the mention. */
+function listWordingCriteria(mention: Mention, state: ReadingState): LineCriterion[] {
+  const { sentence, amount, descriptorIndex, endIndex } = mention;
+  const words = sentence.tokens.slice(descriptorIndex, endIndex);
+  const criteria: LineCriterion[] = [];
+  if (amount) criteria.push((line) => isWholeLineAmount(amount.amount, line));
   // "The egg mixture" holds whichever egg line was used last.
-  const isMixture = getAdjoiningKey(sentence, mention.endIndex) === 'mixture';
-  const mixtureLine = isMixture
-    ? state.recentLines.find((line) => mention.lines.includes(line))
-    : undefined;
-  const groupTests = [
-    (line: AnalyzedLine) => state.sectionKeys.some((key) => line.group.nameKeys.has(key)),
-    (line: AnalyzedLine) => sentenceGroups.has(line.group),
-    (line: AnalyzedLine) => state.stepGroups.has(line.group),
-    (line: AnalyzedLine) => line.group === state.recentLines[0]?.group,
-  ];
-  const tests: ((line: AnalyzedLine) => boolean)[] = [
-    (line) => isWholeLineAmount(mention.amount?.amount, line),
-    (line) => line === mixtureLine,
+  if (getAdjoiningKey(sentence, endIndex) === 'mixture') {
+    const recentLine = state.recentLines.find((line) => mention.lines.includes(line));
+    criteria.push((line) => line === recentLine);
+  }
+  const isExact: LineCriterion = ({ scan }) => scan.mainMatch?.food === mention.match?.food;
+  if (!mention.lines.every(isExact)) {
     // "The butter" is not the peanut butter when another mention calls that by its name.
-    (line) => isExact(line) || (hasExactLine && isUnclaimed(line)),
-    (line) => !line.scan.secondMatches.some(({ food }) => food === match?.food),
-    (line) => words.length > 1 && words.every((word) => line.tokenKeys.has(word.key)),
-    ...groupTests,
-    // A step that adds "the cheese" means the one that no other step adds.
-    (line) => isUnclaimed(line) && line.line.qty !== null && !isSubject(mention),
+    if (mention.lines.some(isExact))
+      criteria.push((line) => isExact(line) || !state.claimedLines.has(line));
+    criteria.push(
+      ({ scan }) => !scan.secondMatches.some(({ food }) => food === mention.match?.food),
+    );
+  }
+  if (words.length > 1) criteria.push((line) => words.every(({ key }) => line.tokenKeys.has(key)));
+  return criteria;
+}
+
+function listGroupCriteria({ lines, sentence }: Mention, state: ReadingState): LineCriterion[] {
+  if (lines.every(({ group }) => group === lines[0]?.group)) return [];
+  const sentenceGroups = findGroups(sentence.mentions);
+  return [
+    ({ group }) => state.sectionKeys.some((key) => group.nameKeys.has(key)),
+    ({ group }) => sentenceGroups.has(group),
+    ({ group }) => state.stepGroups.has(group),
+    ({ group }) => group === state.recentLines[0]?.group,
   ];
-  return mention.extent === 'all'
-    ? narrowCandidates(mention.lines, groupTests, 2)
-    : narrowCandidates(mention.lines, tests);
+}
+
+function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
+  const groupCriteria = listGroupCriteria(mention, state);
+  if (mention.extent === 'all') return narrowCandidates(mention.lines, groupCriteria, 2);
+  return narrowCandidates(mention.lines, [
+    ...listWordingCriteria(mention, state),
+    ...groupCriteria,
+    // A step that adds "the cheese" means the one that no other step adds.
+    (line) => !state.claimedLines.has(line) && line.line.qty !== null && !isSubject(mention),
+  ]);
 }
 
 /**
