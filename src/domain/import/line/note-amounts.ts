@@ -1,4 +1,5 @@
 import type { Amount, Measurement } from '@domain/measurement/amount';
+import { findAmounts } from '@domain/measurement/find-amounts';
 import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
 import { findUnit, isMetricUnit } from '@domain/measurement/units';
 
@@ -24,9 +25,19 @@ const PREFIX = new RegExp(
 const SUFFIX = /^(?:|each|ea\.?|apiece|(?:in )?total(?: weight)?|in all)$/i;
 const PER_ITEM_WORD = /\b(?:each|ea|apiece)\b/i;
 const TOTAL_WORD = /\b(?:total|all)\b/i;
+/** Not "plus", which joins the weights of "1 cup (200 g) plus 2 tbsp (25 g)" into one amount. */
+const PORTION_SEPARATOR = /[+&]|\band\b/i;
 
 export function splitNote(note: string | null): string[] {
   return (note ?? '').split(NOTE_SEPARATOR).filter(Boolean);
+}
+
+/** "100 g + 50 g" says how a line is divided, whereas "1 cup + 2 tbsp" is one amount. */
+function isPortionList(part: string): boolean {
+  const units = PORTION_SEPARATOR.test(part)
+    ? findAmounts(part).map(({ amount }) => amount.unit)
+    : [];
+  return new Set(units).size < units.length;
 }
 
 export function parseNoteAmount(part: string): NoteAmount | null {
@@ -34,7 +45,8 @@ export function parseNoteAmount(part: string): NoteAmount | null {
   const prefix = scanner.takeText(PREFIX) ?? '';
   const amount = takeMeasure(scanner);
   const suffix = scanner.getRest();
-  return amount && SUFFIX.test(suffix) ? { part, amount, prefix, suffix } : null;
+  if (!amount || !SUFFIX.test(suffix) || isPortionList(part)) return null;
+  return { part, amount, prefix, suffix };
 }
 
 /** Appends "each" to a bare measure, so that it is read as the size of one item. */
