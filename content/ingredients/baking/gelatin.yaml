@@ -1,17 +1,17 @@
 - id: gelatin
   name: Gelatin
   emoji: 🍮
-  foods: [gelatin, leaf gelatin]
+  foods: [gelatin, leaf gelatin, kosher gelatin]
   basis: 7 g
   options:
     - id: gelatin-agar
       name: Agar powder
       components: [1 tsp agar powder]
       prep:
-        - Whisk it into the recipe's liquid, about 1 teaspoon to a cup.
+        - Whisk it into the recipe's liquid.
         - Boil for 1 minute, then use it at once.
       tradeoffs: Sets firmer, with a clean bite and little wobble.
-      limits: It must boil, and it sets as soon as it cools. Not for marshmallows or chewy gummies.
+      limits: It must boil, and it sets as soon as it cools. Not for marshmallows or chewy gummies. A firm set takes 1 teaspoon for each cup of liquid.
       convertible: false
       rewrite: agar
     - id: gelatin-flakes

@@ -11,7 +11,7 @@
       tradeoffs: A little denser, and it may make a smaller cake.
       limits: Brands call for different amounts of egg and liquid, so compare with the box.
     - id: cake-mix-homemade-gluten-free-cake-mix
-      name: Homemade gluten-free cake mix
+      name: Homemade mix with gluten-free flour
       components:
         - 2 cup gluten-free flour blend
         - 1 cup sugar
@@ -19,7 +19,7 @@
         - 1/2 tsp salt
       prep:
         - Whisk everything together.
-        - For chocolate cake, swap 1/2 cup of the flour for cocoa.
+        - For chocolate cake, swap a quarter of the flour for cocoa.
       tradeoffs: Plainer and less springy. Add vanilla, zest or spice to match the box.
       limits: The blend needs xanthan gum to hold together.
       stepRules:
@@ -31,7 +31,7 @@
       components: [2 cup all-purpose flour, 1 cup sugar, 1 tbsp baking powder, 1/2 tsp salt]
       prep:
         - Whisk everything together.
-        - For chocolate cake, swap 1/2 cup of the flour for cocoa.
+        - For chocolate cake, swap a quarter of the flour for cocoa.
       tradeoffs: Less sweet and a little firmer. Add vanilla, zest or spice to match the box.
       limits: It toughens if beaten for as long as a boxed mix.
       stepRules:
@@ -52,7 +52,7 @@
       tradeoffs: Just as fudgy.
       limits: Cool fully before cutting, or the squares crumble.
     - id: brownie-mix-homemade-gluten-free-brownie-mix
-      name: Homemade gluten-free brownie mix
+      name: Homemade mix with gluten-free flour
       components:
         - 1 1/2 cup sugar
         - 1 cup gluten-free flour blend
@@ -82,7 +82,7 @@
       tradeoffs: A little drier and more crumbly.
       limits: Some brands have no fat in them, so compare with the box.
     - id: baking-mix-homemade-gluten-free-baking-mix
-      name: Homemade gluten-free baking mix
+      name: Homemade mix with gluten-free flour
       components:
         - 1 cup gluten-free flour blend
         - 1 1/2 tsp baking powder
@@ -115,7 +115,7 @@
   basis: 1 box
   options:
     - id: cornbread-mix-homemade-gluten-free-cornbread-mix
-      name: Homemade gluten-free cornbread mix
+      name: Homemade mix with gluten-free flour
       components:
         - 2/3 cup gluten-free flour blend
         - 1/2 cup cornmeal

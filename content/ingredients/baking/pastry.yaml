@@ -19,7 +19,7 @@
       tradeoffs: Crisp, with less flavor and color.
       limits: It still contains wheat.
     - id: pie-crust-homemade-gluten-free-crust
-      name: Homemade gluten-free crust
+      name: Homemade crust with gluten-free flour
       components:
         - 1 1/4 cup gluten-free flour blend
         - 6 tbsp coconut oil, solid

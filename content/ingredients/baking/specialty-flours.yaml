@@ -25,7 +25,7 @@
       limits: The dough cannot be kneaded and needs a pan.
       stepRules:
         - verbSets: [ordinary, shaping]
-          rewrite: flour blend
+          rewrite: gluten-free flour blend
           addPrepStep: Whisk together {gluten-free bread flour} and {teff flour}.
     - id: rye-flour-whole-wheat-flour
       name: Whole wheat flour
@@ -97,7 +97,7 @@
 - id: almond-flour
   name: Almond flour
   emoji: 🌰
-  foods: [almond flour, hazelnut flour]
+  foods: [almond flour, hazelnut flour, nut flour]
   basis: 1 cup
   verbSets: [toasting, shaping, cutting-in]
   options:
@@ -113,7 +113,7 @@
       components: [3/4 cup ground pumpkin seeds, 1/4 cup ground flaxseed]
       prep: [Grind the pumpkin seeds finely and stir in the flaxseed.]
       tradeoffs: Denser, with a green-brown color.
-      limits: Not for macarons or pale cakes.
+      limits: Not for macarons or pale cakes. Check that the seeds were not packed alongside nuts.
       stepRules:
         - verbSets: [ordinary, toasting, shaping, cutting-in]
           rewrite: ground seeds
@@ -243,8 +243,9 @@
       limits: Fine for sopes and thickening, but thin tortillas crack.
     - id: masa-harina-ground-tortilla-chips
       name: Ground tortilla chips
+      basis: 1/4 cup
       components:
-        - 1 cup tortilla chips, finely ground
+        - 1/4 cup tortilla chips, finely ground
       maxQty: 0.5
       prep:
         - Grind plain chips to a powder, then measure.
@@ -269,7 +270,8 @@
       limits: It absorbs less, so batters may be looser.
     - id: wheat-germ-ground-flaxseed
       name: Ground flaxseed
-      components: [1 cup ground flaxseed]
+      basis: 1/4 cup
+      components: [1/4 cup ground flaxseed]
       maxQty: 0.5
       prep: [Stir it in with the dry ingredients.]
       tradeoffs: Moister, and it browns faster.

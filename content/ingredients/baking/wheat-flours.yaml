@@ -53,7 +53,7 @@
       tradeoffs: Fries crisper and paler than wheat flour.
       limits: Gritty and crumbly on its own in cakes.
     - id: all-purpose-flour-homemade-gluten-free-blend
-      name: Homemade gluten-free blend
+      name: Homemade rice flour blend
       components:
         - 2/3 cup rice flour
         - 3 1/2 tbsp potato starch
@@ -67,7 +67,7 @@
       limits: Not for yeast doughs.
       stepRules:
         - verbSets: [ordinary, cutting-in, shaping, toasting]
-          rewrite: flour blend
+          rewrite: rice flour blend
           addPrepStep: Whisk together {rice flour}, {potato starch}, {tapioca starch} and {xanthan gum}.
     - id: all-purpose-flour-bread-flour
       name: Bread flour
@@ -159,7 +159,7 @@
       limits: The dough cannot be kneaded and needs a pan. Buy buckwheat flour labeled gluten-free.
       stepRules:
         - verbSets: [ordinary, cutting-in, shaping, toasting]
-          rewrite: flour blend
+          rewrite: gluten-free flour blend
           addPrepStep: Whisk together {gluten-free bread flour} and {buckwheat flour}.
     - id: whole-wheat-flour-all-purpose-flour
       name: All-purpose flour
@@ -217,7 +217,7 @@
       limits: The blend needs xanthan gum to hold together.
       stepRules:
         - verbSets: [ordinary, cutting-in, shaping]
-          rewrite: flour blend
+          rewrite: gluten-free flour blend
           addPrepStep: Whisk together {gluten-free flour blend}, {baking powder} and {salt}.
     - id: self-rising-flour-all-purpose-flour-and-baking-powder
       name: All-purpose flour and baking powder

@@ -121,6 +121,7 @@
   name: Brown butter
   emoji: 🧈
   foods: [brown butter]
+  roleSet: fat
   basis: 1/2 cup
   options:
     - id: brown-butter-vegan
@@ -134,10 +135,19 @@
     - id: brown-butter-olive-oil
       name: Olive oil
       components: [1/2 cup olive oil]
+      roles: [cooking-fat, spread]
       prep:
         - Warm it gently with any herbs in the recipe.
       tradeoffs: Fruity instead of toasty. Good on pasta and vegetables.
       limits: It does not firm up for cookies or frosting.
+    - id: brown-butter-coconut-oil
+      name: Refined coconut oil
+      components: [1/2 cup refined coconut oil]
+      prep: [Melt it gently and add a pinch of salt.]
+      tradeoffs: It firms up as it cools, but has no toffee flavor.
+      limits: It never turns brown. Frosting melts in a warm room.
+      verbSets: [melting, creaming]
+      rewrite: coconut oil
     - id: brown-butter-ghee
       name: Ghee
       components: [1/2 cup ghee]

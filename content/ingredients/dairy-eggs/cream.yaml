@@ -219,7 +219,7 @@
       prep:
         - Choose a thick, unsweetened kind.
       tradeoffs: Rich and tangy, with some coconut flavor.
-      limits: It melts into hot food instead of holding its shape.
+      limits: It melts into hot food instead of holding its shape. Some brands blend in soy or nuts, and coconut-flavored dairy yogurt looks alike, so read the label.
       verbSets: [creaming, tempering]
     - id: sour-cream-greek
       name: Greek yogurt
@@ -333,7 +333,7 @@
       name: Whipped coconut cream
       components: [1 cup whipped coconut cream]
       prep:
-        - Chill a can of coconut cream overnight.
+        - Chill canned coconut cream overnight.
         - Whip the solid part, sweeten it to taste, then measure.
       tradeoffs: Denser, with a coconut flavor.
       limits: It melts quickly on warm desserts.
@@ -365,7 +365,7 @@
       name: Whipped coconut cream
       components: [1 cup whipped coconut cream]
       prep:
-        - Chill a can of coconut cream overnight.
+        - Chill canned coconut cream overnight.
         - Whip the solid part with a little powdered sugar, then measure.
       tradeoffs: Richer and less airy.
       limits: Layered desserts must stay chilled.

@@ -149,7 +149,7 @@
       limits: A topping only.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: pumpkin seed crumble
+          rewrite: pumpkin seed mixture
           addPrepStep: Pulse {pumpkin seeds}, {nutritional yeast} and {salt} to coarse crumbs.
     - id: cotija-feta
       name: Feta
@@ -211,6 +211,7 @@
     - id: paneer-chickpeas
       name: Chickpeas
       components: ['1 1/2 cup chickpeas, cooked']
+      convertible: false
       prep:
         - Drain and rinse them.
         - Simmer in the sauce for 10 minutes.
@@ -228,7 +229,18 @@
 - id: halloumi
   name: Halloumi
   emoji: 🧀
-  foods: [halloumi, grilling cheese, bread cheese, queijo coalho, nabulsi, saganaki, queso panela]
+  foods:
+    [
+      halloumi,
+      grilling cheese,
+      bread cheese,
+      queijo coalho,
+      nabulsi,
+      saganaki,
+      queso panela,
+      oscypek,
+      kalari,
+    ]
   basis: 8 oz
   options:
     - id: halloumi-tofu

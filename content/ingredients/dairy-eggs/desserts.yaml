@@ -44,6 +44,7 @@
     - id: chocolate-ice-cream-banana
       name: Frozen banana and cocoa
       components: [2 banana, 1 tbsp cocoa powder]
+      convertible: false
       prep:
         - Slice and freeze the banana.
         - Blend with the cocoa powder until smooth.
@@ -67,7 +68,7 @@
         - Whisk the cornstarch and the sugar into the soy milk.
         - Simmer for 2 minutes, stirring, then add the vanilla extract.
       tradeoffs: Smooth and pourable, but paler and lighter.
-      limits: Double the cornstarch for a trifle layer.
+      limits: Too thin for a trifle layer unless you double the cornstarch.
       stepRules:
         - verbSets: [ordinary]
           rewrite: vanilla sauce

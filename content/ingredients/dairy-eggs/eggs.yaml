@@ -30,9 +30,7 @@
       prep:
         - Whisk the egg replacer into the water until smooth.
       tradeoffs: No flavor or flecks, so it suits pale cakes. The crumb is a little drier.
-      limits:
-        Brands differ, so follow the packet if its amounts do. It cannot lift a sponge that relies
-        on eggs alone.
+      limits: Follow the packet if its amounts differ. It cannot lift a sponge that relies on eggs alone. Cartons labeled egg substitute are usually made from egg.
       stepRules:
         - verbSets: [ordinary, creaming, kneading, shaping]
           rewrite: egg replacer
@@ -160,6 +158,16 @@
         - verbSets: [ordinary]
           rewrite: blended tofu
           addPrepStep: Blend {silken tofu} with {olive oil} until completely smooth.
+    - id: egg-aquafaba-emulsion
+      name: Aquafaba for mayonnaise
+      components: [3 tbsp aquafaba]
+      roles: [emulsion]
+      convertible: false
+      prep:
+        - Blend it with the recipe's mustard and lemon juice or vinegar.
+        - Add the oil in a thin stream with a stick blender running.
+      tradeoffs: Makes a paler, lighter mayonnaise or dressing.
+      limits: A whisk will not thicken it, and neither will heat. Not for hollandaise or carbonara.
     - id: egg-chia
       name: Chia egg
       components: [1 tbsp chia seeds, 3 tbsp water]
@@ -264,6 +272,16 @@
         - verbSets: [ordinary, creaming]
           rewrite: blended tofu
           addPrepStep: Blend {silken tofu} with {sunflower oil} until completely smooth.
+    - id: egg-yolk-aquafaba-emulsion
+      name: Aquafaba for mayonnaise
+      components: [1 tbsp aquafaba]
+      roles: [emulsion]
+      convertible: false
+      prep:
+        - Blend it with the recipe's mustard and lemon juice or vinegar.
+        - Add the oil in a thin stream with a stick blender running.
+      tradeoffs: Makes a paler, lighter mayonnaise or dressing.
+      limits: A whisk will not thicken it, and neither will heat. Not for hollandaise or carbonara.
     - id: egg-yolk-whole-egg
       name: Whole egg
       basis: 2

@@ -37,7 +37,7 @@
       limits: It does not melt, and it scorches under the broiler.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: cashew crumble
+          rewrite: cashew mixture
           addPrepStep: Pulse {cashews}, {nutritional yeast} and {salt} to fine crumbs.
 
 - id: pecorino
@@ -73,7 +73,7 @@
       limits: A topping only. It does not melt into a sauce.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: sunflower seed crumble
+          rewrite: sunflower seed mixture
           addPrepStep: Pulse {sunflower seeds}, {nutritional yeast} and {salt} to fine crumbs.
 
 - id: aged-cheese
@@ -107,6 +107,7 @@
       sapsago,
       etorki,
       petit basque,
+      schabziger,
     ]
   basis: 1/2 cup
   options:

@@ -266,20 +266,13 @@
       elbo,
       molbo,
       tybo,
-      appenzell,
-      l'etivaz,
-      schabziger,
       allgäuer,
       räucherkäse,
-      oscypek,
       korbáčik,
       parenica,
       cașcaval,
       ibores,
-      torta del casar,
       queso de bola,
-      serra da estrela,
-      azeitão,
       ladotyri,
       metsovone,
       rumi cheese,
@@ -293,7 +286,6 @@
       isle of mull,
       huntsman cheese,
       pinconning,
-      kalari,
     ]
   basis: 1 cup
   options:
@@ -334,6 +326,8 @@
       beaufort,
       abondance,
       morbier,
+      appenzell,
+      l'etivaz,
     ]
   basis: 1 cup
   options:

@@ -30,7 +30,7 @@
         - Choose plain and unsweetened.
         - Shake the carton well.
       tradeoffs: Mild, thin and a little sweet.
-      limits: Sauces take longer to thicken, and instant pudding will not set.
+      limits: Sauces take longer to thicken, and instant pudding will not set. It is not advised as a drink for children under five.
       verbSets: [melting, tempering, kneading, creaming, scrambling]
     - id: milk-almond
       name: Almond milk

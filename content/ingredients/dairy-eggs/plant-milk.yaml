@@ -26,7 +26,7 @@
       prep:
         - Shake the carton well.
       tradeoffs: Just as light, and sweeter.
-      limits: It adds no body to sauces.
+      limits: It adds no body to sauces. It is not advised as a drink for children under five.
       verbSets: [melting, tempering, kneading]
 
 - id: cashew-milk
@@ -80,7 +80,7 @@
       prep:
         - Shake the carton well.
       tradeoffs: Thinner and sweeter.
-      limits: It will not make mayonnaise, yogurt or tofu.
+      limits: It will not make mayonnaise, yogurt or tofu. It is not advised as a drink for children under five.
       verbSets: [melting, tempering, kneading]
 
 - id: oat-milk
@@ -103,7 +103,7 @@
       prep:
         - Shake the carton well.
       tradeoffs: A similar sweetness, but thinner.
-      limits: It does not froth.
+      limits: It does not froth. It is not advised as a drink for children under five.
       verbSets: [melting, tempering, kneading]
     - id: oat-milk-dairy
       name: Milk

@@ -383,6 +383,9 @@
       mt tam,
       harbison,
       waterloo cheese,
+      torta del casar,
+      serra da estrela,
+      azeitão,
     ]
   basis: 4 oz
   options:
@@ -421,6 +424,7 @@
     - id: burrata-avocado
       name: Avocado
       components: [4 oz avocado]
+      convertible: false
       prep:
         - Slice a ripe one and salt it just before serving.
       tradeoffs: Buttery with tomatoes, peaches or toast.

@@ -18,7 +18,7 @@
       prep:
         - Choose plain and unsweetened.
       tradeoffs: Richer, with a coconut flavor.
-      limits: It has little protein and thins when heated.
+      limits: It has little protein and thins when heated. Some brands blend in soy or nuts, and coconut-flavored dairy yogurt looks alike, so read the label.
       verbSets: [creaming, kneading]
     - id: yogurt-sour-cream
       name: Sour cream
@@ -51,7 +51,7 @@
       prep:
         - Choose plain and unsweetened.
       tradeoffs: Rich and spoonable, with a coconut flavor.
-      limits: It has far less protein, so bakes are softer.
+      limits: It has far less protein, so bakes are softer. Some brands blend in soy or nuts, and coconut-flavored dairy yogurt looks alike, so read the label.
       verbSets: [creaming]
       rewrite: coconut yogurt
     - id: greek-yogurt-strained

@@ -11,6 +11,12 @@
         - Choose one brewed from sorghum, rice or millet.
       tradeoffs: A little lighter and sweeter.
       limits: Gluten-removed beers are made from barley and may not suit celiac disease.
+    - id: beer-alcohol-free-beer
+      name: Alcohol-free beer
+      components: [1 cup alcohol-free beer]
+      prep: [Choose a mild lager.]
+      tradeoffs: Almost the same.
+      limits: It contains barley, and can hold up to 0.5% alcohol.
     - id: beer-sparkling-water
       name: Sparkling water
       components: [1 cup sparkling water]
@@ -18,12 +24,6 @@
         - Use it ice cold in a batter, and season a little more.
       tradeoffs: Batters are just as light, but there is no malt flavor.
       limits: In a stew or cheese sauce, broth tastes better.
-    - id: beer-alcohol-free-beer
-      name: Alcohol-free beer
-      components: [1 cup alcohol-free beer]
-      prep: [Choose a mild lager.]
-      tradeoffs: Almost the same.
-      limits: It contains barley, and can hold up to 0.5% alcohol.
     - id: beer-vegetable-broth
       name: Vegetable broth
       components: [1 cup vegetable broth]
@@ -42,7 +42,7 @@
       name: Mushroom broth
       components: [1 cup mushroom broth]
       roles: [savory]
-      prep: [Add a teaspoon of molasses for color if you have it.]
+      prep: [Add a little molasses for color if you have it.]
       tradeoffs: Dark and savory, with less bitterness.
       limits: Not for baking. Check the label for soy and wheat.
     - id: stout-coffee

@@ -102,11 +102,13 @@
   name: Kirsch and berry liqueurs
   emoji: 🍒
   foods: [kirsch, raspberry liqueur]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: kirsch-cherry-juice
       name: Cherry juice
       components: [2 tbsp cherry juice]
+      roles: [sweet, drink]
       prep:
         - Use tart juice, or the syrup from a jar of cherries.
       tradeoffs: Fruitier and softer.

@@ -150,6 +150,12 @@
   foods: [gin]
   basis: 1/4 cup
   options:
+    - id: gin-white-grape-juice
+      name: White grape juice
+      components: [1/4 cup white grape juice]
+      prep: [Add a squeeze of lime and a little bruised rosemary.]
+      tradeoffs: Sweeter, with only a hint of pine.
+      limits: Cut back any syrup. It will not flame.
     - id: gin-juniper-infusion
       name: Juniper infusion
       components:

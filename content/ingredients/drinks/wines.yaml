@@ -144,6 +144,7 @@
     - id: sherry-apple-juice
       name: Apple juice
       components: [1/4 cup apple juice]
+      maxQty: 0.25
       prep: [Add a few drops of vinegar for a savory dish.]
       tradeoffs: Sweeter, without the nutty note.
       limits: Large amounts make a savory dish sweet.

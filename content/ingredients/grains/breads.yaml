@@ -15,7 +15,7 @@
       name: Allergy-friendly bread
       components: [1 slice allergy-friendly bread]
       prep:
-        - Choose a loaf labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose a loaf labeled free of everything that you avoid.
         - Toast it well.
       tradeoffs: Denser and moister.
       limits: It breaks if soaked for long.
@@ -51,7 +51,7 @@
       name: Allergy-friendly bread
       components: [1 slice allergy-friendly bread]
       prep:
-        - Choose a loaf labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose a loaf labeled free of everything that you avoid.
         - Dry the slices in a low oven before soaking.
       tradeoffs: Denser and much less rich.
       limits: It breaks if soaked for long.
@@ -73,7 +73,7 @@
       name: Allergy-friendly baguette
       components: [1 allergy-friendly baguette]
       prep:
-        - Choose one labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose one labeled free of everything that you avoid.
         - Most are part-baked, so finish it in the oven.
       tradeoffs: A thinner crust and a moist, close crumb.
       limits: It hardens as it cools, so serve it warm.
@@ -111,7 +111,7 @@
       name: Allergy-friendly buns
       components: [1 allergy-friendly buns]
       prep:
-        - Choose buns labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose buns labeled free of everything that you avoid.
         - Toast the cut sides.
       tradeoffs: Denser and less rich.
       limits: They crumble under very juicy fillings.
@@ -143,7 +143,7 @@
       name: Allergy-friendly buns
       components: [1 allergy-friendly buns]
       prep:
-        - Choose long buns labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose long buns labeled free of everything that you avoid.
         - Warm them before opening.
       tradeoffs: Denser and less soft.
       limits: They split at the hinge when cold.
@@ -172,24 +172,15 @@
       name: Allergy-friendly rolls
       components: [1 allergy-friendly rolls]
       prep:
-        - Choose rolls labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose rolls labeled free of everything that you avoid.
         - Warm them in the oven.
       tradeoffs: Smaller and chewier.
       limits: They go stale within a day of opening.
-    - id: bread-rolls-arepas
-      name: Arepas
-      components: [1 arepa]
-      convertible: false
-      prep:
-        - Choose plain corn arepas.
-        - Griddle them until hot, then split and fill.
-      tradeoffs: Crisp outside and soft inside, with a taste of corn.
-      limits: Not for pull-apart bakes. Some are made with cheese or milk.
 
 - id: bagels
-  name: Bagels and English muffins
+  name: Bagels
   emoji: 🥯
-  foods: [bagels, english muffins]
+  foods: [bagels]
   basis: 1
   verbSets: [toasting]
   options:
@@ -208,6 +199,27 @@
       tradeoffs: Sweet and soft.
       limits: Eat them open-faced, with a fork.
       rewrite: sweet potato slices
+
+- id: english-muffins
+  name: English muffins and crumpets
+  emoji: 🍞
+  foods: [english muffins]
+  basis: 1
+  verbSets: [toasting]
+  options:
+    - id: english-muffins-gluten-free
+      name: Gluten-free English muffins
+      components: [1 gluten-free English muffins]
+      prep: [Split them and toast them well.]
+      tradeoffs: Denser, with fewer holes.
+      limits: They crumble unless toasted. Many brands contain egg or milk.
+    - id: english-muffins-allergy-friendly-bread
+      name: Allergy-friendly bread
+      components: [2 slice allergy-friendly bread]
+      convertible: false
+      prep: [Choose a loaf labeled free of everything that you avoid., Toast it well.]
+      tradeoffs: Thinner and less chewy.
+      limits: It softens quickly under a sauce.
 
 - id: flour-tortillas
   name: Flour tortillas
@@ -282,7 +294,7 @@
       name: Allergy-friendly flatbread
       components: [1 allergy-friendly flatbread]
       prep:
-        - Choose one labeled free of gluten, milk, egg, soy, nuts and sesame.
+        - Choose one labeled free of everything that you avoid.
         - Brush it with oil and warm it in a hot pan.
       tradeoffs: Thinner and less rich.
       limits: It cracks if folded cold.

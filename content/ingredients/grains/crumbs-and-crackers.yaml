@@ -1,7 +1,7 @@
 - id: breadcrumbs
   name: Breadcrumbs
   emoji: 🍞
-  foods: [breadcrumbs, italian breadcrumbs, fresh breadcrumbs, matzo meal]
+  foods: [breadcrumbs, italian breadcrumbs, matzo meal]
   basis: 1 cup
   verbSets: [toasting, shaping, searing]
   options:
@@ -10,7 +10,7 @@
       components: [1 cup gluten-free breadcrumbs]
       prep: [Add dried herbs and garlic powder if the recipe calls for seasoned crumbs.]
       tradeoffs: A little crunchier, and slower to brown.
-      limits: Use about half as much in place of soft, fresh crumbs. Some brands contain egg or soy.
+      limits: Some brands contain egg or soy.
     - id: breadcrumbs-gluten-free-cornflake-crumbs
       name: Gluten-free cornflake crumbs
       components: [1 cup gluten-free cornflake crumbs]
@@ -31,6 +31,43 @@
       prep: [Season it and press it on firmly.]
       tradeoffs: Rich and tender.
       limits: It burns over high heat and absorbs little liquid.
+
+- id: fresh-breadcrumbs
+  name: Fresh breadcrumbs
+  emoji: 🍞
+  foods: [fresh breadcrumbs]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: fresh-breadcrumbs-gluten-free-bread
+      name: Crumbled gluten-free bread
+      components: [1 1/2 slice gluten-free bread]
+      prep: [Tear it up and pulse it to coarse crumbs.]
+      tradeoffs: Just as soft, but slower to brown.
+      limits: They turn pasty if soaked for long. Most brands contain egg.
+      stepRules:
+        - verbSets: [ordinary, toasting, shaping, searing]
+          rewrite: gluten-free breadcrumbs
+          addPrepStep: Pulse {gluten-free bread} until coarsely ground.
+    - id: fresh-breadcrumbs-allergy-friendly-bread
+      name: Crumbled allergy-friendly bread
+      components: [1 1/2 slice allergy-friendly bread]
+      prep:
+        - Choose a loaf labeled free of everything that you avoid.
+        - Tear it up and pulse it to coarse crumbs.
+      tradeoffs: Denser and moister.
+      limits: Very fresh slices clump, so toast them lightly first.
+      stepRules:
+        - verbSets: [ordinary, toasting, shaping, searing]
+          rewrite: ground allergy-friendly bread
+          addPrepStep: Pulse {allergy-friendly bread} until coarsely ground.
+    - id: fresh-breadcrumbs-dry-breadcrumbs
+      name: Dry breadcrumbs
+      components: [1/2 cup dry breadcrumbs]
+      prep: [Moisten them with a splash of water if they go into a mixture.]
+      tradeoffs: Meatballs are firmer, and toppings are sandier.
+      limits: Too fine for stuffing or bread sauce.
+      rewrite: breadcrumbs
 
 - id: panko
   name: Panko
@@ -80,6 +117,7 @@
       name: Toasted pumpkin seeds
       components:
         - 1/3 cup pumpkin seeds, toasted
+      convertible: false
       prep: [Toast them in a dry pan with a pinch of salt.]
       tradeoffs: A smaller, richer crunch.
       limits: Only as a topping, since they soak up nothing.

@@ -193,7 +193,7 @@
       name: Pearl barley
       components: [1 cup pearl barley]
       convertible: false
-      prep: [Allow about 40 minutes and an extra cup of liquid.]
+      prep: [Allow about 40 minutes and a quarter more liquid.]
       tradeoffs: Chewy and nutty.
       limits: It contains gluten, and will not form a paella crust.
 

@@ -57,7 +57,7 @@
     - id: egg-noodles-fusilli
       name: Fusilli
       components: [8 oz fusilli]
-      prep: [Boil it for the time on the packet.]
+      prep: [Choose a dried kind and check the label for egg., Boil it for the time on the packet.]
       tradeoffs: Firmer and less rich.
       limits: It needs 2 or 3 minutes longer.
     - id: egg-noodles-brown-rice-pasta

@@ -71,8 +71,8 @@
     - id: fettuccine-linguine
       name: Linguine
       components: [8 oz linguine]
-      prep: [Boil it for the time on the packet.]
-      tradeoffs: Firmer and less rich, since it has no egg.
+      prep: [Choose a dried kind and check the label for egg., Boil it for the time on the packet.]
+      tradeoffs: Firmer and less rich.
       limits: It cannot replace a dough that you roll or fill.
 
 - id: macaroni
@@ -92,7 +92,7 @@
       components: [8 oz chickpea pasta]
       prep: [Choose elbows or small shells and rinse after boiling.]
       tradeoffs: Firm, with a bean taste that cheese sauce hides.
-      limits: It splits if simmered for long.
+      limits: It splits if simmered for long. Some people with a peanut allergy react to chickpeas too.
     - id: macaroni-cauliflower
       name: Cauliflower
       components:
@@ -119,7 +119,7 @@
       components: [8 oz red lentil pasta]
       prep: [Skim the foam and taste early.]
       tradeoffs: Earthy and filling. Best with tomato sauces.
-      limits: It softens too much in long bakes.
+      limits: It softens too much in long bakes. Some people with a peanut allergy react to lentils too.
 
 - id: orzo
   name: Orzo

@@ -184,7 +184,7 @@
 - id: short-ribs
   name: Beef short ribs
   emoji: 🍖
-  foods: [short rib, oxtail]
+  foods: [short rib, oxtail, galbi]
   basis: 1 lb
   options:
     - id: short-ribs-mushrooms

@@ -181,6 +181,7 @@
     - id: prosciutto-tomatoes
       name: Sun-dried tomatoes
       components: [2 oz sun-dried tomatoes]
+      convertible: false
       prep:
         - Drain them and cut into ribbons.
       tradeoffs: Chewy, salty and sweet on pizza, pasta and salads.

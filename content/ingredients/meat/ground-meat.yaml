@@ -12,7 +12,7 @@
         - Brown it in a little oil.
         - For burgers and meatballs, buy the soft, raw-style kind.
       tradeoffs: Very close in texture. It gives off less fat and is already salted.
-      limits: Frozen crumbles do not hold a shape. It softens in a simmer of over an hour.
+      limits: Frozen crumbles do not hold a shape. It softens in a simmer of over an hour. Many brands use pea protein, which some people with a peanut allergy react to.
       verbSets: [searing, shaping, kneading]
     - id: ground-beef-lentils
       name: Lentils
@@ -20,7 +20,7 @@
       roles: [ground]
       prep:
         - Use brown or green lentils.
-        - One cup dried makes about this much.
+        - Dried ones swell to two and a half times their volume.
         - Drain them well.
       tradeoffs: Earthy and softer. Good in chili, tacos and pasta sauce.
       limits: They do not bind or crisp. Red lentils turn to mush.
@@ -177,6 +177,7 @@
     - id: ground-pork-chicken
       name: Ground chicken
       components: [1 lb ground chicken]
+      convertible: false
       prep:
         - Choose thigh meat.
       tradeoffs: Lighter and a little drier.

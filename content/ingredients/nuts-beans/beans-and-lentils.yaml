@@ -111,7 +111,7 @@
       components: [1 cup cannellini beans]
       prep: ['Drain and rinse cooked beans, and stir them in gently.']
       tradeoffs: Softer and creamier. They make a very smooth dip.
-      limits: Too soft for falafel or for roasting crisp.
+      limits: Too soft for falafel or for roasting crisp. Dried ones must be soaked, then boiled hard for 10 minutes.
       rewrite: beans
     - id: chickpeas-dried
       name: Dried chickpeas
@@ -147,6 +147,7 @@
     - id: black-beans-kidney-beans
       name: Kidney beans
       components: [1 cup kidney beans]
+      convertible: false
       prep: [Drain and rinse canned beans.]
       tradeoffs: Larger and firmer.
       limits: Dried ones must be soaked, then boiled hard for 10 minutes, before any slow cooking.

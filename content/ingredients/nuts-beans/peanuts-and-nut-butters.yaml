@@ -75,7 +75,7 @@
       components: [1 cup pumpkin seed butter]
       prep: [Stir it well.]
       tradeoffs: Rich, savory and dark green.
-      limits: It colors pale bakes and sauces.
+      limits: It colors pale bakes and sauces. Check that the seeds were not packed alongside nuts.
     - id: almond-butter-tahini
       name: Tahini
       components: [1 cup tahini]
@@ -128,7 +128,7 @@
         - Process until it clumps, adding water by the teaspoon if needed.
         - Knead until smooth.
       tradeoffs: It molds well, but is beige and does not taste of almond.
-      limits: It can turn green inside a cake made with baking soda.
+      limits: It can turn green inside a cake made with baking soda. Check that the seeds were not packed alongside nuts.
       stepRules:
         - verbSets: [ordinary, shaping, kneading]
           rewrite: sunflower paste

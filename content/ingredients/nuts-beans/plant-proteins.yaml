@@ -16,6 +16,7 @@
     - id: tofu-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
+      convertible: false
       prep:
         - Drain and dry them.
         - Roast them, or simmer them in the sauce.
@@ -164,7 +165,7 @@
 - id: plant-based-mince
   name: Plant-based mince
   emoji: 🫘
-  foods: [plant-based ground, quorn]
+  foods: [plant-based ground, quorn, veggie mince]
   roleSet: meat
   basis: 1 lb
   options:

@@ -10,7 +10,7 @@
       components: [1 tbsp hemp seeds]
       prep: [Toast hulled seeds for a minute or two.]
       tradeoffs: Similar in size and nuttiness, but softer.
-      limits: They scorch quickly.
+      limits: They scorch quickly. Check that they were not packed alongside sesame.
     - id: sesame-seeds-sunflower-seeds
       name: Sunflower seeds
       components:
@@ -38,7 +38,7 @@
       prep:
         - Choose an unsweetened one, and loosen it with a little oil if it is stiff.
       tradeoffs: Thicker and less bitter.
-      limits: With baking soda it turns a harmless green.
+      limits: With baking soda it turns a harmless green. Check that the seed butter was made away from sesame.
     - id: tahini-cashew-butter
       name: Cashew butter
       components: [1 tbsp cashew butter]

@@ -110,13 +110,13 @@
       components: [1 cup hemp seeds]
       prep: [Blend them without soaking.]
       tradeoffs: Very creamy, with a grassy note.
-      limits: For sauces only, since they have no crunch.
+      limits: For sauces only, since they have no crunch. Check that the seeds were not packed alongside nuts.
     - id: cashews-melon-seeds
       name: Melon seeds
       components: [1 cup melon seeds]
       prep: [Soak hulled seeds for 20 minutes and grind to a paste.]
       tradeoffs: Mild and creamy, as in many North Indian gravies.
-      limits: Too small for stir-fries.
+      limits: Too small for stir-fries. Check that the seeds were not packed alongside nuts.
     - id: cashews-macadamias
       name: Macadamias
       components: [1 cup macadamias]
@@ -163,7 +163,7 @@
       components: [1 cup pumpkin seeds]
       prep: [Toast them and chop roughly.]
       tradeoffs: Firmer and earthier.
-      limits: They make pale sauces green.
+      limits: They make pale sauces green. Check that the seeds were not packed alongside nuts.
     - id: pine-nuts-cashews
       name: Cashews
       components:
@@ -238,7 +238,7 @@
       components: [1 cup sunflower seeds]
       prep: [Toast them in a dry pan for 3 to 4 minutes.]
       tradeoffs: Mild and tender. With baking soda they can turn a harmless green.
-      limits: They burn sooner than whole nuts.
+      limits: They burn sooner than whole nuts. Check that the seeds were not packed alongside nuts.
     - id: mixed-nuts-roasted-chickpeas
       name: Roasted chickpeas
       components: [1 cup roasted chickpeas]

@@ -61,7 +61,7 @@
 - id: spicy-mayonnaise
   name: Spicy mayonnaise
   emoji: 🌶️
-  foods: [spicy mayo, remoulade]
+  foods: [spicy mayo]
   basis: 1/2 cup
   options:
     - id: spicy-mayonnaise-spicy-vegan-mayonnaise

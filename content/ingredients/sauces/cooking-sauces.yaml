@@ -95,7 +95,7 @@
   basis: 2 cup
   options:
     - id: white-sauce-gluten-free-white-sauce
-      name: Gluten-free white sauce
+      name: White sauce with sweet rice flour
       components: [2 cup milk, 3 tbsp butter, 3 tbsp sweet rice flour]
       prep:
         - Cook the flour in the butter for a minute.
@@ -107,7 +107,7 @@
           rewrite: homemade sauce
           addPrepStep: Cook {sweet rice flour} in {butter} for a minute. Whisk in {milk} and simmer until thick.
     - id: white-sauce-dairy-free-white-sauce
-      name: Dairy-free white sauce
+      name: White sauce with rice milk
       components:
         - 2 cup rice milk
         - 3 tbsp olive oil

@@ -34,7 +34,7 @@
         - 1 tsp garlic powder
         - 1/2 tsp salt
       prep: [Whisk together and chill.]
-      tradeoffs: Lighter and tangier, with no egg.
+      tradeoffs: Lighter and tangier.
       limits: It curdles if boiled.
       stepRules:
         - verbSets: [ordinary]
@@ -99,7 +99,7 @@
 - id: thousand-island-dressing
   name: Thousand Island dressing
   emoji: 🥗
-  foods: [thousand island dressing]
+  foods: [thousand island dressing, remoulade]
   basis: 1 cup
   options:
     - id: thousand-island-dressing-vegan-thousand-island
@@ -119,11 +119,11 @@
 - id: hummus
   name: Hummus
   emoji: 🫘
-  foods: [hummus, baba ganoush]
+  foods: [hummus]
   basis: 1 cup
   options:
     - id: hummus-sesame-free-hummus
-      name: Sesame-free hummus
+      name: Chickpea and lemon spread
       components:
         - 1 1/4 cup chickpeas, cooked
         - 3 tbsp olive oil
@@ -153,6 +153,26 @@
           rewrite: white bean spread
           addPrepStep: Blend {white beans}, {olive oil} and {lemon juice} until smooth.
 
+- id: baba-ganoush
+  name: Baba ganoush
+  emoji: 🍆
+  foods: [baba ganoush]
+  basis: 1 cup
+  options:
+    - id: baba-ganoush-eggplant-dip
+      name: Roasted eggplant and lemon dip
+      components:
+        [18 oz eggplant, 2 tbsp olive oil, 1 tbsp lemon juice, 1 clove garlic, 1/4 tsp salt]
+      prep:
+        - Prick the eggplant and roast it at 450°F (230°C) for about 40 minutes, until it collapses.
+        - Drain the flesh, then blend it with the rest.
+      tradeoffs: Lighter and looser, without the bitterness of tahini.
+      limits: It weeps as it stands, so stir it before serving.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: eggplant dip
+          addPrepStep: Prick {eggplant} and roast at 450°F (230°C) for about 40 minutes. Drain the flesh, then blend with {olive oil}, {lemon juice}, {garlic} and {salt}.
+
 - id: tahini-sauce
   name: Tahini sauce
   emoji: 🥙
@@ -169,7 +189,7 @@
       prep:
         - Whisk until smooth, adding more water if needed.
       tradeoffs: Darker and less bitter.
-      limits: Use unsweetened seed butter. It thickens as it stands.
+      limits: Use unsweetened seed butter. It thickens as it stands. Check that the seed butter was made away from sesame.
       stepRules:
         - verbSets: [ordinary]
           rewrite: sunflower sauce
@@ -216,7 +236,7 @@
       limits: The yogurt must be unsweetened.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: dairy-free tzatziki
+          rewrite: cucumber sauce
           addPrepStep: Squeeze {cucumber} dry, then stir into {coconut yogurt} with {lemon juice} and {garlic}.
     - id: tzatziki-soy-yogurt-tzatziki
       name: Soy yogurt tzatziki
@@ -230,5 +250,5 @@
       limits: The yogurt must be unsweetened.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: dairy-free tzatziki
+          rewrite: cucumber sauce
           addPrepStep: Squeeze {cucumber} dry, then stir into {soy yogurt} with {lemon juice} and {garlic}.

@@ -205,7 +205,7 @@
   basis: 1/4 cup
   options:
     - id: hoisin-sauce-soy-free-hoisin-style-sauce
-      name: Soy-free hoisin-style sauce
+      name: Coconut aminos and five-spice
       components:
         - 2 tbsp coconut aminos
         - 1 tbsp sunflower seed butter

@@ -44,7 +44,14 @@
       prep:
         - Buy it, or soak dried mushrooms in hot water and strain.
       tradeoffs: Dark and savory, with an earthy taste.
-      limits: It has no gelatin, so sauces are less glossy.
+      limits: It has no gelatin, so sauces are less glossy. Check the label for soy and wheat.
+      verbSets: [slow-cooking, tempering, melting, searing]
+    - id: beef-broth-vegetable
+      name: Vegetable broth
+      components: [1 cup vegetable broth]
+      prep: [Choose a dark one made from roasted vegetables.]
+      tradeoffs: Lighter and sweeter. A little tomato paste deepens it.
+      limits: French onion soup and gravy taste thinner. Brands vary, so read the label.
       verbSets: [slow-cooking, tempering, melting, searing]
     - id: beef-broth-vegetable-soy
       name: Vegetable broth and soy sauce
@@ -86,7 +93,7 @@
       prep:
         - Strain out any grit.
       tradeoffs: Deeper and earthier.
-      limits: It darkens a pale soup.
+      limits: It darkens a pale soup. Check the label for soy and wheat.
       verbSets: [slow-cooking, searing]
 
 - id: vegetable-broth
@@ -133,7 +140,7 @@
       name: Kombu broth
       components: [1 cup kombu broth]
       prep:
-        - Soak a strip of kombu in cold water for 30 minutes.
+        - Soak dried kombu in cold water for 30 minutes.
         - Heat it, and take the kombu out before it boils.
       tradeoffs: A clean taste of the sea.
       limits: Lighter in body, and it needs salt.

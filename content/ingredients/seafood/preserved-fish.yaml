@@ -219,14 +219,3 @@
         - Rinse and dry them.
       tradeoffs: A salty burst on canapés.
       limits: Sharper, and they do not pop.
-    - id: roe-lentils
-      name: Lentils and seaweed
-      components: [2 tbsp cooked lentils, 1/2 tsp dulse flakes]
-      prep:
-        - Toss the cooked lentils with the dulse flakes and chill.
-      tradeoffs: Black lentils look the part and taste lightly of the sea.
-      limits: A garnish only. They need salt.
-      stepRules:
-        - verbSets: [ordinary]
-          rewrite: seasoned lentils
-          addPrepStep: Toss {cooked lentils} with {dulse flakes} and chill.

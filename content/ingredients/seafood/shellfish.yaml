@@ -1,7 +1,7 @@
 - id: shrimp
   name: Shrimp
   emoji: 🦐
-  foods: [shrimp, langoustine, crayfish]
+  foods: [shrimp, langoustine, crayfish, scampi]
   roleSet: seafood
   basis: 1 lb
   options:
@@ -126,7 +126,7 @@
         - Trim off the gray membrane.
         - Poach or roast it, then cut it up.
       tradeoffs: Firm and sweet, much like lobster.
-      limits: It has no shell to cook in, and must reach 145°F (63°C).
+      limits: It has no shell to cook in, and must reach 145°F (63°C). Ask whether it was handled beside shellfish.
       convertible: false
 
 - id: scallops
@@ -164,7 +164,7 @@
       prep:
         - Trim off the membrane and pat dry.
       tradeoffs: Firm and sweet.
-      limits: Cook it right through, to 145°F (63°C).
+      limits: Cook it right through, to 145°F (63°C). Ask whether it was handled beside shellfish.
       convertible: false
 
 - id: clams
@@ -189,7 +189,7 @@
       prep:
         - Add it for the last 5 minutes.
       tradeoffs: Makes a mild, flaky chowder.
-      limits: There are no shells to open. Use half as much for clams weighed in the shell.
+      limits: There are no shells to open. Use half as much for clams weighed in the shell. Ask whether it was handled beside shellfish.
       convertible: false
 
 - id: mussels

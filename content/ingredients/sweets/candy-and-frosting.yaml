@@ -118,7 +118,7 @@
 - id: caramel-sauce
   name: Caramel sauce
   emoji: 🍮
-  foods: [caramel sauce, dulce de leche]
+  foods: [caramel sauce]
   basis: 1 cup
   verbSets: [melting]
   options:
@@ -143,6 +143,35 @@
         - Soak the dates in the water for 10 minutes, then blend with the salt.
       tradeoffs: Thick and fruity.
       limits: It spreads instead of pouring.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: date purée
+          addPrepStep: Soak {dates} in {water} for 10 minutes, then blend with {salt} until smooth.
+
+- id: dulce-de-leche
+  name: Dulce de leche
+  emoji: 🍮
+  foods: [dulce de leche]
+  basis: 1 cup
+  options:
+    - id: dulce-de-leche-coconut
+      name: Simmered coconut milk and brown sugar
+      components: [2 1/2 cup coconut milk, 3/4 cup brown sugar, 1/4 tsp salt]
+      prep:
+        - Simmer everything in a wide pan for about 45 minutes, stirring often, until thick.
+        - Chill before spreading.
+      tradeoffs: Dark and sticky, with a coconut flavor.
+      limits: It is softer, so keep pies and sandwich cookies chilled. Light coconut milk stays runny.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: coconut spread
+          addPrepStep: Simmer {coconut milk}, {brown sugar} and {salt} in a wide pan for about 45 minutes, stirring often, until thick. Chill.
+    - id: dulce-de-leche-dates
+      name: Date caramel
+      components: ['1 1/4 cup dates, pitted', '1/3 cup water, hot', 1/4 tsp salt]
+      prep: ['Soak the dates in the water for 10 minutes, then blend with the salt.']
+      tradeoffs: Thick enough to spread, and fruity instead of milky.
+      limits: It does not melt or pour.
       stepRules:
         - verbSets: [ordinary]
           rewrite: date purée
@@ -228,6 +257,7 @@
     - id: cream-cheese-frosting-lemon-icing
       name: Lemon icing
       components: [2 cup powdered sugar, 3 tbsp lemon juice]
+      convertible: false
       prep: [Stir until smooth.]
       tradeoffs: A thin, tangy layer that sets.
       limits: For drizzling, not for filling or piping.

@@ -15,9 +15,9 @@
       name: Allergy-friendly chocolate chips
       components: [1 cup allergy-friendly chocolate chips]
       prep:
-        - Look for chips made from only cocoa and sugar, in a factory free of milk, soy and nuts.
+        - Look for chips made from only cocoa and sugar, in a factory free of milk, soy, peanuts and nuts.
       tradeoffs: A clean, dark taste. They melt a little thicker.
-      limits: Add a teaspoon of oil per cup for dipping.
+      limits: Too thick for dipping unless you stir in a little oil.
     - id: chocolate-chips-chopped-dark-chocolate
       name: Chopped dark chocolate
       components:
@@ -53,9 +53,9 @@
       name: Allergy-friendly dark chocolate
       components: [1 oz allergy-friendly dark chocolate]
       prep:
-        - Look for a bar made from only cocoa and sugar, in a factory free of milk, soy and nuts.
+        - Look for a bar made from only cocoa and sugar, in a factory free of milk, soy, peanuts and nuts.
       tradeoffs: It melts a little thicker.
-      limits: Add a few drops of oil for a thin coating.
+      limits: Too thick for a thin coating unless you stir in a little oil.
       rewrite: allergy-friendly chocolate
     - id: dark-chocolate-cocoa-sugar-and-coconut-oil
       name: Cocoa, sugar and coconut oil
@@ -114,7 +114,7 @@
       name: Allergy-friendly dark chocolate
       components: [4 oz allergy-friendly dark chocolate]
       prep:
-        - Choose a mild bar, around 50% cocoa, made away from milk, soy and nuts.
+        - Choose a mild bar, around 50% cocoa, made away from milk, soy, peanuts and nuts.
       tradeoffs: Darker and less sweet.
       limits: Ganache sets firmer, so add a little more liquid.
       rewrite: allergy-friendly chocolate
@@ -135,8 +135,9 @@
     - id: white-chocolate-allergy-friendly-dark-chocolate
       name: Allergy-friendly dark chocolate
       components: [4 oz allergy-friendly dark chocolate]
+      convertible: false
       prep:
-        - Choose a mild bar made away from milk, soy and nuts.
+        - Choose a mild bar made away from milk, soy, peanuts and nuts.
       tradeoffs: The dish becomes a dark chocolate one.
       limits: It cannot be tinted, and fillings set firmer.
       rewrite: allergy-friendly chocolate
@@ -159,7 +160,7 @@
       name: Allergy-friendly chocolate chips
       components: [1 cup allergy-friendly chocolate chips]
       prep:
-        - Look for chips made away from milk, soy and nuts.
+        - Look for chips made away from milk, soy, peanuts and nuts.
       tradeoffs: Dark and less sweet.
       limits: They change the color of anything they are melted into.
 

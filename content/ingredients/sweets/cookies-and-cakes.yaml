@@ -74,7 +74,7 @@
       name: Allergy-friendly chocolate cookies
       components: [8 oz allergy-friendly chocolate cookies]
       prep:
-        - Choose crisp ones labeled free of gluten, milk, egg, soy and nuts.
+        - Choose crisp ones labeled free of everything that you avoid.
         - Add an extra spoonful of fat to a crust.
       tradeoffs: Less sweet, with no cream filling.
       limits: Soft-baked kinds do not crush to crumbs.
@@ -94,6 +94,7 @@
       pecan sandies,
       peanut butter cookies,
       amaretti,
+      cantucci,
     ]
   basis: 8 oz
   options:
@@ -116,7 +117,7 @@
       name: Allergy-friendly cookies
       components: [8 oz allergy-friendly cookies]
       prep:
-        - Choose crisp ones labeled free of gluten, milk, egg, soy and nuts.
+        - Choose crisp ones labeled free of everything that you avoid.
       tradeoffs: Sweeter and more crumbly.
       limits: Soft-baked kinds do not crush to crumbs.
 

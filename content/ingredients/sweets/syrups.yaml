@@ -151,7 +151,7 @@
     - id: golden-syrup-light-corn-syrup
       name: Light corn syrup
       components: [1 cup light corn syrup]
-      prep: [Add a teaspoon of molasses for color if you have it.]
+      prep: [Add a little molasses for color if you have it.]
       tradeoffs: The same texture, with a plainer taste.
       limits: Too bland for treacle tart.
     - id: golden-syrup-honey
