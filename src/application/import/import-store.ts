@@ -7,7 +7,7 @@ export interface ImportState {
   pastedText: string;
   typedLink: string;
   /** The latest share, until it is imported or discarded. Change it through `share-flows`. */
-  waitingShare: ImportSource | null;
+  pendingShare: ImportSource | null;
   /** Identifies the share that was imported last. */
   importedShareKey: string | null;
   setPastedText: (pastedText: string) => void;
@@ -18,7 +18,7 @@ export function createImportStore(): StoreApi<ImportState> {
   return createStore<ImportState>((set) => ({
     pastedText: '',
     typedLink: '',
-    waitingShare: null,
+    pendingShare: null,
     importedShareKey: null,
     setPastedText: (pastedText) => set({ pastedText }),
     setTypedLink: (typedLink) => set({ typedLink }),

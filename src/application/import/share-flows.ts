@@ -19,28 +19,28 @@ function getShareKey(share: ImportSource): string {
 }
 
 function isRepeatedShare(share: ImportSource, { stores }: ShareContext): boolean {
-  const { waitingShare, importedShareKey } = stores.import.getState();
+  const { pendingShare, importedShareKey } = stores.import.getState();
   const { draft } = stores.draft.getState();
   const hasSharedDraft = draft?.sourceKind === 'share' && draft.editingRecipeId === null;
   if (hasSharedDraft && getShareKey(share) === importedShareKey) return true;
-  // A waiting link that arrives again with the browser's page data is a new share.
-  return JSON.stringify(share) === JSON.stringify(waitingShare);
+  // A pending link that arrives again with the browser's page data is a new share.
+  return JSON.stringify(share) === JSON.stringify(pendingShare);
 }
 
-/** Deletes those of `imageUris` that the waiting share does not hold. */
+/** Deletes those of `imageUris` that the pending share does not hold. */
 export function deleteUnsharedImages(imageUris: readonly string[], context: ShareContext): void {
-  const keptUris = getImageUris(context.stores.import.getState().waitingShare);
+  const keptUris = getImageUris(context.stores.import.getState().pendingShare);
   context.temporaryImages.deleteImages(imageUris.filter((uri) => !keptUris.includes(uri)));
 }
 
-/** Null discards the waiting share. */
-export function setWaitingShare(share: ImportSource | null, context: ShareContext): void {
-  const previousUris = getImageUris(context.stores.import.getState().waitingShare);
-  context.stores.import.setState({ waitingShare: share });
+/** Null discards the pending share. */
+export function setPendingShare(share: ImportSource | null, context: ShareContext): void {
+  const previousUris = getImageUris(context.stores.import.getState().pendingShare);
+  context.stores.import.setState({ pendingShare: share });
   deleteUnsharedImages(previousUris, context);
 }
 
-/** Makes `incomingShare` the waiting share, unless it is empty or repeated. */
+/** Makes `incomingShare` the pending share, unless it is empty or repeated. */
 export function receiveShare(
   incomingShare: IncomingShare,
   context: ShareContext,
@@ -48,7 +48,7 @@ export function receiveShare(
   const share = routeShare(incomingShare);
   if (!share) return 'empty';
   const isRepeated = isRepeatedShare(share, context);
-  if (!isRepeated) setWaitingShare(share, context);
+  if (!isRepeated) setPendingShare(share, context);
   deleteUnsharedImages(incomingShare.imageUris, context);
   return isRepeated ? 'repeated' : 'accepted';
 }
@@ -56,5 +56,5 @@ export function receiveShare(
 export function markShareImported(share: ImportSource, context: ShareContext): void {
   context.stores.import.setState({ importedShareKey: getShareKey(share) });
   // A newer share may have arrived during the import.
-  if (context.stores.import.getState().waitingShare === share) setWaitingShare(null, context);
+  if (context.stores.import.getState().pendingShare === share) setPendingShare(null, context);
 }

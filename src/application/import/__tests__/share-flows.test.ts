@@ -21,16 +21,16 @@ function createContext() {
   };
 }
 
-it('keeps the waiting share when an empty one arrives', () => {
+it('keeps the pending share when an empty one arrives', () => {
   const context = createContext();
   receiveShare(LINK_SHARE, context);
 
   receiveShare(createIncomingShare({ text: ' \n' }), context);
 
-  expect(context.stores.import.getState().waitingShare).toEqual(LINK_SOURCE);
+  expect(context.stores.import.getState().pendingShare).toEqual(LINK_SOURCE);
 });
 
-it('recognizes a repeat of the waiting share and keeps its images', () => {
+it('recognizes a repeat of the pending share and keeps its images', () => {
   const context = createContext();
   receiveShare(IMAGE_SHARE, context);
 
@@ -38,7 +38,7 @@ it('recognizes a repeat of the waiting share and keeps its images', () => {
   expect(context.temporaryImages.deletedUris).toEqual([]);
 });
 
-it("accepts a waiting link again when it comes with the browser's page data", () => {
+it("accepts a pending link again when it comes with the browser's page data", () => {
   const context = createContext();
   receiveShare(LINK_SHARE, context);
 
@@ -58,7 +58,7 @@ it('keeps a share that arrived during the import of another', () => {
 
   markShareImported(LINK_SOURCE, context);
 
-  expect(context.stores.import.getState().waitingShare?.kind).toBe('images');
+  expect(context.stores.import.getState().pendingShare?.kind).toBe('images');
 });
 
 it('deletes the images of a share that is replaced', () => {
@@ -78,7 +78,7 @@ it('deletes the preview image of a link', () => {
   expect(context.temporaryImages.deletedUris).toEqual(['preview.jpg']);
 });
 
-it('spares the waiting share when leftover images are deleted', () => {
+it('spares the pending share when leftover images are deleted', () => {
   const context = createContext();
   receiveShare(IMAGE_SHARE, context);
 

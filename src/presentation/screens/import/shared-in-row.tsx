@@ -9,7 +9,7 @@ import { describeSource } from './job/describe-source';
 
 export function SharedInRow(): ReactElement {
   const navigation = useNavigation();
-  const share = useImportStore((state) => state.waitingShare);
+  const share = useImportStore((state) => state.pendingShare);
   return (
     <ListRow
       title="Shared-in"

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { setWaitingShare } from '@application/import/share-flows';
+import { setPendingShare } from '@application/import/share-flows';
 import { useImportStore } from '@presentation/app/app-context';
 import { StackHeader } from '@presentation/components/header';
 import { IconButton } from '@presentation/components/icon-button';
@@ -9,14 +9,14 @@ import { Screen } from '@presentation/components/screen';
 
 import { ShareInstructions } from './share-instructions';
 import { useShareContext } from './use-share-context';
-import { WaitingShare } from './waiting-share';
+import { PendingShare } from './pending-share';
 
 /** `arrivalId` is unique to a share that has just arrived, which is read without another tap. */
 type SharedImportScreenProps = StaticScreenProps<{ arrivalId: string } | undefined>;
 
 export function SharedImportScreen({ route }: SharedImportScreenProps): ReactElement {
   const shareContext = useShareContext();
-  const share = useImportStore((state) => state.waitingShare);
+  const share = useImportStore((state) => state.pendingShare);
   return (
     <Screen>
       <StackHeader title="Shared-in">
@@ -24,12 +24,12 @@ export function SharedImportScreen({ route }: SharedImportScreenProps): ReactEle
           <IconButton
             icon="trash-outline"
             label="Discard share"
-            onPress={() => setWaitingShare(null, shareContext)}
+            onPress={() => setPendingShare(null, shareContext)}
           />
         )}
       </StackHeader>
       {share ? (
-        <WaitingShare share={share} arrivalId={route.params?.arrivalId} />
+        <PendingShare share={share} arrivalId={route.params?.arrivalId} />
       ) : (
         <ShareInstructions />
       )}

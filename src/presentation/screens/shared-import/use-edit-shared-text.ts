@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { setWaitingShare } from '@application/import/share-flows';
+import { setPendingShare } from '@application/import/share-flows';
 import { useConfirmation } from '@presentation/components/sheet/confirm-sheet';
 
 import { useShareContext } from './use-share-context';
@@ -27,6 +27,6 @@ export function useEditSharedText(): EditSharedText {
     }
     setPastedText(text);
     navigation.dispatch(StackActions.replace('PasteText', { failure }));
-    setWaitingShare(null, shareContext);
+    setPendingShare(null, shareContext);
   };
 }

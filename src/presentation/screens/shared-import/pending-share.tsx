@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import type { ImportSource } from '@application/import/import-job';
-import { markShareImported, setWaitingShare } from '@application/import/share-flows';
+import { markShareImported, setPendingShare } from '@application/import/share-flows';
 import { Button } from '@presentation/components/button';
 import { Notice } from '@presentation/components/notice';
 import { BottomBar, ScreenContent } from '@presentation/components/screen';
@@ -15,12 +15,12 @@ import { ShareCard } from './share-card';
 import { useEditSharedText } from './use-edit-shared-text';
 import { useShareContext } from './use-share-context';
 
-interface WaitingShareProps {
+interface PendingShareProps {
   share: ImportSource;
   arrivalId: string | undefined;
 }
 
-export function WaitingShare({ share, arrivalId }: WaitingShareProps): ReactElement {
+export function PendingShare({ share, arrivalId }: PendingShareProps): ReactElement {
   const shareContext = useShareContext();
   const editSharedText = useEditSharedText();
   const job = useImportJob('share', {
@@ -38,7 +38,7 @@ export function WaitingShare({ share, arrivalId }: WaitingShareProps): ReactElem
 
   function changePages(imageUris: string[]): void {
     job.resetImport();
-    setWaitingShare(imageUris.length > 0 ? { kind: 'images', imageUris } : null, shareContext);
+    setPendingShare(imageUris.length > 0 ? { kind: 'images', imageUris } : null, shareContext);
   }
 
   if (job.runningImport)
