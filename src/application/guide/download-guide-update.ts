@@ -4,9 +4,9 @@ import type { FetchFailure } from '@application/services/http';
 import { GUIDE_SCHEMA_VERSION, type Guide } from '@domain/guide/guide-schema';
 import { validateGuide } from '@domain/guide/validate-guide';
 import { createFailure, createSuccess, type Result } from '@domain/result';
+import { parseJson } from '@domain/text/parse-json';
 
 import { parseManifest, resolveHttpsUrl, type GuideManifest } from './guide-manifest';
-import { parseJson } from './parse-json';
 import { storeGuide, type StoreGuideFailure } from './stored-guides';
 
 export type UpdateServices = GuideServices & Pick<CoreServices, 'connectivity'>;

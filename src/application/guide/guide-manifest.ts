@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { createFailure, createSuccess, type Result } from '@domain/result';
-
-import { parseJson } from './parse-json';
+import { parseJson } from '@domain/text/parse-json';
 
 const manifestSchema = z.object({
   version: z.int().positive(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Recipe } from '@domain/recipe/recipe';
 import { createFailure, createSuccess, type Result } from '@domain/result';
+import { parseJson } from '@domain/text/parse-json';
 
 import { folderSchema, type Folder } from './folder';
 
@@ -45,11 +46,9 @@ export function formatBackupFileName(date: Date): string {
 export function parseBackupEnvelope(
   text: string,
 ): Result<z.infer<typeof envelopeSchema>, BackupFileFailure> {
-  let json: unknown;
-  try {
-    // Trimming removes the byte order mark that some editors add.
-    json = JSON.parse(text.trimStart());
-  } catch {
+  // Trimming removes the byte order mark that some editors add.
+  const json = parseJson(text.trimStart());
+  if (json === undefined) {
     const hasHeader = text.slice(0, HEADER_LENGTH).includes(FORMAT_NAME);
     return createFailure(hasHeader ? 'damaged-backup' : 'not-a-backup');
   }

@@ -75,3 +75,8 @@ export function readUnit(text: string, start: number): UnitMatch | null {
 export function isMetricUnit(unitId: string | null): boolean {
   return findUnit(unitId)?.system === 'metric';
 }
+
+/** A missing or unknown unit counts whole items. */
+export function getUnitKind(unitId: string | null): Unit['kind'] {
+  return findUnit(unitId)?.kind ?? 'count';
+}

@@ -1,7 +1,7 @@
 import type { Amount, Measurement } from '@domain/measurement/amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
-import { findUnit, isMetricUnit } from '@domain/measurement/units';
+import { getUnitKind, isMetricUnit } from '@domain/measurement/units';
 
 import { LineScanner } from './line-scanner';
 import { takeMeasure } from './take-measure';
@@ -69,7 +69,7 @@ export function findNoteAmounts(
   measurement: Measurement,
 ): { packageSize: NoteAmount | null; alternate: NoteAmount | null } {
   const amounts = parts.flatMap((part) => parseNoteAmount(part) ?? []);
-  const isCounted = (findUnit(measurement.unit)?.kind ?? 'count') === 'count';
+  const isCounted = getUnitKind(measurement.unit) === 'count';
   const sizes = isCounted ? amounts.filter((amount) => isPerItem(amount, measurement.unit)) : [];
   const totals = amounts.filter((amount) => !isPerItem(amount, measurement.unit));
   const otherSystemTotal = totals.find(

@@ -2,7 +2,7 @@ import type { UnitSystem } from '@domain/diet/preferences';
 import type { Amount } from '@domain/measurement/amount';
 import { convertAmount, multiplyAmount } from '@domain/measurement/convert-amount';
 import { convertToSystem, roundAmount } from '@domain/measurement/round-amount';
-import { findUnit, isMetricUnit } from '@domain/measurement/units';
+import { findUnit, getUnitKind, isMetricUnit } from '@domain/measurement/units';
 
 export type DisplayUnits = 'as-written' | UnitSystem;
 
@@ -23,7 +23,7 @@ export function isInOtherSystem({ unit }: Amount, system: UnitSystem): boolean {
 }
 
 export function isCounted({ unit }: Amount): boolean {
-  return (findUnit(unit)?.kind ?? 'count') === 'count';
+  return getUnitKind(unit) === 'count';
 }
 
 function isCloseTo(rounded: Amount, exact: Amount, gramsPerCup: number | null): boolean {

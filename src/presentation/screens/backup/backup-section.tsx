@@ -11,7 +11,7 @@ import { ListRow } from '@presentation/components/list-row';
 import { Sheet } from '@presentation/components/sheet/sheet';
 import { useSheetState } from '@presentation/components/sheet/use-sheet-state';
 import { IconTile } from '@presentation/components/tile';
-import { useExclusiveTask } from '@presentation/screens/library/use-exclusive-task';
+import { useExclusiveTask } from '@presentation/hooks/use-exclusive-task';
 import { useTheme } from '@presentation/theme/theme';
 
 import { PICK_FAILURE_MESSAGES, SHARE_FAILURE_MESSAGES } from './backup-messages';

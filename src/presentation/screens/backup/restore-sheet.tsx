@@ -8,7 +8,7 @@ import { Button } from '@presentation/components/button';
 import { Notice } from '@presentation/components/notice';
 import { Sheet } from '@presentation/components/sheet/sheet';
 import { showToast } from '@presentation/components/toast';
-import { useExclusiveTask } from '@presentation/screens/library/use-exclusive-task';
+import { useExclusiveTask } from '@presentation/hooks/use-exclusive-task';
 
 import { RESTORE_FAILURE_MESSAGES } from './backup-messages';
 import { RestorePlanCard } from './restore-plan-card';

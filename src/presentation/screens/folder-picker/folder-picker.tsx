@@ -4,9 +4,9 @@ import { UNFILED_NAME } from '@domain/library/folder';
 import { useLibraryStore } from '@presentation/app/app-context';
 import { Button } from '@presentation/components/button';
 import { Card, Divider } from '@presentation/components/card';
+import { RadioRow } from '@presentation/components/radio-row';
 import { FolderNameField } from '@presentation/screens/folder/folder-name-field';
 
-import { RadioRow } from './radio-row';
 import type { FolderChoice } from './use-folder-choice';
 
 interface FolderPickerProps {

@@ -10,8 +10,8 @@ import { Notice } from '@presentation/components/notice';
 import { Sheet } from '@presentation/components/sheet/sheet';
 import { showToast } from '@presentation/components/toast';
 import { useDisplayedDraft } from '@presentation/hooks/use-displayed-draft';
+import { useExclusiveTask } from '@presentation/hooks/use-exclusive-task';
 import { WRITE_FAILURE_MESSAGES } from '@presentation/screens/library/failure-messages';
-import { useExclusiveTask } from '@presentation/screens/library/use-exclusive-task';
 
 import { FolderPicker } from './folder-picker';
 import { useFolderChoice } from './use-folder-choice';

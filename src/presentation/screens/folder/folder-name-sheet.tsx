@@ -4,8 +4,8 @@ import type { Folder } from '@domain/library/folder';
 import { useLibraryStore, useServices } from '@presentation/app/app-context';
 import { Button } from '@presentation/components/button';
 import { Sheet } from '@presentation/components/sheet/sheet';
+import { useExclusiveTask } from '@presentation/hooks/use-exclusive-task';
 import { FOLDER_FAILURE_MESSAGES } from '@presentation/screens/library/failure-messages';
-import { useExclusiveTask } from '@presentation/screens/library/use-exclusive-task';
 
 import { FolderNameField } from './folder-name-field';
 

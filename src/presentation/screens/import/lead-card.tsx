@@ -1,13 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@presentation/components/app-text';
 import { Emoji } from '@presentation/components/emoji';
 import { SPACE } from '@presentation/theme/metrics';
 import { useTheme } from '@presentation/theme/theme';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface LeadCardProps {
   title: string;
@@ -16,8 +14,7 @@ interface LeadCardProps {
 }
 
 export function LeadCard({ title, message, emoji }: LeadCardProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { colors, isCompact, isLargeText } = useTheme();
   return (
     <LinearGradient
       colors={[colors.leadStart, colors.leadEnd]}
@@ -33,7 +30,7 @@ export function LeadCard({ title, message, emoji }: LeadCardProps): ReactElement
           {message}
         </AppText>
       </View>
-      {!isLargeText && <Emoji emoji={emoji} size={isNarrow ? 48 : 76} />}
+      {!isLargeText && <Emoji emoji={emoji} size={isCompact ? 48 : 76} />}
     </LinearGradient>
   );
 }

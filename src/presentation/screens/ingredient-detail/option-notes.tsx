@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCaution } from '@domain/conversion/detection/detect-conflicts';
 import type { SubstitutionOption } from '@domain/guide/guide-schema';
-import { formatList } from '@domain/text/format-text';
 import { AppText, TextSpan } from '@presentation/components/app-text';
 import { CautionCaption } from '@presentation/components/recipe/caution-caption';
 import { StepNumber } from '@presentation/components/recipe/step-number';
@@ -39,9 +39,7 @@ export function OptionNotes({ option, isDimmed }: OptionNotesProps): ReactElemen
         </AppText>
       ))}
       {option.possibleTags.length > 0 && (
-        <CautionCaption
-          caution={`May contain ${formatList(option.possibleTags, 'or')} — check the label`}
-        />
+        <CautionCaption caution={formatCaution(option.possibleTags)} />
       )}
     </>
   );

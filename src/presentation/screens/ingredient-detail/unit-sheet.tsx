@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findUnit } from '@domain/measurement/units';
+import { getUnitKind } from '@domain/measurement/units';
 import { capitalizeText } from '@domain/text/format-text';
 import { Chip } from '@presentation/components/chip';
 import { SectionHeading } from '@presentation/components/section-heading';
@@ -29,7 +29,7 @@ export function UnitSheet({
 }: UnitSheetProps): ReactElement {
   const sections = UNIT_KINDS.map((kind) => ({
     title: capitalizeText(kind),
-    units: units.filter((unit) => (findUnit(unit)?.kind ?? 'count') === kind),
+    units: units.filter((unit) => getUnitKind(unit) === kind),
   })).filter((section) => section.units.length > 0);
 
   function selectUnit(unit: string | null): void {

@@ -5,9 +5,9 @@ import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust
 import { formatFactor } from '@domain/recipe/display/scale-yield';
 import { Card, Divider } from '@presentation/components/card';
 import { Chip } from '@presentation/components/chip';
+import { RadioRow } from '@presentation/components/radio-row';
 import { Sheet } from '@presentation/components/sheet/sheet';
 import { TextButton } from '@presentation/components/text-button';
-import { RadioRow } from '@presentation/screens/folder-picker/radio-row';
 import { SPACE } from '@presentation/theme/metrics';
 
 const SCALE_CHOICES = [

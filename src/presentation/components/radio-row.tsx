@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@presentation/components/app-text';
-import { Icon, type IconName } from '@presentation/components/icon';
-import { Touchable } from '@presentation/components/touchable';
 import { BUTTON_HEIGHT, SPACE } from '@presentation/theme/metrics';
 import { createThemedStyles } from '@presentation/theme/theme';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
 
 interface RadioRowProps {
   label: string;
