@@ -18,26 +18,29 @@ const DEGREE_SIGN = String.raw`( ?[°º˚]|[ -]?deg(?:rees?)?\b)?`;
 const SCALE_NAME = String.raw`(?: ?(℉|℃|(?:f|fahrenheit|c|celsius)\b))?`;
 const TEMPERATURE = new RegExp(VALUES + DEGREE_SIGN + SCALE_NAME, 'gi');
 
+/** These words stand for the degree sign in "Bake at 350". */
+const OVEN_LEAD_IN = /\b(?:oven (?:to|at)|(?:bake|roast) at) $/i;
+
 /** No home oven reaches this in Celsius, so a higher "350 degrees" is Fahrenheit. */
 const MIN_UNMARKED_FAHRENHEIT = 300;
 /** Without a degree sign, a lower "12 c" is cups. */
 const MIN_UNSIGNED_VALUE = 50;
 const OVEN_DIALS = { F: { min: 250, step: 25 }, C: { min: 140, step: 10 } };
 const OVEN_ROUNDING_STEP = 5;
-/** Two temperatures this few characters apart are one setting in both scales. */
-const MAX_PAIR_DISTANCE = 16;
+/** Temperatures this few characters apart may be one setting: "200°C/180°C fan/400°F". */
+const MAX_SETTING_GAP = 16;
 
-function readScale(value: number, hasDegreeSign: boolean, scaleName?: string): Scale | null {
-  if (scaleName === undefined)
-    return hasDegreeSign && value >= MIN_UNMARKED_FAHRENHEIT ? 'F' : null;
+function readScale(value: number, isInDegrees: boolean, scaleName?: string): Scale | null {
+  if (scaleName === undefined) return isInDegrees && value >= MIN_UNMARKED_FAHRENHEIT ? 'F' : null;
   if (/^[f℉]/i.test(scaleName)) return 'F';
-  return hasDegreeSign || scaleName === '℃' || value >= MIN_UNSIGNED_VALUE ? 'C' : null;
+  return isInDegrees || scaleName === '℃' || value >= MIN_UNSIGNED_VALUE ? 'C' : null;
 }
 
 function findTemperatures(text: string): Temperature[] {
   return [...text.matchAll(TEMPERATURE)].flatMap((match) => {
     const [matchedText, lowText, highText, degreeSign, scaleName] = match;
-    const scale = readScale(Number(lowText), degreeSign !== undefined, scaleName);
+    const isInDegrees = degreeSign !== undefined || OVEN_LEAD_IN.test(text.slice(0, match.index));
+    const scale = readScale(Number(lowText), isInDegrees, scaleName);
     const values = (highText === undefined ? [lowText] : [lowText, highText]).map(Number);
     return scale
       ? { start: match.index, end: match.index + matchedText.length, values, scale }
@@ -53,20 +56,23 @@ function convertValue(value: number, scale: Scale): number {
   return Math.round(exact / roundingStep) * roundingStep;
 }
 
-function isPair(first: Temperature | undefined, second: Temperature | undefined): boolean {
-  if (!first || !second) return false;
-  return first.scale !== second.scale && second.start - first.end <= MAX_PAIR_DISTANCE;
+function groupAdjacentTemperatures(temperatures: readonly Temperature[]): Temperature[][] {
+  const groups: Temperature[][] = [];
+  let previousEnd = -Infinity;
+  for (const temperature of temperatures) {
+    if (temperature.start - previousEnd > MAX_SETTING_GAP) groups.push([]);
+    groups.at(-1)?.push(temperature);
+    previousEnd = temperature.end;
+  }
+  return groups;
 }
 
 /** Adds the value in the scale of `system` beside each temperature that lacks it: "350°F (175°C)". */
 export function addTemperatures(step: Step, system: UnitSystem): Step {
   const targetScale = system === 'metric' ? 'C' : 'F';
-  const temperatures = findTemperatures(step.text).filter(
-    (temperature, index, all) =>
-      temperature.scale !== targetScale &&
-      !isPair(all[index - 1], temperature) &&
-      !isPair(temperature, all[index + 1]),
-  );
+  const temperatures = groupAdjacentTemperatures(findTemperatures(step.text))
+    .filter((group) => group.every(({ scale }) => scale !== targetScale))
+    .flat();
   return temperatures.reduceRight((current, { end: offset, values, scale }) => {
     const addition = ` (${values.map((value) => convertValue(value, scale)).join('–')}°${targetScale})`;
     return {

@@ -68,10 +68,13 @@ export function adjustLine(line: Line, options: DisplayOptions): Line {
     : options;
   // These texts are empty for an amount that the note already shows.
   const { packageText, alternateText } = formatSecondaryAmounts(line);
+  const name = (main.unit === null && inflectNoun(line.name, amount, main)) || line.name;
   return {
     ...line,
     ...main,
-    name: (main.unit === null && inflectNoun(line.name, amount, main)) || line.name,
+    name,
+    // `formatLineParts` locates the name in `raw` to keep "Juice of" in front of the amount.
+    raw: line.raw.replace(line.name, () => name),
     alternateAmount:
       alternate && alternateText ? adjustAmount(alternate, null, secondaryOptions) : null,
     packageSize:

@@ -7,7 +7,7 @@ type Quantity = Pick<Amount, 'qty' | 'qtyMax'>;
 /** In "loaf of bread" or "lemon or lime", the last word is not the only one to change. */
 const COMPLEX_PHRASE = /[^\p{L} -]|\b(?:of|or|and|as|for|with|in|to)\b|(?:ly|ed)$/iu;
 /** Only endings with one reading are removed, because `pluralize.singular` returns "cooky". */
-const REGULAR_PLURAL_ENDING = /(?<=ato)es$|(?<=[^esu]|[^hiosvx]e|clove)s$/i;
+const REGULAR_PLURAL_ENDING = /(?<=ato|each|sh)es$|(?<=[^esu]|[^hiosvx]e|clove)s$/i;
 
 function isPlural({ qty, qtyMax }: Quantity): boolean {
   return (qtyMax ?? qty) > 1;

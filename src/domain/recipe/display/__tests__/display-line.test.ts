@@ -25,6 +25,8 @@ it.each([
   { text: '3 eggs', factor: 0.5, expectedText: '1½ eggs' },
   { text: '1 large egg, beaten', factor: 2, expectedText: '2 large eggs, beaten' },
   { text: '2 eggs', factor: 0.5, expectedText: '1 egg' },
+  { text: '2 peaches', factor: 0.5, expectedText: '1 peach' },
+  { text: 'Juice of 1 lime', factor: 2, expectedText: 'Juice of 2 limes' },
   { text: '2–3 tbsp water', factor: 2, expectedText: '4–6 tbsp water' },
   { text: '1 cup (240 ml) milk', factor: 2, expectedText: '2 cups (480 ml) milk' },
   { text: '1 (14 oz) can tomatoes', factor: 2, expectedText: '2 (14 oz) cans tomatoes' },
@@ -79,6 +81,7 @@ it('does not scale a replacement that is given per unit of the original', () => 
 
 it.each([
   { text: '1 cup sugar, reserving 2 tbsp', expectedAmounts: ['2 tbsp'] },
+  { text: '1 cup stock (or 1 tsp paste in 1 cup water)', expectedAmounts: ['1 tsp', '1 cup'] },
   { text: '11/2 cups flour', expectedAmounts: ['11/2'] },
   { text: 'pinch of salt', expectedAmounts: ['pinch'] },
   { text: '1 cup 2% milk', expectedAmounts: [] },
