@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp, restartApp } from '@test/app-driver';
+import { openTab, pressButton, renderApp, restartApp, waitForSheetToClose } from '@test/app-driver';
 import { RECIPE_URL } from '@test/fakes/import-services';
 import { findTitleField, submitLink } from '@test/import-driver';
 
@@ -23,4 +23,19 @@ it('opens the draft', async () => {
   await pressButton('Continue your draft');
 
   expect(await findTitleField()).toHaveDisplayValue('Leek soup');
+});
+
+it('discards the draft after asking', async () => {
+  await pressButton('Discard your draft');
+  await pressButton('Discard draft');
+
+  await waitFor(() => expect(screen.queryAllByText('Continue your draft').length).toBe(0));
+});
+
+it('keeps the draft when the user declines to discard it', async () => {
+  await pressButton('Discard your draft');
+  await pressButton('Keep my draft');
+  await waitForSheetToClose();
+
+  expect(screen.getByText('Continue your draft')).toBeOnTheScreen();
 });
