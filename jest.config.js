@@ -9,9 +9,6 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'entities',
   'dom(handler|utils|elementtype|-serializer)',
-  'css-(select|what)',
-  'nth-check',
-  'boolbase',
 ];
 
 const sharedConfig = {

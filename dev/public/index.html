@@ -33,6 +33,11 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a list renders every row. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

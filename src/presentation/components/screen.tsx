@@ -9,16 +9,26 @@ import { createThemedStyles } from '@presentation/theme/theme';
 interface ScreenProps extends PropsWithChildren {
   /** Shrinks the screen to the space above the keyboard, so that its `BottomBar` stays visible. */
   shouldAvoidKeyboard?: boolean;
+  /** True for a tab's screen, which ends above the tab bar and so has no bottom inset of its own. */
+  isTab?: boolean;
 }
 
 /** The page background, below the status bar. */
-export function Screen({ shouldAvoidKeyboard = false, children }: ScreenProps): ReactElement {
+export function Screen({
+  shouldAvoidKeyboard = false,
+  isTab = false,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const style = [styles.screen, { paddingTop: insets.top }];
   if (!shouldAvoidKeyboard) return <View style={style}>{children}</View>;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={style}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
+      style={style}
+    >
       {children}
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatCaution } from '@domain/conversion/detection/detect-conflicts';
 import type { OptionChoice } from '@domain/conversion/list-options';
 import { describeConflict } from '@domain/diet/describe-diet';
 import type { Preferences } from '@domain/diet/preferences';
@@ -71,9 +72,7 @@ export function OptionCard({
         </AppText>
       )}
       {!hasConflict && cautionTags.length > 0 && (
-        <CautionCaption
-          caution={`May contain ${formatList(cautionTags, 'or')} — check the label`}
-        />
+        <CautionCaption caution={formatCaution(cautionTags)} />
       )}
     </Touchable>
   );

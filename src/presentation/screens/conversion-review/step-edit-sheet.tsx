@@ -32,11 +32,17 @@ export function StepEditSheet({
     onClose();
   }
 
+  function resetAfterSubmit(): void {
+    if (hasSubmitted) setText(step.text);
+    setHasSubmitted(false);
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
       title={`Edit step ${step.n}`}
       onClose={onClose}
+      onDismissed={resetAfterSubmit}
       footer={<Button label="Use this wording" onPress={submitText} />}
     >
       {step.flag !== null && <Notice tone="warning" message={step.flag} />}

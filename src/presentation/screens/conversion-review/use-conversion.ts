@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { convertRecipe } from '@domain/conversion/convert-recipe';
 import { listLineOptions } from '@domain/conversion/list-options';
 import {
@@ -9,7 +7,8 @@ import {
   type StepChoice,
 } from '@domain/conversion/update-overrides';
 import type { Preferences } from '@domain/diet/preferences';
-import { removeBlankRows, type Draft } from '@domain/draft/draft';
+import { removeBlankRows } from '@domain/draft/draft';
+import type { Overrides } from '@domain/recipe/overrides';
 import type { Line, RecipeBody, Step } from '@domain/recipe/recipe-body';
 import { useDraftStore, useGuideStore, useServices } from '@presentation/app/app-context';
 
@@ -17,29 +16,26 @@ import type { LineOptions } from './option-sheet';
 
 interface Conversion {
   reviewed: RecipeBody;
-  /** True while `reviewed` is still that of earlier preferences; it must not be saved then. */
-  isStale: boolean;
   getLineOptions: (line: Line) => LineOptions;
   chooseForLine: (line: Line, choice: LineChoice | null) => void;
   chooseForStep: (step: Step, choice: StepChoice | null) => void;
 }
 
-/** Derives the converted recipe from `draft`. Only the user's choices are stored. */
+/** Derives the converted recipe from the draft. Only the user's choices are stored. */
 export function useConversion(
-  { title, body, overrides }: Draft,
-  latestPreferences: Preferences,
+  title: string,
+  body: RecipeBody,
+  overrides: Overrides,
+  preferences: Preferences,
 ): Conversion {
   const { haptics } = useServices();
   const index = useGuideStore((state) => state.index);
   const updateDraft = useDraftStore((state) => state.updateDraft);
-  // Deferred, so that a toggle in the Preferences sheet paints before the recipe behind it.
-  const preferences = useDeferredValue(latestPreferences);
   const source = { title, ...removeBlankRows(body) };
   const reviewed = convertRecipe(source, preferences, index, overrides);
 
   return {
     reviewed,
-    isStale: preferences !== latestPreferences,
     getLineOptions: (line) => ({
       line,
       override: overrides.lines[line.id],

@@ -1,19 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { searchGuide } from '@domain/guide/search-guide';
 import { useGuideStore } from '@presentation/app/app-context';
 import { SectionHeading } from '@presentation/components/section-heading';
+import { VirtualList } from '@presentation/components/virtual-list';
 import { PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
 
 import { createAlphabeticalRows, createResultRows, type GuideRow } from './guide-rows';
 import { IngredientRow } from './ingredient-row';
 import { NoMatchView, type GuideFilterProps } from './no-match-view';
-
-/** By default FlashList keeps the first visible row in view, which would hide better matches. */
-const UNANCHORED_SCROLLING = { disabled: true };
 
 function renderRow({ item }: { item: GuideRow }): ReactElement {
   if (item.kind === 'ingredient') {
@@ -41,15 +39,12 @@ export function GuideResults(filterProps: GuideFilterProps): ReactElement {
   const ingredients = searchGuide(index, query, categoryId);
   if (ingredients.length === 0) return <NoMatchView {...filterProps} />;
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={query === '' ? createAlphabeticalRows(ingredients) : createResultRows(ingredients)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={UNANCHORED_SCROLLING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -17,7 +17,7 @@ export function GuideScreen(): ReactElement {
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query).trim();
   return (
-    <Screen shouldAvoidKeyboard>
+    <Screen isTab shouldAvoidKeyboard>
       <TabHeader title="Guide">
         <DefaultPreferencesChip />
       </TabHeader>

@@ -3,11 +3,12 @@ import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { addGroup, addStep, moveStep, type BodyEdit } from '@domain/draft/edit-body';
-import { getLines, type Group, type RecipeBody, type Step } from '@domain/recipe/recipe-body';
+import { getLines, type RecipeBody, type Step } from '@domain/recipe/recipe-body';
 import { useDraftStore, useServices } from '@presentation/app/app-context';
 import { Card } from '@presentation/components/card';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { TextButton } from '@presentation/components/text-button';
+import { listMountedGroups, useMountedRowCount } from '@presentation/hooks/use-mounted-row-count';
 import { SPACE } from '@presentation/theme/metrics';
 
 import { useEditor } from './editor-context';
@@ -16,25 +17,13 @@ import { GroupEditor } from './group-editor';
 import { GroupOrderSheet } from './group-order-sheet';
 import { SortableList } from './sortable-list';
 import { StepEditor } from './step-editor';
-import { useMountedRowCount } from './use-mounted-row-count';
+import { UnsureLinesNotice } from './unsure-lines-notice';
+
+/** Draggable rows cannot be virtualized, and mounting more at once would delay a keystroke. */
+const ROW_BATCH_SIZE = 6;
 
 function renderStep({ item }: { item: Step }): ReactElement {
   return <StepEditor step={item} />;
-}
-
-/** Returns the groups that the first `rowCount` lines reach, each with its share of those lines. */
-function listMountedGroups(
-  groups: Group[],
-  rowCount: number,
-): { group: Group; lineCount: number }[] {
-  const mountedGroups = [];
-  let remainingCount = rowCount;
-  for (const group of groups) {
-    if (remainingCount <= 0) break;
-    mountedGroups.push({ group, lineCount: Math.min(group.lines.length, remainingCount) });
-    remainingCount -= group.lines.length;
-  }
-  return mountedGroups;
 }
 
 /** On iOS a drag sticks in a list whose screen was covered, so the lists remount on return. */
@@ -62,8 +51,9 @@ export function BodyEditor({ body }: { body: RecipeBody }): ReactElement {
   const { requestFocus, scrollRef } = useEditor();
   const [isReordering, setIsReordering] = useState(false);
   const sortableKey = useSortableKey();
-  const lineCount = getLines(body).length;
-  const mountedRowCount = useMountedRowCount(lineCount + body.steps.length);
+  const lines = getLines(body);
+  const lineCount = lines.length;
+  const mountedRowCount = useMountedRowCount(lineCount + body.steps.length, ROW_BATCH_SIZE);
 
   function appendRow(addRow: (rowId: string) => BodyEdit): void {
     const rowId = ids.createId();
@@ -73,6 +63,7 @@ export function BodyEditor({ body }: { body: RecipeBody }): ReactElement {
 
   return (
     <Fragment key={sortableKey}>
+      <UnsureLinesNotice lines={lines} />
       {listMountedGroups(body.groups, mountedRowCount).map((mounted) => (
         <GroupEditor
           key={mounted.group.id}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addLine, moveGroup, moveLine, removeGroup, renameGroup } from '@domain/draft/edit-body';
@@ -35,7 +35,14 @@ export function GroupEditor({ group, mountedLineCount }: GroupEditorProps): Reac
   const requestConfirmation = useConfirmation();
   const { openMenu, requestFocus, scrollRef } = useEditor();
   const nameRef = useFocusTarget(group.id);
+  // `group` arrives one render late, which would move the cursor while typing.
+  const [name, setName] = useState(group.name);
   const title = getGroupTitle(group);
+
+  function changeName(nextName: string): void {
+    setName(nextName);
+    void editBody(renameGroup(group.id, nextName));
+  }
 
   function appendLine(): void {
     const lineId = ids.createId();
@@ -79,8 +86,8 @@ export function GroupEditor({ group, mountedLineCount }: GroupEditorProps): Reac
           ref={nameRef}
           label="Group name"
           placeholder="Ingredients"
-          value={group.name}
-          onChangeText={(name) => editBody(renameGroup(group.id, name))}
+          value={name}
+          onChangeText={changeName}
           multiline
           scrollEnabled={false}
           enterKeyHint="done"

@@ -1,24 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
-import { usePreferencesStore } from '@presentation/app/app-context';
+import { useDraftStore, usePreferencesStore } from '@presentation/app/app-context';
 import { Button, ButtonRow } from '@presentation/components/button';
 import { DefaultPreferencesSheet } from '@presentation/components/preferences/preferences-sheet';
 import { BottomBar } from '@presentation/components/screen';
 import { SaveDraftSheet } from '@presentation/screens/folder-picker/save-draft-sheet';
 
 interface ReviewActionsProps {
-  hasOwnPreferences: boolean;
   /** Shows what must be corrected first, and returns true when there is nothing. */
   validateDraft: () => boolean;
 }
 
-export function ReviewActions({
-  hasOwnPreferences,
-  validateDraft,
-}: ReviewActionsProps): ReactElement {
+export function ReviewActions({ validateDraft }: ReviewActionsProps): ReactElement {
   const navigation = useNavigation();
   const hasChosenDiet = usePreferencesStore((state) => state.hasChosenDiet);
+  const hasOwnPreferences = useDraftStore((state) => Boolean(state.draft?.preferences));
   const [openSheet, setOpenSheet] = useState<'preferences' | 'save' | null>(null);
   const hasPressedDoneRef = useRef(false);
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { listRestrictions } from '@domain/diet/describe-diet';
 import { listWarnings } from '@domain/recipe/adaptation-status';
@@ -47,11 +47,17 @@ export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
   const description = describeRecipe(recipe);
   const warnings = listWarnings(recipe);
   const adaptedLabel = getAdaptedLabel(recipe, warnings);
+
+  function openRecipe(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Recipe', { recipeId: recipe.id });
+  }
+
   return (
     <Touchable
       aria-label={[title, ...warnings].join(', ')}
       accessibilityHint={[adaptedLabel, description].filter(Boolean).join('. ')}
-      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+      onPress={openRecipe}
       style={styles.target}
     >
       <Card style={styles.card}>

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { filterRecipesByQuery } from '@domain/library/filter-recipes-by-query';
 import type { LibraryEntry } from '@domain/library/library-entry';
@@ -8,13 +8,11 @@ import { formatCount } from '@domain/text/format-text';
 import { SearchField } from '@presentation/components/search-field';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { StateView } from '@presentation/components/state-view';
+import { VirtualList } from '@presentation/components/virtual-list';
 import { PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
 import { useTheme } from '@presentation/theme/theme';
 
 import { RecipeCard } from './recipe-card';
-
-/** By default FlashList keeps the first visible row in place, which would hide new top results. */
-const UNANCHORED_SCROLLING = { disabled: true };
 
 interface RecipeListProps {
   entries: readonly LibraryEntry[];
@@ -62,7 +60,7 @@ export function RecipeList({
           />
         </View>
       ) : (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={results}
           keyExtractor={({ recipe }) => recipe.id}
@@ -76,9 +74,6 @@ export function RecipeList({
               )}
             </View>
           }
-          maintainVisibleContentPosition={UNANCHORED_SCROLLING}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={{
             paddingHorizontal: PAGE_MARGIN,
             paddingBottom: bottomInset + SPACE.xs,

@@ -9,9 +9,12 @@ import { Card, Divider } from '@presentation/components/card';
 import { CheckboxMark } from '@presentation/components/checkbox-mark';
 import { Icon } from '@presentation/components/icon';
 import { Touchable } from '@presentation/components/touchable';
+import { listMountedGroups, useMountedRowCount } from '@presentation/hooks/use-mounted-row-count';
 import { SPACE } from '@presentation/theme/metrics';
 
 import { LineDetails } from './line-details';
+
+const ROW_BATCH_SIZE = 30;
 
 interface IngredientChecklistProps {
   groups: readonly Group[];
@@ -22,6 +25,10 @@ export function IngredientChecklist({ groups, options }: IngredientChecklistProp
   const { haptics } = useServices();
   // Lines, not ids, are kept, because both versions of a recipe use the same ids.
   const [checkedLines, setCheckedLines] = useState<readonly Line[]>([]);
+  const mountedLineCount = useMountedRowCount(
+    groups.flatMap(({ lines }) => lines).length,
+    ROW_BATCH_SIZE,
+  );
 
   function toggleLine(line: Line): void {
     haptics.playSelection();
@@ -32,7 +39,7 @@ export function IngredientChecklist({ groups, options }: IngredientChecklistProp
 
   return (
     <>
-      {groups.map((group) => (
+      {listMountedGroups(groups, mountedLineCount).map(({ group, lineCount }) => (
         <View key={group.id} style={styles.group}>
           {group.name !== '' && (
             <AppText role="heading" weight="bold">
@@ -40,7 +47,7 @@ export function IngredientChecklist({ groups, options }: IngredientChecklistProp
             </AppText>
           )}
           <Card isPadded={false}>
-            {group.lines.map((line, index) => (
+            {group.lines.slice(0, lineCount).map((line, index) => (
               <Fragment key={line.id}>
                 {index > 0 && <Divider />}
                 <ChecklistRow

@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { combinePreferences } from '@domain/library/combine-preferences';
 import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust-amount';
 import { scaleYield } from '@domain/recipe/display/scale-yield';
 import { getDisplayTitle } from '@domain/recipe/recipe';
@@ -63,7 +62,7 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
               label="Edit for my preferences"
               icon="create-outline"
               color="text"
-              onPress={() => editRecipe(combinePreferences(recipe.prefsUsed, preferences))}
+              onPress={() => editRecipe(preferences)}
               style={styles.noticeAction}
             />
           )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Preferences } from '@domain/diet/preferences';
 import { createEditDraft } from '@domain/draft/draft';
+import { combinePreferences } from '@domain/library/combine-preferences';
 import { formatRecipeText } from '@domain/recipe/format-recipe-text';
 import { getDisplayTitle, type Recipe } from '@domain/recipe/recipe';
 import { useServices, useStores } from '@presentation/app/app-context';
@@ -10,8 +11,8 @@ import { showToast } from '@presentation/components/toast';
 import { useStartDraft } from '@presentation/hooks/use-start-draft';
 
 interface RecipeActions {
-  /** `preferences` replace the recipe's own in the copy. */
-  editRecipe: (preferences?: Preferences) => Promise<void>;
+  /** `addedPreferences` are combined with those of the copy, so no restriction is dropped. */
+  editRecipe: (addedPreferences?: Preferences) => Promise<void>;
   shareRecipe: () => Promise<void>;
   deleteRecipe: () => Promise<void>;
 }
@@ -24,11 +25,14 @@ export function useRecipeActions(recipe: Recipe): RecipeActions {
   const requestConfirmation = useConfirmation();
   const title = getDisplayTitle(recipe.title);
 
-  async function editRecipe(preferences?: Preferences): Promise<void> {
+  async function editRecipe(addedPreferences?: Preferences): Promise<void> {
     const { draft, updateDraft } = stores.draft.getState();
     const canResume = draft?.editingRecipeId === recipe.id && draft.hasUnsavedChanges;
     if (!canResume && !(await startDraft(createEditDraft(recipe)))) return;
-    if (preferences) void updateDraft({ preferences });
+    if (addedPreferences) {
+      const ownPreferences = stores.draft.getState().draft?.preferences ?? recipe.prefsUsed;
+      void updateDraft({ preferences: combinePreferences(ownPreferences, addedPreferences) });
+    }
     navigation.navigate('ImportReview');
   }
 

@@ -44,6 +44,13 @@ it('says what the recipe contains when the flag is marked as checked', async () 
   expect(screen.getByText('Contains gluten')).toBeVisible();
 });
 
+it('offers the restored wording after an edit is undone', async () => {
+  await editLastStep('Serve with rice.');
+  await pressButton('Undo your change to step 2');
+  await pressButton('Edit step 2');
+  expect(await screen.findByDisplayValue('Serve with jalebi.')).toBeOnTheScreen();
+});
+
 it('restores the flag on undo', async () => {
   await pressButton('Mark step 2 as checked');
   await pressButton('Undo your change to step 2');
