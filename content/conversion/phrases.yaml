@@ -40,6 +40,23 @@ phraseGroups:
         replacement: *liquidOil
         rewrite: is hot
 
+  - roleSets: [fat]
+    scope: step
+    rules:
+      - keywords: nutty, milk solids, toasty
+        pattern: '\bmilk solids\b|\b(?:smells?|smelling|and) (?:nutty|toasty)\b|\bnutty (?:aroma|smell|fragrance)'
+        flag: '{replacement} will not brown or clarify. Just warm it, and expect a milder flavor.'
+
+  - roleSets: [flour]
+    scope: after-first-use
+    rules:
+      - keywords: breadcrumbs, bread crumbs
+        pattern: '(?<=\b(?:resembl[a-z]+|like|(?:consistency|texture) of) (?:[a-z]+ )?)bread ?crumbs\b'
+        rewrite: crumbs
+      - keywords: elastic, windowpane, window pane, pasta machine, pasta roller, paper thin, stretchy
+        pattern: '\b(?:elastic(?! band)|window ?pane|pasta (?:machine|roller)|stretchy|stretch[^.]*paper.thin)'
+        flag: 'Dough made with {replacement} will not turn stretchy. Mix it until smooth, and roll or press it out gently between sheets of parchment.'
+
   - food: all-purpose flour
     scope: recipe
     rules:
@@ -62,8 +79,14 @@ phraseGroups:
         pattern: '\bflouring\b'
         rewrite: using {replacement} on
       - keywords: flour
-        pattern: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )(?:{food}|flour) ((?:(?:the|an?|your|two|three|\d+) (?:[^ ,.]+ ){0,3}?|(?<=(?:^|ly |(?:grease|butter) and )(?:{food}|flour) )(?!(?:and|in|into|to|on|is|will|should) )){flouredThing})'
+        pattern: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )(?:{food}|flour) ((?:(?:the|an?|your|two|three|\d+) (?:[^ ,.]+ ){0,3}?|(?<=(?:^|ly |(?:grease|butter) and )(?:{food}|flour) )(?!(?:and|or|in|into|to|on|is|will|should) )){flouredThing})'
         rewrite: dust $1 with {replacement}
+      - keywords: flour
+        pattern: '(?<=\bgrease (?:and|&) (?:lightly )?)(?:{food}|flour\b)'
+        rewrite: dust (with {replacement})
+      - keywords: flour
+        pattern: '(?<=^|^[a-z]+, |\b(?:then|[a-z]+ly) )(?:{food}|flour)(?= (?:the|an?|your) (?!little|bit|few))'
+        rewrite: sprinkle {replacement} on
 
   - roleSets: [egg]
     scope: sentence
@@ -88,7 +111,7 @@ phraseGroups:
         pattern: '\bone(?= before)'
         rewrite: each addition
       - keywords: crack, break, pour
-        pattern: '\b(?:crack|break|pour)(?=(?: in)?{object})'
+        pattern: '\b(?:crack|break(?!{intoPieces})|pour)(?=(?: in)?{object})'
         replacement: ^crumbled
         rewrite: tip
       - keywords: whisk, beat
@@ -96,7 +119,7 @@ phraseGroups:
         replacement: ^crumbled
         rewrite: stir
       - keywords: crack, break
-        pattern: '\b(?:crack|break)(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
+        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
         rewrite: pour
 
   - roleSets: [alcohol]
@@ -106,11 +129,16 @@ phraseGroups:
         pattern: '\b(?:burn|cook|boil) (?:off|out|away) (?:the |some of the )?(?:alcohol|{food})'
         rewrite: reduce the liquid
 
-  - food: milk
+  - categories: [dairy-eggs]
     scope: step
     rules:
+      - keywords: rennet, whey, curds
+        pattern: '\b(?:rennet|the whey|curds (?:separate|form))\b'
+        replacement: (?:milk|cream)$
+        flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
       - keywords: instant pudding, pudding mix
         pattern: '\b(?:instant pudding|pudding mix)'
+        replacement: milk$|half-and-half
         flag: 'Instant pudding stays runny with {replacement}. Use only about two thirds of it, very cold.'
 
   - categories: [meat]
@@ -154,7 +182,7 @@ phraseGroups:
         pattern: '(?:,| and)(?<=(?:browned|brown|cooked|cooked through)(?:,| and)) (?:is )?no longer pink(?: (?:in the (?:middle|center|centre)|inside))?'
         rewrite: ''
       - keywords: pink
-        pattern: '\bno longer pink (?:in the (?:middle|center|centre)|inside)'
+        pattern: '\bno longer pink (?:(?:in|at) (?:the )?(?:middle|center|centre|thickest part)|(?:on the )?inside)'
         rewrite: hot all the way through
       - keywords: pink
         pattern: '\bno longer pink\b|(?<=until )(?:there is )?no (?:more )?pink(?: remains| is left| left)?'
@@ -163,7 +191,7 @@ phraseGroups:
         pattern: '(?<=\b(?:until|and|or|when) )(?:the |its |their )?juices runs? clear'
         rewrite: hot all the way through
       - keywords: flake
-        pattern: '\b(?:(?:easily|just) flakes|flakes (?:apart )?easily|flakes)(?: (?:when (?:tested|pressed) )?with a fork)(?<!(?:pepper|chill?i) flakes.*)|\b(?:easily flakes|flakes easily)'
+        pattern: '\b(?:(?:easily|just) flakes(?: apart)?|flakes (?:apart )?easily|flakes)(?: (?:when (?:tested|pressed) )?with a fork)(?<!(?:pepper|chill?i) flakes.*)|\b(?:easily flakes|flakes easily)'
         rewrite: '{is} hot all the way through'
       - keywords: pink, opaque
         pattern: '\b(?:pink(?: and opaque)?|opaque)(?= (?:in the (?:center|centre|middle)|throughout|all the way|inside))'
@@ -172,8 +200,11 @@ phraseGroups:
         pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b'
         rewrite: lightly browned
       - keywords: internal, thermometer, rare, doneness, flake, flaky, translucent, medium well, well done, for medium, pink, opaque, run clear, reach, register, read, hit
-        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|to flake|flakes? (?:easily|apart)|(?:until|is|and) flaky(?! (?:sea )?salt)|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
+        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|to flake|flakes? (?:easily|apart)|(?:until|is|and) flaky(?! (?:sea )?salt)|rare|medium.well|well.done|for medium(?![ -](?:heat|high|low|size))|pink(?! (?:salt|pepper|himalayan))|opaque|run clear|desired doneness|(?:reach(?:es)?|registers?|reads?|hits?) (?:at least |about )?(?:1[2-9]\d|20\d|[5-9]\d)(?!\d))'
         flag: &donenessFlag 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      - keywords: curl, curled, translucent
+        pattern: '{food}[^.]{0,30}\b(?:curl|no longer translucent)'
+        flag: *donenessFlag
       - keywords: 125, 130, 135, 140, 145, 150, 155, 160, 165, 170, 175, 195, 200, 203, 205, 52, 54, 57, 60, 63, 68, 71, 74, 75
         pattern: '(?<!\b(?:oven|warm|water|oil|smoker|fan)\b.*)\b(?:(?:1[2-9]\d|20\d) ?(?:[°º˚] ?|degrees )?F|[5-7]\d ?(?:[°º˚] ?|degrees )C)\b(?!.*\b(?:oven|warm)\b)'
         flag: *donenessFlag
@@ -186,6 +217,15 @@ phraseGroups:
       - keywords: juices
         pattern: '{food} juices\b'
         rewrite: pan juices
+      - keywords: juices
+        pattern: '\b(?:its|their) (?:own )?juices\b(?<={food}.{5,60})'
+        rewrite: any pan juices
+      - keywords: meat chopper, meat masher
+        pattern: '\bmeat (?=chopper|masher)'
+        rewrite: ''
+      - keywords: scum, impurities, foam, strain, skim
+        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b'
+        flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       - keywords: skin side, skin up, skin down
         pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'
         rewrite: ''
@@ -200,7 +240,7 @@ phraseGroups:
         roles: [whole-cut]
         flag: 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
       - keywords: hour, hr
-        pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four) ?h(?:ou)?rs?\b'
+        pattern: '\b(?:cook|simmer|braise|roast|bake|smoke)\b[^.]*?(?<![\d/])(?:[2-9]|1\d|1 ?½|1 1/2|1\.5|two|three|four|couple of|few|several) ?h(?:ou)?rs?\b'
         roles: [pieces, whole-cut]
         flag: 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
 
@@ -215,6 +255,10 @@ phraseGroups:
         pattern: '\bmelt{object}|{food} (?:(?:is|has) (?:fully |completely )?melted|melts|sets? up|hardens?)'
         replacement: coconut syrup
         flag: 'The {replacement} is already liquid and sets softly. Boil it down further if it has to hold a shape.'
+      - keywords: melt, melted, dissolve, dissolved, disintegrate
+        pattern: '{food}[^.]{0,40}?\b(?:melt|dissolv|disintegrat)'
+        replacement: capers|olives
+        flag: 'The {replacement} will not melt away. Chop them very finely, and stir for a minute.'
       - keywords: also use, instead of, rather than, in place of
         pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}'
         flag: 'This tip compares kinds of the original ingredient. It does not apply to {replacement}.'

@@ -74,6 +74,7 @@ roleSets:
         label: whole eggs
         description: In this recipe they are cooked whole.
         noSubstituteReason: Nothing stands in for a boiled, poached or fried egg. Leave it out or use your own idea.
+    unknownRoleFlag: It is not clear what the eggs do here. Check that {replacement} suits this dish, or choose another option.
     cues:
       - role: cooked-whole
         line: boiled, hardboiled, hard cooked, poached, fried, jammy, sunny side
@@ -93,10 +94,16 @@ roleSets:
       - role: whipped
         line: white
         step: &foamWords peak, stiff, meringue, foamy, glossy, dry shake, shaker
-      - { role: whipped, sentence: 'peak, stiff, meringue', unless: { line: yolk } }
+      - {
+          role: whipped,
+          isExplicit: true,
+          sentence: 'peak, stiff, meringue',
+          unless: { line: yolk },
+        }
       - role: whipped
-        title: meringue, pavlova, macaron, angel food, chiffon, genoise, souffle, mousse, royal icing
-        unless: { line: yolk }
+        line: white
+        title: &foamDishes meringue, pavlova, macaron, angel food, chiffon, genoise, souffle, mousse, royal icing
+      - { role: whipped, title: *foamDishes, unless: { line: yolk, siblings: egg white } }
       - role: whipped
         sentence: tripled, triple in volume, doubled in volume, ribbon stage
         unless:
@@ -107,7 +114,7 @@ roleSets:
       - role: whipped
         verb: beat, whisk, whip
         sentence: 4 minutes, 5 minutes, 6 minutes, 7 minutes, 8 minutes, 10 minutes, thick and pale, pale and thick
-        recipe: bake
+        recipe: fold
         unless: { line: yolk, siblings: *leaveners, sentence: 'butter, cream cheese, milk' }
       - role: cooked-whole
         title: >-
@@ -115,6 +122,7 @@ roleSets:
           egg, boiled egg, baked egg, pickled egg, huevos, egg curry, ramen egg
         unless: { line: 'yolk, white, beaten' }
       - role: cooked-whole
+        isExplicit: true
         sentence: >-
           poach, poached, hard boil, soft boil, hard boiled, soft boiled, boil the egg, boil egg,
           boiled egg, peel the egg, peel egg, fried egg, fry the egg, fry an egg, fry egg, sunny
@@ -126,8 +134,15 @@ roleSets:
         unless: { line: 'yolk, white, beaten', verb: 'whisk, beat, scramble' }
       - role: cooked-whole
         sentence: crack, break
-        step: into each, in each, each well, the well, hollow, indentation, on top, muffin
+        step: onto, into each, in each, each well, the well, hollow, indentation, on top, muffin
         unless: { step: 'whisk, beat, mix, blend, flour' }
+      - role: cooked-whole
+        sentence: cold water, boiling water, simmering water, peel, peeled
+        step: boil, boiling, simmer, peel, peeled
+        unless: { line: 'yolk, white, beaten', step: 'whisk, beat, flour, sugar, dough' }
+      - role: cooked-whole
+        sentence: yolk is set, yolk are set, yolk is just set, yolk are just set, yolk is still, yolk are still, break the yolk, yolk intact
+        unless: { line: 'yolk, white, beaten, separated', step: 'whisk, beat, scramble, separate' }
       - role: savory-custard
         title: quiche, frittata, strata, omelet, omelette, egg bite, egg muffin, egg cup, egg bake, breakfast casserole, egg casserole, spanish tortilla
         unless: { group: &doughGroups 'crust, pastry, dough, base, cake, sponge, batter' }
@@ -149,6 +164,7 @@ roleSets:
         }
       - { role: custard, title: french toast }
       - role: scrambled
+        isExplicit: true
         sentence: scramble, scrambled, scrambling, curd form, omelet, omelette
         unless: { sentence: 'sugar, temper, prevent, avoid, not scramble' }
       - {
@@ -156,6 +172,7 @@ roleSets:
           title: 'scramble, scrambled, fried rice, pad thai, breakfast burrito, migas',
         }
       - role: coating
+        isExplicit: true
         sentence: &dipWords dip, dipping, dredge, dredging, dunk, shallow bowl, shallow dish, shallow plate, breading, drip off
         recipe: flour, crumb, breadcrumb, panko, starch, cornstarch, meal, cornmeal, cracker, cornflake, coconut, parmesan
       - { role: savory-custard, sentence: *dipWords, siblings: *savoryFoods }
@@ -166,8 +183,9 @@ roleSets:
           siblings: 'breadcrumb, bread crumb, panko',
         }
       - role: wash
-        sentence: brush, brushing, egg wash
-        unless: { sentence: 'flour, yeast, vanilla, mixer, add the egg, add egg' }
+        isExplicit: true
+        sentence: brush, brushing, egg wash, to glaze, glaze the, glaze with
+        unless: { line: divided, sentence: 'flour, yeast, vanilla, mixer, add the egg, add egg' }
       - { role: custard, group: 'custard, curd, pastry cream, creme patissiere, creme anglaise' }
       - role: custard
         title: >-
@@ -175,6 +193,13 @@ roleSets:
           pie, sweet potato pie, pecan pie, lime pie, cream pie, chess pie, meringue pie, lemon bar,
           lemon tart, bread pudding, butter pudding, rice pudding, banana pudding, eggnog, tiramisu, clafoutis
         unless: { group: *doughGroups, siblings: *leaveners, recipe: garlic }
+      - role: custard
+        sentence: saucepan, double boiler, bain marie, temper, tempering
+        step: sugar
+        unless: { step: 'batter, dough, flour, chocolate' }
+      - role: base
+        title: choux, eclair, profiterole, cream puff, gougere, popover, yorkshire pudding, dutch baby, toad in the hole, cloud bread, chaffle
+        unless: { line: yolk }
       - { role: binder, siblings: *leaveners }
       - role: savory-binder
         title: meatball, meatloaf, meat loaf, burger, patty, fritter, crab cake, fish cake, fishcake, latke, lasagna, lasagne, kofta, stuffing, stuffed
@@ -197,7 +222,10 @@ roleSets:
             dough, starch, cornstarch, potato, rice, quinoa, bean, lentil, chickpea, ground beef,
             ground turkey, ground chicken, ground pork, ground lamb, mince, minced meat, patty, ricotta,
             almond, peanut butter, tahini, coconut, cocoa, chocolate
-      - { role: savory-binder, siblings: *savoryFoods }
+      - role: savory-binder
+        siblings: *savoryFoods
+        recipe: bake, oven, fry, fryer, grill, griddle, dough, batter, filling, patty, ball, shape, form
+        unless: { sentence: 'into the pot, to the pot, soup, wok, noodle' }
       - role: custard
         step: temper, custard, thicken, thickened, back of a spoon
         siblings: milk, cream, lemon juice, half and half
@@ -211,7 +239,11 @@ roleSets:
             recipe: 'cake mix, brownie mix, pancake mix, oat',
           }
       - { role: base, recipe: *heatWords, unless: { recipe: *structureFoods } }
-      - { role: binder, recipe: 'flour, batter, dough, bake' }
+      - role: binder
+        recipe: >-
+          flour, meal, cornmeal, semolina, oat, oatmeal, bran, dough, cookie, cake mix, brownie mix,
+          baking mix, muffin mix, pancake mix, bisquick
+        unless: { siblings: *savoryFoods, title: flourless }
 
   fat:
     roles:
@@ -461,6 +493,12 @@ roleSets:
     cues:
       - { role: whipped, line: whipped }
       - { role: whipped, group: 'whipped, chantilly' }
+      - {
+          role: sweet,
+          group: 'sauce, caramel, custard, glaze',
+          siblings: *sweeteners,
+          unless: { siblings: *savoryFoods },
+        }
       - {
           role: whipped,
           sentence: 'peak, stiff, whip, whipped',

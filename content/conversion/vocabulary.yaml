@@ -13,7 +13,7 @@ vocabulary:
   cuts: fillet, filet, breast, thigh, drumstick, cutlet, rasher, meat, loin, wash
   shortTerms: >-
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib, shank,
-    loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth
+    loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss
   headNouns: >-
     mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, block, blob, lump, pat, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
     sauce, filling, topping, layer, coating, batter, dough, base, crust, marinade, glaze, dressing,
@@ -22,7 +22,7 @@ vocabulary:
   nonFoodPhrases: >-
     whites and greens, whites and light green, whites from the greens, greens and whites, butter dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
     board, pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut
-    pan, jelly roll, swiss roll, steak knife, wine bottle, champagne flute, champagne glass, martini
+    pan, jelly roll, swiss roll, sponge roll, ramen base, ramen stock, ramen bowl, steak knife, wine bottle, champagne flute, champagne glass, martini
     glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,
     cream until pale, cream together until light, cream together until fluffy
   tools: >-
@@ -51,6 +51,17 @@ vocabulary:
     nugget, steak, roast, wing, chip, soup, martini, margarita, sangria
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
+  toppingVerbs: >-
+    serve, served, top, topped, garnish, garnished, brush, brushed, drizzle, drizzled, sprinkle,
+    sprinkled, spread, finish, dust, decorate, enjoy, pair, accompany
+  nonFoodNouns: >-
+    fork, knife, spatula, offset, rubber, wooden, metal, silicone, toothpick, ladle, straw, napkin,
+    chopstick, hand, finger, fingertip, palm, back, lid, foil, aluminum, aluminium, tin, plastic,
+    film, cling, clingfilm, parchment, paper, towel, kitchen, damp, clean, cloth, glass, sieve,
+    torch, bag, family, friend, everything, anything, whatever, much, many, second, final, last,
+    bottom, next, right, away, them, immediately, alone, straight, together, down, out, there, here,
+    motion, pattern, hour, minute, time, way, thing, same, such, own, option, accompaniment, fixing,
+    nozzle, else, share, course, across, addition, me, us, him, her
 
 partTerms: { whites: egg }
 

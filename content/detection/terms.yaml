@@ -3,7 +3,7 @@ specialTerms:
   # Matches only as the food table spells it: "crisps" but not "crisp", "rosé" but not "rose".
   exact:
     - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, hops, pulses, grains, steamers, brains
-    - tarts, gummies, frosties, wheaties, shreddies, smarties, crappie
+    - tarts, sprinkles, gummies, frosties, wheaties, shreddies, smarties, crappie
 
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:
@@ -47,3 +47,6 @@ concentratedNouns: >-
 
 # The word that a unit implies before the line's food: "2 cans salmon" is canned salmon.
 modifiersByUnit: { can: canned, tin: canned }
+
+# "2 tsp instant beef stock" is a powder, and "2 cups instant beef stock" is made up with water.
+powderRule: { cue: instant, units: [tsp, tbsp], noun: powder }

@@ -9,6 +9,8 @@
       possibleTags: [soy]
     - terms: vegan ranch dressing, vegan ranch
       possibleTags: [soy, nuts]
+    - terms: nut-free vegan ranch dressing
+      possibleTags: [soy]
     - terms: blue cheese dressing, bleu cheese dressing, blue cheese dip, roquefort dressing
       tags: [dairy, eggs]
       possibleTags: [soy, fish]

@@ -51,10 +51,17 @@
     - terms: gluten-free flour blend, gluten-free flour, gluten-free all-purpose flour, all-purpose
         gluten-free flour, gluten-free plain flour, gluten-free baking flour, gluten-free flour mix,
         gf flour, measure for measure flour
+      possibleTags: [dairy]
       gramsPerCup: 120
     - terms: gluten-free self-rising flour, gluten-free self-raising flour
+      possibleTags: [dairy]
       gramsPerCup: 120
     - terms: gluten-free bread flour, gluten-free pizza flour
+      possibleTags: [dairy]
+      gramsPerCup: 120
+    - terms: dairy-free gluten-free flour blend
+      gramsPerCup: 120
+    - terms: dairy-free gluten-free self-rising flour
       gramsPerCup: 120
     - terms: cup4cup, cup4cup flour
       possibleTags: [dairy]

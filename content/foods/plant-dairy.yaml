@@ -131,6 +131,10 @@
       possibleTags: [soy, nuts]
       gramsPerCup: 230
       genericTerms: [sour cream, cream]
+    - terms: nut-free vegan sour cream
+      possibleTags: [soy]
+      gramsPerCup: 230
+      genericTerms: [sour cream, cream]
 
 - possibleTags: [soy, nuts]
   genericTerms: [cheese]
@@ -175,6 +179,19 @@
       possibleTags: []
       genericTerms: [yeast]
       gramsPerCup: 60
+
+- possibleTags: [soy]
+  genericTerms: [cheese]
+  foods:
+    - terms: nut-free vegan parmesan
+      gramsPerCup: 100
+    - terms: nut-free vegan feta
+      gramsPerCup: 150
+    - terms: nut-free vegan cream cheese
+      gramsPerCup: 232
+      genericTerms: [cream cheese, cheese]
+    - terms: nut-free vegan ricotta
+      gramsPerCup: 246
 
 - possibleTags: [soy, nuts, gluten]
   genericTerms: [ice cream]

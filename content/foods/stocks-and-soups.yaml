@@ -88,7 +88,8 @@
       possibleTags: [gluten, soy, dairy]
     - terms:
         beef bouillon, beef bouillon powder, beef bouillon granules, beef bouillon paste, beef stock
-        powder, beef stock concentrate, beef base, beef extract, bovril, dasida, beef boullion, beef
+        powder, beef stock concentrate, beef broth powder,
+        beef base, beef extract, bovril, dasida, beef boullion, beef
         bullion
       tags: [meat]
       possibleTags: [gluten, soy, dairy]
@@ -108,6 +109,9 @@
         vegetable bouillon, vegetable bouillon powder, vegetable bouillon paste, vegetable stock
         powder, vegetable stock concentrate, vegetable base, vegeta
       possibleTags: [gluten, soy, dairy]
+    - vegan bouillon
+    - terms: vegan stock cube, vegan bouillon cube
+      pieceGrams: 4
     - terms: mushroom bouillon, mushroom bouillon powder
       possibleTags: [gluten, soy, dairy]
     - terms: vegetable bouillon cube, vegetable stock cube, veg stock cube, vegetable stock pot

@@ -16,6 +16,17 @@
       tradeoffs: Bakes are a little more crumbly and dry out sooner. Pastry cracks, so roll it between sheets of parchment.
       limits: Not for kneaded or yeast doughs. A few blends contain milk powder, so read the label.
       rewrite: gluten-free flour
+    - id: all-purpose-flour-dairy-free-flour-blend
+      name: Dairy-free gluten-free flour blend
+      components: [1 cup dairy-free gluten-free flour blend]
+      roles: [batter, pastry, thickener, dusting, coating]
+      prep:
+        - Choose one with no milk powder on its label.
+        - Choose a cup-for-cup blend that lists xanthan gum.
+        - Spoon it into the cup, and rest batters for 15 minutes.
+      tradeoffs: Bakes are a little more crumbly and dry out sooner. Pastry cracks, so roll it between sheets of parchment.
+      limits: Not for kneaded or yeast doughs.
+      rewrite: gluten-free flour
     - id: all-purpose-flour-gluten-free-bread-flour
       name: Gluten-free bread flour
       components: [1 cup gluten-free bread flour]
@@ -112,6 +123,16 @@
       tradeoffs: Cookies and batters lose some chew.
       limits: Not for yeast doughs. A few blends contain milk powder.
       rewrite: gluten-free flour
+    - id: bread-flour-dairy-free-flour-blend
+      name: Dairy-free gluten-free flour blend
+      components: [1 cup dairy-free gluten-free flour blend]
+      roles: [batter, thickener, dusting, coating]
+      prep:
+        - Choose one with no milk powder on its label.
+        - Choose a cup-for-cup blend that lists xanthan gum.
+      tradeoffs: Cookies and batters lose some chew.
+      limits: Not for yeast doughs.
+      rewrite: gluten-free flour
     - id: bread-flour-all-purpose-flour
       name: All-purpose flour
       components: [1 cup all-purpose flour]
@@ -146,6 +167,16 @@
         - Choose a cup-for-cup blend with xanthan gum, whole grain if you can find one.
       tradeoffs: Paler and milder, with a softer crumb.
       limits: Not for yeast doughs. A few blends contain milk powder.
+      rewrite: gluten-free flour
+    - id: whole-wheat-flour-dairy-free-flour-blend
+      name: Dairy-free gluten-free flour blend
+      components: [1 cup dairy-free gluten-free flour blend]
+      roles: [batter, pastry, thickener, dusting, coating]
+      prep:
+        - Choose one with no milk powder on its label.
+        - Choose a cup-for-cup blend with xanthan gum, whole grain if you can find one.
+      tradeoffs: Paler and milder, with a softer crumb.
+      limits: Not for yeast doughs.
       rewrite: gluten-free flour
     - id: whole-wheat-flour-gluten-free-bread-flour-with-buckwheat
       name: Gluten-free bread flour with buckwheat
@@ -183,6 +214,15 @@
       tradeoffs: Tender, but a little less tall.
       limits: Angel food cake may sink. A few blends contain milk powder.
       rewrite: gluten-free flour
+    - id: cake-flour-dairy-free-flour-blend
+      name: Dairy-free gluten-free flour blend
+      components: [1 cup dairy-free gluten-free flour blend]
+      prep:
+        - Choose one with no milk powder on its label.
+        - Choose a finely milled cup-for-cup blend and sift it twice.
+      tradeoffs: Tender, but a little less tall.
+      limits: Angel food cake may sink.
+      rewrite: gluten-free flour
     - id: cake-flour-all-purpose-flour-and-cornstarch
       name: All-purpose flour and cornstarch
       components: [14 tbsp all-purpose flour, 2 tbsp cornstarch]
@@ -209,6 +249,16 @@
         - Add a spoonful more liquid if the batter looks stiff.
       tradeoffs: A little more crumbly, and best on the day it is baked.
       limits: Doughs will not stretch, so pat them out.
+    - id: self-rising-flour-dairy-free-self-rising-flour
+      name: Dairy-free gluten-free self-rising flour
+      components: [1 cup dairy-free gluten-free self-rising flour]
+      prep:
+        - Choose one with no milk powder on its label.
+        - Choose one that lists xanthan gum.
+        - Add a spoonful more liquid if the batter looks stiff.
+      tradeoffs: A little more crumbly, and best on the day it is baked.
+      limits: Doughs will not stretch, so pat them out.
+      rewrite: gluten-free self-rising flour
     - id: self-rising-flour-gluten-free-blend-and-baking-powder
       name: Gluten-free blend and baking powder
       components: [1 cup gluten-free flour blend, 1 1/2 tsp baking powder, 1/2 tsp salt]

@@ -174,6 +174,17 @@
         - verbSets: [ordinary, melting, searing, toasting]
           rewrite: vegan butter mixture
           addPrepStep: Mash {vegan butter} with {garlic}.
+    - id: garlic-butter-nut-free
+      name: Nut-free vegan butter and garlic
+      components: ['1/2 cup nut-free vegan butter, softened', '2 clove garlic, minced']
+      prep:
+        - Mash the nut-free vegan butter with the garlic.
+      tradeoffs: Spreads and melts the same way. Add parsley if you like.
+      limits: It softens quickly. Check the label for shared equipment.
+      stepRules:
+        - verbSets: [ordinary, melting, searing, toasting]
+          rewrite: vegan butter mixture
+          addPrepStep: Mash {nut-free vegan butter} with {garlic}.
     - id: garlic-butter-oil
       name: Olive oil and garlic
       components: [6 tbsp olive oil, '2 clove garlic, minced']
@@ -201,6 +212,16 @@
       tradeoffs: Bakes almost the same.
       limits: Many brands contain soy or nuts.
       verbSets: [melting, creaming, cutting-in]
+    - id: margarine-nut-free
+      name: Nut-free vegan butter
+      components: [1 cup nut-free vegan butter]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Match block for block, or tub for tub.
+      tradeoffs: Bakes almost the same.
+      limits: Many brands contain soy.
+      verbSets: [melting, creaming, cutting-in]
+      rewrite: vegan butter
     - id: margarine-coconut-oil
       name: Refined coconut oil
       components: [14 tbsp refined coconut oil]

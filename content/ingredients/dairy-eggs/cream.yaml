@@ -204,6 +204,16 @@
       tradeoffs: Close in dips, toppings and cakes, with a milder tang.
       limits: It thins if boiled, so add it off the heat.
       verbSets: [creaming, tempering]
+    - id: sour-cream-nut-free
+      name: Nut-free vegan sour cream
+      components: [1 cup nut-free vegan sour cream]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Stir until smooth.
+      tradeoffs: Close in dips, toppings and cakes, with a milder tang.
+      limits: It thins if boiled, so add it off the heat.
+      verbSets: [creaming, tempering]
+      rewrite: vegan sour cream
     - id: sour-cream-soy
       name: Soy yogurt
       components: [1 cup soy yogurt]

@@ -25,6 +25,16 @@
       tradeoffs: Salty and tangy, with a smoother texture.
       limits: It melts more than feta does in the oven.
       verbSets: [melting, whipping]
+    - id: feta-nut-free
+      name: Nut-free vegan feta
+      components: [4 oz nut-free vegan feta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Crumble it cold.
+      tradeoffs: Salty and tangy, with a smoother texture.
+      limits: It melts more than feta does in the oven.
+      verbSets: [melting, whipping]
+      rewrite: vegan feta
     - id: feta-tofu
       name: Marinated tofu
       components: [4 oz extra-firm tofu, 1 tbsp lemon juice, 1 tbsp olive oil, 1/2 tsp salt]
@@ -140,6 +150,15 @@
         - Chill it well and crumble it finely.
       tradeoffs: Just as salty, but softer.
       limits: It melts on hot corn, so add it last.
+    - id: cotija-nut-free
+      name: Nut-free vegan feta
+      components: [1/2 cup nut-free vegan feta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Chill it well and crumble it finely.
+      tradeoffs: Just as salty, but softer.
+      limits: It melts on hot corn, so add it last.
+      rewrite: vegan feta
     - id: cotija-seeds
       name: Salted pumpkin seeds
       components: [1/3 cup pumpkin seeds, 1 tbsp nutritional yeast, 1/4 tsp salt]
@@ -172,6 +191,15 @@
         - Crumble it just before serving.
       tradeoffs: Saltier and tangier.
       limits: It softens more on hot food.
+    - id: queso-fresco-nut-free
+      name: Nut-free vegan feta
+      components: [4 oz nut-free vegan feta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Crumble it just before serving.
+      tradeoffs: Saltier and tangier.
+      limits: It softens more on hot food.
+      rewrite: vegan feta
     - id: queso-fresco-tofu
       name: Tofu and lime
       components: [4 oz firm tofu, 2 tsp lime juice, 1/4 tsp salt]

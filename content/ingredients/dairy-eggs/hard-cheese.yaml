@@ -20,6 +20,16 @@
       tradeoffs: Salty and savory, but less complex.
       limits: It softens more than it melts, and will not bake into crisps.
       verbSets: [grating, melting]
+    - id: parmesan-nut-free
+      name: Nut-free vegan parmesan
+      components: [1/2 cup nut-free vegan parmesan]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Grate it finely and add it off the heat.
+      tradeoffs: Salty and savory, but less complex.
+      limits: It softens more than it melts, and will not bake into crisps.
+      verbSets: [grating, melting]
+      rewrite: vegan parmesan
     - id: parmesan-yeast
       name: Nutritional yeast
       components: [1/4 cup nutritional yeast]
@@ -64,6 +74,17 @@
       tradeoffs: Milder and less sharp.
       limits: Cacio e pepe will be less creamy.
       verbSets: [grating, melting]
+    - id: pecorino-nut-free
+      name: Nut-free vegan parmesan
+      components: [1/2 cup nut-free vegan parmesan]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Grate it finely.
+        - Add extra black pepper.
+      tradeoffs: Milder and less sharp.
+      limits: Cacio e pepe will be less creamy.
+      verbSets: [grating, melting]
+      rewrite: vegan parmesan
     - id: pecorino-sunflower
       name: Sunflower seed crumble
       components: [6 tbsp sunflower seeds, 2 tbsp nutritional yeast, 1/2 tsp salt]
@@ -119,6 +140,16 @@
       tradeoffs: Salty and savory, but less buttery.
       limits: Better cooked or grated than on a cheese board.
       verbSets: [grating, melting]
+    - id: aged-cheese-nut-free
+      name: Nut-free vegan parmesan
+      components: [1/2 cup nut-free vegan parmesan]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Grate or shave it from a block.
+      tradeoffs: Salty and savory, but less buttery.
+      limits: Better cooked or grated than on a cheese board.
+      verbSets: [grating, melting]
+      rewrite: vegan parmesan
     - id: aged-cheese-yeast
       name: Nutritional yeast
       components: [3 tbsp nutritional yeast]

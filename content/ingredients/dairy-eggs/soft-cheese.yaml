@@ -14,6 +14,17 @@
       tradeoffs: Close in taste, and a little softer.
       limits: Frosting loosens if overbeaten. Chill a cheesecake overnight before slicing.
       verbSets: [creaming, melting, whipping]
+    - id: cream-cheese-nut-free
+      name: Nut-free vegan cream cheese
+      components: [8 oz nut-free vegan cream cheese]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose a firm, plain kind.
+        - Use it cool and beat it briefly.
+      tradeoffs: Close in taste, and a little softer.
+      limits: Frosting loosens if overbeaten. Chill a cheesecake overnight before slicing.
+      verbSets: [creaming, melting, whipping]
+      rewrite: vegan cream cheese
     - id: cream-cheese-sunflower
       name: Sunflower seed spread
       components: [1 cup sunflower seeds, 1/3 cup water, 2 tbsp lemon juice, 1/2 tsp salt]
@@ -110,6 +121,16 @@
       tradeoffs: Tangier and less rich.
       limits: Tiramisu needs a night in the fridge to firm up.
       verbSets: [creaming, whipping, melting]
+    - id: mascarpone-nut-free
+      name: Nut-free vegan cream cheese
+      components: [8 oz nut-free vegan cream cheese]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose a mild kind and beat it briefly.
+      tradeoffs: Tangier and less rich.
+      limits: Tiramisu needs a night in the fridge to firm up.
+      verbSets: [creaming, whipping, melting]
+      rewrite: vegan cream cheese
     - id: mascarpone-coconut
       name: Chilled coconut cream
       components: ['8 oz coconut cream, chilled']
@@ -146,6 +167,16 @@
       tradeoffs: A similar soft curd, often with an almond taste.
       limits: Most brands are made from nuts or soy.
       verbSets: [creaming, whipping]
+    - id: ricotta-nut-free
+      name: Nut-free vegan ricotta
+      components: [1 cup nut-free vegan ricotta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Pour off any liquid and stir.
+      tradeoffs: A similar soft curd, with a plainer taste.
+      limits: It is usually made from soy.
+      verbSets: [creaming, whipping]
+      rewrite: vegan ricotta
     - id: ricotta-tofu
       name: Tofu ricotta
       components: [8 oz firm tofu, 1 tbsp lemon juice, 1 tbsp olive oil, 1/4 tsp salt]
@@ -306,6 +337,16 @@
       tradeoffs: Tangy and creamy, but saltier.
       limits: Rounds lose their shape when baked.
       verbSets: [melting, whipping]
+    - id: goat-cheese-nut-free
+      name: Nut-free vegan feta
+      components: [4 oz nut-free vegan feta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Crumble it cold.
+      tradeoffs: Tangy and creamy, but saltier.
+      limits: Rounds lose their shape when baked.
+      verbSets: [melting, whipping]
+      rewrite: vegan feta
     - id: goat-cheese-sunflower
       name: Tangy sunflower seed spread
       components: [1/2 cup sunflower seeds, 2 tbsp lemon juice, 1 tbsp olive oil, 1/4 tsp salt]

@@ -6,12 +6,11 @@
   verbSets: [toasting]
   options:
     - id: peanuts-roasted-sunflower-seeds
-      name: Roasted sunflower seeds
-      components: [1 cup roasted sunflower seeds]
-      prep: [Use salted seeds if the recipe calls for salted peanuts.]
-      tradeoffs: Smaller, with a similar roasted taste.
+      name: Sunflower seeds
+      components: [1 cup sunflower seeds]
+      prep: ['Use them raw, roasted or salted, as the recipe asks for the peanuts.']
+      tradeoffs: Smaller, with a similar taste once roasted.
       limits: Many are roasted on the same lines as peanuts, so read the label.
-      rewrite: sunflower seeds
     - id: peanuts-pumpkin-seeds
       name: Pumpkin seeds
       components: [1 cup pumpkin seeds]

@@ -7,7 +7,18 @@
     - id: chicken-bouillon-vegetable
       name: Vegetable bouillon
       components: [1 tsp vegetable bouillon]
+      maxQty: 12
       prep:
+        - Use it the same way.
+      tradeoffs: Just as salty, with more herb flavor.
+      limits: Some brands contain wheat, soy or milk.
+      verbSets: [slow-cooking, melting]
+    - id: chicken-bouillon-vegan
+      name: Vegan bouillon
+      components: [1 tsp vegan bouillon]
+      maxQty: 12
+      prep:
+        - Choose one labelled vegan, because some vegetable kinds contain milk.
         - Use it the same way.
       tradeoffs: Just as salty, with more herb flavor.
       limits: Some brands contain wheat, soy or milk.
@@ -15,6 +26,7 @@
     - id: chicken-bouillon-yeast
       name: Nutritional yeast seasoning
       components: [2 tsp nutritional yeast, 1/4 tsp onion powder, 1/4 tsp salt]
+      maxQty: 12
       prep:
         - Mix the nutritional yeast, the onion powder and the salt.
       tradeoffs: Golden and savory.
@@ -33,7 +45,18 @@
     - id: beef-bouillon-mushroom
       name: Mushroom bouillon
       components: [1 tsp mushroom bouillon]
+      maxQty: 12
       prep:
+        - Use it the same way.
+      tradeoffs: Dark and earthy.
+      limits: Some brands contain wheat or soy.
+      verbSets: [slow-cooking, melting]
+    - id: beef-bouillon-vegan
+      name: Vegan bouillon
+      components: [1 tsp vegan bouillon]
+      maxQty: 12
+      prep:
+        - Choose one labelled vegan, because some vegetable kinds contain milk.
         - Use it the same way.
       tradeoffs: Dark and earthy.
       limits: Some brands contain wheat or soy.
@@ -41,6 +64,7 @@
     - id: beef-bouillon-powder
       name: Mushroom powder and salt
       components: [1 tsp mushroom powder, 1/4 tsp salt]
+      maxQty: 12
       prep:
         - Mix the mushroom powder with the salt.
       tradeoffs: Deep and savory.
@@ -60,6 +84,15 @@
       name: Vegetable stock cube
       components: [1 vegetable stock cube]
       prep:
+        - Choose a cube that makes the same amount of broth.
+      tradeoffs: Lighter and a little sweeter.
+      limits: Some brands contain wheat, soy or milk.
+      verbSets: [slow-cooking, melting]
+    - id: stock-cube-vegan
+      name: Vegan stock cube
+      components: [1 vegan stock cube]
+      prep:
+        - Choose one labelled vegan, because some vegetable kinds contain milk.
         - Choose a cube that makes the same amount of broth.
       tradeoffs: Lighter and a little sweeter.
       limits: Some brands contain wheat, soy or milk.

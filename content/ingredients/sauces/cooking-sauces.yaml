@@ -104,7 +104,7 @@
       limits: Add cheese yourself for a cheese sauce.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: homemade sauce
+          rewrite: homemade white sauce
           addPrepStep: Cook {sweet rice flour} in {butter} for a minute. Whisk in {milk} and simmer until thick.
     - id: white-sauce-dairy-free-white-sauce
       name: White sauce with rice milk
@@ -121,7 +121,7 @@
       limits: It browns less. Use unsweetened rice milk.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: homemade sauce
+          rewrite: homemade white sauce
           addPrepStep: Cook {sweet rice flour} in {olive oil} for a minute. Whisk in {rice milk}, {nutritional yeast} and {salt}, and simmer until thick.
 
 - id: gravy

@@ -10,6 +10,15 @@
       prep: [Shake it well.]
       tradeoffs: Very close, and a little less tangy.
       limits: Many brands contain soy or cashews.
+    - id: ranch-dressing-nut-free
+      name: Nut-free vegan ranch dressing
+      components: [1 cup nut-free vegan ranch dressing]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Shake it well.
+      tradeoffs: Very close, and a little less tangy.
+      limits: Many brands contain soy.
+      rewrite: vegan ranch dressing
     - id: ranch-dressing-homemade-vegan-ranch
       name: Homemade vegan ranch
       components:
@@ -53,6 +62,15 @@
       prep: [Shake it well.]
       tradeoffs: Just as cooling, without the blue cheese bite.
       limits: Many brands contain soy or cashews.
+    - id: blue-cheese-dressing-nut-free
+      name: Nut-free vegan ranch dressing
+      components: [1 cup nut-free vegan ranch dressing]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Shake it well.
+      tradeoffs: Just as cooling, without the blue cheese bite.
+      limits: Many brands contain soy.
+      rewrite: vegan ranch dressing
     - id: blue-cheese-dressing-creamy-miso-dressing
       name: Creamy miso dressing
       components:

@@ -2,6 +2,7 @@ import { getRestrictedTags, type Preferences } from '@domain/diet/preferences';
 import { TAGS, type Tag } from '@domain/diet/tags';
 import type { GuideIndex } from '@domain/guide/guide-index';
 
+import { formatCaution } from './detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from './rules/compile-rules';
 
 /** What every stage of one conversion reads. */
@@ -24,4 +25,13 @@ export function createConversionContext(
 export function filterRestrictedTags(tags: readonly Tag[], context: ConversionContext): Tag[] {
   if (!tags.some((tag) => context.restrictedTags.has(tag))) return [];
   return TAGS.filter((tag) => tags.includes(tag) && context.restrictedTags.has(tag));
+}
+
+/** Returns the check-the-label note for the restricted ones of `possibleTags`. */
+export function findCaution(
+  possibleTags: readonly Tag[],
+  context: ConversionContext,
+): string | null {
+  const cautionTags = filterRestrictedTags(possibleTags, context);
+  return cautionTags.length > 0 ? formatCaution(cautionTags) : null;
 }

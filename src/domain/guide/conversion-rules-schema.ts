@@ -44,13 +44,20 @@ const evidenceSchema = z.strictObject({
 });
 
 /** Matches when every source matches and no source of `unless` does. */
-const cueSchema = evidenceSchema.extend({ role: z.string(), unless: evidenceSchema.optional() });
+const cueSchema = evidenceSchema.extend({
+  role: z.string(),
+  unless: evidenceSchema.optional(),
+  /** True when one sentence is proof, so the cue also reveals a second use of a line. */
+  isExplicit: z.boolean().optional(),
+});
 
 const roleSetSchema = z
   .object({
     roles: z.array(roleSchema).min(1),
     /** The first cue that matches gives the role. */
     cues: z.array(cueSchema),
+    /** The flag for a swap whose line matches no cue. May hold `{replacement}`. */
+    unknownRoleFlag: z.string().optional(),
   })
   .refine(
     ({ roles, cues }) => cues.every((cue) => roles.some((role) => role.id === cue.role)),
@@ -97,6 +104,10 @@ const vocabularySchema = z.strictObject({
   waitingVerbs: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */
   servingCues: phraseListSchema,
+  /** Verbs whose "with" introduces foods: "top with". */
+  toppingVerbs: phraseListSchema,
+  /** Words that follow such a "with" and name no food: "with a spatula". */
+  nonFoodNouns: phraseListSchema,
 });
 
 /** The author's words about a food, which carry over unless the replacement's name rules it out. */

@@ -53,6 +53,8 @@ export const detectionRulesSchema = z.object({
   cutOwnerTags: tagListSchema,
   /** Nouns of foods that are used in tiny amounts, so never in the amount of another food. */
   concentratedNouns: keyListSchema,
+  /** A food after `cue` that is measured in one of `units` is read with `noun` after it. */
+  powderRule: z.object({ cue: z.string(), units: z.array(z.string()), noun: z.string() }),
   /** The word that a unit implies before the line's food: "canned" for "can". */
   modifiersByUnit: z.record(z.string(), z.string()),
   specialTerms: z.record(termKindSchema, keyListSchema),

@@ -22,6 +22,7 @@ export interface Lexicon {
   cutOwnerTags: readonly Tag[];
   concentratedNouns: readonly string[];
   modifiersByUnit: Readonly<Record<string, string>>;
+  powderRule: { cue: string; units: readonly string[]; noun: string };
   termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
 }
 
@@ -50,6 +51,7 @@ function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
     cutOwnerTags: detection.cutOwnerTags,
     concentratedNouns: detection.concentratedNouns,
     modifiersByUnit: detection.modifiersByUnit,
+    powderRule: detection.powderRule,
     termKeysByKind: new Map(
       termKindSchema.options.map((kind) => [kind, new Set(detection.specialTerms[kind])]),
     ),

@@ -45,6 +45,8 @@ describe('inferring a role', () => {
   it.each([
     'Poach the eggs for 3 minutes.',
     'Boil the potatoes and eggs.',
+    'Cover the eggs with cold water. Bring to a boil.',
+    'Crack the eggs onto the pizza.',
     'Make four hollows and crack an egg into each.',
   ])('reviews eggs that are cooked whole in "%s"', (step) => {
     expect(convertSketch({ lines: ['4 eggs'], steps: [step] }).lines[0].state).toBe('review');

@@ -150,3 +150,29 @@ describe('a step that uses a line in review', () => {
     expect(step.flag).toBe('Still uses shrimp stock, which contains shellfish.');
   });
 });
+
+describe('a mention that fits several lines', () => {
+  it('covers both the eggs and the yolk', () => {
+    expect(convertStep(['2 cups flour', '2 eggs', '1 egg yolk'], 'Whisk in the eggs.').text).toBe(
+      'Whisk in the flax mixture and aquafaba.',
+    );
+  });
+
+  it('means the yolks of its own group before the egg of another', () => {
+    const { steps } = convertSketch({
+      groups: [
+        { name: 'Dough', lines: ['2 cups flour', '2 egg yolks'] },
+        { name: 'Egg wash', lines: ['1 egg'] },
+      ],
+      steps: ['Whisk the egg yolks.', 'Stir the flour into the eggs.'],
+    });
+    expect(steps.at(-1).text).toBe('Stir the flour into the aquafaba.');
+  });
+
+  it('stays generic where it only describes the dish', () => {
+    const text = 'Bake until the sauce bubbles, the cheese is brown and the top is crisp.';
+    expect(convertStep(['1 onion', '1 cup ricotta', '1 cup mozzarella'], text).text).toBe(
+      'Bake until the sauce bubbles, the vegan cheese is brown and the top is crisp.',
+    );
+  });
+});

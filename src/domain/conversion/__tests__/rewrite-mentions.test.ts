@@ -124,7 +124,7 @@ describe('an amount beside a mention', () => {
     const step = convertStep(
       ['1 cup parmesan'],
       'Add ½ cup of the parmesan.',
-      createAvoidPreferences('dairy', 'nuts'),
+      createAvoidPreferences('dairy', 'soy'),
     );
     expect(step.text).toBe('Add ¼ cup of the nutritional yeast.');
   });
@@ -133,7 +133,7 @@ describe('an amount beside a mention', () => {
     const step = convertStep(
       ['1 cup parmesan'],
       'Add some parmesan (2 tbsp).',
-      createAvoidPreferences('dairy', 'nuts'),
+      createAvoidPreferences('dairy', 'soy'),
     );
     expect(step.text).toBe('Add some nutritional yeast (1 tbsp).');
   });

@@ -25,6 +25,22 @@ describe('choosing an option', () => {
     expect(lines[0]).toMatchObject({ optionId: 'butter-nut-free', caution: null });
   });
 
+  it('keeps a 1:1 flour blend for a cook who avoids both gluten and dairy', () => {
+    const { lines } = convertSketch(
+      { lines: ['1 cup flour'] },
+      createAvoidPreferences('gluten', 'dairy'),
+    );
+    expect(formatComponents(lines[0])).toEqual(['1 cup dairy-free gluten-free flour blend']);
+  });
+
+  it('adds a caution to a step whose swap has no line to say "nut-free"', () => {
+    const { steps } = convertSketch(
+      { lines: ['2 carrots'], steps: ['Serve with butter.'] },
+      createAvoidPreferences('dairy', 'nuts'),
+    );
+    expect(steps[0].caution).toBe('May contain nuts — check the label');
+  });
+
   it('adds a caution when only a brand-dependent option keeps the method', () => {
     const { lines } = convertSketch(
       { lines: ['1 cup cheddar'] },
@@ -64,6 +80,11 @@ describe('choosing an option', () => {
   it("passes over an author's alternative that may have the same tag", () => {
     const { lines } = convertSketch({ lines: ['3 tbsp butter or margarine'] });
     expect(lines[0].optionId).toBe('butter-vegan');
+  });
+
+  it("passes over the line's own food when its other choice shows the same tag", () => {
+    const { lines } = convertSketch({ lines: ['3 tbsp margarine or butter'] });
+    expect(formatComponents(lines[0])).toEqual(['3 tbsp vegan butter']);
   });
 
   it('replaces the line and flags its step when no option allows the amount', () => {

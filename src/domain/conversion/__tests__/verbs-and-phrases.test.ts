@@ -138,3 +138,16 @@ describe('doneness and anatomy', () => {
     expect(steps[1].text).toBe('Cook the chicken until no longer pink.');
   });
 });
+
+it.each([
+  {
+    text: 'Flour a board or a silpat.',
+    expected: 'Sprinkle gluten-free flour on a board or a silpat.',
+  },
+  {
+    text: 'Grease and flour or line two pans.',
+    expected: 'Grease and dust (with gluten-free flour) or line two pans.',
+  },
+])('keeps the word order of "$text", where the object has no clear end', ({ text, expected }) => {
+  expect(convertStep(['2 cups flour'], text, createAvoidPreferences('gluten')).text).toBe(expected);
+});

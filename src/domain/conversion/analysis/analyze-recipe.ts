@@ -7,6 +7,7 @@ import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
 import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
 import { findMentions } from './find-mentions';
+import { findUnknownFoods } from './find-unknown-foods';
 import { createLineLookup } from './line-lookup';
 import { narrowMentions } from './narrow-mentions';
 import type { AnalyzedLine, AnalyzedStep, MentionScope, RecipeAnalysis } from './recipe-analysis';
@@ -57,7 +58,10 @@ function analyzeGroup(
 
 export function analyzeStep(step: Step, stepIndex: number, scope: MentionScope): AnalyzedStep {
   const sentences = splitSentences(step.text, stepIndex, scope.rules.collector);
-  for (const sentence of sentences) sentence.mentions = findMentions(sentence, scope);
+  for (const sentence of sentences) {
+    sentence.mentions = findMentions(sentence, scope);
+    sentence.unknownFoods = findUnknownFoods(sentence, scope);
+  }
   return { step, sentences, phrases: mergePhraseSets(sentences.map(({ phrases }) => phrases)) };
 }
 
@@ -79,7 +83,7 @@ export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex
     headingKeys: collectKeys(tokenizeText(headings.join(' '))),
   };
   const steps = body.steps.map((step, stepIndex) => analyzeStep(step, stepIndex, scope));
-  narrowMentions(steps);
+  narrowMentions(steps, rules);
   return {
     lines,
     steps,

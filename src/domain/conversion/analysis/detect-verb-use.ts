@@ -32,6 +32,15 @@ function isObjectAt(
   );
 }
 
+/** True when a clause before `tokenIndex` starts with a preposition: "in a bowl". */
+function isAfterOpeningPreposition({ tokens }: Sentence, tokenIndex: number): boolean {
+  return tokens
+    .slice(0, tokenIndex)
+    .some(
+      ({ key, punctuation }, index) => (index === 0 || punctuation !== '') && PREPOSITIONS.has(key),
+    );
+}
+
 /**
  * Tells "cream the butter" and "and roll into balls" from "add the cream" and "milk, cream and
  * sugar".
@@ -58,7 +67,7 @@ export function isUsedAsVerb(
     return (
       hasObject &&
       !isFunctionWord(previousKey) &&
-      PREPOSITIONS.has(sentence.tokens[0]?.key ?? '') &&
+      isAfterOpeningPreposition(sentence, match.startIndex) &&
       !verbs.has(previousKey)
     );
   }

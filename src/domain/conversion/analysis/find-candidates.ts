@@ -2,6 +2,7 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import { getPhraseKey } from '@domain/guide/tokenize';
 
 import { getRangeKey, isIndefinite } from './classify-match';
+import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';
 
@@ -47,7 +48,7 @@ export function findRelatedLines(
     ...synonymLines.filter((line) => hasTagsOfFood(line, match)),
   ];
   if (lines.length > 0) return [...new Set(lines)];
-  const isMixture = getAdjoiningKey(sentence, match.endIndex) === 'mixture';
+  const isMixture = isMixtureName({ sentence, endIndex: match.endIndex });
   const isModifier = rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, match.endIndex));
   return (lookup.byWord.get(getRangeKey(sentence, match)) ?? []).filter((line) => {
     const isSameKind = !line.ingredient || line.ingredient.category === ingredient?.category;

@@ -28,7 +28,8 @@ function findShortReferences(
     if (!lines || usedRanges.some(isUsed)) return;
     const isPlural = isPluralAt(sentence, startIndex);
     const nextKey = getAdjoiningKey(sentence, startIndex + 1);
-    const isDefinite = DEFINITE_DETERMINERS.has(getKeyBefore(sentence, startIndex));
+    const previousKey = getKeyBefore(sentence, startIndex);
+    const isDefinite = DEFINITE_DETERMINERS.has(previousKey) || previousKey === 'one';
     // "The white parts" and "the tender stems" use the term as an adjective.
     const isNoun =
       isPlural ||

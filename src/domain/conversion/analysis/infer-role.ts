@@ -61,16 +61,34 @@ export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | 
   });
 }
 
+function listSentenceSources(sentence: Sentence, analysis: RecipeAnalysis): EvidenceSources {
+  return {
+    siblings: [analysis.recipePhrases],
+    recipe: [analysis.recipePhrases],
+    sentence: [sentence.phrases],
+    step: [sentence.phrases],
+  };
+}
+
 /** Returns the role that one sentence gives a food, whatever its line says. */
 export function inferSentenceRole(
   roleSet: string | null | undefined,
   sentence: Sentence,
   analysis: RecipeAnalysis,
 ): Role | null {
-  return matchCues(analysis.scope.rules.cuesByRoleSet.get(roleSet ?? '') ?? [], {
-    siblings: [analysis.recipePhrases],
-    recipe: [analysis.recipePhrases],
-    sentence: [sentence.phrases],
-    step: [sentence.phrases],
-  });
+  const cues = analysis.scope.rules.cuesByRoleSet.get(roleSet ?? '') ?? [];
+  return matchCues(cues, listSentenceSources(sentence, analysis));
+}
+
+/** Like `inferSentenceRole`, but only by the cues that have `isExplicit`. */
+export function inferExplicitRole(
+  roleSet: string | null | undefined,
+  sentence: Sentence,
+  analysis: RecipeAnalysis,
+): Role | null {
+  const cues = analysis.scope.rules.cuesByRoleSet.get(roleSet ?? '') ?? [];
+  return matchCues(
+    cues.filter((cue) => cue.isExplicit),
+    listSentenceSources(sentence, analysis),
+  );
 }

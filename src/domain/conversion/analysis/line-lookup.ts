@@ -4,6 +4,7 @@ import { getPhraseKey, joinTokenKeys, tokenizeText } from '@domain/guide/tokeniz
 
 import { groupByKeys } from '../collections';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
+import { mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
 import type { AnalyzedLine } from './recipe-analysis';
 
 type LineIndex = ReadonlyMap<string, AnalyzedLine[]>;
@@ -23,6 +24,8 @@ export interface LineLookup {
   byIngredientId: LineIndex;
   /** By each word of the line's food: the "almond" of "almond flour". */
   byWord: LineIndex;
+  /** Every word of every line. */
+  tokenKeys: PhraseSet;
   /** The tags of the lines' foods, before any qualifier. */
   tags: ReadonlySet<Tag>;
 }
@@ -76,6 +79,7 @@ export function createLineLookup(lines: readonly AnalyzedLine[], index: GuideInd
     bySuffix: groupByKeys(lines, listSuffixes),
     byIngredientId: groupByKeys(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),
     byWord: groupByKeys(lines, listFoodWords),
+    tokenKeys: mergePhraseSets(lines.map((line) => line.tokenKeys)),
     tags: new Set(lines.flatMap(({ scan }) => scan.matches.flatMap(({ food }) => food.tags))),
   };
 }

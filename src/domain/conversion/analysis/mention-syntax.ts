@@ -3,6 +3,7 @@ import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import {
+  AUXILIARIES,
   DETERMINERS,
   isFunctionWord,
   PARTICLES,
@@ -33,6 +34,14 @@ export function isSubject(mention: Mention): boolean {
   return phraseIndex === 0 || SUBORDINATORS.has(getKeyBefore(mention.sentence, phraseIndex));
 }
 
+/** True for the "egg" of "the egg mixture". */
+export function isMixtureName({
+  sentence,
+  endIndex,
+}: Pick<Mention, 'sentence' | 'endIndex'>): boolean {
+  return getAdjoiningKey(sentence, endIndex) === 'mixture';
+}
+
 /** True for a mention that modifies a noun: "the bacon pieces". */
 export function isAttributive({ sentence, end, endIndex }: Mention, rules: CompiledRules): boolean {
   const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
@@ -41,6 +50,22 @@ export function isAttributive({ sentence, end, endIndex }: Mention, rules: Compi
   const isBeforeFood =
     nextKey !== '' && sentence.mentions.some((other) => other.startIndex === endIndex);
   return isHyphenated || isBeforeFood || headNouns.has(nextKey) || intermediates.has(nextKey);
+}
+
+/** True for words about what earlier steps added: "until the cheese melts", "the cheese mixture". */
+export function isDescriptive(mention: Mention, rules: CompiledRules): boolean {
+  const nextKey = getAdjoiningKey(mention.sentence, mention.endIndex);
+  return isSubject(mention) || AUXILIARIES.has(nextKey) || isAttributive(mention, rules);
+}
+
+/** False after a capitalized word inside a sentence, which may start a name: "Wyeast Kölsch". */
+export function isPhraseStart({ sentence, descriptorIndex }: Mention): boolean {
+  const previousKey = getKeyBefore(sentence, descriptorIndex);
+  if (descriptorIndex <= 1 || previousKey === '' || isFunctionWord(previousKey)) return true;
+  return (
+    !/^[A-Z]/.test(sentence.tokens[descriptorIndex - 1]?.word ?? '') ||
+    findUnit(previousKey) !== null
+  );
 }
 
 /** False when an unknown word follows, of which the mention may be only a modifier. */
@@ -56,11 +81,27 @@ export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
   );
 }
 
-/** True where the word may not be a noun for the food: "a fish turner", "then flour the board". */
+/** True for the "flour" of a sentence that starts with "Grease and flour". */
+function isSecondVerb({ sentence, startIndex }: Mention, rules: CompiledRules): boolean {
+  return (
+    startIndex === 2 &&
+    getKeyBefore(sentence, startIndex) === 'and' &&
+    sentence.mentions[0]?.startIndex === startIndex &&
+    rules.verbs.get(getKeyBefore(sentence, 1))?.form === 'base'
+  );
+}
+
+/** True where the word may not name the food: "a fish turner", "then flour the board", "penut butter". */
 export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean {
   const { sentence, descriptorIndex, endIndex } = mention;
+  const isInMisspelledName = sentence.unknownFoods.some(
+    (food) =>
+      food.possibleTags.length > 0 && food.startIndex < endIndex && endIndex <= food.endIndex,
+  );
+  if (isInMisspelledName) return true;
   const previousKey = getKeyBefore(sentence, descriptorIndex);
   if (SINGULAR_DETERMINERS.has(previousKey)) return !isPhraseEnd(mention, rules);
+  if (isSecondVerb(mention, rules)) return true;
   const nextKey = getAdjoiningKey(sentence, endIndex);
   const secondKey = getAdjoiningKey(sentence, endIndex + 1);
   const isPortion = PORTION_WORDS.has(secondKey) || findUnit(secondKey) !== null;

@@ -2,10 +2,10 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 
 import { narrowCandidates } from '../collections';
+import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
-import { isSubject } from './mention-syntax';
+import { isDescriptive, isMixtureName } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
-import { getAdjoiningKey } from './split-sentences';
 
 const RECENT_LINE_COUNT = 12;
 
@@ -37,6 +37,10 @@ function listNamedLines({ lines, match }: Mention): AnalyzedLine[] {
     : lines.filter(({ scan }) => scan.mainMatch?.food === match?.food);
 }
 
+function hasSameTags({ scan }: AnalyzedLine, { match }: Mention): boolean {
+  return !!match?.tags.length && match.tags.join() === scan.mainMatch?.tags.join();
+}
+
 function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
   return new Set(listCertainLines(mentions).map((line) => line.group));
 }
@@ -48,19 +52,11 @@ function listWordingCriteria(mention: Mention, state: ReadingState): LineCriteri
   const criteria: LineCriterion[] = [];
   if (amount) criteria.push((line) => isWholeLineAmount(amount.amount, line));
   // "The egg mixture" holds whichever egg line was used last.
-  if (getAdjoiningKey(sentence, endIndex) === 'mixture') {
+  if (isMixtureName(mention) && listNamedLines(mention).length > 0) {
     const recentLine = state.recentLines.find((line) => mention.lines.includes(line));
     criteria.push((line) => line === recentLine);
   }
-  const isExact: LineCriterion = ({ scan }) => scan.mainMatch?.food === mention.match?.food;
-  if (!mention.lines.every(isExact)) {
-    // "The butter" is not the peanut butter when another mention calls that by its name.
-    if (mention.lines.some(isExact))
-      criteria.push((line) => isExact(line) || !state.claimedLines.has(line));
-    criteria.push(
-      ({ scan }) => !scan.secondMatches.some(({ food }) => food === mention.match?.food),
-    );
-  }
+  criteria.push(({ scan }) => !scan.secondMatches.some(({ food }) => food === mention.match?.food));
   if (words.length > 1) criteria.push((line) => words.every(({ key }) => line.tokenKeys.has(key)));
   return criteria;
 }
@@ -76,14 +72,35 @@ function listGroupCriteria({ lines, sentence }: Mention, state: ReadingState): L
   ];
 }
 
-function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
+function narrowLines(mention: Mention, state: ReadingState, rules: CompiledRules): AnalyzedLine[] {
   const groupCriteria = listGroupCriteria(mention, state);
   if (mention.extent === 'all') return narrowCandidates(mention.lines, groupCriteria, 2);
-  return narrowCandidates(mention.lines, [
-    ...listWordingCriteria(mention, state),
-    ...groupCriteria,
+  const wordingCriteria = listWordingCriteria(mention, state);
+  const namedLines = listNamedLines(mention);
+  if (namedLines.length === 0) {
+    const isAdded = !isDescriptive(mention, rules);
     // A step that adds "the cheese" means the one that no other step adds.
-    (line) => !state.claimedLines.has(line) && line.line.qty !== null && !isSubject(mention),
+    const isLeftOver: LineCriterion = (line) =>
+      isAdded && !state.claimedLines.has(line) && line.line.qty !== null;
+    // The "cream" of "sour cream, salt and cream" is another cream.
+    const sentenceLines = listCertainLines(mention.sentence.mentions);
+    const isNotRepeated: LineCriterion = (line) => isAdded && !sentenceLines.includes(line);
+    return narrowCandidates(mention.lines, [
+      ...wordingCriteria,
+      ...groupCriteria,
+      isLeftOver,
+      isNotRepeated,
+    ]);
+  }
+  // "The butter" is not the peanut butter when another mention calls that by its name.
+  const isPlausible: LineCriterion = (line) =>
+    namedLines.includes(line) || !state.claimedLines.has(line);
+  // "The eggs" may still be the yolks, which have the same tags, so the group decides first.
+  return narrowCandidates(mention.lines, [
+    ...wordingCriteria,
+    (line) => isPlausible(line) || hasSameTags(line, mention),
+    ...groupCriteria,
+    isPlausible,
   ]);
 }
 
@@ -91,7 +108,7 @@ function narrowLines(mention: Mention, state: ReadingState): AnalyzedLine[] {
  * Where a mention may mean several lines, keeps those that its amount, its wording and its group
  * point to. Then records each mention on its lines.
  */
-export function narrowMentions(steps: readonly AnalyzedStep[]): void {
+export function narrowMentions(steps: readonly AnalyzedStep[], rules: CompiledRules): void {
   const mentionsByStep = steps.map((step) => step.sentences.flatMap(({ mentions }) => mentions));
   const state: ReadingState = {
     sectionKeys: [],
@@ -109,7 +126,7 @@ export function narrowMentions(steps: readonly AnalyzedStep[]): void {
     for (const mention of mentions) {
       if (mention.lines.length === 1)
         state.recentLines = [...mention.lines, ...state.recentLines.slice(0, RECENT_LINE_COUNT)];
-      if (mention.lines.length > 1) mention.lines = narrowLines(mention, state);
+      if (mention.lines.length > 1) mention.lines = narrowLines(mention, state, rules);
       mention.lines.forEach((line) => line.mentions.push(mention));
     }
   });

@@ -9,6 +9,7 @@ import type { Line, Step } from '@domain/recipe/recipe-body';
 import type { LineScan } from '../detection/detect-conflicts';
 import type { CompiledRules } from '../rules/compile-rules';
 import type { PhraseSet } from '../rules/phrase-list';
+import type { UnknownFood } from './find-unknown-foods';
 import type { LineLookup } from './line-lookup';
 
 export interface AnalyzedGroup {
@@ -40,6 +41,7 @@ export interface Sentence {
   tokens: Token[];
   phrases: PhraseSet;
   mentions: Mention[];
+  unknownFoods: UnknownFood[];
 }
 
 /** Words of a step that name a food. */

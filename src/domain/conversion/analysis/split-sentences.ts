@@ -15,7 +15,7 @@ function isSentenceStart(token: Token, previousToken: Token, text: string): bool
   return token.punctuation !== '.' || !abbreviation.test(previousToken.key);
 }
 
-/** The sentences cover all of `stepText`. Their `mentions` are still empty. */
+/** The sentences cover all of `stepText`. Their `mentions` and `unknownFoods` are still empty. */
 export function splitSentences(
   stepText: string,
   stepIndex: number,
@@ -40,6 +40,7 @@ export function splitSentences(
       tokens,
       phrases: collectPhrases(tokens, collector),
       mentions: [],
+      unknownFoods: [],
     };
   });
 }

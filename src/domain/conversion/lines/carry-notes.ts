@@ -9,6 +9,9 @@ import type { Preparation } from '../rules/compile-patterns';
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
 const ADVICE = /\b(?:can|could|may|if using|substitute|see|i)\b.*/i;
 
+/** Joins two preparations into one note: "shredded or grated". */
+const CONNECTOR = /^ (?:or|and|to) $/i;
+
 /** Returns the parts of `text` that still apply to `replacementName`, in order. */
 export function findPreparations(
   text: string,
@@ -26,7 +29,9 @@ export function findPreparations(
   let end = 0;
   for (const { 0: preparation, index: start } of matches) {
     if (start < end || replacementName.includes(preparation.toLowerCase())) continue;
-    preparations.push(preparation.trim());
+    const gap = text.slice(end, start);
+    const previous = CONNECTOR.test(gap) ? preparations.pop() : undefined;
+    preparations.push((previous ? previous + gap + preparation : preparation).trim());
     end = start + preparation.length;
   }
   return preparations;

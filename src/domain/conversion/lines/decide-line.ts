@@ -67,10 +67,12 @@ function resolveConflict(
     const reason = `${conflictText}, and it names more than one food. Type your own swap, or put each food on its own line.`;
     return createReview(reason, conflictTags);
   }
-  const alternative = replaceWithAlternative(source, context);
+  const alternative = replaceWithAlternative(source, conflictTags, context);
   if (alternative) return alternative;
-  const { mainMatch } = source.scan;
-  if (!requirements || !mainMatch || !isRestricted(mainMatch, context)) {
+  const { tags = [], possibleTags = [] } = source.scan.mainMatch ?? {};
+  // In "margarine or butter" the other choice shows that a brand with the tag is meant too.
+  const mainTags = source.scan.alternatives.length > 0 ? [...tags, ...possibleTags] : tags;
+  if (!requirements || !mainTags.some((tag) => conflictTags.includes(tag))) {
     return createReview(`${conflictText}, and the guide has no swap for it.`, conflictTags);
   }
   if (requirements.role?.noSubstituteReason) {

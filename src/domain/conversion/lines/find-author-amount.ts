@@ -82,6 +82,8 @@ export function findAuthorAmount(swap: ComponentSwap, index: GuideIndex): Amount
   const [amount] = sortAmounts(portion.amounts, system);
   if (!amount || component.ratio !== 1 || component.unit !== option.basis.unit) return null;
   const unit = findUnit(amount.unit);
+  // A spoon does not measure something that is counted, such as a stock cube.
+  if (unit?.kind === 'volume' && component.unit === null) return null;
   if (unit && unit.kind !== 'count') return keepMeasure(amount, unit, swap, index);
   return isCountKept(amount, swap, index) ? amount : null;
 }

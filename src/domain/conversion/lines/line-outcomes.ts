@@ -5,8 +5,8 @@ import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
-import { detectConflicts, formatCaution, scanLine } from '../detection/detect-conflicts';
+import { findCaution, type ConversionContext } from '../conversion-context';
+import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
 import { getWeighedDensity, isMeasure, listLineAmounts, sortAmounts } from './portion';
@@ -27,11 +27,6 @@ export function createReview(reviewReason: string, remainingTags: Tag[]): Outcom
 
 export function isRestricted(match: FoodMatch, context: ConversionContext): boolean {
   return match.tags.some((tag) => context.restrictedTags.has(tag));
-}
-
-function findCaution(possibleTags: readonly Tag[], context: ConversionContext): string | null {
-  const cautionTags = filterRestrictedTags(possibleTags, context);
-  return cautionTags.length > 0 ? formatCaution(cautionTags) : null;
 }
 
 /** Keeps the "jam" of "butter and jam" when the butter is replaced. */
@@ -70,12 +65,11 @@ export function replaceWithOption(
 
 export function replaceWithAlternative(
   source: AnalyzedLine,
+  conflictTags: readonly Tag[],
   context: ConversionContext,
 ): Outcome | null {
   // "Butter or margarine" offers no way out of dairy, so a guide option is better.
-  const lineTags = source.ingredient
-    ? filterRestrictedTags(source.scan.mainMatch?.tags ?? [], context)
-    : [];
+  const lineTags = source.ingredient ? conflictTags : [];
   const alternative = source.scan.alternatives.find(
     ({ match }) =>
       !isRestricted(match, context) && !match.possibleTags.some((tag) => lineTags.includes(tag)),

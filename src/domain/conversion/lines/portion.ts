@@ -5,6 +5,8 @@ import { convertAmount } from '@domain/measurement/convert-amount';
 import { findUnit } from '@domain/measurement/units';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
+import { inflectNoun } from '../rules/inflect-noun';
+
 /** How much of which food is being replaced. */
 export interface Portion {
   /** The same quantity in each way that the author states it. Empty without a quantity. */
@@ -17,6 +19,9 @@ export interface Portion {
 /** Units that count whole items, which `pieceGrams` weighs. */
 const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
 
+/** A large piece may weigh this many times its food's `pieceGrams`. */
+const MAX_PIECE_FACTOR = 2;
+
 /** True for a unit of volume or weight. */
 export function isMeasure(unitId: string | null): boolean {
   const kind = findUnit(unitId)?.kind;
@@ -27,9 +32,26 @@ export function getWeighedDensity(food: Food | undefined): number | null {
   return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
 }
 
+/**
+ * The weight in "4 (1 lb) breasts" is that of each or of all. Returns the line under the reading
+ * that is closer to the food's usual size.
+ */
+export function resolvePackageSize(line: ParsedLine, food: Food | undefined): ParsedLine {
+  const { qty, unit, packageSize } = line;
+  const grams = packageSize && convertAmount(packageSize, 'g')?.qty;
+  if (!qty || qty <= 1 || unit !== null || !grams || !food?.pieceGrams) return line;
+  const isTotal = grams / food.pieceGrams > Math.max(Math.sqrt(qty), MAX_PIECE_FACTOR);
+  return isTotal ? { ...line, packageSize: null, alternateAmount: packageSize } : line;
+}
+
+/** True for "Pinch of salt", and false for "Several slices of ham". */
+function isSingleUnit({ raw, unit, packageSize }: ParsedLine): boolean {
+  return unit === null ? packageSize !== null : !raw.toLowerCase().includes(inflectNoun(unit, 2));
+}
+
 export function listLineAmounts(line: ParsedLine): Amount[] {
   const { qtyMax, unit, packageSize, alternateAmount } = line;
-  const qty = line.qty ?? (unit === null && packageSize === null ? null : 1);
+  const qty = line.qty ?? (isSingleUnit(line) ? 1 : null);
   if (!qty) return alternateAmount?.qty ? [alternateAmount] : [];
   const hasRange = qtyMax !== null || packageSize?.qtyMax !== null;
   const packageTotal = packageSize && {

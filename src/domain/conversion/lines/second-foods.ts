@@ -4,7 +4,7 @@ import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { listLineAmounts } from './portion';
+import { listLineAmounts, resolvePackageSize } from './portion';
 
 const ADDITION = /(?:\bplus|\+) [^,()]*$/i;
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
@@ -42,13 +42,15 @@ export function listTotalAmounts(source: AnalyzedLine): Amount[] {
       (match !== scan.mainMatch && ADDITION.test(line.raw.slice(scan.mainMatch?.end, match.start))),
   );
   const grams = addedMatches.reduce((sum, match) => sum + (getExtraGrams(match, source) ?? 0), 0);
-  return listLineAmounts(line).map(({ qty, qtyMax, unit }) => {
-    const extra = convertAmount(
-      { qty: grams, qtyMax: null, unit: 'g' },
-      unit,
-      scan.mainMatch?.food,
-    );
-    const extraQty = extra?.qty ?? 0;
-    return { qty: qty + extraQty, qtyMax: qtyMax && qtyMax + extraQty, unit };
-  });
+  return listLineAmounts(resolvePackageSize(line, scan.mainMatch?.food)).map(
+    ({ qty, qtyMax, unit }) => {
+      const extra = convertAmount(
+        { qty: grams, qtyMax: null, unit: 'g' },
+        unit,
+        scan.mainMatch?.food,
+      );
+      const extraQty = extra?.qty ?? 0;
+      return { qty: qty + extraQty, qtyMax: qtyMax && qtyMax + extraQty, unit };
+    },
+  );
 }

@@ -30,6 +30,7 @@ export interface Condition {
 
 export interface Cue {
   role: Role | null;
+  isExplicit: boolean;
   conditions: Condition[];
   exceptions: Condition[];
 }
@@ -70,6 +71,7 @@ function compileConditions(evidence: Evidence = {}): Condition[] {
 function compileCues({ roles, cues }: ConversionRules['roleSets'][string]): Cue[] {
   return cues.map((cue) => ({
     role: roles.find((role) => role.id === cue.role) ?? null,
+    isExplicit: cue.isExplicit ?? false,
     conditions: compileConditions(cue),
     exceptions: compileConditions(cue.unless),
   }));

@@ -28,8 +28,9 @@ function listMentionTags(mention: Mention, context: RewriteContext): Tag[] {
 
 /** Scans the user's own text, which is never rewritten. */
 function scanEditedStep(step: Step, hasChangedSwap: boolean, context: RewriteContext): Step {
-  const changes = createStepChanges();
-  const { sentences } = analyzeStep(step, 0, context.analysis.scope);
+  const source = analyzeStep(step, 0, context.analysis.scope);
+  const changes = createStepChanges(source);
+  const { sentences } = source;
   const mentions = sentences.flatMap((sentence) => sentence.mentions);
   const impliedFoods = sentences.flatMap((sentence) => listImpliedFoods(sentence, context.rules));
   const namedFoods = [

@@ -1,7 +1,11 @@
+import type { Food } from '@domain/guide/guide-schema';
+
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
+import type { LineScan } from '../detection/detect-conflicts';
+import { isSameKind } from '../detection/resolve-phrase';
 import type { LineDecision } from '../lines/line-decision';
 import { isFunctionWord } from '../rules/function-words';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
@@ -30,10 +34,14 @@ function isAuthorAlternative({ source, swap }: LineDecision): boolean {
  */
 function isAlreadyTrue(mention: Mention, decision: LineDecision, context: RewriteContext): boolean {
   const { match, sentence, startIndex } = mention;
-  if (!match || filterRestrictedTags(match.tags, context).length > 0) return false;
+  // `match` vouches only for its own words, and a mention may go on to a second food.
+  if (match?.endIndex !== mention.endIndex) return false;
+  if (filterRestrictedTags(match.tags, context).length > 0) return false;
   const { matches, mainMatch } = decision.source.scan;
   const previousKey = getKeyBefore(sentence, startIndex);
-  const isQualified = filterRestrictedTags(match.food.tags, context).length > 0;
+  const foodTags = filterRestrictedTags(match.food.tags, context);
+  const isQualified =
+    foodTags.length > 0 && foodTags.every((tag) => !match.possibleTags.includes(tag));
   const isDishName =
     context.analysis.scope.headingKeys.has(previousKey) && !isFunctionWord(previousKey);
   const isOtherFood =
@@ -41,14 +49,25 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
   return isQualified || isDishName || isOtherFood || isAuthorAlternative(decision);
 }
 
+/** True for a food that the line offers besides its own: an alternative, or another kind of food. */
+function isOfferedFood(food: Food, mainFood: Food, scan: LineScan): boolean {
+  if (scan.alternatives.some(({ match }) => match.food === food)) return true;
+  const isOtherKind = food.ingredientId !== mainFood.ingredientId && !isSameKind(food, mainFood);
+  return (
+    isOtherKind &&
+    scan.matches.some((match) => match.food === food && !scan.secondMatches.includes(match))
+  );
+}
+
 /** True for "if using bison" when the line offers beef or bison and neither is used. */
 function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean {
   const { scan, mentions } = decision.source;
   const food = mention.match?.food;
-  const isGeneric = scan.mainMatch?.food.genericTerms?.includes(food?.id ?? '');
-  if (isGeneric || !scan.alternatives.some(({ match }) => match.food === food)) return false;
+  const mainFood = scan.mainMatch?.food;
+  if (!food || !mainFood || mainFood.genericTerms?.includes(food.id)) return false;
+  if (!isOfferedFood(food, mainFood, scan)) return false;
   const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
-  if (food === scan.mainMatch?.food) return isConditional && isAuthorAlternative(decision);
+  if (food === mainFood) return isConditional && isAuthorAlternative(decision);
   return isConditional || mentions.some((other) => other.match?.food !== food);
 }
 

@@ -1,6 +1,6 @@
 import { formatList } from '@domain/text/format-text';
 
-import { isAttributive, isSubject } from '../analysis/mention-syntax';
+import { isDescriptive, isMixtureName } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
@@ -23,7 +23,9 @@ function filterByRole(
 ): readonly LineDecision[] {
   const roleSet = decisions.find(({ role }) => role)?.source.ingredient?.roleSet;
   const sentenceRole = inferSentenceRole(roleSet, sentence, analysis);
-  const matchingDecisions = decisions.filter(({ role }) => role !== null && role === sentenceRole);
+  // A line without a role may be meant whatever the sentence shows.
+  const hasRoles = decisions.every(({ role }) => role !== null);
+  const matchingDecisions = decisions.filter(({ role }) => hasRoles && role === sentenceRole);
   const mainDecisions = decisions.filter(({ role }) => !role?.isAuxiliary);
   return [matchingDecisions, mainDecisions].find((list) => list.length > 0) ?? decisions;
 }
@@ -37,10 +39,13 @@ function findCommonName(
   if (mention.extent === 'all' || isPluralName(getMentionText(mention))) {
     return formatList([...new Set(decisions.map(getFinalName))]);
   }
-  // "Until the cheese melts" only describes what earlier steps added.
-  const isDescriptive = isSubject(mention) || isAttributive(mention, context.rules);
-  if (!isDescriptive || !mention.match || decisions.some(({ swap }) => !swap)) return null;
-  return findUnlistedSwap(mention.match.food, mention.sentence, context)?.name ?? null;
+  const isAllReplaced = decisions.every(({ swap }) => swap);
+  if (!mention.match || !isAllReplaced || !isDescriptive(mention, context.rules)) return null;
+  // "The egg mixture" is a bowl that any of its foods can name.
+  const mixtureSwap = isMixtureName(mention) ? decisions[0]?.swap : null;
+  return (
+    (findUnlistedSwap(mention.match.food, mention.sentence, context) ?? mixtureSwap)?.name ?? null
+  );
 }
 
 function resolveAmbiguous(

@@ -1,7 +1,9 @@
+import type { Tag } from '@domain/diet/tags';
+import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 
 import { getRangeKey, isBought, isDefinite } from '../analysis/classify-match';
-import { isPhraseEnd } from '../analysis/mention-syntax';
+import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
@@ -38,6 +40,11 @@ export function findUnlistedSwap(
   return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
 }
 
+/** Returns the brand-dependent tags of a swap that only a step names, where no line qualifies it. */
+export function listUnlistedCautionTags({ name, option }: Swap, { index }: RewriteContext): Tag[] {
+  return option ? [option, ...findFoods(name, index)].flatMap((item) => item.possibleTags) : [];
+}
+
 /**
  * False for "the cream", "almond cream" and the title's dish, which an earlier step may have made.
  */
@@ -50,8 +57,15 @@ function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): 
     getRangeKey(sentence, mention)
       .split(' ')
       .every((key) => analysis.scope.headingKeys.has(key)) && !isBought(mention, sentence, rules);
+  const canBeVerb =
+    startIndex === 0 && rules.vocabulary.foodVerbs.has(getRangeKey(sentence, mention));
   return (
-    !isAfterFood && !isInTitle && !isDefinite(sentence, startIndex) && isPhraseEnd(mention, rules)
+    !canBeVerb &&
+    !isAfterFood &&
+    !isInTitle &&
+    !isDefinite(sentence, startIndex) &&
+    isPhraseStart(mention) &&
+    isPhraseEnd(mention, rules)
   );
 }
 

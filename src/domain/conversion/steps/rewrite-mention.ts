@@ -4,8 +4,10 @@ import { acceptsTechnique, findUsage, type Usage } from '../analysis/find-usage'
 import { isDoubtfulNoun } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
+import { findSecondRoleFlag } from './flag-swaps';
 import { replaceNounPhrase } from './replace-noun-phrase';
 import { getMentionText, type SwapResolution } from './resolution';
+import { listUnlistedCautionTags } from './resolve-unlisted';
 import type { RewriteContext } from './rewrite-context';
 import { scaleMention } from './scale-mention';
 import { formatFlag, isEdited, type StepChanges } from './step-changes';
@@ -58,14 +60,16 @@ export function rewriteMention(
   const ingredient = context.index.ingredientsById.get(option?.ingredientId ?? '');
   const usage = ingredient && findUsage(mention, ingredient, context.rules);
   const name = (option && usage && findStepRule(option, usage)?.rewrite) ?? swap.name;
-  const flag =
+  const methodFlag =
     option &&
     usage &&
     (option.convertible
       ? findVerbFlag(option, usage, name)
       : findOwnMethodFlag(mention, decision, name));
+  const roleFlag = decision && findSecondRoleFlag(mention, decision, context);
+  const flag = methodFlag ?? roleFlag;
   if (flag) changes.flags.push(flag);
-  if (!decision) changes.possibleTags.push(...(option?.possibleTags ?? []));
+  if (!decision) changes.possibleTags.push(...listUnlistedCautionTags(swap, context));
   if (isEdited(changes, mention)) return;
   if (isDoubtfulNoun(mention, context.rules)) {
     changes.remainingTags.push(...(mention.match?.tags ?? []));

@@ -5,9 +5,11 @@ import { listLineIds } from '../analysis/analyze-recipe';
 import type { RecipeAnalysis, Sentence } from '../analysis/recipe-analysis';
 import type { ConversionContext } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
+import { listActiveGroups, type ActiveGroup } from './active-groups';
 import { adjustTime } from './adjust-time';
-import { applyPhraseRules, listActiveGroups, type ActiveGroup } from './apply-phrase-rules';
+import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
+import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
 import {
   insertPrepSteps,
   listStepNumbers,
@@ -51,18 +53,7 @@ function rewriteSentence(
   for (const group of activeGroups)
     applyPhraseRules(group, { sentence, resolutions }, changes, context);
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
-}
-
-/** Flags the first step that uses a doubtful swap, or the very first step when none names it. */
-function flagFirstUse({ swap, source }: LineDecision, changesByStep: readonly StepChanges[]): void {
-  const [firstMention] = source.mentions;
-  const flags = changesByStep[firstMention?.sentence.stepIndex ?? 0]?.flags;
-  if (swap?.unsuitableReason) {
-    flags?.push(`${swap.unsuitableReason} Expect a different result, or use your own swap.`);
-  }
-  if (swap?.option?.convertible === false) {
-    flags?.unshift([`The method has to change for ${swap.name}.`, ...swap.option.prep].join(' '));
-  }
+  flagAdjoiningSwaps(resolutions, changes);
 }
 
 /** Makes the directions follow the line decisions, and flags whatever they cannot follow. */
@@ -76,20 +67,21 @@ export function rewriteSteps(
   const activeGroups = listActiveGroups(context);
   const prepSteps = planPrepSteps(decisions);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
-  const changesByStep = analysis.steps.map(({ step, sentences }) => {
-    const changes = createStepChanges();
+  const changesByStep = analysis.steps.map((source) => {
+    const { step, sentences } = source;
+    const changes = createStepChanges(source);
     for (const sentence of sentences) rewriteSentence(sentence, activeGroups, changes, context);
     if (prepSteps.size > 0) renumberReferences(step.text, stepNumbers, changes);
     return changes;
   });
   for (const decision of decisions) {
-    flagFirstUse(decision, changesByStep);
+    flagFirstUse(decision, changesByStep, context);
     adjustTime(decision, changesByStep, context);
   }
 
   const steps = analysis.steps.flatMap((source, stepIndex) => {
     const step = { ...source.step, lineIds: listLineIds(source) };
-    const changes = changesByStep[stepIndex] ?? createStepChanges();
+    const changes = changesByStep[stepIndex] ?? createStepChanges(source);
     return insertPrepSteps(
       applyStepChanges(step, changes, context),
       prepSteps.get(stepIndex) ?? [],

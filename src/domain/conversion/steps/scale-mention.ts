@@ -8,10 +8,9 @@ import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit } from '@domain/measurement/units';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
-import { isAttributive } from '../analysis/mention-syntax';
+import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getAdjoiningKey } from '../analysis/split-sentences';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import { isMeasure, listLineAmounts } from '../lines/portion';
 import { scaleComponents } from '../lines/scale-components';
@@ -109,8 +108,7 @@ function scaleLeadingAmount(
   const { stepText, tokens } = mention.sentence;
   const isWhole = mention.lines.some((line) => isWholeLineAmount(amount, line));
   // In "1 cup of the egg mixture" the amount measures the mixture.
-  const isOfMixture = getAdjoiningKey(mention.sentence, mention.endIndex) === 'mixture';
-  if (isOfMixture || (!isWhole && isPortionCount(amount, resolution, context))) return;
+  if (isMixtureName(mention) || (!isWhole && isPortionCount(amount, resolution, context))) return;
   const scaled = scaleAmount(amount, resolution, context);
   if (isSameAmount(amount, scaled)) return;
 

@@ -1,9 +1,10 @@
 import type { Tag } from '@domain/diet/tags';
 import type { Step } from '@domain/recipe/recipe-body';
-import { capitalizeText } from '@domain/text/format-text';
+import { capitalizeText, formatList } from '@domain/text/format-text';
 
-import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
-import { formatCaution } from '../detection/detect-conflicts';
+import type { UnknownFood } from '../analysis/find-unknown-foods';
+import type { AnalyzedStep } from '../analysis/recipe-analysis';
+import { filterRestrictedTags, findCaution, type ConversionContext } from '../conversion-context';
 
 export interface TextRange {
   start: number;
@@ -23,13 +24,24 @@ export interface StepChanges {
   flags: string[];
   remainingTags: Tag[];
   possibleTags: Tag[];
+  unknownFoods: UnknownFood[];
   originalTimeText: string | null;
 }
 
 const PLACEHOLDER = /\{([^{}]+)\}|\$(\d)/g;
 
-export function createStepChanges(): StepChanges {
-  return { edits: [], flags: [], remainingTags: [], possibleTags: [], originalTimeText: null };
+/** Starts with the cautions that the step's own words earn, whatever becomes of the lines. */
+export function createStepChanges({ sentences }: AnalyzedStep): StepChanges {
+  const unknownFoods = sentences.flatMap((sentence) => sentence.unknownFoods);
+  const possibleTags = unknownFoods.flatMap((food) => food.possibleTags);
+  return {
+    edits: [],
+    flags: [],
+    remainingTags: [],
+    possibleTags,
+    unknownFoods,
+    originalTimeText: null,
+  };
 }
 
 export function isEdited({ edits }: StepChanges, { start, end }: TextRange): boolean {
@@ -73,17 +85,28 @@ function applyEdits(
   return { text: text + sourceText.slice(offset), highlights };
 }
 
+function formatStepCaution(
+  { possibleTags, unknownFoods }: StepChanges,
+  context: ConversionContext,
+): string | null {
+  const tagCaution = findCaution(possibleTags, context);
+  if (unknownFoods.length === 0 || context.restrictedTags.size === 0) return tagCaution;
+  const names = formatList([...new Set(unknownFoods.map(({ name }) => `“${name}”`))]);
+  return tagCaution
+    ? `Not recognized: ${names}. ${tagCaution}`
+    : `Not recognized: ${names} — check the label`;
+}
+
 export function applyStepChanges(
   step: Step,
   changes: StepChanges,
   context: ConversionContext,
 ): Step {
-  const cautionTags = filterRestrictedTags(changes.possibleTags, context);
   return {
     ...step,
     ...applyEdits(step.text, changes.edits),
     flag: [...new Set(changes.flags)].join(' ') || null,
-    caution: cautionTags.length > 0 ? formatCaution(cautionTags) : null,
+    caution: formatStepCaution(changes, context),
     remainingTags: filterRestrictedTags(changes.remainingTags, context),
     originalTimeText: changes.originalTimeText,
   };

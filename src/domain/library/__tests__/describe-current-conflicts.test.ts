@@ -114,3 +114,15 @@ it('names an unknown food in a recipe that was never checked', () => {
 it('says nothing without restrictions', () => {
   expect(checkSample({ text: '2 tbsp florbix' }, [])).toBeNull();
 });
+
+it.each([
+  { lineText: '3 tbsp oil (or butter)', stepText: 'If using butter, melt it first.' },
+  { lineText: '1 lb pasta (I like rotini)', stepText: 'Boil the pasta. Rotini takes 9 minutes.' },
+  { lineText: '4 oz cream cheese', stepText: 'Stir to spread the cream cheese flavor.' },
+  { lineText: '1 cup flour', stepText: 'Pour into a greased and floured sponge roll tin.' },
+])('adds nothing to a freshly adapted "$stepText"', ({ lineText, stepText }) => {
+  const avoid: AvoidableTag[] = ['dairy', 'gluten'];
+  expect(
+    checkSample({ ...createStepSample(lineText, stepText), diet: { avoid } }, avoid),
+  ).toBeNull();
+});

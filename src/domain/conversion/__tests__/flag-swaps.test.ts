@@ -1,0 +1,80 @@
+import { convertSketch, convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+describe('a doubtful swap', () => {
+  it('is flagged when nothing shows what the eggs do', () => {
+    expect(convertStep(['1 cup rice', '1 egg'], 'Stir the egg through the hot rice.').flag).toBe(
+      'It is not clear what the eggs do here. Check that flax mixture suits this dish, or choose another option.',
+    );
+  });
+
+  it('is flagged only in the step that gives the line a second role', () => {
+    const { steps } = convertSketch({
+      lines: ['3 cups flour', '2 tsp yeast', '3 eggs, divided'],
+      steps: ['Mix 2 eggs into the flour.', 'Brush the loaf with the remaining egg.'],
+    });
+    expect(steps.map((step) => step.flag)).toEqual([
+      null,
+      null,
+      'The flax mixture was chosen for another use, and is not a good swap for glazing. Use your own swap in this step.',
+    ]);
+  });
+
+  it("is flagged when a mixture leaves out the line's extra amount", () => {
+    expect(
+      convertStep(['1 cup buttermilk, plus 2 tbsp for brushing'], 'Add the buttermilk.').flag,
+    ).toBe(
+      'The amounts for the soured soy milk leave out the “plus 2 tbsp for brushing”. Allow for that too.',
+    );
+  });
+
+  it("is flagged when a number is left in the line's name", () => {
+    expect(convertStep(['another 300 ml milk'], 'Add the milk.').flag).toBe(
+      'Check the swap to soy milk and its amount against “another 300 ml milk”.',
+    );
+  });
+
+  it('is flagged beside another swap', () => {
+    expect(convertStep(['2 tbsp honey', '4 tbsp butter'], 'Chill the honey butter.').flag).toBe(
+      'The original says “honey butter”. Check the new wording.',
+    );
+  });
+});
+
+describe('a method that the swap cannot follow', () => {
+  it.each([
+    {
+      line: '2 lb chicken thighs',
+      text: 'Simmer the chicken and skim off the scum.',
+      expectedFlag: 'makes a broth from meat',
+    },
+    {
+      line: '2 cups half-and-half',
+      text: 'Whisk the pudding mix with the half-and-half.',
+      expectedFlag: 'stays runny',
+    },
+    {
+      line: '4 tbsp butter',
+      text: 'Melt the butter. Cook until it smells nutty.',
+      expectedFlag: 'will not brown',
+    },
+    {
+      line: '8 cups milk',
+      text: 'Stir the milk until the curds separate.',
+      expectedFlag: 'makes cheese from dairy',
+    },
+    {
+      line: '1 lb cod',
+      text: 'Bake until the cod flakes easily everywhere.',
+      expectedFlag: 'describes the original',
+    },
+  ])('is flagged in "$text"', ({ line, text, expectedFlag }) => {
+    expect(convertStep([line], text).flag).toContain(expectedFlag);
+  });
+
+  it('is flagged where a gluten-free dough has to stretch', () => {
+    const text = 'Mix the flour and water, then knead until elastic.';
+    expect(convertStep(['2 cups flour'], text, createAvoidPreferences('gluten')).flag).toContain(
+      'will not turn stretchy',
+    );
+  });
+});

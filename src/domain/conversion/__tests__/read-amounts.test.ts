@@ -1,0 +1,37 @@
+import { convertSketch, formatComponents } from '@test/fixtures/conversion';
+
+function convertLine(text: string) {
+  return convertSketch({ lines: [text] }).lines[0];
+}
+
+describe('the amount to replace', () => {
+  it('is a powder for instant stock by the spoon', () => {
+    expect(formatComponents(convertLine('2 tsp instant chicken stock'))).toEqual([
+      '2 tsp vegan bouillon',
+    ]);
+  });
+
+  it('is a liquid for instant stock by the cup', () => {
+    expect(formatComponents(convertLine('2 cups instant chicken stock'))).toEqual([
+      '2 cups vegetable broth',
+    ]);
+  });
+
+  it('is the stated weight when one piece could not weigh that much', () => {
+    expect(convertLine('3 (1 1/2 lb) chicken breasts').components[0]).toMatchObject({
+      qty: 1.5,
+      unit: 'lb',
+    });
+  });
+
+  it('multiplies a stated weight that suits one piece', () => {
+    expect(convertLine('2 (6 oz) chicken breasts').components[0]).toMatchObject({
+      qty: 12,
+      unit: 'oz',
+    });
+  });
+
+  it('is unknown for several slices', () => {
+    expect(convertLine('Several slices of bacon').basisLabel).toBe('per 4 slices of bacon');
+  });
+});

@@ -1,0 +1,91 @@
+import type { Food } from '@domain/guide/guide-schema';
+
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { filterRestrictedTags } from '../conversion-context';
+import type { LineDecision, Swap } from '../lines/line-decision';
+import type { PhraseGroup } from '../rules/compile-patterns';
+import type { Resolution } from './resolution';
+import { findUnlistedSwap } from './resolve-unlisted';
+import { isFoodSelected, listLinesWithFood, type RewriteContext } from './rewrite-context';
+
+/** A phrase group with what it applies to in one recipe. */
+export interface ActiveGroup {
+  group: PhraseGroup;
+  /** The replaced lines that the group is about. */
+  decisions: LineDecision[];
+  /** The group's food when it is restricted, for a step that implies it without a line. */
+  unlistedFood: Food | null;
+  /** True when a line of the group's kind is still cooked from raw, so its checks must stay. */
+  hasRawFood: boolean;
+}
+
+/** The swap that a group's rules are about in one sentence. */
+export interface Subject {
+  swap: Swap;
+  decision: LineDecision | null;
+  mentions: Mention[];
+}
+
+export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
+  const allDecisions = [...context.decisionsByLine.values()];
+  const swappedDecisions = allDecisions.filter(({ swap }) => swap);
+  const keptIngredientIds = new Set(
+    allDecisions
+      .filter(({ line }) => line.state === 'unchanged' && line.remainingTags.length > 0)
+      .map(({ source }) => source.ingredient?.id),
+  );
+  return context.rules.phraseGroups.flatMap((group) => {
+    const { food } = group;
+    const decisions = swappedDecisions.filter(({ source: { scan, ingredient } }) =>
+      food
+        ? ingredient?.id === food.ingredientId
+        : scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index),
+    );
+    const isRestricted = filterRestrictedTags(food?.tags ?? [], context).length > 0;
+    const isKept = keptIngredientIds.has(food?.ingredientId);
+    const unlistedFood = isRestricted && !isKept && group.scope === 'recipe' ? food : null;
+    const hasRawFood =
+      !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
+    return decisions.length > 0 || unlistedFood
+      ? { group, decisions, unlistedFood, hasRawFood }
+      : [];
+  });
+}
+
+function isInScope(
+  { source }: LineDecision,
+  sentence: Sentence,
+  scope: PhraseGroup['scope'],
+): boolean {
+  if (scope === 'recipe') return true;
+  if (scope === 'step')
+    return source.mentions.some((mention) => mention.sentence.stepIndex === sentence.stepIndex);
+  const firstSentence = source.mentions[0]?.sentence;
+  if (!firstSentence || firstSentence.stepIndex < sentence.stepIndex) return true;
+  return firstSentence.stepIndex === sentence.stepIndex && firstSentence.start <= sentence.start;
+}
+
+export function findSubject(
+  { group, decisions, unlistedFood, hasRawFood }: ActiveGroup,
+  sentence: Sentence,
+  resolutions: readonly Resolution[],
+  context: RewriteContext,
+): Subject | null {
+  const subjects = resolutions
+    .filter((resolution) => resolution.kind === 'swap')
+    .filter(({ decision, swap }) =>
+      decision
+        ? decisions.includes(decision)
+        : unlistedFood !== null && swap.option?.ingredientId === unlistedFood.ingredientId,
+    );
+  const [subject] = subjects;
+  if (subject) {
+    const sameSubjects = subjects.filter(({ swap }) => swap.name === subject.swap.name);
+    return { ...subject, mentions: sameSubjects.map(({ mention }) => mention) };
+  }
+  if (group.scope === 'sentence' || hasRawFood) return null;
+  const decision = decisions.find((item) => isInScope(item, sentence, group.scope)) ?? null;
+  const swap =
+    decision?.swap ?? (unlistedFood && findUnlistedSwap(unlistedFood, sentence, context));
+  return swap ? { swap, decision, mentions: [] } : null;
+}

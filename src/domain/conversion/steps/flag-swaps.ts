@@ -1,0 +1,97 @@
+import { findAmounts } from '@domain/measurement/find-amounts';
+import { findUnit } from '@domain/measurement/units';
+
+import { inferExplicitRole } from '../analysis/infer-role';
+import type { Mention } from '../analysis/recipe-analysis';
+import type { LineDecision, Swap } from '../lines/line-decision';
+import { isMeasure } from '../lines/portion';
+import { isPluralWord } from '../rules/inflect-noun';
+import type { Resolution } from './resolution';
+import type { RewriteContext } from './rewrite-context';
+import { formatFlag, type StepChanges } from './step-changes';
+
+/** A number that is no percentage, size or flour grade. */
+const STRAY_NUMBER = /(?:^|[ (])[1-9]\d*(?![\d./-]* ?(?:%|percent|inch|in\b|cm|["”]|count))/i;
+const EXTRA_AMOUNT = /(?:^|, )((?:plus|\+) [^,;()]+)/i;
+
+/** A mixture is scaled to the line's own amount, so it leaves out the "plus 1 for glazing". */
+function findExtraAmountFlag({ line, source }: LineDecision, swap: Swap): string | null {
+  const isMixture = (swap.option?.components.length ?? 0) > 1;
+  const extraText = EXTRA_AMOUNT.exec(line.note ?? '')?.[1];
+  // An extra amount that names its food ("plus 1 yolk") is already part of the total.
+  if (!isMixture || !extraText || source.scan.matches.length > 1) return null;
+  return `The amounts for the ${swap.name} leave out the “${extraText.trim()}”. Allow for that too.`;
+}
+
+/** A number or a second unit that is left in a line's name shows that the line was misread. */
+function findMisreadLineFlag({ line }: LineDecision, swap: Swap): string | null {
+  const [firstWord = ''] = line.name.split(' ');
+  const hasSecondUnit =
+    isMeasure(line.unit) && isPluralWord(firstWord) && findUnit(firstWord) !== null;
+  const [name = ''] = line.name.split(' or ');
+  // The "110 g" of "1 stick butter 110 g" only repeats an amount that was read.
+  const isRepeatedAmount = (): boolean =>
+    !line.basisLabel && findAmounts(name).some(({ amount }) => isMeasure(amount.unit));
+  return hasSecondUnit || (STRAY_NUMBER.test(name) && !isRepeatedAmount())
+    ? `Check the swap to ${swap.name} and its amount against “${line.raw}”.`
+    : null;
+}
+
+function findUnknownRoleFlag(
+  { role, source }: LineDecision,
+  swap: Swap,
+  { index }: RewriteContext,
+): string | null {
+  const flag = index.guide.conversion.roleSets[source.ingredient?.roleSet ?? '']?.unknownRoleFlag;
+  return flag && !role && swap.option && source.mentions.length > 0
+    ? formatFlag(flag, swap.name)
+    : null;
+}
+
+/** Flags the first step that uses a doubtful swap, or the very first step when none names it. */
+export function flagFirstUse(
+  decision: LineDecision,
+  changesByStep: readonly StepChanges[],
+  context: RewriteContext,
+): void {
+  const { swap, source } = decision;
+  const flags = changesByStep[source.mentions[0]?.sentence.stepIndex ?? 0]?.flags;
+  if (!swap || !flags) return;
+  if (swap.option?.convertible === false) {
+    flags.unshift([`The method has to change for ${swap.name}.`, ...swap.option.prep].join(' '));
+  }
+  const swapFlags = [
+    swap.unsuitableReason &&
+      `${swap.unsuitableReason} Expect a different result, or use your own swap.`,
+    findUnknownRoleFlag(decision, swap, context),
+    findExtraAmountFlag(decision, swap),
+    findMisreadLineFlag(decision, swap),
+  ];
+  flags.push(...swapFlags.filter((flag) => flag !== null));
+}
+
+/** Two swaps in a row read as nonsense, and their words may be one name or a verb and its object. */
+export function flagAdjoiningSwaps(resolutions: readonly Resolution[], changes: StepChanges): void {
+  resolutions.forEach(({ kind, mention }, resolutionIndex) => {
+    const previous = resolutions[resolutionIndex - 1];
+    if (kind !== 'swap' || previous?.kind !== 'swap') return;
+    const { stepText } = mention.sentence;
+    if (stepText.slice(previous.mention.end, mention.start) !== ' ') return;
+    const sourceText = stepText.slice(previous.mention.start, mention.end).toLowerCase();
+    changes.flags.push(`The original says “${sourceText}”. Check the new wording.`);
+  });
+}
+
+/** Flags a second use that the line's option does not suit: the last egg of a dough, brushed on top. */
+export function findSecondRoleFlag(
+  { sentence }: Mention,
+  { source, role, swap }: LineDecision,
+  { analysis }: RewriteContext,
+): string | null {
+  const optionRoleIds = swap?.option?.roles ?? [];
+  if (!swap || optionRoleIds.length === 0) return null;
+  const sentenceRole = inferExplicitRole(source.ingredient?.roleSet, sentence, analysis);
+  if (!sentenceRole || sentenceRole === role || optionRoleIds.includes(sentenceRole.id))
+    return null;
+  return `The ${swap.name} was chosen for another use, and is not a good swap for ${sentenceRole.label}. Use your own swap in this step.`;
+}
