@@ -6,6 +6,7 @@ import { BRACKETED, LENGTH_UNIT } from './word-patterns';
 
 const BRACKETS = new RegExp(BRACKETED, 'y');
 const BRACKETS_OR_TEXT = new RegExp(`(${BRACKETED})|.[^([]*`, 'g');
+const INNER_BRACKETS = /\d ?\([^()]*\) ?[a-z]/i;
 const MEASURE_SEPARATOR = /[/|=;,–-]|or\b/iy;
 
 const DIMENSION = `${NUMBER_PATTERN}(?:[ -]?${LENGTH_UNIT})?`;
@@ -47,12 +48,17 @@ export function trimPunctuation(text: string): string {
     .replace(/ ?[,;:]$/, '');
 }
 
+/** "or 1 (15 oz) can" stays whole, because its inner brackets are in the middle of a phrase. */
+function splitBracketedRemark(text: string): string[] {
+  return INNER_BRACKETS.test(text) ? [trimPunctuation(text)] : splitRemarks(text);
+}
+
 /** Turns "(cold), cut up (2 sticks/226 g)" into "cold", "cut up", "2 sticks" and "226 g". */
 export function splitRemarks(text: string): string[] {
   return [...text.matchAll(BRACKETS_OR_TEXT)]
     .flatMap(([part, bracketed]) =>
       bracketed
-        ? splitRemarks(bracketed.slice(1, -1))
+        ? splitBracketedRemark(bracketed.slice(1, -1))
         : trimPunctuation(part).split(/ ?; /).flatMap(splitMeasureList),
     )
     .filter(Boolean);

@@ -9,6 +9,7 @@ it.each([
   ['1 cup rinsed quinoa', '1 cup', 'rinsed quinoa'],
   ['1 can olives, large', '1 can', 'olives, large'],
   ['3 leeks (about 1 lb)', '3', 'leeks, about 1 lb'],
+  ['2 cups beans (or 1 (15 oz) can)', '2 cups', 'beans, or 1 (15 oz) can'],
   ['Pinch of mace', '', 'Pinch of mace'],
 ])('formats "%s"', (text, amountText, descriptionText) => {
   expect(formatLineParts(parseIngredientLine(text))).toEqual({ amountText, descriptionText });
