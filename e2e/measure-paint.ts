@@ -36,10 +36,10 @@ export async function measurePaint(
             XPathResult.BOOLEAN_TYPE,
           ).booleanValue;
           if (!hasResult) return waitForResult(event);
-          // A message posted from an animation frame is delivered after that frame's paint.
-          const channel = new MessageChannel();
-          channel.port1.onmessage = () => resolve(performance.now() - event.timeStamp);
-          channel.port2.postMessage(null);
+          // This task runs after the frame's paint, ahead of work that the app deferred past it.
+          void scheduler.postTask(() => resolve(performance.now() - event.timeStamp), {
+            priority: 'user-blocking',
+          });
         });
       }
       for (const type of ['pointerup', 'keydown']) {

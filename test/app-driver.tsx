@@ -64,6 +64,7 @@ export async function pasteRecipe(text: string) {
   await pressButton('Paste text');
   await enterText('Recipe text', text);
   await pressButton('Read recipe');
+  await waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0));
 }
 
 /** Goes from a fresh install to Conversion review of `text`. */

@@ -36,7 +36,7 @@
       /* A covered screen keeps its layout, as on a phone. Without one, a list renders every row. */
       #root div[style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

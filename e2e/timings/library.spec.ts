@@ -58,9 +58,12 @@ for (const recipeCount of [200, 2000]) {
 
     await printTimings(`Longest frame of a scroll, ${size}`, () => measureLongestScrollFrame(page));
 
-    await page.getByLabel('Search recipes').fill('flour');
+    await page.getByLabel('Search recipes').click();
+    await printTimings(`Keystroke in library search, ${size}`, (runIndex) =>
+      measurePaint(page, () => page.keyboard.press('flour'[runIndex])),
+    );
     await printTimings(
-      `Library search, ${size}`,
+      `Library search results, ${size}`,
       (runIndex) => {
         const { key, expectedText } = QUERY_STEPS[runIndex % QUERY_STEPS.length];
         return measurePaint(page, () => page.keyboard.press(key), matchText(expectedText));

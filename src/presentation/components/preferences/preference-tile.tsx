@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { capitalizeText } from '@domain/text/format-text';
 import { RADIUS, SPACE } from '@presentation/theme/metrics';
 import { createThemedStyles, useTheme } from '@presentation/theme/theme';
 
@@ -8,30 +9,31 @@ import { CheckboxMark } from '../checkbox-mark';
 import { Emoji } from '../emoji';
 import { Touchable } from '../touchable';
 
-interface PreferenceTileProps {
+interface PreferenceTileProps<Value> {
   role: 'radio' | 'checkbox';
-  label: string;
+  value: Value;
   emoji: string;
   isChecked: boolean;
-  onPress: () => void;
+  onPress: (value: Value) => void;
 }
 
-export function PreferenceTile({
+export function PreferenceTile<Value extends string>({
   role,
-  label,
+  value,
   emoji,
   isChecked,
   onPress,
-}: PreferenceTileProps): ReactElement {
+}: PreferenceTileProps<Value>): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const label = capitalizeText(value);
   const isFilled = role === 'radio' && isChecked;
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isChecked}
-      onPress={onPress}
+      onPress={() => onPress(value)}
       style={[styles.tile, isLargeText && styles.fullWidth, isFilled && styles.filled]}
     >
       <Emoji emoji={emoji} size={19} />

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EATING_STYLES, toggleAvoidedTag, type Preferences } from '@domain/diet/preferences';
-import { AVOIDABLE_TAGS } from '@domain/diet/tags';
-import { capitalizeText } from '@domain/text/format-text';
-import { usePreferencesStore } from '@presentation/app/app-context';
+import {
+  EATING_STYLES,
+  toggleAvoidedTag,
+  type EatingStyle,
+  type Preferences,
+  type UnitSystem,
+} from '@domain/diet/preferences';
+import { AVOIDABLE_TAGS, type AvoidableTag } from '@domain/diet/tags';
+import { usePreferencesStore, useStores } from '@presentation/app/app-context';
 import { SPACE } from '@presentation/theme/metrics';
 
 import { Button } from '../button';
@@ -13,6 +18,8 @@ import { Sheet } from '../sheet/sheet';
 import { STYLE_EMOJI, TAG_EMOJI } from './diet-emoji';
 import { PreferenceTile } from './preference-tile';
 import { UnitSystemControl } from './unit-system-control';
+
+export type PreferencesUpdate = (preferences: Preferences) => Preferences;
 
 interface SheetControls {
   isVisible: boolean;
@@ -25,8 +32,8 @@ interface SheetControls {
 
 interface PreferencesSheetProps extends SheetControls {
   preferences: Preferences;
-  /** Called at once for every change. */
-  onChange: (preferences: Preferences) => void;
+  /** Called at once for every change. While its identity is stable, only changed tiles render. */
+  onChange: (applyUpdate: PreferencesUpdate) => void;
 }
 
 export function PreferencesSheet({
@@ -35,6 +42,18 @@ export function PreferencesSheet({
   onDone,
   ...sheetProps
 }: PreferencesSheetProps): ReactElement {
+  function selectStyle(eatingStyle: EatingStyle): void {
+    onChange((current) => ({ ...current, eatingStyle }));
+  }
+
+  function toggleTag(tag: AvoidableTag): void {
+    onChange((current) => toggleAvoidedTag(current, tag));
+  }
+
+  function selectUnits(units: UnitSystem): void {
+    onChange((current) => ({ ...current, units }));
+  }
+
   function finishChoosing(): void {
     onDone?.();
     sheetProps.onClose();
@@ -52,10 +71,10 @@ export function PreferencesSheet({
           <PreferenceTile
             key={eatingStyle}
             role="radio"
-            label={capitalizeText(eatingStyle)}
+            value={eatingStyle}
             emoji={STYLE_EMOJI[eatingStyle]}
             isChecked={preferences.eatingStyle === eatingStyle}
-            onPress={() => onChange({ ...preferences, eatingStyle })}
+            onPress={selectStyle}
           />
         ))}
       </View>
@@ -65,18 +84,15 @@ export function PreferencesSheet({
           <PreferenceTile
             key={tag}
             role="checkbox"
-            label={capitalizeText(tag)}
+            value={tag}
             emoji={TAG_EMOJI[tag]}
             isChecked={preferences.avoid.includes(tag)}
-            onPress={() => onChange(toggleAvoidedTag(preferences, tag))}
+            onPress={toggleTag}
           />
         ))}
       </View>
       <SectionHeading title="Units">
-        <UnitSystemControl
-          units={preferences.units}
-          onChange={(units) => onChange({ ...preferences, units })}
-        />
+        <UnitSystemControl units={preferences.units} onChange={selectUnits} />
       </SectionHeading>
     </Sheet>
   );
@@ -84,8 +100,13 @@ export function PreferencesSheet({
 
 /** The Preferences sheet, bound to the defaults. Done also records a choice of no restrictions. */
 export function DefaultPreferencesSheet({ onDone, ...sheetControls }: SheetControls): ReactElement {
+  const stores = useStores();
   const preferences = usePreferencesStore((state) => state.preferences);
   const setPreferences = usePreferencesStore((state) => state.setPreferences);
+
+  function updatePreferences(applyUpdate: PreferencesUpdate): void {
+    void setPreferences(applyUpdate(stores.preferences.getState().preferences));
+  }
 
   function confirmPreferences(): void {
     void setPreferences(preferences);
@@ -96,7 +117,7 @@ export function DefaultPreferencesSheet({ onDone, ...sheetControls }: SheetContr
     <PreferencesSheet
       {...sheetControls}
       preferences={preferences}
-      onChange={setPreferences}
+      onChange={updatePreferences}
       onDone={confirmPreferences}
     />
   );

@@ -1,9 +1,12 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { useDraftStore, usePreferencesStore } from '@presentation/app/app-context';
+import { usePreferencesStore, useStores } from '@presentation/app/app-context';
 import { StackHeader } from '@presentation/components/header';
 import { PreferencesChip } from '@presentation/components/preferences/preferences-chip';
-import { PreferencesSheet } from '@presentation/components/preferences/preferences-sheet';
+import {
+  PreferencesSheet,
+  type PreferencesUpdate,
+} from '@presentation/components/preferences/preferences-sheet';
 import { Screen } from '@presentation/components/screen';
 import { useDisplayedDraft } from '@presentation/hooks/use-displayed-draft';
 
@@ -11,12 +14,17 @@ import { ConvertedRecipe } from './converted-recipe';
 
 export function ConversionReviewScreen(): ReactElement {
   const draft = useDisplayedDraft();
-  const updateDraft = useDraftStore((state) => state.updateDraft);
+  const stores = useStores();
   const defaultPreferences = usePreferencesStore((state) => state.preferences);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const preferences = draft?.preferences ?? defaultPreferences;
   // Deferred, so that a toggle in the sheet paints before the recipe behind it.
   const deferredPreferences = useDeferredValue(preferences);
+
+  function updatePreferences(applyUpdate: PreferencesUpdate): void {
+    const { draft: latestDraft, updateDraft } = stores.draft.getState();
+    void updateDraft({ preferences: applyUpdate(latestDraft?.preferences ?? defaultPreferences) });
+  }
 
   return (
     <Screen>
@@ -36,7 +44,7 @@ export function ConversionReviewScreen(): ReactElement {
         isVisible={isSheetVisible}
         subtitle="For this recipe only. Your defaults stay as they are."
         preferences={preferences}
-        onChange={(nextPreferences) => updateDraft({ preferences: nextPreferences })}
+        onChange={updatePreferences}
         onClose={() => setIsSheetVisible(false)}
       />
     </Screen>

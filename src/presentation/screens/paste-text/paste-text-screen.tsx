@@ -1,9 +1,8 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { refineUnsureLines } from '@application/import/refine-unsure-lines';
-import { MAX_TEXT_LENGTH, parseRecipeText } from '@domain/import/text/parse-recipe-text';
+import { MAX_TEXT_LENGTH } from '@domain/import/text/parse-recipe-text';
 import { useImportStore, useServices } from '@presentation/app/app-context';
 import { AppText } from '@presentation/components/app-text';
 import { Button, ButtonRow } from '@presentation/components/button';
@@ -12,10 +11,12 @@ import { BottomBar, Screen, ScreenContent } from '@presentation/components/scree
 import { useConfirmation } from '@presentation/components/sheet/confirm-sheet';
 import { TextButton } from '@presentation/components/text-button';
 import { TextField } from '@presentation/components/text-field';
-import { useOpenRecipe } from '@presentation/screens/import/job/use-open-recipe';
+import { ProgressView } from '@presentation/screens/import/job/progress-view';
+import { useImportJob } from '@presentation/screens/import/job/use-import-job';
 import { SPACE } from '@presentation/theme/metrics';
 
 import { EXAMPLE_RECIPE_TEXT } from './example-recipe';
+import { useSlowTask } from './use-slow-task';
 
 const MAX_LENGTH_TEXT = MAX_TEXT_LENGTH.toLocaleString('en-US');
 
@@ -32,14 +33,17 @@ type PasteFailure = keyof typeof FAILURE_MESSAGES;
 type PasteTextScreenProps = StaticScreenProps<{ failure: PasteFailure } | undefined>;
 
 export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
-  const navigation = useNavigation();
-  const { clipboard, ingredientReader } = useServices();
-  const openRecipe = useOpenRecipe('text');
+  const { clipboard } = useServices();
   const requestConfirmation = useConfirmation();
   const text = useImportStore((state) => state.pastedText);
   const setPastedText = useImportStore((state) => state.setPastedText);
   const [failure, setFailure] = useState(route.params?.failure ?? null);
-  const [isReading, setIsReading] = useState(false);
+  const job = useImportJob('text', {
+    onImported: () => setPastedText(''),
+    onFailure: (reason) => setFailure(reason === 'text-too-long' ? reason : 'no-recipe'),
+  });
+  const isReading = job.runningImport !== null && job.runningImport.progress.stage !== 'done';
+  const isSlow = useSlowTask(isReading);
 
   function changeText(nextText: string): void {
     setPastedText(nextText);
@@ -62,17 +66,19 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
     if (isConfirmed) changeText('');
   }
 
-  async function importText(): Promise<void> {
+  function importText(): void {
     Keyboard.dismiss();
-    const result = parseRecipeText(text);
-    if (!result.isOk) {
-      setFailure(result.reason);
-      return;
-    }
-    setIsReading(true);
-    const recipe = await refineUnsureLines(result.value, ingredientReader);
-    setIsReading(false);
-    if (navigation.isFocused() && (await openRecipe(recipe))) setPastedText('');
+    if (text.trim() === '') setFailure('empty-text');
+    else job.startImport({ kind: 'text', text });
+  }
+
+  if (isSlow && job.runningImport) {
+    return (
+      <Screen>
+        <StackHeader title="Paste text" />
+        <ProgressView runningImport={job.runningImport} onCancel={job.resetImport} />
+      </Screen>
+    );
   }
 
   return (
@@ -84,9 +90,8 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
           placeholder="Paste or type the ingredients, one per line. Add the title and directions if you have them."
           multiline
           value={text}
-          readOnly={isReading}
           onChangeText={changeText}
-          error={failure && FAILURE_MESSAGES[failure]}
+          error={failure ? FAILURE_MESSAGES[failure] : job.failureMessage}
           containerStyle={styles.field}
           style={styles.input}
         />

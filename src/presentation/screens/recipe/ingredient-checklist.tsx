@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DisplayOptions } from '@domain/recipe/display/adjust-amount';
@@ -25,6 +25,8 @@ export function IngredientChecklist({ groups, options }: IngredientChecklistProp
   const { haptics } = useServices();
   // Lines, not ids, are kept, because both versions of a recipe use the same ids.
   const [checkedLines, setCheckedLines] = useState<readonly Line[]>([]);
+  // Deferred, so that a scale or unit control paints before the lines that it changes.
+  const deferredOptions = useDeferredValue(options);
   const mountedLineCount = useMountedRowCount(
     groups.flatMap(({ lines }) => lines).length,
     ROW_BATCH_SIZE,
@@ -52,7 +54,7 @@ export function IngredientChecklist({ groups, options }: IngredientChecklistProp
                 {index > 0 && <Divider />}
                 <ChecklistRow
                   line={line}
-                  options={options}
+                  options={deferredOptions}
                   isChecked={checkedLines.includes(line)}
                   onToggle={toggleLine}
                 />

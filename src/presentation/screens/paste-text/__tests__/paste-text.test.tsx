@@ -41,7 +41,7 @@ it.each([
 ])('names the cause and keeps text that $cause', async ({ text, expectedMessage }) => {
   await renderApp();
   await pasteRecipe(text);
-  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
   expect(screen.getByLabelText('Recipe text').props.value).toBe(text);
 });
 
@@ -51,4 +51,16 @@ it('keeps typed text when the user goes back and returns', async () => {
   await pressButton('Back');
   await pressButton('Paste text');
   expect(screen.getByLabelText('Recipe text')).toHaveDisplayValue('2 eggs');
+});
+
+it('keeps the text when a slow reading is cancelled', async () => {
+  await renderApp({
+    ingredientReader: {
+      isAvailable: async () => true,
+      splitLine: () => new Promise(() => undefined),
+    },
+  });
+  await pasteRecipe('Bread\n\n11/2 cups flour\n1 cup water');
+  await pressButton('Cancel');
+  expect(await screen.findByDisplayValue(/11\/2 cups flour/)).toBeVisible();
 });
