@@ -53,8 +53,8 @@ phraseGroups:
       - keywords: breadcrumbs, bread crumbs
         pattern: '(?<=\b(?:resembl[a-z]+|like|(?:consistency|texture) of) (?:[a-z]+ )?)bread ?crumbs\b'
         rewrite: crumbs
-      - keywords: elastic, windowpane, window pane, pasta machine, pasta roller, paper thin, stretchy
-        pattern: '\b(?:elastic(?! band)|window ?pane|pasta (?:machine|roller)|stretchy|stretch[^.]*paper.thin)'
+      - keywords: dough hook, knead, elastic, windowpane, window pane, pasta machine, pasta roller, paper thin, stretchy
+        pattern: '\b(?:elastic(?! band)|window ?pane|pasta (?:machine|roller)|stretchy|dough hook|knead[^.]*?(?<![\d/])(?:[4-9]|\d\d) (?:min|turns)|stretch[^.]*paper.thin)'
         flag: 'Dough made with {replacement} will not turn stretchy. Mix it until smooth, and roll or press it out gently between sheets of parchment.'
 
   - food: all-purpose flour
@@ -136,6 +136,14 @@ phraseGroups:
         pattern: '\b(?:rennet|the whey|curds (?:separate|form))\b'
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
+      - keywords: tuile, frico, crisp
+        pattern: '\b(?:tuiles?|frico)\b|{food} crisps\b'
+        replacement: '{cheeseLike}'
+        flag: '{replacement} will not bake into crisps. Sprinkle it on instead.'
+      - keywords: posset
+        pattern: '\bposset'
+        replacement: (?:milk|cream)$
+        flag: 'A posset sets because acid curdles dairy cream. Simmer the {replacement} with 1 tbsp of cornstarch per cup.'
       - keywords: instant pudding, pudding mix
         pattern: '\b(?:instant pudding|pudding mix)'
         replacement: milk$|half-and-half
@@ -223,8 +231,8 @@ phraseGroups:
       - keywords: meat chopper, meat masher
         pattern: '\bmeat (?=chopper|masher)'
         rewrite: ''
-      - keywords: scum, impurities, foam, strain, skim
-        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b'
+      - keywords: scum, impurities, foam, strain, skim, quart, liter, litre
+        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b|{food}[^.]*\b(?:quarts?|lit(?:er|re)s?) (?:of )?(?:cold )?water'
         flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       - keywords: skin side, skin up, skin down
         pattern: ',? \(?skin[ -](?:side[ -])?(?:facing )?(?:up|down)\)?(?:,(?= (?:on|in|into|onto|for|until)\b))?'
@@ -244,21 +252,25 @@ phraseGroups:
         roles: [pieces, whole-cut]
         flag: 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
 
-  - categories: [dairy-eggs, baking, meat, seafood, nuts-beans, sweets, sauces]
+  - categories: [dairy-eggs, baking, grains, meat, seafood, nuts-beans, sweets, sauces]
     scope: sentence
     rules:
       - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay, submerge, unwrap
         pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|(?:un)?wrap|flip|lay|submerge)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
         replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk|dried tomatoes)$'
         flag: 'The {replacement} cannot be cut or handled this way. Add or spoon it on instead.'
+      - keywords: whipped cream
+        pattern: '\bwhipped {food}'
+        replacement: (?:sour|oat|soy) cream$|milk$|yogurt$|half-and-half
+        rewrite: whipped coconut cream
       - keywords: melt, melted, set up, harden
         pattern: '\bmelt{object}|{food} (?:(?:is|has) (?:fully |completely )?melted|melts|sets? up|hardens?)'
-        replacement: coconut syrup
+        replacement: vegan caramel
         flag: 'The {replacement} is already liquid and sets softly. Boil it down further if it has to hold a shape.'
       - keywords: melt, melted, dissolve, dissolved, disintegrate
         pattern: '{food}[^.]{0,40}?\b(?:melt|dissolv|disintegrat)'
         replacement: capers|olives
         flag: 'The {replacement} will not melt away. Chop them very finely, and stir for a minute.'
-      - keywords: also use, instead of, rather than, in place of
-        pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}'
+      - keywords: also use, instead of, rather than, in place of, replace, substitute, swap
+        pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}|\b(?:replace|substitute|swap)\b.*{food}.* (?:with|for) .*{food}'
         flag: 'This tip compares kinds of the original ingredient. It does not apply to {replacement}.'

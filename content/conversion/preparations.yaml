@@ -54,7 +54,7 @@ preparations:
     replacement: 'flour|starch'
   - pattern: '\b(?:cooked|drained)(?: (?:and drained|al dente))?\b'
     replacement: 'gluten-free (?!.*(?:flour|bread))|pasta|noodles|rice$|quinoa|bacon|sausage'
-  - pattern: '\bself[ -]ra?ising\b'
+  - pattern: '(?<=^flour, )self[ -]ra?ising\b'
     replacement: '^(?!.*self-rising).*flour'
   - pattern: '\bthawed\b'
     replacement: 'pastry|topping|dough|crust'

@@ -51,6 +51,8 @@ vocabulary:
     nugget, steak, roast, wing, chip, soup, martini, margarita, sangria
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
+  boneCues: bone in, on the bone, with bones
+  bonelessCues: boneless
   toppingVerbs: >-
     serve, served, top, topped, garnish, garnished, brush, brushed, drizzle, drizzled, sprinkle,
     sprinkled, spread, finish, dust, decorate, enjoy, pair, accompany
@@ -62,6 +64,8 @@ vocabulary:
     bottom, next, right, away, them, immediately, alone, straight, together, down, out, there, here,
     motion, pattern, hour, minute, time, way, thing, same, such, own, option, accompaniment, fixing,
     nozzle, else, share, course, across, addition, me, us, him, her
+
+bonelessShare: 0.75
 
 partTerms: { whites: egg }
 

@@ -3,7 +3,7 @@ specialTerms:
   # Matches only as the food table spells it: "crisps" but not "crisp", "rosé" but not "rose".
   exact:
     - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, hops, pulses, grains, steamers, brains
-    - tarts, sprinkles, gummies, frosties, wheaties, shreddies, smarties, crappie
+    - tarts, sprinkles, gummies, frosties, wheaties, shreddies, smarties, crappie, maní
 
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:

@@ -38,8 +38,14 @@
       possibleTags: [soy]
       genericTerms: [white chocolate, chocolate chips, chocolate, chips]
     - terms:
-        candy melts, melting wafers, chocolate melting wafers, candy coating, almond bark, vanilla
-        almond bark, white almond bark, confectionery coating, chocolate melts, candiquik
+        candy melts, melting wafers, candy coating, almond bark, vanilla almond bark, white almond
+        bark, confectionery coating, candiquik, white chocolate melts, white chocolate melting
+        wafers, white chocolate candy coating
+      tags: [dairy]
+      possibleTags: [soy, nuts]
+    - terms:
+        chocolate candy coating, chocolate melting wafers, chocolate melts, chocolate candy melts,
+        chocolate almond bark
       tags: [dairy]
       possibleTags: [soy, nuts]
     - terms: dairy-free dark chocolate, dairy-free chocolate, vegan chocolate, vegan dark chocolate

@@ -162,7 +162,8 @@
       genericTerms: [cream cheese, cheese]
     - terms: vegan ricotta, dairy-free ricotta
       gramsPerCup: 246
-    - terms: cashew cheese, nut cheese, almond ricotta, kite hill, cashew mozzarella, cashew
+    - terms: cashew cheese, nut cheese, almond ricotta, kite hill, siete queso, siete queso blanco,
+        cashew mozzarella, cashew
         parmesan, cashew ricotta, cashew feta, cashew cheddar, cashew queso, cashew cream cheese,
         almond feta, almond milk ricotta, macadamia ricotta
       tags: [nuts]

@@ -131,7 +131,7 @@
       limits: It stays pourable and will not set firm.
       stepRules:
         - verbSets: [ordinary, melting]
-          rewrite: coconut syrup
+          rewrite: vegan caramel
           addPrepStep: Simmer {coconut cream}, {brown sugar} and {salt} for 15 minutes, stirring, until thick. Let it cool.
     - id: caramel-sauce-date-caramel
       name: Date caramel

@@ -100,7 +100,7 @@
 - id: milk-chocolate
   name: Milk chocolate
   emoji: 🍫
-  foods: [milk chocolate]
+  foods: [milk chocolate, chocolate candy coating]
   basis: 4 oz
   verbSets: [melting, grating, tempering]
   options:

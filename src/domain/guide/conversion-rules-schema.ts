@@ -104,6 +104,10 @@ const vocabularySchema = z.strictObject({
   waitingVerbs: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */
   servingCues: phraseListSchema,
+  /** Phrases of a line whose weight includes bones. */
+  boneCues: phraseListSchema,
+  /** Phrases that cancel `boneCues`: "boneless or bone-in". */
+  bonelessCues: phraseListSchema,
   /** Verbs whose "with" introduces foods: "top with". */
   toppingVerbs: phraseListSchema,
   /** Words that follow such a "with" and name no food: "with a spatula". */
@@ -164,6 +168,8 @@ export const conversionRulesSchema = z.object({
   portableUnits: z.array(z.string()),
   /** Count units in which a step hands out a food, whatever replaces it: "a piece of". */
   portionUnits: z.array(z.string()),
+  /** The share of a bone-in weight that is replaced. */
+  bonelessShare: z.number().positive().max(1),
   preparations: z.array(preparationSchema),
   /** Notes that a replacement needs in some roles. The first that fits is added to its line. */
   roleNotes: z.array(

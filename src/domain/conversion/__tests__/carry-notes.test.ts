@@ -37,6 +37,12 @@ describe("a line's note", () => {
     expect(convertLine(text)).toEqual([expected]);
   });
 
+  it('drops a preparation that the author rules out', () => {
+    expect(convertLine('1 cup butter, softened but not melted')).toEqual([
+      '1 cup vegan butter, softened',
+    ]);
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',

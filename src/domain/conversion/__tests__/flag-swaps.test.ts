@@ -33,6 +33,12 @@ describe('a doubtful swap', () => {
     );
   });
 
+  it('is flagged when the quantity has no known unit', () => {
+    expect(convertStep(['2 blobs butter'], 'Add the butter.').flag).toBe(
+      'Check the swap to vegan butter and its amount against “2 blobs butter”.',
+    );
+  });
+
   it('is flagged beside another swap', () => {
     expect(convertStep(['2 tbsp honey', '4 tbsp butter'], 'Chill the honey butter.').flag).toBe(
       'The original says “honey butter”. Check the new wording.',

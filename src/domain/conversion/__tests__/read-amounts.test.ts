@@ -31,6 +31,17 @@ describe('the amount to replace', () => {
     });
   });
 
+  it('leaves out the weight of bones', () => {
+    expect(convertLine('4 lb bone-in chicken thighs').components[0]).toMatchObject({
+      qty: 3,
+      unit: 'lb',
+    });
+  });
+
+  it('is unknown for a quantity that could not be read', () => {
+    expect(convertLine('1-11/2 pounds ground beef').basisLabel).toBe('per 1 lb of ground beef');
+  });
+
   it('is unknown for several slices', () => {
     expect(convertLine('Several slices of bacon').basisLabel).toBe('per 4 slices of bacon');
   });

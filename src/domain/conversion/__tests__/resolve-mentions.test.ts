@@ -176,3 +176,11 @@ describe('a mention that fits several lines', () => {
     );
   });
 });
+
+it('does not read "many" as the Spanish for peanuts', () => {
+  const text = 'Fry as many fritters as will fit.';
+  expect(convertStep(['2 carrots'], text, createAvoidPreferences('peanuts'))).toMatchObject({
+    text,
+    flag: null,
+  });
+});

@@ -152,3 +152,17 @@ describe('an amount beside a mention', () => {
     );
   });
 });
+
+it.each([
+  { text: 'Heat the butter or oil.', expected: 'Heat the olive oil.' },
+  { text: 'Heat the oil or butter.', expected: 'Heat the oil.' },
+  { text: 'Heat 1 tbsp butter or olive oil.', expected: 'Heat 1 tbsp olive oil.' },
+])('keeps only the permitted choice of "$text"', ({ text, expected }) => {
+  expect(convertStep(['2 tbsp butter or olive oil'], text).text).toBe(expected);
+});
+
+it('does not whip a replacement that cannot be whipped', () => {
+  expect(convertStep(['1 cup sour cream'], 'Serve with whipped cream.').text).toBe(
+    'Serve with whipped coconut cream.',
+  );
+});

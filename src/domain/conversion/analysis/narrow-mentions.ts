@@ -56,7 +56,6 @@ function listWordingCriteria(mention: Mention, state: ReadingState): LineCriteri
     const recentLine = state.recentLines.find((line) => mention.lines.includes(line));
     criteria.push((line) => line === recentLine);
   }
-  criteria.push(({ scan }) => !scan.secondMatches.some(({ food }) => food === mention.match?.food));
   if (words.length > 1) criteria.push((line) => words.every(({ key }) => line.tokenKeys.has(key)));
   return criteria;
 }
@@ -72,36 +71,52 @@ function listGroupCriteria({ lines, sentence }: Mention, state: ReadingState): L
   ];
 }
 
-function narrowLines(mention: Mention, state: ReadingState, rules: CompiledRules): AnalyzedLine[] {
-  const groupCriteria = listGroupCriteria(mention, state);
-  if (mention.extent === 'all') return narrowCandidates(mention.lines, groupCriteria, 2);
-  const wordingCriteria = listWordingCriteria(mention, state);
-  const namedLines = listNamedLines(mention);
-  if (namedLines.length === 0) {
-    const isAdded = !isDescriptive(mention, rules);
+/** For a word that is no line's own name: "the cheese", "the cream". */
+function listGenericCriteria(
+  mention: Mention,
+  state: ReadingState,
+  rules: CompiledRules,
+): LineCriterion[] {
+  if (isDescriptive(mention, rules)) return [];
+  const sentenceLines = listCertainLines(mention.sentence.mentions);
+  return [
     // A step that adds "the cheese" means the one that no other step adds.
-    const isLeftOver: LineCriterion = (line) =>
-      isAdded && !state.claimedLines.has(line) && line.line.qty !== null;
+    (line) => !state.claimedLines.has(line) && line.line.qty !== null,
     // The "cream" of "sour cream, salt and cream" is another cream.
-    const sentenceLines = listCertainLines(mention.sentence.mentions);
-    const isNotRepeated: LineCriterion = (line) => isAdded && !sentenceLines.includes(line);
-    return narrowCandidates(mention.lines, [
-      ...wordingCriteria,
-      ...groupCriteria,
-      isLeftOver,
-      isNotRepeated,
-    ]);
+    (line) => !sentenceLines.includes(line),
+  ];
+}
+
+function listCriteria(
+  mention: Mention,
+  state: ReadingState,
+  rules: CompiledRules,
+): LineCriterion[] {
+  const wordingCriteria = listWordingCriteria(mention, state);
+  const groupCriteria = listGroupCriteria(mention, state);
+  const food = mention.match?.food;
+  const isNamed: LineCriterion = ({ scan }) => scan.mainMatch?.food === food;
+  if (mention.lines.every(isNamed)) return [...wordingCriteria, ...groupCriteria];
+
+  wordingCriteria.push(({ scan }) => !scan.secondMatches.some((match) => match.food === food));
+  if (!mention.lines.some(isNamed)) {
+    return [...wordingCriteria, ...groupCriteria, ...listGenericCriteria(mention, state, rules)];
   }
   // "The butter" is not the peanut butter when another mention calls that by its name.
-  const isPlausible: LineCriterion = (line) =>
-    namedLines.includes(line) || !state.claimedLines.has(line);
+  const isPlausible: LineCriterion = (line) => isNamed(line) || !state.claimedLines.has(line);
   // "The eggs" may still be the yolks, which have the same tags, so the group decides first.
-  return narrowCandidates(mention.lines, [
+  return [
     ...wordingCriteria,
     (line) => isPlausible(line) || hasSameTags(line, mention),
     ...groupCriteria,
     isPlausible,
-  ]);
+  ];
+}
+
+function narrowLines(mention: Mention, state: ReadingState, rules: CompiledRules): AnalyzedLine[] {
+  return mention.extent === 'all'
+    ? narrowCandidates(mention.lines, listGroupCriteria(mention, state), 2)
+    : narrowCandidates(mention.lines, listCriteria(mention, state, rules));
 }
 
 /**

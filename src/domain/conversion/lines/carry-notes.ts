@@ -9,6 +9,9 @@ import type { Preparation } from '../rules/compile-patterns';
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
 const ADVICE = /\b(?:can|could|may|if using|substitute|see|i)\b.*/i;
 
+/** A clause that rules a preparation out: "not melted". */
+const NEGATION = /\b(?:not|never|no need|don['’]t|instead of|rather than)\b[^,;()]*/gi;
+
 /** Joins two preparations into one note: "shredded or grated". */
 const CONNECTOR = /^ (?:or|and|to) $/i;
 
@@ -57,7 +60,7 @@ export function carryNotes(
   );
   const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
   const notes = findPreparations(
-    `${line.name}, ${line.note ?? ''}`.replace(ADVICE, ''),
+    `${line.name}, ${line.note ?? ''}`.replace(ADVICE, '').replace(NEGATION, ''),
     name,
     context.rules.preparations.line,
   )

@@ -1,8 +1,25 @@
+import type { Amount } from '@domain/measurement/amount';
+import { multiplyAmount } from '@domain/measurement/convert-amount';
+import { findUnit } from '@domain/measurement/units';
+
 import { findUsage } from '../analysis/find-usage';
 import { inferRole } from '../analysis/infer-role';
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
+import { hasCommonPhrase } from '../rules/phrase-list';
 import { listTotalAmounts } from './second-foods';
 import type { Requirements } from './select-option';
+
+/** Takes the bones off a weight, because the replacement has none. */
+function listEdibleAmounts(source: AnalyzedLine, { scope }: RecipeAnalysis): Amount[] {
+  const { boneCues, bonelessCues } = scope.rules.vocabulary;
+  const hasBones =
+    hasCommonPhrase(source.phrases, boneCues) && !hasCommonPhrase(source.phrases, bonelessCues);
+  return listTotalAmounts(source).map((amount) =>
+    hasBones && findUnit(amount.unit)?.kind === 'weight'
+      ? multiplyAmount(amount, scope.index.guide.conversion.bonelessShare)
+      : amount,
+  );
+}
 
 /** Returns null for a line whose food has no options. */
 export function getLineRequirements(
@@ -15,7 +32,7 @@ export function getLineRequirements(
   return {
     ingredient,
     portion: {
-      amounts: listTotalAmounts(source),
+      amounts: listEdibleAmounts(source, analysis),
       food,
       name: source.line.raw.slice(start, end).toLowerCase(),
     },

@@ -44,9 +44,12 @@ export function resolvePackageSize(line: ParsedLine, food: Food | undefined): Pa
   return isTotal ? { ...line, packageSize: null, alternateAmount: packageSize } : line;
 }
 
-/** True for "Pinch of salt", and false for "Several slices of ham". */
-function isSingleUnit({ raw, unit, packageSize }: ParsedLine): boolean {
-  return unit === null ? packageSize !== null : !raw.toLowerCase().includes(inflectNoun(unit, 2));
+/** True for "Pinch of salt", and false for "Several slices of ham" or a quantity that was unreadable. */
+function isSingleUnit({ raw, unit, packageSize, parseWarning }: ParsedLine): boolean {
+  if (packageSize) return true;
+  return (
+    unit !== null && parseWarning === null && !raw.toLowerCase().includes(inflectNoun(unit, 2))
+  );
 }
 
 export function listLineAmounts(line: ParsedLine): Amount[] {

@@ -106,6 +106,8 @@ function compileRules(index: GuideIndex): CompiledRules {
       new Set(techniques.techniquesByPhrase.keys()),
       ...phraseGroups.map((group) => group.keywords),
       vocabulary.servingCues,
+      vocabulary.boneCues,
+      vocabulary.bonelessCues,
     ]),
   };
 }

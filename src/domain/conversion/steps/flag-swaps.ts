@@ -1,17 +1,11 @@
-import { findAmounts } from '@domain/measurement/find-amounts';
-import { findUnit } from '@domain/measurement/units';
-
 import { inferExplicitRole } from '../analysis/infer-role';
 import type { Mention } from '../analysis/recipe-analysis';
+import { isLineMisread } from '../lines/detect-misread-line';
 import type { LineDecision, Swap } from '../lines/line-decision';
-import { isMeasure } from '../lines/portion';
-import { isPluralWord } from '../rules/inflect-noun';
 import type { Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { formatFlag, type StepChanges } from './step-changes';
 
-/** A number that is no percentage, size or flour grade. */
-const STRAY_NUMBER = /(?:^|[ (])[1-9]\d*(?![\d./-]* ?(?:%|percent|inch|in\b|cm|["”]|count))/i;
 const EXTRA_AMOUNT = /(?:^|, )((?:plus|\+) [^,;()]+)/i;
 
 /** A mixture is scaled to the line's own amount, so it leaves out the "plus 1 for glazing". */
@@ -23,16 +17,8 @@ function findExtraAmountFlag({ line, source }: LineDecision, swap: Swap): string
   return `The amounts for the ${swap.name} leave out the “${extraText.trim()}”. Allow for that too.`;
 }
 
-/** A number or a second unit that is left in a line's name shows that the line was misread. */
-function findMisreadLineFlag({ line }: LineDecision, swap: Swap): string | null {
-  const [firstWord = ''] = line.name.split(' ');
-  const hasSecondUnit =
-    isMeasure(line.unit) && isPluralWord(firstWord) && findUnit(firstWord) !== null;
-  const [name = ''] = line.name.split(' or ');
-  // The "110 g" of "1 stick butter 110 g" only repeats an amount that was read.
-  const isRepeatedAmount = (): boolean =>
-    !line.basisLabel && findAmounts(name).some(({ amount }) => isMeasure(amount.unit));
-  return hasSecondUnit || (STRAY_NUMBER.test(name) && !isRepeatedAmount())
+function findMisreadLineFlag({ line, source }: LineDecision, swap: Swap): string | null {
+  return isLineMisread(line, source.scan.mainMatch?.food)
     ? `Check the swap to ${swap.name} and its amount against “${line.raw}”.`
     : null;
 }

@@ -41,12 +41,19 @@ function isRequired(item: Resolution, itemIndex: number, list: readonly Resoluti
   if (item.kind === 'omit') return false;
   const getName = (other: Resolution): string =>
     other.kind === 'swap' ? other.swap.name.toLowerCase() : getMentionText(other.mention);
+  const [line, secondLine] = item.mention.lines;
+  // The "oil" of "olive oil or oil" shortens the name before it.
+  const isShortened = (other: Resolution): boolean =>
+    !!line &&
+    !secondLine &&
+    other.mention.lines[0] === line &&
+    getName(other).endsWith(` ${getName(item)}`);
   const isRepeated = list
     .slice(0, itemIndex)
     .some(
       (other) =>
         (other.kind === 'swap' || (other.kind === 'leave' && item.kind === 'swap')) &&
-        getName(other) === getName(item),
+        (getName(other) === getName(item) || isShortened(other)),
     );
   return !isRepeated || isPartialAmount(item.mention);
 }

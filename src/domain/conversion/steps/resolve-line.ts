@@ -2,7 +2,7 @@ import type { Food } from '@domain/guide/guide-schema';
 
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getKeyBefore } from '../analysis/split-sentences';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineScan } from '../detection/detect-conflicts';
 import { isSameKind } from '../detection/resolve-phrase';
@@ -67,8 +67,16 @@ function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean 
   if (!food || !mainFood || mainFood.genericTerms?.includes(food.id)) return false;
   if (!isOfferedFood(food, mainFood, scan)) return false;
   const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
-  if (food === mainFood) return isConditional && isAuthorAlternative(decision);
-  return isConditional || mentions.some((other) => other.match?.food !== food);
+  const otherMentions = mentions.filter((other) => other.match?.food !== food);
+  if (food !== mainFood) return isConditional || otherMentions.length > 0;
+  // A sentence that offers "oil or butter" has already named the replacement.
+  const isSecondChoice = otherMentions.some(
+    ({ sentence, endIndex }) =>
+      sentence === mention.sentence &&
+      endIndex < mention.startIndex &&
+      getAdjoiningKey(sentence, endIndex) === 'or',
+  );
+  return isAuthorAlternative(decision) && (isConditional || isSecondChoice);
 }
 
 /** Resolves a mention that is known to mean `decision`'s line. */

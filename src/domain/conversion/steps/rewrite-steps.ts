@@ -34,7 +34,8 @@ function applyResolution(
   } else if (resolution.kind === 'leave') {
     changes.remainingTags.push(...resolution.tags);
     if (resolution.flag) changes.flags.push(resolution.flag);
-    if (mention.lines.length === 0)
+    // An unchanged line carries the caution for its own food.
+    if (mention.lines.every((line) => context.decisionsByLine.get(line)?.swap?.option))
       changes.possibleTags.push(...(mention.match?.possibleTags ?? []));
   } else if (!isEdited(changes, mention)) {
     changes.remainingTags.push(...resolution.tags);

@@ -1,0 +1,39 @@
+import type { Food } from '@domain/guide/guide-schema';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { findAmounts } from '@domain/measurement/find-amounts';
+import { findUnit } from '@domain/measurement/units';
+import type { Line } from '@domain/recipe/recipe-body';
+
+import { isPluralWord } from '../rules/inflect-noun';
+import { isMeasure } from './portion';
+
+/** A number that is no percentage, size or flour grade. */
+const STRAY_NUMBER = /(?:^|[ (])[1-9]\d*(?![\d./-]* ?(?:%|percent|inch|in\b|cm|["”]|count))/i;
+/** The share by which two measures of one quantity may differ. */
+const AMOUNT_TOLERANCE = 0.25;
+
+/** True for "2 tbps butter", which has a quantity and still shows only the guide's ratio. */
+function hasUnreadQuantity({ qty, unit, basisLabel, parseWarning }: Line): boolean {
+  return basisLabel !== null && (qty === null ? parseWarning !== null : unit === null);
+}
+
+/** True for "2 oz" of "cans tuna". */
+function hasSecondUnit({ name, unit }: Line): boolean {
+  const [firstWord = ''] = name.split(' ');
+  return isMeasure(unit) && isPluralWord(firstWord) && findUnit(firstWord) !== null;
+}
+
+/** False for the "110 g" of "1 stick butter 110 g", which repeats the line's quantity. */
+function hasStrayNumber({ name, qty, unit }: Line, food: Food | undefined): boolean {
+  const [firstChoice = ''] = name.split(' or ');
+  if (!STRAY_NUMBER.test(firstChoice)) return false;
+  return !findAmounts(firstChoice).some(({ amount }) => {
+    const converted = convertAmount(amount, unit, food);
+    return qty && converted && Math.abs(converted.qty / qty - 1) <= AMOUNT_TOLERANCE;
+  });
+}
+
+/** True when the fields of a replaced `line` show that its text was not read as the author meant. */
+export function isLineMisread(line: Line, food: Food | undefined): boolean {
+  return hasUnreadQuantity(line) || hasSecondUnit(line) || hasStrayNumber(line, food);
+}
