@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import Sortable from 'react-native-sortables';
 
 import type { BodyEdit } from '@domain/draft/edit-body';
@@ -29,6 +29,7 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>): ReactElement | null {
   const { haptics } = useServices();
   const editBody = useDraftStore((state) => state.editBody);
+  const [isDragging, setIsDragging] = useState(false);
   if (items.length === 0) return null;
   return (
     <Sortable.Grid
@@ -39,14 +40,20 @@ export function SortableList<Item extends { id: string }>({
       keyExtractor={getItemId}
       renderItem={renderItem}
       {...(scrollRef && { scrollableRef: scrollRef })}
+      // Auto-scroll runs a callback on every frame for as long as it is enabled.
+      autoScrollEnabled={isDragging}
       overDrag="vertical"
       activeItemScale={1.02}
       enableActiveItemSnap={false}
       itemEntering={null}
       itemExiting={null}
       dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
-      onDragStart={() => haptics.playSelection()}
+      onDragStart={() => {
+        setIsDragging(true);
+        haptics.playSelection();
+      }}
       onDragEnd={({ key, fromIndex, toIndex }) => {
+        setIsDragging(false);
         if (fromIndex === toIndex) return;
         haptics.playSelection();
         void editBody(moveItem(key, toIndex - fromIndex));
