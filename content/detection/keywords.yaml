@@ -124,7 +124,7 @@ keywords:
     - floor, floury, break, broad, what, tune, homey
     # Equipment and figures of speech
     - butter knife, bread knife, cheese grater, meat thermometer, meat mallet, meat grinder
-    - meat tenderizer, meat pounder, candy thermometer, egg beater, egg whisk, egg cup, fish slice
+    - meat tenderizer, meat pounder, candy thermometer, egg beater, an egg whisk, egg cup, fish slice
     - fish spatula, pastry brush, pastry cutter, pastry blender, pastry wheel, pastry scraper
     - pizza cutter, pizza wheel, pizza stone, pizza peel, pizza pan, pizza oven, pizza steel
     - cookie sheet, cookie cutter, cookie scoop, biscuit cutter, ice cream scoop, ice cream maker

@@ -12,7 +12,7 @@
       genericTerms: [whites, egg]
     - terms: liquid egg, egg beaters, liquid egg substitute
       pieceGrams: 50
-    - terms: egg wash, eggwash
+    - terms: egg wash, egg whisk, eggwash
       possibleTags: [dairy]
       genericTerms: [egg]
     - terms:

@@ -35,3 +35,14 @@ describe('a preparation step', () => {
     expect(findId(['Find a bowl.', 'Add the eggs.'])).toBe(findId(['Add the eggs.']));
   });
 });
+
+it('puts a prep step with a long wait first', () => {
+  const { steps } = convertSketch(
+    {
+      lines: ['1 cup heavy cream'],
+      steps: ['Slice the peaches.', 'Whip the cream to soft peaks.'],
+    },
+    { eatingStyle: 'none', avoid: ['dairy', 'nuts'], units: 'us' },
+  );
+  expect(steps[0].text).toContain('Chill 1 cup coconut cream overnight.');
+});

@@ -94,7 +94,7 @@ describe('choosing an option', () => {
     });
     expect(lines[0].state).toBe('replaced');
     expect(steps.at(-1).flag).toBe(
-      'Flax egg replaces up to 3 eggs, and this is more. Expect a different result, or use your own swap.',
+      'Flax egg only works for up to 3 eggs. Expect a different result, or use your own swap.',
     );
   });
 

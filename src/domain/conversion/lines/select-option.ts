@@ -39,7 +39,7 @@ function findUnsuitableReason(
   if (maxQty === null || (convertToBasis(portion, option, units)?.qty ?? 0) <= maxQty) return null;
   const limit = formatMeasurement(roundAmount({ ...basis, qty: maxQty, qtyMax: null }, units));
   const limitText = `${limit} ${basis.unit === null ? '' : 'of '}${ingredient.name.toLowerCase()}`;
-  return `${option.name} replaces up to ${limitText}, and this is more.`;
+  return `${option.name} only works for up to ${limitText}.`;
 }
 
 export function assessOptions(

@@ -8,6 +8,9 @@ import { addEdit, fillTemplate, type StepChanges } from './step-changes';
 const STEP_REFERENCE =
   /\bsteps? #?\d+(?: ?(?:-|–|to|through|and|&) ?\d+(?! ?[a-z]*(?:min|time|cup|more)))*/gi;
 
+/** A step that takes this long comes first, so that the cook does not meet it halfway through. */
+const LONG_WAIT = /\b(?:hours?|overnight)\b/;
+
 function formatPrepText(template: string, option: SubstitutionOption, line: Line): string {
   const entries = option.components.map(({ term }, componentIndex) => {
     const component = line.components[componentIndex];
@@ -32,13 +35,14 @@ function createPrepStep({ line, swap }: LineDecision): Step | null {
   });
 }
 
-/** Returns the steps to insert, by the index of the step that first uses their line. */
+/** Returns the steps to insert, by the index of the step that they go before. */
 export function planPrepSteps(decisions: readonly LineDecision[]): ReadonlyMap<number, Step[]> {
   const stepsByIndex = new Map<number, Step[]>();
   for (const decision of decisions) {
     const step = createPrepStep(decision);
     if (!step) continue;
-    const stepIndex = decision.source.mentions[0]?.sentence.stepIndex ?? 0;
+    const firstUseIndex = decision.source.mentions[0]?.sentence.stepIndex ?? 0;
+    const stepIndex = LONG_WAIT.test(step.text) ? 0 : firstUseIndex;
     stepsByIndex.set(stepIndex, [...(stepsByIndex.get(stepIndex) ?? []), step]);
   }
   return stepsByIndex;

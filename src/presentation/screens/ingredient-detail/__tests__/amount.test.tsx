@@ -38,7 +38,7 @@ describe('Ingredient detail amount', () => {
   it('notes an amount above the limit of an option', async () => {
     await openIngredient('Eggs');
     await enterText('I need', '4');
-    expect(screen.getByText('Flax egg replaces up to 3 eggs, and this is more.')).toBeVisible();
+    expect(screen.getByText('Flax egg only works for up to 3 eggs.')).toBeVisible();
   });
 
   it('labels the amounts with their basis while the quantity is empty', async () => {
