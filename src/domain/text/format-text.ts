@@ -1,12 +1,14 @@
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Joins `items` as English prose: "dairy, eggs and nuts". */
 export function formatList(items: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 }
 
-/** Formats `count` with a noun whose plural adds "s": "1 recipe", "2 recipes". */
+/** Formats `count` with a noun whose plural adds "s": "1 recipe", "2,000 recipes". */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${COUNT_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function capitalizeText(text: string): string {

@@ -17,11 +17,11 @@ interface BadgeProps {
 
 /** A status pill. Place it in a row, so that it takes the width of its label. */
 export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <Icon name={icon} size={13 * fontScale} color={foreground} />}
       <AppText variant="label" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '@presentation/theme/metrics';
 import { createThemedStyles, useTheme } from '@presentation/theme/theme';
-import { FONT_FAMILY } from '@presentation/theme/typography';
+import { FONT_FAMILY, TABULAR_DIGITS } from '@presentation/theme/typography';
 
 export interface FieldInputProps extends TextInputProps {
   /** The accessible name. */
@@ -48,6 +48,7 @@ export function FieldInput({
 
 const useStyles = createThemedStyles((colors) => ({
   input: {
+    ...TABULAR_DIGITS,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACE.sm + 1,
     paddingVertical: SPACE.sm,

@@ -23,7 +23,7 @@ interface NoticeProps extends PropsWithChildren {
 
 /** A tinted message. `children` are its actions. */
 export function Notice({ tone, message, children }: NoticeProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
 
   useEffect(() => {
@@ -32,7 +32,7 @@ export function Notice({ tone, message, children }: NoticeProps): ReactElement {
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={TONE_ICONS[tone]} size={18} color={foreground} />
+      <Icon name={TONE_ICONS[tone]} size={18 * fontScale} color={foreground} />
       <View style={styles.content}>
         <AppText variant="caption" weight="semibold" color={foreground}>
           {message}

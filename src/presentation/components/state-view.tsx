@@ -27,18 +27,21 @@ export function StateView({
   tone = 'primary',
   children,
 }: StateViewProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   // The picture would push the title and the buttons behind an open keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const tint = { backgroundColor: colors[background] };
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={[styles.picture, isKeyboardVisible && styles.hidden]}>
         <View style={[StyleSheet.absoluteFill, styles.halo, tint]} />
-        <View style={[styles.disc, tint]}>
-          {icon && <Icon name={icon} size={46} color={foreground} />}
-          {emoji !== undefined && <Emoji emoji={emoji} size={52} />}
+        <View style={[styles.disc, isCompact && styles.compactDisc, tint]}>
+          {icon && <Icon name={icon} size={isCompact ? 32 : 46} color={foreground} />}
+          {emoji !== undefined && <Emoji emoji={emoji} size={isCompact ? 36 : 52} />}
         </View>
       </View>
       <AppText role="heading" variant="title" style={styles.text}>
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xxl,
     paddingVertical: SPACE.xl,
   },
+  compactContent: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.md },
   picture: { padding: 14, marginBottom: SPACE.sm },
   hidden: { display: 'none' },
   halo: { borderRadius: RADIUS.pill, opacity: 0.45 },
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
+  compactDisc: { width: 72, height: 72 },
   text: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: SPACE.sm + 2, marginTop: SPACE.sm },
 });

@@ -23,8 +23,8 @@ export function showToast(type: keyof typeof VISIBILITY_MS, message: string): vo
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Keeps the toast above the tab bar or a screen's main action. */
-const BOTTOM_BAR_CLEARANCE = 92;
+/** Keeps the toast above the tab bar, or a screen's main action and safety banner. */
+const BOTTOM_BAR_CLEARANCE = 120;
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -58,6 +58,7 @@ function ToastCard({
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

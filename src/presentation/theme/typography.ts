@@ -2,7 +2,7 @@ import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export const FONT_FAMILY = {
   regular: 'PlusJakartaSans-Regular',
@@ -17,6 +17,9 @@ export const FONT_ASSETS = {
   [FONT_FAMILY.bold]: PlusJakartaSans_700Bold,
   [FONT_FAMILY.extrabold]: PlusJakartaSans_800ExtraBold,
 };
+
+/** With this font's default digits, "1 1/2" looks like "11/2". Tabular digits keep the gap. */
+export const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONT_FAMILY.extrabold, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },

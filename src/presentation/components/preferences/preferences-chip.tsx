@@ -14,12 +14,13 @@ import { Touchable } from '../touchable';
 
 const MAX_LABEL_LENGTH = 17;
 
-function formatChipLabel(restrictions: string[], isCompact: boolean): string {
-  if (restrictions.length === 0) return isCompact ? 'Set diet' : 'Set your diet';
+/** Returns the label, then the count of any restrictions that it omits: ["Vegan", "+2"]. */
+function listChipTexts(restrictions: string[], isCompact: boolean): string[] {
+  if (restrictions.length === 0) return [isCompact ? 'Set diet' : 'Set your diet'];
   const labels = restrictions.map(capitalizeText);
   const fullLabel = labels.join(' · ');
   const canShowAll = labels.length === 1 || (!isCompact && fullLabel.length <= MAX_LABEL_LENGTH);
-  return canShowAll ? fullLabel : `${labels[0]} +${labels.length - 1}`;
+  return canShowAll ? [fullLabel] : [...labels.slice(0, 1), `+${labels.length - 1}`];
 }
 
 interface PreferencesChipProps {
@@ -40,16 +41,19 @@ export function PreferencesChip({ preferences, onPress }: PreferencesChipProps):
     >
       <View style={styles.pill}>
         {!isCompact && <Icon name="options-outline" size={17} color="primary" />}
-        <AppText
-          variant="compact"
-          weight="semibold"
-          color="primary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.label}
-        >
-          {formatChipLabel(restrictions, isCompact)}
-        </AppText>
+        {listChipTexts(restrictions, isCompact).map((text, index) => (
+          <AppText
+            key={index}
+            variant="compact"
+            weight="semibold"
+            color="primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={index === 0 && styles.label}
+          >
+            {text}
+          </AppText>
+        ))}
       </View>
     </Touchable>
   );
@@ -66,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primarySoft,
   },
+  // Only the label is truncated, so that the count stays visible.
   label: { flexShrink: 1 },
 }));

@@ -3,6 +3,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 
 import type { Step } from '@domain/recipe/recipe-body';
 import { createThemedStyles } from '@presentation/theme/theme';
+import { TABULAR_DIGITS } from '@presentation/theme/typography';
 
 import { AppText, TextSpan } from '../app-text';
 
@@ -30,6 +31,6 @@ export function StepText({ step: { text, highlights }, style }: StepTextProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  text: { lineHeight: 23 },
+  text: { ...TABULAR_DIGITS, lineHeight: 23 },
   highlight: { backgroundColor: colors.primarySoft },
 }));

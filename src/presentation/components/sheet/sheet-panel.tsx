@@ -41,6 +41,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: insets.bottom + SPACE.md };
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
@@ -81,7 +82,7 @@ export function SheetPanel({
       <Animated.View
         onAccessibilityEscape={onClose}
         onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
-        style={[styles.panel, { paddingBottom: insets.bottom + SPACE.md }, panelMotion]}
+        style={[styles.panel, panelMotion]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -103,16 +104,20 @@ export function SheetPanel({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            !subtitle && styles.spacedContent,
+            !footer && bottomInset,
+          ]}
         >
           {subtitle ? (
-            <AppText variant="compact" color="muted">
+            <AppText variant="compact" color="muted" style={styles.subtitle}>
               {subtitle}
             </AppText>
           ) : null}
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, bottomInset]}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -146,5 +151,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flex: 1, paddingVertical: SPACE.xs },
   content: { gap: SPACE.sm + 2, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.xs },
+  spacedContent: { paddingTop: SPACE.sm },
+  subtitle: { marginBottom: SPACE.xs },
   footer: { gap: SPACE.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACE.md },
 }));

@@ -6,7 +6,7 @@ const LIBRARY_UNAVAILABLE_MESSAGE = "Your Library couldn't be opened. Try again.
 
 export const SHARE_FAILURE_MESSAGES: Record<ShareBackupFailure, string> = {
   'library-unavailable': LIBRARY_UNAVAILABLE_MESSAGE,
-  'empty-library': 'There is nothing to back up yet. Save a recipe first.',
+  'empty-library': "There's nothing to back up yet. Save a recipe first.",
   'file-too-large': `Your Library is over the ${MAX_BACKUP_MEGABYTES} MB that one backup can hold. Delete recipes you no longer need, then try again.`,
   'share-failed':
     "The backup couldn't be made. Check that this phone has free space, then try again.",

@@ -18,7 +18,7 @@ import { PICK_FAILURE_MESSAGES, SHARE_FAILURE_MESSAGES } from './backup-messages
 import { RestoreSheet } from './restore-sheet';
 
 function describeBackup(unreadableCount: number): string {
-  if (unreadableCount === 0) return 'Save every recipe to one file';
+  if (unreadableCount === 0) return 'Save all recipes to one file';
   return `Leaves out ${formatCount(unreadableCount, 'item')} that couldn't be opened`;
 }
 

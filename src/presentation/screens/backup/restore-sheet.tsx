@@ -81,7 +81,7 @@ export function RestoreSheet({ preview, isVisible, onClose }: RestoreSheetProps)
             />
           )}
           <Button
-            label={hasAdditions ? 'Cancel' : 'Done'}
+            label={hasAdditions ? 'Cancel' : 'OK'}
             variant="secondary"
             onPress={cancelRestore}
           />

@@ -38,7 +38,7 @@ export function CameraControls({
     <View style={styles.row}>
       <Touchable
         role="switch"
-        aria-label="Torch"
+        aria-label="Flashlight"
         aria-checked={isTorchOn}
         onPress={onToggleTorch}
         style={[styles.sideControl, styles.torch, isTorchOn && styles.activeTorch]}

@@ -56,7 +56,7 @@ export function Viewfinder({
         icon="camera-outline"
         tone="warning"
         title="The camera didn't start"
-        message="Close any other app that is using it, then try again."
+        message="Another app may be using it. Close that app, then try again."
       >
         <Button label="Try again" onPress={restartCamera} />
         {hasPages ? (

@@ -100,8 +100,8 @@ export function ConvertedRecipe({
         }
         contentContainerStyle={styles.content}
       />
+      <SafetyBanner />
       <BottomBar>
-        <SafetyBanner />
         <Button label="Save" onPress={() => setIsSaveVisible(true)} />
       </BottomBar>
 
@@ -134,6 +134,6 @@ export function ConvertedRecipe({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.lg },
+  content: { padding: PAGE_MARGIN },
   heading: { paddingTop: SPACE.md, paddingBottom: SPACE.sm + 2 },
 });

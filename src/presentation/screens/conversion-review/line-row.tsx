@@ -77,12 +77,12 @@ export function LineRow({ line, isLast, onPress }: LineRowProps): ReactElement {
             color={line.state === 'replaced' ? 'muted' : 'text'}
             style={!isLargeText && styles.original}
           />
-          <View style={styles.arrow}>
-            {footer && (
+          {footer && (
+            <View style={styles.arrow}>
               <Icon name={isLargeText ? 'arrow-down' : 'arrow-forward'} size={16} color="muted" />
-            )}
-          </View>
-          <View style={!isLargeText && styles.replacement}>
+            </View>
+          )}
+          <View style={!isLargeText && (footer ? styles.replacement : styles.status)}>
             <Replacement line={line} />
           </View>
         </View>
@@ -158,6 +158,7 @@ const useStyles = createThemedStyles((colors) => ({
   original: { flex: 4 },
   arrow: { width: 26, alignItems: 'center', paddingTop: 2 },
   replacement: { flex: 5 },
+  status: { marginLeft: SPACE.md },
   badge: { alignSelf: 'flex-start', marginVertical: -2 },
   footer: {
     flexDirection: 'row',

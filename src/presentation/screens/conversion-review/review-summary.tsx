@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { hasRestrictions, type Preferences } from '@domain/diet/preferences';
 import { getDisplayTitle } from '@domain/recipe/recipe';
@@ -15,8 +15,11 @@ import { AppText } from '@presentation/components/app-text';
 import { Badge } from '@presentation/components/badge';
 import { Notice } from '@presentation/components/notice';
 import { Touchable } from '@presentation/components/touchable';
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
-import { useTheme } from '@presentation/theme/theme';
+import { PAGE_MARGIN, SPACE } from '@presentation/theme/metrics';
+import { createThemedStyles, useTheme } from '@presentation/theme/theme';
+
+/** Makes a badge as high as a touch target. */
+const COUNTS_PADDING = 10;
 
 interface ReviewCountsProps {
   reviewed: RecipeBody;
@@ -25,16 +28,21 @@ interface ReviewCountsProps {
 
 /** The line counts. They stay above the list, so that the next open item is always one tap away. */
 export function ReviewCounts({ reviewed, onShowNextItem }: ReviewCountsProps): ReactElement {
+  const styles = useStyles();
   const { isCompact } = useTheme();
+  const replacedCount = countLinesInState(reviewed, 'replaced');
+  const unchangedCount = countLinesInState(reviewed, 'unchanged');
   const reviewItemCount = countReviewItems(reviewed);
   const keptTags = getKeptTags(reviewed);
   return (
     <View style={styles.counts}>
-      <Badge
-        label={`${countLinesInState(reviewed, 'replaced')} replaced`}
-        tone="primary"
-        icon={isCompact ? undefined : 'swap-horizontal'}
-      />
+      {replacedCount > 0 && (
+        <Badge
+          label={`${replacedCount} replaced`}
+          tone="primary"
+          icon={isCompact ? undefined : 'swap-horizontal'}
+        />
+      )}
       {reviewItemCount > 0 && (
         <Touchable
           aria-label={`${reviewItemCount} to review`}
@@ -52,7 +60,9 @@ export function ReviewCounts({ reviewed, onShowNextItem }: ReviewCountsProps): R
       {keptTags.length > 0 && (
         <Badge label={`Contains ${formatList(keptTags)}`} tone="warning" icon="alert-circle" />
       )}
-      <Badge label={`${countLinesInState(reviewed, 'unchanged')} unchanged`} />
+      {unchangedCount > 0 && (
+        <Badge label={`${unchangedCount} unchanged`} style={styles.unchangedBadge} />
+      )}
     </View>
   );
 }
@@ -64,13 +74,14 @@ interface ReviewIntroProps {
 }
 
 export function ReviewIntro({ title, reviewed, preferences }: ReviewIntroProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.intro}>
       <AppText variant="title">{getDisplayTitle(title)}</AppText>
       {isBodyUnchecked(reviewed) && (
         <Notice
           tone="warning"
-          message="This recipe could not be checked: most of its ingredients aren't recognized. Spoonswap reads English only, so check every line yourself."
+          message="This recipe couldn't be checked: most of its ingredients aren't recognized. Spoonswap reads English only, so check every line yourself."
         />
       )}
       {!hasRestrictions(preferences) && (
@@ -83,17 +94,19 @@ export function ReviewIntro({ title, reviewed, preferences }: ReviewIntroProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   counts: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    columnGap: SPACE.xs + 2,
+    gap: SPACE.xs + 2,
     marginTop: -SPACE.sm,
     paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: COUNTS_PADDING,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
-  reviewButton: { justifyContent: 'center' },
+  unchangedBadge: { backgroundColor: colors.surface },
+  reviewButton: { marginVertical: -COUNTS_PADDING, paddingVertical: COUNTS_PADDING },
   intro: { gap: SPACE.sm },
-});
+}));

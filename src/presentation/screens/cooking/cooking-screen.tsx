@@ -120,6 +120,6 @@ export function CookingScreen({ route }: CookingScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACE.md },
-  // Taller than other buttons, for a knuckle or a wet finger.
-  button: { minHeight: 64 },
+  // Larger than other buttons, for a knuckle or a wet finger.
+  button: { minHeight: 64, minWidth: 120 },
 });

@@ -14,6 +14,9 @@ import { FONT_FAMILY } from '@presentation/theme/typography';
 
 import { LineCard } from './line-card';
 
+/** A longer step in large type would push its ingredients off the screen. */
+const MAX_LARGE_TYPE_LENGTH = 160;
+
 interface CookingStepProps {
   step: Step;
   body: RecipeBody;
@@ -23,6 +26,7 @@ interface CookingStepProps {
 export function CookingStep({ step, body, options }: CookingStepProps): ReactElement {
   const { isLargeText } = useTheme();
   const displayStep = getDisplayStep(step, options);
+  const hasRoomForLargeType = !isLargeText && step.text.length <= MAX_LARGE_TYPE_LENGTH;
   const lines = getLines(body).filter((line) => step.lineIds.includes(line.id));
   return (
     <>
@@ -30,7 +34,7 @@ export function CookingStep({ step, body, options }: CookingStepProps): ReactEle
         Step {step.n} of {body.steps.length}
         {step.sectionTitle && ` · ${step.sectionTitle}`}
       </AppText>
-      <StepText step={displayStep} style={isLargeText ? styles.scaledText : styles.text} />
+      <StepText step={displayStep} style={hasRoomForLargeType ? styles.largeText : styles.text} />
       {step.originalTimeText !== null && (
         <AppText color="muted">Was {step.originalTimeText}</AppText>
       )}
@@ -43,7 +47,6 @@ export function CookingStep({ step, body, options }: CookingStepProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  text: { fontFamily: FONT_FAMILY.semibold, fontSize: 26, lineHeight: 38, letterSpacing: -0.3 },
-  // The system's text size already enlarges this one.
-  scaledText: { fontFamily: FONT_FAMILY.semibold, fontSize: 20, lineHeight: 28 },
+  largeText: { fontFamily: FONT_FAMILY.semibold, fontSize: 26, lineHeight: 38 },
+  text: { fontFamily: FONT_FAMILY.semibold, fontSize: 20, lineHeight: 30 },
 });

@@ -17,7 +17,7 @@ import { FolderPicker } from './folder-picker';
 import { useFolderChoice } from './use-folder-choice';
 
 const DISCARD_WARNING =
-  'This recipe is saved with swaps. Saving the original only removes them, so it may no longer fit your diet.';
+  'Saving only the original removes your swaps, so this recipe may no longer fit your diet.';
 
 interface SaveDraftSheetProps {
   isVisible: boolean;

@@ -39,12 +39,15 @@ export function IngredientRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
+    paddingTop: 1,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // The border replaces the padding: the list ignores a 1-point change in a recycled row's height.
   firstRow: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,

@@ -28,7 +28,7 @@ export function NoMatchView({
         title="No match — try a simpler name"
         message="One word works best, like “cream” or “flour”."
       >
-        <Button label="Browse the guide" variant="secondary" onPress={onClearQuery} />
+        <Button label="Browse the guide" onPress={onClearQuery} />
       </StateView>
     );
   }

@@ -7,6 +7,7 @@ import type { Line } from '@domain/recipe/recipe-body';
 import { useDraftStore } from '@presentation/app/app-context';
 import { AppText } from '@presentation/components/app-text';
 import { FieldInput } from '@presentation/components/field-input';
+import { Icon } from '@presentation/components/icon';
 import { RADIUS, SPACE } from '@presentation/theme/metrics';
 import { createThemedStyles, useTheme } from '@presentation/theme/theme';
 import { FONT_FAMILY } from '@presentation/theme/typography';
@@ -27,7 +28,7 @@ function getFieldWidth(text: string, minCharacterCount: number, fontScale: numbe
 
 export function LineEditor({ line }: { line: Line }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { fontScale, isCompact } = useTheme();
   const editBody = useDraftStore((state) => state.editBody);
   const openLineMenu = useLineMenu();
   const quantityRef = useFocusTarget(line.id);
@@ -82,7 +83,10 @@ export function LineEditor({ line }: { line: Line }): ReactElement {
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => nameRef.current?.focus()}
-          style={[inputStyle, { width: getFieldWidth(fields.unit, 4.5, fontScale) }]}
+          style={[
+            inputStyle,
+            { width: getFieldWidth(fields.unit, isCompact ? 4.5 : 6, fontScale) },
+          ]}
         />
         <FieldInput
           ref={nameRef}
@@ -98,18 +102,21 @@ export function LineEditor({ line }: { line: Line }): ReactElement {
           style={[inputStyle, styles.name, { width: 92 * fontScale }]}
         />
         {hasNoteField && (
-          <FieldInput
-            label={`Note for ${lineName}`}
-            placeholder="Note, such as “softened”"
-            value={fields.note}
-            onChangeText={(note) => changeFields({ note })}
-            multiline
-            scrollEnabled={false}
-            autoCapitalize="none"
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
-            style={styles.note}
-          />
+          <View style={styles.noteRow}>
+            <Icon name="return-down-forward" size={16} color="muted" />
+            <FieldInput
+              label={`Note for ${lineName}`}
+              placeholder="Note, such as “softened”"
+              value={fields.note}
+              onChangeText={(note) => changeFields({ note })}
+              multiline
+              scrollEnabled={false}
+              autoCapitalize="none"
+              enterKeyHint="done"
+              submitBehavior="blurAndSubmit"
+              style={styles.note}
+            />
+          </View>
         )}
         {isUnsure && (
           <AppText variant="caption" weight="semibold" color="warning" style={styles.warning}>
@@ -146,12 +153,16 @@ const useStyles = createThemedStyles((colors) => ({
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 5 },
   unsureInput: { backgroundColor: colors.surface },
   name: { flexGrow: 1 },
-  note: {
+  noteRow: {
     width: '100%',
-    marginBottom: SPACE.xs,
-    borderColor: colors.border,
-    borderStyle: 'dashed',
-    backgroundColor: colors.surface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -5,
+    paddingLeft: SPACE.sm + 2,
+  },
+  note: {
+    flex: 1,
+    backgroundColor: 'transparent',
     color: colors.muted,
     fontFamily: FONT_FAMILY.regular,
   },

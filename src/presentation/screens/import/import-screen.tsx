@@ -28,21 +28,21 @@ export function ImportScreen(): ReactElement {
         <Card isPadded={false}>
           <ListRow
             title="Camera"
-            subtitle="A cookbook page or recipe card"
+            subtitle="A cookbook or recipe card"
             leading={<IconTile icon="camera-outline" />}
             onPress={() => navigation.navigate('CameraImport')}
           />
           <Divider />
           <ListRow
             title="Screenshot"
-            subtitle="One or several from your photos"
+            subtitle="Images from your photos"
             leading={<IconTile icon="image-outline" />}
             onPress={() => navigation.navigate('ScreenshotImport')}
           />
           <Divider />
           <ListRow
             title="Paste text"
-            subtitle="From a note, message or email"
+            subtitle="A note, message or email"
             leading={<IconTile icon="clipboard-outline" />}
             onPress={() => navigation.navigate('PasteText')}
           />

@@ -29,7 +29,7 @@ const MAX_DISPLAY_NAME_LENGTH = 14;
 
 export function IngredientContent({ ingredient }: { ingredient: GuideIngredient }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const index = useGuideStore((state) => state.index);
   const { preferences, setUnits } = useDisplayPreferences();
   const [editedEntry, setEditedEntry] = useState<AmountEntry | null>(null);
@@ -37,7 +37,7 @@ export function IngredientContent({ ingredient }: { ingredient: GuideIngredient 
   // The default entry is rounded for display, so the exact basis is used until the first edit.
   const amount = deferredEntry ? parseAmountEntry(deferredEntry) : getBasisAmount(ingredient);
   const choices = listIngredientOptions(ingredient, amount, preferences, index);
-  const isCompactName = isLargeText || ingredient.name.length > MAX_DISPLAY_NAME_LENGTH;
+  const isCompactName = isCompact || ingredient.name.length > MAX_DISPLAY_NAME_LENGTH;
 
   return (
     <ScreenContent

@@ -1,4 +1,5 @@
 import { Fragment, useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isSuitedToRole, listOptionRoles } from '@application/guide/role-filters';
 import type { OptionChoice } from '@domain/conversion/list-options';
@@ -10,6 +11,7 @@ import { Notice } from '@presentation/components/notice';
 import { SafetyBanner } from '@presentation/components/recipe/safety-banner';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { FilterChips } from '@presentation/screens/guide/filter-chips';
+import { RADIUS } from '@presentation/theme/metrics';
 
 import { SubstitutionCard } from './substitution-card';
 
@@ -50,7 +52,9 @@ export function OptionList({ ingredient, choices, preferences }: OptionListProps
           <SubstitutionCard ingredient={ingredient} choice={choice} preferences={preferences} />
         </Fragment>
       ))}
-      <SafetyBanner />
+      <SafetyBanner style={styles.banner} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { borderRadius: RADIUS.field } });

@@ -33,7 +33,7 @@ export function OptionNotes({ option, isDimmed }: OptionNotesProps): ReactElemen
       {notes.map(({ title, text }) => (
         <AppText key={title} variant="caption" color="muted">
           <TextSpan weight="bold" color={color}>
-            {title}
+            {title}:
           </TextSpan>
           {` ${text}`}
         </AppText>

@@ -18,6 +18,8 @@ import { useTheme } from '@presentation/theme/theme';
 
 import { getRecipeCover } from './recipe-cover';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const SOURCE_LABELS: Record<SourceKind, string> = {
   photo: 'From a photo',
   screenshot: 'From a screenshot',
@@ -35,14 +37,17 @@ function describeRecipe({ sourceUrl, sourceKind, reviewed }: Recipe): string {
 
 /** A recipe with a warning never gets the green badge. */
 function getAdaptedLabel(recipe: Recipe, warnings: readonly string[]): string | null {
-  const restrictions = listRestrictions(recipe.prefsUsed);
+  // A line break inside "no dairy" would start a line with "dairy".
+  const restrictions = listRestrictions(recipe.prefsUsed).map((restriction) =>
+    restriction.replace(' ', NO_BREAK_SPACE),
+  );
   const isAdapted = recipe.reviewed !== null && warnings.length === 0 && restrictions.length > 0;
   return isAdapted ? `Adapted: ${restrictions.join(', ')}` : null;
 }
 
 export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const title = getDisplayTitle(recipe.title);
   const description = describeRecipe(recipe);
   const warnings = listWarnings(recipe);
@@ -61,7 +66,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
       style={styles.target}
     >
       <Card style={styles.card}>
-        <EmojiTile {...getRecipeCover(recipe.title)} size={isLargeText ? 56 : 80} />
+        <EmojiTile {...getRecipeCover(recipe.title)} size={isCompact ? 60 : 80} />
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={isLargeText ? 3 : 2}>
             {title}

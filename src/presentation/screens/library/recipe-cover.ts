@@ -47,8 +47,8 @@ const DISH_ROWS: readonly CoverRow[] = [
 
 /** Meat and fish get a pan, because an adapted "chicken" recipe may have no chicken in it. */
 const INGREDIENT_ROWS: readonly CoverRow[] = [
-  ['🥘', 'orange', 'chicken|turkey|duck|beef|steak|pork|lamb|rib|sausage'],
-  ['🥘', 'blue', 'fish|salmon|tuna|cod|shrimp|prawn|scallop|tofu'],
+  ['🥘', 'orange', 'chicken|turkey|duck|beef|steak|pork|lamb|rib|sausage|ham|cutlet|meatloaf'],
+  ['🥘', 'blue', '[a-z]*fish|salmon|tuna|cod|trout|haddock|shrimp|prawn|scallop|crab|tofu'],
   ['🥫', 'yellow', 'sauce|dressing|gravy|relish|chutney'],
   ['🥑', 'green', 'avocado|guacamole'],
   ['🍅', 'green', 'tomato|salsa|marinara'],

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { filterRecipesByQuery } from '@domain/library/filter-recipes-by-query';
 import type { LibraryEntry } from '@domain/library/library-entry';
 import { formatCount } from '@domain/text/format-text';
+import { Button } from '@presentation/components/button';
 import { SearchField } from '@presentation/components/search-field';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { StateView } from '@presentation/components/state-view';
@@ -57,7 +58,9 @@ export function RecipeList({
             icon="search-outline"
             title="No recipes found"
             message="Check the spelling, or try a single ingredient."
-          />
+          >
+            <Button label="Browse your recipes" onPress={() => changeQuery('')} />
+          </StateView>
         </View>
       ) : (
         <VirtualList

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DisplayOptions, DisplayUnits } from '@domain/recipe/display/adjust-amount';
 import { scaleYield } from '@domain/recipe/display/scale-yield';
@@ -8,6 +9,7 @@ import { getDisplayTitle } from '@domain/recipe/recipe';
 import { getCurrentBody, getVersionBody, type RecipeVersion } from '@domain/recipe/recipe-version';
 import { usePreferencesStore } from '@presentation/app/app-context';
 import { Button } from '@presentation/components/button';
+import { SafetyBanner } from '@presentation/components/recipe/safety-banner';
 import { BottomBar } from '@presentation/components/screen';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { SegmentedControl } from '@presentation/components/segmented-control';
@@ -21,12 +23,12 @@ import { DisplayControls } from './display-controls';
 import { IngredientChecklist } from './ingredient-checklist';
 import { RecipeMenu } from './recipe-menu';
 import { RecipeSummary } from './recipe-summary';
-import { SafetyCaption } from './safety-caption';
 import { useDisplayedRecipe } from './use-displayed-recipe';
 import { useRecipeActions } from './use-recipe-actions';
 
 export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactElement {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const recipe = useDisplayedRecipe(route.params.recipeId);
   const preferences = usePreferencesStore((state) => state.preferences);
   const { editRecipe } = useRecipeActions(recipe);
@@ -84,9 +86,9 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
         <IngredientChecklist groups={body.groups} options={options} />
         {hasSteps && <DirectionList steps={body.steps} options={options} />}
       </CoverLayout>
-      <BottomBar>
-        <SafetyCaption />
-        {hasSteps && (
+      <SafetyBanner style={!hasSteps && { paddingBottom: insets.bottom + SPACE.sm }} />
+      {hasSteps && (
+        <BottomBar>
           <Button
             label="Start cooking"
             icon="play"
@@ -94,8 +96,8 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
               navigation.navigate('Cooking', { recipeId: recipe.id, version, options })
             }
           />
-        )}
-      </BottomBar>
+        </BottomBar>
+      )}
     </>
   );
 }

@@ -5,7 +5,9 @@ import { findFolder, UNFILED_NAME } from '@domain/library/folder';
 import { describeAdaptation, listWarnings } from '@domain/recipe/adaptation-status';
 import { getDisplayTitle, type Recipe } from '@domain/recipe/recipe';
 import type { RecipeVersion } from '@domain/recipe/recipe-version';
+import { countLinesInState } from '@domain/recipe/review-status';
 import { getSourceLink } from '@domain/recipe/source-link';
+import { formatCount } from '@domain/text/format-text';
 import { useLibraryStore, useServices } from '@presentation/app/app-context';
 import { AppText } from '@presentation/components/app-text';
 import { Badge } from '@presentation/components/badge';
@@ -59,6 +61,8 @@ export function RecipeSummary({
   const title = getDisplayTitle(recipe.title);
   const sourceLink = getSourceLink(recipe.sourceUrl);
   const adaptation = version === 'original' ? { ...recipe, reviewed: null } : recipe;
+  const warnings = listWarnings(adaptation);
+  const swapCount = adaptation.reviewed ? countLinesInState(adaptation.reviewed, 'replaced') : 0;
   const isLongTitle = isLargeText || title.length > MAX_DISPLAY_TITLE_LENGTH;
   return (
     <View style={styles.summary}>
@@ -73,7 +77,10 @@ export function RecipeSummary({
         {sourceLink && <SourceLink {...sourceLink} />}
       </View>
       <View style={styles.status}>
-        {listWarnings(adaptation).map((warning) => (
+        {warnings.length === 0 && swapCount > 0 && (
+          <Badge label={formatCount(swapCount, 'swap')} tone="primary" icon="swap-horizontal" />
+        )}
+        {warnings.map((warning) => (
           <Badge key={warning} label={warning} tone="warning" icon="alert-circle" />
         ))}
         <AppText variant="caption" weight="semibold" color="muted" style={styles.shrinking}>

@@ -24,7 +24,7 @@ const FAILURE_STATES = {
     icon: 'cloud-offline-outline',
     tone: 'warning',
     title: OFFLINE_MESSAGE,
-    message: 'Connect to load a photo kept in the cloud, or choose one that is on this phone.',
+    message: 'Connect to load a photo kept in the cloud, or choose one saved on this phone.',
   },
   'pick-failed': {
     icon: 'image-outline',

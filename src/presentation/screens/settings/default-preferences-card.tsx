@@ -14,7 +14,7 @@ function describePreferences({ eatingStyle, avoid }: Preferences): {
   subtitle: string;
 } {
   if (eatingStyle === 'none' && avoid.length === 0) {
-    return { title: 'Set your diet', subtitle: 'Eating style and foods to avoid' };
+    return { title: 'Set your diet', subtitle: 'Eating style and allergies' };
   }
   return {
     title: eatingStyle === 'none' ? 'No eating style' : capitalizeText(eatingStyle),

@@ -6,7 +6,7 @@ const UNAVAILABLE_MESSAGE = "Updates aren't available right now. Try again later
 const DAMAGED_MESSAGE = 'The update was damaged, so your guide is unchanged. Try again later.';
 
 const FAILURE_MESSAGES: Record<UpdateFailure, string> = {
-  cancelled: 'Update cancelled. Your guide is unchanged.',
+  cancelled: 'Update canceled. Your guide is unchanged.',
   'not-configured': "Guide updates aren't set up in this version of Spoonswap.",
   offline: OFFLINE_MESSAGE,
   timeout: 'That took too long. Check your connection and try again.',

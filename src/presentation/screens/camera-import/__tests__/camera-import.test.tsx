@@ -32,7 +32,7 @@ it('reads two photos as one recipe', async () => {
 it('turns the torch on', async () => {
   await openCamera();
 
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
   expect(screen.getByLabelText('Camera preview, torch on')).toBeOnTheScreen();
 });

@@ -11,8 +11,8 @@ describe('Ingredient detail options', () => {
     const card = getOptionCard('Soy milk and lemon');
     expect(card.getByLabelText('1 tbsp lemon juice')).toBeVisible();
     expect(card.getByText('Stir the lemon juice into the soy milk.')).toBeVisible();
-    expect(card.getByText(/^Trade-offs Curdles and lifts/)).toBeVisible();
-    expect(card.getByText('Limits A little thin for creamy dressings.')).toBeVisible();
+    expect(card.getByText(/^Trade-offs: Curdles and lifts/)).toBeVisible();
+    expect(card.getByText('Limits: A little thin for creamy dressings.')).toBeVisible();
     expect(card.getByText('Vegan')).toBeVisible();
     expect(card.getByText('Contains soy')).toBeVisible();
   });

@@ -91,7 +91,7 @@ describe('Check for updates', () => {
     await checkForUpdates({ contentSource: { ...contentSource, fetchGuide } });
     await screen.findByRole('button', { name: 'Downloading…' });
     await pressButton('Cancel update');
-    expect(await screen.findByText('Update cancelled. Your guide is unchanged.')).toBeOnTheScreen();
+    expect(await screen.findByText('Update canceled. Your guide is unchanged.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Check for updates' })).toBeEnabled();
   });
 
