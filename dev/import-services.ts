@@ -1,6 +1,7 @@
 import type {
   ImagePicker,
   ImportServices,
+  IngredientReader,
   OcrReader,
   Permissions,
 } from '@application/services/import-services';
@@ -41,6 +42,12 @@ const sampleOcrReader: OcrReader = {
   },
 };
 
+/** Available only in the `slow-reader` scenario, where it never answers and so times out. */
+const sampleIngredientReader: IngredientReader = {
+  isAvailable: async () => hasScenario('slow-reader'),
+  splitLine: () => new Promise(() => undefined),
+};
+
 export function createDevImportServices(): ImportServices {
   return {
     pageFetcher: samplePageFetcher,
@@ -49,10 +56,7 @@ export function createDevImportServices(): ImportServices {
     imageTiler: { createTiles: async (uri) => createSuccess([{ uri, ...SAMPLE_IMAGE_SIZE }]) },
     temporaryImages: { listImages: () => [], deleteImages: () => undefined },
     ocrReader: sampleOcrReader,
-    ingredientReader: {
-      isAvailable: async () => false,
-      splitLine: () => Promise.reject(new Error('splitLine: the preview has no language model')),
-    },
+    ingredientReader: sampleIngredientReader,
     incomingShares: sampleShares,
   };
 }

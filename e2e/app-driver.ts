@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 const ANIMATION_TIMEOUT_MS = 450;
+const DRAG_HOLD_MS = 500;
 const MIN_NOTCHED_SCREEN_HEIGHT = 800;
 
 /** Opens a fresh install, with a phone's safe areas and the dev entry's `scenarios`. */
@@ -41,9 +42,29 @@ export async function pasteRecipe(page: Page, text: string) {
   await pressButton(page, 'Read recipe');
 }
 
+export function waitForAnimations(page: Page) {
+  return page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+}
+
+export async function scrollDown(page: Page, distance: number) {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+/** Holds the drag handle called `name` and moves it down by `distance`, without releasing it. */
+export async function dragHandle(page: Page, name: string, distance: number) {
+  const handle = page.getByRole('button', { name, exact: true });
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_HOLD_MS);
+  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 20 });
+  await page.waitForTimeout(DRAG_HOLD_MS);
+}
+
 /** Writes screenshots/<variant>/<name>.png once animations have ended. */
 export async function captureScreen(page: Page, name: string) {
   const variant = test.info().project.name.replace('screenshots-', '');
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await waitForAnimations(page);
   await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
 }

@@ -23,6 +23,7 @@ export function SampleCameraPreview({
     if (hasScenario('camera-unavailable')) onError();
   }, [onError]);
 
+  if (hasScenario('render-error')) throw new Error('SampleCameraPreview: render-error scenario');
   return (
     <Pressable
       role="button"

@@ -44,7 +44,7 @@ test('camera', async ({ page }) => {
   await captureScreen(page, 'import-camera-photo');
   await pressButton(page, 'Add page');
   await pressButton(page, 'Turn the sample card over');
-  await page.getByRole('switch', { name: 'Torch' }).click();
+  await page.getByRole('switch', { name: 'Flashlight' }).click();
   await captureScreen(page, 'import-camera-torch');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Continue with 2 pages');
@@ -100,5 +100,8 @@ test('shares', async ({ page }) => {
   await pressButton(page, 'Keep my draft');
   await captureState(page, 'share-waiting', 'Read recipe');
   await pressButton(page, 'Back');
+  await page.getByText('Continue your draft').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-tab-draft');
+  await pressButton(page, 'Discard your draft');
+  await captureState(page, 'discard-draft', 'Discard your draft?');
 });

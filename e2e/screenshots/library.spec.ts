@@ -7,24 +7,11 @@ import {
   openTab,
   pasteRecipe,
   pressButton,
+  scrollDown,
 } from '../app-driver';
+import { openLibrary, openRecipe } from '../library-driver';
 
 const BACKUP_PATH = 'test/fixtures/backups/version-1.json';
-
-async function openLibrary(page: Page, ...scenarios: string[]) {
-  await openApp(page, ...scenarios);
-  await openTab(page, 'Library');
-}
-
-async function openRecipe(page: Page, title: string) {
-  await page.getByLabel('Search recipes').fill(title);
-  await pressButton(page, new RegExp(`^${title}`));
-}
-
-async function scrollDown(page: Page, distance: number) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
-}
 
 async function captureSheet(page: Page, title: string | RegExp, name: string) {
   await expect(

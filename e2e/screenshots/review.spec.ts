@@ -3,10 +3,12 @@ import { test, type Page } from '@playwright/test';
 import {
   captureScreen,
   choosePreferences,
+  dragHandle,
   openApp,
   openTab,
   pasteRecipe,
   pressButton,
+  scrollDown,
 } from '../app-driver';
 
 const CAKE_TEXT = `Carrot cake
@@ -46,11 +48,6 @@ async function adaptRecipe(page: Page, ...preferenceLabels: string[]) {
   await page.getByRole('heading', { name: 'Review swaps' }).waitFor();
 }
 
-async function scrollDown(page: Page, distance: number) {
-  await page.mouse.move(8, 280);
-  await page.mouse.wheel(0, distance);
-}
-
 test.beforeEach(({ page }) => openApp(page));
 
 test('paste text', async ({ page }) => {
@@ -62,6 +59,11 @@ test('paste text', async ({ page }) => {
   await page.getByLabel('Recipe text').fill('See you at the station tomorrow!');
   await pressButton(page, 'Read recipe');
   await captureScreen(page, 'paste-no-recipe');
+  await page.getByLabel('Recipe text').fill('Stir and taste. '.repeat(1400));
+  await pressButton(page, 'Read recipe');
+  await captureScreen(page, 'paste-too-long');
+  await pressButton(page, 'Clear');
+  await captureScreen(page, 'paste-clear');
 });
 
 test('import review', async ({ page }) => {
@@ -78,6 +80,22 @@ test('import review', async ({ page }) => {
   await pressButton(page, 'Back');
   await pasteRecipe(page, '2 eggs');
   await captureScreen(page, 'review-replace-draft');
+});
+
+test('a dragged row', async ({ page }) => {
+  await pasteRecipe(
+    page,
+    'Shortbread\n\n300 g flour\n200 g butter, cold\n100 g sugar\n1 pinch salt',
+  );
+  await dragHandle(page, 'Move or remove flour', 30);
+  await captureScreen(page, 'review-import-drag');
+});
+
+test('an invalid source link', async ({ page }) => {
+  await pasteRecipe(page, '2 eggs');
+  await page.getByLabel('Source link').fill('grandma');
+  await pressButton(page, 'Adapt');
+  await captureScreen(page, 'review-import-invalid-link');
 });
 
 test('conversion review', async ({ page }) => {
