@@ -2,19 +2,25 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 
 import type { AppServices } from '@application/services/app-services';
 import { createApp } from '@presentation/app/create-app';
+import { NATIVE_DISMISS_DELAY_MS } from '@presentation/components/sheet/open-sheets';
 
 import { createFakeCameraPreview } from './fakes/camera-preview';
 import { createFakeServices } from './fakes/services';
 
-/** Starts the whole app on fake services, with the bundled guide. */
+/**
+ * Starts the whole app on fake services, with the bundled guide. Timers are fake too: they advance
+ * only while a test waits, so none updates a component outside `act`.
+ */
 export async function renderApp(
   overrides: Partial<AppServices> = {},
   CameraPreview = createFakeCameraPreview(),
 ) {
+  jest.useFakeTimers();
   const services = createFakeServices(overrides);
   const App = createApp(services, { CameraPreview });
   render(<App />);
-  await screen.findByRole('tab', { name: 'Guide' });
+  // A share that launches the app covers the tabs at once.
+  await screen.findByLabelText('Guide', { includeHiddenElements: true });
   await act(async () => undefined);
   return services;
 }
@@ -43,8 +49,10 @@ export async function enterText(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-export function waitForSheetToClose() {
-  return waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
+/** Waits until the sheet has left the screen and its `onDismissed` has run. */
+export async function waitForSheetToClose() {
+  await waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
+  await act(() => jest.advanceTimersByTimeAsync(NATIVE_DISMISS_DELAY_MS));
 }
 
 /** Presses each of `labels` ("Vegan", "Nuts") in the open Preferences sheet, then Done. */
