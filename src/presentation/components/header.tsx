@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   tabTitle: { flexGrow: 1, flexShrink: 0 },
-  stackTitle: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.xs },
+  stackTitle: { flex: 1, minWidth: '35%', paddingLeft: SPACE.xs },
 });

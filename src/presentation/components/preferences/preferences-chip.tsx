@@ -49,7 +49,7 @@ export function PreferencesChip({ preferences, onPress }: PreferencesChipProps):
             color="primary"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={index === 0 && styles.label}
+            style={index === 0 ? styles.label : styles.count}
           >
             {text}
           </AppText>
@@ -72,4 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // Only the label is truncated, so that the count stays visible.
   label: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 }));

@@ -132,6 +132,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: {
     alignSelf: 'center',

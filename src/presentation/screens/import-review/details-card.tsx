@@ -84,7 +84,9 @@ export function DetailsCard({
         </View>
       )}
       {hasLinkError && (
-        <Notice tone="danger" message="This isn't a web link. Correct it or leave it empty." />
+        <View style={styles.error}>
+          <Notice tone="danger" message="This isn't a web link. Correct it or leave it empty." />
+        </View>
       )}
     </Card>
   );
@@ -92,8 +94,9 @@ export function DetailsCard({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, paddingHorizontal: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs + 2 },
-  label: { paddingHorizontal: 7 },
+  label: { paddingHorizontal: 7, paddingBottom: 2 },
   title: { marginBottom: SPACE.xs, paddingTop: SPACE.xs + 2, paddingBottom: SPACE.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 7 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2, paddingLeft: 7 },
+  error: { marginTop: SPACE.sm, marginBottom: 2 },
   detail: { flex: 1, minWidth: 0, color: colors.text, fontFamily: FONT_FAMILY.regular },
 }));

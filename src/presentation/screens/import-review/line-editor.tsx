@@ -19,10 +19,14 @@ import { useLineMenu } from './use-line-menu';
 const CHARACTER_WIDTH = 8.4;
 const FIELD_PADDING = 21;
 const MAX_SHOWN_CHARACTERS = 8;
+/** A fraction character is half as wide again as a digit. */
+const FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
 
 /** Sizes a short field to its text, since a single-line input does not grow by itself. */
 function getFieldWidth(text: string, minCharacterCount: number, fontScale: number): number {
-  const characterCount = Math.min(Math.max(text.length, minCharacterCount), MAX_SHOWN_CHARACTERS);
+  const fractionCount = text.match(FRACTION_PATTERN)?.length ?? 0;
+  const textLength = text.length + fractionCount / 2;
+  const characterCount = Math.min(Math.max(textLength, minCharacterCount), MAX_SHOWN_CHARACTERS);
   return characterCount * CHARACTER_WIDTH * fontScale + FIELD_PADDING;
 }
 

@@ -11,7 +11,7 @@ import { Notice } from '@presentation/components/notice';
 import { SafetyBanner } from '@presentation/components/recipe/safety-banner';
 import { SectionHeading } from '@presentation/components/section-heading';
 import { FilterChips } from '@presentation/screens/guide/filter-chips';
-import { RADIUS } from '@presentation/theme/metrics';
+import { PAGE_MARGIN } from '@presentation/theme/metrics';
 
 import { SubstitutionCard } from './substitution-card';
 
@@ -57,4 +57,4 @@ export function OptionList({ ingredient, choices, preferences }: OptionListProps
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderRadius: RADIUS.field } });
+const styles = StyleSheet.create({ banner: { marginHorizontal: -PAGE_MARGIN } });

@@ -15,6 +15,6 @@ export function describeSource(source: ImportSource): string {
     case 'images':
       return formatCount(source.imageUris.length, 'image');
     case 'text':
-      return 'Text from another app';
+      return 'Recipe text';
   }
 }

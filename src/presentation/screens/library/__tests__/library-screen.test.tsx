@@ -50,6 +50,13 @@ it('says so when a search finds nothing', async () => {
   expect(await screen.findByText('No recipes found')).toBeVisible();
 });
 
+it('returns to all recipes from a search that found nothing', async () => {
+  await renderLibrary({ recipes: [SOUP] });
+  await enterText('Search recipes', 'saffron');
+  await pressButton('Browse your recipes');
+  expect(await screen.findByRole('button', { name: 'Soup' })).toBeVisible();
+});
+
 it('creates a folder in an empty library', async () => {
   await renderLibrary({});
   await pressButton('New folder');

@@ -42,7 +42,9 @@ describe('Settings', () => {
     const { guide, ingredientsById, optionsById } = getBundledGuideIndex();
     expect(screen.getByText(`Version ${guide.meta.version}`)).toBeVisible();
     expect(
-      screen.getByText(`${ingredientsById.size} ingredients · ${optionsById.size} swaps`),
+      screen.getByText(
+        `${ingredientsById.size} ingredients · ${optionsById.size.toLocaleString('en-US')} swaps`,
+      ),
     ).toBeVisible();
   });
 
