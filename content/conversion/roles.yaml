@@ -186,10 +186,16 @@ roleSets:
         isExplicit: true
         sentence: brush, brushing, egg wash, to glaze, glaze the, glaze with
         unless: { line: divided, sentence: 'flour, yeast, vanilla, mixer, add the egg, add egg' }
+      # Only egg sets a custard firmly enough to turn out.
+      - {
+          role: base,
+          title: 'flan, creme caramel',
+          unless: { group: *doughGroups, siblings: *leaveners },
+        }
       - { role: custard, group: 'custard, curd, pastry cream, creme patissiere, creme anglaise' }
       - role: custard
         title: >-
-          custard, flan, creme brulee, creme caramel, curd, ice cream, gelato, cheesecake, pumpkin
+          custard, creme brulee, curd, ice cream, gelato, cheesecake, pumpkin
           pie, sweet potato pie, pecan pie, lime pie, cream pie, chess pie, meringue pie, lemon bar,
           lemon tart, bread pudding, butter pudding, rice pudding, banana pudding, eggnog, tiramisu, clafoutis
         unless: { group: *doughGroups, siblings: *leaveners, recipe: garlic }
@@ -504,6 +510,10 @@ roleSets:
           sentence: 'peak, stiff, whip, whipped',
           unless: { siblings: *savoryFoods },
         }
+      - role: whipped
+        line: whipping
+        siblings: powdered sugar, icing sugar, confectioners
+        unless: { siblings: 'butter, chocolate, cream cheese, egg, flour' }
       - &savoryBySiblings { role: savory, siblings: *savoryFoods }
       - &sweetByTitle { role: sweet, title: *sweetDishes }
       - &sweetBySiblings { role: sweet, siblings: *sweetFoods }

@@ -3,13 +3,13 @@ import { createLine, type Group, type Line, type RecipeBody } from '@domain/reci
 
 import { analyzeRecipe, listLineIds } from './analysis/analyze-recipe';
 import type { AnalyzedLine } from './analysis/recipe-analysis';
-import { getWeighedDensity } from './lines/portion';
+import { getLineDensity } from './lines/portion';
 
 /** Returns the unchanged line with the facts that the guide has about its food. */
 export function annotateLine({ line, scan, ingredient }: AnalyzedLine): Line {
   return {
     ...createLine(line.id, line),
-    gramsPerCup: getWeighedDensity(scan.mainMatch?.food),
+    gramsPerCup: getLineDensity(line, scan.mainMatch?.food),
     matchedIngredientId: ingredient?.id ?? null,
   };
 }

@@ -1,6 +1,31 @@
 import { convertSketch, convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
 
 describe('a doubtful swap', () => {
+  it('is flagged when the two measures of its line contradict each other', () => {
+    expect(convertStep(['5 tsp honey (about 200 g)'], 'Stir in the honey.').flag).toContain(
+      'against “5 tsp honey (about 200 g)”',
+    );
+  });
+
+  it('is flagged when another group makes the food', () => {
+    const groups = [
+      { name: 'Green pesto', lines: ['2 cups basil', '½ cup olive oil'] },
+      { name: 'Rice', lines: ['1 cup rice', '¼ cup pesto'] },
+    ];
+    expect(
+      convertSketch({ groups, steps: ['Stir the pesto into the rice.'] }).steps.at(-1).flag,
+    ).toContain('seems to make its own pesto');
+  });
+
+  it('is flagged for a custard that is turned out', () => {
+    const { steps } = convertSketch({
+      title: 'Orange flan',
+      lines: ['5 eggs', '1 cup sugar'],
+      steps: ['Whisk the eggs and sugar.'],
+    });
+    expect(steps.at(-1).flag).toContain('not a good swap for dishes that are mostly egg');
+  });
+
   it('is flagged when nothing shows what the eggs do', () => {
     expect(convertStep(['1 cup rice', '1 egg'], 'Stir the egg through the hot rice.').flag).toBe(
       'It is not clear what the eggs do here. Check that flax mixture suits this dish, or choose another option.',

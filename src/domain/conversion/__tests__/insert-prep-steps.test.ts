@@ -1,4 +1,4 @@
-import { convertSketch } from '@test/fixtures/conversion';
+import { convertSketch, createAvoidPreferences } from '@test/fixtures/conversion';
 
 describe('a preparation step', () => {
   it("goes before the first use, with the recipe's amounts", () => {
@@ -45,4 +45,12 @@ it('puts a prep step with a long wait first', () => {
     { eatingStyle: 'none', avoid: ['dairy', 'nuts'], units: 'us' },
   );
   expect(steps[0].text).toContain('Chill 1 cup coconut cream overnight.');
+});
+
+it('chills a whipping cream whose group has only sugar beside it', () => {
+  const { steps } = convertSketch(
+    { lines: ['½ cup whipping cream', '2 tbsp powdered sugar'], steps: ['Make the topping.'] },
+    createAvoidPreferences('dairy', 'nuts'),
+  );
+  expect(steps[0].text).toContain('Chill ½ cup coconut cream');
 });

@@ -1,4 +1,4 @@
-import { convertSketch, formatComponents } from '@test/fixtures/conversion';
+import { convertSketch, createAvoidPreferences, formatComponents } from '@test/fixtures/conversion';
 
 function convertLine(text: string) {
   return convertSketch({ lines: [text] }).lines[0];
@@ -45,4 +45,16 @@ describe('the amount to replace', () => {
   it('is unknown for several slices', () => {
     expect(convertLine('Several slices of bacon').basisLabel).toBe('per 4 slices of bacon');
   });
+});
+
+it('keeps the unit of noodle nests', () => {
+  const [line] = convertSketch(
+    { lines: ['2 ramen noodle nests'] },
+    createAvoidPreferences('gluten'),
+  ).lines;
+  expect(formatComponents(line)).toEqual(['2 nests rice ramen noodles']);
+});
+
+it('stores no density for a weight of meat, which is never shown in cups', () => {
+  expect(convertSketch({ lines: ['200 g pancetta'] }).lines[0].gramsPerCup).toBeNull();
 });

@@ -1,4 +1,5 @@
 import type { Food } from '@domain/guide/guide-schema';
+import { parseNoteAmount, splitNote } from '@domain/import/line/note-amounts';
 import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 import { findUnit } from '@domain/measurement/units';
@@ -11,6 +12,8 @@ import { isMeasure } from './portion';
 const STRAY_NUMBER = /(?:^|[ (])[1-9]\d*(?![\d./-]* ?(?:%|percent|inch|in\b|cm|["”]|count))/i;
 /** The share by which two measures of one quantity may differ. */
 const AMOUNT_TOLERANCE = 0.25;
+/** Grating or packing changes a food's density, but not by more than this factor. */
+const MAX_DENSITY_ERROR_FACTOR = 2.1;
 
 /** True for "2 tbps butter", which has a quantity and still shows only the guide's ratio. */
 function hasUnreadQuantity({ qty, unit, basisLabel, parseWarning }: Line): boolean {
@@ -33,7 +36,24 @@ function hasStrayNumber({ name, qty, unit }: Line, food: Food | undefined): bool
   });
 }
 
+/** True for "5 tsp honey (about 200 g)", whose two measures cannot both be right. */
+function hasContradictoryMeasure(
+  { qty, unit, note, alternateAmount }: Line,
+  food: Food | undefined,
+): boolean {
+  const [firstNotePart = ''] = splitNote(note);
+  const otherAmount = alternateAmount ?? parseNoteAmount(firstNotePart)?.amount;
+  if (!qty || !isMeasure(unit) || !otherAmount || !isMeasure(otherAmount.unit)) return false;
+  const ratio = (convertAmount(otherAmount, unit, food)?.qty ?? qty) / qty;
+  return Math.max(ratio, 1 / ratio) > MAX_DENSITY_ERROR_FACTOR;
+}
+
 /** True when the fields of a replaced `line` show that its text was not read as the author meant. */
 export function isLineMisread(line: Line, food: Food | undefined): boolean {
-  return hasUnreadQuantity(line) || hasSecondUnit(line) || hasStrayNumber(line, food);
+  return (
+    hasUnreadQuantity(line) ||
+    hasSecondUnit(line) ||
+    hasStrayNumber(line, food) ||
+    hasContradictoryMeasure(line, food)
+  );
 }

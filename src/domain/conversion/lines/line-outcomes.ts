@@ -9,7 +9,13 @@ import { findCaution, type ConversionContext } from '../conversion-context';
 import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { createOptionSwap, type Swap } from './line-decision';
-import { getWeighedDensity, isMeasure, listLineAmounts, sortAmounts } from './portion';
+import {
+  getLineDensity,
+  getWeighedDensity,
+  isMeasure,
+  listLineAmounts,
+  sortAmounts,
+} from './portion';
 import { scaleComponents } from './scale-components';
 import { findOwnAmount, isRemark } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
@@ -107,7 +113,7 @@ export function replaceWithOwnText(
   const component = {
     ...amount,
     name: ownLine.note ? `${name}, ${ownLine.note}` : name,
-    gramsPerCup: getWeighedDensity(scan.mainMatch?.food),
+    gramsPerCup: getLineDensity(ownLine, scan.mainMatch?.food),
   };
   return {
     fields: { state: 'replaced', components: [component], caution },

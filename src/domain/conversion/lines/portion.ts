@@ -19,6 +19,8 @@ export interface Portion {
 /** Units that count whole items, which `pieceGrams` weighs. */
 const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
 
+const SOLD_BY_WEIGHT_TAGS = new Set(['meat', 'fish', 'shellfish']);
+
 /** A large piece may weigh this many times its food's `pieceGrams`. */
 const MAX_PIECE_FACTOR = 2;
 
@@ -30,6 +32,12 @@ export function isMeasure(unitId: string | null): boolean {
 
 export function getWeighedDensity(food: Food | undefined): number | null {
   return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
+}
+
+/** Like `getWeighedDensity`, but a weight of meat or seafood stays a weight for US cooks too. */
+export function getLineDensity({ unit }: ParsedLine, food: Food | undefined): number | null {
+  const isSoldByWeight = food?.tags.some((tag) => SOLD_BY_WEIGHT_TAGS.has(tag));
+  return isSoldByWeight && findUnit(unit)?.kind === 'weight' ? null : getWeighedDensity(food);
 }
 
 /**

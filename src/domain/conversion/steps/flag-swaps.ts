@@ -23,6 +23,27 @@ function findMisreadLineFlag({ line, source }: LineDecision, swap: Swap): string
     : null;
 }
 
+/** A "¼ cup pesto" line in a recipe with a Pesto group means what that group makes. */
+function findSubRecipeFlag(
+  { source }: LineDecision,
+  swap: Swap,
+  { analysis }: RewriteContext,
+): string | null {
+  const { mainMatch } = source.scan;
+  if (!mainMatch) return null;
+  const foodTokens = source.tokens.filter(
+    ({ start, end }) => start >= mainMatch.start && end <= mainMatch.end,
+  );
+  const hasFoodName = (keys: ReadonlySet<string>): boolean =>
+    foodTokens.every(({ key }) => keys.has(key));
+  if (!hasFoodName(analysis.scope.headingKeys)) return null;
+  const groupLines = analysis.lines.filter(({ group }) => hasFoodName(group.nameKeys));
+  if (groupLines.length === 0 || groupLines.some(({ tokenKeys }) => hasFoodName(tokenKeys)))
+    return null;
+  const foodName = source.line.raw.slice(mainMatch.start, mainMatch.end).toLowerCase();
+  return `This recipe seems to make its own ${foodName}. If so, use that, and skip the extra ${swap.name}.`;
+}
+
 function findUnknownRoleFlag(
   { role, source }: LineDecision,
   swap: Swap,
@@ -50,6 +71,7 @@ export function flagFirstUse(
     swap.unsuitableReason &&
       `${swap.unsuitableReason} Expect a different result, or use your own swap.`,
     findUnknownRoleFlag(decision, swap, context),
+    findSubRecipeFlag(decision, swap, context),
     findExtraAmountFlag(decision, swap),
     findMisreadLineFlag(decision, swap),
   ];

@@ -11,6 +11,7 @@ const FOODS_BY_UNIT: Readonly<Record<string, RegExp>> = {
   clove: /garlic$/i,
   head: /garlic$/i,
   leaf: /gelatine?$/i,
+  nest: /noodle$/i,
   rasher: ANY_FOOD,
   rib: /celery$/i,
   sheet: /gelatine?$/i,
