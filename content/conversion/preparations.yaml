@@ -23,7 +23,7 @@ patternParts:
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
   - pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()if (?:needed|desired)\b'
-  - pattern: '\b(?:(?:plus|and) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|or more)\b[^,;()\d]*(?=$|[,;()])'
+  - pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
   - pattern: '\b(?=for|to){notAfterMeasure}(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?(?! [a-z])|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
   - pattern: '(?=plus|\+){notAfterMeasure}(?:\bplus|\+) [\d¼-¾⅐-⅞][^,;()]*'
   - pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'

@@ -49,6 +49,6 @@ describe('Acceptance check 3: paste import', () => {
 
     expect(await screen.findByRole('button', { name: '5 limes, unchanged.' })).toBeVisible();
     expect(screen.getByText('Lime tart')).toBeVisible();
-    expect(screen.getByText('Bake for 25 minutes.')).toBeVisible();
+    expect(await screen.findByText('Bake for 25 minutes.')).toBeVisible();
   });
 });

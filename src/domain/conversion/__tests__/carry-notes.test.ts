@@ -43,6 +43,12 @@ describe("a line's note", () => {
     ]);
   });
 
+  it('keeps "+ more" with its purpose', () => {
+    expect(convertLine('1 tbsp butter (+ more for frying)')).toEqual([
+      '1 tbsp vegan butter, + more for frying',
+    ]);
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',

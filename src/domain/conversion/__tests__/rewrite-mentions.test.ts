@@ -166,3 +166,9 @@ it('does not whip a replacement that cannot be whipped', () => {
     'Serve with whipped coconut cream.',
   );
 });
+
+it('replaces an optional plural ending with its noun', () => {
+  expect(convertStep(['1 cup mozzarella'], 'Add the cheese(s).').text).toBe(
+    'Add the vegan mozzarella.',
+  );
+});

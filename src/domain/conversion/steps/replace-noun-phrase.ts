@@ -13,6 +13,7 @@ import { getMentionText } from './resolution';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 const APOSTROPHE_S = /['’]s$/;
+const OPTIONAL_PLURAL = '(s)';
 
 interface Noun {
   text: string;
@@ -110,7 +111,7 @@ export function replaceNounPhrase(
   const nounText = noun.text + getApostropheSuffix(mention, noun.text);
   addEdit(changes, {
     start,
-    end,
+    end: sentence.stepText.startsWith(OPTIONAL_PLURAL, end) ? end + OPTIONAL_PLURAL.length : end,
     text: prefix ? nounText : matchCapitalization(nounText, sentence, phraseStart),
   });
   // "Egg mixture" must not become "flax mixture mixture".
