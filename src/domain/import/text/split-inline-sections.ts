@@ -8,6 +8,7 @@ const INLINE_HEADING =
 const INGREDIENTS_LABEL = /^ingredients:$/i;
 const INLINE_BULLET = /(?<=\S\s)(?=[•▢]\s)/;
 const INLINE_STEP_NUMBER = /(?<=[a-z)][.!])\s(?=\d{1,2}[.)]\s[A-Z])/;
+const LEADING_STEP_NUMBER = /^\d{1,2}[.):](?!\d)/;
 const ITEM_SEPARATOR = new RegExp(`${BRACKETED}|[,;]\\s`, 'g');
 const REMARK_PREVIEW_LENGTH = 60;
 const MIN_UNLABELLED_ITEM_COUNT = 3;
@@ -36,7 +37,8 @@ export function isWholeIngredient(text: string): boolean {
 
 /** Without a heading, a line is a list only when its first three items each have an amount. */
 function splitUnlabelledRun(line: string): string[] {
-  const items = /^\d.*, \d/.test(line) ? splitIngredientRun(line) : [];
+  const items =
+    /^\d.*, \d/.test(line) && !LEADING_STEP_NUMBER.test(line) ? splitIngredientRun(line) : [];
   const isList =
     items.length >= MIN_UNLABELLED_ITEM_COUNT &&
     items.slice(0, MIN_UNLABELLED_ITEM_COUNT).every(isWholeIngredient);
