@@ -117,7 +117,6 @@ export const guideSchema = z.object({
 });
 
 export type Guide = z.infer<typeof guideSchema>;
-export type Category = z.infer<typeof categorySchema>;
 export type Food = z.infer<typeof foodSchema>;
 export type GuideIngredient = z.infer<typeof ingredientSchema>;
 export type SubstitutionOption = z.infer<typeof optionSchema>;
