@@ -16,7 +16,13 @@ const sharedConfig = {
     '^@(assets|test)/(.*)$': '<rootDir>/$1/$2',
     '^@(domain|application|infrastructure|presentation)/(.*)$': '<rootDir>/src/$1/$2',
   },
-  transformIgnorePatterns: [`/node_modules/(?!.*(${ES_MODULE_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    // Babel loads these itself, and cannot transform its own configuration.
+    '/babel\\.config\\.js$',
+    '/babel-preset',
+    '/react-native-worklets/plugin/',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dist'],
 };
 
@@ -39,6 +45,8 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, so a lone worker would otherwise run out of heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,
