@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, pressControl, restartApp } from '@test/app-driver';
+import {
+  choosePreferences,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  restartApp,
+} from '@test/app-driver';
 import { createRecipeFixture } from '@test/fixtures/recipes/create-recipe-fixture';
 import {
   chooseRecipeAction,
@@ -77,6 +84,22 @@ describe('with a sesame allergy added after the save', () => {
       screen.getByText("Doesn't fit your current preferences. Contains sesame (tahini)."),
     ).toBeVisible();
     expect(listStoredRecipes(storage)).toEqual([RECIPE]);
+  });
+
+  it('keeps an allergy that was ticked in an unsaved edit', async () => {
+    const services = await renderRecipe(RECIPE, { diet: { avoid: ['sesame'] } });
+    await chooseRecipeAction('Edit');
+    await pressButton('Adapt');
+    await pressButton(/^Preferences:/);
+    await choosePreferences('Nuts');
+    await restartApp(services);
+    await openTab('Library');
+    await openRecipe('Dressing');
+    await pressButton('Edit for my preferences');
+    await pressButton('Adapt');
+    expect(
+      await screen.findByRole('button', { name: 'Preferences: vegan, no nuts, no sesame' }),
+    ).toBeVisible();
   });
 
   it("adds the allergy to the recipe's own diet from the notice", async () => {
