@@ -12,7 +12,7 @@ import { createFailure, createSuccess } from '@domain/result';
 export const BUNDLED_VERSION = getBundledGuideIndex().guide.meta.version;
 export const NEXT_VERSION = BUNDLED_VERSION + 1;
 
-function computeSha256(text: string) {
+export function computeSha256(text: string) {
   return createHash('sha256').update(text).digest('hex');
 }
 

@@ -36,7 +36,7 @@ export function isJoined({ tokens }: ScanContext, tokenIndex: number): boolean {
   return tokens[tokenIndex]?.punctuation === '';
 }
 
-export function getRangeKey({ tokens }: ScanContext, range: TokenRange): string {
+export function getRangeKey({ tokens }: Pick<ScanContext, 'tokens'>, range: TokenRange): string {
   if (isOneWord(range)) return tokens[range.startIndex]?.key ?? '';
   return joinTokenKeys(tokens.slice(range.startIndex, range.endIndex));
 }

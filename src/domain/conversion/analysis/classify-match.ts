@@ -1,5 +1,4 @@
 import type { TokenRange } from '@domain/guide/phrase-trie';
-import { joinTokenKeys } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
@@ -14,10 +13,6 @@ import type { Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
-
-export function getRangeKey({ tokens }: Sentence, { startIndex, endIndex }: TokenRange): string {
-  return joinTokenKeys(tokens.slice(startIndex, endIndex));
-}
 
 /** Returns the keys of the few words before `startIndex`, nearest first. */
 function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {

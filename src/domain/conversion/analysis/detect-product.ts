@@ -1,8 +1,9 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
+import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
 import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
-import { getRangeKey, isBought, isIndefinite } from './classify-match';
+import { isBought, isIndefinite } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 

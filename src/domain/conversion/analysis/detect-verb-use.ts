@@ -1,4 +1,5 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
+import { getRangeKey } from '@domain/guide/scan-context';
 
 import {
   AUXILIARIES,
@@ -11,7 +12,7 @@ import {
   PREPOSITIONS,
   VERB_MARKERS,
 } from '../rules/function-words';
-import { getRangeKey, isIndefinite } from './classify-match';
+import { isIndefinite } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 

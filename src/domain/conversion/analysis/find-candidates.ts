@@ -1,7 +1,8 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { getPhraseKey } from '@domain/guide/tokenize';
+import { getRangeKey } from '@domain/guide/scan-context';
 
-import { getRangeKey, isIndefinite } from './classify-match';
+import { isIndefinite } from './classify-match';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';

@@ -1,9 +1,10 @@
 import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
+import { getRangeKey } from '@domain/guide/scan-context';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { DEFINITE_DETERMINERS } from '../rules/function-words';
-import { getRangeKey, isComparison } from './classify-match';
+import { isComparison } from './classify-match';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';

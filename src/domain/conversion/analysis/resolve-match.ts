@@ -1,8 +1,9 @@
 import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
+import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { getRangeKey, isBought, isIndefinite } from './classify-match';
+import { isBought, isIndefinite } from './classify-match';
 import { isRecipeProduct, isTitleDish } from './detect-product';
 import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';

@@ -1,8 +1,9 @@
 import type { Tag } from '@domain/diet/tags';
 import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
+import { getRangeKey } from '@domain/guide/scan-context';
 
-import { getRangeKey, isBought, isDefinite } from '../analysis/classify-match';
+import { isBought, isDefinite } from '../analysis/classify-match';
 import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';

@@ -1,5 +1,6 @@
 import type { GroupText, StepText } from '../build-recipe-body';
 import { removeBullet } from '../line/clean-line';
+import { removeColon } from '../text/heading-patterns';
 
 /** What one reader (JSON-LD, microdata or visible text) found. Any part may be empty. */
 export interface PageRecipe {
@@ -59,8 +60,4 @@ function cleanEntries(
   return entries
     .map(({ text, isHeading }) => ({ text: cleanText(text), isHeading }))
     .filter(({ text }) => /\p{L}/u.test(text) && !LIST_TITLE.test(text));
-}
-
-function removeColon(text: string): string {
-  return text.replace(/ ?:$/, '');
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_TEXT_LENGTH } from '@domain/import/text/parse-recipe-text';
+import { formatNumber } from '@domain/text/format-text';
 import { useImportStore, useServices } from '@presentation/app/app-context';
 import { AppText } from '@presentation/components/app-text';
 import { Button, ButtonRow } from '@presentation/components/button';
@@ -18,7 +19,7 @@ import { SPACE } from '@presentation/theme/metrics';
 import { EXAMPLE_RECIPE_TEXT } from './example-recipe';
 import { useSlowTask } from './use-slow-task';
 
-const MAX_LENGTH_TEXT = MAX_TEXT_LENGTH.toLocaleString('en-US');
+const MAX_LENGTH_TEXT = formatNumber(MAX_TEXT_LENGTH);
 
 const FAILURE_MESSAGES = {
   'empty-clipboard': "There's no text to paste. Copy a recipe first, and allow pasting if asked.",
@@ -116,7 +117,7 @@ export function PasteTextScreen({ route }: PasteTextScreenProps): ReactElement {
               color={text.length > MAX_TEXT_LENGTH ? 'danger' : 'muted'}
               style={styles.count}
             >
-              {text.length.toLocaleString('en-US')} of {MAX_LENGTH_TEXT} characters
+              {formatNumber(text.length)} of {MAX_LENGTH_TEXT} characters
             </AppText>
             <TextButton label="Clear" icon="close" onPress={clearText} />
           </View>
