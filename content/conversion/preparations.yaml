@@ -1,4 +1,4 @@
-# Named parts of the patterns here and in phrases.yaml.
+# Named parts of the patterns here and in phrases/.
 patternParts:
   the: '(?:(?:all |half )?(?:the|your) )?(?:remaining |rest of the )?'
   amount: '(?:[\d¼-¾⅐-⅞][^ ]* (?:[\d¼-¾⅐-⅞][^ ]* )?(?:[a-z.]+ )?(?:\([^()]*\) )?(?:of )?)?'

@@ -11,7 +11,8 @@ import {
 import { getPhraseKey } from '@domain/guide/tokenize';
 
 import { termListSchema } from './compile-foods';
-import { parseMergedFiles, type ContentFile, type ReportError } from './content-files';
+import type { ContentFile, ReportError } from './content-files';
+import { parseMergedFiles } from './parse-merged-files';
 
 const DIRECTORY = 'detection';
 const keyListSchema = termListSchema.transform((terms) => terms.map(getPhraseKey));

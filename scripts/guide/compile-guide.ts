@@ -13,7 +13,8 @@ import { listReferenceErrors } from '@domain/guide/list-reference-errors';
 import { compileDetectionRules } from './compile-detection';
 import { compileFoods } from './compile-foods';
 import { compileIngredients } from './compile-ingredients';
-import { parseMergedFiles, type ContentFile, type ReportError } from './content-files';
+import type { ContentFile, ReportError } from './content-files';
+import { parseMergedFiles } from './parse-merged-files';
 
 interface Compilation {
   /** Null when the header or a rule file is invalid. It lacks the entries that have errors. */

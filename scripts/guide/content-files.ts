@@ -31,7 +31,7 @@ function getField(value: unknown, key: PropertyKey): unknown {
 }
 
 /** Formats a path into `root`, naming each list item by its id or terms rather than its index. */
-function formatIssuePath(root: unknown, issuePath: readonly PropertyKey[]): string {
+export function formatIssuePath(root: unknown, issuePath: readonly PropertyKey[]): string {
   let value = root;
   const segments = issuePath.map((key) => {
     value = getField(value, key);
@@ -67,7 +67,7 @@ export function parseListFiles<Item extends object>(
   });
 }
 
-function parseFile<Value>(
+export function parseFile<Value>(
   file: ContentFile,
   schema: z.ZodType<Value>,
   reportError: ReportError,
@@ -76,35 +76,5 @@ function parseFile<Value>(
   if (value === undefined) return null;
   const result = schema.safeParse(value);
   result.error?.issues.forEach((issue) => reportError(file.path, issue.message));
-  return result.data ?? null;
-}
-
-/**
- * Merges the top-level keys of `files` into one object. An error that belongs to no key of theirs,
- * such as a missing key, is reported under `defaultPath`.
- */
-export function parseMergedFiles<Value>(
-  files: readonly ContentFile[],
-  defaultPath: string,
-  schema: z.ZodType<Value>,
-  reportError: ReportError,
-): Value | null {
-  const mergedValue: Record<string, unknown> = {};
-  const pathsByKey = new Map<PropertyKey | undefined, string>();
-  for (const file of files) {
-    const fields = parseFile(file, z.record(z.string(), z.unknown()), reportError) ?? {};
-    for (const [key, value] of Object.entries(fields)) {
-      const otherPath = pathsByKey.get(key);
-      if (otherPath) reportError(file.path, `key "${key}" is also in ${otherPath}`);
-      pathsByKey.set(key, file.path);
-      mergedValue[key] = value;
-    }
-  }
-  const result = schema.safeParse(mergedValue);
-  result.error?.issues.forEach((issue) => {
-    const key = issue.path[0] ?? (issue.code === 'unrecognized_keys' ? issue.keys[0] : undefined);
-    const message = `${formatIssuePath(mergedValue, issue.path)}: ${issue.message}`;
-    reportError(pathsByKey.get(key) ?? defaultPath, message);
-  });
   return result.data ?? null;
 }

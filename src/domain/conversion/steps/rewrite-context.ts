@@ -1,7 +1,7 @@
-import type { FoodSelector } from '@domain/guide/conversion-rules-schema';
 import { findFoods } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import type { Food } from '@domain/guide/guide-schema';
+import type { FoodSelector } from '@domain/guide/rule-field-schemas';
 
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
 import type { ConversionContext } from '../conversion-context';

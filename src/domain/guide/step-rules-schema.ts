@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { foodSelectorSchema, patternSchema, phraseListSchema } from './rule-field-schemas';
+
+const verbSetSchema = z.object({
+  /** These apply to a food that is their object or their subject. */
+  verbs: phraseListSchema,
+  /** These apply to every food in their sentence. */
+  sentencePhrases: phraseListSchema.optional(),
+  /** Set for a technique: the flag for an option that lacks it. May hold `{replacement}`. */
+  flag: z.string().optional(),
+  /** The technique concerns these role sets, and any ingredient with an option that accepts it. */
+  roleSets: z.array(z.string()).optional(),
+});
+
+const phraseRuleSchema = z.strictObject({
+  /** The rule is tried only on sentences that hold one of these. */
+  keywords: phraseListSchema,
+  /** `{food}` stands for a mention of the replaced line. */
+  pattern: patternSchema,
+  /** Limits the rule to replacements whose name matches. */
+  replacement: patternSchema.optional(),
+  /** Limits the rule to lines with one of these roles. */
+  roles: z.array(z.string()).optional(),
+  /** Takes the match's place. May hold `{replacement}` and `$1`. */
+  rewrite: z.string().optional(),
+  flag: z.string().optional(),
+});
+
+/** Rules for the replaced lines of the selected foods. */
+const phraseGroupSchema = foodSelectorSchema.extend({
+  /** A food id, which selects its ingredient. With the scope `recipe`, no line need list it. */
+  food: z.string().optional(),
+  /** Where the line must be mentioned. `recipe` needs no mention. */
+  scope: z.enum(['sentence', 'step', 'after-first-use', 'recipe']),
+  /** True when the rules remove doneness checks, which must stay while a selected food remains. */
+  isDoneness: z.boolean().optional(),
+  rules: z.array(phraseRuleSchema),
+});
+
+/** The part of the conversion rules that rewrites and flags steps. */
+export const stepRulesSchema = z.object({
+  verbSets: z.record(z.string(), verbSetSchema),
+  /** The foods that are unsafe when undercooked. */
+  rawFoods: foodSelectorSchema,
+  /** Count units in which a step hands out a food, whatever replaces it: "a piece of". */
+  portionUnits: z.array(z.string()),
+  patternParts: z.record(z.string(), patternSchema),
+  /** In the order of their files' paths. The first rule to match a text wins. */
+  phraseGroups: z.array(phraseGroupSchema),
+});
