@@ -14,10 +14,15 @@ const roleSchema = z.object({
   isAuxiliary: z.boolean().optional(),
   /** Set for a role that no option can fill: the line's review reason. */
   noSubstituteReason: z.string().optional(),
+  /** Shown at the first use of any option in this role. May hold `{replacement}`. */
+  flag: z.string().optional(),
 });
 
+/** Both bounds are inclusive. */
+const rangeSchema = z.strictObject({ min: z.number().optional(), max: z.number().optional() });
+
 /** Each field lists phrases, of which that source must hold at least one. */
-const evidenceSchema = z.strictObject({
+const phraseEvidenceSchema = z.strictObject({
   line: phraseListSchema.optional(),
   group: phraseListSchema.optional(),
   title: phraseListSchema.optional(),
@@ -31,6 +36,17 @@ const evidenceSchema = z.strictObject({
   siblings: phraseListSchema.optional(),
   /** Every line and step. */
   recipe: phraseListSchema.optional(),
+});
+
+/** A weight that is unknown is in no range. */
+const evidenceSchema = phraseEvidenceSchema.extend({
+  /** The weight of the whole line. */
+  grams: rangeSchema.optional(),
+  /**
+   * The line's weight divided by that of the other lines of its group that hold a phrase of `to`.
+   * It is infinite when no line holds one.
+   */
+  weightRatio: rangeSchema.extend({ to: phraseListSchema }).optional(),
 });
 
 /** Matches when every source matches and no source of `unless` does. */
@@ -84,3 +100,5 @@ export const conversionRulesSchema = z.object({
 export type ConversionRules = z.infer<typeof conversionRulesSchema>;
 export type Role = z.infer<typeof roleSchema>;
 export type Evidence = z.infer<typeof evidenceSchema>;
+export type EvidenceSource = keyof z.infer<typeof phraseEvidenceSchema>;
+export type NumberRange = z.infer<typeof rangeSchema>;

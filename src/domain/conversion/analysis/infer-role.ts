@@ -1,17 +1,40 @@
-import type { Role } from '@domain/guide/conversion-rules-schema';
+import type { EvidenceSource, NumberRange, Role } from '@domain/guide/conversion-rules-schema';
 import { getPhraseKey } from '@domain/guide/tokenize';
 
-import type { Condition, Cue, EvidenceSource } from '../rules/compile-rules';
+import { getLineGrams, getWeightRatio } from '../lines/line-weight';
+import type { Condition, Cue } from '../rules/compile-cues';
 import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
 import { findUsage } from './find-usage';
 import type { AnalyzedLine, Mention, RecipeAnalysis, Sentence } from './recipe-analysis';
 
 /** The phrases of each text that a source consists of. */
-type EvidenceSources = Partial<Record<EvidenceSource, readonly PhraseSet[]>>;
+interface EvidenceSources extends Partial<Record<EvidenceSource, readonly PhraseSet[]>> {
+  getGrams?: () => number | null;
+  getWeightRatio?: (siblingPhrases: PhraseSet) => number | null;
+}
+
+function isInRange(
+  value: number | null | undefined,
+  { min = 0, max = Infinity }: NumberRange,
+): boolean {
+  return typeof value === 'number' && value >= min && value <= max;
+}
+
+function isConditionMet(condition: Condition, sources: EvidenceSources): boolean {
+  switch (condition.source) {
+    case 'grams':
+      return isInRange(sources.getGrams?.(), condition.range);
+    case 'weightRatio':
+      return isInRange(sources.getWeightRatio?.(condition.phrases), condition.range);
+    default:
+      return (sources[condition.source] ?? []).some((foundPhrases) =>
+        hasCommonPhrase(foundPhrases, condition.phrases),
+      );
+  }
+}
 
 function matchCues(cues: readonly Cue[], sources: EvidenceSources): Role | null {
-  const isMet = ({ source, phrases }: Condition): boolean =>
-    sources[source]?.some((foundPhrases) => hasCommonPhrase(foundPhrases, phrases)) ?? false;
+  const isMet = (condition: Condition): boolean => isConditionMet(condition, sources);
   const cue = cues.find(
     ({ conditions, exceptions }) => conditions.every(isMet) && !exceptions.some(isMet),
   );
@@ -58,6 +81,8 @@ export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | 
     verb: [new Set([...verbs].map(getPhraseKey))],
     sentence: sentences.map((sentence) => sentence.phrases),
     step: stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? []),
+    getGrams: () => getLineGrams(line),
+    getWeightRatio: (siblingPhrases) => getWeightRatio(line, siblingPhrases, analysis),
   });
 }
 

@@ -84,17 +84,27 @@ export function sortAmounts(amounts: readonly Amount[], system: UnitSystem): Amo
   return [...amounts].sort((first, second) => getRank(first) - getRank(second));
 }
 
+/** Returns the first of `amounts` that the weights of `food` can convert to `unitId`. */
+export function convertAmounts(
+  amounts: readonly Amount[],
+  unitId: string | null,
+  food: Food | undefined,
+  system: UnitSystem,
+): Amount | null {
+  const itemCounts = amounts.flatMap((amount) =>
+    ITEM_UNITS.has(amount.unit ?? '') ? { ...amount, unit: null } : [],
+  );
+  const convertedAmounts = [...sortAmounts(amounts, system), ...itemCounts].map((amount) =>
+    convertAmount(amount, unitId, food),
+  );
+  return convertedAmounts.find((amount) => amount !== null) ?? null;
+}
+
 /** Returns `portion` in the unit of the option's basis, or null when no weight allows that. */
 export function convertToBasis(
   { amounts, food }: Portion,
   option: SubstitutionOption,
   system: UnitSystem,
 ): Amount | null {
-  const itemCounts = amounts.flatMap((amount) =>
-    ITEM_UNITS.has(amount.unit ?? '') ? { ...amount, unit: null } : [],
-  );
-  const basisAmounts = [...sortAmounts(amounts, system), ...itemCounts].map((amount) =>
-    convertAmount(amount, option.basis.unit, food),
-  );
-  return basisAmounts.find((amount) => amount !== null) ?? null;
+  return convertAmounts(amounts, option.basis.unit, food, system);
 }

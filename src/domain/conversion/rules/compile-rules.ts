@@ -1,7 +1,8 @@
-import type { ConversionRules, Evidence, Role } from '@domain/guide/conversion-rules-schema';
+import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
 import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
 import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
 
+import { compileCues, type Cue } from './compile-cues';
 import {
   compilePhraseGroups,
   compilePreparations,
@@ -21,20 +22,6 @@ import {
   type PhraseSet,
 } from './phrase-list';
 
-export type EvidenceSource = keyof Evidence;
-
-export interface Condition {
-  source: EvidenceSource;
-  phrases: PhraseSet;
-}
-
-export interface Cue {
-  role: Role | null;
-  isExplicit: boolean;
-  conditions: Condition[];
-  exceptions: Condition[];
-}
-
 type Vocabulary = Record<keyof ConversionRules['vocabulary'], PhraseSet>;
 
 /** The guide's conversion rules, in the form in which they are matched. */
@@ -47,34 +34,6 @@ export interface CompiledRules extends TechniqueLookup {
   phraseGroups: PhraseGroup[];
   /** Finds every cue, technique phrase and keyword in one pass over a text. */
   collector: PhraseCollector;
-}
-
-/** Cheapest first. */
-const EVIDENCE_SOURCES: readonly EvidenceSource[] = [
-  'line',
-  'group',
-  'title',
-  'siblings',
-  'recipe',
-  'verb',
-  'sentence',
-  'step',
-];
-
-function compileConditions(evidence: Evidence = {}): Condition[] {
-  return EVIDENCE_SOURCES.filter((source) => evidence[source] !== undefined).map((source) => ({
-    source,
-    phrases: createPhraseSet(evidence[source]),
-  }));
-}
-
-function compileCues({ roles, cues }: ConversionRules['roleSets'][string]): Cue[] {
-  return cues.map((cue) => ({
-    role: roles.find((role) => role.id === cue.role) ?? null,
-    isExplicit: cue.isExplicit ?? false,
-    conditions: compileConditions(cue),
-    exceptions: compileConditions(cue.unless),
-  }));
 }
 
 function compileVocabulary(vocabulary: ConversionRules['vocabulary']): Vocabulary {
@@ -102,7 +61,7 @@ function compileRules(index: GuideIndex): CompiledRules {
     preparations: compilePreparations(source),
     phraseGroups,
     collector: createPhraseCollector([
-      ...conditions.map((condition) => condition.phrases),
+      ...conditions.flatMap((condition) => (condition.source === 'grams' ? [] : condition.phrases)),
       new Set(techniques.techniquesByPhrase.keys()),
       ...phraseGroups.map((group) => group.keywords),
       vocabulary.servingCues,

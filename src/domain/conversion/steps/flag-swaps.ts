@@ -55,6 +55,15 @@ function findUnknownRoleFlag(
     : null;
 }
 
+/** The role's own flag says more than the general one for an option that does not suit. */
+function findSuitabilityFlag({ role }: LineDecision, swap: Swap): string | null {
+  if (role?.flag && swap.option) return formatFlag(role.flag, swap.name);
+  return (
+    swap.unsuitableReason &&
+    `${swap.unsuitableReason} Expect a different result, or use your own swap.`
+  );
+}
+
 /** Flags the first step that uses a doubtful swap, or the very first step when none names it. */
 export function flagFirstUse(
   decision: LineDecision,
@@ -68,8 +77,7 @@ export function flagFirstUse(
     flags.unshift([`The method has to change for ${swap.name}.`, ...swap.option.prep].join(' '));
   }
   const swapFlags = [
-    swap.unsuitableReason &&
-      `${swap.unsuitableReason} Expect a different result, or use your own swap.`,
+    findSuitabilityFlag(decision, swap),
     findUnknownRoleFlag(decision, swap, context),
     findSubRecipeFlag(decision, swap, context),
     findExtraAmountFlag(decision, swap),

@@ -1,0 +1,43 @@
+import { getBundledGuideIndex } from '@domain/guide/bundled-guide';
+import type { Evidence } from '@domain/guide/conversion-rules-schema';
+import { createGuideIndex } from '@domain/guide/guide-index';
+import { convertSketch, VEGAN } from '@test/fixtures/conversion';
+
+const ROLE = { id: 'test', label: 'tests', description: '', flag: 'Watch the {replacement}.' };
+
+/** Converts `lines` with a guide whose eggs have only `ROLE`, and returns the step's flag. */
+function findRoleFlag(evidence: Evidence, lines: string[]) {
+  const { guide } = getBundledGuideIndex();
+  const egg = { roles: [ROLE], cues: [{ ...evidence, role: ROLE.id }] };
+  const conversion = { ...guide.conversion, roleSets: { ...guide.conversion.roleSets, egg } };
+  const index = createGuideIndex({ ...guide, conversion });
+  return convertSketch({ lines, steps: ['Add the eggs.'] }, VEGAN, index).steps.at(-1).flag;
+}
+
+describe('a role with a flag', () => {
+  it('names the replacement at its first use', () => {
+    expect(findRoleFlag({ line: 'egg' }, ['2 eggs'])).toBe('Watch the flax mixture.');
+  });
+});
+
+describe('weights in a role cue', () => {
+  const weightRatio = { to: 'flour, oats', min: 1 };
+
+  it.each([
+    { evidence: { grams: { min: 150 } }, lines: ['3 eggs'] },
+    { evidence: { grams: { max: 60 } }, lines: ['1 egg'] },
+    { evidence: { weightRatio }, lines: ['3 eggs', '100 g flour', '200 g sugar'] },
+    { evidence: { weightRatio }, lines: ['3 eggs', '200 g sugar'] },
+  ])('matches $evidence to $lines', ({ evidence, lines }) => {
+    expect(findRoleFlag(evidence, lines)).toBe('Watch the flax mixture.');
+  });
+
+  it.each([
+    { evidence: { grams: { min: 150 } }, lines: ['2 eggs'] },
+    { evidence: { grams: { max: 60 } }, lines: ['eggs'] },
+    { evidence: { weightRatio }, lines: ['3 eggs', '100 g flour', '1 cup oats'] },
+    { evidence: { weightRatio }, lines: ['3 eggs', 'flour'] },
+  ])('does not match $evidence to $lines', ({ evidence, lines }) => {
+    expect(findRoleFlag(evidence, lines)).toBeNull();
+  });
+});
