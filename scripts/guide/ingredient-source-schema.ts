@@ -28,6 +28,8 @@ const optionSourceSchema = z
     convertible: z.boolean().default(true),
     verbSets: textListSchema.optional(),
     rewrite: textSchema.optional(),
+    partRewrites: z.record(textSchema, textSchema).optional(),
+    keepsFlavor: z.boolean().optional(),
     stepRules: z.array(stepRuleSourceSchema).min(1).optional(),
   })
   .refine(

@@ -21,21 +21,25 @@ const roleSchema = z.object({
 /** Both bounds are inclusive. */
 const rangeSchema = z.strictObject({ min: z.number().optional(), max: z.number().optional() });
 
-/** Each field lists phrases, of which that source must hold at least one. */
+const phraseListsSchema = z.union([phraseListSchema, z.array(phraseListSchema).min(1)]);
+
+/** A source must hold a phrase of its field's list, or of each list when the field has several. */
 const phraseEvidenceSchema = z.strictObject({
-  line: phraseListSchema.optional(),
-  group: phraseListSchema.optional(),
-  title: phraseListSchema.optional(),
+  line: phraseListsSchema.optional(),
+  group: phraseListsSchema.optional(),
+  title: phraseListsSchema.optional(),
   /** The verbs, from `verbSets`, whose object or subject the line's food is. */
-  verb: phraseListSchema.optional(),
+  verb: phraseListsSchema.optional(),
   /** The sentences that mention the line. */
-  sentence: phraseListSchema.optional(),
+  sentence: phraseListsSchema.optional(),
   /** The steps that mention the line. */
-  step: phraseListSchema.optional(),
+  step: phraseListsSchema.optional(),
+  /** The sentences from the line's first mention to the end of the recipe. */
+  later: phraseListsSchema.optional(),
   /** The lines of the line's group. */
-  siblings: phraseListSchema.optional(),
+  siblings: phraseListsSchema.optional(),
   /** Every line and step. */
-  recipe: phraseListSchema.optional(),
+  recipe: phraseListsSchema.optional(),
 });
 
 /** A weight that is unknown is in no range. */

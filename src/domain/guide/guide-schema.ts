@@ -84,6 +84,10 @@ const optionSchema = z.object({
   /** The components' brand-dependent tags. */
   possibleTags: tagListSchema,
   convertible: z.boolean(),
+  /** The words that replace a step's mention of one part of the original, by that part's food id. */
+  partRewrites: z.record(z.string(), z.string().min(1)).optional(),
+  /** True for a product that is sold in the original's flavors: "vegan lemon yogurt". */
+  keepsFlavor: z.boolean().optional(),
   stepRules: z.array(stepRuleSchema).min(1),
 });
 

@@ -5,13 +5,15 @@ import { convertSketch, VEGAN } from '@test/fixtures/conversion';
 
 const ROLE = { id: 'test', label: 'tests', description: '', flag: 'Watch the {replacement}.' };
 
-/** Converts `lines` with a guide whose eggs have only `ROLE`, and returns the step's flag. */
-function findRoleFlag(evidence: Evidence, lines: string[]) {
+/** Converts `lines` with a guide whose eggs have only `ROLE`, and returns the first flag. */
+function findRoleFlag(evidence: Evidence, lines: string[], steps = ['Add the eggs.']) {
   const { guide } = getBundledGuideIndex();
   const egg = { roles: [ROLE], cues: [{ ...evidence, role: ROLE.id }] };
   const conversion = { ...guide.conversion, roleSets: { ...guide.conversion.roleSets, egg } };
   const index = createGuideIndex({ ...guide, conversion });
-  return convertSketch({ lines, steps: ['Add the eggs.'] }, VEGAN, index).steps.at(-1).flag;
+  return (
+    convertSketch({ lines, steps }, VEGAN, index).steps.find((step) => step.flag)?.flag ?? null
+  );
 }
 
 describe('a role with a flag', () => {
@@ -39,5 +41,24 @@ describe('weights in a role cue', () => {
     { evidence: { weightRatio }, lines: ['3 eggs', 'flour'] },
   ])('does not match $evidence to $lines', ({ evidence, lines }) => {
     expect(findRoleFlag(evidence, lines)).toBeNull();
+  });
+});
+
+describe('several phrase lists for one source', () => {
+  it.each([
+    { lines: ['2 eggs', 'sugar', 'flour'], expectedFlag: 'Watch the flax mixture.' },
+    { lines: ['2 eggs', 'sugar'], expectedFlag: null },
+  ])('gives $expectedFlag for $lines', ({ lines, expectedFlag }) => {
+    expect(findRoleFlag({ siblings: ['sugar', 'flour'] }, lines)).toBe(expectedFlag);
+  });
+});
+
+describe('the sentences from the first mention on', () => {
+  it.each([
+    { steps: ['Add the eggs. Chill.'], expectedFlag: 'Watch the flax mixture.' },
+    { steps: ['Add the eggs.', 'Chill.'], expectedFlag: 'Watch the flax mixture.' },
+    { steps: ['Chill. Add the eggs.'], expectedFlag: null },
+  ])('give $expectedFlag for $steps', ({ steps, expectedFlag }) => {
+    expect(findRoleFlag({ later: 'chill' }, ['2 eggs'], steps)).toBe(expectedFlag);
   });
 });

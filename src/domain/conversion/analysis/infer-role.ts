@@ -27,8 +27,8 @@ function isConditionMet(condition: Condition, sources: EvidenceSources): boolean
     case 'weightRatio':
       return isInRange(sources.getWeightRatio?.(condition.phrases), condition.range);
     default:
-      return (sources[condition.source] ?? []).some((foundPhrases) =>
-        hasCommonPhrase(foundPhrases, condition.phrases),
+      return condition.phraseSets.every((phrases) =>
+        sources[condition.source]?.some((foundPhrases) => hasCommonPhrase(foundPhrases, phrases)),
       );
   }
 }
@@ -60,6 +60,14 @@ function listOwnMentions(line: AnalyzedLine): Mention[] {
   return line.mentions.filter(isOwn);
 }
 
+function listLaterPhrases(first: Sentence | undefined, { steps }: RecipeAnalysis): PhraseSet[] {
+  if (!first) return [];
+  const sentences = steps[first.stepIndex]?.sentences ?? [];
+  return [...sentences.slice(sentences.indexOf(first)), ...steps.slice(first.stepIndex + 1)].map(
+    ({ phrases }) => phrases,
+  );
+}
+
 /** Returns what the line does in the recipe, or null when nothing says. */
 export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | null {
   const { ingredient } = line;
@@ -81,6 +89,7 @@ export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | 
     verb: [new Set([...verbs].map(getPhraseKey))],
     sentence: sentences.map((sentence) => sentence.phrases),
     step: stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? []),
+    later: listLaterPhrases(sentences[0], analysis),
     getGrams: () => getLineGrams(line),
     getWeightRatio: (siblingPhrases) => getWeightRatio(line, siblingPhrases, analysis),
   });

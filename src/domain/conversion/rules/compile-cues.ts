@@ -9,7 +9,7 @@ import type {
 import { createPhraseSet, type PhraseSet } from './phrase-list';
 
 export type Condition =
-  | { source: EvidenceSource; phrases: PhraseSet }
+  | { source: EvidenceSource; phraseSets: PhraseSet[] }
   | { source: 'grams'; range: NumberRange }
   | { source: 'weightRatio'; range: NumberRange; phrases: PhraseSet };
 
@@ -30,11 +30,15 @@ const EVIDENCE_SOURCES: readonly EvidenceSource[] = [
   'verb',
   'sentence',
   'step',
+  'later',
 ];
 
 function compileConditions({ grams, weightRatio, ...phraseLists }: Evidence = {}): Condition[] {
   const conditions = EVIDENCE_SOURCES.filter((source) => phraseLists[source] !== undefined).map(
-    (source): Condition => ({ source, phrases: createPhraseSet(phraseLists[source]) }),
+    (source): Condition => ({
+      source,
+      phraseSets: [phraseLists[source]].flat().map(createPhraseSet),
+    }),
   );
   if (grams) conditions.push({ source: 'grams', range: grams });
   if (weightRatio) {
@@ -51,4 +55,12 @@ export function compileCues({ roles, cues }: ConversionRules['roleSets'][string]
     conditions: compileConditions(cue),
     exceptions: compileConditions(cue.unless),
   }));
+}
+
+/** Returns the phrases that must be collected from a recipe to match `cue`. */
+export function listCuePhraseSets({ conditions, exceptions }: Cue): PhraseSet[] {
+  return [...conditions, ...exceptions].flatMap((condition) => {
+    if (condition.source === 'grams') return [];
+    return condition.source === 'weightRatio' ? [condition.phrases] : condition.phraseSets;
+  });
 }

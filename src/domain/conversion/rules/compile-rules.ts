@@ -2,7 +2,7 @@ import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
 import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
 import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
 
-import { compileCues, type Cue } from './compile-cues';
+import { compileCues, listCuePhraseSets, type Cue } from './compile-cues';
 import {
   compilePhraseGroups,
   compilePreparations,
@@ -46,9 +46,6 @@ function compileRules(index: GuideIndex): CompiledRules {
   const cuesByRoleSet = new Map(
     Object.entries(source.roleSets).map(([id, roleSet]) => [id, compileCues(roleSet)]),
   );
-  const conditions = [...cuesByRoleSet.values()]
-    .flat()
-    .flatMap((cue) => [...cue.conditions, ...cue.exceptions]);
   const techniques = compileTechniques(source.verbSets);
   const vocabulary = compileVocabulary(source.vocabulary);
   const phraseGroups = compilePhraseGroups(index);
@@ -61,7 +58,7 @@ function compileRules(index: GuideIndex): CompiledRules {
     preparations: compilePreparations(source),
     phraseGroups,
     collector: createPhraseCollector([
-      ...conditions.flatMap((condition) => (condition.source === 'grams' ? [] : condition.phrases)),
+      ...[...cuesByRoleSet.values()].flat().flatMap(listCuePhraseSets),
       new Set(techniques.techniquesByPhrase.keys()),
       ...phraseGroups.map((group) => group.keywords),
       vocabulary.servingCues,
