@@ -18,12 +18,24 @@ const phraseRuleSchema = z.strictObject({
   keywords: phraseListSchema,
   /** `{food}` stands for a mention of the replaced line. */
   pattern: patternSchema,
+  /** Skips a sentence that matches this. */
+  unless: patternSchema.optional(),
   /** Limits the rule to replacements whose name matches. */
   replacement: patternSchema.optional(),
   /** Limits the rule to lines with one of these roles. */
   roles: z.array(z.string()).optional(),
-  /** Takes the match's place. May hold `{replacement}` and `$1`. */
+  /**
+   * Takes the match's place. May hold `$1`, and like `note` and `flag` also `{replacement}` and the
+   * words that agree with it: `{is}`, `{has}`, `{does}`, `{they}`, `{them}`, `{their}`, `brown{s}`.
+   */
   rewrite: z.string().optional(),
+  /**
+   * Deletes the match with its connector where it is a whole clause, or the sentence around it
+   * where that names no other food. Any other match is left to the later rules.
+   */
+  remove: z.enum(['clause', 'sentence']).optional(),
+  /** A sentence that is appended to the first step that matches. Unlike a flag, it needs no review. */
+  note: z.string().optional(),
   flag: z.string().optional(),
 });
 

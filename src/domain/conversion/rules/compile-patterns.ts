@@ -17,7 +17,10 @@ export interface Preparation {
 export interface PhraseRule extends Preparation {
   keywords: PhraseSet;
   roles: readonly string[] | null;
+  unless: RegExp | null;
   rewrite: string | null;
+  remove: 'clause' | 'sentence' | null;
+  note: string | null;
   flag: string | null;
 }
 
@@ -29,20 +32,25 @@ export interface PhraseGroup extends Omit<PhraseGroupSource, 'rules' | 'food'> {
 }
 
 const PART_REFERENCE = /\{([a-z][a-zA-Z]+)\}/g;
+/** Ends the expansion of `patternParts` that refer to each other in a cycle. */
+const MAX_PART_DEPTH = 5;
+
+function compilePattern(source: string, flags: string, { patternParts }: ConversionRules): RegExp {
+  const expandParts = (text: string, depth: number): string =>
+    text.replace(PART_REFERENCE, (reference, name: string) => {
+      const part = name === 'food' ? `${MENTION_MASK}+` : patternParts[name];
+      return part && depth < MAX_PART_DEPTH ? `(?:${expandParts(part, depth + 1)})` : reference;
+    });
+  return new RegExp(expandParts(source, 0), flags);
+}
 
 function compilePreparation(
-  { pattern, replacement }: ConversionRules['preparations'][number],
-  { patternParts }: ConversionRules,
+  { pattern, replacement }: Pick<PhraseGroupSource['rules'][number], 'pattern' | 'replacement'>,
+  rules: ConversionRules,
 ): Preparation {
-  const parts: Record<string, string> = { ...patternParts, food: `${MENTION_MASK}+` };
-  const expandParts = (source: string): string =>
-    source.replace(PART_REFERENCE, (reference, name: string) => `(?:${parts[name] ?? reference})`);
-  // A part may itself refer to parts that hold no reference.
-  const compilePattern = (source: string, flags: string): RegExp =>
-    new RegExp(expandParts(expandParts(source)), flags);
   return {
-    pattern: compilePattern(pattern, 'gi'),
-    replacement: replacement === undefined ? null : compilePattern(replacement, 'i'),
+    pattern: compilePattern(pattern, 'gi', rules),
+    replacement: replacement === undefined ? null : compilePattern(replacement, 'i', rules),
   };
 }
 
@@ -63,7 +71,10 @@ export function compilePhraseGroups({ guide, foodsById }: GuideIndex): PhraseGro
       ...compilePreparation(rule, rules),
       keywords: createPhraseSet(rule.keywords),
       roles: rule.roles ?? null,
+      unless: rule.unless === undefined ? null : compilePattern(rule.unless, 'i', rules),
       rewrite: rule.rewrite ?? null,
+      remove: rule.remove ?? null,
+      note: rule.note ?? null,
       flag: rule.flag ?? null,
     })),
   }));

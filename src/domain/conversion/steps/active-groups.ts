@@ -1,6 +1,7 @@
 import type { Food } from '@domain/guide/guide-schema';
 
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { groupByKeys } from '../collections';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import type { PhraseGroup } from '../rules/compile-patterns';
@@ -17,6 +18,8 @@ export interface ActiveGroup {
   unlistedFood: Food | null;
   /** True when a line of the group's kind is still cooked from raw, so its checks must stay. */
   hasRawFood: boolean;
+  /** The notes that earlier steps got, shared by all groups. */
+  addedNotes: Set<string>;
 }
 
 /** The swap that a group's rules are about in one sentence. */
@@ -34,6 +37,7 @@ export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
       .filter(({ line }) => line.state === 'unchanged' && line.remainingTags.length > 0)
       .map(({ source }) => source.ingredient?.id),
   );
+  const addedNotes = new Set<string>();
   return context.rules.phraseGroups.flatMap((group) => {
     const { food } = group;
     const decisions = swappedDecisions.filter(({ source: { scan, ingredient } }) =>
@@ -47,7 +51,7 @@ export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
     const hasRawFood =
       !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
     return decisions.length > 0 || unlistedFood
-      ? { group, decisions, unlistedFood, hasRawFood }
+      ? { group, decisions, unlistedFood, hasRawFood, addedNotes }
       : [];
   });
 }
@@ -65,27 +69,28 @@ function isInScope(
   return firstSentence.stepIndex === sentence.stepIndex && firstSentence.start <= sentence.start;
 }
 
-export function findSubject(
+/** Returns one subject for each replacement that the sentence names, or else the one in scope. */
+export function listSubjects(
   { group, decisions, unlistedFood, hasRawFood }: ActiveGroup,
   sentence: Sentence,
   resolutions: readonly Resolution[],
   context: RewriteContext,
-): Subject | null {
-  const subjects = resolutions
+): Subject[] {
+  const swaps = resolutions
     .filter((resolution) => resolution.kind === 'swap')
     .filter(({ decision, swap }) =>
       decision
         ? decisions.includes(decision)
         : unlistedFood !== null && swap.option?.ingredientId === unlistedFood.ingredientId,
     );
-  const [subject] = subjects;
-  if (subject) {
-    const sameSubjects = subjects.filter(({ swap }) => swap.name === subject.swap.name);
-    return { ...subject, mentions: sameSubjects.map(({ mention }) => mention) };
+  if (swaps.length > 0) {
+    return [...groupByKeys(swaps, ({ swap }) => [swap.name]).values()].flatMap((items) =>
+      items[0] ? { ...items[0], mentions: items.map(({ mention }) => mention) } : [],
+    );
   }
-  if (group.scope === 'sentence' || hasRawFood) return null;
+  if (group.scope === 'sentence' || hasRawFood) return [];
   const decision = decisions.find((item) => isInScope(item, sentence, group.scope)) ?? null;
   const swap =
     decision?.swap ?? (unlistedFood && findUnlistedSwap(unlistedFood, sentence, context));
-  return swap ? { swap, decision, mentions: [] } : null;
+  return swap ? [{ swap, decision, mentions: [] }] : [];
 }

@@ -4,20 +4,22 @@ import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import type { Swap } from '../lines/line-decision';
 import { MENTION_MASK, type PhraseRule } from '../rules/compile-patterns';
 import { isFunctionWord } from '../rules/function-words';
-import { isPluralName } from '../rules/inflect-noun';
 import { hasCommonPhrase } from '../rules/phrase-list';
-import { findSubject, type ActiveGroup, type Subject } from './active-groups';
+import { listSubjects, type ActiveGroup, type Subject } from './active-groups';
 import { matchCapitalization } from './agree-grammar';
+import type { TextEdit, TextRange } from './apply-edits';
+import { findRemoval } from './find-removal';
 import type { Resolution } from './resolution';
 import { listUnlistedCautionTags } from './resolve-unlisted';
 import type { RewriteContext } from './rewrite-context';
 import {
   addEdit,
+  addRemoval,
   fillTemplate,
   formatFlag,
   isEdited,
+  listReplacementValues,
   type StepChanges,
-  type TextRange,
 } from './step-changes';
 
 const MASKED_MENTION = new RegExp(`${MENTION_MASK}+`, 'g');
@@ -25,6 +27,15 @@ const ORIGINAL_WORDING_FLAG =
   'This describes the original ingredient. Cook the {replacement} until done.';
 const RAW_FOOD_FLAG =
   'This describes the original ingredient. Cook the {replacement} until done, and keep the checks for any meat or fish.';
+
+/** One sentence as the rules of one group see it for one swap. */
+interface RuleTarget {
+  activeGroup: ActiveGroup;
+  sentence: Sentence;
+  resolutions: readonly Resolution[];
+  subject: Subject;
+  maskedText: string;
+}
 
 function maskMentions(sentence: Sentence, mentions: readonly Mention[]): string {
   let text = '';
@@ -36,15 +47,11 @@ function maskMentions(sentence: Sentence, mentions: readonly Mention[]): string 
   return text + sentence.stepText.slice(offset, sentence.end);
 }
 
-function isRuleApplicable(
-  rule: PhraseRule,
-  sentence: Sentence,
-  { swap, decision }: Subject,
-): boolean {
+function isRuleApplicable(rule: PhraseRule, { subject, maskedText }: RuleTarget): boolean {
   return (
-    hasCommonPhrase(rule.keywords, sentence.phrases) &&
-    (rule.roles?.includes(decision?.role?.id ?? '') ?? true) &&
-    (rule.replacement?.test(swap.name) ?? true)
+    (rule.roles?.includes(subject.decision?.role?.id ?? '') ?? true) &&
+    (rule.replacement?.test(subject.swap.name) ?? true) &&
+    !rule.unless?.test(maskedText)
   );
 }
 
@@ -56,11 +63,70 @@ function isPhraseBoundary({ tokens }: Sentence, offset: number): boolean {
 
 function expandRewrite(template: string, match: RegExpMatchArray, { name }: Swap): string {
   const values = new Map([
-    ['replacement', name],
-    ['is', isPluralName(name) ? 'are' : 'is'],
+    ...listReplacementValues(name),
     ...match.map((group, groupNumber) => [String(groupNumber), group ?? ''] as const),
   ]);
   return fillTemplate(template, values).replace(MASKED_MENTION, () => name);
+}
+
+/** An edit that took in another food would keep that food from being replaced or flagged. */
+function hidesOtherFood({ start, end }: TextRange, rule: PhraseRule, target: RuleTarget): boolean {
+  return target.resolutions.some((item) => {
+    const { mention } = item;
+    const isRequired = rule.remove === 'sentence' || item.kind !== 'leave' || item.flag !== null;
+    const isInRange = mention.start < end && start < mention.end;
+    return isRequired && isInRange && !target.subject.mentions.includes(mention);
+  });
+}
+
+function createEdit(
+  rule: PhraseRule,
+  match: RegExpExecArray,
+  range: TextRange,
+  { sentence, subject }: RuleTarget,
+): TextEdit | null {
+  if (rule.remove) return findRemoval(rule.remove, range, sentence);
+  if (rule.rewrite === null) return null;
+  const text = expandRewrite(rule.rewrite, match, subject.swap);
+  return { ...range, text: matchCapitalization(text, sentence, range.start) };
+}
+
+/** Returns the flag that takes the place of a rule's edit. */
+function findBlockingFlag(rule: PhraseRule, range: TextRange, target: RuleTarget): string | null {
+  const { group, hasRawFood } = target.activeGroup;
+  if (hasRawFood) return RAW_FOOD_FLAG;
+  const isCutShort =
+    group.isDoneness && rule.rewrite && !isPhraseBoundary(target.sentence, range.end);
+  return isCutShort ? ORIGINAL_WORDING_FLAG : null;
+}
+
+function applyMatch(
+  { rule, match }: { rule: PhraseRule; match: RegExpExecArray },
+  target: RuleTarget,
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  const { sentence, subject, activeGroup } = target;
+  const { name } = subject.swap;
+  const start = sentence.start + match.index;
+  const range = { start, end: start + match[0].length };
+  if (isEdited(changes, range)) return;
+  const edit = createEdit(rule, match, range, target);
+  if (edit ? hidesOtherFood(edit, rule, target) : rule.remove) return;
+  const blockingFlag = findBlockingFlag(rule, range, target);
+  const flag = blockingFlag ?? rule.flag;
+  if (flag) changes.flags.push(formatFlag(flag, name));
+  if (blockingFlag) return;
+
+  if (edit && rule.remove) addRemoval(changes, edit);
+  else if (edit) addEdit(changes, edit);
+  if (!subject.decision && edit?.text.includes(name))
+    changes.possibleTags.push(...listUnlistedCautionTags(subject.swap, context));
+  const note = rule.note && formatFlag(rule.note, name);
+  if (note && !activeGroup.addedNotes.has(note)) {
+    activeGroup.addedNotes.add(note);
+    changes.notes.push(note);
+  }
 }
 
 /**
@@ -73,40 +139,20 @@ export function applyPhraseRules(
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  const { group, hasRawFood } = activeGroup;
+  const { group } = activeGroup;
   if (!hasCommonPhrase(group.keywords, sentence.phrases)) return;
-  const subject = findSubject(activeGroup, sentence, resolutions, context);
-  if (!subject) return;
-  const maskedText = maskMentions(sentence, subject.mentions);
-  // A rewrite that took in another food would keep that food from being replaced or flagged.
-  const hidesOtherFood = ({ start, end }: TextRange): boolean =>
-    resolutions.some((item) => {
-      const { mention } = item;
-      const needsAction = item.kind !== 'leave' || item.flag !== null;
-      return (
-        needsAction &&
-        mention.start < end &&
-        start < mention.end &&
-        !subject.mentions.includes(mention)
-      );
-    });
+  const targets = listSubjects(activeGroup, sentence, resolutions, context).map((subject) => {
+    const maskedText = maskMentions(sentence, subject.mentions);
+    return { activeGroup, sentence, resolutions, subject, maskedText };
+  });
+  if (targets.length === 0) return;
   for (const rule of group.rules) {
-    if (!isRuleApplicable(rule, sentence, subject)) continue;
-    for (const match of maskedText.matchAll(rule.pattern)) {
-      const start = sentence.start + match.index;
-      const range = { start, end: start + match[0].length };
-      if (isEdited(changes, range) || (rule.rewrite !== null && hidesOtherFood(range))) continue;
-      const isCutShort =
-        !!group.isDoneness && !!rule.rewrite && !isPhraseBoundary(sentence, range.end);
-      const blockingFlag = hasRawFood ? RAW_FOOD_FLAG : isCutShort && ORIGINAL_WORDING_FLAG;
-      const flag = blockingFlag || rule.flag;
-      if (flag) changes.flags.push(formatFlag(flag, subject.swap.name));
-      if (rule.rewrite === null || blockingFlag) continue;
-      const text = expandRewrite(rule.rewrite, match, subject.swap);
-      addEdit(changes, { ...range, text: matchCapitalization(text, sentence, start) });
-      if (!subject.decision && text.includes(subject.swap.name)) {
-        changes.possibleTags.push(...listUnlistedCautionTags(subject.swap, context));
-      }
+    if (!hasCommonPhrase(rule.keywords, sentence.phrases)) continue;
+    for (const target of targets.filter((item) => isRuleApplicable(rule, item))) {
+      const matches = [...target.maskedText.matchAll(rule.pattern)];
+      for (const match of matches) applyMatch({ rule, match }, target, changes, context);
+      // One flag or note for a sentence is enough.
+      if (matches.length > 0 && (rule.flag ?? rule.note)) break;
     }
   }
 }

@@ -4,7 +4,7 @@ import { formatCount } from '@domain/text/format-text';
 
 import type { Sentence } from '../analysis/recipe-analysis';
 import type { CompiledRules } from '../rules/compile-rules';
-import type { TextRange } from './step-changes';
+import type { TextRange } from './apply-edits';
 
 interface Duration extends TextRange {
   minMinutes: number;

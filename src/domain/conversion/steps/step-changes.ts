@@ -5,22 +5,14 @@ import { capitalizeText, formatList } from '@domain/text/format-text';
 import type { UnknownFood } from '../analysis/find-unknown-foods';
 import type { AnalyzedStep } from '../analysis/recipe-analysis';
 import { filterRestrictedTags, findCaution, type ConversionContext } from '../conversion-context';
-
-export interface TextRange {
-  start: number;
-  /** Exclusive. */
-  end: number;
-}
-
-interface TextEdit extends TextRange {
-  text: string;
-  /** True for grammar that merely follows a change, which is not highlighted. */
-  isMinor?: boolean;
-}
+import { isPluralName } from '../rules/inflect-noun';
+import { applyEdits, type TextEdit, type TextRange } from './apply-edits';
 
 /** Collects what conversion does to one step, so that its text is changed in one pass. */
 export interface StepChanges {
   edits: TextEdit[];
+  /** Sentences to append. */
+  notes: string[];
   flags: string[];
   remainingTags: Tag[];
   possibleTags: Tag[];
@@ -29,6 +21,16 @@ export interface StepChanges {
 }
 
 const PLACEHOLDER = /\{([^{}]+)\}|\$(\d)/g;
+/** Each placeholder's name, and its words for a singular and a plural replacement. */
+const AGREEING_WORDS = [
+  ['is', 'is', 'are'],
+  ['has', 'has', 'have'],
+  ['does', 'does', 'do'],
+  ['s', 's', ''],
+  ['they', 'it', 'they'],
+  ['them', 'it', 'them'],
+  ['their', 'its', 'their'],
+] as const;
 
 /** Starts with the cautions that the step's own words earn, whatever becomes of the lines. */
 export function createStepChanges({ sentences }: AnalyzedStep): StepChanges {
@@ -36,6 +38,7 @@ export function createStepChanges({ sentences }: AnalyzedStep): StepChanges {
   const possibleTags = unknownFoods.flatMap((food) => food.possibleTags);
   return {
     edits: [],
+    notes: [],
     flags: [],
     remainingTags: [],
     possibleTags,
@@ -44,13 +47,28 @@ export function createStepChanges({ sentences }: AnalyzedStep): StepChanges {
   };
 }
 
-export function isEdited({ edits }: StepChanges, { start, end }: TextRange): boolean {
-  return edits.some((edit) => edit.start < end && start < edit.end);
+function isOverlapping(first: TextRange, second: TextRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+export function isEdited({ edits }: StepChanges, range: TextRange): boolean {
+  return edits.some((edit) => isOverlapping(edit, range));
 }
 
 /** Of two edits that overlap, the first one stays. */
 export function addEdit(changes: StepChanges, edit: TextEdit): void {
   if (!isEdited(changes, edit)) changes.edits.push(edit);
+}
+
+/** Deletes `range`, together with all that the edits which overlap it cover. */
+export function addRemoval(changes: StepChanges, range: TextRange): void {
+  const ranges = [range, ...changes.edits.filter((edit) => isOverlapping(edit, range))];
+  changes.edits = changes.edits.filter((edit) => !ranges.includes(edit));
+  changes.edits.push({
+    start: Math.min(...ranges.map(({ start }) => start)),
+    end: Math.max(...ranges.map(({ end }) => end)),
+    text: '',
+  });
 }
 
 /** Replaces `{name}` and `$1` in one pass, so that the values stay text whatever they hold. */
@@ -61,28 +79,18 @@ export function fillTemplate(template: string, values: ReadonlyMap<string, strin
   );
 }
 
-export function formatFlag(template: string, replacementName: string): string {
-  return capitalizeText(fillTemplate(template, new Map([['replacement', replacementName]])));
+/** Returns the values of `{replacement}` and of the placeholders that agree with it. */
+export function listReplacementValues(name: string): [string, string][] {
+  const isPlural = isPluralName(name);
+  const words = AGREEING_WORDS.map(([key, singular, plural]): [string, string] => [
+    key,
+    isPlural ? plural : singular,
+  ]);
+  return [['replacement', name], ...words];
 }
 
-function applyEdits(
-  sourceText: string,
-  edits: readonly TextEdit[],
-): Pick<Step, 'text' | 'highlights'> {
-  const highlights: TextRange[] = [];
-  let text = '';
-  let offset = 0;
-  for (const edit of [...edits].sort(
-    (first, second) => first.start - second.start || first.end - second.end,
-  )) {
-    text += sourceText.slice(offset, edit.start);
-    if (!edit.isMinor && edit.text !== '') {
-      highlights.push({ start: text.length, end: text.length + edit.text.length });
-    }
-    text += edit.text;
-    offset = edit.end;
-  }
-  return { text: text + sourceText.slice(offset), highlights };
+export function formatFlag(template: string, replacementName: string): string {
+  return capitalizeText(fillTemplate(template, new Map(listReplacementValues(replacementName))));
 }
 
 function formatStepCaution(
@@ -104,7 +112,7 @@ export function applyStepChanges(
 ): Step {
   return {
     ...step,
-    ...applyEdits(step.text, changes.edits),
+    ...applyEdits(step.text, changes.edits, changes.notes),
     flag: [...new Set(changes.flags)].join(' ') || null,
     caution: formatStepCaution(changes, context),
     remainingTags: filterRestrictedTags(changes.remainingTags, context),
