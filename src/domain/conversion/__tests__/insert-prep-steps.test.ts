@@ -42,7 +42,7 @@ it('puts a prep step with a long wait first', () => {
       lines: ['1 cup heavy cream'],
       steps: ['Slice the peaches.', 'Whip the cream to soft peaks.'],
     },
-    { eatingStyle: 'none', avoid: ['dairy', 'nuts'], units: 'us' },
+    { eatingStyle: 'none', avoid: ['dairy', 'nuts', 'soy'], units: 'us' },
   );
   expect(steps[0].text).toContain('Chill 1 cup coconut cream overnight.');
 });
@@ -50,7 +50,7 @@ it('puts a prep step with a long wait first', () => {
 it('chills a whipping cream whose group has only sugar beside it', () => {
   const { steps } = convertSketch(
     { lines: ['½ cup whipping cream', '2 tbsp powdered sugar'], steps: ['Make the topping.'] },
-    createAvoidPreferences('dairy', 'nuts'),
+    createAvoidPreferences('dairy', 'nuts', 'soy'),
   );
   expect(steps[0].text).toContain('Chill ½ cup coconut cream');
 });
