@@ -29,12 +29,16 @@ const optionSourceSchema = z
     verbSets: textListSchema.optional(),
     rewrite: textSchema.optional(),
     partRewrites: z.record(textSchema, textSchema).optional(),
-    keepsFlavor: z.boolean().optional(),
+    qualifier: textSchema.optional(),
     stepRules: z.array(stepRuleSourceSchema).min(1).optional(),
   })
   .refine(
     (option) => !(option.stepRules && (option.verbSets ?? option.rewrite)),
     'stepRules cannot be combined with verbSets or rewrite',
+  )
+  .refine(
+    (option) => !option.qualifier || option.components.length === 1,
+    'qualifier needs exactly one component',
   );
 
 export const ingredientSourceSchema = z.strictObject({

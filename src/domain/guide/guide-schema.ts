@@ -86,8 +86,8 @@ const optionSchema = z.object({
   convertible: z.boolean(),
   /** The words that replace a step's mention of one part of the original, by that part's food id. */
   partRewrites: z.record(z.string(), z.string().min(1)).optional(),
-  /** True for a product that is sold in the original's flavors: "vegan lemon yogurt". */
-  keepsFlavor: z.boolean().optional(),
+  /** Set when the option is the author's own product with this label: "vegan lemon yogurt". */
+  qualifier: z.string().min(1).optional(),
   stepRules: z.array(stepRuleSchema).min(1),
 });
 
