@@ -66,6 +66,26 @@ describe('a time delta', () => {
     expect(step.text).toBe('Simmer the soy milk for 1 hour 45 minutes.');
   });
 
+  it.each([
+    { time: '50 minutes to 1 hour', expected: '55–65 minutes' },
+    { time: '1 hour 5 minutes to 1 hour 15 minutes', expected: '70–80 minutes' },
+  ])('reads "$time" as one range', ({ time, expected }) => {
+    const [step] = convertWithDelta(5, ['1 cup milk'], [`Simmer the milk for ${time}.`]);
+    expect(step).toMatchObject({ text: `Simmer the soy milk for ${expected}.`, flag: null });
+  });
+
+  it.each(['Simmer the leeks for 20 minutes.', 'Add the leeks. Simmer for 3 minutes.'])(
+    'skips the time of another food in "%s"',
+    (text) => {
+      const steps = convertWithDelta(
+        5,
+        ['1 cup milk', '2 leeks'],
+        ['Season the milk.', text, 'Add the milk. Simmer for 4 minutes.'],
+      );
+      expect(steps.map((step) => step.originalTimeText)).toEqual([null, null, '4 minutes']);
+    },
+  );
+
   it('flags a sentence with two times', () => {
     const [step] = convertWithDelta(
       5,

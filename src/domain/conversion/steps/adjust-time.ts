@@ -1,34 +1,54 @@
 import type { StepRule } from '@domain/guide/guide-schema';
 
-import type { Sentence } from '../analysis/recipe-analysis';
+import { findDeterminerIndex } from '../analysis/mention-syntax';
+import type { AnalyzedLine, Sentence } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
+import type { CompiledRules } from '../rules/compile-rules';
 import { findCookingTimes, formatDuration } from './durations';
 import { listLinesWithFood, type RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
-/** Finds the first sentence from the line's first use on with the rule's verb, preferably timed. */
+/** A time of the whole dish changes by at most this share, because other foods cook in it too. */
+const MAX_DISH_TIME_SHARE = 0.25;
+
+/** True when the sentence has the rule's verb with no other line as its object: "cook the pasta". */
+function hasRuleVerb(
+  sentence: Sentence,
+  rule: StepRule,
+  line: AnalyzedLine,
+  rules: CompiledRules,
+): boolean {
+  return sentence.tokens.some(({ key }, tokenIndex) => {
+    const form = rules.verbs.get(key);
+    if (form?.form !== 'base' || !rule.matchVerb.includes(form.verb)) return false;
+    const object = sentence.mentions.find((item) => findDeterminerIndex(item) === tokenIndex + 1);
+    return !object?.lines.length || isLineMentioned(sentence, line);
+  });
+}
+
+function isLineMentioned({ mentions }: Sentence, line: AnalyzedLine): boolean {
+  return mentions.some(({ lines }) => lines.includes(line));
+}
+
+/** Finds the first sentence from the line's first use on that cooks it, preferably a timed one. */
 function findTimedSentence(
   { source }: LineDecision,
   rule: StepRule,
   { analysis, rules }: RewriteContext,
 ): Sentence | undefined {
-  const { stepIndex = 0, start = 0 } = source.mentions[0]?.sentence ?? {};
-  const hasVerb = (sentence: Sentence): boolean =>
-    (sentence.stepIndex > stepIndex || sentence.start >= start) &&
-    sentence.tokens.some(({ key }) => {
-      const form = rules.verbs.get(key);
-      return form?.form === 'base' && rule.matchVerb.includes(form.verb);
-    });
-  let firstSentence: Sentence | undefined;
-  for (const step of analysis.steps.slice(stepIndex)) {
-    const sentences = step.sentences.filter(hasVerb);
-    const timedSentence = sentences.find(
-      (sentence) => findCookingTimes(sentence, rules).length > 0,
-    );
-    if (timedSentence) return timedSentence;
-    firstSentence ??= sentences[0];
+  const sentences = analysis.steps.flatMap((step) => step.sentences);
+  const firstUseIndex = sentences.findIndex((item) => item === source.mentions[0]?.sentence);
+  const minDishMinutes = Math.abs(rule.timeDeltaMin ?? 0) / MAX_DISH_TIME_SHARE;
+  let untimedSentence: Sentence | undefined;
+  let isLatestFood = false;
+  for (const sentence of sentences.slice(Math.max(0, firstUseIndex))) {
+    if (sentence.mentions.length > 0) isLatestFood = isLineMentioned(sentence, source);
+    if (!hasRuleVerb(sentence, rule, source, rules)) continue;
+    const [duration] = findCookingTimes(sentence, rules);
+    if (!duration) untimedSentence ??= sentence;
+    else if (isLatestFood || duration.minMinutes >= minDishMinutes) return sentence;
   }
-  return firstSentence;
+  return untimedSentence;
 }
 
 function isRawFoodCooked(sentence: Sentence, context: RewriteContext): boolean {

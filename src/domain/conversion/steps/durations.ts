@@ -18,15 +18,34 @@ const DURATION = new RegExp(
   `(?<![\\w/.])${WHOLE_HOURS}(${QUANTITY}) ?(min(?:ute)?|h(?:ou)?r)s?\\b`,
   'gi',
 );
+const RANGE_SEPARATOR = /^,? ?(?:-|–|—|to|up to) ?$/;
 const MINUTES_PER_HOUR = 60;
 /** Longer times are stated in hours. */
 const MAX_PLAIN_MINUTES = 90;
+
+/** Joins the two ends of "50 minutes to 1 hour". */
+function joinRanges(durations: readonly Duration[], stepText: string): Duration[] {
+  const ranges: Duration[] = [];
+  for (const duration of durations) {
+    const previous = ranges.at(-1);
+    if (previous && RANGE_SEPARATOR.test(stepText.slice(previous.end, duration.start))) {
+      ranges[ranges.length - 1] = {
+        ...previous,
+        end: duration.end,
+        maxMinutes: duration.maxMinutes,
+      };
+    } else {
+      ranges.push(duration);
+    }
+  }
+  return ranges;
+}
 
 /** Finds the times before any verb such as "cool" or "proof". */
 export function findCookingTimes(sentence: Sentence, { vocabulary }: CompiledRules): Duration[] {
   const { stepText, start, tokens } = sentence;
   const end = tokens.find(({ key }) => vocabulary.waitingVerbs.has(key))?.start ?? sentence.end;
-  return [...stepText.slice(start, end).matchAll(DURATION)].flatMap((match) => {
+  const durations = [...stepText.slice(start, end).matchAll(DURATION)].flatMap((match) => {
     const [text, wholeHours = '0', quantityText = '', unit = ''] = match;
     const quantity = parseQuantity(quantityText);
     if (!quantity) return [];
@@ -39,6 +58,7 @@ export function findCookingTimes(sentence: Sentence, { vocabulary }: CompiledRul
       maxMinutes: baseMinutes + Math.round((quantity.qtyMax ?? quantity.qty) * factor),
     };
   });
+  return joinRanges(durations, stepText);
 }
 
 export function formatDuration(minMinutes: number, maxMinutes = minMinutes): string {
