@@ -109,3 +109,28 @@ it('expands nested pattern parts', () => {
     'Wipe the pan.',
   );
 });
+
+it('tries each line in scope on a sentence that names none', () => {
+  const rule = { pattern: 'rinse', replacement: 'seeds', rewrite: 'wipe the {replacement}' };
+  expect(rewriteText(rule, 'Rinse well.')).toBe('Wipe the pumpkin seeds well.');
+});
+
+it('names the line of the latest step in a sentence that names none', () => {
+  const rule = { keywords: 'rinse', pattern: 'rinse', rewrite: 'wipe the {replacement}' };
+  const steps = convertWithRules([rule], ['Warm the milk.', 'Weigh the walnuts.', 'Rinse well.']);
+  expect(steps[2].text).toBe('Wipe the pumpkin seeds well.');
+});
+
+it('rewrites an unlisted food that is a keyword of the rule', () => {
+  const rule = { keywords: 'whey', pattern: 'any whey', rewrite: 'any liquid' };
+  expect(convertWithRules([rule], ['Pour off any whey.'])[0]).toMatchObject({
+    text: 'Pour off any liquid.',
+    flag: null,
+    remainingTags: [],
+  });
+});
+
+it('does not flag a verb that a rule has rewritten', () => {
+  const rule = { keywords: 'mull', pattern: 'mull', rewrite: 'warm' };
+  expect(convertWithRules([rule], ['Mull the milk.'])[0].flag).toBeNull();
+});

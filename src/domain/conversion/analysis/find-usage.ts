@@ -4,7 +4,7 @@ import { matchPhrase } from '@domain/guide/phrase-trie';
 import type { CompiledRules } from '../rules/compile-rules';
 import type { Technique } from '../rules/compile-verbs';
 import { DETERMINERS, isAdverb, isFunctionWord, PREPOSITIONS } from '../rules/function-words';
-import { createPhraseSet } from '../rules/phrase-list';
+import { createPhraseSet, type PhraseSet } from '../rules/phrase-list';
 import { findDeterminerIndex, isSubject } from './mention-syntax';
 import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
@@ -68,14 +68,21 @@ function isTechniqueRelevant(technique: Technique, ingredient: GuideIngredient):
   );
 }
 
+export function listTechniques(
+  verb: string | null,
+  phrases: PhraseSet,
+  rules: CompiledRules,
+): Technique[] {
+  const techniques = [...(rules.techniquesByVerb.get(verb ?? '') ?? [])];
+  phrases.forEach((phrase) => techniques.push(...(rules.techniquesByPhrase.get(phrase) ?? [])));
+  return techniques;
+}
+
 function readUsage(mention: Mention, rules: CompiledRules): Usage {
   const verb = isSubject(mention)
     ? findPredicateVerb(mention, rules)
     : findGoverningVerb(mention, rules);
-  const techniques = [...(rules.techniquesByVerb.get(verb ?? '') ?? [])];
-  mention.sentence.phrases.forEach((phrase) => {
-    techniques.push(...(rules.techniquesByPhrase.get(phrase) ?? []));
-  });
+  const techniques = listTechniques(verb, mention.sentence.phrases, rules);
   return { verb, techniques, unknownVerb: verb ? null : findUnknownVerb(mention, rules) };
 }
 

@@ -56,6 +56,10 @@ export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
   });
 }
 
+function isAtOrBefore(first: Sentence, second: Sentence): boolean {
+  return (first.stepIndex - second.stepIndex || first.start - second.start) <= 0;
+}
+
 function isInScope(
   { source }: LineDecision,
   sentence: Sentence,
@@ -65,11 +69,18 @@ function isInScope(
   if (scope === 'step')
     return source.mentions.some((mention) => mention.sentence.stepIndex === sentence.stepIndex);
   const firstSentence = source.mentions[0]?.sentence;
-  if (!firstSentence || firstSentence.stepIndex < sentence.stepIndex) return true;
-  return firstSentence.stepIndex === sentence.stepIndex && firstSentence.start <= sentence.start;
+  return !firstSentence || isAtOrBefore(firstSentence, sentence);
 }
 
-/** Returns one subject for each replacement that the sentence names, or else the one in scope. */
+/** Puts first the line that the last step up to `sentence` names, which it is most likely about. */
+function sortByLatestMention(decisions: LineDecision[], sentence: Sentence): LineDecision[] {
+  const getStepIndex = ({ source }: LineDecision): number =>
+    source.mentions.filter((mention) => isAtOrBefore(mention.sentence, sentence)).at(-1)?.sentence
+      .stepIndex ?? -1;
+  return decisions.sort((first, second) => getStepIndex(second) - getStepIndex(first));
+}
+
+/** Returns one subject for each replacement that the sentence names, or else for each in scope. */
 export function listSubjects(
   { group, decisions, unlistedFood, hasRawFood }: ActiveGroup,
   sentence: Sentence,
@@ -89,8 +100,12 @@ export function listSubjects(
     );
   }
   if (group.scope === 'sentence' || hasRawFood) return [];
-  const decision = decisions.find((item) => isInScope(item, sentence, group.scope)) ?? null;
-  const swap =
-    decision?.swap ?? (unlistedFood && findUnlistedSwap(unlistedFood, sentence, context));
-  return swap ? [{ swap, decision, mentions: [] }] : [];
+  const scopedDecisions = decisions.filter((item) => isInScope(item, sentence, group.scope));
+  if (scopedDecisions.length > 0) {
+    return sortByLatestMention(scopedDecisions, sentence).flatMap((decision) =>
+      decision.swap ? { swap: decision.swap, decision, mentions: [] } : [],
+    );
+  }
+  const swap = unlistedFood && findUnlistedSwap(unlistedFood, sentence, context);
+  return swap ? [{ swap, decision: null, mentions: [] }] : [];
 }

@@ -69,13 +69,21 @@ function expandRewrite(template: string, match: RegExpMatchArray, { name }: Swap
   return fillTemplate(template, values).replace(MASKED_MENTION, () => name);
 }
 
+/** True for a food that the rule is written to take out: its keyword, such as "drippings". */
+function isDeletedKeyword(mention: Mention, edit: TextEdit, rule: PhraseRule): boolean {
+  const key = mention.sentence.tokens[mention.endIndex - 1]?.key ?? '';
+  const isCovered = edit.start <= mention.start && mention.end <= edit.end;
+  return isCovered && rule.keywords.has(key) && !edit.text.toLowerCase().includes(key);
+}
+
 /** An edit that took in another food would keep that food from being replaced or flagged. */
-function hidesOtherFood({ start, end }: TextRange, rule: PhraseRule, target: RuleTarget): boolean {
+function hidesOtherFood(edit: TextEdit, rule: PhraseRule, target: RuleTarget): boolean {
   return target.resolutions.some((item) => {
     const { mention } = item;
+    const isInRange = mention.start < edit.end && edit.start < mention.end;
+    if (!isInRange || target.subject.mentions.includes(mention)) return false;
     const isRequired = rule.remove === 'sentence' || item.kind !== 'leave' || item.flag !== null;
-    const isInRange = mention.start < end && start < mention.end;
-    return isRequired && isInRange && !target.subject.mentions.includes(mention);
+    return isRequired && !isDeletedKeyword(mention, edit, rule);
   });
 }
 

@@ -21,7 +21,13 @@ import type { Resolution } from './resolution';
 import { resolveMention } from './resolve-mention';
 import { createRewriteContext, type RewriteContext } from './rewrite-context';
 import { rewriteMention } from './rewrite-mention';
-import { applyStepChanges, createStepChanges, isEdited, type StepChanges } from './step-changes';
+import {
+  applyStepChanges,
+  createStepChanges,
+  isCovered,
+  isEdited,
+  type StepChanges,
+} from './step-changes';
 
 function applyResolution(
   resolution: Resolution,
@@ -32,6 +38,7 @@ function applyResolution(
   if (resolution.kind === 'swap') {
     rewriteMention(resolution, changes, context);
   } else if (resolution.kind === 'leave') {
+    if (resolution.flag && isCovered(changes, mention)) return;
     changes.remainingTags.push(...resolution.tags);
     if (resolution.flag) changes.flags.push(resolution.flag);
     // An unchanged line carries the caution for its own food.

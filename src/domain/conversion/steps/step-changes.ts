@@ -55,6 +55,11 @@ export function isEdited({ edits }: StepChanges, range: TextRange): boolean {
   return edits.some((edit) => isOverlapping(edit, range));
 }
 
+/** True when one edit takes the place of all of the range. */
+export function isCovered({ edits }: StepChanges, { start, end }: TextRange): boolean {
+  return edits.some((edit) => edit.start <= start && end <= edit.end);
+}
+
 /** Of two edits that overlap, the first one stays. */
 export function addEdit(changes: StepChanges, edit: TextEdit): void {
   if (!isEdited(changes, edit)) changes.edits.push(edit);
