@@ -1,5 +1,6 @@
 import { getRestrictedTags, type Preferences } from '@domain/diet/preferences';
 import { TAGS, type Tag } from '@domain/diet/tags';
+import { findFoods } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
 
 import { formatCaution } from './detection/detect-conflicts';
@@ -25,6 +26,12 @@ export function createConversionContext(
 export function filterRestrictedTags(tags: readonly Tag[], context: ConversionContext): Tag[] {
   if (!tags.some((tag) => context.restrictedTags.has(tag))) return [];
   return TAGS.filter((tag) => tags.includes(tag) && context.restrictedTags.has(tag));
+}
+
+export function hasRestrictedFood(text: string, context: ConversionContext): boolean {
+  return findFoods(text, context.index).some(({ tags }) =>
+    tags.some((tag) => context.restrictedTags.has(tag)),
+  );
 }
 
 /** Returns the check-the-label note for the restricted ones of `possibleTags`. */

@@ -94,6 +94,10 @@ export const conversionRulesSchema = z.object({
   /** The share of a bone-in weight that is replaced. */
   bonelessShare: z.number().positive().max(1),
   preparations: z.array(preparationSchema),
+  /** The author's words (`pattern`) that are dropped after an option's `qualifier`. */
+  qualifierExclusions: z.array(
+    z.strictObject({ qualifier: patternSchema, pattern: patternSchema }),
+  ),
   /** Notes that a replacement needs in some roles. The first that fits is added to its line. */
   roleNotes: z.array(
     z.strictObject({ roles: z.array(z.string()), replacement: patternSchema, note: z.string() }),

@@ -1,9 +1,8 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
-import { findFoods } from '@domain/guide/find-foods';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
+import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
 
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
@@ -40,6 +39,19 @@ export function findPreparations(
   return preparations;
 }
 
+/** Returns the permitted notes of a line's `text` that apply to `replacementName`. */
+export function listCarriedNotes(
+  text: string,
+  replacementName: string,
+  context: ConversionContext,
+): string[] {
+  const ownText = text.replace(ADVICE, '').replace(NEGATION, '');
+  const notes = findPreparations(ownText, replacementName, context.rules.preparations.line)
+    .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
+    .filter((note) => !hasRestrictedFood(note, context));
+  return [...new Set(notes)];
+}
+
 /**
  * Adds the author's notes that still apply ("softened", "divided") to a replacement of one food.
  */
@@ -50,21 +62,11 @@ export function carryNotes(
 ): LineComponent[] {
   const [first, ...others] = components;
   if (!first || others.length > 0 || scan.secondMatches.length > 0) return [...components];
-  const isPermitted = (note: string): boolean =>
-    findFoods(note, context.index).every(
-      (match) => filterRestrictedTags(match.tags, context).length === 0,
-    );
   const roleNote = context.index.guide.conversion.roleNotes.find(
     ({ roles, replacement }) =>
       roles.includes(role?.id ?? '') && new RegExp(replacement, 'i').test(first.name),
   );
   const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
-  const notes = findPreparations(
-    `${line.name}, ${line.note ?? ''}`.replace(ADVICE, '').replace(NEGATION, ''),
-    name,
-    context.rules.preparations.line,
-  )
-    .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
-    .filter(isPermitted);
-  return [{ ...first, name: [name, ...new Set(notes)].join(', ') }];
+  const notes = listCarriedNotes(`${line.name}, ${line.note ?? ''}`, name, context);
+  return [{ ...first, name: [name, ...notes].join(', ') }];
 }

@@ -3,11 +3,17 @@ import type { GuideIndex } from '@domain/guide/guide-index';
 import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
 import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
-import { roundAmount } from '@domain/measurement/round-amount';
+import { convertToSystem, roundAmount } from '@domain/measurement/round-amount';
 import { findUnit, type Unit } from '@domain/measurement/units';
 
 import { isPluralName } from '../rules/inflect-noun';
-import { convertToBasis, sortAmounts, type Portion } from './portion';
+import {
+  convertToBasis,
+  getWeighedDensity,
+  isMeasurable,
+  sortAmounts,
+  type Portion,
+} from './portion';
 
 interface ComponentSwap {
   component: SubstitutionOption['components'][number];
@@ -18,8 +24,6 @@ interface ComponentSwap {
 
 /** Foods whose densities are this close swap 1:1 by weight as well as by volume. */
 const DENSITY_TOLERANCE = 0.2;
-const WRITTEN_DENOMINATORS = [8, 3, 100];
-const SMALLEST_WRITTEN_QTY = 1 / 8;
 
 function hasSimilarDensity(first: Food, second: Food | undefined): boolean {
   if (!first.gramsPerCup || !second?.gramsPerCup) return true;
@@ -37,7 +41,7 @@ function isCountKept(
   index: GuideIndex,
 ): boolean {
   const { portableUnits, portionUnits } = index.guide.conversion;
-  if (unit === component.unit) return true;
+  if (option.qualifier || unit === component.unit) return true;
   if (option.components.length > 1) return false;
   if (portableUnits.includes(unit ?? '')) return true;
 
@@ -61,18 +65,17 @@ function keepMeasure(
   index: GuideIndex,
 ): Amount | null {
   const componentFood = index.foodsById.get(component.foodId);
-  if (unit.kind !== component.unitKind && !hasSimilarDensity(portion.food, componentFood))
-    return null;
-  // A sum such as "⅓ cup plus 1 tbsp" is parsed into a quantity that no measure has.
-  const isMeasurable =
-    amount.qty < SMALLEST_WRITTEN_QTY ||
-    WRITTEN_DENOMINATORS.some((denominator) =>
-      Number.isInteger(Number((amount.qty * denominator).toFixed(6))),
-    );
+  const isSameMeasure = option.qualifier !== undefined || unit.kind === component.unitKind;
+  if (!isSameMeasure && !hasSimilarDensity(portion.food, componentFood)) return null;
   // Millilitres of a solid would be no help to a metric cook.
   const isUnweighedSolid =
     unit.id === 'cup' && !componentFood?.isLiquid && !componentFood?.gramsPerCup;
-  if (isMeasurable && ((unit.system ?? system) === system || isUnweighedSolid)) return amount;
+  if (isMeasurable(amount) && ((unit.system ?? system) === system || isUnweighedSolid))
+    return amount;
+  if (option.qualifier) {
+    const gramsPerCup = unit.kind === 'volume' ? getWeighedDensity(portion.food) : null;
+    return convertToSystem(amount, system, gramsPerCup);
+  }
   return convertToBasis(portion, option, system) ? null : roundAmount(amount, system);
 }
 
@@ -80,10 +83,11 @@ function keepMeasure(
 export function findAuthorAmount(swap: ComponentSwap, index: GuideIndex): Amount | null {
   const { component, option, portion, system } = swap;
   const [amount] = sortAmounts(portion.amounts, system);
-  if (!amount || component.ratio !== 1 || component.unit !== option.basis.unit) return null;
+  const isOneToOne = component.ratio === 1 && component.unit === option.basis.unit;
+  if (!amount || !(isOneToOne || option.qualifier)) return null;
   const unit = findUnit(amount.unit);
   // A spoon does not measure something that is counted, such as a stock cube.
-  if (unit?.kind === 'volume' && component.unit === null) return null;
+  if (unit?.kind === 'volume' && component.unit === null && !option.qualifier) return null;
   if (unit && unit.kind !== 'count') return keepMeasure(amount, unit, swap, index);
   return isCountKept(amount, swap, index) ? amount : null;
 }

@@ -16,6 +16,7 @@ import {
   listLineAmounts,
   sortAmounts,
 } from './portion';
+import { describeQualifiedProduct } from './qualify-product';
 import { scaleComponents } from './scale-components';
 import { findOwnAmount, isRemark } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
@@ -57,8 +58,12 @@ export function replaceWithOption(
       match.food.ingredientId !== option.ingredientId &&
       !isRemark(match, source),
   );
+  const productName =
+    option.qualifier && describeQualifiedProduct(source, option.qualifier, context);
   const components = [
-    ...carryNotes(scaled.components, { source, role }, context),
+    ...(productName
+      ? scaled.components.map((component) => ({ ...component, name: productName }))
+      : carryNotes(scaled.components, { source, role }, context)),
     ...keptMatches.map((match) => createSecondComponent(match, source)),
   ];
   const possibleTags = [option, ...keptMatches].flatMap((item) => item.possibleTags);

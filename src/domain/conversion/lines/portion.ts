@@ -24,6 +24,19 @@ const SOLD_BY_WEIGHT_TAGS = new Set(['meat', 'fish', 'shellfish']);
 /** A large piece may weigh this many times its food's `pieceGrams`. */
 const MAX_PIECE_FACTOR = 2;
 
+const WRITTEN_DENOMINATORS = [8, 3, 100];
+const SMALLEST_WRITTEN_QTY = 1 / 8;
+
+/** False for a sum such as "⅓ cup plus 1 tbsp", which is parsed into a quantity that no measure has. */
+export function isMeasurable({ qty }: Amount): boolean {
+  return (
+    qty < SMALLEST_WRITTEN_QTY ||
+    WRITTEN_DENOMINATORS.some((denominator) =>
+      Number.isInteger(Number((qty * denominator).toFixed(6))),
+    )
+  );
+}
+
 /** True for a unit of volume or weight. */
 export function isMeasure(unitId: string | null): boolean {
   const kind = findUnit(unitId)?.kind;

@@ -31,6 +31,7 @@ export interface CompiledRules extends TechniqueLookup {
   vocabulary: Vocabulary;
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
+  qualifierExclusions: { qualifier: RegExp; pattern: RegExp }[];
   phraseGroups: PhraseGroup[];
   /** Finds every cue, technique phrase and keyword in one pass over a text. */
   collector: PhraseCollector;
@@ -56,6 +57,10 @@ function compileRules(index: GuideIndex): CompiledRules {
     vocabulary,
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
+    qualifierExclusions: source.qualifierExclusions.map(({ qualifier, pattern }) => ({
+      qualifier: new RegExp(qualifier, 'i'),
+      pattern: new RegExp(pattern, 'gi'),
+    })),
     phraseGroups,
     collector: createPhraseCollector([
       ...[...cuesByRoleSet.values()].flat().flatMap(listCuePhraseSets),

@@ -1,0 +1,48 @@
+import { getBundledGuideIndex } from '@domain/guide/bundled-guide';
+import { createGuideIndex } from '@domain/guide/guide-index';
+import { convertSketch, createAvoidPreferences, formatComponents } from '@test/fixtures/conversion';
+
+const { guide } = getBundledGuideIndex();
+const ingredients = guide.ingredients.map((ingredient) => ({
+  ...ingredient,
+  options: ingredient.options.map((option) =>
+    option.components.length === 1 && option.components[0].term.startsWith('gluten-free')
+      ? { ...option, qualifier: 'gluten-free' }
+      : option,
+  ),
+}));
+const index = createGuideIndex({ ...guide, ingredients });
+
+function convertLine(text: string, preferences = createAvoidPreferences('gluten')) {
+  return formatComponents(convertSketch({ lines: [text] }, preferences, index).lines[0]);
+}
+
+describe('an option with a qualifier', () => {
+  it.each([
+    { text: '10 oz rigatoni', expected: '10 oz gluten-free rigatoni' },
+    {
+      text: '1 cup finely crushed pretzels',
+      expected: '1 cup finely crushed gluten-free pretzels',
+    },
+    { text: '1 loaf French bread, halved', expected: '1 loaf gluten-free French bread, halved' },
+    { text: '1 (8 inch) pie crust, baked', expected: '1 gluten-free pie crust, 8 inch, baked' },
+  ])('keeps the amount, name and note of "$text"', ({ text, expected }) => {
+    expect(convertLine(text)).toEqual([expected]);
+  });
+
+  it.each([
+    '10 oz whole wheat linguine',
+    '10 oz Acme® linguine',
+    '10 oz linguine or spaghetti',
+    '10 oz linguine (such as Acme)',
+  ])('drops the words of "%s" that name another product', (text) => {
+    expect(convertLine(text)).toEqual(['10 oz gluten-free linguine']);
+  });
+
+  it("converts a package size to the cook's units", () => {
+    const preferences = { ...createAvoidPreferences('gluten'), units: 'metric' };
+    expect(convertLine('1 (16 oz) box yellow cake mix', preferences)).toEqual([
+      '455 g gluten-free yellow cake mix',
+    ]);
+  });
+});

@@ -1,0 +1,93 @@
+import { findFoods, type FoodMatch } from '@domain/guide/find-foods';
+import { ADVERB, PREPARATION } from '@domain/import/line/description-words';
+import { parseNoteAmount, splitNote } from '@domain/import/line/note-amounts';
+import { SIZE_WORD } from '@domain/import/line/word-patterns';
+
+import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
+import { listCarriedNotes } from './carry-notes';
+
+const BRACKETED = / ?\([^()]*\)/g;
+/** A brand, or another choice, before the product. */
+const TEXT_BEFORE_PRODUCT = /^.*(?:[®™:,]|\b(?:or|the)\b)/i;
+const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|with|and)\b).*/i;
+/** Words that stand before the qualifier: "finely crushed gluten-free pretzels". */
+const LEADING_STATE = new RegExp(
+  `^(?:(?:${SIZE_WORD}|${ADVERB}|${PREPARATION}|frozen|prepared|purchased|unbaked) )+`,
+  'i',
+);
+const CAPITALIZED_WORD = /\b[A-Z][^ ]*/g;
+/** What the parser keeps of an amount that it has already read: "about", "plus 2 tbsp". */
+const AMOUNT_REMARK = /^about$|(?:plus|minus|\+) [\d¼-¾][\d/ ]* ?[a-z.]+$/i;
+/** Says how much is needed, and calls for no other food: "for a 9-inch double-crust pie". */
+const DISH_SIZE = /^for (?:an?|one|two|\d) /i;
+/** The start of a remark about brands, other choices or other recipes. */
+const REFERENCE =
+  /^(?:or (?!more|less|as|to)|like|from|e\.?g\b)|[®™*]|\b(?:such as|preferably|recommended|see|recipes?|available|can|could|may|use|used|using|substitute|i|we)\b/i;
+
+/** Puts `qualifier` before `words`. Returns null when the result is no permitted food. */
+export function qualifyName(
+  words: string,
+  qualifier: string,
+  context: ConversionContext,
+): string | null {
+  const product = context.rules.qualifierExclusions
+    .filter((exclusion) => exclusion.qualifier.test(qualifier))
+    .reduce((text, { pattern }) => text.replace(pattern, ''), words)
+    .split(' ')
+    .filter((word) => word !== '' && !/^-|-$/.test(word))
+    .join(' ');
+  const name = `${qualifier} ${product}`;
+  const isFood = findFoods(product, context.index).length > 0;
+  return isFood && !hasRestrictedFood(name, context) ? name : null;
+}
+
+/** Returns the "lemon cake mix" of "Acme® lemon cake mix or pound cake", then its bare term. */
+function listProductWordings(
+  { line }: AnalyzedLine,
+  match: FoodMatch,
+  { index }: ConversionContext,
+): string[] {
+  const term = line.raw.slice(match.start, match.end);
+  // The "Italian" of "Italian or French bread" is no term by itself.
+  if (findFoods(term, index)[0]?.food !== match.food) return [match.food.id];
+  const [textBefore = '', textAfter] = line.name.replace(BRACKETED, '').split(term);
+  if (textAfter === undefined) return [term];
+  const isCommonWord = (word: string): boolean =>
+    LEADING_STATE.test(`${word} `) || findFoods(word, index).length > 0;
+  const descriptors = textBefore
+    .replace(TEXT_BEFORE_PRODUCT, '')
+    .replace(CAPITALIZED_WORD, (word) => (isCommonWord(word) ? word.toLowerCase() : ''));
+  const product =
+    (match.start === 0 ? term.toLowerCase() : term) + textAfter.replace(TEXT_AFTER_PRODUCT, '');
+  return [descriptors + product, product].map((words) => words.replace(/[®™]/g, '').trim());
+}
+
+function listProductNotes(
+  { line }: AnalyzedLine,
+  name: string,
+  context: ConversionContext,
+): string[] {
+  let isInReference = false;
+  return splitNote(line.note).flatMap((part) => {
+    if (parseNoteAmount(part) || AMOUNT_REMARK.test(part)) return [];
+    isInReference ||= REFERENCE.test(part);
+    const isPermitted = DISH_SIZE.test(part) || !hasRestrictedFood(part, context);
+    return isInReference || !isPermitted ? listCarriedNotes(part, name, context) : part;
+  });
+}
+
+/** Describes the author's own product with `qualifier`: "gluten-free pie shell, 9 inch, baked". */
+export function describeQualifiedProduct(
+  source: AnalyzedLine,
+  qualifier: string,
+  context: ConversionContext,
+): string | null {
+  const { mainMatch } = source.scan;
+  for (const words of mainMatch ? listProductWordings(source, mainMatch, context) : []) {
+    const state = LEADING_STATE.exec(words)?.[0] ?? '';
+    const name = qualifyName(words.slice(state.length), qualifier, context);
+    if (name) return [state + name, ...listProductNotes(source, name, context)].join(', ');
+  }
+  return null;
+}
