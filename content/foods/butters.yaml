@@ -1,10 +1,11 @@
 - tags: [dairy]
   gramsPerCup: 227
-  unitGrams: { stick: 113, knob: 15 }
+  unitGrams: { stick: 113, knob: 15, block: 250, slice: 14 }
   foods:
     - butter, unsalted butter, salted butter, sweet butter, sweet cream butter, cultured butter,
       european butter, european-style butter, irish butter, grass-fed butter, dairy butter, whipped
-      butter, goat butter, spreadable butter, kerrygold, lurpak, plugra, makhan, beurre, mantequilla
+      butter, goat butter, spreadable butter, kerrygold, lurpak, plugra, makhan, beurre, mantequilla,
+      butter with canola oil, butter with olive oil
     - terms: brown butter, browned butter, beurre noisette
       genericTerms: [butter]
     - terms: garlic butter, herb butter, compound butter, garlic herb butter, truffle butter

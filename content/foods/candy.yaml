@@ -5,37 +5,60 @@
         caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup,
         caramel ice cream topping, butterscotch sauce, toffee sauce
       gramsPerCup: 320
+      pieceGrams: 8
+      unitGrams: { jar: 340, can: 397, tin: 397, bag: 312, package: 312 }
     - terms: dulce de leche, cajeta, arequipe, manjar
       possibleTags: []
       gramsPerCup: 304
       unitGrams: { can: 380 }
-    - terms: soft caramels, caramel candies, caramel bits, caramel squares, werther's, rolos, milk
-        duds, tootsie rolls, fudge, butterscotch
+    - terms:
+        soft caramels, caramel candies, caramel bits, caramel squares, wrapped caramels, chewy caramels, vanilla caramels, kraft caramels, werther's, rolos, milk
+        duds
       possibleTags: [soy, nuts]
-    - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee
+      genericTerms: [caramel]
+      gramsPerCup: 200
+      pieceGrams: 8
+      unitGrams: { bag: 312, package: 312 }
+    - terms: fudge, butterscotch, tootsie rolls
+      possibleTags: [soy, nuts]
+    - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee, toffee candy, toffee baking bits
       possibleTags: [soy, nuts]
       gramsPerCup: 160
     - terms: butterscotch chips, butterscotch morsels, caramel chips, cinnamon chips
       gramsPerCup: 170
+    - terms: m&m's, m&m candies, mini m&m's, candy-coated chocolates, candy-coated chocolate pieces, candy-coated milk chocolate pieces, candy-coated milk chocolates, candy-coated chocolate candies
+      tags: [dairy, soy]
+      possibleTags: [peanuts, nuts]
+      genericTerms: [candy]
+      gramsPerCup: 200
     - terms:
-        m&m's, m&m candies, mini m&m's, chocolate candies, candy-coated chocolates, hershey's kisses,
+        chocolate candies, hershey's kisses, chocolate candy kisses, milk chocolate candy kisses, milk chocolate kisses,
         chocolate kisses, mini eggs, cadbury mini eggs, chocolate eggs, easter eggs, andes mints,
         chocolate truffles
       tags: [dairy, soy]
       possibleTags: [peanuts, nuts]
       gramsPerCup: 200
-    - terms:
-        peanut butter cups, reese's, reese's cups, reese's peanut butter cups, reese's pieces, peanut
-        m&m's, butterfinger, baby ruth
+    - terms: peanut butter cups, reese's, reese's cups, reese's peanut butter cups, peanut butter cup candies, chocolate peanut butter cups, chocolate-covered peanut butter cups
       tags: [dairy, peanuts, soy]
       possibleTags: []
+      gramsPerCup: 170
+    - terms: butterfinger, baby ruth, reese's pieces, peanut m&m's, candy-coated peanut butter pieces
+      tags: [dairy, peanuts, soy]
+      possibleTags: []
+      gramsPerCup: 170
     - terms: peanut butter chips, peanut butter morsels
       tags: [dairy, peanuts]
       gramsPerCup: 170
     - terms: snickers, snickers bar
       tags: [dairy, peanuts, soy, eggs]
       possibleTags: [nuts]
-    - terms: heath bar, heath bits, heath toffee bits, skor, daim, almond joy, almond roca
+    - terms: heath bar, heath bits, heath toffee bits, skor, daim, almond roca, toffee bar, toffee candy bar, english toffee candy bar, chocolate-covered toffee, chocolate-covered toffee bar, chocolate-covered english toffee
+      tags: [dairy, nuts, soy]
+      possibleTags: []
+      genericTerms: [toffee]
+      gramsPerCup: 160
+      unitGrams: { bar: 40 }
+    - terms: almond joy
       tags: [dairy, nuts, soy]
       possibleTags: []
     - terms: toblerone
@@ -67,7 +90,11 @@
       tags: [eggs]
       gramsPerCup: 96
       unitGrams: { jar: 198 }
+    - terms: vegan marshmallow creme, vegan marshmallow fluff
+      possibleTags: [soy]
+      gramsPerCup: 96
     - terms: gummy bears, gummy worms, gummies, gummy candy, jelly babies, wine gums, haribo
+      genericTerms: [candy]
       tags: [meat]
       possibleTags: [gluten]
     - terms: candy corn

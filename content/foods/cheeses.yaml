@@ -7,7 +7,7 @@
         vegetarian cheese, cheese blend, mexican cheese, mexican cheese blend, mexican blend cheese,
         italian cheese, italian cheese blend, italian blend cheese, pizza cheese, pizza cheese
         blend, pizza blend cheese, taco cheese, taco cheese blend, taco blend cheese, mexican blend,
-        three-cheese blend, four-cheese blend, queso, fromage, formaggio, cheeese, käse, kaas,
+        three-cheese blend, four-cheese blend, five-cheese blend, six-cheese blend, queso, fromage, formaggio, cheeese, käse, kaas,
         queijo, sheep cheese, sheep's milk cheese, ewe's milk cheese, cow's milk cheese, fresh
         cheese, white cheese, raw milk cheese, cheese crumbles
       genericTerms: []
@@ -58,7 +58,7 @@
   foods:
     - monterey jack, monterey jack cheese, monterrey jack, monterrey jack cheese, jack cheese
     - pepper jack, pepper jack cheese, pepperjack, pepperjack cheese, jalapeño jack, jalapeño jack
-      cheese
+      cheese, hot pepper monterey jack, hot pepper monterey jack cheese, monterey pepper jack, hot pepper cheese
     - muenster, muenster cheese, munster, munster cheese
     - havarti, havarti cheese
     - gouda, gouda cheese, smoked gouda, smoked gouda cheese
@@ -355,6 +355,8 @@
 - tags: [dairy]
   genericTerms: [cheese]
   gramsPerCup: 144
+  pieceGrams: 250
+  unitGrams: { wheel: 250, round: 250, wedge: 200, slice: 20 }
   foods:
     - brie, brie cheese, brie de meaux, brie de melun
     - camembert, camembert cheese, camembert de normandie
@@ -418,7 +420,7 @@
 - tags: [dairy]
   genericTerms: [cheese]
   gramsPerCup: 140
-  unitGrams: { log: 113 }
+  unitGrams: { log: 113, package: 113, slice: 20, round: 30 }
   foods:
     - goat cheese, goat milk cheese, chèvre, chèvre cheese, goat cheese crumbles, goat curd
     - bûcheron, bûcheron cheese
@@ -465,17 +467,21 @@
         brick cream cheese, block cream cheese, cream cheese spread, neufchâtel, neufchâtel cheese,
         creamcheese, philly cheese
       unitGrams: { block: 227, package: 227, tub: 227 }
-    - boursin, boursin cheese, garlic and herb cheese, herb cream cheese, alouette
+    - boursin, boursin cheese, garlic and herb cheese, herb cream cheese, alouette, garlic herb cheese,
+      herb cheese, herbed cheese, herb and garlic cheese, garlic and herb cream cheese, herb and garlic cream cheese,
+      garlic cream cheese, chive cream cheese, chive and onion cream cheese, onion and chive cream cheese
 
 - tags: [dairy]
   genericTerms: [cheese]
   gramsPerCup: 227
   foods:
-    - mascarpone, mascarpone cheese, marscapone, marscapone cheese, mascarpona
+    - terms: mascarpone, mascarpone cheese, marscapone, marscapone cheese, mascarpona
+      unitGrams: { container: 227, tub: 250 }
     - terms:
         ricotta, ricotta cheese, whole milk ricotta, whole milk ricotta cheese, part-skim ricotta,
         part-skim ricotta cheese, requesón, requesón cheese
       gramsPerCup: 246
+      unitGrams: { container: 425, tub: 250 }
     - terms: anthotyros, anthotyros cheese
       gramsPerCup: 246
     - terms: brocciu, brocciu cheese
@@ -559,8 +565,10 @@
     - brunost, gjetost
     - cancoillotte
     - harzer
-    - cheese spread, cheez whiz, easy cheese
-    - nacho cheese
+    - terms: cheese spread, cheez whiz, easy cheese, processed cheese spread, cheddar cheese spread
+      gramsPerCup: 244
+    - terms: nacho cheese
+      gramsPerCup: 244
     - terms: pimento cheese
       possibleTags: [eggs]
     - terms: beer cheese

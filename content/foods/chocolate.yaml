@@ -11,7 +11,7 @@
     - terms:
         chocolate chips, semisweet chocolate chips, semi-sweet chocolate chips, dark chocolate chips,
         bittersweet chocolate chips, mini chocolate chips, chocolate chunks, dark chocolate chunks,
-        chocolate morsels, semi-sweet morsels, choc chips, chocolate drops, chocolate callets
+        chocolate morsels, semi-sweet morsels, mini morsels, choc chips, chocolate drops, chocolate callets
       genericTerms: [chocolate, chips]
       unitGrams: { bag: 340, package: 340 }
     - unsweetened chocolate, baking chocolate, unsweetened baking chocolate, baker's chocolate,
@@ -20,7 +20,7 @@
       possibleTags: [dairy, soy, nuts]
     - terms:
         milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons,
-        cadbury flake, ruby chocolate
+        cadbury flake, ruby chocolate, milk chocolate candy bar, milk chocolate candy, chocolate candy bar, milk chocolate curls, milk chocolate shavings
       tags: [dairy]
       possibleTags: [soy]
     - terms: milk chocolate chips, milk chocolate chunks, milk chocolate morsels
@@ -29,7 +29,7 @@
       genericTerms: [chocolate chips, chocolate, chips]
     - terms:
         white chocolate, white chocolate bar, white baking chocolate, blond chocolate, caramelized
-        white chocolate, milkybar
+        white chocolate, milkybar, white chocolate curls, white chocolate shavings, white baking bar
       tags: [dairy]
       possibleTags: [soy]
     - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla
@@ -40,7 +40,7 @@
     - terms:
         candy melts, melting wafers, candy coating, almond bark, vanilla almond bark, white almond
         bark, confectionery coating, candiquik, white chocolate melts, white chocolate melting
-        wafers, white chocolate candy coating
+        wafers, white chocolate candy coating, confectioners coating, vanilla candy melts, vanilla candy coating, vanilla-flavored candy coating, candy wafers
       tags: [dairy]
       possibleTags: [soy, nuts]
     - terms:
@@ -62,6 +62,12 @@
       possibleTags: [soy, nuts]
     - terms: rice milk chocolate, vegan milk chocolate
       possibleTags: [soy, nuts]
+    - terms: nut-free vegan milk chocolate
+      possibleTags: [soy]
+    - terms: nut-free vegan white chocolate
+      possibleTags: [soy]
+    - terms: nut-free vegan white chocolate chips
+      possibleTags: [soy]
     - terms: oat milk chocolate
       possibleTags: [soy, nuts, gluten]
     - carob chips
@@ -87,7 +93,11 @@
       gramsPerCup: 300
     - terms: chocolate spread
       possibleTags: [dairy, soy, nuts, peanuts]
-    - terms: ganache, chocolate ganache, hot fudge, hot fudge sauce, fudge sauce, hot fudge topping
+    - terms: ganache, chocolate ganache
+      tags: [dairy]
+      possibleTags: [soy]
+      gramsPerCup: 290
+    - terms: hot fudge, hot fudge sauce, fudge sauce, hot fudge topping, fudge topping, chocolate fudge sauce, hot fudge ice cream topping
       tags: [dairy]
       possibleTags: [soy]
       gramsPerCup: 290

@@ -5,6 +5,8 @@
     - terms: whey protein, whey protein powder, whey protein isolate, whey isolate, vanilla whey
         protein, chocolate whey protein, vegan whey, vegan whey protein
       possibleTags: [soy]
+      gramsPerCup: 100
+      unitGrams: { scoop: 30 }
     - terms: protein powder, vanilla protein powder, chocolate protein powder
       tags: []
       possibleTags: [dairy, soy, eggs, nuts, peanuts, gluten]

@@ -14,10 +14,11 @@
   gramsPerCup: 132
   unitGrams: { scoop: 66 }
   foods:
-    - terms:
-        chocolate ice cream, chocolate chip ice cream, mint chocolate chip ice cream, neapolitan ice
-        cream
+    - terms: chocolate ice cream
       possibleTags: [eggs, soy]
+    - terms: chocolate chip ice cream, mint chocolate chip ice cream, mint chip ice cream, neapolitan ice cream
+      possibleTags: [eggs, soy]
+    - mint ice cream, peppermint ice cream
     - strawberry ice cream
     - coffee ice cream
     - caramel ice cream

@@ -76,7 +76,8 @@
         whipped cream, whipped heavy cream, chantilly, chantilly cream, crème chantilly, squirty
         cream, reddi wip
       gramsPerCup: 120
-    - terms: whipped topping, cool whip, dream whip, truwhip, whipped cream topping, coolwhip
+    - terms: whipped topping, cool whip, dream whip, truwhip, whipped cream topping, coolwhip,
+        whipped dessert topping, dessert topping
       gramsPerCup: 75
       unitGrams: { container: 227, tub: 227 }
       genericTerms: []

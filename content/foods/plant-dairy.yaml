@@ -6,13 +6,20 @@
       tags: [soy]
     - terms: oat milk, oatmilk, oat drink, oatly, oatly milk
       possibleTags: [gluten]
+    - terms: chocolate soy milk
+      tags: [soy]
+    - terms: chocolate oat milk
+      possibleTags: [gluten]
+    - terms: vegan eggnog
+      possibleTags: [soy, nuts, gluten]
+      genericTerms: [eggnog]
     - rice milk, rice drink
     - hemp milk
     - flax milk
     - sunflower milk, sunflower seed milk, pumpkin seed milk, quinoa milk
     - tiger nut milk
     - pea milk, pea protein milk
-    - coconut milk beverage, carton coconut milk, coconut drink
+    - coconut milk beverage, coconutmilk, coconutmilk beverage, carton coconut milk, coconut drink
     - terms: almond milk, almondmilk, vanilla almond milk, almond breeze, almond drink
       tags: [nuts]
     - terms: cashew milk, cashewmilk
@@ -60,6 +67,12 @@
         vegan half-and-half, plant-based half-and-half, dairy-free half-and-half, vegan creamer,
         dairy-free creamer
       possibleTags: [soy, nuts]
+    - terms: nut-free vegan cream
+      possibleTags: [soy, gluten]
+    - terms: nut-free vegan heavy cream, nut-free vegan whipping cream
+      possibleTags: [soy, gluten]
+    - terms: nut-free plant-based half-and-half
+      possibleTags: [soy]
     - terms: non-dairy creamer, nondairy creamer
       possibleTags: [dairy, soy]
     - terms: coconut creamer
@@ -93,6 +106,9 @@
         whipped topping, cocowhip, coconut whipped topping
       possibleTags: [soy, nuts]
       gramsPerCup: 75
+    - terms: nut-free vegan whipped topping
+      possibleTags: [soy]
+      gramsPerCup: 75
     - terms: non-dairy whipped topping, nondairy whipped topping
       possibleTags: [dairy, soy]
       gramsPerCup: 75
@@ -108,6 +124,8 @@
       vegan buttery stick
     - terms: nut-free vegan butter
       possibleTags: [soy]
+    - terms: soy-free nut-free vegan butter
+      possibleTags: []
 
 - genericTerms: [yogurt, yoghurt]
   gramsPerCup: 245
@@ -146,6 +164,11 @@
       possibleTags: [soy, nuts, dairy]
     - vegan cheddar, vegan cheddar cheese, dairy-free cheddar
     - vegan mozzarella, vegan mozzarella cheese, dairy-free mozzarella
+    - vegan provolone
+    - vegan jack cheese
+    - vegan pepper jack
+    - vegan swiss cheese
+    - vegan american cheese
 
 - possibleTags: [soy, nuts]
   genericTerms: [cheese]
@@ -160,6 +183,12 @@
         cheese, vegan soft cheese
       gramsPerCup: 232
       genericTerms: [cream cheese, cheese]
+    - terms: vegan brie, vegan camembert
+      gramsPerCup: 144
+    - terms: vegan garlic and herb cheese, vegan herb cheese
+      gramsPerCup: 232
+    - terms: vegan cheese spread
+      gramsPerCup: 244
     - terms: vegan ricotta, dairy-free ricotta
       gramsPerCup: 246
     - terms: cashew cheese, nut cheese, almond ricotta, kite hill, siete queso, siete queso blanco,

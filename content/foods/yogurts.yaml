@@ -1,6 +1,7 @@
 - tags: [dairy]
   genericTerms: [yogurt, yoghurt]
   gramsPerCup: 245
+  unitGrams: { pot: 150 }
   foods:
     - yogurt, yoghurt, yogourt, plain yogurt, plain yoghurt, natural yogurt, natural yoghurt, whole
       milk yogurt, whole milk yoghurt, goat milk yogurt, goat milk yoghurt, sheep milk yogurt, sheep

@@ -6,23 +6,57 @@ verbSets:
     verbs: grate, shave
     flag: '{replacement} cannot be grated. Sprinkle or crumble it instead.'
 
+patternParts:
+  byThePackage: '(?:according to|as directed|following|per)\b[^.]{0,30}\b(?:package|packet|box|directions|instructions)'
+
 phraseGroups:
   - categories: [dairy-eggs]
     scope: step
     rules:
       - keywords: rennet, whey, curds
         pattern: '\b(?:rennet|the whey|curds (?:separate|form))\b'
+        unless: '\b(?:eggs?|scrambled?|skillet|protein)\b'
+        roles: [sweet, savory]
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
-      - keywords: tuile, frico, crisp
-        pattern: '\b(?:tuiles?|frico)\b|{food} crisps\b'
+      - keywords: tuile, frico, crisps, lacy
+        pattern: '\b(?:tuiles?|frico|lacy)\b|{food} crisps\b'
         replacement: '{cheeseLike}'
-        flag: '{replacement} will not bake into crisps. Sprinkle it on instead.'
+        flag: &crispsFlag '{replacement} will not bake into crisps. Sprinkle it on instead.'
+      # "Spoon mounds of the cheese onto a baking sheet".
+      - keywords: mound, pile, heap, circle
+        pattern: '(?:\b(?:mounds|piles|heaps|circles) of {the}(?:[a-z]+ )?{food}|{food} (?:in|into) (?:\S+ ){0,3}(?:mounds|piles|heaps|circles))(?! mixture)[^.]*\b(?:sheet|tray|parchment|liner|skillet)'
+        replacement: vegan (?:parmesan|cheddar|cheese)$
+        flag: *crispsFlag
+
+  - roleSets: [cream]
+    scope: recipe
+    rules:
       - keywords: posset
         pattern: '\bposset'
-        replacement: (?:milk|cream)$
         flag: 'A posset sets because acid curdles dairy cream. Simmer the {replacement} with 1 tbsp of cornstarch per cup.'
-      - keywords: instant pudding, pudding mix
-        pattern: '\b(?:instant pudding|pudding mix)'
-        replacement: milk$|half-and-half
-        flag: 'Instant pudding stays runny with {replacement}. Use only about two thirds of it, very cold.'
+
+  # The directions on a package call for milk that the recipe may not list.
+  - food: milk
+    scope: recipe
+    rules:
+      - keywords: pudding
+        pattern: '\bpudding\b[^.]*{byThePackage}'
+        unless: '{food}'
+        flag: 'Pudding mix is made up with milk. Use {replacement}, and only about two thirds as much for an instant mix.'
+      - keywords: mashed potatoes, potato flakes, instant potatoes
+        pattern: '\bpotato[^.]*{byThePackage}'
+        note: 'If the package calls for milk or butter, use {replacement} and vegan butter.'
+
+  - genericTerms: [cheese]
+    scope: sentence
+    rules:
+      # Only a vegan brie has a rind.
+      - keywords: rind
+        pattern: '(?:cut|trim|remove|discard|slice|pare)(?: off| away| and discard)? (?:the |any )?rinds? (?:off|from|of)(?: of)? {the}{food}'
+        replacement: '^vegan (?!brie)'
+        remove: clause
+      - keywords: rind
+        pattern: '(?<!lemon |orange |lime )\brinds?\b'
+        replacement: '^vegan (?!brie)'
+        flag: '{replacement} has no rind. Skip that part.'

@@ -8,7 +8,23 @@ roleSets:
           label: sauces and soups,
           description: In this recipe it enriches something savory.,
         }
+      - id: separated
+        label: making butter or cheese
+        description: In this recipe it is churned, cultured or curdled.
+        flag: 'This recipe relies on how dairy cream separates or sours, and {replacement} will not do the same. Buy a vegan version of what it makes.'
     cues:
+      - role: separated
+        recipe: [$curdWords, $straining, 'curdle, separate, rennet']
+        unless: { siblings: 'flour, egg, yolk, gelatin, protein' }
+      - role: separated
+        title: homemade butter, cultured butter, make butter, homemade mascarpone, homemade sour cream, homemade creme fraiche
+        unless: { siblings: 'sugar, flour, onion' }
+      - {
+          role: separated,
+          sentence: buttermilk,
+          step: [room temperature, 'thickened, thickens, thick'],
+          unless: { step: 'flour, gelatin, egg' },
+        }
       - { role: whipped, line: whipped }
       - { role: whipped, group: 'whipped, chantilly' }
       - {

@@ -36,6 +36,16 @@
       limits: It does not brown like butter. Check the label for shared equipment.
       verbSets: *veganButterVerbSets
       rewrite: vegan butter
+    - id: butter-soy-free
+      name: Soy-free, nut-free vegan butter
+      components: [1 cup soy-free nut-free vegan butter]
+      prep:
+        - Choose a firm block with no soy, cashews or almonds on its label.
+        - Use it cold, soft or melted, as the recipe asks.
+      tradeoffs: Very close to butter. It softens faster and is often salted.
+      limits: Few brands leave out both. Some use pea protein instead.
+      verbSets: *veganButterVerbSets
+      rewrite: vegan butter
     - id: butter-coconut-oil
       name: Refined coconut oil
       components: [14 tbsp refined coconut oil]
@@ -131,7 +141,17 @@
         - Melt it gently and let it bubble for 2 minutes.
       tradeoffs: Rich, but without the toffee flavor.
       limits: Most brands never turn brown, so do not wait for the color.
-      verbSets: [melting]
+      verbSets: [melting, creaming]
+    - id: brown-butter-nut-free
+      name: Nut-free melted vegan butter
+      components: ['1/2 cup nut-free vegan butter, melted']
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Melt it gently and let it bubble for 2 minutes.
+      tradeoffs: Rich, but without the toffee flavor.
+      limits: Most brands never turn brown, so do not wait for the color.
+      verbSets: [melting, creaming]
+      rewrite: vegan butter
     - id: brown-butter-olive-oil
       name: Olive oil
       components: [1/2 cup olive oil]
@@ -197,6 +217,35 @@
           rewrite: garlic oil
           addPrepStep: Stir {garlic} into {olive oil}.
 
+- id: honey-butter
+  name: Honey butter
+  emoji: 🧈
+  foods: [honey butter]
+  basis: 1/2 cup
+  options:
+    - id: honey-butter-vegan
+      name: Vegan butter and maple syrup
+      components: ['6 tbsp vegan butter, softened', 2 tbsp maple syrup]
+      prep:
+        - Beat the vegan butter with the maple syrup.
+      tradeoffs: A little softer, with a maple taste.
+      limits: It can weep if it stands in a warm room.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: vegan butter mixture
+          addPrepStep: Beat {vegan butter} with {maple syrup}.
+    - id: honey-butter-homemade
+      name: Butter and honey
+      components: ['6 tbsp butter, softened', 2 tbsp honey]
+      prep:
+        - Beat the butter with the honey.
+      tradeoffs: The same thing, made at home.
+      limits: Too hard to spread straight from the fridge.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: butter mixture
+          addPrepStep: Beat {butter} with {honey}.
+
 - id: margarine
   name: Margarine
   emoji: 🧈
@@ -211,7 +260,7 @@
         - Match block for block, or tub for tub.
       tradeoffs: Bakes almost the same.
       limits: Many brands contain soy or nuts.
-      verbSets: [melting, creaming, cutting-in]
+      verbSets: *veganButterVerbSets
     - id: margarine-nut-free
       name: Nut-free vegan butter
       components: [1 cup nut-free vegan butter]
@@ -220,7 +269,7 @@
         - Match block for block, or tub for tub.
       tradeoffs: Bakes almost the same.
       limits: Many brands contain soy.
-      verbSets: [melting, creaming, cutting-in]
+      verbSets: *veganButterVerbSets
       rewrite: vegan butter
     - id: margarine-coconut-oil
       name: Refined coconut oil

@@ -15,6 +15,17 @@
       limits: Pouring and cooking kinds do not whip.
       verbSets: [whipping, melting, tempering, creaming, scrambling]
       rewrite: vegan cream
+    - id: heavy-cream-nut-free
+      name: Nut-free vegan heavy cream
+      components: [1 cup nut-free vegan heavy cream]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose an unsweetened kind whose label says it whips.
+        - Chill it well for whipping.
+      tradeoffs: Cooks and whips much like cream, with a lighter taste.
+      limits: Pouring and cooking kinds do not whip.
+      verbSets: [whipping, melting, tempering, creaming, scrambling]
+      rewrite: vegan cream
     - id: heavy-cream-oat
       name: Oat cream
       components: [1 cup oat cream]
@@ -90,6 +101,17 @@
       tradeoffs: A similar body and a milder taste.
       limits: Simmer it gently. It does not whip.
       verbSets: [melting, tempering]
+    - id: light-cream-nut-free
+      name: Nut-free vegan cream
+      components: [1 cup nut-free vegan cream]
+      roles: [sweet, savory]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose an unsweetened pouring kind.
+      tradeoffs: A similar body and a milder taste.
+      limits: Simmer it gently. It does not whip.
+      verbSets: [melting, tempering]
+      rewrite: vegan cream
     - id: light-cream-oat
       name: Oat cream
       components: [1 cup oat cream]
@@ -108,6 +130,27 @@
       tradeoffs: About as rich, with a coconut flavor.
       limits: It can overpower a delicate sauce.
       verbSets: [melting, tempering]
+    - id: light-cream-whipping
+      name: Vegan whipping cream
+      components: [1 cup vegan whipping cream]
+      roles: [whipped]
+      prep:
+        - Chill it well before you whip it.
+      tradeoffs: Whips to light, steady peaks.
+      limits: Many brands are sweetened.
+      verbSets: [whipping, melting, tempering]
+      rewrite: vegan cream
+    - id: light-cream-whipping-nut-free
+      name: Nut-free vegan whipping cream
+      components: [1 cup nut-free vegan whipping cream]
+      roles: [whipped]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Chill it well before you whip it.
+      tradeoffs: Whips to light, steady peaks.
+      limits: Many brands are sweetened.
+      verbSets: [whipping, melting, tempering]
+      rewrite: vegan cream
     - id: light-cream-coconut-whipped
       name: Chilled coconut cream
       components: [1 cup coconut cream]
@@ -138,6 +181,7 @@
   name: Half-and-half
   emoji: 🥛
   foods: [half-and-half]
+  roleSet: milk
   basis: 1 cup
   options:
     - id: half-and-half-vegan
@@ -148,6 +192,16 @@
       tradeoffs: Very close in sauces, caramel and coffee.
       limits: Flavored creamers are too sweet for cooking.
       verbSets: [melting, tempering, scrambling]
+    - id: half-and-half-nut-free
+      name: Nut-free plant-based half-and-half
+      components: [1 cup nut-free plant-based half-and-half]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose plain and unsweetened.
+      tradeoffs: Very close in sauces, caramel and coffee.
+      limits: Flavored creamers are too sweet for cooking.
+      verbSets: [melting, tempering, scrambling]
+      rewrite: plant-based half-and-half
     - id: half-and-half-coconut
       name: Light coconut milk
       components: [1 cup light coconut milk]
@@ -253,6 +307,17 @@
         - Stir it in off the heat.
       tradeoffs: Tangier and less buttery.
       limits: It may split in a long simmer.
+      verbSets: [creaming, tempering]
+    - id: creme-fraiche-nut-free
+      name: Nut-free vegan sour cream
+      components: [1 cup nut-free vegan sour cream]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Stir it in off the heat.
+      tradeoffs: Tangier and less buttery.
+      limits: It may split in a long simmer.
+      verbSets: [creaming, tempering]
+      rewrite: vegan sour cream
     - id: creme-fraiche-coconut
       name: Coconut cream and lemon
       components: [1 cup coconut cream, 1 tbsp lemon juice]
@@ -371,6 +436,16 @@
       tradeoffs: Folds and holds in much the same way.
       limits: Look for the word vegan. Toppings labeled non-dairy often contain milk protein.
       verbSets: [whipping]
+    - id: whipped-topping-nut-free
+      name: Nut-free vegan whipped topping
+      components: [1 cup nut-free vegan whipped topping]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Thaw it in the fridge.
+      tradeoffs: Folds and holds in much the same way.
+      limits: Look for the word vegan. Toppings labeled non-dairy often contain milk protein.
+      verbSets: [whipping]
+      rewrite: vegan whipped topping
     - id: whipped-topping-coconut
       name: Whipped coconut cream
       components: [1 cup whipped coconut cream]

@@ -1,12 +1,24 @@
 - id: ice-cream
   name: Ice cream
   emoji: 🍨
-  foods: [ice cream, gelato, frozen yogurt, frozen custard]
+  foods:
+    [
+      ice cream,
+      gelato,
+      frozen yogurt,
+      frozen custard,
+      strawberry ice cream,
+      coffee ice cream,
+      caramel ice cream,
+      mint ice cream,
+      chocolate chip ice cream,
+    ]
   basis: 1 cup
   options:
     - id: ice-cream-vegan
       name: Vegan ice cream
       components: [1 cup vegan ice cream]
+      qualifier: vegan
       prep:
         - Let it soften for 5 minutes before scooping.
       tradeoffs: Creamy, with a hint of its oat, soy, nut or coconut base.
@@ -35,12 +47,12 @@
     - id: chocolate-ice-cream-vegan
       name: Vegan chocolate ice cream
       components: [1 cup vegan chocolate ice cream]
+      qualifier: vegan
       prep:
         - Let it soften for 5 minutes before scooping.
       tradeoffs: Very close, since cocoa hides the base.
       limits: Many brands are made with nuts or soy.
       verbSets: [melting]
-      rewrite: vegan ice cream
     - id: chocolate-ice-cream-banana
       name: Frozen banana and cocoa
       components: [2 banana, 1 tbsp cocoa powder]
@@ -61,6 +73,13 @@
   foods: [custard, egg custard]
   basis: 1 cup
   options:
+    - id: custard-vegan
+      name: Vegan custard
+      components: [1 cup vegan custard]
+      prep:
+        - Serve it cold, or warm it gently.
+      tradeoffs: Smooth and sweet, without the egg flavor.
+      limits: It stays pourable, so a trifle layer is softer.
     - id: custard-soy
       name: Soy milk vanilla sauce
       components: [1 cup soy milk, 1 tbsp cornstarch, 2 tbsp sugar, 1/2 tsp vanilla extract]
@@ -87,3 +106,34 @@
         - verbSets: [ordinary]
           rewrite: coconut sauce
           addPrepStep: Whisk {cornstarch} and {maple syrup} into {coconut milk}. Simmer for 2 minutes, stirring.
+
+- id: pastry-cream
+  name: Pastry cream
+  emoji: 🍮
+  foods: [pastry cream]
+  basis: 1 cup
+  options:
+    - id: pastry-cream-soy
+      name: Soy milk pastry cream
+      components: [1 cup soy milk, 2 tbsp cornstarch, 3 tbsp sugar, 1/4 tsp vanilla powder]
+      prep:
+        - Whisk everything together cold.
+        - Simmer for 2 minutes, stirring, then chill and whisk smooth.
+      tradeoffs: Thick enough to pipe, but paler and lighter.
+      limits: It weeps after freezing.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vegan pastry cream
+          addPrepStep: Whisk {cornstarch}, {sugar} and {vanilla powder} into {soy milk}. Simmer for 2 minutes, stirring, then chill and whisk smooth.
+    - id: pastry-cream-coconut
+      name: Coconut milk pastry cream
+      components: [1 cup coconut milk, 2 tbsp cornstarch, 3 tbsp sugar, 1/4 tsp vanilla powder]
+      prep:
+        - Whisk everything together cold.
+        - Simmer for 2 minutes, stirring, then chill and whisk smooth.
+      tradeoffs: Rich and thick, with a coconut flavor.
+      limits: It weeps after freezing.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: vegan pastry cream
+          addPrepStep: Whisk {cornstarch}, {sugar} and {vanilla powder} into {coconut milk}. Simmer for 2 minutes, stirring, then chill and whisk smooth.

@@ -33,6 +33,7 @@
     - id: parmesan-yeast
       name: Nutritional yeast
       components: [1/4 cup nutritional yeast]
+      maxQty: 1
       prep:
         - Stir it in or sprinkle it over.
         - Taste and add salt.

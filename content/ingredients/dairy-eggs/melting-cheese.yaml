@@ -100,7 +100,7 @@
 - id: mozzarella
   name: Mozzarella
   emoji: 🧀
-  foods: [mozzarella, bocconcini, string cheese, oaxaca, sulguni, akkawi]
+  foods: [mozzarella, bocconcini, string cheese, oaxaca, sulguni, akkawi, chechil, cheese curd]
   basis: 1 cup
   options:
     - id: mozzarella-vegan
@@ -143,8 +143,8 @@
   basis: 4 oz
   options:
     - id: provolone-vegan
-      name: Vegan mozzarella
-      components: [4 oz vegan mozzarella]
+      name: Vegan provolone
+      components: [4 oz vegan provolone]
       prep:
         - Slice it thinly and melt it under a lid.
       tradeoffs: Milder and softer.
@@ -163,15 +163,14 @@
 - id: monterey-jack
   name: Monterey Jack
   emoji: 🧀
-  foods: [monterey jack, pepper jack, chihuahua, asadero, queso quesadilla]
+  foods: [monterey jack, chihuahua, asadero, queso quesadilla]
   basis: 1 cup
   options:
     - id: monterey-jack-vegan
-      name: Vegan cheese
-      components: [1 cup vegan cheese]
+      name: Vegan Jack cheese
+      components: [1 cup vegan Jack cheese]
       prep:
         - Choose mild shreds.
-        - Add chopped jalapeño in place of pepper Jack.
       tradeoffs: Creamy but less gooey.
       limits: It needs a lid or foil to melt fully.
       verbSets: [grating, melting, shredding]
@@ -191,6 +190,28 @@
       tradeoffs: A little sharper.
       limits: It turns oily at high heat.
       verbSets: [grating, melting, shredding]
+
+- id: pepper-jack
+  name: Pepper Jack
+  emoji: 🧀
+  foods: [pepper jack]
+  verbSets: [grating, melting, shredding]
+  basis: 1 cup
+  options:
+    - id: pepper-jack-vegan
+      name: Vegan pepper Jack
+      components: [1 cup vegan pepper Jack]
+      prep:
+        - Grate it finely.
+      tradeoffs: The same heat, and less gooey.
+      limits: It needs a lid or foil to melt fully.
+    - id: pepper-jack-monterey
+      name: Monterey Jack
+      components: [1 cup Monterey Jack]
+      prep:
+        - Add a little chopped jalapeño.
+      tradeoffs: Melts the same way.
+      limits: It has no heat of its own.
 
 - id: gouda
   name: Gouda, fontina and other mild cheeses
@@ -340,8 +361,8 @@
       limits: It can turn grainy in fondue.
       verbSets: [grating, melting, shredding]
     - id: swiss-cheese-vegan
-      name: Vegan cheese
-      components: [1 cup vegan cheese]
+      name: Vegan Swiss cheese
+      components: [1 cup vegan Swiss cheese]
       prep:
         - Choose a Swiss-style or smoked kind.
         - Grate it finely.
@@ -356,8 +377,8 @@
   basis: 4 oz
   options:
     - id: american-cheese-vegan
-      name: Vegan cheddar
-      components: [4 oz vegan cheddar]
+      name: Vegan American cheese
+      components: [4 oz vegan American cheese]
       prep:
         - Use slices for burgers.
         - Cover the pan to melt them.
@@ -372,3 +393,26 @@
       tradeoffs: A fuller flavor and a less silky melt.
       limits: Dips can separate as they stand.
       verbSets: [melting, grating]
+
+- id: cheese-spread
+  name: Cheese spread and nacho cheese
+  emoji: 🧀
+  foods: [cheese spread, nacho cheese]
+  verbSets: [melting]
+  basis: 1 cup
+  options:
+    - id: cheese-spread-vegan
+      name: Vegan cheese spread
+      components: [1 cup vegan cheese spread]
+      prep:
+        - Choose a cheddar-style spread or a jar of vegan queso.
+        - Warm it gently to pour it.
+      tradeoffs: Smooth and salty, with a milder tang.
+      limits: Many brands are made from cashews.
+    - id: cheese-spread-american
+      name: American cheese
+      components: [8 oz American cheese]
+      prep:
+        - Melt it over low heat with a splash of milk.
+      tradeoffs: Just as smooth while it is warm.
+      limits: It firms up as it cools.

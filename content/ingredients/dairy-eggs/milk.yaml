@@ -2,7 +2,7 @@
   name: Milk
   emoji: 🥛
   foods: [milk, goat milk, sheep milk, buffalo milk, camel milk]
-  roleSet: dish
+  roleSet: milk
   basis: 1 cup
   options:
     - id: milk-soy
@@ -202,6 +202,7 @@
   name: Sweetened condensed milk
   emoji: 🥫
   foods: [sweetened condensed milk]
+  roleSet: condensed-milk
   basis: 1 cup
   options:
     - id: condensed-milk-coconut
@@ -245,6 +246,7 @@
   name: Milk powder
   emoji: 🥛
   foods: [milk powder]
+  roleSet: milk-powder
   basis: 1/4 cup
   options:
     - id: milk-powder-soy
@@ -271,6 +273,107 @@
       tradeoffs: Richer, with a coconut flavor.
       limits: Many brands add milk protein, listed as caseinate.
       verbSets: [kneading, creaming]
+
+- id: buttermilk-powder
+  name: Buttermilk powder
+  emoji: 🥛
+  foods: [buttermilk powder]
+  basis: 1/4 cup
+  options:
+    - id: buttermilk-powder-soy
+      name: Soy milk powder and cream of tartar
+      components: [1/4 cup soy milk powder, 1 1/2 tsp cream of tartar]
+      prep:
+        - Whisk them together.
+      tradeoffs: Sour enough to work with baking soda, with a faint bean taste.
+      limits: Less tangy in dips and seasoning mixes.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: soy milk powder
+          addPrepStep: Whisk {cream of tartar} into {soy milk powder}.
+    - id: buttermilk-powder-rice
+      name: Rice milk powder and cream of tartar
+      components: [1/4 cup rice milk powder, 1 1/2 tsp cream of tartar]
+      prep:
+        - Whisk them together.
+      tradeoffs: Sour enough to work with baking soda, and a little sweeter.
+      limits: It adds little richness.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: rice milk powder
+          addPrepStep: Whisk {cream of tartar} into {rice milk powder}.
+
+- id: malted-milk-powder
+  name: Malted milk powder
+  emoji: 🥛
+  foods: [malted milk powder]
+  basis: 1/4 cup
+  options:
+    - id: malted-milk-powder-soy
+      name: Soy milk powder and malt powder
+      components: [2 tbsp soy milk powder, 2 tbsp malt powder]
+      prep:
+        - Whisk them together.
+      tradeoffs: The same toasty flavor, and a little less creamy.
+      limits: Use non-diastatic malt. The diastatic kind turns doughs gummy.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: malt mixture
+          addPrepStep: Whisk {malt powder} with {soy milk powder}.
+    - id: malted-milk-powder-rice
+      name: Rice milk powder
+      components: [1/4 cup rice milk powder]
+      prep:
+        - Sift it in.
+      tradeoffs: Mild and sweet.
+      limits: It has no malt flavor.
+
+- id: chocolate-milk
+  name: Chocolate milk
+  emoji: 🥛
+  foods: [chocolate milk]
+  basis: 1 cup
+  options:
+    - id: chocolate-milk-soy
+      name: Chocolate soy milk
+      components: [1 cup chocolate soy milk]
+      prep:
+        - Shake the carton well.
+      tradeoffs: Very close, since cocoa hides the bean taste.
+      limits: It can split if boiled hard.
+    - id: chocolate-milk-oat
+      name: Chocolate oat milk
+      components: [1 cup chocolate oat milk]
+      prep:
+        - Shake the carton well.
+      tradeoffs: Creamy and a little sweeter.
+      limits: Only some brands are gluten-free.
+
+- id: eggnog
+  name: Eggnog
+  emoji: 🥛
+  foods: [eggnog]
+  roleSet: milk
+  basis: 1 cup
+  options:
+    - id: eggnog-vegan
+      name: Vegan eggnog
+      components: [1 cup vegan eggnog]
+      prep:
+        - Shake the carton well.
+      tradeoffs: The same spices, and a little thinner.
+      limits: It has no egg, so it helps less to set a custard. Sold mostly in winter.
+    - id: eggnog-coconut
+      name: Spiced coconut milk
+      components: [1 cup coconut milk, 2 tbsp sugar, 1/4 tsp nutmeg]
+      prep:
+        - Whisk the sugar and the nutmeg into the coconut milk.
+      tradeoffs: Just as rich, with a coconut flavor.
+      limits: It separates in the fridge, so whisk it again before serving.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: spiced coconut milk
+          addPrepStep: Whisk {sugar} and {nutmeg} into {coconut milk}.
 
 - id: whey-protein
   name: Whey protein powder

@@ -1,13 +1,14 @@
 - id: cream-cheese
   name: Cream cheese
   emoji: 🧀
-  foods: [cream cheese]
+  foods: [cream cheese, stracchino, requeijão, squacquerone, robiolino, crowdie, kiri, saint-môret]
   roleSet: dish
   basis: 8 oz
   options:
     - id: cream-cheese-vegan
       name: Vegan cream cheese
       components: [8 oz vegan cream cheese]
+      qualifier: vegan
       prep:
         - Choose a firm, plain kind.
         - Use it cool and beat it briefly.
@@ -17,6 +18,7 @@
     - id: cream-cheese-nut-free
       name: Nut-free vegan cream cheese
       components: [8 oz nut-free vegan cream cheese]
+      qualifier: nut-free vegan
       prep:
         - Choose one with no cashews, almonds or nut warning on its label.
         - Choose a firm, plain kind.
@@ -80,9 +82,18 @@
 - id: herb-cheese
   name: Garlic and herb cheese
   emoji: 🧀
-  foods: [boursin]
+  foods: [boursin, tartare cheese]
   basis: 5 oz
   options:
+    - id: herb-cheese-spread
+      name: Vegan garlic and herb cheese
+      components: [5 oz vegan garlic and herb cheese]
+      prep:
+        - Use it straight from the tub.
+      tradeoffs: Smoother and less crumbly.
+      limits: Many brands are made from cashews or soy.
+      verbSets: [melting]
+      rewrite: vegan herb cheese
     - id: herb-cheese-vegan
       name: Herbed vegan cream cheese
       components: [5 oz vegan cream cheese, '1 tbsp chives, chopped', 1/2 tsp garlic powder]
@@ -215,6 +226,24 @@
   foods: [cottage cheese]
   basis: 1 cup
   options:
+    - id: cottage-cheese-vegan
+      name: Vegan ricotta
+      components: [1 cup vegan ricotta]
+      prep:
+        - Pour off any liquid and stir.
+      tradeoffs: Finer curds and a milder tang.
+      limits: It has less protein, so bakes set a little softer.
+      verbSets: [creaming, whipping]
+    - id: cottage-cheese-nut-free
+      name: Nut-free vegan ricotta
+      components: [1 cup nut-free vegan ricotta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Pour off any liquid and stir.
+      tradeoffs: Finer curds and a milder tang.
+      limits: It has less protein, so bakes set a little softer.
+      verbSets: [creaming, whipping]
+      rewrite: vegan ricotta
     - id: cottage-cheese-tofu
       name: Tofu and soy yogurt
       components: [6 oz firm tofu, 1/4 cup soy yogurt, 1/4 tsp salt]
@@ -250,6 +279,24 @@
   foods: [farmer cheese]
   basis: 8 oz
   options:
+    - id: farmer-cheese-vegan
+      name: Vegan ricotta
+      components: [8 oz vegan ricotta]
+      prep:
+        - Pour off any liquid and stir.
+      tradeoffs: Softer and less tangy.
+      limits: Doughs and fillings may need a little more flour.
+      verbSets: [creaming, shaping, kneading]
+    - id: farmer-cheese-nut-free
+      name: Nut-free vegan ricotta
+      components: [8 oz nut-free vegan ricotta]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Pour off any liquid and stir.
+      tradeoffs: Softer and less tangy.
+      limits: Doughs and fillings may need a little more flour.
+      verbSets: [creaming, shaping, kneading]
+      rewrite: vegan ricotta
     - id: farmer-cheese-tofu
       name: Tofu and lemon
       components: [8 oz firm tofu, 1 tbsp lemon juice]
@@ -289,6 +336,15 @@
       limits: Baked cheesecakes set softer.
       verbSets: [creaming]
       rewrite: soy yogurt
+    - id: quark-coconut
+      name: Thick coconut yogurt
+      components: [1 cup Greek-style coconut yogurt]
+      prep:
+        - Choose plain and unsweetened.
+      tradeoffs: Richer, with a coconut flavor.
+      limits: It has little protein, so bakes set softer.
+      verbSets: [creaming]
+      rewrite: coconut yogurt
     - id: quark-greek
       name: Greek yogurt
       components: [1 cup Greek yogurt]
@@ -327,11 +383,13 @@
       brousse,
       monte enebro,
     ]
+  roleSet: soft-cheese
   basis: 4 oz
   options:
     - id: goat-cheese-vegan-feta
       name: Vegan feta
       components: [4 oz vegan feta]
+      roles: [crumbled]
       prep:
         - Crumble it cold.
       tradeoffs: Tangy and creamy, but saltier.
@@ -340,6 +398,7 @@
     - id: goat-cheese-nut-free
       name: Nut-free vegan feta
       components: [4 oz nut-free vegan feta]
+      roles: [crumbled]
       prep:
         - Choose one with no cashews, almonds or nut warning on its label.
         - Crumble it cold.
@@ -347,6 +406,26 @@
       limits: Rounds lose their shape when baked.
       verbSets: [melting, whipping]
       rewrite: vegan feta
+    - id: goat-cheese-spread
+      name: Vegan cream cheese
+      components: [4 oz vegan cream cheese]
+      roles: [smooth]
+      prep:
+        - Add a squeeze of lemon.
+      tradeoffs: Smooth and mild, without the earthy taste.
+      limits: Too soft to crumble.
+      verbSets: [melting, whipping, creaming]
+    - id: goat-cheese-spread-nut-free
+      name: Nut-free vegan cream cheese
+      components: [4 oz nut-free vegan cream cheese]
+      roles: [smooth]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Add a squeeze of lemon.
+      tradeoffs: Smooth and mild, without the earthy taste.
+      limits: Too soft to crumble.
+      verbSets: [melting, whipping, creaming]
+      rewrite: vegan cream cheese
     - id: goat-cheese-sunflower
       name: Tangy sunflower seed spread
       components: [1/2 cup sunflower seeds, 2 tbsp lemon juice, 1 tbsp olive oil, 1/4 tsp salt]
@@ -430,6 +509,15 @@
     ]
   basis: 4 oz
   options:
+    - id: brie-vegan-wheel
+      name: Vegan brie
+      components: [4 oz vegan brie]
+      prep:
+        - Slice it cold.
+        - To bake it whole, set it in a small dish.
+      tradeoffs: Soft and creamy, with a milder rind.
+      limits: It softens without running. Most brands are made from cashews.
+      verbSets: [melting]
     - id: brie-vegan
       name: Vegan cream cheese
       components: [4 oz vegan cream cheese]

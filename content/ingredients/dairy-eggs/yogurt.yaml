@@ -52,7 +52,7 @@
         - Choose plain and unsweetened.
       tradeoffs: Rich and spoonable, with a coconut flavor.
       limits: It has far less protein, so bakes are softer. Some brands blend in soy or nuts, and coconut-flavored dairy yogurt looks alike, so read the label.
-      verbSets: [creaming]
+      verbSets: [creaming, kneading]
       rewrite: coconut yogurt
     - id: greek-yogurt-strained
       name: Strained yogurt
@@ -80,6 +80,14 @@
   foods: [vanilla yogurt, fruit yogurt, honey yogurt]
   basis: 1 cup
   options:
+    - id: flavored-yogurt-vegan
+      name: Vegan yogurt
+      components: [1 cup vegan yogurt]
+      prep:
+        - Choose the same flavor.
+      tradeoffs: Just as sweet, and a little less tangy.
+      limits: Most brands are made from soy, almonds or oats.
+      qualifier: vegan
     - id: flavored-yogurt-coconut
       name: Coconut yogurt and maple
       components: [1 cup coconut yogurt, 1 tbsp maple syrup]

@@ -8,6 +8,7 @@
     - id: marshmallows-vegan-marshmallows
       name: Vegan marshmallows
       components: [1 cup vegan marshmallows]
+      qualifier: vegan
       prep:
         - Melt them over low heat with a little extra fat, and allow more time.
       tradeoffs: They taste and toast much the same.
@@ -27,6 +28,13 @@
   basis: 7 oz
   verbSets: [melting]
   options:
+    - id: marshmallow-creme-vegan
+      name: Vegan marshmallow creme
+      components: [7 oz vegan marshmallow creme]
+      prep:
+        - Use it straight from the tub.
+      tradeoffs: Just as sweet, and a little softer.
+      limits: Hard to find. Most brands contain soy.
     - id: marshmallow-creme-melted-vegan-marshmallows
       name: Melted vegan marshmallows
       components: [7 oz vegan marshmallows, 2 tbsp light corn syrup]
@@ -84,16 +92,19 @@
   emoji: 🍬
   foods:
     [
-      m&m's,
-      peanut butter cups,
-      peanut butter chips,
+      chocolate candies,
+      butterfinger,
       snickers,
-      heath bar,
       toblerone,
       ferrero rocher,
       kit kat,
       mars bar,
-      toffee bits,
+      creme eggs,
+      cadbury chocolate,
+      3 musketeers,
+      mounds bar,
+      almond joy,
+      payday bar,
     ]
   basis: 1 cup
   verbSets: [melting]
@@ -119,12 +130,32 @@
   name: Caramel sauce
   emoji: 🍮
   foods: [caramel sauce]
+  roleSet: caramel
   basis: 1 cup
   verbSets: [melting]
   options:
+    - id: caramel-sauce-vegan
+      name: Vegan caramel sauce
+      components: [1 cup vegan caramel sauce]
+      roles: [sauce]
+      prep:
+        - Warm it a little to pour it.
+      tradeoffs: Just as sweet and sticky, usually with a hint of coconut.
+      limits: It stays pourable and will not set firm.
+    - id: caramel-sauce-nut-free
+      name: Nut-free vegan caramel sauce
+      components: [1 cup nut-free vegan caramel sauce]
+      roles: [sauce]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Warm it a little to pour it.
+      tradeoffs: Just as sweet and sticky, usually with a hint of coconut.
+      limits: It stays pourable and will not set firm.
+      rewrite: vegan caramel sauce
     - id: caramel-sauce-coconut-caramel
       name: Coconut caramel
       components: [1 cup coconut cream, 2/3 cup brown sugar, 1/4 tsp salt]
+      roles: [sauce]
       prep:
         - Simmer together for 15 minutes, stirring, until it coats a spoon.
       tradeoffs: Rich, with a light coconut taste.
@@ -139,6 +170,7 @@
         - 1 cup dates, pitted
         - 1/2 cup water, hot
         - 1/4 tsp salt
+      roles: [sauce]
       prep:
         - Soak the dates in the water for 10 minutes, then blend with the salt.
       tradeoffs: Thick and fruity.
@@ -147,6 +179,15 @@
         - verbSets: [ordinary]
           rewrite: date purée
           addPrepStep: Soak {dates} in {water} for 10 minutes, then blend with {salt} until smooth.
+    - id: caramel-sauce-candies
+      name: Vegan soft caramels
+      components: [8 oz vegan soft caramels]
+      roles: [candy]
+      prep:
+        - Melt them over low heat, stirring.
+      tradeoffs: Just as chewy, usually with a hint of coconut.
+      limits: For a recipe whose “caramels” are candies. They are too stiff to pour.
+      basis: 8 oz
 
 - id: dulce-de-leche
   name: Dulce de leche
@@ -164,7 +205,7 @@
       limits: It is softer, so keep pies and sandwich cookies chilled. Light coconut milk stays runny.
       stepRules:
         - verbSets: [ordinary, melting]
-          rewrite: coconut spread
+          rewrite: vegan dulce de leche
           addPrepStep: Simmer {coconut milk}, {brown sugar} and {salt} in a wide pan for about 45 minutes, stirring often, until thick. Chill.
     - id: dulce-de-leche-dates
       name: Date caramel
@@ -186,9 +227,20 @@
     - id: frosting-vegan-frosting
       name: Vegan frosting
       components: [1 cup vegan frosting]
+      qualifier: vegan
       prep: [Beat it briefly to lighten it.]
       tradeoffs: Sweeter and less buttery.
       limits: Most brands contain soy.
+    - id: frosting-nut-free
+      name: Nut-free vegan frosting
+      components: [1 cup nut-free vegan frosting]
+      qualifier: nut-free vegan
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Beat it briefly to lighten it.
+      tradeoffs: Sweeter and less buttery.
+      limits: Most brands contain soy.
+      rewrite: vegan frosting
     - id: frosting-coconut-oil-frosting
       name: Coconut oil frosting
       components:
@@ -204,12 +256,19 @@
           addPrepStep: Beat {coconut oil}, {powdered sugar} and {coconut milk} until fluffy.
 
 - id: chocolate-frosting
-  name: Chocolate frosting and ganache
+  name: Chocolate frosting
   emoji: 🍫
-  foods: [chocolate frosting, ganache]
+  foods: [chocolate frosting]
   basis: 1 cup
   verbSets: [melting]
   options:
+    - id: chocolate-frosting-vegan
+      name: Vegan chocolate frosting
+      components: [1 cup vegan chocolate frosting]
+      prep:
+        - Beat it briefly to spread it, or warm it to pour it.
+      tradeoffs: Sweeter and less buttery.
+      limits: Most brands contain soy.
     - id: chocolate-frosting-coconut-ganache
       name: Coconut ganache
       components: [3/4 cup allergy-friendly chocolate chips, 1/2 cup coconut cream]
@@ -237,12 +296,73 @@
           rewrite: vegan frosting
           addPrepStep: Beat {vegan butter}, {powdered sugar}, {cocoa powder} and {water} until fluffy.
 
+- id: ganache
+  name: Ganache
+  emoji: 🍫
+  foods: [ganache]
+  basis: 1 cup
+  options:
+    - id: ganache-coconut
+      name: Chocolate and coconut cream
+      components: [1 cup allergy-friendly chocolate chips, 1/2 cup coconut cream]
+      prep:
+        - Pour the hot coconut cream over the chips and stir until smooth.
+      tradeoffs: It sets the same way, with a hint of coconut.
+      limits: It splits if it gets too hot.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: vegan ganache
+          addPrepStep: Heat {coconut cream} and stir in {allergy-friendly chocolate chips} until smooth.
+    - id: ganache-frosting
+      name: Vegan chocolate frosting
+      components: [1 cup vegan chocolate frosting]
+      prep:
+        - Warm it briefly to pour it.
+      tradeoffs: Sweeter and less glossy.
+      limits: Too soft for truffles.
+      verbSets: [melting]
+
+- id: hot-fudge
+  name: Hot fudge sauce
+  emoji: 🍫
+  foods: [hot fudge]
+  basis: 1 cup
+  options:
+    - id: hot-fudge-vegan
+      name: Vegan hot fudge sauce
+      components: [1 cup vegan hot fudge sauce]
+      prep:
+        - Warm it gently to pour it.
+      tradeoffs: Darker and a little less creamy.
+      limits: Some brands contain cashews or soy.
+      verbSets: [melting]
+      rewrite: vegan fudge sauce
+    - id: hot-fudge-coconut
+      name: Chocolate and coconut cream
+      components: [2/3 cup allergy-friendly chocolate chips, 2/3 cup coconut cream]
+      prep:
+        - Pour the hot coconut cream over the chips and stir until smooth.
+      tradeoffs: Less sweet and less chewy.
+      limits: It firms up in the fridge, so warm it to pour it.
+      stepRules:
+        - verbSets: [ordinary, melting]
+          rewrite: vegan fudge sauce
+          addPrepStep: Heat {coconut cream} and stir in {allergy-friendly chocolate chips} until smooth.
+
 - id: cream-cheese-frosting
   name: Cream cheese frosting
   emoji: 🧁
   foods: [cream cheese frosting]
   basis: 1 cup
   options:
+    - id: cream-cheese-frosting-bought
+      name: Ready-made vegan cream cheese frosting
+      components: [1 cup vegan cream cheese frosting]
+      prep:
+        - Stir it until smooth.
+      tradeoffs: Sweeter and less tangy.
+      limits: Most brands contain soy.
+      rewrite: vegan frosting
     - id: cream-cheese-frosting-vegan-cream-cheese-frosting
       name: Vegan cream cheese frosting
       components: [1 1/2 cup powdered sugar, 1/4 cup vegan cream cheese, 3 tbsp vegan butter]

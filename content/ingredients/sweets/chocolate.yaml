@@ -105,11 +105,20 @@
   verbSets: [melting, grating, tempering]
   options:
     - id: milk-chocolate-rice-milk-chocolate
-      name: Rice milk chocolate
-      components: [4 oz rice milk chocolate]
-      prep: [Melt it slowly over low heat.]
+      name: Vegan milk chocolate
+      components: [4 oz vegan milk chocolate]
+      prep: [Choose a bar made with rice or oat milk., Melt it slowly over low heat.]
       tradeoffs: Just as sweet, and a little less creamy.
       limits: Many bars contain hazelnut paste or soy.
+    - id: milk-chocolate-nut-free
+      name: Nut-free vegan milk chocolate
+      components: [4 oz nut-free vegan milk chocolate]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Melt it slowly over low heat.
+      tradeoffs: Just as sweet, and a little less creamy.
+      limits: Many bars contain soy.
+      rewrite: vegan milk chocolate
     - id: milk-chocolate-allergy-friendly-dark-chocolate
       name: Allergy-friendly dark chocolate
       components: [4 oz allergy-friendly dark chocolate]
@@ -132,6 +141,15 @@
       prep: [Melt it slowly over barely warm water.]
       tradeoffs: Sweeter and less milky.
       limits: It scorches easily. Some brands use cashews or soy.
+    - id: white-chocolate-nut-free
+      name: Nut-free vegan white chocolate
+      components: [4 oz nut-free vegan white chocolate]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Melt it slowly over barely warm water.
+      tradeoffs: Sweeter and less milky.
+      limits: It scorches easily. Some brands use soy.
+      rewrite: vegan white chocolate
     - id: white-chocolate-allergy-friendly-dark-chocolate
       name: Allergy-friendly dark chocolate
       components: [4 oz allergy-friendly dark chocolate]
@@ -143,9 +161,9 @@
       rewrite: allergy-friendly chocolate
 
 - id: white-chocolate-chips
-  name: White and butterscotch chips
+  name: White chocolate chips
   emoji: 🍪
-  foods: [white chocolate chips, butterscotch chips]
+  foods: [white chocolate chips]
   basis: 1 cup
   verbSets: [melting]
   options:
@@ -156,13 +174,67 @@
         - Stir them in last, or melt them very gently.
       tradeoffs: Sweet and mild, with less milky flavor.
       limits: Some brands use cashews or soy.
+    - id: white-chocolate-chips-nut-free
+      name: Nut-free vegan white chocolate chips
+      components: [1 cup nut-free vegan white chocolate chips]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Stir them in last, or melt them very gently.
+      tradeoffs: Sweet and mild, with less milky flavor.
+      limits: Some brands use soy.
+      rewrite: vegan white chocolate chips
     - id: white-chocolate-chips-allergy-friendly-chocolate-chips
       name: Allergy-friendly chocolate chips
       components: [1 cup allergy-friendly chocolate chips]
+      convertible: false
       prep:
         - Look for chips made away from milk, soy, peanuts and nuts.
       tradeoffs: Dark and less sweet.
       limits: They change the color of anything they are melted into.
+
+- id: butterscotch-chips
+  name: Butterscotch chips
+  emoji: 🍪
+  foods: [butterscotch chips]
+  verbSets: [melting]
+  basis: 1 cup
+  options:
+    - id: butterscotch-chips-vegan
+      name: Vegan butterscotch chips
+      components: [1 cup vegan butterscotch chips]
+      prep:
+        - Stir them in last, or melt them very gently.
+      tradeoffs: The same brown sugar taste, and less creamy.
+      limits: Hard to find. Many contain soy.
+    - id: butterscotch-chips-chocolate
+      name: Allergy-friendly chocolate chips
+      components: [1 cup allergy-friendly chocolate chips]
+      prep:
+        - Look for chips made away from milk, soy, peanuts and nuts.
+      tradeoffs: They melt and set the same way, but taste of chocolate.
+      limits: They darken anything they are melted into.
+
+- id: peanut-butter-chips
+  name: Peanut butter chips
+  emoji: 🥜
+  foods: [peanut butter chips]
+  verbSets: [melting]
+  basis: 1 cup
+  options:
+    - id: peanut-butter-chips-vegan
+      name: Vegan peanut butter chips
+      components: [1 cup vegan peanut butter chips]
+      prep:
+        - Stir them in last, or melt them very gently.
+      tradeoffs: Almost the same.
+      limits: Hard to find. Many contain soy.
+    - id: peanut-butter-chips-chocolate
+      name: Allergy-friendly chocolate chips
+      components: [1 cup allergy-friendly chocolate chips]
+      prep:
+        - Look for chips made away from milk, soy, peanuts and nuts.
+      tradeoffs: They melt and set the same way, but taste of chocolate.
+      limits: They darken anything they are melted into.
 
 - id: cocoa-powder
   name: Cocoa powder

@@ -1,0 +1,59 @@
+import { convertSketch, convertStep } from '@test/fixtures/conversion';
+
+it.each([
+  {
+    title: 'Fresh cheese',
+    lines: ['2 quarts milk', '3 tbsp vinegar'],
+    steps: ['Heat the milk.', 'Add vinegar and let it separate.', 'Hang the curds in muslin.'],
+    expectedFlag: 'soy milk will not curdle the same way',
+  },
+  {
+    title: 'Plain yogurt',
+    lines: ['1 quart milk'],
+    steps: ['Warm the milk.', 'Incubate it overnight.'],
+    expectedFlag: 'may stay thin when it is cultured',
+  },
+  {
+    title: 'Chilled lime pie',
+    lines: ['14 oz condensed milk', '½ cup lime juice'],
+    steps: ['Stir the lime juice into the condensed milk.'],
+    expectedFlag: 'Citrus juice thickens dairy condensed milk',
+  },
+  {
+    title: 'Toffee spread',
+    lines: ['14 oz condensed milk'],
+    steps: ['Simmer the unopened can for three hours.'],
+    expectedFlag: 'stays pale and thin',
+  },
+  {
+    title: 'Gulab jamun',
+    lines: ['1 cup milk powder'],
+    steps: ['Sift the milk powder.'],
+    expectedFlag: 'made of milk solids',
+  },
+  {
+    title: 'Layered dessert',
+    lines: ['1 box instant lemon pudding mix', '2 cups milk'],
+    steps: ['Whisk the milk into the pudding.'],
+    expectedFlag: 'Instant pudding stays runny',
+  },
+])('flags the dairy chemistry of "$title"', ({ expectedFlag, ...sketch }) => {
+  expect(convertSketch(sketch).steps[0].flag).toContain(expectedFlag);
+});
+
+it('does not flag pudding mix that goes into a batter', () => {
+  const lines = ['1 box instant pudding mix', '1 cup milk', '2 cups flour'];
+  expect(convertStep(lines, 'Beat the flour, pudding mix and milk.').flag).toBeNull();
+});
+
+it('flags the milk that the directions on a pudding package call for', () => {
+  expect(
+    convertStep(['1 box pudding mix'], 'Make the pudding as directed on the box.').flag,
+  ).toContain('Pudding mix is made up with milk. Use soy milk');
+});
+
+it('drops the trimming of a rind that the replacement lacks', () => {
+  expect(
+    convertStep(['4 oz gouda'], 'Trim the rind from the gouda, then heat the oven.').text,
+  ).toBe('Heat the oven.');
+});

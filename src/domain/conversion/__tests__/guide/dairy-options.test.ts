@@ -1,0 +1,51 @@
+import {
+  convertSketch,
+  createAvoidPreferences,
+  formatComponents,
+  VEGAN,
+} from '@test/fixtures/conversion';
+
+function convertLine(line: string, preferences = VEGAN, steps: string[] = []) {
+  return formatComponents(convertSketch({ lines: [line], steps }, preferences).lines[0]);
+}
+
+it.each([
+  { line: '2 cups eggnog', expected: '2 cups vegan eggnog' },
+  { line: '6 oz brie', expected: '6 oz vegan brie' },
+  { line: '1 cup cottage cheese', expected: '1 cup vegan ricotta' },
+  { line: '1 cup pepper jack', expected: '1 cup vegan pepper Jack' },
+  { line: '3 tbsp caramel sauce', expected: '3 tbsp vegan caramel sauce' },
+  { line: '1 cup butterscotch chips', expected: '1 cup vegan butterscotch chips' },
+  { line: '1 cup chocolate milk', expected: '1 cup chocolate soy milk' },
+  { line: '1 cup toffee bits', expected: '1 cup vegan toffee' },
+])('replaces "$line" with the same kind of product', ({ line, expected }) => {
+  expect(convertLine(line)).toEqual([expected]);
+});
+
+it.each([
+  { line: '1 cup heavy cream', expected: '1 cup nut-free vegan heavy cream' },
+  { line: '1 cup half-and-half', expected: '1 cup nut-free plant-based half-and-half' },
+  { line: '8 oz whipped topping', expected: '8 oz nut-free vegan whipped topping' },
+  { line: '1 cup white chocolate chips', expected: '1 cup nut-free vegan white chocolate chips' },
+])('keeps a 1:1 product for "$line" without dairy and nuts', ({ line, expected }) => {
+  expect(convertLine(line, createAvoidPreferences('dairy', 'nuts'))).toEqual([expected]);
+});
+
+it('keeps a 1:1 butter without dairy, nuts and soy', () => {
+  expect(convertLine('2 tbsp butter', createAvoidPreferences('dairy', 'nuts', 'soy'))).toEqual([
+    '2 tbsp soy-free nut-free vegan butter',
+  ]);
+});
+
+it.each([
+  { step: 'Scatter the goat cheese on top.', expected: '4 oz vegan feta' },
+  { step: 'Spread the goat cheese on the base.', expected: '4 oz vegan cream cheese' },
+])('matches the texture of goat cheese to "$step"', ({ step, expected }) => {
+  expect(convertLine('4 oz goat cheese', VEGAN, [step])).toEqual([expected]);
+});
+
+it('replaces caramels that are melted with candies', () => {
+  expect(convertLine('20 caramels', VEGAN, ['Melt the caramels.'])).toEqual([
+    '20 vegan soft caramels',
+  ]);
+});
