@@ -6,16 +6,17 @@
   foods:
     - terms: bread, white bread, sandwich bread, sliced bread, bread slices, bread cubes, stale
         bread, toast, texas toast, toast points, sandwich loaf, pullman loaf, white loaf, bloomer,
-        pain de mie, potato bread, raisin bread
+        pain de mie, potato bread, raisin bread, cinnamon raisin bread, cinnamon bread
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread,
         wholegrain bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel
         bread, seeded rye bread, seeded sourdough, seeded loaf, seeded baguette
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
-    - terms:
-        sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country bread,
-        country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule
+    - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country
+        bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule,
+        olive bread
       possibleTags: []
+      pieceGrams: 454
     - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
       possibleTags: []
     - terms: baguette, french bread, french baguette, french stick, french loaf, ficelle, batard
@@ -25,44 +26,58 @@
     - terms: ciabatta, ciabatta bread, focaccia, focaccia bread, italian bread, cuban bread,
         fougasse
       possibleTags: [dairy, meat, sesame]
+      pieceGrams: 454
     - terms: brioche, brioche bread, brioche loaf
       tags: [gluten, dairy, eggs]
       possibleTags: [soy, sesame]
+      pieceGrams: 454
+    - terms: vegan brioche
+      possibleTags: [soy]
+      pieceGrams: 454
     - terms: milk bread, shokupan, soda bread
       tags: [gluten, dairy]
       possibleTags: [eggs]
     - terms: challah, challah bread, egg bread
       tags: [gluten, eggs]
       possibleTags: [honey, sesame, dairy]
+      pieceGrams: 454
     - terms: garlic bread, garlic knots, garlic toast, cheese bread
       tags: [gluten, dairy]
+      possibleTags: [soy]
+    - terms: vegan garlic bread
       possibleTags: [soy]
     - terms: panettone, pandoro, stollen, babka, hot cross buns, concha, pan dulce, teacake
       tags: [gluten, dairy, eggs]
       possibleTags: [nuts, alcohol, soy]
-    - terms: cornbread, corn bread, corn muffins
+    - terms: cornbread, corn bread, corn muffins, cornbread crumbs, cornbread cubes
       possibleTags: [dairy, eggs, meat, honey, soy]
+      gramsPerCup: 100
 - tags: [gluten]
   genericTerms: [bread]
   foods:
-    - terms:
-        burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel buns,
-        burger rolls, hamburger rolls, baps
+    - terms: burger buns, buns, hamburger buns, slider buns, sandwich buns, potato buns, pretzel
+        buns, burger rolls, hamburger rolls, baps
       possibleTags: [dairy, eggs, sesame, soy]
       genericTerms: [buns]
     - terms: plain vegan buns
       possibleTags: [soy, sesame]
       genericTerms: [buns]
+    - terms: vegan dinner rolls
+      possibleTags: [soy, sesame]
+      genericTerms: [rolls]
     - terms: hot dog buns, hotdog buns, hot dog rolls
       possibleTags: [dairy, eggs, sesame, soy]
       genericTerms: [buns]
-    - terms:
-        brioche buns, brioche burger buns, brioche hamburger buns, brioche rolls, hawaiian rolls,
-        hawaiian sweet rolls, parker house rolls
+    - terms: brioche buns, brioche burger buns, brioche hamburger buns
       tags: [gluten, dairy, eggs]
       possibleTags: [soy, sesame]
       genericTerms: [buns, rolls]
-    - terms: sesame buns, sesame seed buns
+    - terms: hawaiian rolls, hawaiian sweet rolls, parker house rolls, brioche rolls
+      tags: [gluten, dairy, eggs]
+      possibleTags: [soy, sesame]
+      genericTerms: [rolls, buns]
+    - terms: sesame buns, sesame seed buns, sesame hamburger buns, sesame seed hamburger buns,
+        sesame burger buns
       tags: [gluten, sesame]
       possibleTags: [dairy, eggs]
     - terms: sesame bagels, everything bagels, simit
@@ -70,7 +85,7 @@
       possibleTags: [dairy, eggs]
     - terms: bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies,
         sub rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls,
-        bolillo, bolillo rolls, telera, pav, pandesal, ciabatta rolls
+        bolillo, bolillo rolls, telera, pav, pandesal, ciabatta rolls, onion rolls
       possibleTags: [dairy, eggs, soy, sesame]
       genericTerms: [rolls, bread]
     - terms: bagels, bialy
@@ -81,7 +96,8 @@
       possibleTags: [dairy, meat]
     - terms: naan, naan bread, garlic naan, kulcha
       possibleTags: [dairy, eggs]
-    - terms: flatbread, flat bread, lavash, khubz, markook, laffa, sangak, barbari, pide, yufka, piadina
+    - terms: flatbread, flat bread, lavash, khubz, markook, laffa, sangak, barbari, pide, yufka,
+        piadina
       possibleTags: [dairy, sesame]
     - terms: roti, chapati, chapatti, phulka, paratha, parotta, puri, poori, bhatura, thepla
       possibleTags: [dairy]
@@ -89,7 +105,7 @@
       possibleTags: [sesame]
     - terms: flour tortillas, wheat tortillas, whole wheat tortillas, tortilla wraps, wraps, burrito
         tortillas, burrito wraps, spinach tortillas, sandwich wraps, wholemeal tortillas, wholemeal
-        wraps
+        wraps, burrito-size flour tortillas
       possibleTags: [meat, soy, dairy]
       genericTerms: [tortillas]
       pieceGrams: 45
@@ -102,25 +118,45 @@
       gramsPerCup: 108
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white
-        breadcrumbs, sourdough breadcrumbs
+        breadcrumbs, sourdough breadcrumbs, fresh white bread crumbs, fresh whole wheat breadcrumbs,
+        fresh whole wheat bread crumbs, fresh wholemeal breadcrumbs, fresh coarse breadcrumbs, fresh
+        coarse bread crumbs, fresh fine breadcrumbs, fresh fine bread crumbs, soft white breadcrumbs
       gramsPerCup: 50
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs,
-        italian-style breadcrumbs, italian-style bread crumbs
+        italian-style breadcrumbs, italian-style bread crumbs, seasoned dry bread crumbs, seasoned
+        dry breadcrumbs, herb seasoned bread crumbs, garlic herb seasoned bread crumbs
       possibleTags: [dairy, soy, sesame, eggs]
       gramsPerCup: 112
     - terms: panko, panko breadcrumbs, panko bread crumbs, panko crumbs, japanese breadcrumbs
       gramsPerCup: 55
       possibleTags: [soy]
-    - terms: matzo meal, matzah meal, matzo cake meal, cracker meal, matzoh meal
+    - terms: matzo meal, matzah meal, matzo cake meal, matzoh meal, matzoh cake meal
       gramsPerCup: 120
 - tags: [gluten]
   foods:
-    - terms: croutons
+    - terms: croutons, seasoned croutons, garlic croutons, herb seasoned croutons, garlic seasoned
+        croutons, garlic-flavored croutons
       possibleTags: [dairy, soy, sesame]
       gramsPerCup: 35
-    - terms: stuffing mix, stuffing, bread stuffing, cornbread stuffing, stove top stuffing
+    - terms: stuffing mix, cornbread stuffing, stove top stuffing, bread stuffing mix, dry bread
+        stuffing mix, cornbread stuffing mix, corn bread stuffing mix, herb stuffing mix,
+        herb-seasoned stuffing, herb-seasoned stuffing mix, herb-seasoned dry stuffing mix,
+        herb-flavored stuffing mix, sage and onion stuffing mix, stuffing cubes
       possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
+      genericTerms: [stuffing]
+      gramsPerCup: 50
+    - terms: chicken stuffing mix, chicken-flavored stuffing mix, chicken-flavored dry stuffing mix,
+        chicken-flavored dry bread stuffing mix, turkey stuffing mix
+      tags: [gluten, meat]
+      possibleTags: [dairy, soy]
+      genericTerms: [stuffing, stuffing mix]
+      gramsPerCup: 50
+    - terms: stuffing, bread stuffing
+      possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
+    - terms: vegan stuffing mix
+      possibleTags: [soy]
+      gramsPerCup: 50
     - terms: breadsticks, bread sticks, grissini, taralli
       possibleTags: [dairy, sesame]
     - terms: crostini, bruschetta
@@ -153,6 +189,9 @@
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
     - gluten-free baguette
+    - gluten-free garlic bread
+    - terms: gluten-free cornbread
+      gramsPerCup: 100
     - gluten-free buns, gluten-free burger buns
     - gluten-free hot dog buns
     - gluten-free rolls
@@ -163,14 +202,30 @@
     - terms: gluten-free croutons
       genericTerms: [croutons]
       gramsPerCup: 35
+    - terms: gluten-free stuffing mix
+      possibleTags: [eggs, dairy, soy, meat]
+      genericTerms: [stuffing]
+      gramsPerCup: 50
 - genericTerms: [crumbs, breadcrumbs]
   foods:
     - terms: gluten-free breadcrumbs, gluten-free bread crumbs
       possibleTags: [eggs, soy]
       gramsPerCup: 108
+    - terms: seasoned gluten-free breadcrumbs
+      possibleTags: [eggs, dairy, soy]
+      gramsPerCup: 112
+    - terms: fresh gluten-free breadcrumbs
+      possibleTags: [eggs, dairy, soy]
+      gramsPerCup: 50
+    - terms: fresh allergy-friendly breadcrumbs
+      gramsPerCup: 50
     - terms: gluten-free panko, gluten-free panko breadcrumbs, rice panko
       possibleTags: [soy]
       gramsPerCup: 55
+    - terms: gluten-free matzo meal
+      possibleTags: [eggs]
+      genericTerms: [matzo meal]
+      gramsPerCup: 120
     - terms: gluten-free cornflake crumbs
       gramsPerCup: 90
 - foods:

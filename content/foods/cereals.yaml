@@ -1,9 +1,15 @@
 - genericTerms: [cereal]
   gramsPerCup: 28
   foods:
-    - terms: cornflakes, corn flakes, cornflake crumbs, corn flake crumbs, corn flakes cereal, cornflake cereal, frosted flakes, frosties
+    - terms: cornflakes, corn flakes, corn flakes cereal, frosted flakes, frosties, cornflake cereal
       tags: [gluten]
-    - terms: rice krispies, rice krispies cereal, rice bubbles, coco pops, cocoa krispies
+    - terms: cornflake crumbs, corn flake crumbs, crushed cornflakes, crushed corn flakes, crushed
+        cornflakes cereal, crushed corn flakes cereal
+      tags: [gluten]
+      genericTerms: [cereal, cornflakes, corn flakes, crumbs]
+      gramsPerCup: 85
+    - terms: rice krispies, rice krispies cereal, rice bubbles, coco pops, cocoa krispies, cocoa
+        krispies cereal
       tags: [gluten]
     - terms: crisp rice cereal, crispy rice cereal, crisped rice, puffed rice cereal, rice crispies
       possibleTags: [gluten]
@@ -24,10 +30,14 @@
     - terms: crunchy nut cornflakes, crunchy nut cereal
       tags: [gluten, peanuts, honey]
     - terms: bran flakes, bran cereal, all-bran, raisin bran, shredded wheat, weetabix, weet-bix,
-        wheaties, wheat chex, grape-nuts, puffed wheat, shreddies, special k, froot loops
+        wheaties, grape-nuts, puffed wheat, special k, froot loops, wheat flake cereal, bran flakes
+        cereal, wheat and barley nugget cereal
       tags: [gluten]
       gramsPerCup: 45
       possibleTags: [dairy]
+    - terms: wheat chex, wheat chex cereal, wheat cereal squares, shreddies
+      tags: [gluten]
+      gramsPerCup: 45
     - terms: cinnamon toast crunch, golden grahams
       tags: [gluten]
       possibleTags: [soy, honey]

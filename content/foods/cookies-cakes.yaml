@@ -3,10 +3,14 @@
   genericTerms: [cookies, biscuits, crumbs]
   gramsPerCup: 105
   foods:
-    - terms: cookies, biscuits, cookie crumbs, biscuit crumbs, sugar cookies, oatmeal cookies,
-        animal crackers, fortune cookies, wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
+    - terms: cookies, biscuits, sugar cookies, oatmeal cookies, animal crackers, fortune cookies,
+        wafers, wafer cookies, pizzelle, stroopwafels, fig newtons
       possibleTags: [dairy, eggs, soy, nuts, peanuts]
-    - terms: graham crackers, graham cracker sheets, grahams, graham wafers, teddy grahams
+    - terms: cookie crumbs, biscuit crumbs, vanilla wafer crumbs, wafer crumbs, digestive biscuit
+        crumbs, gingersnap crumbs, gingersnap cookie crumbs
+      possibleTags: [dairy, eggs, soy, nuts, peanuts]
+    - terms: graham crackers, graham cracker sheets, grahams, graham wafers, teddy grahams, cinnamon
+        graham crackers, chocolate graham crackers
       possibleTags: [honey, soy]
       genericTerms: [crackers, crumbs]
       pieceGrams: 15
@@ -22,36 +26,43 @@
         biscuits, hobnobs, arrowroot biscuits, parle-g
       possibleTags: [dairy, soy]
       pieceGrams: 15
-    - terms:
-        chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, oreo crumbs, oreo cookie
-        crumbs, golden oreos, sandwich cookies
+    - terms: chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, golden oreos, sandwich
+        cookies
       tags: [gluten, soy]
       possibleTags: [dairy]
       pieceGrams: 11
       unitGrams: { package: 405 }
-    - chocolate wafers, chocolate wafer cookies, chocolate cookies, chocolate cookie crumbs,
-      chocolate biscuits, bourbon biscuits, bourbon creams
+    - terms: oreo crumbs, oreo cookie crumbs
+      tags: [gluten, soy]
+      possibleTags: [dairy]
+    - chocolate wafers, chocolate wafer cookies, chocolate cookies, chocolate biscuits, bourbon
+      biscuits, bourbon creams
+    - chocolate cookie crumbs, chocolate wafer crumbs, chocolate wafer cookie crumbs
     - terms: vanilla wafers, nilla wafers, vanilla wafer cookies
       pieceGrams: 4
       unitGrams: { box: 311 }
     - terms: gingersnaps, ginger snaps, gingersnap cookies, ginger nuts, ginger nut biscuits, ginger
         biscuits, ginger cookies, gingerbread, gingerbread cookies
       pieceGrams: 7
-    - terms:
-        speculoos, speculoos cookies, speculaas, biscoff, biscoff cookies, biscoff biscuits, lotus
-        biscuits
+    - terms: speculoos, speculoos cookies, speculaas, biscoff, biscoff cookies, biscoff biscuits,
+        lotus biscuits
       possibleTags: [soy, dairy]
       pieceGrams: 8
-    - terms:
-        shortbread, shortbread cookies, shortbread biscuits, butter cookies, butter biscuits, petit
-        beurre, custard creams, chessmen cookies, tim tams
+    - terms: shortbread, shortbread cookies, shortbread biscuits, butter cookies, butter biscuits,
+        petit beurre, custard creams, chessmen cookies, tim tams
+      tags: [gluten, dairy]
+      possibleTags: [eggs, soy]
+    - terms: shortbread crumbs, shortbread cookie crumbs
       tags: [gluten, dairy]
       possibleTags: [eggs, soy]
     - terms: chocolate chip cookies, chips ahoy
       possibleTags: [dairy, eggs, soy, nuts]
     - terms: cookie dough, sugar cookie dough, chocolate chip cookie dough
       possibleTags: [dairy, eggs, soy, nuts]
-    - terms: ladyfingers, lady fingers, ladyfinger cookies, savoiardi, sponge fingers, boudoir biscuits
+      genericTerms: [dough]
+      gramsPerCup: 250
+    - terms: ladyfingers, lady fingers, ladyfinger cookies, savoiardi, sponge fingers, boudoir
+        biscuits
       tags: [gluten, eggs]
       possibleTags: [dairy]
       pieceGrams: 9
@@ -80,14 +91,23 @@
   foods:
     - terms: gluten-free cookies, gluten-free biscuits
       possibleTags: [dairy, eggs, soy, nuts]
+    - terms: gluten-free cookie dough
+      possibleTags: [dairy, eggs, soy, nuts]
+      gramsPerCup: 250
+    - terms: gluten-free cookie crumbs
+      possibleTags: [dairy, eggs, soy, nuts]
     - terms: vegan cookies
       tags: [gluten]
       possibleTags: [soy, nuts]
     - terms: allergy-friendly cookies
       possibleTags: []
+    - terms: allergy-friendly cookie crumbs
+      possibleTags: []
     - terms: allergy-friendly chocolate cookies
       possibleTags: []
       pieceGrams: 11
+    - terms: allergy-friendly chocolate cookie crumbs
+      possibleTags: []
     - terms: gluten-free vegan cookies
       possibleTags: [soy, nuts]
     - terms: gluten-free graham crackers
@@ -96,12 +116,13 @@
       unitGrams: { sheet: 15 }
     - terms: gluten-free graham cracker crumbs
       possibleTags: [honey, soy, eggs, dairy]
-    - terms: gluten-free sandwich cookies, gluten-free oreos
+    - terms: gluten-free sandwich cookies, gluten-free oreos, gluten-free chocolate sandwich cookies
       tags: [soy]
       possibleTags: [dairy, eggs]
       pieceGrams: 11
     - terms: gluten-free chocolate cookies
       pieceGrams: 11
+    - gluten-free chocolate cookie crumbs
     - terms: gluten-free digestive biscuits
       pieceGrams: 15
     - terms: gluten-free gingersnaps
@@ -109,6 +130,10 @@
     - terms: gluten-free ladyfingers
       tags: [eggs]
       possibleTags: [dairy, soy]
+      pieceGrams: 9
+    - terms: vegan ladyfingers
+      tags: [gluten]
+      possibleTags: [soy]
       pieceGrams: 9
 - tags: [gluten, eggs]
   possibleTags: [dairy]
@@ -118,10 +143,14 @@
     - terms: angel food cake
       possibleTags: []
       genericTerms: [cake]
+      pieceGrams: 340
+      gramsPerCup: 40
     - terms: pound cake, madeira cake, butter cake, madeleines
       tags: [gluten, eggs, dairy]
       possibleTags: [soy]
       genericTerms: [cake]
+      pieceGrams: 340
+      gramsPerCup: 75
     - terms: brownies, brownie bites, blondies, muffins, banana bread, carrot cake, coffee cake
       possibleTags: [dairy, nuts, soy]
     - terms: fruitcake, fruit cake, christmas pudding
@@ -151,6 +180,5 @@
     - jaffa cakes, jammie dodgers, garibaldi biscuits
     - anzac biscuits, scotch finger biscuits
     - twinkies, ding dongs, pop-tarts
-    - pillsbury grands, grands biscuits
     - boboli
     - eggo

@@ -2,12 +2,19 @@
   genericTerms: [wrappers]
   possibleTags: [eggs]
   foods:
-    - terms: wonton wrappers, wonton skins, won ton wrappers, wonton wraps, egg roll wrappers, egg roll wraps, eggroll wrappers
+    - terms: wonton wrappers, wonton skins, won ton wrappers, wonton wraps
       tags: [gluten, eggs]
       possibleTags: []
-    - dumpling wrappers, dumpling skins, gyoza wrappers, gyoza skins, potsticker wrappers, mandu wrappers
-    - spring roll pastry, lumpia wrappers, samosa wrappers, samosa pastry, popiah skins, brik pastry, feuilles de brick, warka
+    - terms: egg roll wrappers, egg roll wraps, eggroll wrappers, egg roll skins
+      tags: [gluten, eggs]
+      possibleTags: []
+    - dumpling wrappers, dumpling skins, gyoza wrappers, gyoza skins, potsticker wrappers, mandu
+      wrappers
+    - spring roll pastry, lumpia wrappers, samosa wrappers, samosa pastry, popiah skins, brik
+      pastry, feuilles de brick, warka
     - terms: egg-free dumpling wrappers
+      possibleTags: []
+    - terms: egg-free spring roll wrappers
       possibleTags: []
     - mandarin pancakes, chinese pancakes
 - genericTerms: [wrappers]

@@ -6,20 +6,18 @@
       bleached flour, enriched flour, refined flour, regular flour, plain white flour, all-purpose
       white flour, all-purpose wheat flour, maida, maida flour, apf
     - instant flour, wondra, wondra flour, sauce flour
-    - terms:
-        bread flour, strong flour, strong white flour, strong bread flour, strong white bread flour,
-        white bread flour, strong plain flour, high-gluten flour, high-protein flour, baker's flour,
-        manitoba flour, bread machine flour
+    - terms: bread flour, strong flour, strong white flour, strong bread flour, strong white bread
+        flour, white bread flour, strong plain flour, high-gluten flour, high-protein flour, baker's
+        flour, manitoba flour, bread machine flour
       gramsPerCup: 130
     - 00 flour, tipo 00 flour, double zero flour, doppio zero, pizza flour, pasta flour
     - terms: cake flour, sponge flour, soft flour, low-gluten flour, cake and pastry flour
       gramsPerCup: 115
     - terms: pastry flour, soft wheat flour, whole wheat pastry flour
       gramsPerCup: 110
-    - terms:
-        whole wheat flour, wholemeal flour, wholewheat flour, whole grain flour, wholegrain flour,
-        white whole wheat flour, graham flour, brown flour, wholemeal bread flour, whole wheat bread
-        flour, granary flour, malted flour, sprouted wheat flour
+    - terms: whole wheat flour, wholemeal flour, wholewheat flour, whole grain flour, wholegrain
+        flour, white whole wheat flour, graham flour, brown flour, wholemeal bread flour, whole
+        wheat bread flour, granary flour, malted flour, sprouted wheat flour
       gramsPerCup: 120
     - terms: atta, atta flour, chapati flour, chapatti flour, roti flour, gehun atta
       gramsPerCup: 120
@@ -50,7 +48,7 @@
   foods:
     - terms: gluten-free flour blend, gluten-free flour, gluten-free all-purpose flour, all-purpose
         gluten-free flour, gluten-free plain flour, gluten-free baking flour, gluten-free flour mix,
-        gf flour, measure for measure flour
+        gf flour, measure for measure flour, gluten-free multi-purpose flour
       possibleTags: [dairy]
       gramsPerCup: 120
     - terms: gluten-free self-rising flour, gluten-free self-raising flour
@@ -66,17 +64,16 @@
     - terms: cup4cup, cup4cup flour
       possibleTags: [dairy]
       gramsPerCup: 128
-    - terms:
-        rice flour, white rice flour, ground rice, rice powder, toasted rice powder, wholemeal rice
-        flour, whole grain rice flour, wholegrain rice flour, rice semolina
+    - terms: rice flour, white rice flour, ground rice, rice powder, toasted rice powder, wholemeal
+        rice flour, whole grain rice flour, wholegrain rice flour, rice semolina
       gramsPerCup: 158
     - terms: brown rice flour
       gramsPerCup: 158
-    - terms: sweet rice flour, glutinous rice flour, sticky rice flour, mochiko, mochi flour, shiratamako
+    - terms: sweet rice flour, glutinous rice flour, sticky rice flour, mochiko, mochi flour,
+        shiratamako
       gramsPerCup: 140
-    - terms:
-        chickpea flour, gram flour, besan, besan flour, garbanzo flour, garbanzo bean flour, chana
-        flour, sattu
+    - terms: chickpea flour, gram flour, besan, besan flour, garbanzo flour, garbanzo bean flour,
+        chana flour, sattu
       gramsPerCup: 92
     - terms: buckwheat flour, kuttu atta, kuttu flour
       gramsPerCup: 120
@@ -84,7 +81,8 @@
       gramsPerCup: 130
     - terms: millet flour, bajra flour, ragi flour
       gramsPerCup: 120
-    - teff flour
+    - terms: teff flour
+      gramsPerCup: 135
     - quinoa flour, amaranth flour
     - terms: cassava flour, manioc flour, yuca flour, garri
       gramsPerCup: 130
@@ -109,9 +107,8 @@
     - terms: lupin flour
       possibleTags: [peanuts]
 - foods:
-    - terms:
-        cornmeal, corn meal, yellow cornmeal, white cornmeal, fine cornmeal, maize meal, maize flour,
-        mealie meal, makki ka atta, corn semolina, maize semolina
+    - terms: cornmeal, corn meal, yellow cornmeal, white cornmeal, fine cornmeal, maize meal, maize
+        flour, mealie meal, makki ka atta, corn semolina, maize semolina
       gramsPerCup: 138
 - foods:
     - flaxseed flour, flax flour, linseed flour

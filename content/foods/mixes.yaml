@@ -2,19 +2,27 @@
   possibleTags: [dairy, soy, eggs]
   gramsPerCup: 125
   foods:
-    - terms:
-        cake mix, yellow cake mix, white cake mix, vanilla cake mix, chocolate cake mix, devil's food
-        cake mix, spice cake mix, lemon cake mix, red velvet cake mix, strawberry cake mix, funfetti
-        cake mix, butter cake mix, carrot cake mix, sponge mix
+    - terms: cake mix, yellow cake mix, white cake mix, vanilla cake mix, chocolate cake mix,
+        devil's food cake mix, spice cake mix, lemon cake mix, red velvet cake mix, strawberry cake
+        mix, funfetti cake mix, butter cake mix, carrot cake mix, sponge mix, pound cake mix, orange
+        cake mix, cherry cake mix, cupcake mix, bundt cake mix
       unitGrams: { box: 432, package: 432 }
     - terms: angel food cake mix
       tags: [gluten, eggs]
       possibleTags: [soy]
-    - terms: brownie mix, fudge brownie mix
+    - terms: brownie mix, fudge brownie mix, chocolate fudge brownie mix, chocolate brownie mix
       unitGrams: { box: 520, package: 520 }
-    - baking mix, biscuit mix, bisquick, pancake mix, waffle mix, scone mix, bisquick mix
+    - baking mix, biscuit mix, bisquick, pancake mix, waffle mix, scone mix, bisquick mix, pancake
+      and waffle mix, biscuit baking mix
+    - terms: buttermilk baking mix, buttermilk pancake mix, buttermilk biscuit mix
+      tags: [gluten, dairy]
+      possibleTags: [soy, eggs]
+      genericTerms: [baking mix, pancake mix, biscuit mix]
+    - terms: vegan baking mix
+      possibleTags: [soy]
     - cookie mix, sugar cookie mix, muffin mix, bread mix, pie crust mix, pizza crust mix
-    - terms: cornbread mix, corn muffin mix, jiffy mix, jiffy corn muffin mix
+    - terms: cornbread mix, corn muffin mix, jiffy mix, jiffy corn muffin mix, corn bread mix,
+        cornbread muffin mix, cornbread and muffin mix
       possibleTags: [meat, dairy, soy, eggs]
       unitGrams: { box: 240, package: 240 }
     - tempura batter, tempura flour, tempura mix, batter mix, frying mix, fish fry mix, coating mix,
@@ -26,6 +34,8 @@
       unitGrams: { box: 432, package: 432 }
     - terms: gluten-free brownie mix
       unitGrams: { box: 520, package: 520 }
+    - terms: gluten-free cornbread mix
+      unitGrams: { box: 240, package: 240 }
     - gluten-free baking mix, gluten-free pancake mix
 - foods:
     - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla
@@ -35,11 +45,10 @@
       genericTerms: [pudding]
       gramsPerCup: 190
       unitGrams: { box: 96, package: 96, packet: 96 }
-    - terms:
-        chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix, chocolate
-        instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch pudding mix,
-        lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white chocolate
-        pudding mix
+    - terms: chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix,
+        chocolate instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch
+        pudding mix, lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white
+        chocolate pudding mix
       possibleTags: [dairy]
       genericTerms: [pudding, pudding mix]
     - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix
@@ -50,7 +59,8 @@
     - terms: custard powder, bird's custard powder
       possibleTags: [dairy, gluten]
       gramsPerCup: 128
-    - terms: gravy mix, gravy granules, gravy powder, brown gravy mix, au jus mix, au jus gravy mix, bisto
+    - terms: gravy mix, gravy granules, gravy powder, brown gravy mix, au jus mix, au jus gravy mix,
+        bisto
       possibleTags: [gluten, soy, meat, dairy]
     - terms: hot chocolate mix, hot cocoa mix, drinking chocolate, hot chocolate powder, nesquik
       possibleTags: [dairy, soy]

@@ -6,13 +6,22 @@
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
       unitGrams: { package: 340, bag: 340 }
-    - terms:
-        chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton noodles,
-        hong kong noodles, yi mein
+    - terms: egg-free noodles, egg-free wide noodles
+      genericTerms: [noodles, pasta]
+      gramsPerCup: 40
+    - terms: chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton
+        noodles, hong kong noodles, yi mein
       tags: [gluten, eggs]
-    - terms:
-        lo mein noodles, lo mein, chow mein noodles, chow mein, hokkien noodles, yakisoba, yakisoba
-        noodles, pancit canton, chinese noodles, shanghai noodles, stir-fry noodles, hakka noodles
+      gramsPerCup: 40
+      unitGrams: { nest: 60 }
+    - terms: fresh chinese egg noodles, fresh egg noodles, fresh thin egg noodles
+      tags: [gluten, eggs]
+    - terms: lo mein noodles, lo mein, chow mein noodles, chow mein, pancit canton, chinese noodles,
+        stir-fry noodles, hakka noodles
+      possibleTags: [eggs]
+    - terms: fresh chinese noodles, fresh lo mein noodles, fresh chow mein noodles, fresh wheat
+        noodles, hokkien noodles, yakisoba, yakisoba noodles, shanghai noodles, straight-to-wok
+        noodles, fresh udon, fresh udon noodles, frozen udon, frozen udon noodles
       possibleTags: [eggs]
     - terms: ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon,
         ramyun, maggi noodles
@@ -32,10 +41,14 @@
     - terms: buckwheat noodles, buckwheat soba, buckwheat soba noodles, naengmyeon
       possibleTags: [gluten]
     - gluten-free soba noodles, juwari soba
+    - terms: gluten-free noodles, gluten-free wide noodles
+      possibleTags: [eggs]
+      gramsPerCup: 40
     - terms: rice noodles, flat rice noodles, rice stick noodles, rice sticks, pad thai noodles, pho
         noodles, banh pho, brown rice noodles
       gramsPerCup: 90
     - wide rice noodles, thick rice noodles, ho fun, chow fun, chow fun noodles, sen yai, kway teow
+    - fresh rice noodles
     - rice vermicelli, rice vermicelli noodles, vermicelli rice noodles, thin rice noodles, bee
       hoon, bihon, mei fun, idiyappam
     - terms: rice ramen noodles, rice ramen, brown rice ramen, millet ramen

@@ -9,16 +9,16 @@
       possibleTags: [eggs]
     - spaghetti, spaghetti noodles, spaghetti pasta, spaghettini, spaghettoni, thin spaghetti, whole
       wheat spaghetti, bucatini, perciatelli, angel hair, angel hair pasta, capellini, fedelini,
-      pici, bigoli, spagetti
+      pici, bigoli, spagetti, vermicelli pasta
     - linguine, linguini, linguine pasta, linguine noodles, bavette pasta, trenette
     - terms: fettuccine, fettuccini, fettucine, fettuccine pasta, fettuccine noodles, tagliatelle,
         tagliatelle pasta, pappardelle, pappardelle pasta, tagliolini, taglierini, mafaldine,
-        mafalda, reginette, tonnarelli, fetuccine, fettucini
+        mafalda, reginette, tonnarelli, fetuccine, fettucini, spinach fettuccine, spinach fettuccine
+        pasta, spinach tagliatelle
       possibleTags: [eggs]
-    - terms:
-        macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta, elbow
-        macaroni noodles, elbow macaroni pasta, elbows, maccheroni, cavatappi, cavatappi pasta,
-        cellentani, chifferi, pipe rigate
+    - terms: macaroni, elbow macaroni, elbow pasta, elbow noodles, macaroni noodles, macaroni pasta,
+        elbow macaroni noodles, elbow macaroni pasta, elbows, maccheroni, cavatappi, cavatappi
+        pasta, cellentani, chifferi, pipe rigate
       gramsPerCup: 110
     - penne, penne pasta, penne rigate, penne noodles, whole wheat penne, pennette, mostaccioli,
       ziti, ziti pasta, ziti noodles
@@ -37,29 +37,46 @@
         anelletti, alphabet pasta, soup pasta, fideo
       gramsPerCup: 140
       possibleTags: [eggs]
-    - terms:
-        lasagna noodles, lasagna sheets, lasagne sheets, lasagne noodles, lasagna, lasagne, lasagna
-        pasta, no-boil lasagna noodles, oven-ready lasagna noodles, pasta sheets
+    - terms: lasagna noodles, lasagna sheets, lasagne sheets, lasagne noodles, lasagna, lasagne,
+        lasagna pasta, no-boil lasagna noodles, oven-ready lasagna noodles, pasta sheets
       possibleTags: [eggs]
       pieceGrams: 25
       unitGrams: { sheet: 25, package: 454, box: 454 }
-    - terms:
-        cannelloni, cannelloni tubes, manicotti, manicotti shells, jumbo shells, jumbo pasta shells,
-        conchiglioni
+    - terms: cannelloni, cannelloni tubes, manicotti, manicotti shells, cannelloni pasta, manicotti
+        pasta, manicotti noodles, manicotti tubes
       possibleTags: [eggs]
+      pieceGrams: 16
+      unitGrams: { package: 227, box: 227 }
+    - terms: jumbo shells, jumbo pasta shells, jumbo shell pasta, giant pasta shells, conchiglioni
+      possibleTags: [eggs]
+      pieceGrams: 9
+      unitGrams: { package: 340, box: 340 }
     - terms: fresh pasta, egg pasta, fresh egg pasta, egg tagliatelle, egg pappardelle, egg
-        fettuccine, garganelli, tajarin, maltagliati
+        fettuccine, garganelli, tajarin, maltagliati, egg linguine, fresh fettuccine, fresh
+        tagliatelle, fresh pappardelle
       tags: [gluten, eggs]
+    - terms: fresh lasagna sheets, fresh lasagne sheets, fresh lasagna noodles, fresh pasta sheets,
+        egg lasagne sheets
+      tags: [gluten, eggs]
+      pieceGrams: 40
+      unitGrams: { sheet: 40 }
     - terms: pasta dough
       tags: [gluten, eggs]
     - terms: squid ink pasta, squid ink spaghetti, squid ink linguine
       tags: [gluten, shellfish]
       possibleTags: [eggs]
-    - terms: tortellini, ravioli, tortelloni, agnolotti, cappelletti, mezzelune, filled pasta,
-        stuffed pasta
+    - terms: tortellini, tortelloni, cappelletti, spinach tortellini, tortellini pasta
       tags: [gluten, eggs]
       possibleTags: [dairy, meat, nuts]
-    - terms: cheese tortellini, cheese ravioli, ricotta ravioli, ricotta tortellini
+    - terms: ravioli, agnolotti, mezzelune, filled pasta, stuffed pasta, mushroom ravioli, spinach
+        ravioli, butternut squash ravioli
+      tags: [gluten, eggs]
+      possibleTags: [dairy, meat, nuts]
+    - terms: cheese tortellini, ricotta tortellini, cheese-filled tortellini, cheese tortelloni,
+        spinach cheese tortellini, spinach and ricotta tortellini
+      tags: [gluten, eggs, dairy]
+      possibleTags: [meat]
+    - terms: cheese ravioli, ricotta ravioli, cheese-filled ravioli, spinach and ricotta ravioli
       tags: [gluten, eggs, dairy]
       possibleTags: [meat]
     - terms: macaroni and cheese, mac and cheese, macaroni cheese
@@ -92,17 +109,34 @@
       possibleTags: [eggs]
       pieceGrams: 25
       unitGrams: { sheet: 25 }
+    - terms: gluten-free cannelloni, gluten-free manicotti
+      possibleTags: [eggs]
+      pieceGrams: 16
+    - terms: gluten-free jumbo shells
+      pieceGrams: 9
     - terms: gluten-free gnocchi
       possibleTags: [eggs, dairy]
       gramsPerCup: 150
     - terms: cauliflower gnocchi
       possibleTags: [gluten, eggs]
-    - terms: gluten-free tortellini, gluten-free ravioli
+    - terms: gluten-free tortellini
       tags: [eggs]
       possibleTags: [dairy, meat, soy]
-    - terms: vegan tortellini, vegan ravioli
+    - terms: gluten-free ravioli
+      tags: [eggs]
+      possibleTags: [dairy, meat, soy]
+    - terms: vegan tortellini
       tags: [gluten]
       possibleTags: [soy, nuts]
+    - terms: vegan ravioli
+      tags: [gluten]
+      possibleTags: [soy, nuts]
+    - terms: egg-free fettuccine
+      tags: [gluten]
+    - terms: egg-free lasagna noodles
+      tags: [gluten]
+      pieceGrams: 25
+      unitGrams: { sheet: 25 }
 # The pasta's own line carries the tags of its cooking water.
 - gramsPerCup: 237
   isLiquid: true

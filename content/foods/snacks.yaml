@@ -2,21 +2,26 @@
   genericTerms: [crackers]
   gramsPerCup: 70
   foods:
-    - terms:
-        crackers, saltines, saltine crackers, soda crackers, water crackers, water biscuits, cream
-        crackers, oyster crackers, cracker crumbs, wheat thins, triscuits, melba toast, crispbread,
-        ryvita
+    - terms: crackers, saltines, saltine crackers, soda crackers, water crackers, water biscuits,
+        cream crackers, oyster crackers, wheat thins, triscuits, melba toast, crispbread, ryvita
       pieceGrams: 3
       unitGrams: { sleeve: 110 }
       possibleTags: [dairy, soy, sesame]
-    - terms: butter crackers, buttery crackers, ritz, ritz crackers, club crackers, town house crackers
+    - terms: cracker crumbs, cracker meal, saltine crumbs, saltine cracker crumbs, ritz cracker
+        crumbs
+      possibleTags: [dairy, soy, sesame]
+      genericTerms: [crumbs, crackers]
+    - terms: butter crackers, buttery crackers, ritz, ritz crackers, club crackers, town house
+        crackers
       possibleTags: [soy, dairy]
       pieceGrams: 3
       unitGrams: { sleeve: 100 }
-    - terms: cheese crackers, cheez-its, goldfish crackers, cheese straws
+    - terms: cheese crackers, cheez-its, goldfish crackers, cheese straws, cheddar crackers,
+        cheese-flavored crackers
       tags: [gluten, dairy]
       possibleTags: [soy]
-    - matzo, matzah, matzoh, matzo farfel
+    - terms: matzo, matzah, matzoh, matzo farfel, matzo crackers
+      pieceGrams: 28
     - terms: pita chips, bagel chips
       possibleTags: [sesame, dairy]
       genericTerms: [chips]
@@ -24,12 +29,15 @@
   foods:
     - terms: pretzels, pretzel sticks, pretzel twists, pretzel rods, mini pretzels, pretzel crisps,
         pretzel crumbs
-      gramsPerCup: 50
+      gramsPerCup: 60
       possibleTags: [soy]
-    - terms: french fried onions, fried onions, crispy fried onions, crispy onions, onion rings
+    - terms: french fried onions, fried onions, crispy fried onions, crispy onions, french fried
+        onion rings
       gramsPerCup: 56
       unitGrams: { can: 170 }
       possibleTags: [dairy, soy]
+    - terms: onion rings
+      possibleTags: [dairy, soy, eggs]
     - terms: wonton strips, crispy noodles, crunchy chow mein noodles
       possibleTags: [eggs, soy]
     - terms: chex mix, snack mix, party mix
@@ -62,9 +70,22 @@
       possibleTags: [sesame, soy, nuts, eggs, dairy]
       gramsPerCup: 70
       pieceGrams: 3
+    - terms: vegan crackers
+      tags: [gluten]
+      possibleTags: [sesame, soy]
+      gramsPerCup: 70
+      pieceGrams: 3
+    - terms: gluten-free matzo
+      possibleTags: [eggs, honey]
+      pieceGrams: 28
+    - terms: gluten-free cracker crumbs
+      possibleTags: [sesame, soy, nuts, eggs, dairy]
+      gramsPerCup: 70
     - terms: gluten-free pretzels
       possibleTags: [soy]
-      gramsPerCup: 50
+      gramsPerCup: 60
+    - terms: gluten-free fried onions
+      gramsPerCup: 56
     - terms: prawn crackers, shrimp chips, shrimp crackers, krupuk
       tags: [shellfish]
       possibleTags: [gluten, fish]

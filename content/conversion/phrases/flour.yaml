@@ -3,6 +3,18 @@ verbSets:
     verbs: knead
     flag: 'Dough made with {replacement} will not turn stretchy. Mix it until smooth instead of kneading.'
 
+patternParts:
+  flourVerb: '{food}|flour\b'
+  # A word that describes a pan or a surface: "9", "x", "13-inch", "round".
+  dustedModifier: '(?!(?:and|in|into|on|onto|with|until|then|for|the|an?|is|will|should) |(?:to|or) \D)[^ ,;]+ '
+  dustedNoun: '(?:surface|counter ?top|counter|work ?top|workspace|board|bench|table|hand|finger|fingertip|thumb|pin|cutter|knife|fork|spatula|spoon|bowl|plate|tray|sheet|pan|tin|dish|dishe|mou?ld|ramekin|(?:muffin|custard) cup|towel|cloth|paper|parchment|foil|mat|peel|banneton|basket|glass|area|top|dough|ball)s?\b(?![-/])'
+  # What still belongs to the noun: "with 2-inch sides", "and your rolling pin".
+  dustedTail: '(?: with (?:[^ ,;]+ ){0,4}?(?:sides|bottom|rim)\b| and (?:the |your |a )?(?:rolling pin|hands)\b| of (?:the )?(?:dough|(?:parchment|baking|wax|waxed) paper|parchment)\b)?'
+  dustedThing: '{dustedModifier}{0,10}?{dustedNoun}(?! or | (?:baking |pie |loaf )?{dustedNoun}){dustedTail}'
+  dustedPart: '(?:the )?(?:bottoms?|base|insides?|sides)(?: and sides?)? of '
+  dustedCount: '(?:the|an?|your|each|both|all|one|two|three|four|six|eight|twelve|\d+) '
+  beforeFlourVerb: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )'
+
 phraseGroups:
   - roleSets: [flour]
     scope: after-first-use
@@ -11,36 +23,62 @@ phraseGroups:
         pattern: '(?<=\b(?:resembl[a-z]+|like|(?:consistency|texture) of) (?:[a-z]+ )?)bread ?crumbs\b'
         rewrite: crumbs
       - keywords: dough hook, knead, elastic, windowpane, window pane, pasta machine, pasta roller, paper thin, stretchy
-        pattern: '\b(?:elastic(?! band)|window ?pane|pasta (?:machine|roller)|stretchy|dough hook|knead[^.]*?(?<![\d/])(?:[4-9]|\d\d) (?:min|turns)|stretch[^.]*paper.thin)'
+        pattern: '\b(?:elastic(?! band)|window ?pane|pasta (?:machine|roller)|stretchy|dough hook|knead[^.]*?(?<![\d/])(?:[4-9]|\d\d|five|ten) min|stretch[^.]*paper.thin)'
         flag: 'Dough made with {replacement} will not turn stretchy. Mix it until smooth, and roll or press it out gently between sheets of parchment.'
+      # "rest the batter so that the gluten relaxes"
+      - keywords: gluten
+        pattern: ',? (?:(?:in order )?to (?:(?:let|allow|help) the gluten (?:to )?(?:relax|rest|develop)|(?:relax|develop|activate) the gluten)|so (?:that )?the gluten (?:can )?(?:relax(?:es)?|rests?))(?=[.,;)]|$)'
+        rewrite: ''
 
   - food: all-purpose flour
     scope: recipe
-    rules:
+    rules: &dustingRules # "a board floured with the remaining flour"
+      - keywords: floured with
+        pattern: '\bfloured(?= with\b)'
+        rewrite: dusted
+      # "a floured board with a floured pin": a second "with" would read as part of the first.
       - keywords: floured
-        pattern: '(?<=ed)(?:,| and| &) (lightly )?floured ({flouredThing})'
+        pattern: '\b(?:(?:very )?[a-z]+ly[ -]|well[ -])?floured ({dustedThing})(?= with (?:an?|your|the|floured|lightly)\b(?! remov))'
+        rewrite: $1 (dusted with {replacement})
+      # "a greased and floured pan"
+      - keywords: floured
+        pattern: '(?<=ed)(?:,| and| &) (lightly )?floured ({dustedThing})'
         rewrite: ' $2 $1dusted with {replacement}'
       - keywords: floured
-        pattern: '\b(?:(lightly |generously |very lightly )|well[ -]|lightly-)?floured,? ({flouredThing})'
+        pattern: '\b(?:((?:very )?[a-z]+ly )|well[ -]|lightly-)?floured,? ({dustedThing})'
         rewrite: $2 $1dusted with {replacement}
+      # "keep the board floured"
       - keywords: floured
-        pattern: '\bfloured(?=[,.;)]| (?:and|or|so|as|to|until|with)\b|$)'
+        pattern: '\bfloured(?=[,.;)]| (?:and|or|so|as|to|until)\b|$)'
         rewrite: dusted with {replacement}
       - keywords: floured
         pattern: '\bfloured\b'
         rewrite: dusted
       - keywords: need to flour
-        pattern: '(?<=need to )(?:{food}|flour\b)'
+        pattern: '(?<=need to ){flourVerb}'
         rewrite: dust
       - keywords: flouring
+        pattern: '\bflouring ({dustedCount}?{dustedThing}|it\b|them\b)'
+        rewrite: dusting $1 with {replacement}
+      - keywords: flouring
         pattern: '\bflouring\b'
-        rewrite: using {replacement} on
+        rewrite: dusting (with {replacement})
+      # "grease and flour the base and sides of two pans", "then flour them"
       - keywords: flour
-        pattern: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )(?:{food}|flour) ((?:(?:the|an?|your|two|three|\d+) (?:[^ ,.]+ ){0,3}?|(?<=(?:^|ly |(?:grease|butter) and )(?:{food}|flour) )(?!(?:and|or|in|into|to|on|is|will|should) )){flouredThing})'
+        pattern: '{beforeFlourVerb}{flourVerb} ({dustedPart}?{dustedCount}{dustedThing}|(?:it|them)\b)'
+        rewrite: dust $1 with {replacement}
+      # "Butter and flour loaf pan"
+      - keywords: flour
+        pattern: '(?<=^|ly |then |(?:grease|butter) (?:and|&) ){flourVerb} (?!or )({dustedThing})'
         rewrite: dust $1 with {replacement}
       - keywords: flour
-        pattern: '(?<=\bgrease (?:and|&) (?:lightly )?)(?:{food}|flour\b)'
+        pattern: '(?<=\bgrease (?:and|&) (?:lightly )?){flourVerb}'
         rewrite: dust (with {replacement})
       - keywords: flour
-        pattern: '(?<=^|^[a-z]+, |\b(?:then|[a-z]+ly) )(?:{food}|flour)(?= (?:the|an?|your) (?!little|bit|few))'
+        pattern: '(?<=^|^[a-z]+, |\b(?:then|[a-z]+ly) ){flourVerb}(?= (?:the|an?|your|each|both) (?!little|bit|few))'
         rewrite: sprinkle {replacement} on
+
+  # The verb "flour" resolves to whichever flour the recipe lists, such as cake flour.
+  - roleSets: [flour]
+    scope: sentence
+    rules: *dustingRules

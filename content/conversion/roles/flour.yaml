@@ -1,3 +1,10 @@
+phraseLists:
+  stretchedDoughDishes: >-
+    pasta, noodle, ravioli, tortellini, agnolotti, tagliatelle, fettuccine, pappardelle, lasagna,
+    lasagne, orecchiette, cavatelli, pici, udon, dumpling, potsticker, pot sticker, gyoza, wonton,
+    momo, pierogi, vareniki, pelmeni, manti, wrapper, samosa, strudel, phyllo, filo, tortilla, roti,
+    chapati, paratha, puri, scallion pancake, puff pastry
+
 roleSets:
   flour:
     roles:
@@ -16,6 +23,13 @@ roleSets:
           label: pastry,
           description: In this recipe it makes a dough that is rolled out.,
         }
+      - id: stretched-dough
+        label: pasta and wrapper dough
+        description: In this recipe it makes a dough that is rolled or pulled very thin.
+        flag: >-
+          This dough relies on gluten. With {replacement} it will not turn stretchy, so add liquid
+          by the spoonful until it is pliable, keep it covered, and roll it a little thicker between
+          sheets of parchment.
       - {
           id: thickener,
           label: thickening,
@@ -39,6 +53,23 @@ roleSets:
       - role: yeast-dough
         siblings: yeast, starter, levain, poolish, biga
         unless: { siblings: nutritional yeast }
+      # The yeast is listed under a heading of its own, such as "Sponge".
+      - role: yeast-dough
+        recipe: yeast, levain, poolish, biga, sourdough starter
+        step: knead, dough hook, yeast, sponge, starter, levain, poolish, biga
+        unless: { recipe: nutritional yeast }
+      # Fresh pasta, dumpling wrappers, strudel and unleavened flatbreads.
+      - role: stretched-dough
+        title: $stretchedDoughDishes
+        step: dough, knead, kneading, well in
+        later: knead, kneading, roll, rolling, stretch
+        grams: { min: 100 }
+        unless: { siblings: $leaveners, title: 'apple dumpling, peach dumpling' }
+      - {
+          role: stretched-dough,
+          later: 'pasta machine, pasta roller, pasta maker',
+          grams: { min: 100 },
+        }
       - { role: coating, sentence: $dipWords, unless: { recipe: dough } }
       - { role: batter, siblings: $leaveners }
       - { role: pastry, group: 'crust, pastry' }

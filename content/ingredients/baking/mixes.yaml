@@ -70,10 +70,16 @@
 - id: baking-mix
   name: Biscuit and pancake mix
   emoji: 🥞
-  foods: [baking mix]
+  foods: [baking mix, buttermilk baking mix]
   basis: 1 cup
   verbSets: [cutting-in, shaping]
   options:
+    - id: baking-mix-vegan-baking-mix
+      name: Vegan baking mix
+      components: [1 cup vegan baking mix]
+      prep: [Choose a box with no milk or egg powder.]
+      tradeoffs: Less tangy.
+      limits: It contains wheat.
     - id: baking-mix-gluten-free-baking-mix
       name: Gluten-free baking mix
       components: [1 cup gluten-free baking mix]
@@ -114,6 +120,13 @@
   foods: [cornbread mix]
   basis: 1 box
   options:
+    - id: cornbread-mix-gluten-free-cornbread-mix
+      name: Gluten-free cornbread mix
+      components: [1 box gluten-free cornbread mix]
+      prep:
+        - Boxes are often larger, so weigh out what the recipe calls for.
+      tradeoffs: A little more crumbly.
+      limits: Some brands contain milk or soy.
     - id: cornbread-mix-homemade-gluten-free-cornbread-mix
       name: Homemade mix with gluten-free flour
       components:

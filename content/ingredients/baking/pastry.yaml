@@ -97,7 +97,7 @@
       convertible: false
       prep:
         - Dip each one in water until just pliable.
-        - Brush with oil and use two or three layers.
+        - Brush with oil and use only two or three layers.
       tradeoffs: Crisp outside and chewy inside.
       limits: For small parcels and pie tops, not baklava.
     - id: phyllo-gluten-free-puff-pastry
@@ -119,7 +119,6 @@
     - id: pizza-dough-gluten-free-pizza-dough
       name: Gluten-free pizza dough
       components: [1 lb gluten-free pizza dough]
-      convertible: false
       prep:
         - Press it out on parchment with oiled hands.
         - Bake for 8 to 10 minutes before adding toppings.
@@ -155,3 +154,46 @@
       prep: [Top them and bake for 8 to 10 minutes.]
       tradeoffs: Soft, chewy single pizzas.
       limits: They brown quickly, so check early.
+
+- id: chocolate-crumb-crust
+  name: Chocolate cookie crust
+  emoji: 🥧
+  foods: [chocolate cookie crust]
+  basis: 1
+  options:
+    - id: chocolate-crumb-crust-gluten-free-chocolate-cookie-crust
+      name: Gluten-free chocolate cookie crust
+      components: [1 gluten-free chocolate cookie crust]
+      prep: [Use it straight from the pack.]
+      tradeoffs: Slightly sandier.
+      limits: Most brands contain soy.
+      rewrite: gluten-free crust
+    - id: chocolate-crumb-crust-homemade-chocolate-crust
+      name: Homemade chocolate crust
+      components:
+        - 7 oz allergy-friendly chocolate cookies, finely crushed
+        - 4 tbsp coconut oil, melted
+      prep: [Mix and press into a 9-inch (23 cm) pie dish., Chill for 30 minutes.]
+      tradeoffs: Less sweet, and thicker.
+      limits: It softens in a warm room.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: homemade crust
+          addPrepStep: Mix {allergy-friendly chocolate cookies}, finely crushed, with {coconut oil}. Press into a pie dish and chill for 30 minutes.
+
+- id: puff-pastry-shells
+  name: Puff pastry shells
+  emoji: 🥐
+  foods: [puff pastry shells]
+  basis: 10 oz
+  options:
+    - id: puff-pastry-shells-shells-cut-from-gluten-free-puff-pastry
+      name: Shells cut from gluten-free puff pastry
+      components: [10 oz gluten-free puff pastry]
+      convertible: false
+      prep:
+        - Cut 3-inch (8 cm) rounds and stack a ring of pastry on each.
+        - Bake at 400°F (200°C) for about 20 minutes.
+      tradeoffs: Shallower, so they hold less filling.
+      limits: Many brands contain butter or egg.
+      rewrite: gluten-free pastry shells

@@ -88,11 +88,19 @@
     - id: semolina-bread-flour
       name: Bread flour
       components: [1 cup bread flour]
-      roles: [yeast-dough, pastry]
+      roles: [yeast-dough, pastry, stretched-dough]
       prep: [Start with a little less water.]
       tradeoffs: Pasta and bread are softer and paler.
       limits: It turns to paste in puddings and porridge.
       verbSets: [kneading, shaping]
+    - id: semolina-gluten-free-flour-blend
+      name: Gluten-free flour blend
+      components: [1 cup gluten-free flour blend]
+      roles: [yeast-dough, pastry, stretched-dough]
+      prep: [Choose a blend that lists xanthan gum.]
+      tradeoffs: Pasta and bread are softer, paler and more fragile.
+      limits: The dough tears if it is rolled very thin.
+      rewrite: gluten-free flour
 
 - id: almond-flour
   name: Almond flour
@@ -276,3 +284,20 @@
       prep: [Stir it in with the dry ingredients.]
       tradeoffs: Moister, and it browns faster.
       limits: Large amounts turn gummy.
+
+- id: self-rising-cornmeal
+  name: Self-rising cornmeal
+  emoji: 🌽
+  foods: [self-rising cornmeal]
+  basis: 1 cup
+  options:
+    - id: self-rising-cornmeal-cornmeal-and-baking-powder
+      name: Cornmeal and baking powder
+      components: [1 cup cornmeal, 1 1/2 tsp baking powder, 1/2 tsp salt]
+      prep: [Whisk everything together.]
+      tradeoffs: A coarser, more crumbly cornbread.
+      limits: Use a fine grind, or the bread is gritty.
+      stepRules:
+        - verbSets: [ordinary, cutting-in, shaping]
+          rewrite: cornmeal
+          addPrepStep: Whisk together {cornmeal}, {baking powder} and {salt}.

@@ -9,7 +9,7 @@
     - id: all-purpose-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
       components: [1 cup gluten-free flour blend]
-      roles: [batter, pastry, thickener, dusting, coating]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose a cup-for-cup blend that lists xanthan gum.
         - Spoon it into the cup, and rest batters for 15 minutes.
@@ -19,7 +19,7 @@
     - id: all-purpose-flour-dairy-free-flour-blend
       name: Dairy-free gluten-free flour blend
       components: [1 cup dairy-free gluten-free flour blend]
-      roles: [batter, pastry, thickener, dusting, coating]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one with no milk powder on its label.
         - Choose a cup-for-cup blend that lists xanthan gum.
@@ -83,7 +83,7 @@
     - id: all-purpose-flour-bread-flour
       name: Bread flour
       components: [1 cup bread flour]
-      roles: [yeast-dough, thickener, dusting, coating]
+      roles: [yeast-dough, stretched-dough, thickener, dusting, coating]
       prep:
         - Mix only until the flour disappears, unless you are making bread.
       tradeoffs: Chewier, and it takes up a little more liquid.
@@ -118,7 +118,7 @@
     - id: bread-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
       components: [1 cup gluten-free flour blend]
-      roles: [batter, thickener, dusting, coating]
+      roles: [batter, stretched-dough, thickener, dusting, coating]
       prep: [Choose a cup-for-cup blend that lists xanthan gum.]
       tradeoffs: Cookies and batters lose some chew.
       limits: Not for yeast doughs. A few blends contain milk powder.
@@ -126,7 +126,7 @@
     - id: bread-flour-dairy-free-flour-blend
       name: Dairy-free gluten-free flour blend
       components: [1 cup dairy-free gluten-free flour blend]
-      roles: [batter, thickener, dusting, coating]
+      roles: [batter, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one with no milk powder on its label.
         - Choose a cup-for-cup blend that lists xanthan gum.
@@ -162,7 +162,7 @@
     - id: whole-wheat-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
       components: [1 cup gluten-free flour blend]
-      roles: [batter, pastry, thickener, dusting, coating]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose a cup-for-cup blend with xanthan gum, whole grain if you can find one.
       tradeoffs: Paler and milder, with a softer crumb.
@@ -171,7 +171,7 @@
     - id: whole-wheat-flour-dairy-free-flour-blend
       name: Dairy-free gluten-free flour blend
       components: [1 cup dairy-free gluten-free flour blend]
-      roles: [batter, pastry, thickener, dusting, coating]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one with no milk powder on its label.
         - Choose a cup-for-cup blend with xanthan gum, whole grain if you can find one.
@@ -204,6 +204,7 @@
   name: Cake flour
   emoji: 🍰
   foods: [cake flour, pastry flour]
+  roleSet: flour
   basis: 1 cup
   verbSets: [cutting-in, shaping]
   options:
@@ -238,6 +239,7 @@
   name: Self-rising flour
   emoji: 🧁
   foods: [self-rising flour]
+  roleSet: flour
   basis: 1 cup
   verbSets: [cutting-in, shaping]
   options:

@@ -34,6 +34,12 @@
   basis: 1 slice
   verbSets: [toasting, searing]
   options:
+    - id: enriched-bread-vegan-brioche
+      name: Vegan brioche
+      components: [1 slice vegan brioche]
+      prep: [Use it the same way.]
+      tradeoffs: Just as soft, with a less buttery taste.
+      limits: It contains wheat, and some brands contain soy.
     - id: enriched-bread-french-bread
       name: French bread
       components: [1 slice french bread]
@@ -158,10 +164,17 @@
 - id: bread-rolls
   name: Bread rolls
   emoji: 🥖
-  foods: [bread rolls]
+  foods: [bread rolls, hawaiian rolls]
   basis: 1
   verbSets: [toasting, searing]
   options:
+    - id: bread-rolls-vegan-dinner-rolls
+      name: Vegan dinner rolls
+      components: [1 vegan dinner rolls]
+      prep: [Choose soft rolls of a similar size.]
+      tradeoffs: Less rich and sweet.
+      limits: They contain wheat, and some contain soy.
+      rewrite: vegan rolls
     - id: bread-rolls-gluten-free-rolls
       name: Gluten-free rolls
       components: [1 gluten-free rolls]

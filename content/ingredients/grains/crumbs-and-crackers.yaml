@@ -1,14 +1,14 @@
 - id: breadcrumbs
   name: Breadcrumbs
   emoji: 🍞
-  foods: [breadcrumbs, italian breadcrumbs, matzo meal]
+  foods: [breadcrumbs]
   basis: 1 cup
   verbSets: [toasting, shaping, searing]
   options:
     - id: breadcrumbs-gluten-free-breadcrumbs
       name: Gluten-free breadcrumbs
       components: [1 cup gluten-free breadcrumbs]
-      prep: [Add dried herbs and garlic powder if the recipe calls for seasoned crumbs.]
+      prep: [Use them the same way.]
       tradeoffs: A little crunchier, and slower to brown.
       limits: Some brands contain egg or soy.
     - id: breadcrumbs-gluten-free-cornflake-crumbs
@@ -41,26 +41,20 @@
   options:
     - id: fresh-breadcrumbs-gluten-free-bread
       name: Crumbled gluten-free bread
-      components: [1 1/2 slice gluten-free bread]
-      prep: [Tear it up and pulse it to coarse crumbs.]
+      components: [1 cup fresh gluten-free breadcrumbs]
+      prep: [Pulse about 1 1/2 slices of the bread for each cup.]
       tradeoffs: Just as soft, but slower to brown.
       limits: They turn pasty if soaked for long. Most brands contain egg.
-      stepRules:
-        - verbSets: [ordinary, toasting, shaping, searing]
-          rewrite: gluten-free breadcrumbs
-          addPrepStep: Pulse {gluten-free bread} until coarsely ground.
+      rewrite: gluten-free breadcrumbs
     - id: fresh-breadcrumbs-allergy-friendly-bread
       name: Crumbled allergy-friendly bread
-      components: [1 1/2 slice allergy-friendly bread]
+      components: [1 cup fresh allergy-friendly breadcrumbs]
       prep:
         - Choose a loaf labeled free of everything that you avoid.
-        - Tear it up and pulse it to coarse crumbs.
+        - Pulse about 1 1/2 slices of the bread for each cup.
       tradeoffs: Denser and moister.
       limits: Very fresh slices clump, so toast them lightly first.
-      stepRules:
-        - verbSets: [ordinary, toasting, shaping, searing]
-          rewrite: ground allergy-friendly bread
-          addPrepStep: Pulse {allergy-friendly bread} until coarsely ground.
+      rewrite: allergy-friendly breadcrumbs
     - id: fresh-breadcrumbs-dry-breadcrumbs
       name: Dry breadcrumbs
       components: [1/2 cup dry breadcrumbs]
@@ -125,10 +119,16 @@
 - id: crackers
   name: Crackers
   emoji: 🍘
-  foods: [crackers, butter crackers, cheese crackers, pita chips, matzo]
+  foods: [crackers, butter crackers, cheese crackers, pita chips]
   basis: 1 cup
   verbSets: [toasting]
   options:
+    - id: crackers-vegan-crackers
+      name: Vegan crackers
+      components: [1 cup vegan crackers]
+      prep: [Choose a savory kind of a similar size.]
+      tradeoffs: Less rich.
+      limits: They contain wheat, and some contain soy or sesame.
     - id: crackers-gluten-free-crackers
       name: Gluten-free crackers
       components: [1 cup gluten-free crackers]
@@ -182,6 +182,12 @@
   foods: [french fried onions, fried shallots]
   basis: 1 cup
   options:
+    - id: fried-onions-gluten-free-fried-onions
+      name: Gluten-free fried onions
+      components: [1 cup gluten-free fried onions]
+      prep: [Look for a crispy topping made with rice flour or starch.]
+      tradeoffs: Almost the same.
+      limits: They brown a little sooner.
     - id: fried-onions-homemade-crispy-shallots
       name: Homemade crispy shallots
       components:
@@ -209,3 +215,88 @@
         - verbSets: [ordinary]
           rewrite: crushed potato chips
           addPrepStep: Toss {potato chips} with {onion powder}.
+
+- id: seasoned-breadcrumbs
+  name: Seasoned breadcrumbs
+  emoji: 🍞
+  foods: [italian breadcrumbs]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: seasoned-breadcrumbs-seasoned-gluten-free-breadcrumbs
+      name: Seasoned gluten-free breadcrumbs
+      components: [1 cup seasoned gluten-free breadcrumbs]
+      prep: [Use them the same way.]
+      tradeoffs: A little crunchier, and slower to brown.
+      limits: Some brands contain cheese, egg or soy.
+      rewrite: gluten-free breadcrumbs
+    - id: seasoned-breadcrumbs-seasoned-cornflake-crumbs
+      name: Seasoned cornflake crumbs
+      components:
+        - 1 cup gluten-free cornflake crumbs
+        - 2 tsp italian seasoning
+        - 1/2 tsp garlic powder
+      prep: [Stir everything together.]
+      tradeoffs: Golden and slightly sweet.
+      limits: They brown fast.
+      stepRules:
+        - verbSets: [ordinary, toasting, shaping, searing]
+          rewrite: seasoned crumbs
+          addPrepStep: Stir together {gluten-free cornflake crumbs}, {italian seasoning} and {garlic powder}.
+
+- id: matzo-meal
+  name: Matzo meal
+  emoji: 🫓
+  foods: [matzo meal]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: matzo-meal-gluten-free-matzo-meal
+      name: Gluten-free matzo meal
+      components: [1 cup gluten-free matzo meal]
+      prep: [Chill a dumpling mixture well before shaping it.]
+      tradeoffs: Softer, since it is mostly potato and tapioca starch.
+      limits: Dumplings break up at a hard boil. Some brands contain egg.
+    - id: matzo-meal-quinoa-flakes
+      name: Quinoa flakes
+      components: [1 cup quinoa flakes]
+      convertible: false
+      prep:
+        - Grind them finely, and rest the mixture for 30 minutes.
+      tradeoffs: Denser and nuttier.
+      limits: Too coarse for sponge cakes.
+
+- id: cracker-crumbs
+  name: Cracker crumbs
+  emoji: 🍘
+  foods: [cracker crumbs]
+  basis: 1 cup
+  verbSets: [toasting, shaping, searing]
+  options:
+    - id: cracker-crumbs-gluten-free-cracker-crumbs
+      name: Gluten-free cracker crumbs
+      components: [1 cup gluten-free cracker crumbs]
+      prep:
+        - Crush plain, light crackers finely, then measure.
+      tradeoffs: Harder, and slower to soak up liquid.
+      limits: Many contain sesame, nuts or soy.
+    - id: cracker-crumbs-gluten-free-cornflake-crumbs
+      name: Gluten-free cornflake crumbs
+      components: [1 cup gluten-free cornflake crumbs]
+      prep: [Add a pinch of salt.]
+      tradeoffs: Crisp and slightly sweet.
+      limits: They brown fast.
+
+- id: matzo
+  name: Matzo
+  emoji: 🫓
+  foods: [matzo]
+  basis: 1
+  verbSets: [toasting]
+  options:
+    - id: matzo-gluten-free-matzo
+      name: Gluten-free matzo
+      components: [1 gluten-free matzo]
+      prep: [Soak it for half as long.]
+      tradeoffs: Thinner and crisper.
+      limits: It dissolves if left in liquid. Some brands contain egg or honey.

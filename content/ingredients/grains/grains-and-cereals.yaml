@@ -53,7 +53,7 @@
       limits: It is a kind of wheat.
 
 - id: farro
-  name: Farro and wheat berries
+  name: Farro and freekeh
   emoji: 🌾
   foods: [farro, freekeh]
   basis: 1 cup
@@ -99,10 +99,17 @@
 - id: couscous
   name: Couscous
   emoji: 🍚
-  foods: [couscous, pearl couscous]
+  foods: [couscous]
   basis: 1 cup
   verbSets: [toasting]
   options:
+    - id: couscous-gluten-free-couscous
+      name: Gluten-free couscous
+      components: [1 cup gluten-free couscous]
+      prep:
+        - Choose one made from corn, and soak it the same way.
+      tradeoffs: Yellower and slightly sweet.
+      limits: It clumps as it cools, so fluff it with a little oil.
     - id: couscous-quinoa
       name: Quinoa
       components: [1 cup quinoa]
@@ -239,3 +246,150 @@
       prep: [Crisp it in a low oven for 5 minutes.]
       tradeoffs: Smaller and nuttier.
       limits: Bars are denser and soften sooner.
+
+- id: pearl-couscous
+  name: Pearl couscous and fregola
+  emoji: 🍚
+  foods: [pearl couscous]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: pearl-couscous-gluten-free-pearl-couscous
+      name: Gluten-free pearl couscous
+      components: [1 cup gluten-free pearl couscous]
+      prep: [Stir it often and taste 2 minutes early.]
+      tradeoffs: Softer and a little stickier.
+      limits: Some brands contain egg.
+    - id: pearl-couscous-gluten-free-orzo
+      name: Gluten-free orzo
+      components: [1 cup gluten-free orzo]
+      prep: [Simmer it for about 8 minutes.]
+      tradeoffs: Flat instead of round.
+      limits: It swells and breaks up in leftover soup.
+
+- id: wheat-berries
+  name: Wheat berries and whole barley
+  emoji: 🌾
+  foods: [wheat berries]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: wheat-berries-sorghum
+      name: Sorghum
+      components: [1 cup sorghum]
+      prep: [Simmer it for 50 to 60 minutes.]
+      tradeoffs: Rounder, and just as chewy.
+      limits: It never turns creamy.
+    - id: wheat-berries-brown-rice
+      name: Brown rice
+      components: [1 cup brown rice]
+      convertible: false
+      prep: [Skip any soaking and simmer it for 40 to 45 minutes.]
+      tradeoffs: Milder and softer.
+      limits: It splits if simmered for much over an hour.
+
+- id: quick-barley
+  name: Quick-cooking barley
+  emoji: 🌾
+  foods: [quick-cooking barley]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: quick-barley-buckwheat-groats
+      name: Buckwheat groats
+      components: [1 cup buckwheat groats]
+      prep: [Simmer them for 10 to 15 minutes.]
+      tradeoffs: Earthier and softer.
+      limits: They turn mushy in soup that stands. Buy them labeled gluten-free.
+      rewrite: buckwheat
+    - id: quick-barley-quinoa
+      name: Quinoa
+      components: [1 cup quinoa]
+      prep: [Rinse it and simmer for 15 minutes.]
+      tradeoffs: Smaller, with a slight pop.
+      limits: It thickens soup less.
+
+- id: cooked-wheat-grains
+  name: Cooked farro, barley and bulgur
+  emoji: 🥣
+  foods: [cooked farro]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: cooked-wheat-grains-cooked-brown-rice
+      name: Cooked brown rice
+      components: [1 cup cooked brown rice]
+      prep: [Use it the same way.]
+      tradeoffs: Milder and a little less chewy.
+      limits: It firms up when chilled.
+      rewrite: brown rice
+    - id: cooked-wheat-grains-cooked-quinoa
+      name: Cooked quinoa
+      components: [1 cup cooked quinoa]
+      prep: [Use it the same way.]
+      tradeoffs: Lighter, with a slight pop.
+      limits: It binds less in patties.
+      rewrite: quinoa
+
+- id: farina
+  name: Farina
+  emoji: 🥣
+  foods: [farina]
+  basis: 1 cup
+  verbSets: [toasting, shaping]
+  options:
+    - id: farina-cream-of-rice
+      name: Cream of rice
+      components: [1 cup cream of rice]
+      prep: [Whisk it into the hot liquid the same way.]
+      tradeoffs: Whiter and milder.
+      limits: It thickens a minute or two sooner.
+    - id: farina-fine-cornmeal
+      name: Fine cornmeal
+      components: [1 cup fine cornmeal]
+      prep: [Stir it often so that it stays smooth.]
+      tradeoffs: Yellow, with a taste of corn.
+      limits: It needs a few minutes longer to soften.
+      rewrite: cornmeal
+
+- id: cornflake-crumbs
+  name: Cornflake crumbs
+  emoji: 🥣
+  foods: [cornflake crumbs]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: cornflake-crumbs-gluten-free-cornflake-crumbs
+      name: Gluten-free cornflake crumbs
+      components: [1 cup gluten-free cornflake crumbs]
+      prep:
+        - Crush gluten-free cornflakes, then measure.
+      tradeoffs: A little harder and less malty.
+      limits: Ordinary cornflakes contain barley malt.
+    - id: cornflake-crumbs-gluten-free-panko
+      name: Gluten-free panko
+      components: [1 cup gluten-free panko]
+      prep: [Toss it with a little oil if you are baking it.]
+      tradeoffs: Paler and less sweet.
+      limits: For coatings and savory toppings only.
+
+- id: wheat-cereal-squares
+  name: Wheat cereal squares
+  emoji: 🥣
+  foods: [wheat chex]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: wheat-cereal-squares-corn-cereal-squares
+      name: Corn cereal squares
+      components: [1 cup corn chex]
+      prep: [Use them the same way.]
+      tradeoffs: Lighter, without the malty taste.
+      limits: They brown a little sooner.
+      rewrite: Corn Chex
+    - id: wheat-cereal-squares-gluten-free-pretzels
+      name: Gluten-free pretzels
+      components: [1 cup gluten-free pretzels]
+      prep: [Choose small twists and cut back the salt.]
+      tradeoffs: Harder and saltier.
+      limits: For snack mixes only. Many brands contain soy.

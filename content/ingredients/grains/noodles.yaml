@@ -2,6 +2,7 @@
   name: Ramen noodles
   emoji: 🍜
   foods: [ramen noodles]
+  roleSet: noodle
   basis: 8 oz
   options:
     - id: ramen-noodles-rice-ramen-noodles
@@ -30,6 +31,7 @@
   name: Chinese wheat and egg noodles
   emoji: 🥡
   foods: [lo mein noodles, chinese egg noodles, wheat noodles, noodles]
+  roleSet: noodle
   basis: 8 oz
   options:
     - id: chinese-noodles-rice-noodles
@@ -54,6 +56,21 @@
   foods: [egg noodles]
   basis: 8 oz
   options:
+    - id: egg-noodles-egg-free-wide-noodles
+      name: Egg-free wide noodles
+      components: [8 oz egg-free wide noodles]
+      prep:
+        - Look for eggless ribbons, or break up dried fettuccine.
+      tradeoffs: Paler and a little firmer.
+      limits: They contain wheat. Yolk-free noodles still have egg white.
+      rewrite: egg-free noodles
+    - id: egg-noodles-gluten-free-wide-noodles
+      name: Gluten-free wide noodles
+      components: [8 oz gluten-free wide noodles]
+      prep: [Stir often and taste 2 minutes early.]
+      tradeoffs: Tender, and quicker to break.
+      limits: They soften in soup that stands. Many brands contain egg.
+      rewrite: gluten-free noodles
     - id: egg-noodles-fusilli
       name: Fusilli
       components: [8 oz fusilli]
@@ -162,7 +179,7 @@
 - id: dumpling-wrappers
   name: Dumpling and wonton wrappers
   emoji: 🥟
-  foods: [wonton wrappers, dumpling wrappers, spring roll pastry]
+  foods: [wonton wrappers, dumpling wrappers]
   basis: 1
   verbSets: [shaping]
   options:
@@ -179,6 +196,52 @@
       convertible: false
       prep:
         - Dip each one in water until just pliable.
-        - Wrap tightly and pan-fry in a little oil.
+        - Wrap tightly and pan-fry in a little oil, since they fall apart if boiled.
       tradeoffs: Crisp outside and chewy inside.
       limits: They fall apart if boiled, and stick to each other.
+
+- id: fresh-noodles
+  name: Fresh and ready-cooked noodles
+  emoji: 🥡
+  foods: [fresh chinese noodles, fresh chinese egg noodles]
+  basis: 8 oz
+  options:
+    - id: fresh-noodles-fresh-rice-noodles
+      name: Fresh rice noodles
+      components: [8 oz fresh rice noodles]
+      prep: [Loosen them in hot water for a minute.]
+      tradeoffs: Softer and more slippery.
+      limits: They break if boiled for long or stirred hard.
+      rewrite: rice noodles
+    - id: fresh-noodles-dried-rice-noodles
+      name: Dried rice noodles
+      components: [4 oz rice noodles]
+      convertible: false
+      prep:
+        - Soak or boil them as the packet says, then drain.
+      tradeoffs: Lighter and less springy.
+      limits: They have to be cooked before they go into a wok.
+
+- id: egg-roll-wrappers
+  name: Egg roll and spring roll wrappers
+  emoji: 🥠
+  foods: [egg roll wrappers, spring roll pastry]
+  basis: 1
+  verbSets: [shaping]
+  options:
+    - id: egg-roll-wrappers-egg-free-spring-roll-wrappers
+      name: Egg-free spring roll wrappers
+      components: [1 egg-free spring roll wrappers]
+      prep: [Look in the freezer for wheat wrappers of a similar size.]
+      tradeoffs: Thinner, with a smooth, brittle crust.
+      limits: They contain wheat, and dry out fast unless covered.
+      rewrite: egg-free wrappers
+    - id: egg-roll-wrappers-rice-paper-wrappers
+      name: Rice paper wrappers
+      components: [1 rice paper wrappers]
+      convertible: false
+      prep:
+        - Dip each one in water until just pliable.
+        - Let the rolls dry for 10 minutes, and fry them well apart.
+      tradeoffs: Blistered and crisp, with a little chew.
+      limits: They stick to each other and stay pale.

@@ -61,6 +61,12 @@
   foods: [fettuccine, fresh pasta]
   basis: 8 oz
   options:
+    - id: fettuccine-egg-free-fettuccine
+      name: Egg-free fettuccine
+      components: [8 oz egg-free fettuccine]
+      prep: [Choose ribbons made only from durum wheat., Boil them for the time on the packet.]
+      tradeoffs: Firmer and less silky.
+      limits: Dried takes several minutes longer than fresh.
     - id: fettuccine-gluten-free-fettuccine
       name: Gluten-free fettuccine
       components: [8 oz gluten-free fettuccine]
@@ -147,9 +153,16 @@
 - id: lasagna-noodles
   name: Lasagna noodles
   emoji: 🍝
-  foods: [lasagna noodles]
+  foods: [lasagna noodles, fresh lasagna sheets]
   basis: 8 oz
   options:
+    - id: lasagna-noodles-egg-free-lasagna-noodles
+      name: Egg-free lasagna noodles
+      components: [8 oz egg-free lasagna noodles]
+      prep:
+        - If the recipe uses fresh sheets, boil dried ones until pliable.
+      tradeoffs: Firmer and paler.
+      limits: They contain wheat, and dried sheets soak up more sauce.
     - id: lasagna-noodles-gluten-free-lasagna-noodles
       name: Gluten-free lasagna noodles
       components: [8 oz gluten-free lasagna noodles]
@@ -169,11 +182,17 @@
       rewrite: zucchini slices
 
 - id: cannelloni
-  name: Cannelloni and jumbo shells
+  name: Cannelloni and manicotti
   emoji: 🍝
   foods: [cannelloni]
   basis: 8 oz
   options:
+    - id: cannelloni-gluten-free-cannelloni
+      name: Gluten-free cannelloni
+      components: [8 oz gluten-free cannelloni]
+      prep: [Stop boiling while the tubes are still firm.]
+      tradeoffs: A little softer once baked.
+      limits: They split easily, so pipe the filling in. Some brands contain egg.
     - id: cannelloni-gluten-free-lasagna-noodles
       name: Gluten-free lasagna noodles
       components: [8 oz gluten-free lasagna noodles]
@@ -194,7 +213,7 @@
       rewrite: eggplant slices
 
 - id: filled-pasta
-  name: Tortellini and ravioli
+  name: Tortellini
   emoji: 🥟
   foods: [tortellini, cheese tortellini]
   basis: 8 oz
@@ -243,3 +262,43 @@
       tradeoffs: Firm instead of pillowy. Good in sheet-pan dinners and soups.
       limits: They take much longer to cook.
       rewrite: potatoes
+
+- id: jumbo-shells
+  name: Jumbo pasta shells
+  emoji: 🐚
+  foods: [jumbo shells]
+  basis: 8 oz
+  options:
+    - id: jumbo-shells-gluten-free-jumbo-shells
+      name: Gluten-free jumbo shells
+      components: [8 oz gluten-free jumbo shells]
+      prep: [Stop boiling while they are still firm.]
+      tradeoffs: Smaller and more fragile.
+      limits: A few will tear, so boil some spares.
+    - id: jumbo-shells-gluten-free-lasagna-rolls
+      name: Gluten-free lasagna rolls
+      components: [8 oz gluten-free lasagna noodles]
+      convertible: false
+      prep:
+        - Boil until just pliable, then roll them around the filling.
+      tradeoffs: The same dish, as rolls.
+      limits: They hold less filling. Some brands contain egg.
+
+- id: ravioli
+  name: Ravioli
+  emoji: 🥟
+  foods: [ravioli, cheese ravioli]
+  basis: 8 oz
+  options:
+    - id: ravioli-vegan-ravioli
+      name: Vegan ravioli
+      components: [8 oz vegan ravioli]
+      prep: [Simmer gently for the time on the packet.]
+      tradeoffs: The filling is lighter.
+      limits: They contain wheat, and fillings often use cashews or soy.
+    - id: ravioli-gluten-free-ravioli
+      name: Gluten-free ravioli
+      components: [8 oz gluten-free ravioli]
+      prep: [Keep the water at a simmer so that they stay sealed.]
+      tradeoffs: The edges are firmer.
+      limits: They contain egg, and usually cheese.

@@ -60,12 +60,12 @@
 - id: chocolate-sandwich-cookies
   name: Chocolate sandwich cookies
   emoji: 🍪
-  foods: [chocolate sandwich cookies, chocolate wafers]
+  foods: [chocolate sandwich cookies]
   basis: 8 oz
   options:
     - id: chocolate-sandwich-cookies-gluten-free-sandwich-cookies
       name: Gluten-free sandwich cookies
-      components: [8 oz gluten-free sandwich cookies]
+      components: [8 oz gluten-free chocolate sandwich cookies]
       prep: [Crush them with their filling.]
       tradeoffs: Almost the same, and a little crisper.
       limits: Nearly all contain soy.
@@ -151,6 +151,12 @@
   foods: [ladyfingers]
   basis: 7 oz
   options:
+    - id: ladyfingers-vegan-ladyfingers
+      name: Vegan ladyfingers
+      components: [7 oz vegan ladyfingers]
+      prep: [Dip them quickly.]
+      tradeoffs: A little denser.
+      limits: They contain wheat, and few supermarkets stock them.
     - id: ladyfingers-gluten-free-ladyfingers
       name: Gluten-free ladyfingers
       components: [7 oz gluten-free ladyfingers]
@@ -204,3 +210,25 @@
       tradeoffs: Thin, cake-like layers.
       limits: Only for trifles and other layered desserts.
       verbSets: []
+
+- id: chocolate-wafers
+  name: Chocolate wafers
+  emoji: 🍪
+  foods: [chocolate wafers]
+  basis: 8 oz
+  options:
+    - id: chocolate-wafers-gluten-free-chocolate-cookies
+      name: Gluten-free chocolate cookies
+      components: [8 oz gluten-free chocolate cookies]
+      prep:
+        - Choose a thin, crisp kind.
+      tradeoffs: They soften faster in cream.
+      limits: Many contain egg, milk or soy.
+      rewrite: gluten-free cookies
+    - id: chocolate-wafers-allergy-friendly-chocolate-cookies
+      name: Allergy-friendly chocolate cookies
+      components: [8 oz allergy-friendly chocolate cookies]
+      prep: [Choose a brand labeled free of everything that you avoid.]
+      tradeoffs: Thicker and more crumbly.
+      limits: Soft-baked kinds do not crush to crumbs.
+      rewrite: allergy-friendly cookies
