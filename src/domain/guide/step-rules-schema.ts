@@ -50,9 +50,21 @@ const phraseGroupSchema = foodSelectorSchema.extend({
   rules: z.array(phraseRuleSchema),
 });
 
+const grammarWordsSchema = z.strictObject({
+  /** Verbs whose subject is a food and not the cook: "is golden and begins to crisp". */
+  predicateVerbs: phraseListSchema,
+  /** Verbs whose "it" is the pot or the bag: "bring it to a boil". */
+  containerVerbs: phraseListSchema,
+  /** Words that no pronoun refers to: "minutes", "tongs". */
+  nonAntecedents: phraseListSchema,
+  /** Foods whose plural has no ending: "the shrimp are". */
+  invariantNouns: phraseListSchema,
+});
+
 /** The part of the conversion rules that rewrites and flags steps. */
 export const stepRulesSchema = z.object({
   verbSets: z.record(z.string(), verbSetSchema),
+  grammarWords: grammarWordsSchema,
   /** The foods that are unsafe when undercooked. */
   rawFoods: foodSelectorSchema,
   /** Count units in which a step hands out a food, whatever replaces it: "a piece of". */

@@ -6,7 +6,7 @@ import { MENTION_MASK, type PhraseRule } from '../rules/compile-patterns';
 import { isFunctionWord } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import { listSubjects, type ActiveGroup, type Subject } from './active-groups';
-import { matchCapitalization } from './agree-grammar';
+import { matchCapitalization } from './edit-words';
 import type { TextEdit, TextRange } from './apply-edits';
 import { findRemoval } from './find-removal';
 import type { Resolution } from './resolution';

@@ -106,5 +106,5 @@ export function rewriteMention(
     return;
   }
   scaleMention(resolution, changes, context);
-  replaceNounPhrase(mention, { ...swap, name }, changes, context.rules);
+  replaceNounPhrase(mention, { ...swap, name }, changes, context);
 }

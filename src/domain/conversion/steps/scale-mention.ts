@@ -14,7 +14,7 @@ import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import { isMeasure, listLineAmounts } from '../lines/portion';
 import { scaleComponents } from '../lines/scale-components';
-import { matchCapitalization } from './agree-grammar';
+import { matchCapitalization } from './edit-words';
 import type { SwapResolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, type StepChanges } from './step-changes';

@@ -11,6 +11,8 @@ import { applyEdits, type TextEdit, type TextRange } from './apply-edits';
 /** Collects what conversion does to one step, so that its text is changed in one pass. */
 export interface StepChanges {
   edits: TextEdit[];
+  /** Changes of single words for agreement, which give way to every entry of `edits`. */
+  agreementEdits: TextEdit[];
   /** Sentences to append. */
   notes: string[];
   flags: string[];
@@ -38,6 +40,7 @@ export function createStepChanges({ sentences }: AnalyzedStep): StepChanges {
   const possibleTags = unknownFoods.flatMap((food) => food.possibleTags);
   return {
     edits: [],
+    agreementEdits: [],
     notes: [],
     flags: [],
     remainingTags: [],
@@ -115,6 +118,7 @@ export function applyStepChanges(
   changes: StepChanges,
   context: ConversionContext,
 ): Step {
+  for (const edit of changes.agreementEdits) addEdit(changes, edit);
   return {
     ...step,
     ...applyEdits(step.text, changes.edits, changes.notes),

@@ -1,0 +1,12 @@
+# The words that tell which verbs and pronouns belong to a food. The schema describes each list.
+grammarWords:
+  predicateVerbs: >-
+    absorb, appear, become, begin, bubble, come, curl, darken, fall, feel, float, get,
+    harden, hold, look, lose, reach, release, resemble, shrink, sizzle, smell, soften, start, stop,
+    thicken
+  containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl
+  nonAntecedents: >-
+    minute, min, second, hour, day, week, month, time, degree, inch, side, batch, hand, finger,
+    fork, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,
+    out, up, well, together, overnight, twice, often, tender, golden
+  invariantNouns: shrimp, squid, calamari, crawfish, crayfish, scampi, fish, gnocchi, ravioli, tortellini

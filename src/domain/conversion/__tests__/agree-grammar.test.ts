@@ -1,0 +1,70 @@
+import { convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+const NO_NUTS = createAvoidPreferences('nuts');
+
+describe('a plural replacement of a singular food', () => {
+  const rewriteText = (text) =>
+    convertStep(['1 cup chopped walnut', '1 leek', '1 tbsp oil'], text, NO_NUTS).text;
+
+  it.each([
+    {
+      text: 'Warm the walnut and let it cool.',
+      expected: 'Warm the pumpkin seeds and let them cool.',
+    },
+    {
+      text: 'Stir the walnut in the oil until it is hot.',
+      expected: 'Stir the pumpkin seeds in the oil until they are hot.',
+    },
+    { text: 'Warm the walnut. Let it cool.', expected: 'Warm the pumpkin seeds. Let them cool.' },
+    {
+      text: 'Wait until the walnut is hot and smells sweet.',
+      expected: 'Wait until the pumpkin seeds are hot and smell sweet.',
+    },
+  ])('changes the number in "$text"', ({ text, expected }) => {
+    expect(rewriteText(text)).toBe(expected);
+  });
+
+  it.each([
+    'and bring it to a boil.',
+    'and wait; it will take a while.',
+    'and stir in the leek until it wilts.',
+    'and cover the pan until it is hot.',
+  ])('keeps the "it" of "%s"', (ending) => {
+    expect(rewriteText(`Add the walnut ${ending}`)).toBe(`Add the pumpkin seeds ${ending}`);
+  });
+});
+
+describe('a mass noun in the place of a plural', () => {
+  it.each([
+    { text: 'Season the thighs. Lift them out.', expected: 'Season the tofu. Lift it out.' },
+    {
+      text: 'Lift the thighs with tongs and drain them.',
+      expected: 'Lift the tofu with tongs and drain it.',
+    },
+    {
+      text: 'Put the thighs in bowls and cover them.',
+      expected: 'Put the tofu in bowls and cover them.',
+    },
+    {
+      text: 'Wait until the thighs are hot and start to sizzle.',
+      expected: 'Wait until the tofu is hot and starts to sizzle.',
+    },
+    {
+      text: 'Wait until the thighs are hot and serve.',
+      expected: 'Wait until the tofu is hot and serve.',
+    },
+    {
+      text: 'Season the thighs and top each with dill.',
+      expected: 'Season the tofu and top each piece with dill.',
+    },
+    { text: 'Dip the thighs, one at a time.', expected: 'Dip the tofu, one piece at a time.' },
+    { text: 'Add a few thighs.', expected: 'Add a few pieces of tofu.' },
+    { text: 'Add the second chicken thigh.', expected: 'Add the second piece of tofu.' },
+  ])('keeps "$text" grammatical', ({ text, expected }) => {
+    expect(convertStep(['4 chicken thighs'], text).text).toBe(expected);
+  });
+});
+
+it('turns "another" into "more" before a food that is spooned', () => {
+  expect(convertStep(['3 eggs'], 'Stir in another egg.').text).toBe('Stir in more flax mixture.');
+});

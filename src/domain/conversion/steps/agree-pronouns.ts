@@ -1,0 +1,99 @@
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
+import { getGrammarWords } from '../rules/compile-grammar';
+import { SUBORDINATORS } from '../rules/function-words';
+import { agreeVerbs, type Agreement } from './agree-verbs';
+import { getWord, replaceWord } from './edit-words';
+import { isPluralAntecedent, isSingularAntecedent } from './find-antecedents';
+import type { RewriteContext } from './rewrite-context';
+
+const SINGULAR_BY_PLURAL_PRONOUN = new Map([
+  ['them', 'it'],
+  ['they', 'it'],
+  ['their', 'its'],
+  ["they're", "it's"],
+  ["they've", "it's"],
+  ["they'll", "it'll"],
+]);
+const PLURAL_BY_SINGULAR_PRONOUN = new Map([
+  ['it', 'them'],
+  ['its', 'their'],
+  ["it's", "they're"],
+  ["it'll", "they'll"],
+]);
+/** The sentence of the mention, and those after it in which a pronoun may still refer to it. */
+const MAX_SENTENCE_COUNT = 3;
+const SUBJECT_OPENERS = new Set(['', 'and', 'but', 'or', 'then', 'otherwise', ...SUBORDINATORS]);
+/** The words after an "it" that refers to nothing: "it will take", "it's best to". */
+const DUMMY_SUBJECT_PREDICATE =
+  /^(?:['’]s| is| will| should| may| might| only| be)* (?:takes?|helps?|depends|best|time|important|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been)\b/i;
+/** What follows an "each" or a "one" that stands for a piece: "top each with", "one at a time". */
+const PIECE_PRONOUN = /^(?:each (?:with|in|into|on|onto)\b|(?:one|1) at a time)/i;
+
+/** True for an "it" that means no food: "it takes an hour", "bring it to a boil". */
+function isOtherReferent(sentence: Sentence, index: number, context: RewriteContext): boolean {
+  const previousKey = getKeyBefore(sentence, index);
+  const textAfter = sentence.stepText.slice(sentence.tokens[index]?.end, sentence.end);
+  return (
+    previousKey === 'in' ||
+    getGrammarWords(context.index).containerVerbs.has(previousKey) ||
+    DUMMY_SUBJECT_PREDICATE.test(textAfter)
+  );
+}
+
+function replacePronoun(
+  sentence: Sentence,
+  index: number,
+  pronoun: string,
+  agreement: Agreement,
+): void {
+  const word = getWord(sentence, index);
+  const isSubject =
+    word === 'they' || (word === 'it' && SUBJECT_OPENERS.has(getKeyBefore(sentence, index)));
+  replaceWord(
+    sentence,
+    index,
+    isSubject && agreement.isPlural ? 'they' : pronoun,
+    agreement.changes,
+  );
+  if (isSubject) agreeVerbs(sentence, index + 1, agreement);
+}
+
+/** Returns false once a word appears that later pronouns may refer to instead. */
+function agreeSentence(
+  sentence: Sentence,
+  startIndex: number,
+  classifier: string | null,
+  agreement: Agreement,
+): boolean {
+  const { isPlural, changes, context } = agreement;
+  const pronouns = isPlural ? PLURAL_BY_SINGULAR_PRONOUN : SINGULAR_BY_PLURAL_PRONOUN;
+  const isAntecedent = isPlural ? isSingularAntecedent : isPluralAntecedent;
+  return sentence.tokens.slice(startIndex).every(({ start }, offset) => {
+    const index = startIndex + offset;
+    const word = getWord(sentence, index);
+    const pronoun = pronouns.get(word);
+    if (classifier && PIECE_PRONOUN.test(sentence.stepText.slice(start, sentence.end)))
+      replaceWord(sentence, index, `${word} ${classifier}`, changes);
+    if (!pronoun) return !isAntecedent(sentence, index, context);
+    if (isPlural && isOtherReferent(sentence, index, context)) return false;
+    replacePronoun(sentence, index, pronoun, agreement);
+    return true;
+  });
+}
+
+/**
+ * Gives the pronouns after `mention` the replacement's number. `classifier` is the noun that an
+ * "each" needs once the food is no longer counted: "piece".
+ */
+export function agreePronouns(
+  mention: Mention,
+  classifier: string | null,
+  agreement: Agreement,
+): void {
+  const { sentence, endIndex } = mention;
+  const sentences = agreement.context.analysis.steps[sentence.stepIndex]?.sentences ?? [];
+  const sentenceIndex = sentences.indexOf(sentence);
+  for (const item of sentences.slice(sentenceIndex, sentenceIndex + MAX_SENTENCE_COUNT))
+    if (!agreeSentence(item, item === sentence ? endIndex : 0, classifier, agreement)) return;
+}

@@ -1,0 +1,91 @@
+import type { Sentence } from '../analysis/recipe-analysis';
+import { getAdjoiningKey } from '../analysis/split-sentences';
+import { getGrammarWords } from '../rules/compile-grammar';
+import { isAdverb, SUBORDINATORS } from '../rules/function-words';
+import { getWord, replaceWord } from './edit-words';
+import type { RewriteContext } from './rewrite-context';
+import type { StepChanges } from './step-changes';
+
+/** The number that the words around a replacement must take, and where their edits go. */
+export interface Agreement {
+  isPlural: boolean;
+  changes: StepChanges;
+  context: RewriteContext;
+}
+
+const SIBILANT_ENDING = /(?:ch|sh|ss|x|o)$/;
+const SINGULAR_BY_PLURAL_VERB = new Map([
+  ['are', 'is'],
+  ['were', 'was'],
+  ['have', 'has'],
+  ['do', 'does'],
+  ["don't", "doesn't"],
+  ["aren't", "isn't"],
+  ["haven't", "hasn't"],
+]);
+const PLURAL_BY_SINGULAR_VERB = new Map(
+  [...SINGULAR_BY_PLURAL_VERB].map(([plural, singular]) => [singular, plural]),
+);
+const MODAL_VERBS = new Set(['will', 'should', 'can', 'may', 'be']);
+const COORDINATORS = new Set(['and', 'but', 'or']);
+const ADVERBIAL_WORDS = new Set(['no', 'longer', 'still', 'almost', 'all']);
+
+/** True for the forms of "be", "have" and "do" that show a number. */
+export function isInflectedAuxiliary(word: string): boolean {
+  return SINGULAR_BY_PLURAL_VERB.has(word) || PLURAL_BY_SINGULAR_VERB.has(word);
+}
+
+function conjugateVerb(sentence: Sentence, verbIndex: number, agreement: Agreement): string {
+  const { isPlural, context } = agreement;
+  const word = getWord(sentence, verbIndex);
+  if (isInflectedAuxiliary(word))
+    return (isPlural ? PLURAL_BY_SINGULAR_VERB : SINGULAR_BY_PLURAL_VERB).get(word) ?? word;
+  const { verb, form } = context.rules.verbs.get(getAdjoiningKey(sentence, verbIndex)) ?? {};
+  if (!verb || form !== 'base' || MODAL_VERBS.has(verb)) return word;
+  if (isPlural) return verb;
+  return SIBILANT_ENDING.test(verb) ? `${verb}es` : `${verb.replace(/(?<![aeo])y$/, 'ie')}s`;
+}
+
+function skipAdverbs(sentence: Sentence, startIndex: number): number {
+  const isSkipped = (key: string): boolean => isAdverb(key) || ADVERBIAL_WORDS.has(key);
+  let index = startIndex;
+  while (isSkipped(getAdjoiningKey(sentence, index))) index += 1;
+  return index;
+}
+
+/** Finds the "start" of "until the eggs are pale and start to thicken". */
+function listLaterVerbIndexes(
+  sentence: Sentence,
+  firstVerbIndex: number,
+  { index: guideIndex }: RewriteContext,
+): number[] {
+  const { predicateVerbs } = getGrammarWords(guideIndex);
+  const verbIndexes: number[] = [];
+  for (let index = firstVerbIndex + 1; index < sentence.tokens.length; index += 1) {
+    const key = getAdjoiningKey(sentence, index);
+    const isOtherFood = sentence.mentions.some(({ startIndex }) => startIndex === index);
+    if (key === '' || SUBORDINATORS.has(key) || isOtherFood) break;
+    if (!COORDINATORS.has(key)) continue;
+    const verbIndex = skipAdverbs(sentence, index + 1);
+    const isVerb =
+      isInflectedAuxiliary(getWord(sentence, verbIndex)) ||
+      predicateVerbs.has(getAdjoiningKey(sentence, verbIndex));
+    if (isVerb) verbIndexes.push(verbIndex);
+    // "And the sauce" starts a clause with its own subject.
+    else if (getAdjoiningKey(sentence, verbIndex) === 'the') break;
+  }
+  return verbIndexes;
+}
+
+/** Conjugates each verb of the subject that ends before `subjectEndIndex`. */
+export function agreeVerbs(
+  sentence: Sentence,
+  subjectEndIndex: number,
+  agreement: Agreement,
+): void {
+  const firstVerbIndex = skipAdverbs(sentence, subjectEndIndex);
+  if (getAdjoiningKey(sentence, firstVerbIndex) === '') return;
+  const laterIndexes = listLaterVerbIndexes(sentence, firstVerbIndex, agreement.context);
+  for (const index of [firstVerbIndex, ...laterIndexes])
+    replaceWord(sentence, index, conjugateVerb(sentence, index, agreement), agreement.changes);
+}

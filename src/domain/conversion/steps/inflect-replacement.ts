@@ -1,0 +1,91 @@
+import { tokenizeText } from '@domain/guide/tokenize';
+
+import { isAttributive } from '../analysis/mention-syntax';
+import type { Mention } from '../analysis/recipe-analysis';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
+import type { Swap } from '../lines/line-decision';
+import type { CompiledRules } from '../rules/compile-rules';
+import { SINGULAR_DETERMINERS } from '../rules/function-words';
+import { inflectNoun, isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
+import { createPhraseSet } from '../rules/phrase-list';
+import { getMentionText } from './resolution';
+import { isEdited, type StepChanges } from './step-changes';
+
+export interface Noun {
+  text: string;
+  /** What makes a mass noun countable: the "piece of " in "each piece of tofu". */
+  classifier: string;
+  isCountable: boolean;
+  /** What a pronoun such as "each" counts when a solid is named by a mass noun. */
+  pieceNoun: string | null;
+}
+
+const ORDINALS = createPhraseSet('first, second, third, last, next, other, single');
+const PLURAL_QUANTIFIERS = createPhraseSet('few, several, many, couple, both');
+const PLURAL_COUNT = 2;
+
+/** True for "2 of the steaks" and "⅓ of the eggs", which take a part of the whole line. */
+export function isPartitive({ amount, sentence, start }: Mention): boolean {
+  return amount?.amount.unit === null && /^ of /i.test(sentence.stepText.slice(amount.end, start));
+}
+
+/** True for a fraction of the line, "⅓ of the eggs", and false for that of one item, "½ egg". */
+export function isShareOfLine(mention: Mention): boolean {
+  const amount = mention.amount?.amount;
+  if (amount?.unit !== null || amount.qty >= 1) return false;
+  return isPartitive(mention) || isPluralWord(getMentionText(mention));
+}
+
+/** Returns how many the sentence counts: 1 for "each", 2 for "two", or null for "the". */
+function getCount(mention: Mention, changes: StepChanges): number | null {
+  const { amount, sentence, descriptorIndex } = mention;
+  if (amount) {
+    const { qty, qtyMax, unit } = amount.amount;
+    const isCount = unit === null && !isPartitive(mention) && !isShareOfLine(mention);
+    return isCount && !isEdited(changes, amount) ? (qtyMax ?? qty) : null;
+  }
+  const previousKey = getKeyBefore(sentence, descriptorIndex);
+  if (PLURAL_QUANTIFIERS.has(previousKey)) return mention.lines.length > 1 ? null : PLURAL_COUNT;
+  const isOrdinal = ORDINALS.has(previousKey) && !isPluralWord(getMentionText(mention));
+  return SINGULAR_DETERMINERS.has(previousKey) || isOrdinal ? 1 : null;
+}
+
+/** True for a replacement that a cook handles in pieces, and false for one that is spooned. */
+export function isSolid({ option }: Swap): boolean {
+  return !!option && option.components[0]?.unitKind !== 'volume';
+}
+
+/** Gives `swap.name` the form that the words around `mention` need. */
+export function inflectReplacement(
+  mention: Mention,
+  swap: Swap,
+  changes: StepChanges,
+  rules: CompiledRules,
+): Noun {
+  const { sentence, endIndex } = mention;
+  const { name, option } = swap;
+  const countNoun = { classifier: '', isCountable: true, pieceNoun: null };
+  const lastKey = tokenizeText(name).at(-1)?.key;
+  if (isAttributive(mention, rules) && lastKey !== getAdjoiningKey(sentence, endIndex))
+    return { ...countNoun, text: toSingular(name) };
+
+  const count = getCount(mention, changes);
+  const isSameNoun = lastKey === sentence.tokens[endIndex - 1]?.key;
+  const isCounted = option?.components[0]?.unit === null;
+  if (isCounted || (isPluralWord(name) && (isSameNoun || count !== null))) {
+    const mentionCount = isPluralWord(getMentionText(mention)) ? PLURAL_COUNT : 1;
+    return { ...countNoun, text: inflectNoun(name, count ?? mentionCount) };
+  }
+  if (isSameNoun) {
+    const wasPlural = isPluralWord(getMentionText(mention)) && mention.lines.length <= 1;
+    return {
+      ...countNoun,
+      text: wasPlural ? inflectNoun(name, PLURAL_COUNT) : name,
+      isCountable: mention.lines.length <= 1,
+    };
+  }
+  if (count !== null && isSolid(swap))
+    return { ...countNoun, text: name, classifier: `${inflectNoun('piece', count)} of ` };
+  const hasPieces = isSolid(swap) && !isPluralName(name);
+  return { text: name, classifier: '', isCountable: false, pieceNoun: hasPieces ? 'piece' : null };
+}
