@@ -36,9 +36,13 @@ describe('a short mention', () => {
   });
 
   it('is flagged when two lines fit equally', () => {
-    expect(convertStep(['1 cup cheddar', '1 cup feta'], 'Add the cheese.')).toMatchObject({
-      flag: '“cheese” fits more than one ingredient. Use the vegan cheddar or vegan feta, whichever belongs here.',
-      remainingTags: ['dairy'],
+    const { steps } = convertSketch({
+      lines: ['1 lb ground beef', '8 oz chorizo'],
+      steps: ['Season the meat.', 'Fry the ground beef with the chorizo.'],
+    });
+    expect(steps[0]).toMatchObject({
+      flag: '“meat” fits more than one ingredient. Use the plant-based mince or soy chorizo, whichever belongs here.',
+      remainingTags: ['meat'],
     });
   });
 
@@ -167,6 +171,32 @@ describe('a mention that fits several lines', () => {
       steps: ['Whisk the egg yolks.', 'Stir the flour into the eggs.'],
     });
     expect(steps.at(-1).text).toBe('Stir the flour into the aquafaba.');
+  });
+
+  it('stays generic where its replacements share a name', () => {
+    expect(convertStep(['1 cup cheddar', '1 cup feta'], 'Add the cheese.')).toMatchObject({
+      text: 'Add the vegan cheese.',
+      flag: null,
+    });
+  });
+
+  it.each([
+    { text: 'Season the meat.', expected: 'Season the plant-based mince and soy chorizo.' },
+    { text: 'Stir the meat sauce.', expected: 'Stir the plant-based mince sauce.' },
+  ])('means what earlier steps added in "$text"', ({ text, expected }) => {
+    const { steps } = convertSketch({
+      lines: ['1 lb ground beef', '8 oz chorizo'],
+      steps: ['Fry the ground beef with the chorizo.', text],
+    });
+    expect(steps.at(-1)).toMatchObject({ text: expected, flag: null });
+  });
+
+  it('means the usual kind when the other goes by its own name', () => {
+    const { steps } = convertSketch({
+      lines: ['1 cup sour cream', '1 cup heavy cream'],
+      steps: ['Chill the sour cream.', 'Warm the heavy cream.', 'Stir the cream.'],
+    });
+    expect(steps.at(-1).lineIds).toEqual(steps.at(-2).lineIds);
   });
 
   it('stays generic where it only describes the dish', () => {

@@ -1,7 +1,8 @@
-import { tokenizeText } from '@domain/guide/tokenize';
+import { joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 
 import { narrowCandidates } from '../collections';
+import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
 import { isDescriptive, isMixtureName } from './mention-syntax';
@@ -87,6 +88,17 @@ function listGenericCriteria(
   ];
 }
 
+/** True for "heavy cream", whose first word only picks a grade, and false for "sour cream". */
+function isPlainVariety(
+  { tokens, scan }: AnalyzedLine,
+  { sentence, endIndex }: Mention,
+  { vocabulary: { modifiers } }: CompiledRules,
+): boolean {
+  const words = tokens.slice(scan.mainMatch?.startIndex, scan.mainMatch?.endIndex);
+  if (words.pop()?.key !== sentence.tokens[endIndex - 1]?.key) return false;
+  return modifiers.has(joinTokenKeys(words)) || modifiers.has(words.at(-1)?.key ?? '');
+}
+
 function listCriteria(
   mention: Mention,
   state: ReadingState,
@@ -100,7 +112,17 @@ function listCriteria(
 
   wordingCriteria.push(({ scan }) => !scan.secondMatches.some((match) => match.food === food));
   if (!mention.lines.some(isNamed)) {
-    return [...wordingCriteria, ...groupCriteria, ...listGenericCriteria(mention, state, rules)];
+    return [
+      ...wordingCriteria,
+      // "The beef" is the chuck roast before it is the "beef or chicken broth".
+      ({ scan }) => !!food && !!scan.mainMatch && isVarietyOf(scan.mainMatch.food, food),
+      ...groupCriteria,
+      ...listGenericCriteria(mention, state, rules),
+      // "The cream" is the heavy cream when the steps call the sour cream by its name.
+      (line) =>
+        isPlainVariety(line, mention, rules) &&
+        mention.lines.every((other) => other === line || state.claimedLines.has(other)),
+    ];
   }
   // "The butter" is not the peanut butter when another mention calls that by its name.
   const isPlausible: LineCriterion = (line) => isNamed(line) || !state.claimedLines.has(line);
@@ -110,6 +132,7 @@ function listCriteria(
     (line) => isPlausible(line) || hasSameTags(line, mention),
     ...groupCriteria,
     isPlausible,
+    ({ scan }) => scan.mainMatch !== null,
   ];
 }
 

@@ -79,6 +79,11 @@ function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean 
   return isAuthorAlternative(decision) && (isConditional || isSecondChoice);
 }
 
+/** The id of a part without a term of its own is its whole's id and its word: "the whites". */
+function getPartFoodId({ match, sentence, startIndex }: Mention, { mainMatch }: LineScan): string {
+  return match?.food.id ?? `${mainMatch?.food.id} ${sentence.tokens[startIndex]?.key}`;
+}
+
 /** Resolves a mention that is known to mean `decision`'s line. */
 export function resolveLine(
   mention: Mention,
@@ -109,9 +114,11 @@ export function resolveLine(
     const flag = `Skip the part about ${text}: you are using ${swap.name}.`;
     return { mention, kind: 'omit', tags, flag };
   }
-  if (mention.extent === 'part') {
-    const flag = `This step uses only the ${text}, and the ${swap.name} cannot be split that way. Decide how much of it belongs here.`;
-    return { mention, kind: 'leave', tags, flag };
+  if (mention.extent !== 'part') return { mention, kind: 'swap', swap, decision };
+  const partName = swap.option?.partRewrites?.[getPartFoodId(mention, source.scan)];
+  if (partName) {
+    return { mention, kind: 'swap', swap: { ...swap, name: partName, option: null }, decision };
   }
-  return { mention, kind: 'swap', swap, decision };
+  const flag = `This step uses only the ${text}, and the ${swap.name} cannot be split that way. Decide how much of it belongs here.`;
+  return { mention, kind: 'leave', tags, flag };
 }

@@ -1,8 +1,10 @@
+import { tokenizeText } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
-import { isDescriptive, isMixtureName } from '../analysis/mention-syntax';
+import { isAttributive } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention } from '../analysis/recipe-analysis';
+import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { isPluralName } from '../rules/inflect-noun';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
@@ -30,22 +32,39 @@ function filterByRole(
   return [matchingDecisions, mainDecisions].find((list) => list.length > 0) ?? decisions;
 }
 
+/** Returns a name that is as general as the mention: "vegan cheese" for "cheese". */
+function findGenericName(mention: Mention, context: RewriteContext): string | null {
+  const { match, sentence, endIndex } = mention;
+  const name = match && findUnlistedSwap(match.food, sentence, context)?.name;
+  const nounKey = sentence.tokens[endIndex - 1]?.key;
+  return name && tokenizeText(name).some(({ key }) => key === nounKey) ? name : null;
+}
+
+/** True when earlier words have added every one of the lines, or when no step names any of them. */
+function isCollective(mention: Mention, decisions: readonly LineDecision[]): boolean {
+  const lines = decisions.map(({ source }) => source);
+  if (new Set(lines.map(({ scan }) => scan.mainMatch?.food)).size === 1) return false;
+  return (
+    lines.every(({ mentions }) => mentions[0] !== mention) ||
+    lines.every(({ mentions }) => mentions.every((other) => other.lines.length > 1))
+  );
+}
+
 /** Returns words that cover all of `decisions`, or null when the mention means only one of them. */
 function findCommonName(
   mention: Mention,
   decisions: readonly LineDecision[],
   context: RewriteContext,
 ): string | null {
-  if (mention.extent === 'all' || isPluralName(getMentionText(mention))) {
-    return formatList([...new Set(decisions.map(getFinalName))]);
+  const listedNames = formatList([...new Set(decisions.map(getFinalName))]);
+  if (mention.extent === 'all' || isPluralName(getMentionText(mention))) return listedNames;
+  const genericName = decisions.every(({ swap }) => swap) && findGenericName(mention, context);
+  if (genericName) return genericName;
+  // "The egg mixture" and "the meat sauce" can go by the name of any of their foods.
+  if (isAttributive(mention, context.rules)) {
+    return decisions.find(({ swap }) => swap)?.swap?.name ?? null;
   }
-  const isAllReplaced = decisions.every(({ swap }) => swap);
-  if (!mention.match || !isAllReplaced || !isDescriptive(mention, context.rules)) return null;
-  // "The egg mixture" is a bowl that any of its foods can name.
-  const mixtureSwap = isMixtureName(mention) ? decisions[0]?.swap : null;
-  return (
-    (findUnlistedSwap(mention.match.food, mention.sentence, context) ?? mixtureSwap)?.name ?? null
-  );
+  return isCollective(mention, decisions) ? listedNames : null;
 }
 
 function resolveAmbiguous(
@@ -53,16 +72,20 @@ function resolveAmbiguous(
   decisions: readonly LineDecision[],
   context: RewriteContext,
 ): Resolution {
-  // "The oil" and "the spices" stay true whichever lines they mean.
-  if (mention.match?.tags.length === 0) return leaveMention(mention);
+  // "The oil", and a vegetarian's "the cheese", stay true whichever lines they mean.
+  if (mention.match && filterRestrictedTags(mention.match.tags, context).length === 0) {
+    return leaveMention(mention);
+  }
   const usedDecisions = decisions.filter(({ swap, line }) => swap || line.state !== 'replaced');
   const name = findCommonName(mention, usedDecisions, context);
   if (name) {
+    // One line stands for the others in phrase rules, but its ratio cannot scale their amount.
+    const decision = mention.amount ? null : (usedDecisions.find(({ swap }) => swap) ?? null);
     return {
       mention,
       kind: 'swap',
       swap: { name, option: null, unsuitableReason: null },
-      decision: null,
+      decision,
     };
   }
   const choices = formatList([...new Set(usedDecisions.map(getFinalName))], 'or');
