@@ -120,7 +120,8 @@
     - terms: fresh breadcrumbs, fresh bread crumbs, soft breadcrumbs, soft bread crumbs, fresh white
         breadcrumbs, sourdough breadcrumbs, fresh white bread crumbs, fresh whole wheat breadcrumbs,
         fresh whole wheat bread crumbs, fresh wholemeal breadcrumbs, fresh coarse breadcrumbs, fresh
-        coarse bread crumbs, fresh fine breadcrumbs, fresh fine bread crumbs, soft white breadcrumbs
+        coarse bread crumbs, fresh fine breadcrumbs, fresh fine bread crumbs, soft white
+        breadcrumbs, fresh french breadcrumbs, fresh rye bread crumbs, fresh sourdough breadcrumbs
       gramsPerCup: 50
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: italian breadcrumbs, italian bread crumbs, seasoned breadcrumbs, seasoned bread crumbs,
@@ -188,7 +189,8 @@
       possibleTags: []
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
-    - gluten-free baguette
+    - terms: gluten-free baguette
+      gramsPerCup: 40
     - gluten-free garlic bread
     - terms: gluten-free cornbread
       gramsPerCup: 100

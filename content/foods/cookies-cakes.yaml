@@ -91,6 +91,8 @@
   foods:
     - terms: gluten-free cookies, gluten-free biscuits
       possibleTags: [dairy, eggs, soy, nuts]
+    - terms: gluten-free ice cream cones
+      possibleTags: [soy]
     - terms: gluten-free cookie dough
       possibleTags: [dairy, eggs, soy, nuts]
       gramsPerCup: 250
@@ -151,7 +153,9 @@
       genericTerms: [cake]
       pieceGrams: 340
       gramsPerCup: 75
-    - terms: brownies, brownie bites, blondies, muffins, banana bread, carrot cake, coffee cake
+    - terms: brownies, brownie bites, blondies
+      possibleTags: [dairy, nuts, soy]
+    - terms: muffins, banana bread, carrot cake, coffee cake
       possibleTags: [dairy, nuts, soy]
     - terms: fruitcake, fruit cake, christmas pudding
       possibleTags: [dairy, nuts, alcohol, meat]
@@ -164,7 +168,15 @@
     - terms: gluten-free sponge cake
       tags: [eggs]
       possibleTags: [dairy, soy, nuts]
+      gramsPerCup: 60
+    - terms: gluten-free brownies
+      tags: [eggs]
+      possibleTags: [dairy, soy, nuts]
     - terms: vegan sponge cake
+      tags: [gluten]
+      possibleTags: [soy, nuts]
+      gramsPerCup: 60
+    - terms: vegan brownies
       tags: [gluten]
       possibleTags: [soy, nuts]
 - tags: [gluten]
@@ -180,5 +192,4 @@
     - jaffa cakes, jammie dodgers, garibaldi biscuits
     - anzac biscuits, scotch finger biscuits
     - twinkies, ding dongs, pop-tarts
-    - boboli
     - eggo

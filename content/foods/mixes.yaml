@@ -20,13 +20,19 @@
       genericTerms: [baking mix, pancake mix, biscuit mix]
     - terms: vegan baking mix
       possibleTags: [soy]
-    - cookie mix, sugar cookie mix, muffin mix, bread mix, pie crust mix, pizza crust mix
+    - cookie mix, sugar cookie mix
+    - muffin mix, quick bread mix
+    - bread mix, pie crust mix, pizza crust mix
     - terms: cornbread mix, corn muffin mix, jiffy mix, jiffy corn muffin mix, corn bread mix,
         cornbread muffin mix, cornbread and muffin mix
       possibleTags: [meat, dairy, soy, eggs]
       unitGrams: { box: 240, package: 240 }
     - tempura batter, tempura flour, tempura mix, batter mix, frying mix, fish fry mix, coating mix,
-      shake and bake, seasoned flour, tenkasu, tempura
+      shake and bake
+    - tenkasu, tempura
+    - terms: seasoned flour
+      possibleTags: []
+      genericTerms: [flour]
 - gramsPerCup: 125
   possibleTags: [dairy, soy]
   foods:
@@ -34,6 +40,8 @@
       unitGrams: { box: 432, package: 432 }
     - terms: gluten-free brownie mix
       unitGrams: { box: 520, package: 520 }
+    - gluten-free cookie mix
+    - gluten-free coating mix
     - terms: gluten-free cornbread mix
       unitGrams: { box: 240, package: 240 }
     - gluten-free baking mix, gluten-free pancake mix

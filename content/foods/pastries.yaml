@@ -47,7 +47,7 @@
     - terms: bread dough, dinner roll dough, roll dough
       possibleTags: [dairy, soy]
       pieceGrams: 454
-    - terms: pizza crust, pizza base
+    - terms: pizza crust, pizza base, boboli, pizza shells
       possibleTags: [dairy, soy]
     - terms: crescent rolls, crescent roll dough, crescent dough, crescent dinner rolls, crescent
         dough sheet, croissant dough

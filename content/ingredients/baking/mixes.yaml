@@ -1,12 +1,13 @@
 - id: cake-mix
   name: Cake mix
   emoji: 🎂
-  foods: [cake mix]
+  foods: [cake mix, muffin mix]
   basis: 1 box
   options:
     - id: cake-mix-gluten-free-cake-mix
       name: Gluten-free cake mix
       components: [1 box gluten-free cake mix]
+      qualifier: gluten-free
       prep: [Choose the same flavor and a box of about 15 ounces (430 g).]
       tradeoffs: A little denser, and it may make a smaller cake.
       limits: Brands call for different amounts of egg and liquid, so compare with the box.
@@ -48,6 +49,7 @@
     - id: brownie-mix-gluten-free-brownie-mix
       name: Gluten-free brownie mix
       components: [1 box gluten-free brownie mix]
+      qualifier: gluten-free
       prep: [Choose a box of about the same weight.]
       tradeoffs: Just as fudgy.
       limits: Cool fully before cutting, or the squares crumble.
@@ -77,12 +79,14 @@
     - id: baking-mix-vegan-baking-mix
       name: Vegan baking mix
       components: [1 cup vegan baking mix]
+      qualifier: vegan
       prep: [Choose a box with no milk or egg powder.]
       tradeoffs: Less tangy.
       limits: It contains wheat.
     - id: baking-mix-gluten-free-baking-mix
       name: Gluten-free baking mix
       components: [1 cup gluten-free baking mix]
+      qualifier: gluten-free
       prep:
         - Rest the batter for 5 minutes, and thin it if needed.
       tradeoffs: A little drier and more crumbly.
@@ -123,6 +127,7 @@
     - id: cornbread-mix-gluten-free-cornbread-mix
       name: Gluten-free cornbread mix
       components: [1 box gluten-free cornbread mix]
+      qualifier: gluten-free
       prep:
         - Boxes are often larger, so weigh out what the recipe calls for.
       tradeoffs: A little more crumbly.
@@ -195,3 +200,32 @@
       tradeoffs: It sets the same but is white instead of yellow.
       limits: Not for instant custard, which already has milk and sugar.
       rewrite: cornstarch and vanilla powder
+
+- id: cookie-mix
+  name: Cookie mix
+  emoji: 🍪
+  foods: [cookie mix]
+  basis: 1 package
+  verbSets: [cutting-in, shaping]
+  options:
+    - id: cookie-mix-gluten-free-cookie-mix
+      name: Gluten-free cookie mix
+      components: [1 package gluten-free cookie mix]
+      qualifier: gluten-free
+      prep: [Choose the same flavor and about the same weight.]
+      tradeoffs: Sandier, and it spreads a little more.
+      limits: Cool the cookies on the tray, or they break.
+
+- id: coating-mix
+  name: Batter and coating mix
+  emoji: 🍤
+  foods: [tempura batter, seasoned flour]
+  basis: 1 cup
+  options:
+    - id: coating-mix-gluten-free-coating-mix
+      name: Gluten-free coating mix
+      components: [1 cup gluten-free coating mix]
+      qualifier: gluten-free
+      prep: [Use it the same way.]
+      tradeoffs: Fries crisper and paler.
+      limits: Batters thicken as they stand, so thin them if needed.

@@ -1,13 +1,14 @@
 - id: pie-crust
   name: Pie crust
   emoji: 🥧
-  foods: [pie crust, butter pie crust]
+  foods: [pie crust, butter pie crust, tartlet shells, empanada dough]
   basis: 1
   verbSets: [shaping]
   options:
     - id: pie-crust-gluten-free-pie-crust
       name: Gluten-free pie crust
       components: [1 gluten-free pie crust]
+      qualifier: gluten-free
       prep:
         - Let it soften a little before handling, and press any cracks together.
       tradeoffs: More sandy than flaky.
@@ -15,6 +16,7 @@
     - id: pie-crust-vegan-pie-crust
       name: Vegan pie crust
       components: [1 vegan pie crust]
+      qualifier: vegan
       prep: [Choose one made with vegetable fat.]
       tradeoffs: Crisp, with less flavor and color.
       limits: It still contains wheat.
@@ -44,6 +46,7 @@
     - id: crumb-crust-gluten-free-graham-cracker-crust
       name: Gluten-free graham cracker crust
       components: [1 gluten-free graham cracker crust]
+      qualifier: gluten-free
       prep: [Use it straight from the pack.]
       tradeoffs: Slightly sandier.
       limits: Brands vary in egg, soy and honey.
@@ -74,12 +77,14 @@
     - id: puff-pastry-gluten-free-puff-pastry
       name: Gluten-free puff pastry
       components: [1 sheet gluten-free puff pastry]
+      qualifier: gluten-free
       prep: [Thaw it in the fridge and roll it between sheets of parchment.]
       tradeoffs: It rises about half as high.
       limits: It cracks when folded. Many brands contain butter or egg.
     - id: puff-pastry-vegan-puff-pastry
       name: Vegan puff pastry
       components: [1 sheet vegan puff pastry]
+      qualifier: vegan
       prep:
         - Look for a brand made with vegetable fat, and keep it cold.
       tradeoffs: Rises just as well, with a plainer taste.
@@ -119,6 +124,7 @@
     - id: pizza-dough-gluten-free-pizza-dough
       name: Gluten-free pizza dough
       components: [1 lb gluten-free pizza dough]
+      qualifier: gluten-free
       prep:
         - Press it out on parchment with oiled hands.
         - Bake for 8 to 10 minutes before adding toppings.
@@ -144,6 +150,7 @@
     - id: pizza-crust-gluten-free-pizza-crust
       name: Gluten-free pizza crust
       components: [1 gluten-free pizza crust]
+      qualifier: gluten-free
       prep: [Bake it on a hot tray.]
       tradeoffs: Thinner and crisper, and often smaller.
       limits: Wet toppings make it soggy. Many brands contain egg or cheese.
@@ -164,6 +171,7 @@
     - id: chocolate-crumb-crust-gluten-free-chocolate-cookie-crust
       name: Gluten-free chocolate cookie crust
       components: [1 gluten-free chocolate cookie crust]
+      qualifier: gluten-free
       prep: [Use it straight from the pack.]
       tradeoffs: Slightly sandier.
       limits: Most brands contain soy.

@@ -8,6 +8,7 @@
     - id: biscuit-dough-vegan-biscuit-dough
       name: Vegan biscuit dough
       components: [8 oz vegan biscuit dough]
+      qualifier: vegan
       prep:
         - Look for a can with no milk, whey or buttermilk.
       tradeoffs: Less tangy.
@@ -15,6 +16,7 @@
     - id: biscuit-dough-gluten-free-biscuit-dough
       name: Gluten-free biscuit dough
       components: [8 oz gluten-free biscuit dough]
+      qualifier: gluten-free
       prep:
         - Most is sold frozen, so thaw it in the fridge.
       tradeoffs: Tender, with fewer layers.
@@ -65,6 +67,7 @@
     - id: cookie-dough-gluten-free-cookie-dough
       name: Gluten-free cookie dough
       components: [8 oz gluten-free cookie dough]
+      qualifier: gluten-free
       prep: [Choose the same flavor and keep it cold.]
       tradeoffs: It spreads a little more.
       limits: Cool the cookies on the tray, or they break.

@@ -8,12 +8,14 @@
     - id: stuffing-mix-vegan-stuffing-mix
       name: Vegan stuffing mix
       components: [6 oz vegan stuffing mix]
+      qualifier: vegan
       prep: [Choose an herb mix with no broth powder.]
       tradeoffs: Just as savory.
       limits: It contains wheat.
     - id: stuffing-mix-gluten-free-stuffing-mix
       name: Gluten-free stuffing mix
       components: [6 oz gluten-free stuffing mix]
+      qualifier: gluten-free
       prep: [Hold back a little liquid until the cubes have softened.]
       tradeoffs: The cubes break down sooner.
       limits: Many brands contain egg, and some contain chicken.
@@ -28,6 +30,7 @@
     - id: cornbread-gluten-free-cornbread
       name: Gluten-free cornbread
       components: [1 cup gluten-free cornbread]
+      qualifier: gluten-free
       prep:
         - Buy it, or bake it from a gluten-free mix a day ahead.
       tradeoffs: More crumbly.
@@ -43,6 +46,7 @@
     - id: garlic-bread-vegan-garlic-bread
       name: Vegan garlic bread
       components: [1 slice vegan garlic bread]
+      qualifier: vegan
       prep:
         - Buy it, or toast bread brushed with olive oil and garlic.
       tradeoffs: Less buttery.
@@ -50,6 +54,7 @@
     - id: garlic-bread-gluten-free-garlic-bread
       name: Gluten-free garlic bread
       components: [1 slice gluten-free garlic bread]
+      qualifier: gluten-free
       prep: [Serve it straight from the oven.]
       tradeoffs: A closer crumb.
       limits: Most brands contain butter or egg.
@@ -64,12 +69,14 @@
     - id: croissants-vegan-croissants
       name: Vegan croissants
       components: [1 vegan croissants]
+      qualifier: vegan
       prep: [Use them the same way.]
       tradeoffs: Just as flaky, with a plainer taste.
       limits: They contain wheat.
     - id: croissants-gluten-free-croissants
       name: Gluten-free croissants
       components: [1 gluten-free croissants]
+      qualifier: gluten-free
       prep: [Warm them before splitting.]
       tradeoffs: Smaller and more like bread.
       limits: They need less soaking. Most contain egg or milk.

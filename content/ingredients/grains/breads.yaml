@@ -8,6 +8,7 @@
     - id: bread-gluten-free-bread
       name: Gluten-free bread
       components: [1 slice gluten-free bread]
+      qualifier: gluten-free
       prep: [Toast or warm it for the best texture.]
       tradeoffs: Smaller slices that crumble more easily.
       limits: It needs less soaking in puddings and French toast. Most brands contain egg.
@@ -30,13 +31,14 @@
 - id: enriched-bread
   name: Brioche and challah
   emoji: 🍞
-  foods: [brioche, challah, milk bread]
+  foods: [brioche, challah, milk bread, panettone]
   basis: 1 slice
   verbSets: [toasting, searing]
   options:
     - id: enriched-bread-vegan-brioche
       name: Vegan brioche
       components: [1 slice vegan brioche]
+      qualifier: vegan
       prep: [Use it the same way.]
       tradeoffs: Just as soft, with a less buttery taste.
       limits: It contains wheat, and some brands contain soy.
@@ -50,6 +52,7 @@
     - id: enriched-bread-gluten-free-bread
       name: Gluten-free bread
       components: [1 slice gluten-free bread]
+      qualifier: gluten-free
       prep: [Dry the slices in a low oven before soaking.]
       tradeoffs: Plainer and more fragile.
       limits: Soak it only briefly. Most brands contain egg.
@@ -72,6 +75,7 @@
     - id: baguette-gluten-free-baguette
       name: Gluten-free baguette
       components: [1 gluten-free baguette]
+      qualifier: gluten-free
       prep: [Crisp it in a hot oven for 5 minutes.]
       tradeoffs: A closer crumb, and often a smaller loaf.
       limits: It goes stale within hours. Many brands contain egg.
@@ -103,6 +107,7 @@
     - id: burger-buns-plain-vegan-buns
       name: Plain vegan buns
       components: [1 plain vegan buns]
+      qualifier: vegan
       prep: [Choose buns with no seeds or glaze.]
       tradeoffs: Less rich and shiny than brioche.
       limits: They contain wheat. Some bakeries add sesame flour, so read the label.
@@ -110,6 +115,7 @@
     - id: burger-buns-gluten-free-buns
       name: Gluten-free buns
       components: [1 gluten-free buns]
+      qualifier: gluten-free
       prep: [Toast the cut sides.]
       tradeoffs: Denser and more crumbly.
       limits: Most brands contain egg, and some have seeds.
@@ -141,6 +147,7 @@
     - id: hot-dog-buns-gluten-free-hot-dog-buns
       name: Gluten-free hot dog buns
       components: [1 gluten-free hot dog buns]
+      qualifier: gluten-free
       prep: [Steam or warm them so that they open without splitting.]
       tradeoffs: Denser and drier.
       limits: Most brands contain egg.
@@ -171,6 +178,7 @@
     - id: bread-rolls-vegan-dinner-rolls
       name: Vegan dinner rolls
       components: [1 vegan dinner rolls]
+      qualifier: vegan
       prep: [Choose soft rolls of a similar size.]
       tradeoffs: Less rich and sweet.
       limits: They contain wheat, and some contain soy.
@@ -178,6 +186,7 @@
     - id: bread-rolls-gluten-free-rolls
       name: Gluten-free rolls
       components: [1 gluten-free rolls]
+      qualifier: gluten-free
       prep: [Warm them in the oven before serving.]
       tradeoffs: Denser and more crumbly.
       limits: They fall apart when dipped. Most brands contain egg.
@@ -193,13 +202,14 @@
 - id: bagels
   name: Bagels
   emoji: 🥯
-  foods: [bagels]
+  foods: [bagels, sesame bagels]
   basis: 1
   verbSets: [toasting]
   options:
     - id: bagels-gluten-free-bagels
       name: Gluten-free bagels
       components: [1 gluten-free bagel]
+      qualifier: gluten-free
       prep: [Split and toast them.]
       tradeoffs: More like bread, with less chew.
       limits: Many brands contain egg or sesame.
@@ -223,6 +233,7 @@
     - id: english-muffins-gluten-free
       name: Gluten-free English muffins
       components: [1 gluten-free English muffins]
+      qualifier: gluten-free
       prep: [Split them and toast them well.]
       tradeoffs: Denser, with fewer holes.
       limits: They crumble unless toasted. Many brands contain egg or milk.
@@ -244,6 +255,7 @@
     - id: flour-tortillas-gluten-free-tortillas
       name: Gluten-free tortillas
       components: [1 gluten-free tortillas]
+      qualifier: gluten-free
       prep: [Warm them until soft before rolling.]
       tradeoffs: A little chewier.
       limits: They crack when cold. Some brands contain soy or egg.
@@ -294,6 +306,7 @@
     - id: naan-gluten-free-flatbread
       name: Gluten-free flatbread
       components: [1 gluten-free flatbread]
+      qualifier: gluten-free
       prep: [Sprinkle it with water and warm it in a hot pan.]
       tradeoffs: Less puffy and chewy.
       limits: It stiffens as it cools. Some brands contain milk or egg.
@@ -331,6 +344,7 @@
     - id: pita-gluten-free-pita
       name: Gluten-free pita
       components: [1 gluten-free pita]
+      qualifier: gluten-free
       prep: [Warm it before opening the pocket.]
       tradeoffs: Denser, and it tears more easily.
       limits: Some brands contain egg.

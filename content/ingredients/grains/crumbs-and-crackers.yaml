@@ -8,6 +8,7 @@
     - id: breadcrumbs-gluten-free-breadcrumbs
       name: Gluten-free breadcrumbs
       components: [1 cup gluten-free breadcrumbs]
+      qualifier: gluten-free
       prep: [Use them the same way.]
       tradeoffs: A little crunchier, and slower to brown.
       limits: Some brands contain egg or soy.
@@ -73,18 +74,17 @@
     - id: panko-gluten-free-panko
       name: Gluten-free panko
       components: [1 cup gluten-free panko]
+      qualifier: gluten-free
       prep: [Toss it with a little oil if you are baking it.]
       tradeoffs: Just as crunchy, but paler.
       limits: It stays firmer in meatballs, so let the mixture rest.
     - id: panko-crushed-gluten-free-cornflakes
       name: Crushed gluten-free cornflakes
-      components:
-        - 1 cup gluten-free cornflakes, crushed before measuring
+      components: [1 cup gluten-free cornflake crumbs]
       prep:
         - Crush them coarsely, then measure.
       tradeoffs: Very crisp and slightly sweet.
       limits: Ordinary cornflakes contain barley malt. They brown fast.
-      rewrite: crushed gluten-free cornflakes
     - id: panko-dry-breadcrumbs
       name: Dry breadcrumbs
       components: [3/4 cup dry breadcrumbs]
@@ -103,6 +103,7 @@
     - id: croutons-gluten-free-croutons
       name: Gluten-free croutons
       components: [1 cup gluten-free croutons]
+      qualifier: gluten-free
       prep:
         - Buy them, or bake oiled cubes of gluten-free bread until crisp.
       tradeoffs: A little harder and more crumbly.
@@ -119,19 +120,21 @@
 - id: crackers
   name: Crackers
   emoji: 🍘
-  foods: [crackers, butter crackers, cheese crackers, pita chips]
+  foods: [crackers, butter crackers, cheese crackers, pita chips, breadsticks, crostini]
   basis: 1 cup
   verbSets: [toasting]
   options:
     - id: crackers-vegan-crackers
       name: Vegan crackers
       components: [1 cup vegan crackers]
+      qualifier: vegan
       prep: [Choose a savory kind of a similar size.]
       tradeoffs: Less rich.
       limits: They contain wheat, and some contain soy or sesame.
     - id: crackers-gluten-free-crackers
       name: Gluten-free crackers
       components: [1 cup gluten-free crackers]
+      qualifier: gluten-free
       prep:
         - Choose a plain, light kind.
       tradeoffs: Harder and less buttery.
@@ -162,6 +165,7 @@
     - id: pretzels-gluten-free-pretzels
       name: Gluten-free pretzels
       components: [1 cup gluten-free pretzels]
+      qualifier: gluten-free
       prep: [Use them the same way.]
       tradeoffs: Lighter and even crunchier.
       limits: Many brands contain soy.
@@ -254,6 +258,7 @@
     - id: matzo-meal-gluten-free-matzo-meal
       name: Gluten-free matzo meal
       components: [1 cup gluten-free matzo meal]
+      qualifier: gluten-free
       prep: [Chill a dumpling mixture well before shaping it.]
       tradeoffs: Softer, since it is mostly potato and tapioca starch.
       limits: Dumplings break up at a hard boil. Some brands contain egg.
@@ -276,6 +281,7 @@
     - id: cracker-crumbs-gluten-free-cracker-crumbs
       name: Gluten-free cracker crumbs
       components: [1 cup gluten-free cracker crumbs]
+      qualifier: gluten-free
       prep:
         - Crush plain, light crackers finely, then measure.
       tradeoffs: Harder, and slower to soak up liquid.
@@ -297,6 +303,7 @@
     - id: matzo-gluten-free-matzo
       name: Gluten-free matzo
       components: [1 gluten-free matzo]
+      qualifier: gluten-free
       prep: [Soak it for half as long.]
       tradeoffs: Thinner and crisper.
       limits: It dissolves if left in liquid. Some brands contain egg or honey.

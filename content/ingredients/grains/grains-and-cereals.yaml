@@ -8,6 +8,7 @@
     - id: oats-gluten-free-oats
       name: Gluten-free oats
       components: [1 cup gluten-free oats]
+      qualifier: gluten-free
       prep:
         - Choose the same cut, labeled gluten-free.
       tradeoffs: No change in taste or texture.
@@ -106,6 +107,7 @@
     - id: couscous-gluten-free-couscous
       name: Gluten-free couscous
       components: [1 cup gluten-free couscous]
+      qualifier: gluten-free
       prep:
         - Choose one made from corn, and soak it the same way.
       tradeoffs: Yellower and slightly sweet.
@@ -257,6 +259,7 @@
     - id: pearl-couscous-gluten-free-pearl-couscous
       name: Gluten-free pearl couscous
       components: [1 cup gluten-free pearl couscous]
+      qualifier: gluten-free
       prep: [Stir it often and taste 2 minutes early.]
       tradeoffs: Softer and a little stickier.
       limits: Some brands contain egg.

@@ -115,6 +115,7 @@
     - id: soba-gluten-free-soba-noodles
       name: Gluten-free soba noodles
       components: [8 oz gluten-free soba noodles]
+      qualifier: gluten-free
       prep: [Look for 100% buckwheat., Simmer gently and rinse well.]
       tradeoffs: Nuttier and more fragile.
       limits: They break up in a stir-fry.
@@ -186,6 +187,7 @@
     - id: dumpling-wrappers-egg-free-dumpling-wrappers
       name: Egg-free dumpling wrappers
       components: [1 egg-free dumpling wrappers]
+      qualifier: egg-free
       prep:
         - Look for white wrappers of a similar size, made from flour, water and salt.
       tradeoffs: A little thicker and chewier.
@@ -232,6 +234,7 @@
     - id: egg-roll-wrappers-egg-free-spring-roll-wrappers
       name: Egg-free spring roll wrappers
       components: [1 egg-free spring roll wrappers]
+      qualifier: egg-free
       prep: [Look in the freezer for wheat wrappers of a similar size.]
       tradeoffs: Thinner, with a smooth, brittle crust.
       limits: They contain wheat, and dry out fast unless covered.

@@ -7,6 +7,7 @@
     - id: pasta-gluten-free-pasta
       name: Gluten-free pasta
       components: [8 oz gluten-free pasta]
+      qualifier: gluten-free
       prep:
         - Choose a similar shape.
         - Boil it in plenty of water, stir often and taste 2 minutes early.
@@ -34,6 +35,7 @@
     - id: spaghetti-gluten-free-spaghetti
       name: Gluten-free spaghetti
       components: [8 oz gluten-free spaghetti]
+      qualifier: gluten-free
       prep:
         - Stir well for the first 2 minutes, and taste 2 minutes early.
       tradeoffs: Close in taste, though the strands snap more easily.
@@ -64,12 +66,14 @@
     - id: fettuccine-egg-free-fettuccine
       name: Egg-free fettuccine
       components: [8 oz egg-free fettuccine]
+      qualifier: egg-free
       prep: [Choose ribbons made only from durum wheat., Boil them for the time on the packet.]
       tradeoffs: Firmer and less silky.
       limits: Dried takes several minutes longer than fresh.
     - id: fettuccine-gluten-free-fettuccine
       name: Gluten-free fettuccine
       components: [8 oz gluten-free fettuccine]
+      qualifier: gluten-free
       prep:
         - Boil it for the time on the packet, stirring so that the ribbons stay apart.
       tradeoffs: Less silky, and more fragile.
@@ -90,6 +94,7 @@
     - id: macaroni-gluten-free-macaroni
       name: Gluten-free macaroni
       components: [8 oz gluten-free macaroni]
+      qualifier: gluten-free
       prep: [Boil it 2 minutes less than the packet says if it will be baked.]
       tradeoffs: Close in taste, and it thickens the sauce a little.
       limits: It hardens in cold salads, so serve them the same day.
@@ -117,6 +122,7 @@
     - id: penne-gluten-free-penne
       name: Gluten-free penne
       components: [8 oz gluten-free penne]
+      qualifier: gluten-free
       prep: [Boil it 2 minutes less than the packet says if it will be baked.]
       tradeoffs: Holds sauce just as well.
       limits: The tubes split if overcooked or stirred hard.
@@ -137,6 +143,7 @@
     - id: orzo-gluten-free-orzo
       name: Gluten-free orzo
       components: [1 cup gluten-free orzo]
+      qualifier: gluten-free
       prep: [Stir it often and taste 2 minutes early.]
       tradeoffs: A little softer and starchier.
       limits: It swells and breaks up in leftover soup.
@@ -159,6 +166,7 @@
     - id: lasagna-noodles-egg-free-lasagna-noodles
       name: Egg-free lasagna noodles
       components: [8 oz egg-free lasagna noodles]
+      qualifier: egg-free
       prep:
         - If the recipe uses fresh sheets, boil dried ones until pliable.
       tradeoffs: Firmer and paler.
@@ -166,6 +174,7 @@
     - id: lasagna-noodles-gluten-free-lasagna-noodles
       name: Gluten-free lasagna noodles
       components: [8 oz gluten-free lasagna noodles]
+      qualifier: gluten-free
       prep: [Check whether the packet says to boil them., Cover every edge with sauce.]
       tradeoffs: A little softer once baked.
       limits: They tear easily when boiled. Some brands contain egg.
@@ -190,6 +199,7 @@
     - id: cannelloni-gluten-free-cannelloni
       name: Gluten-free cannelloni
       components: [8 oz gluten-free cannelloni]
+      qualifier: gluten-free
       prep: [Stop boiling while the tubes are still firm.]
       tradeoffs: A little softer once baked.
       limits: They split easily, so pipe the filling in. Some brands contain egg.
@@ -221,12 +231,14 @@
     - id: filled-pasta-vegan-filled-pasta
       name: Vegan filled pasta
       components: [8 oz vegan tortellini]
+      qualifier: vegan
       prep: [Simmer gently for the time on the packet.]
       tradeoffs: The filling is usually vegetable, and less rich.
       limits: It contains wheat, and fillings often use cashews or soy.
     - id: filled-pasta-gluten-free-filled-pasta
       name: Gluten-free filled pasta
       components: [8 oz gluten-free tortellini]
+      qualifier: gluten-free
       prep: [Simmer gently for the time on the packet.]
       tradeoffs: Thicker and a little chewier.
       limits: It contains egg, and usually cheese.
@@ -249,6 +261,7 @@
     - id: gnocchi-gluten-free-gnocchi
       name: Gluten-free gnocchi
       components: [1 lb gluten-free gnocchi]
+      qualifier: gluten-free
       prep: [Lift them out as soon as they float.]
       tradeoffs: Slightly softer.
       limits: They dissolve if simmered for long. Some brands contain milk or egg.
@@ -272,6 +285,7 @@
     - id: jumbo-shells-gluten-free-jumbo-shells
       name: Gluten-free jumbo shells
       components: [8 oz gluten-free jumbo shells]
+      qualifier: gluten-free
       prep: [Stop boiling while they are still firm.]
       tradeoffs: Smaller and more fragile.
       limits: A few will tear, so boil some spares.
@@ -293,12 +307,14 @@
     - id: ravioli-vegan-ravioli
       name: Vegan ravioli
       components: [8 oz vegan ravioli]
+      qualifier: vegan
       prep: [Simmer gently for the time on the packet.]
       tradeoffs: The filling is lighter.
       limits: They contain wheat, and fillings often use cashews or soy.
     - id: ravioli-gluten-free-ravioli
       name: Gluten-free ravioli
       components: [8 oz gluten-free ravioli]
+      qualifier: gluten-free
       prep: [Keep the water at a simmer so that they stay sealed.]
       tradeoffs: The edges are firmer.
       limits: They contain egg, and usually cheese.

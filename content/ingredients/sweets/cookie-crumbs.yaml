@@ -8,6 +8,7 @@
     - id: cookie-crumbs-gluten-free-cookie-crumbs
       name: Gluten-free cookie crumbs
       components: [1 cup gluten-free cookie crumbs]
+      qualifier: gluten-free
       prep: [Crush crisp cookies of a similar flavor.]
       tradeoffs: Sandier, and they need a little less fat.
       limits: Many contain egg, milk or almond flour.
@@ -28,6 +29,7 @@
     - id: chocolate-cookie-crumbs-gluten-free-chocolate-crumbs
       name: Gluten-free chocolate crumbs
       components: [1 cup gluten-free chocolate cookie crumbs]
+      qualifier: gluten-free
       prep: [Crush crisp chocolate cookies finely.]
       tradeoffs: Almost the same.
       limits: Most contain soy.

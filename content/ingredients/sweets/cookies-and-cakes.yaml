@@ -8,6 +8,7 @@
     - id: graham-crackers-gluten-free-graham-crackers
       name: Gluten-free graham crackers
       components: [4 oz gluten-free graham crackers]
+      qualifier: gluten-free
       prep:
         - For a crust, hold back a spoonful of the fat until you see how damp the crumbs are.
       tradeoffs: A little sweeter and sandier.
@@ -41,6 +42,7 @@
     - id: graham-cracker-crumbs-gluten-free-graham-cracker-crumbs
       name: Gluten-free graham cracker crumbs
       components: [1 cup gluten-free graham cracker crumbs]
+      qualifier: gluten-free
       prep: [Hold back a spoonful of the fat until you see how damp the crumbs are.]
       tradeoffs: A little sweeter and sandier.
       limits: Brands differ in honey, egg and soy.
@@ -66,6 +68,7 @@
     - id: chocolate-sandwich-cookies-gluten-free-sandwich-cookies
       name: Gluten-free sandwich cookies
       components: [8 oz gluten-free chocolate sandwich cookies]
+      qualifier: gluten-free
       prep: [Crush them with their filling.]
       tradeoffs: Almost the same, and a little crisper.
       limits: Nearly all contain soy.
@@ -95,6 +98,7 @@
       peanut butter cookies,
       amaretti,
       cantucci,
+      thin mints,
     ]
   basis: 8 oz
   options:
@@ -109,6 +113,7 @@
     - id: cookies-vegan-cookies
       name: Vegan cookies
       components: [8 oz vegan cookies]
+      qualifier: vegan
       prep:
         - Choose a plain, crisp kind.
       tradeoffs: Less buttery.
@@ -130,6 +135,7 @@
     - id: gingersnaps-gluten-free-gingersnaps
       name: Gluten-free gingersnaps
       components: [8 oz gluten-free gingersnaps]
+      qualifier: gluten-free
       prep: [Use them the same way.]
       tradeoffs: Just as crisp, and often spicier.
       limits: Many contain egg or milk.
@@ -154,12 +160,14 @@
     - id: ladyfingers-vegan-ladyfingers
       name: Vegan ladyfingers
       components: [7 oz vegan ladyfingers]
+      qualifier: vegan
       prep: [Dip them quickly.]
       tradeoffs: A little denser.
       limits: They contain wheat, and few supermarkets stock them.
     - id: ladyfingers-gluten-free-ladyfingers
       name: Gluten-free ladyfingers
       components: [7 oz gluten-free ladyfingers]
+      qualifier: gluten-free
       prep: [Dip them for only a second on each side.]
       tradeoffs: They soften faster.
       limits: They contain egg.
@@ -191,6 +199,7 @@
     - id: sponge-cake-gluten-free-sponge-cake
       name: Gluten-free sponge cake
       components: [8 oz gluten-free sponge cake]
+      qualifier: gluten-free
       prep: [Chill it before slicing.]
       tradeoffs: More crumbly, and it soaks up syrup faster.
       limits: It contains egg, and usually milk.
@@ -198,6 +207,7 @@
     - id: sponge-cake-vegan-sponge-cake
       name: Vegan sponge cake
       components: [8 oz vegan sponge cake]
+      qualifier: vegan
       prep: [Chill it before slicing.]
       tradeoffs: Moister and denser.
       limits: It contains wheat, and needs less soaking.
@@ -220,6 +230,7 @@
     - id: chocolate-wafers-gluten-free-chocolate-cookies
       name: Gluten-free chocolate cookies
       components: [8 oz gluten-free chocolate cookies]
+      qualifier: gluten-free
       prep:
         - Choose a thin, crisp kind.
       tradeoffs: They soften faster in cream.
@@ -232,3 +243,38 @@
       tradeoffs: Thicker and more crumbly.
       limits: Soft-baked kinds do not crush to crumbs.
       rewrite: allergy-friendly cookies
+
+- id: ice-cream-cones
+  name: Ice cream cones
+  emoji: 🍦
+  foods: [ice cream cones]
+  basis: 1
+  options:
+    - id: ice-cream-cones-gluten-free-ice-cream-cones
+      name: Gluten-free ice cream cones
+      components: [1 gluten-free ice cream cones]
+      qualifier: gluten-free
+      prep: [Fill them just before serving.]
+      tradeoffs: A little more brittle.
+      limits: They soften sooner. Many contain soy.
+
+- id: brownies
+  name: Ready-made brownies
+  emoji: 🍫
+  foods: [brownies]
+  basis: 8 oz
+  options:
+    - id: brownies-gluten-free-brownies
+      name: Gluten-free brownies
+      components: [8 oz gluten-free brownies]
+      qualifier: gluten-free
+      prep: [Chill them before cutting.]
+      tradeoffs: Just as fudgy.
+      limits: They contain egg, and usually milk.
+    - id: brownies-vegan-brownies
+      name: Vegan brownies
+      components: [8 oz vegan brownies]
+      qualifier: vegan
+      prep: [Chill them before cutting.]
+      tradeoffs: Softer, with less crust.
+      limits: They contain wheat, and some contain soy or nuts.

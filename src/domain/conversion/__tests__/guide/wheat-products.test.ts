@@ -1,0 +1,97 @@
+import {
+  convertSketch,
+  convertStep,
+  createAvoidPreferences,
+  formatComponents,
+  VEGAN,
+} from '@test/fixtures/conversion';
+
+const GLUTEN_FREE = createAvoidPreferences('gluten');
+
+function convertLine(text: string, preferences = GLUTEN_FREE) {
+  return formatComponents(convertSketch({ lines: [text] }, preferences).lines[0]);
+}
+
+it.each([
+  { text: '12 oz rigatoni', expected: '12 oz gluten-free rigatoni' },
+  { text: '10 cannelloni tubes', expected: '10 gluten-free cannelloni tubes' },
+  { text: '9 oz cheese ravioli', expected: '9 oz gluten-free cheese ravioli' },
+  { text: '1 cup cracker crumbs', expected: '1 cup gluten-free cracker crumbs' },
+  { text: '2 cups fresh breadcrumbs', expected: '2 cups fresh gluten-free breadcrumbs' },
+  { text: '18 tartlet shells', expected: '18 gluten-free tartlet shells' },
+  { text: '1 loaf focaccia', expected: '1 loaf gluten-free focaccia' },
+])('keeps the form of "$text"', ({ text, expected }) => {
+  expect(convertLine(text)).toEqual([expected]);
+});
+
+it.each([
+  { text: '1 box lemon cake mix', expected: '1 box gluten-free lemon cake mix' },
+  { text: '1 chocolate cookie crust', expected: '1 gluten-free chocolate cookie crust' },
+  { text: '1 cup Italian breadcrumbs', expected: '1 cup seasoned gluten-free breadcrumbs' },
+])('keeps the flavor of "$text"', ({ text, expected }) => {
+  expect(convertLine(text)).toEqual([expected]);
+});
+
+it('drops a brand that has no gluten-free version', () => {
+  expect(convertLine('20 Ritz crackers')).toEqual(['20 gluten-free crackers']);
+});
+
+it.each([
+  { text: '1 cup couscous', expected: '1 cup gluten-free couscous' },
+  { text: '1 cup wheat berries', expected: '1 cup sorghum' },
+  { text: '1 cup quick-cooking barley', expected: '1 cup buckwheat groats' },
+  { text: '2 cups cooked farro', expected: '2 cups cooked brown rice' },
+])('gives "$text" a grain that cooks as long', ({ text, expected }) => {
+  expect(convertLine(text)).toEqual([expected]);
+});
+
+it.each([
+  { text: '8 oz egg noodles', expected: '8 oz egg-free wide noodles' },
+  { text: '6 slices brioche', expected: '6 slices vegan brioche' },
+  { text: '4 croissants', expected: '4 vegan croissants' },
+  { text: '20 ladyfingers', expected: '20 vegan ladyfingers' },
+])('gives a vegan the same product for "$text"', ({ text, expected }) => {
+  expect(convertLine(text, VEGAN)).toEqual([expected]);
+});
+
+it('sends noodles that are eaten dry to review', () => {
+  const { lines } = convertSketch(
+    {
+      title: 'Cabbage slaw',
+      lines: ['3 oz ramen noodles'],
+      steps: ['Break the noodles over the cabbage.'],
+    },
+    GLUTEN_FREE,
+  );
+  expect(lines[0].reviewReason).toContain('eaten crunchy');
+});
+
+it('flags the flavor packet of instant noodles', () => {
+  const text = 'Boil the noodles and add the seasoning sachet.';
+  expect(convertStep(['3 oz ramen noodles'], text, GLUTEN_FREE).flag).toContain(
+    'come without a flavor packet',
+  );
+});
+
+it('says how long rice takes in a step timed for barley', () => {
+  const text = 'Add the barley and simmer for 25 minutes.';
+  expect(convertStep(['1 cup pearl barley'], text, GLUTEN_FREE).text).toContain(
+    'Brown rice needs about 40 minutes',
+  );
+});
+
+describe('gluten-free pizza dough', () => {
+  const lines = ['1 lb pizza dough'];
+
+  it('is pressed out where the original is stretched', () => {
+    expect(convertStep(lines, 'Stretch the pizza dough thin.', GLUTEN_FREE).text).toContain(
+      'press it into shape',
+    );
+  });
+
+  it('is flagged where it has to be knotted', () => {
+    expect(convertStep(lines, 'Tie the pizza dough into knots.', GLUTEN_FREE).flag).toContain(
+      'too fragile',
+    );
+  });
+});
