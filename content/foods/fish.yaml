@@ -142,7 +142,7 @@
     - tuna steak, ahi, ahi fillet, ahi tuna, ahi tuna fillet, ahi tuna steak, fresh tuna, fresh tuna
       fillet, yellowfin, yellowfin fillet, yellowfin tuna, yellowfin tuna fillet, bluefin, bluefin
       fillet, bluefin tuna, bluefin tuna fillet, bigeye tuna, bigeye tuna fillet, tuna loin, maguro,
-      maguro fillet
+      maguro fillet, tuna fillet, sushi tuna
     - mahi-mahi, mahi-mahi fillet, mahi, mahi fillet, dorado, dorado fillet, mahimahi, dolphinfish
     - monkfish, monkfish fillet, monkfish tail, anglerfish, goosefish
     - marlin, marlin fillet
@@ -182,7 +182,7 @@
   unitGrams: { fillet: 90, can: 100 }
   foods:
     - mackerel, mackerel fillet, saba, saba fillet
-    - sardine, sardine fillet, pilchard, pilchard fillet
+    - sardine, sardine fillet, pilchard, pilchard fillet, fresh anchovy
     - herring, herring fillet
     - bluefish, bluefish fillet
     - shad, shad fillet, hilsa, hilsa fillet
@@ -220,7 +220,8 @@
   foods:
     - terms:
         tuna, tuna fish, tunafish, canned tuna, tinned tuna, albacore tuna, skipjack tuna, chunk
-        light tuna, white tuna, albacore, skipjack, ventresca
+        light tuna, white tuna, albacore, skipjack, ventresca, white meat tuna, dark meat tuna, light
+        meat tuna
       gramsPerCup: 154
       unitGrams: { can: 142 }
     - terms: canned salmon, tinned salmon, pink salmon
@@ -237,7 +238,7 @@
       gramsPerCup: 136
       pieceGrams: 100
       unitGrams: { fillet: 100 }
-    - terms: anchovy, anchovy fillet, anchovy filet, boquerones, alici
+    - terms: anchovy, anchovy fillet, anchovy filet, boquerones, alici, olive oil-packed anchovy
       pieceGrams: 4
       unitGrams: { fillet: 4, can: 45 }
       gramsPerCup: 200

@@ -1,5 +1,5 @@
 - tags: [shellfish]
-  genericTerms: [seafood]
+  genericTerms: [seafood, shellfish]
   gramsPerCup: 145
   foods:
     - terms: shrimp, prawn, jumbo shrimp, tiger shrimp, rock shrimp, bay shrimp, brown shrimp, gulf
@@ -20,21 +20,24 @@
     - soft-shell crab
     - moreton bay bug
     - krill
-    - terms: lobster, lobster meat, lobster tail, lobster claw, rock lobster, spiny lobster, slipper
+    - terms: lobster, lobster tail, lobster claw, rock lobster, spiny lobster, slipper
         lobster, squat lobster, norway lobster, langouste, homard
       pieceGrams: 140
+    - terms: lobster meat, cooked lobster meat
+      genericTerms: [lobster, seafood]
     - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop, queenie,
         coquille saint-jacques
       pieceGrams: 30
-    - terms:
-        clam, clam meat, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam,
-        surf clam, baby clam, littleneck, quahog, vongole, pipi, palourde, geoduck clam, tellina,
+    - terms: clam, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam,
+        surf clam, littleneck, quahog, vongole, pipi, palourde, geoduck clam, tellina,
         coquina, hard clam, ark shell, venus clam, carpet shell, razor shell, razorfish, steamers
+      pieceGrams: 35
+    - terms: clam meat, canned clam, minced clam, chopped clam, shucked clam, baby clam, clam strip
+      genericTerms: [clam, seafood]
       pieceGrams: 15
       unitGrams: { can: 184 }
     - terms: cockle
       pieceGrams: 15
-      unitGrams: { can: 184 }
     - terms: mussel, green-lipped mussel, mussel meat, moules
       pieceGrams: 18
     - terms: oyster
@@ -61,8 +64,10 @@
     - sea urchin, uni
     - sea cucumber
     - squid ink, cuttlefish ink
-    - dried shrimp, dried prawn, shrimp powder, ground crayfish
-    - dried scallop, conpoy
+    - terms: dried shrimp, dried prawn, shrimp powder, ground crayfish
+      gramsPerCup: 80
+    - terms: dried scallop, conpoy
+      gramsPerCup: 80
     - dried squid
     - salted shrimp, saeujeot
     - tomalley

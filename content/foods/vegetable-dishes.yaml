@@ -29,3 +29,6 @@
 - possibleTags: [meat, nuts]
   foods:
     - stuffed grape leaves, stuffed vine leaves, dolma, dolmades
+
+- foods:
+    - carrot lox

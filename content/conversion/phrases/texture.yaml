@@ -15,7 +15,7 @@ phraseGroups:
         replacement: vegan caramel
         flag: 'The {replacement} is already liquid and sets softly. Boil it down further if it has to hold a shape.'
       - keywords: melt, melted, dissolve, dissolved, disintegrate
-        pattern: '{food}[^.]{0,40}?\b(?:melt|dissolv|disintegrat)'
+        pattern: '{food}(?:[^.]{0,40}?|[^.]*? they (?:have )?)\b(?:melt(?!ed butter)|dissolv|disintegrat)|\b(?:melt|dissolve){object}'
         replacement: capers|olives
         flag: 'The {replacement} will not melt away. Chop them very finely, and stir for a minute.'
       - keywords: also use, instead of, rather than, in place of, replace, substitute, swap

@@ -28,7 +28,7 @@
     - id: salmon-chickpeas
       name: Crushed chickpeas
       components: ['2 1/2 cup chickpeas, cooked and crushed']
-      roles: [flaked]
+      roles: [flaked, precooked, paste]
       prep:
         - Crush them with a fork.
         - Add lemon and dill to taste.
@@ -71,6 +71,24 @@
       limits: It cannot be stuffed like a whole fish.
       verbSets: [searing]
       rewrite: tofu
+    - id: trout-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [whole-cut, pieces]
+      prep:
+        - Halve them lengthwise and score the cut side.
+      tradeoffs: Juicy and mild, with more chew.
+      limits: They shrink and have little protein.
+      verbSets: [searing]
+    - id: trout-palm
+      name: Hearts of palm
+      components: ['1 lb hearts of palm, drained and chopped']
+      roles: [flaked, precooked]
+      prep:
+        - Rinse and dry them, then crush them lightly.
+      tradeoffs: Soft flakes with a light tang.
+      limits: They fall apart in a long simmer.
+      verbSets: [searing, shaping, shredding]
     - id: trout-salmon
       name: Salmon
       components: [1 lb salmon]
@@ -167,8 +185,8 @@
       rewrite: tofu
     - id: cod-palm
       name: Hearts of palm
-      components: ['1 lb hearts of palm, drained']
-      roles: [flaked, pieces]
+      components: ['1 lb hearts of palm, drained and chopped']
+      roles: [flaked, pieces, precooked]
       prep:
         - Rinse and dry them.
         - Crush them lightly into flakes.
@@ -211,6 +229,24 @@
       limits: It does not flake, and needs more seasoning.
       verbSets: [searing]
       rewrite: tofu
+    - id: halibut-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [whole-cut, pieces]
+      prep:
+        - Halve them lengthwise and score the cut side.
+      tradeoffs: Juicy and mild, with more chew.
+      limits: They shrink and have little protein.
+      verbSets: [searing]
+    - id: halibut-palm
+      name: Hearts of palm
+      components: ['1 lb hearts of palm, drained and chopped']
+      roles: [flaked, precooked]
+      prep:
+        - Rinse and dry them, then crush them lightly.
+      tradeoffs: Soft flakes with a light tang.
+      limits: They fall apart in a long simmer.
+      verbSets: [searing, shaping, shredding]
     - id: halibut-cauliflower
       name: Cauliflower steaks
       components: ['1 lb cauliflower, cut into thick slices']
@@ -301,8 +337,8 @@
       rewrite: tofu
     - id: white-fish-palm
       name: Hearts of palm
-      components: ['1 lb hearts of palm, drained']
-      roles: [pieces, flaked]
+      components: ['1 lb hearts of palm, drained and chopped']
+      roles: [pieces, flaked, precooked]
       prep:
         - Rinse them, then slice or flake them.
       tradeoffs: Tender and lightly briny in tacos and cakes.

@@ -8,7 +8,7 @@
     - id: tuna-chickpeas
       name: Crushed chickpeas
       components: ['1 cup chickpeas, cooked and crushed']
-      roles: [flaked, pieces]
+      roles: [flaked, precooked, paste]
       prep:
         - Crush them with a fork.
         - Add crumbled nori or capers for a briny taste.
@@ -18,7 +18,7 @@
     - id: tuna-jackfruit
       name: Young jackfruit
       components: ['5 oz young jackfruit, drained']
-      roles: [flaked]
+      roles: [flaked, precooked]
       prep:
         - Rinse it, squeeze it dry and flake it.
       tradeoffs: Looks very like tuna.
@@ -38,7 +38,7 @@
     - id: tuna-chicken
       name: Cooked chicken
       components: [1 cup cooked chicken]
-      roles: [flaked]
+      roles: [flaked, precooked]
       prep:
         - Shred it finely.
       tradeoffs: A similar texture and a milder taste.
@@ -86,10 +86,10 @@
       limits: Sweeter than fish, and best served cold.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: carrot ribbons
+          rewrite: carrot lox
           addPrepStep:
-            Peel {carrots} into ribbons and steam for 4 minutes. Toss with {olive oil}, {smoked
-            paprika} and {salt}, and chill for an hour.
+            For the carrot lox, peel {carrots} into ribbons and steam for 4 minutes. Toss with
+            {olive oil}, {smoked paprika} and {salt}, and chill for an hour.
     - id: smoked-salmon-trout
       name: Smoked trout
       components: [4 oz smoked trout]
@@ -219,3 +219,35 @@
         - Rinse and dry them.
       tradeoffs: A salty burst on canapés.
       limits: Sharper, and they do not pop.
+
+- id: salt-cod
+  name: Salt cod
+  emoji: 🐟
+  foods: [salt cod]
+  basis: 1 lb
+  options:
+    - id: salt-cod-palm
+      name: Hearts of palm
+      components: ['1 lb hearts of palm, drained and chopped']
+      prep:
+        - Skip the soaking and poaching.
+        - Squeeze them dry and salt them well.
+      tradeoffs: Soft flakes for fritters and stews.
+      limits: Milder and tangier than salt cod.
+      convertible: false
+
+- id: dried-shrimp
+  name: Dried shrimp
+  emoji: 🦐
+  foods: [dried shrimp, dried scallop, dried anchovy]
+  basis: 1 tbsp
+  options:
+    - id: dried-shrimp-shiitake
+      name: Dried shiitake mushrooms
+      components: ['1 tbsp dried shiitake mushrooms, finely chopped']
+      prep:
+        - Soak or grind them as the recipe says.
+      tradeoffs: Just as savory and chewy, but earthy.
+      limits: They are not salty, so taste the dish at the end.
+      verbSets: [toasting]
+      rewrite: dried shiitake

@@ -8,6 +8,7 @@
     - id: shrimp-mushrooms
       name: King oyster mushrooms
       components: ['1 lb king oyster mushrooms, thickly sliced']
+      roles: [pieces, whole-cut]
       prep:
         - Cut the stems into thick rounds.
         - Sear until golden and tender.
@@ -16,12 +17,12 @@
       stepRules:
         - verbSets: [ordinary, searing]
           rewrite: king oyster mushrooms
-          matchVerb: [cook, saute, sear, fry, grill]
+          matchVerb: [cook, saute, sear, fry, grill, broil]
           timeDeltaMin: 2
           timeThresholdMin: 1
     - id: shrimp-palm
       name: Hearts of palm
-      components: ['1 lb hearts of palm, drained']
+      components: ['1 lb hearts of palm, drained and sliced']
       prep:
         - Cut them into thick pieces and pat dry.
       tradeoffs: Tender and lightly briny in salads and tacos.
@@ -55,7 +56,7 @@
   options:
     - id: crab-palm
       name: Hearts of palm
-      components: ['8 oz hearts of palm, drained']
+      components: ['8 oz hearts of palm, drained and shredded']
       prep:
         - Shred them with a fork and squeeze them dry.
       tradeoffs: Very like lump crab in cakes and dips.
@@ -88,7 +89,7 @@
   options:
     - id: imitation-crab-palm
       name: Hearts of palm
-      components: ['8 oz hearts of palm, drained']
+      components: ['8 oz hearts of palm, drained and shredded']
       prep:
         - Cut them into sticks or shred them.
       tradeoffs: The same shape in sushi and salads.
@@ -103,6 +104,21 @@
       limits: Plain unless well seasoned.
       verbSets: [shredding]
       rewrite: tofu
+
+- id: lobster-meat
+  name: Cooked lobster meat
+  emoji: 🦞
+  foods: [lobster meat]
+  basis: 8 oz
+  options:
+    - id: lobster-meat-palm
+      name: Hearts of palm
+      components: ['8 oz hearts of palm, drained and cut into chunks']
+      prep:
+        - Pat the chunks dry.
+      tradeoffs: Tender in rolls, salads and pasta.
+      limits: Tangier and less sweet, so use less lemon.
+      verbSets: [searing, shredding]
 
 - id: lobster
   name: Lobster
@@ -147,7 +163,7 @@
       stepRules:
         - verbSets: [ordinary, searing]
           rewrite: king oyster mushrooms
-          matchVerb: [cook, saute, sear, fry, grill]
+          matchVerb: [cook, saute, sear, fry, grill, broil]
           timeDeltaMin: 2
           timeThresholdMin: 1
     - id: scallops-palm
@@ -168,10 +184,9 @@
       convertible: false
 
 - id: clams
-  name: Clams
+  name: Canned and shucked clams
   emoji: 🐚
-  foods: [clam, cockle]
-  roleSet: seafood
+  foods: [clam meat]
   basis: 8 oz
   options:
     - id: clams-mushrooms
@@ -181,7 +196,7 @@
         - Fry them briefly, then simmer in the sauce.
         - Add a little nori for a taste of the sea.
       tradeoffs: A similar chew in chowder and pasta.
-      limits: They release no briny juice, so add broth. Use half as much for clams weighed in the shell.
+      limits: They release no briny juice, so add broth.
       convertible: false
     - id: clams-cod
       name: Cod
@@ -189,31 +204,30 @@
       prep:
         - Add it for the last 5 minutes.
       tradeoffs: Makes a mild, flaky chowder.
-      limits: There are no shells to open. Use half as much for clams weighed in the shell. Ask whether it was handled beside shellfish.
+      limits: There are no shells to open. Ask whether it was handled beside shellfish.
       convertible: false
 
 - id: mussels
-  name: Mussels
+  name: Mussels and clams
   emoji: 🐚
-  foods: [mussel]
+  foods: [mussel, clam, cockle]
   roleSet: seafood
   basis: 1 lb
   options:
     - id: mussels-mushrooms
       name: Oyster mushrooms
-      components: [6 oz oyster mushrooms]
+      components: ['6 oz oyster mushrooms, torn']
       prep:
         - Tear them up and simmer in the broth for 8 minutes.
       tradeoffs: Tender, and they soak up a garlicky broth.
-      limits: The amount is for mussels in the shell. Add extra broth and salt.
-      convertible: false
+      limits: The amount is for shellfish weighed in the shell. Add extra broth and salt.
     - id: mussels-beans
       name: White beans
       components: ['1 cup white beans, cooked']
       prep:
         - Warm them in the sauce for 5 minutes.
       tradeoffs: Creamy and filling with bread.
-      limits: The amount is for mussels in the shell. They have no taste of the sea.
+      limits: The amount is for shellfish weighed in the shell. They have no taste of the sea.
       convertible: false
 
 - id: oysters

@@ -1,0 +1,65 @@
+# Doneness checks for fish and shellfish. The file's name sorts before meat.yaml, whose more general
+# rules flag the wording that these leave.
+patternParts:
+  checkLeadIn: '(?:(?:is|are|has|have|turns?|turned|becomes?|just|almost|nearly|barely|slightly|mostly|completely|fully|bright|light|(?:begin|start)(?:s|n?ing)? to|you can|can be|able to be|easily) )*'
+  flakeCheck: 'flak(?:e[sd]?|y|ing)\b(?: (?:it|them|apart|easily)\b)*(?: when (?:tested|pressed|prodded|pierced))?(?: with (?:the (?:tip|tines) of )?(?:a )?(?:fork|knife))?'
+  colorCheck: '(?:opaque|pink(?: in colou?r)?|no longer trans(?:lucent|parent)|changes? colou?r|curl(?:s|ed)?(?: up| slightly)?)\b'
+  checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)| throughout| all over| all the way through| inside)?'
+  fleshSubject: '(?:(?:the )?(?:flesh|meat|it|they)(?:.s|.re)? )?'
+  seafoodCheck: '{checkLeadIn}(?:{flakeCheck}|{colorCheck}){checkLocation}'
+  furtherChecks: '(?:(?:,? and|,| &) {fleshSubject}{checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear){checkLocation})*'
+  shellsOpen: '(?:(?:are|have|has|all|just|fully|completely|pop|(?:begin|start) to) )*open(?:s|ed)?\b(?: wide| up)?(?: and release their juices)?'
+  unopenedShells: '(?:discard(?:ing)?|throw (?:away|out)|remove and discard) (?:any|all|those)(?: unopened(?: {food}| ones| shells)?|(?: {food}| shellfish| shells)? (?:that|which) (?:[a-z’'']+ ){1,3}(?:open(?:ed)?|unopened|closed|shut)\b)(?: after [^.;)]{1,16}minutes)?'
+
+phraseGroups:
+  - roleSets: [seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      # "until cooked through and opaque"
+      - keywords: &checkWords flake, flaked, flaky, flaking, opaque, pink, translucent, transparent, curl, curled, change color, change colour
+        pattern: '(?<=cooked through),? and {seafoodCheck}(?=[,.;]| about)'
+        rewrite: ''
+      # "until the cod pieces flake easily"
+      - keywords: *checkWords
+        pattern: '(?<={food} (?:pieces|chunks|strips|cubes) ){seafoodCheck}{furtherChecks}'
+        rewrite: are cooked through
+      # "until the shrimp turn pink and opaque"
+      - keywords: *checkWords
+        pattern: &checkAfterName '(?<=\b(?:until|till|when|once|as|and|or) (?:all )?(?:the )?{food} )(?=[a-z]){seafoodCheck}{furtherChecks}'
+        replacement: mushroom
+        rewrite: '{is} tender'
+      - keywords: *checkWords
+        pattern: *checkAfterName
+        rewrite: '{is} hot all the way through'
+      # "until it just flakes", "until browned and opaque in the center"
+      - keywords: *checkWords
+        pattern: &checkWithoutName '(?<=\b(?:until|till|when|once) (?:(?:(?!chicken|pork|turkey|egg)[^.;])* (?:and|but) )?){fleshSubject}{seafoodCheck}{furtherChecks}'
+        replacement: mushroom
+        rewrite: tender
+      - keywords: *checkWords
+        pattern: *checkWithoutName
+        rewrite: hot all the way through
+      # "until the mussels open wide"
+      - keywords: open, opened
+        pattern: '(?<=\b(?:until|when|once) (?:all )?(?:of )?(?:the )?{food} ){shellsOpen}'
+        roles: [steamed-open]
+        rewrite: '{is} tender'
+      # "until the shells have opened"
+      - keywords: open, opened
+        pattern: '(?<=\b(?:until|when|once) )(?:all )?(?:(?:the |their )?shells |they )?{shellsOpen}'
+        roles: [steamed-open]
+        rewrite: tender
+      # "(discard any that stay closed)"
+      - keywords: open, opened, unopened, closed, shut
+        pattern: ' ?\({unopenedShells}\.?\)|(?:,? and|[,;]) {unopenedShells}(?=[.;,])'
+        roles: [steamed-open]
+        rewrite: ''
+      # The same as a sentence of its own. The salt makes up for the brine of the shellfish.
+      - keywords: open, opened, unopened, closed, shut
+        pattern: '^{unopenedShells}(?=\.|$)'
+        roles: [steamed-open]
+        rewrite: add salt to taste
+      - keywords: translucent, transparent, raw, flaked, bright red, only
+        pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent'
+        flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'

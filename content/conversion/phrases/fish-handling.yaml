@@ -1,0 +1,91 @@
+# Skinning, shelling and flaking. The file's name sorts after fish-doneness.yaml, which takes
+# "flakes easily", and before meat.yaml, which flags the skin, bones and tails that these rules leave.
+patternParts:
+  fishSide: '(?:skin|skinned|flesh)[ -](?:sides?[ -])?(?:facing )?(?:up|down)(?:wards?)?\b'
+  skinAndBones: '(?:the |any |all )?(?:skin|(?:pin )?bones)(?: (?:and|or) (?:the |any )?(?:skin|(?:pin )?bones))?'
+  discardVerb: '(?:carefully )?(?:remove and discard|remove|discard|peel off)'
+  shellingVerbs: '(?:peel|shell)(?:,| and| &) de-?vein'
+  tailsLeftOn: ',? (?:leaving|keeping) (?:the |their )?tails?[a-z ]{0,36}? (?:on|intact|attached)\b'
+
+phraseGroups:
+  - roleSets: [seafood]
+    scope: step
+    isDoneness: true
+    rules:
+      # "lay it, skin sides down, in the pan"
+      - keywords: skin, skinned, flesh
+        pattern: ' \({fishSide}\)|(?<!\b(?:is|are|be|it.s)),? (?:starting |with (?:the )?)?{fishSide}(?: first)?(?:,(?= (?:on|in|into|onto|for|until|to|over|atop)\b))?'
+        rewrite: ''
+      # "until the skin is crisp"
+      - keywords: skin
+        pattern: '(?<=until )(?:the )?skin is (?=(?:[a-z]+ly |very )?(?:crisp|golden|brown))(?<!(?:chicken|duck|pepper|potato).*)'
+        roles: [whole-cut]
+        rewrite: ''
+      # "Discard the skin and bones.", "…, removing any bones"
+      - keywords: skin, bone
+        pattern: '^{discardVerb} {skinAndBones}(?: from (?:the )?{food})?(?: and discard)?\.|, (?:discarding|removing) {skinAndBones}(?=[,.;])(?<={food}.*)'
+        rewrite: ''
+
+  - categories: [seafood]
+    scope: step
+    rules:
+      # "flake it with a fork"
+      - keywords: flake
+        pattern: '\bflake (it|them)(?: apart| up)?\b'
+        rewrite: break $1 up
+      # "Flake the salmon into a bowl"
+      - keywords: flake
+        pattern: '\b{clauseStart}flake(?: up)?(?={object}| (?:into|with|and)\b)(?<!\buntil\b[^,;]*)'
+        rewrite: break up
+      - keywords: flake
+        pattern: '(?<=\binto (?:very )?(?:large |small |big |chunky )?)flakes\b'
+        rewrite: pieces
+      # "Peel and devein the shrimp, leaving the tails on"
+      - keywords: devein, vein
+        pattern: '\b(?:{shellingVerbs}|^de-?vein)( (?:the )?{food})(?:{tailsLeftOn})?'
+        rewrite: trim$1
+      # "Scrub the mussels well and pull off the beards"
+      - keywords: scrub
+        pattern: '\bscrub(?: and de-?beard)?( (?:the )?{food})(?: well)?(?: and (?:remove|pull off) (?:the |any |their )?beards)?(?=[.;])'
+        rewrite: trim$1
+      # "thread onto skewers, piercing once near the tail and once near the head"
+      - keywords: piercing
+        pattern: ', piercing [^,.;]*\btail\b[^,.;]*'
+        rewrite: ''
+      # "until the anchovies have melted into the oil"
+      - keywords: melt, melted, dissolve, dissolved, disintegrate, disintegrated, break down
+        pattern: '(?<=until )(?:the )?{food} (?:(?:have|has|are|is|(?:begin|start)s? to) )?(?:(?:melt|dissolve?|disintegrate?)(?:s|ed)?|breaks? down)(?: into the oil)?(?=[,.;]| and )'
+        replacement: capers
+        rewrite: fragrant
+      # "rub it over the flesh of the salmon"
+      - keywords: flesh
+        pattern: '\bflesh(?: side)?(?= of (?:the |each )?{food})'
+        rewrite: top
+      - keywords: inside, flat, curling
+        pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling'
+        flag: &originalOnlyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
+      # "peel and eat", "pick over the crab"
+      - keywords: peel, pick
+        pattern: '\bpeel(?: them)?(?: and eat|(?=[.;]))|\bpick (?:over|through){object}|\bpick{object} over'
+        flag: *originalOnlyFlag
+      # "the oil from the tuna", "the anchovies with their oil"
+      - keywords: oil, liquid, juice
+        pattern: '\b(?:oil|liquid|juices?) from (?:the )?(?:cans? of )?{food}|{food},? (?:(?:and|with) (?:its|their) |(?:and )?reserv(?:e|ing) (?:[^ ,.]+ ){0,4})(?:oil|liquid|juices?)\b|{food} (?:oil|liquid)\b|{food}.* (?:oil|liquid) from the can'
+        replacement: chickpeas|capers|palm|jackfruit
+        flag: 'This step uses the liquid from canned fish. With {replacement}, use olive oil or vegetable broth for it.'
+      - keywords: roll, pocket, butterfly, butterflied, stuff
+        pattern: '\broll(?: up)?(?: each)?{object}(?! in\b| mixture)|\bpocket (?:in|into)\b|\bbutterfl|\bstuff(?: each)?{object}(?! mixture| salad)'
+        replacement: mushroom|tofu
+        flag: 'The {replacement} cannot be opened out, rolled or stuffed. Spoon any filling on top instead.'
+
+  - roleSets: [seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: shell, shelled, shuck, beard, debeard, scrub, open, opened, unopened, closed, grit, sand, purge, liquor, juices
+        pattern: '(?<!pasta )\b(?:shell(?:s|ed)?|shuck|(?:de-?)?beards?|scrub|(?:un)?open(?:s|ed)?|closed|grit|sand|purge|liquor|their juices)\b'
+        roles: [steamed-open]
+        flag: 'The {replacement} have no shells or brine. Skip that part, simmer until tender, and add broth if the pan is dry.'
+      - keywords: shell, head, vein, cartilage, tentacle, fin, gill, scales, membrane, muscle, bloodline, leg
+        pattern: '\b(?:(?:their|reserved?|reserving(?: the)?|discard(?: the)?|remove(?: the)?|arrange|bits of) (?:shells?|heads)|shell[ -]sides?|veins?|cartilage|tentacles?|fins?|gills|scales|muscles?|bloodline)\b|{food}[^.]{0,40}\b(?:membranes?|legs|heads)\b'
+        flag: *originalOnlyFlag
