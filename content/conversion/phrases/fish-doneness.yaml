@@ -1,6 +1,8 @@
 # Doneness checks for fish and shellfish. The file's name sorts before meat.yaml, whose more general
 # rules flag the wording that these leave.
 patternParts:
+  # The cook may choose chicken or another fish, whose checks must stay.
+  plantSeafood: 'tofu|mushroom|palm|chickpeas|jackfruit|blossom|artichoke'
   checkLeadIn: '(?:(?:is|are|has|have|turns?|turned|becomes?|just|almost|nearly|barely|slightly|mostly|completely|fully|bright|light|(?:begin|start)(?:s|n?ing)? to|you can|can be|able to be|easily) )*'
   flakeCheck: 'flak(?:e[sd]?|y|ing)\b(?: (?:it|them|apart|easily)\b)*(?: when (?:tested|pressed|prodded|pierced))?(?: with (?:the (?:tip|tines) of )?(?:a )?(?:fork|knife))?'
   colorCheck: '(?:opaque|pink(?: in colou?r)?|no longer trans(?:lucent|parent)|changes? colou?r|curl(?:s|ed)?(?: up| slightly)?)\b'
@@ -19,10 +21,12 @@ phraseGroups:
       # "until cooked through and opaque"
       - keywords: &checkWords flake, flaked, flaky, flaking, opaque, pink, translucent, transparent, curl, curled, change color, change colour
         pattern: '(?<=cooked through),? and {seafoodCheck}(?=[,.;]| about)'
+        replacement: '{plantSeafood}'
         rewrite: ''
       # "until the cod pieces flake easily"
       - keywords: *checkWords
         pattern: '(?<={food} (?:pieces|chunks|strips|cubes) ){seafoodCheck}{furtherChecks}'
+        replacement: '{plantSeafood}'
         rewrite: are cooked through
       # "until the shrimp turn pink and opaque"
       - keywords: *checkWords
@@ -31,6 +35,7 @@ phraseGroups:
         rewrite: '{is} tender'
       - keywords: *checkWords
         pattern: *checkAfterName
+        replacement: '{plantSeafood}'
         rewrite: '{is} hot all the way through'
       # "until it just flakes", "until browned and opaque in the center"
       - keywords: *checkWords
@@ -39,15 +44,18 @@ phraseGroups:
         rewrite: tender
       - keywords: *checkWords
         pattern: *checkWithoutName
+        replacement: '{plantSeafood}'
         rewrite: hot all the way through
       # "until the mussels open wide"
       - keywords: open, opened
         pattern: '(?<=\b(?:until|when|once) (?:all )?(?:of )?(?:the )?{food} ){shellsOpen}'
+        replacement: '{plantSeafood}'
         roles: [steamed-open]
         rewrite: '{is} tender'
       # "until the shells have opened"
       - keywords: open, opened
         pattern: '(?<=\b(?:until|when|once) )(?:all )?(?:(?:the |their )?shells |they )?{shellsOpen}'
+        replacement: '{plantSeafood}'
         roles: [steamed-open]
         rewrite: tender
       # "(discard any that stay closed)"
@@ -55,11 +63,10 @@ phraseGroups:
         pattern: ' ?\({unopenedShells}\.?\)|(?:,? and|[,;]) {unopenedShells}(?=[.;,])'
         roles: [steamed-open]
         rewrite: ''
-      # The same as a sentence of its own. The salt makes up for the brine of the shellfish.
       - keywords: open, opened, unopened, closed, shut
         pattern: '^{unopenedShells}(?=\.|$)'
         roles: [steamed-open]
-        rewrite: add salt to taste
+        remove: sentence
       - keywords: translucent, transparent, raw, flaked, bright red, only
         pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'

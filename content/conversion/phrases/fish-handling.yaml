@@ -21,9 +21,13 @@ phraseGroups:
         pattern: '(?<=until )(?:the )?skin is (?=(?:[a-z]+ly |very )?(?:crisp|golden|brown))(?<!(?:chicken|duck|pepper|potato).*)'
         roles: [whole-cut]
         rewrite: ''
-      # "Discard the skin and bones.", "…, removing any bones"
+      # "Discard the skin and bones"
       - keywords: skin, bone
-        pattern: '^{discardVerb} {skinAndBones}(?: from (?:the )?{food})?(?: and discard)?\.|, (?:discarding|removing) {skinAndBones}(?=[,.;])(?<={food}.*)'
+        pattern: '\b{discardVerb} {skinAndBones}(?: from (?:the )?{food}(?=\.))?(?: and discard\b(?! [a-z]))?'
+        unless: chicken|pepper|tomato|potato
+        remove: clause
+      - keywords: skin, bone
+        pattern: ', (?:discarding|removing) {skinAndBones}(?=[,.;])(?<={food}.*)'
         rewrite: ''
 
   - categories: [seafood]

@@ -49,6 +49,7 @@
       roles: [whole-cut, pieces]
       prep:
         - Use boneless thighs.
+        - Cook them longer than the fish, to 165°F (74°C).
       tradeoffs: Rich enough for the same glazes and spices.
       limits: They take longer than fish and must reach 165°F (74°C).
       convertible: false
@@ -359,6 +360,7 @@
       roles: [whole-cut, pieces]
       prep:
         - Pound them thin.
+        - Cook them longer than the fish, to 165°F (74°C).
       tradeoffs: Firmer, and good with the same coatings and sauces.
       limits: They must reach 165°F (74°C). Never use them in ceviche.
       convertible: false

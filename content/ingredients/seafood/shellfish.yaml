@@ -42,6 +42,7 @@
       components: ['1 lb chicken breast, cut into small pieces']
       prep:
         - Cut it into bite-size pieces.
+        - Cook it about twice as long, to 165°F (74°C).
       tradeoffs: Mild, and it suits the same sauces.
       limits: It takes about twice as long and must reach 165°F (74°C).
       convertible: false
@@ -299,7 +300,7 @@
       name: Chicken thighs
       components: ['1 lb chicken thighs, cut into small pieces']
       prep:
-        - Brown the pieces at the start of cooking.
+        - Brown the pieces at the start, and cook them to 165°F (74°C).
       tradeoffs: Hearty in rice dishes and stews.
       limits: Add it early, not at the end. It must reach 165°F (74°C).
       convertible: false
