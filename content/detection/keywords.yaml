@@ -136,6 +136,7 @@ keywords:
     - soup pot, soup bowl, soup spoon, salad spinner, tortilla press, potato masher, rice cooker
     - vegetable peeler, potato peeler, spice grinder, coffee grinder, coffee filter, garlic press
     - seeds and ribs, ribs and seeds, stems and ribs, ribs and stems, center ribs, dark roast
+    - their liquor, reserved liquor, cooking liquor, poaching liquor, soaking liquor, pot liquor
     - toast it, toast them, toast these, toast first
 
 cutOwnerTags: [meat, fish, shellfish]

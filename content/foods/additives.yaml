@@ -44,4 +44,4 @@
     - chlorophyll
     - caffeine
     - menthol
-    - meat tenderizer powder, papain
+    - meat tenderizer powder, papain, powdered meat tenderizer

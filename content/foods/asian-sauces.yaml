@@ -30,7 +30,7 @@
       tags: [gluten]
       possibleTags: [soy]
     - terms: fish sauce, thai fish sauce, nam pla, nuoc mam, patis, anchovy sauce, colatura, garum,
-        aekjeot
+        aekjeot, nuoc nam
       tags: [fish]
       gramsPerCup: 288
       possibleTags: [shellfish]
@@ -45,7 +45,8 @@
     - terms: mentsuyu, tsuyu, tentsuyu
       tags: [soy, gluten, fish]
       possibleTags: [alcohol]
-    - terms: teriyaki sauce, teriyaki, teriyaki marinade, teriyaki glaze, yakitori sauce
+    - terms: teriyaki sauce, teriyaki, teriyaki marinade, teriyaki glaze, yakitori sauce, teriyaki
+        baste and glaze
       tags: [soy, gluten]
       possibleTags: [alcohol, sesame, honey]
       gramsPerCup: 288
@@ -100,7 +101,7 @@
       possibleTags: [gluten, alcohol, sesame]
     - terms: sweet bean sauce, tianmianjiang, chunjang
       tags: [soy, gluten]
-    - terms: shrimp paste, belacan, belachan, terasi, kapi, bagoong, mam tom, prawn paste
+    - terms: shrimp paste, belacan, belachan, terasi, kapi, bagoong, mam tom, prawn paste, blacan
       tags: [shellfish]
       possibleTags: [fish]
     - terms: xo sauce, shacha sauce

@@ -9,14 +9,14 @@
       brown ale, blonde ale, belgian ale, wheat beer, hefeweizen, witbier, saison, bock, kölsch,
       mexican beer, budweiser, heineken, barley wine, malt liquor, shandy, porter beer, pils,
       dunkel, doppelbock, tripel, dubbel, lambic, gueuze, kriek, märzen, weissbier, radler, bitter
-      ale, corona beer
+      ale, corona beer, lager-style beer, pilsner-style beer
     - terms:
         stout, stout beer, guinness, guinness stout, guinness beer, irish stout, porter, dark beer,
         dark ale, oatmeal stout, chocolate stout
       possibleTags: [dairy]
     - terms: milk stout
       tags: [alcohol, gluten, dairy]
-    - terms: gluten-free beer, sorghum beer
+    - terms: gluten-free beer, sorghum beer, gluten-free dark beer
       tags: [alcohol]
     - terms: alcohol-free beer, non-alcoholic beer, alcohol-free lager
       tags: [gluten]

@@ -54,7 +54,7 @@
     - ancho chile powder, ancho chili powder, ancho powder
     - chipotle powder, chipotle chile powder, chipotle chili powder, ground chipotle
     - gochugaru, korean chili flakes, korean chilli flakes, korean red pepper flakes, korean chili
-      powder
+      powder, kochukaru
     - aleppo pepper, pul biber
     - urfa biber, urfa pepper
     - espelette pepper, piment d'espelette
@@ -67,6 +67,7 @@
 - tags: [meat]
   possibleTags: [gluten, soy]
   genericTerms: [chili, chilli]
+  gramsPerCup: 254
   foods:
     - chili con carne, chilli con carne, canned chili, leftover chili, leftover chilli, chili with
       beans

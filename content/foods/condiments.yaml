@@ -2,7 +2,8 @@
   foods:
     - terms: mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado
         oil mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
-        mayonnaise, avocado mayo, mayonnaisse, duke's mayo, hellman's
+        mayonnaise, avocado mayo, mayonnaisse, duke's mayo, hellman's, creamy salad dressing, salad
+        dressing spread, whipped salad dressing
       tags: [eggs]
       possibleTags: [soy]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise
@@ -27,7 +28,7 @@
       tags: [eggs]
       possibleTags: [soy]
     - terms: remoulade, rouille, gribiche, marie rose sauce, fry sauce, burger sauce, yum yum sauce,
-        comeback sauce, bang bang sauce
+        comeback sauce, bang bang sauce, remoulade sauce
       tags: [eggs]
       possibleTags: [fish, dairy, soy, gluten]
 - genericTerms: [mustard]
@@ -42,7 +43,8 @@
       mustard, deli mustard, kasundi
     - terms: english mustard, hot mustard, chinese mustard, karashi
       possibleTags: [gluten]
-    - terms: honey mustard, honey dijon, honey dijon mustard, honey mustard dressing, honey mustard sauce
+    - terms: honey mustard, honey dijon, honey dijon mustard, honey mustard dressing, honey mustard
+        sauce, honey mustard salad dressing
       tags: [honey]
       possibleTags: [eggs]
 - gramsPerCup: 270

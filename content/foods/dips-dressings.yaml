@@ -4,14 +4,16 @@
   foods:
     - terms: dressing, salad dressing
       possibleTags: [dairy, eggs, soy, gluten, fish, honey, sesame, peanuts]
-    - terms: ranch dressing, ranch, ranch salad dressing, buttermilk ranch, buttermilk dressing, ranch dip
+    - terms: ranch dressing, ranch, ranch salad dressing, buttermilk ranch, buttermilk dressing,
+        ranch dip, ranch-style dressing, ranch-style salad dressing
       tags: [dairy, eggs]
       possibleTags: [soy]
     - terms: vegan ranch dressing, vegan ranch
       possibleTags: [soy, nuts]
     - terms: nut-free vegan ranch dressing
       possibleTags: [soy]
-    - terms: blue cheese dressing, bleu cheese dressing, blue cheese dip, roquefort dressing
+    - terms: blue cheese dressing, bleu cheese dressing, blue cheese dip, roquefort dressing, blue
+        cheese salad dressing
       tags: [dairy, eggs]
       possibleTags: [soy, fish]
     - terms: caesar dressing, caesar salad dressing
@@ -21,17 +23,19 @@
       possibleTags: [soy, nuts, gluten]
     - terms: green goddess dressing
       possibleTags: [dairy, eggs, fish, sesame]
-    - terms: thousand island dressing, thousand island, russian dressing
+    - terms: thousand island dressing, thousand island, russian dressing, thousand island salad
+        dressing, russian salad dressing
       tags: [eggs]
       possibleTags: [fish, soy, dairy]
     - terms: coleslaw dressing, slaw dressing
       tags: [eggs]
       possibleTags: [dairy, soy]
-    - terms:
-        italian dressing, italian salad dressing, greek dressing, italian dressing mix, italian salad
-        dressing mix
+    - terms: italian dressing, italian salad dressing, greek dressing, italian dressing mix, italian
+        salad dressing mix, italian-style salad dressing, italian-style dressing, italian-style
+        salad dressing mix
       possibleTags: [dairy, soy]
-    - terms: french dressing, catalina dressing, poppy seed dressing
+    - terms: french dressing, catalina dressing, poppy seed dressing, french salad dressing,
+        catalina salad dressing
       possibleTags: [dairy, soy, eggs]
     - terms: vinaigrette, vinaigrette dressing, balsamic vinaigrette, balsamic dressing, lemon
         vinaigrette, red wine vinaigrette, champagne vinaigrette, sherry vinaigrette, raspberry
@@ -41,7 +45,7 @@
   foods:
     - terms: dip
       possibleTags: [dairy, eggs, soy, sesame, nuts]
-    - terms: hummus, houmous, hommus, humous, red pepper hummus, hummous, humus
+    - terms: hummus, houmous, hommus, humous, red pepper hummus, hummous, humus, hummus spread
       tags: [sesame]
     - terms: baba ganoush, baba ghanoush, baba ghanouj, moutabal, mutabbal, baba ganouj
       tags: [sesame]

@@ -62,7 +62,7 @@
     - mangosteen
     - durian
     - dragon fruit, pitaya
-    - star fruit, carambola
+    - star fruit, carambola, starfruit
     - prickly pear
     - loquat
     - feijoa

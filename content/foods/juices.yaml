@@ -34,7 +34,7 @@
     - carrot juice
     - beet juice, beetroot juice
     - tomato juice
-    - vegetable juice, v8
+    - vegetable juice, v8, vegetable juice cocktail, tomato-vegetable juice cocktail
     - ginger juice
     - fruit juice, juice
     - verjuice, verjus
@@ -52,3 +52,4 @@
     - orange juice concentrate, frozen orange juice concentrate
     - apple juice concentrate
     - lemonade concentrate, limeade concentrate
+    - cranberry juice concentrate, grape juice concentrate, pineapple juice concentrate

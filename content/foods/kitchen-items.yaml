@@ -1,9 +1,9 @@
 - foods:
     - skewer, wooden skewer, bamboo skewer, metal skewer
-    - toothpick, cocktail stick
+    - toothpick, cocktail stick, wooden pick
     - parchment, parchment paper, baking paper, baking parchment, greaseproof paper
     - wax paper, waxed paper
-    - foil, aluminum foil, aluminium foil, tin foil
+    - foil, aluminum foil, aluminium foil, tin foil, reynolds wrap
     - plastic wrap, cling film, clingfilm, cling wrap
     - twine, kitchen twine, butcher's twine, kitchen string
     - cheesecloth, cheese cloth, muslin
@@ -11,7 +11,7 @@
     - muffin liner, cupcake liner, paper liner, muffin case, cupcake case
     - popsicle stick, lollipop stick, lolly stick, cake pop stick
     - piping bag, pastry bag
-    - mason jar, canning jar
+    - mason jar, canning jar, canning jars with lids and rings
     - wood chips
     - cedar plank
     - corn husk
@@ -19,10 +19,11 @@
     - lotus leaf
     - pie weights, baking beans
 - foods:
-    - mesquite, hickory chips, applewood chips, wood chunks, wood pellets, charcoal
+    - mesquite, hickory chips, applewood chips, wood chunks, wood pellets, charcoal, mesquite chips,
+      smoke chips, charcoal briquettes
     - spray bottle
     - thermometer
     - baking dish, baking sheet, baking tray, ramekin
-    - slow cooker
+    - slow cooker, slow cooker liner, oven bag
     - dowel
     - candles

@@ -36,10 +36,14 @@
       gramsPerCup: 240
       unitGrams: { can: 450 }
       genericTerms: [beans]
-    - terms: baked beans
+    - terms: baked beans, ranch-style beans
       possibleTags: [meat, gluten]
       gramsPerCup: 254
       genericTerms: [beans]
+    - terms: pork and beans, baked beans with pork, baked beans with bacon
+      tags: [meat]
+      gramsPerCup: 254
+      genericTerms: [baked beans, beans]
     - terms: chili beans, chilli beans, canned chili beans
       possibleTags: [meat, gluten, soy]
       genericTerms: [beans]

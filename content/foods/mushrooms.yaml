@@ -7,7 +7,8 @@
     - terms: portobello mushroom, portobello, portabella, portobello cap, portobello mushroom cap,
         portobello steak, field mushroom
       pieceGrams: 84
-    - terms: shiitake mushroom, shiitake, fresh shiitake mushroom, shitake, shitake mushroom
+    - terms: shiitake mushroom, shiitake, fresh shiitake mushroom, shitake, shitake mushroom,
+        shiitake cap, shiitake mushroom cap
       pieceGrams: 19
     - terms: king oyster mushroom, king trumpet mushroom, eryngii
       pieceGrams: 90

@@ -4,9 +4,11 @@
     - terms: green olive, castelvetrano olive, manzanilla olive
       gramsPerCup: 135
       genericTerms: [olives]
+    - pimento-stuffed olive, pimento-stuffed green olive, pimiento-stuffed olive, pimiento-stuffed
+      green olive
     - terms: stuffed olive
       possibleTags: [fish, dairy, nuts]
-    - terms: caper, caperberry, caper berry
+    - terms: caper, caperberry, caper berry, nonpareil capers
       gramsPerCup: 136
     - terms: dill pickle, pickle, gherkin, cornichon, pickle chip, pickle spear
       gramsPerCup: 143

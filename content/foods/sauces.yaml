@@ -24,7 +24,7 @@
     - terms: vodka sauce
       tags: [dairy, alcohol]
       possibleTags: [meat]
-    - terms: alfredo sauce, alfredo
+    - terms: alfredo sauce, alfredo, alfredo pasta sauce, alfredo-style pasta sauce
       tags: [dairy]
       possibleTags: [eggs, gluten, soy, meat]
       unitGrams: { jar: 425 }
@@ -70,7 +70,7 @@
       tags: [nuts, dairy]
       possibleTags: [meat, eggs]
       unitGrams: { jar: 190 }
-    - terms: red pesto, sun-dried tomato pesto, pesto rosso
+    - terms: red pesto, sun-dried tomato pesto, pesto rosso, dried-tomato pesto, tomato pesto
       tags: [nuts, dairy]
       possibleTags: [meat, eggs]
     - terms: vegan pesto, dairy-free pesto

@@ -5,7 +5,7 @@
       gramsPerCup: 288
     - terms: pink salt
       gramsPerCup: 288
-    - kosher salt, coarse salt, coarse sea salt, pretzel salt
+    - kosher salt, coarse salt, coarse sea salt, pretzel salt, margarita salt
     - flaky salt, flaky sea salt, sea salt flakes, salt flakes, maldon, maldon salt, fleur de sel
     - rock salt
     - pickling salt, canning salt
@@ -33,7 +33,7 @@
     - chai spice, chai masala
     - garam masala
     - five-spice powder, five-spice, chinese five-spice, chinese five-spice powder
-    - ras el hanout
+    - ras el hanout, ras al hanout
     - baharat, lebanese seven spice
     - terms: seven spice, 7 spice
       possibleTags: [sesame]
@@ -42,14 +42,15 @@
     - hawaij
     - panch phoron
     - pickling spice
-    - old bay, old bay seasoning, seafood seasoning, crab boil seasoning
+    - old bay, old bay seasoning, seafood seasoning, crab boil seasoning, crab boil, crab boil
+      spices, shrimp boil, shrimp and crab boil
     - cajun seasoning, cajun spice, creole seasoning, blackening seasoning
     - tajín, chili lime seasoning
     - lemon pepper, lemon pepper seasoning
     - shawarma spice, shawarma seasoning
     - sazón
     - adobo seasoning
-    - steak seasoning, montreal steak seasoning
+    - steak seasoning, montreal steak seasoning, grill seasoning
     - terms: curry powder, madras curry powder, yellow curry powder
       possibleTags: [gluten]
     - terms: chaat masala, chat masala
@@ -86,7 +87,8 @@
         bagel seasoning
       tags: [sesame]
       gramsPerCup: 144
-    - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice, nanami
+    - terms: shichimi togarashi, togarashi, shichimi, japanese seven spice, nanami, japanese
+        seven-spice powder
       tags: [sesame]
     - terms: gomasio, gomashio, sesame salt
       tags: [sesame]
@@ -99,10 +101,10 @@
     - terms: suya, suya spice, yaji
       tags: [peanuts]
       possibleTags: [soy, gluten]
-    - terms:
-        ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder, ranch dip
-        mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing mix, dry
-        ranch dressing, dry ranch
+    - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder,
+        ranch dip mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing
+        mix, dry ranch dressing, dry ranch, ranch salad dressing & seasoning mix, ranch seasoning &
+        salad dressing mix
       tags: [dairy]
       possibleTags: [soy, gluten]
       gramsPerCup: 150

@@ -4,7 +4,7 @@
       pieceGrams: 2.5
       unitGrams: { sheet: 2.5 }
     - nori flakes, aonori, seaweed flakes
-    - kombu, kelp, dried kelp, dasima
+    - kombu, kelp, dried kelp, dasima, dashi kombu
     - kelp powder, kelp granules
     - wakame
     - dulse, dulse flakes

@@ -13,10 +13,11 @@
     - ginger beer
     - root beer
     - cream soda
-    - lemon-lime soda, sprite, 7up
+    - lemon-lime soda, sprite, 7up, lemon-lime flavored carbonated beverage
     - orange soda
     - grapefruit soda
     - lemonade, limeade
+    - mint syrup
     - elderflower cordial, lime cordial
     - terms: kombucha
       possibleTags: [alcohol]
@@ -71,7 +72,7 @@
     - latte, cappuccino, flat white, café au lait
     - milk tea, chai latte
 - foods:
-    - soda, soda pop, soft drink, fresca, mountain dew, fanta
+    - soda, soda pop, soft drink, fresca, mountain dew, fanta, carbonated beverage
     - spring water, distilled water, still water, bottled water
     - fruit punch, kool-aid, drink mix, cordial
     - terms: margarita mix, sour mix, sweet and sour mix

@@ -10,11 +10,12 @@
     - calvados, apple brandy, applejack, pear brandy, poire williams
     - bourbon, whiskey, whisky, bourbon whiskey, scotch, scotch whisky, rye whiskey, irish whiskey,
       malt whisky, single malt, tennessee whiskey, jack daniel's, jameson, jim beam, maker's mark,
-      southern comfort
+      southern comfort, wild turkey bourbon
     - rum, dark rum, white rum, light rum, gold rum, golden rum, spiced rum, aged rum, overproof
-      rum, bacardi, captain morgan, cachaça, rhum, rhum agricole, stroh
+      rum, bacardi, captain morgan, cachaça, rhum, rhum agricole, stroh, flavored rum
     - vodka, vanilla vodka, citrus vodka, grain alcohol, everclear, lemon vodka, smirnoff, absolut,
-      tito's
+      tito's, flavored vodka, vanilla-flavored vodka, citron vodka, orange vodka, raspberry vodka,
+      pear vodka
     - gin, dry gin, london dry gin, genever
     - tequila, tequila blanco, blanco tequila, silver tequila, reposado, añejo tequila, mezcal
     - kirsch, kirschwasser, cherry brandy, cherry liqueur, maraschino liqueur, cherry heering
@@ -23,7 +24,7 @@
     - terms: soju, shochu, baijiu, awamori
       possibleTags: [gluten]
     - angostura bitters, angostura, aromatic bitters, orange bitters, cocktail bitters, peychaud's
-      bitters, bitters
+      bitters, bitters, chocolate bitters
 - tags: [alcohol]
   genericTerms: [liqueur]
   gramsPerCup: 255
@@ -32,9 +33,9 @@
   foods:
     - orange liqueur, orange-flavored liqueur, orange liquor, triple sec, cointreau, grand marnier,
       curaçao, blue curaçao, orange curaçao, grand mernier, gran marnier, gran gala, mandarine
-      napoléon
+      napoléon, orange brandy
     - coffee liqueur, coffee-flavored liqueur, coffee liquor, kahlúa, tia maria, espresso liqueur
-    - terms: amaretto, amaretto liqueur, almond liqueur, disaronno
+    - terms: amaretto, amaretto liqueur, almond liqueur, disaronno, almond-flavored liqueur
       possibleTags: [nuts]
     - terms: hazelnut liqueur, frangelico, nocino, walnut liqueur, pistachio liqueur
       tags: [alcohol, nuts]
@@ -49,18 +50,22 @@
       herbsaint, anisado, chinchón
     - limoncello, lemon liqueur
     - raspberry liqueur, chambord, framboise, crème de cassis, cassis, blackcurrant liqueur, crème
-      de mûre, blackberry liqueur, sloe gin
+      de mûre, blackberry liqueur, sloe gin, raspberry-flavored liqueur, strawberry liqueur
     - crème de menthe, peppermint schnapps, mint liqueur
-    - terms: chocolate liqueur, crème de cacao, godiva liqueur
+    - terms: chocolate liqueur, crème de cacao, godiva liqueur, white chocolate liqueur
       possibleTags: [dairy]
-    - coconut rum, malibu, malibu rum, coconut liqueur
+    - coconut rum, malibu, malibu rum, coconut liqueur, coconut-flavored rum
     - elderflower liqueur, st germain
-    - peach schnapps, schnapps, peach liqueur, apricot brandy, apricot liqueur, peach brandy
+    - peach schnapps, peach liqueur, apricot brandy, apricot liqueur, peach brandy
     - campari, aperol, amaro, fernet, cynar, pimm's, jägermeister, chartreuse, galliano, strega,
-      midori, melon liqueur, banana liqueur, ginger liqueur, crème de violette, suze, averna, amaro
-      montenegro, ramazzotti, unicum, becherovka, pelinkovac, underberg, gentian liqueur, génépi,
-      izarra, licor 43, tuaca, kümmel, patxaran, mirto, mastiha liqueur, ginjinha, goldschläger,
-      fireball whisky, passoã, hpnotiq, byrrh, punt e mes, cocchi, aperitif, digestif
+      suze, averna, amaro montenegro, ramazzotti, unicum, becherovka, pelinkovac, underberg, gentian
+      liqueur, génépi, izarra, kümmel, patxaran, mirto, mastiha liqueur, byrrh, punt e mes, cocchi,
+      aperitif, digestif, fernet-branca, bitter orange aperitif
+    - fruit liqueur, schnapps, apple schnapps, apple liqueur, midori, melon liqueur, banana liqueur,
+      crème de banane, cranberry liqueur, pear liqueur, pomegranate liqueur, ginger liqueur, crème de
+      violette, ginjinha, passoã, hpnotiq
+    - vanilla liqueur, licor 43, tuaca, butterscotch schnapps, butterscotch liqueur, cinnamon
+      schnapps, goldschläger, fireball whisky
     - terms: drambuie, bénédictine, honey liqueur, honey whiskey
       tags: [alcohol, honey]
     - terms: liqueur, falernum
@@ -77,3 +82,15 @@
       tags: [alcohol, dairy]
     - glühwein, glögg
     - tincture
+- possibleTags: [alcohol]
+  gramsPerCup: 237
+  isLiquid: true
+  foods:
+    - alcohol-free brandy
+    - alcohol-free whiskey
+    - alcohol-free rum
+    - alcohol-free vodka
+    - alcohol-free gin
+    - alcohol-free tequila
+    - alcohol-free aperitif
+    - alcohol-free bitters

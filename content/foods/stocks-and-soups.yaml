@@ -65,9 +65,10 @@
       tags: [shellfish]
     - terms: clam juice, clam broth, clam stock
       tags: [shellfish]
-    - terms: oyster liquor
+    - terms: oyster liquor, oyster juice
       tags: [shellfish]
-    - terms: clamato
+    - terms: clamato, clamato juice, clamato tomato cocktail, tomato and clam juice cocktail,
+        tomato-clam juice
       tags: [shellfish]
     - terms: seafood stock, seafood broth
       tags: [shellfish, fish]
@@ -161,7 +162,19 @@
     - terms: cream of chicken soup, condensed cream of chicken soup, cream of chicken
       tags: [dairy, gluten, meat]
       possibleTags: [soy]
-    - terms: cheddar cheese soup, cheese soup, broccoli cheese soup
+    - terms: gluten-free cream of mushroom soup
+      tags: [dairy]
+      possibleTags: [soy]
+    - terms: gluten-free condensed cream soup
+      tags: [dairy]
+      possibleTags: [meat, soy]
+    - terms: gluten-free cream of chicken soup
+      tags: [dairy, meat]
+      possibleTags: [soy]
+    - terms: vegetarian cream of celery soup
+      tags: [dairy, gluten]
+      possibleTags: [soy]
+    - terms: cheddar cheese soup, cream of cheddar cheese soup, nacho cheese soup, cheese soup, broccoli cheese soup
       tags: [dairy, gluten]
       possibleTags: [soy]
     - terms: cream of shrimp soup

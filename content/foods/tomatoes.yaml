@@ -3,7 +3,7 @@
     - terms: tomato, fresh tomato, roma tomato, plum tomato, vine tomato, beefsteak tomato, beef tomato, egg tomato, heirloom tomato
       pieceGrams: 123
       gramsPerCup: 180
-    - terms: cherry tomato, grape tomato, baby plum tomato
+    - terms: cherry tomato, grape tomato, baby plum tomato, campari tomato
       pieceGrams: 17
       gramsPerCup: 149
     - terms: canned tomatoes, tinned tomatoes, canned diced tomatoes, canned chopped tomatoes, tinned chopped tomatoes, whole peeled tomatoes, san marzano tomatoes, fire-roasted tomatoes, petite diced tomatoes, stewed tomatoes

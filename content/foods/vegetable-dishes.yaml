@@ -32,3 +32,10 @@
 
 - foods:
     - carrot lox
+    - chow mein vegetables, chop suey vegetables
+    - polenta roll
+    - terms: vegetarian chili
+      possibleTags: [soy]
+      gramsPerCup: 254
+    - terms: vegetarian baked beans
+      gramsPerCup: 254

@@ -64,7 +64,7 @@
     - terms: turnip
       pieceGrams: 122
       gramsPerCup: 130
-    - terms: rutabaga, swede
+    - terms: rutabaga, swede, rutabagas
       gramsPerCup: 140
     - terms: beet, beetroot, golden beet, candy cane beet
       pieceGrams: 82
@@ -82,7 +82,7 @@
     - yam
     - ube, purple yam
     - taro, eddoe
-    - cassava, yuca, manioc
+    - cassava, yuca, manioc, yucca, yucca root
     - jerusalem artichoke, sunchoke
     - salsify, oyster plant
     - burdock, burdock root
@@ -120,7 +120,7 @@
       pieceGrams: 200
       gramsPerCup: 124
       genericTerms: [squash]
-    - terms: butternut squash, butternut
+    - terms: butternut squash, butternut, butter nut squash
       gramsPerCup: 140
       pieceGrams: 1000
       genericTerms: [squash]
@@ -149,7 +149,7 @@
     - terms: green beans, string beans, french beans, haricots verts, runner beans, wax beans, long beans
       gramsPerCup: 110
       genericTerms: [beans]
-    - terms: snow peas, mangetout, mange tout
+    - terms: snow peas, mangetout, mange tout, snowpeas
       gramsPerCup: 98
       genericTerms: [peas]
     - terms: sugar snap peas, snap peas, sugar snap
@@ -220,3 +220,8 @@
     - aloe vera
     - sugarcane
     - sugar beet
+
+# Vegetables with the name of a restricted food in theirs.
+- foods:
+    - scallop squash
+    - peanut potato

@@ -4,7 +4,7 @@
   foods:
     - white vinegar, vinegar, distilled vinegar, distilled white vinegar, spirit vinegar
     - apple cider vinegar, cider vinegar, apple vinegar
-    - red wine vinegar
+    - red wine vinegar, banyuls vinegar, zinfandel vinegar, cabernet vinegar, merlot vinegar
     - white wine vinegar, wine vinegar
     - sherry vinegar, sherry wine vinegar
     - champagne vinegar, prosecco vinegar

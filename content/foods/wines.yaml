@@ -19,7 +19,7 @@
       tannat, nero d'avola, aglianico, dolcetto, barbaresco, brunello, bardolino,
       châteauneuf-du-pape, saint-émilion, médoc, pomerol, cahors, madiran, chinon, corbières,
       minervois, bourgogne, ribera del duero, priorat, zweigelt, blaufränkisch, dornfelder, vino
-      tinto, vin rouge
+      tinto, vin rouge, red spanish wine, red table wine, red italian wine
     - rosé wine, blush wine, white zinfandel, dry rosé, rosé
     - sparkling wine, champagne, prosecco, cava, crémant, spumante, asti, brut, sparkling white
       wine, sekt, franciacorta, clairette, moscato d'asti

@@ -2,6 +2,7 @@
   name: Beer
   emoji: 🍺
   foods: [beer]
+  roleSet: alcohol
   basis: 1 cup
   options:
     - id: beer-gluten-free-beer
@@ -20,6 +21,7 @@
     - id: beer-sparkling-water
       name: Sparkling water
       components: [1 cup sparkling water]
+      roles: [batter]
       prep:
         - Use it ice cold in a batter, and season a little more.
       tradeoffs: Batters are just as light, but there is no malt flavor.
@@ -27,6 +29,7 @@
     - id: beer-vegetable-broth
       name: Vegetable broth
       components: [1 cup vegetable broth]
+      roles: [savory]
       prep: [Use a low-salt broth.]
       tradeoffs: Savory, with no bitterness.
       limits: For stews and braises. It will not lighten a batter.
@@ -38,6 +41,13 @@
   roleSet: alcohol
   basis: 1 cup
   options:
+    - id: stout-gluten-free-dark-beer
+      name: Gluten-free dark beer
+      components: [1 cup gluten-free dark beer]
+      prep:
+        - Choose one brewed from sorghum, rice or millet.
+      tradeoffs: A little thinner, with less roast.
+      limits: Gluten-removed beers are made from barley and may not suit celiac disease.
     - id: stout-mushroom-broth
       name: Mushroom broth
       components: [1 cup mushroom broth]

@@ -2,14 +2,23 @@
   name: Orange liqueur
   emoji: 🍊
   foods: [orange liqueur]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: orange-liqueur-orange-juice-concentrate
       name: Orange juice concentrate
       components: [2 tbsp orange juice concentrate]
+      maxQty: 4
       prep: [Thaw it and use it undiluted.]
       tradeoffs: A strong orange taste, and more tart.
       limits: It is cloudy and will not flame.
+    - id: orange-liqueur-orange-juice
+      name: Orange juice
+      components: [2 tbsp orange juice]
+      prep:
+        - Strain out the pulp and sweeten to taste.
+      tradeoffs: Milder and less sweet.
+      limits: It will not flame.
     - id: orange-liqueur-orange-juice-and-zest
       name: Orange juice and zest
       components: [2 tbsp orange juice, 1/2 tsp orange zest]
@@ -22,6 +31,7 @@
   name: Coffee liqueur
   emoji: ☕
   foods: [coffee liqueur]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: coffee-liqueur-espresso
@@ -48,15 +58,25 @@
 - id: amaretto
   name: Amaretto and nut liqueurs
   emoji: 🌰
-  foods: [amaretto, hazelnut liqueur]
+  foods: [amaretto, hazelnut liqueur, vanilla liqueur]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: amaretto-vanilla-syrup
       name: Vanilla syrup
       components: [2 tbsp vanilla syrup]
+      roles: [sweet, drink]
       prep: [Use the kind sold for coffee.]
       tradeoffs: Just as sweet, with no nut flavor.
       limits: Check the label for alcohol and nut warnings.
+    - id: amaretto-apple-juice
+      name: Apple juice
+      components: [2 tbsp apple juice]
+      roles: [savory]
+      prep:
+        - Choose a clear juice.
+      tradeoffs: Less sweet, with no nut flavor.
+      limits: It will not flame.
     - id: amaretto-almond-extract-and-water
       name: Almond extract and water
       components: [1/4 tsp almond extract, 2 tbsp water]
@@ -147,6 +167,7 @@
   name: Pernod and anise liqueurs
   emoji: 🌿
   foods: [anise liqueur]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: anise-liqueur-fennel-seed-infusion
@@ -161,3 +182,101 @@
         - verbSets: [ordinary]
           rewrite: fennel infusion
           addPrepStep: Steep {fennel seeds} in {water} for 10 minutes, then strain.
+
+- id: peach-liqueur
+  name: Peach and apricot liqueurs
+  emoji: 🍑
+  foods: [peach schnapps]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: peach-liqueur-nectar
+      name: Peach nectar
+      components: [2 tbsp peach nectar]
+      prep:
+        - The syrup from canned peaches or apricots works too.
+      tradeoffs: Thicker and less sweet.
+      limits: Frozen desserts set harder without the alcohol.
+
+- id: mint-liqueur
+  name: Crème de menthe
+  emoji: 🌿
+  foods: [crème de menthe]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: mint-liqueur-syrup
+      name: Mint syrup
+      components: [2 tbsp mint syrup]
+      prep:
+        - Use the kind sold for coffee or sodas.
+      tradeoffs: Sweeter, with the same mint taste.
+      limits: Frozen desserts set harder without the alcohol.
+
+- id: chocolate-liqueur
+  name: Chocolate liqueur
+  emoji: 🍫
+  foods: [chocolate liqueur]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: chocolate-liqueur-syrup
+      name: Chocolate syrup
+      components: [2 tbsp chocolate syrup]
+      prep:
+        - Thin it with a little water for a drink.
+      tradeoffs: Thicker and sweeter.
+      limits: It darkens pale creams and drinks.
+
+- id: elderflower-liqueur
+  name: Elderflower liqueur
+  emoji: 🌼
+  foods: [elderflower liqueur]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: elderflower-liqueur-cordial
+      name: Elderflower cordial
+      components: [2 tbsp elderflower cordial]
+      prep:
+        - Start with a little less and taste.
+      tradeoffs: Just as floral, and sweeter.
+      limits: Cut back any other syrup.
+
+- id: aperitif
+  name: Campari and bitter liqueurs
+  emoji: 🍹
+  foods: [campari]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: aperitif-alcohol-free
+      name: Alcohol-free aperitif
+      components: [2 tbsp alcohol-free aperitif]
+      prep:
+        - Choose a still one if the drink is shaken.
+      tradeoffs: Similarly bitter, with less body.
+      limits: It can hold up to 0.5% alcohol.
+    - id: aperitif-grapefruit-juice
+      name: Grapefruit juice
+      components: [2 tbsp grapefruit juice]
+      roles: [sweet, savory]
+      prep:
+        - Use pink juice for its color.
+      tradeoffs: Gently bitter, and more sour.
+      limits: It interferes with some medicines.
+
+- id: fruit-liqueur
+  name: Melon, apple and other liqueurs
+  emoji: 🍈
+  foods: [fruit liqueur]
+  roleSet: alcohol
+  basis: 2 tbsp
+  options:
+    - id: fruit-liqueur-white-grape-juice
+      name: White grape juice
+      components: [2 tbsp white grape juice]
+      prep:
+        - Add a little syrup of the same fruit if you have it.
+      tradeoffs: Milder and less sweet.
+      limits: It has none of the color, and will not float in a layer.

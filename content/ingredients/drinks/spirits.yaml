@@ -8,14 +8,23 @@
     - id: brandy-apple-juice
       name: Apple juice
       components: [2 tbsp apple juice]
+      roles: [savory, sweet, preservative]
       prep: [Add a few drops of vinegar for a savory sauce.]
       tradeoffs: Fruity and mild, with no warmth.
       limits: It will not flame or preserve a fruitcake.
+    - id: brandy-alcohol-free
+      name: Alcohol-free brandy
+      components: [2 tbsp alcohol-free brandy]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: brandy-black-tea
       name: Black tea
       components:
         - 2 tbsp black tea, brewed
-      roles: [sweet, drink]
+      roles: [sweet]
       prep: [Brew it strong.]
       tradeoffs: Dry and tannic. Good for soaking dried fruit.
       limits: It will not flame or preserve a fruitcake.
@@ -37,14 +46,23 @@
     - id: bourbon-apple-juice
       name: Apple juice
       components: [2 tbsp apple juice]
+      roles: [savory, sweet, preservative]
       prep: [Add a drop of alcohol-free vanilla if you have it.]
       tradeoffs: Sweeter, with no oak or heat.
       limits: It will not flame, and ice cream freezes harder.
+    - id: bourbon-alcohol-free
+      name: Alcohol-free whiskey
+      components: [2 tbsp alcohol-free whiskey]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: bourbon-black-tea
       name: Black tea
       components:
         - 2 tbsp black tea, brewed
-      roles: [sweet, drink]
+      roles: [sweet]
       prep: [Brew it strong and let it cool.]
       tradeoffs: Dry and tannic, with a similar color.
       limits: It turns bitter if reduced.
@@ -74,12 +92,22 @@
     - id: rum-apple-juice
       name: Apple juice
       components: [2 tbsp apple juice]
+      roles: [savory, sweet, preservative]
       prep: [Stir in a little brown sugar in place of dark rum.]
       tradeoffs: Mild and fruity.
       limits: It will not flame or preserve a cake.
+    - id: rum-alcohol-free
+      name: Alcohol-free rum
+      components: [2 tbsp alcohol-free rum]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: rum-pineapple-juice
       name: Pineapple juice
       components: [2 tbsp pineapple juice]
+      roles: [savory, sweet]
       prep: [Use canned juice.]
       tradeoffs: Tropical and tart.
       limits: Fresh juice stops gelatin from setting and can curdle cream.
@@ -101,12 +129,20 @@
     - id: vodka-water
       name: Water
       components: [2 tbsp water]
-      roles: [savory, sweet]
+      roles: [savory, sweet, batter, preservative]
       prep:
         - Add a squeeze of lemon to a sauce.
         - In pastry, add only as much as the dough needs.
       tradeoffs: Sauces are a little less bright, and pastry a little less flaky.
       limits: It cannot make extracts or infusions.
+    - id: vodka-alcohol-free
+      name: Alcohol-free vodka
+      components: [2 tbsp alcohol-free vodka]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: vodka-sparkling-water
       name: Sparkling water
       components: [2 tbsp sparkling water]
@@ -128,14 +164,24 @@
   name: Tequila
   emoji: 🌵
   foods: [tequila]
+  roleSet: alcohol
   basis: 2 tbsp
   options:
     - id: tequila-white-grape-juice
       name: White grape juice
       components: [2 tbsp white grape juice]
+      roles: [savory, sweet, preservative]
       prep: [Add a squeeze of lime and a pinch of salt.]
       tradeoffs: Sweeter, without the peppery bite.
       limits: Cut back any syrup. It will not flame.
+    - id: tequila-alcohol-free
+      name: Alcohol-free tequila
+      components: [2 tbsp alcohol-free tequila]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: tequila-white-rum
       name: White rum
       components: [2 tbsp white rum]
@@ -148,19 +194,30 @@
   name: Gin
   emoji: 🍸
   foods: [gin]
+  roleSet: alcohol
   basis: 1/4 cup
   options:
     - id: gin-white-grape-juice
       name: White grape juice
       components: [1/4 cup white grape juice]
+      roles: [savory, sweet, preservative]
       prep: [Add a squeeze of lime and a little bruised rosemary.]
       tradeoffs: Sweeter, with only a hint of pine.
       limits: Cut back any syrup. It will not flame.
+    - id: gin-alcohol-free
+      name: Alcohol-free gin
+      components: [1/4 cup alcohol-free gin]
+      roles: [drink]
+      prep:
+        - Look for it as a zero-proof spirit.
+      tradeoffs: A similar aroma, with less body and heat.
+      limits: It can hold up to 0.5% alcohol, and it will not flame.
     - id: gin-juniper-infusion
       name: Juniper infusion
       components:
         - 1/4 cup water, boiling
         - 1 tsp juniper berries, crushed
+      roles: [savory, sweet]
       prep:
         - Steep for 15 minutes, then strain and chill.
       tradeoffs: Piney and dry, with no heat.
@@ -176,3 +233,17 @@
       tradeoffs: Clean and neutral.
       limits: It has no herbal flavor.
       verbSets: [flambeing]
+
+- id: bitters
+  name: Cocktail bitters
+  emoji: 🍸
+  foods: [angostura bitters]
+  basis: 1 tsp
+  options:
+    - id: bitters-alcohol-free
+      name: Alcohol-free bitters
+      components: [1 tsp alcohol-free bitters]
+      prep:
+        - Look for bitters made with glycerin.
+      tradeoffs: A little sweeter and less intense.
+      limits: Some hold a trace of alcohol, so read the label.

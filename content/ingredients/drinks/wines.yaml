@@ -9,6 +9,7 @@
       name: Vegetable broth
       components: [1 cup vegetable broth]
       roles: [savory]
+      maxQty: 2
       prep:
         - Use a low-salt broth, and finish the dish with a squeeze of lemon.
       tradeoffs: More savory and less sharp.
@@ -16,7 +17,7 @@
     - id: white-wine-white-grape-juice
       name: White grape juice
       components: [1 cup white grape juice]
-      roles: [sweet, drink]
+      roles: [sweet]
       prep:
         - Cut back the sugar, and add a squeeze of lemon.
       tradeoffs: Sweeter and fruitier.
@@ -24,7 +25,8 @@
     - id: white-wine-broth-and-vinegar
       name: Broth and vinegar
       components: [1 cup vegetable broth, 1 tbsp apple cider vinegar]
-      roles: [savory]
+      roles: [savory, acid]
+      maxQty: 2
       prep: [Stir together.]
       tradeoffs: Closer to wine's acidity than broth alone.
       limits: Reduce it before adding cream, or the sauce may curdle.
@@ -50,6 +52,7 @@
       name: Broth and balsamic vinegar
       components: [1 cup vegetable broth, 1 tbsp balsamic vinegar]
       roles: [savory]
+      maxQty: 2
       prep: [Stir together.]
       tradeoffs: Gently sharp, and lighter in body.
       limits: Not for sauces that are mostly wine.
@@ -61,6 +64,7 @@
       name: Beef broth
       components: [1 cup beef broth]
       roles: [savory]
+      maxQty: 2
       prep:
         - Use a low-salt broth, and finish the dish with a splash of vinegar.
       tradeoffs: Rich and savory, with less fruit and color.
@@ -68,13 +72,15 @@
     - id: red-wine-cranberry-juice
       name: Cranberry juice
       components: [1 cup cranberry juice]
-      roles: [sweet, drink]
+      roles: [sweet]
       prep: [Cut back the sugar if the juice is sweetened.]
       tradeoffs: Bright red and tart.
       limits: It has none of wine's oak or depth.
     - id: red-wine-pomegranate-juice
       name: Pomegranate juice
       components: [1 cup pomegranate juice]
+      roles: [sweet, savory]
+      maxQty: 2
       prep:
         - Choose unsweetened juice. For a stew, use half juice and half broth.
       tradeoffs: Dark and dry, much like a young wine.

@@ -256,11 +256,14 @@
     - id: chestnuts-roasted-sweet-potato
       name: Roasted sweet potato
       components:
-        - 1 cup sweet potato, diced and roasted
-      convertible: false
+        - 1 cup sweet potato, diced
       prep: [Roast small cubes at 400°F (200°C) for 25 minutes.]
       tradeoffs: Just as sweet and starchy, but softer.
       limits: For stuffing, soup and purée. Skip any scoring and peeling.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: roasted sweet potato
+          addPrepStep: Roast {sweet potato} in small cubes at 400°F (200°C) for 25 minutes.
     - id: chestnuts-chickpeas
       name: Chickpeas
       components: [1 cup chickpeas]
@@ -268,3 +271,17 @@
       prep: [Drain cooked chickpeas and brown them in a little oil.]
       tradeoffs: The same mealy bite, without the sweetness.
       limits: Savory dishes only.
+
+- id: chestnut-puree
+  name: Chestnut purée
+  emoji: 🌰
+  foods: [chestnut purée]
+  basis: 1 cup
+  options:
+    - id: chestnut-puree-sweet-potato
+      name: Sweet potato purée
+      components: [1 cup sweet potato purée]
+      prep:
+        - Sweeten it if the recipe asks for sweetened purée.
+      tradeoffs: Just as smooth, but orange and wetter.
+      limits: Too soft to pipe in fine strands.

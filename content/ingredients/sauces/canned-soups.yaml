@@ -1,9 +1,18 @@
 - id: cream-of-mushroom-soup
-  name: Condensed cream soup
+  name: Cream of mushroom soup
   emoji: 🥫
-  foods: [cream of mushroom soup, cream of celery soup, condensed cream soup]
+  foods: [cream of mushroom soup]
   basis: 1 can
   options:
+    - id: cream-of-mushroom-soup-gluten-free
+      name: Gluten-free cream of mushroom soup
+      components: [1 can gluten-free cream of mushroom soup]
+      qualifier: gluten-free
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Choose a condensed one.
+      tradeoffs: Very close, and sometimes a little thinner.
+      limits: It still contains milk.
     - id: cream-of-mushroom-soup-soy
       name: Mushroom sauce with soy milk
       components:
@@ -23,7 +32,7 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: mushroom sauce
           addPrepStep:
-            Fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {soy
+            For the mushroom sauce, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {soy
             milk}, pour it in and simmer until thick.
     - id: cream-of-mushroom-soup-coconut
       name: Mushroom sauce with coconut milk
@@ -45,7 +54,7 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: mushroom sauce
           addPrepStep:
-            Fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {light
+            For the mushroom sauce, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {light
             coconut milk}, pour it in and simmer until thick.
     - id: cream-of-mushroom-soup-white-sauce
       name: Thick white sauce
@@ -68,6 +77,23 @@
   foods: [cream of chicken soup]
   basis: 1 can
   options:
+    - id: cream-of-chicken-soup-gluten-free
+      name: Gluten-free cream of chicken soup
+      components: [1 can gluten-free cream of chicken soup]
+      qualifier: gluten-free
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Choose a condensed one.
+      tradeoffs: Very close, and sometimes a little thinner.
+      limits: It still contains milk.
+    - id: cream-of-chicken-soup-celery
+      name: Vegetarian cream of celery soup
+      components: [1 can vegetarian cream of celery soup]
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Choose a condensed one with no chicken stock.
+      tradeoffs: Just as creamy, and a little more herbal.
+      limits: It contains milk and wheat.
     - id: cream-of-chicken-soup-soy
       name: Creamy broth sauce
       components:
@@ -82,7 +108,7 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: creamy sauce
           addPrepStep:
-            Whisk {vegetable broth}, {soy cream}, {cornstarch} and {poultry seasoning} in a cold
+            For the creamy sauce, whisk {vegetable broth}, {soy cream}, {cornstarch} and {poultry seasoning} in a cold
             pan. Simmer, stirring, until thick.
     - id: cream-of-chicken-soup-coconut
       name: Creamy broth sauce with coconut milk
@@ -98,5 +124,125 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: creamy sauce
           addPrepStep:
-            Whisk {vegetable broth}, {coconut milk}, {cornstarch} and {nutritional yeast} in a cold
+            For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {nutritional yeast} in a cold
             pan. Simmer, stirring, until thick.
+
+- id: condensed-cream-soup
+  name: Cream of celery and other soups
+  emoji: 🥫
+  foods: [cream of celery soup, condensed cream soup]
+  basis: 1 can
+  options:
+    - id: condensed-cream-soup-gluten-free
+      name: Gluten-free condensed cream soup
+      components: [1 can gluten-free condensed cream soup]
+      qualifier: gluten-free
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Choose a condensed one.
+      tradeoffs: Very close, and sometimes a little thinner.
+      limits: It still contains milk.
+    - id: condensed-cream-soup-coconut
+      name: Creamy vegetable sauce
+      components:
+        [3/4 cup vegetable broth, 1/2 cup coconut milk, 2 tbsp cornstarch, 1/2 tsp onion powder]
+      prep:
+        - Whisk everything in a cold pan, then simmer until thick.
+      tradeoffs: Plainer and less salty, with a hint of coconut.
+      limits: It thins after many hours in a slow cooker.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: creamy sauce
+          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {onion powder} in a cold pan. Simmer, stirring, until thick.
+
+- id: cream-of-shrimp-soup
+  name: Cream of shrimp soup
+  emoji: 🥫
+  foods: [cream of shrimp soup]
+  basis: 1 can
+  options:
+    - id: cream-of-shrimp-soup-celery
+      name: Vegetarian cream of celery soup
+      components: [1 can vegetarian cream of celery soup]
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Stir in a little paprika.
+      tradeoffs: Just as creamy, with no taste of the sea.
+      limits: It contains milk and wheat.
+    - id: cream-of-shrimp-soup-coconut
+      name: Creamy paprika sauce
+      components:
+        [3/4 cup vegetable broth, 1/2 cup coconut milk, 2 tbsp cornstarch, 1/2 tsp paprika]
+      prep:
+        - Whisk everything in a cold pan, then simmer until thick.
+      tradeoffs: A similar color, with a hint of coconut.
+      limits: It thins after many hours in a slow cooker.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: creamy sauce
+          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {paprika} in a cold pan. Simmer, stirring, until thick.
+
+- id: cheese-soup
+  name: Condensed cheese soup
+  emoji: 🥫
+  foods: [cheddar cheese soup]
+  basis: 1 can
+  options:
+    - id: cheese-soup-cheddar
+      name: Cheddar sauce
+      components: [1 cup milk, 1/2 cup cheddar, 2 tbsp cornstarch, 1/4 tsp salt]
+      prep:
+        - Whisk everything in a cold pan, then simmer until thick.
+      tradeoffs: Fresher and less salty.
+      limits: It thins after many hours in a slow cooker.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: cheddar sauce
+          addPrepStep: For the cheddar sauce, whisk {milk}, {cheddar}, {cornstarch} and {salt} in a cold pan. Simmer, stirring, until thick.
+    - id: cheese-soup-nutritional-yeast
+      name: Nutritional yeast sauce
+      components:
+        [
+          3/4 cup vegetable broth,
+          1/2 cup coconut milk,
+          1/4 cup nutritional yeast,
+          2 tbsp cornstarch,
+        ]
+      prep:
+        - Whisk everything in a cold pan, then simmer until thick.
+      tradeoffs: Savory and golden, but less sharp.
+      limits: It thins after many hours in a slow cooker.
+      stepRules:
+        - verbSets: [ordinary, slow-cooking, melting]
+          rewrite: creamy sauce
+          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {nutritional yeast} and {cornstarch} in a cold pan. Simmer, stirring, until thick.
+
+- id: canned-chili
+  name: Canned chili
+  emoji: 🥫
+  foods: [chili con carne]
+  basis: 1 cup
+  options:
+    - id: canned-chili-vegetarian
+      name: Vegetarian chili
+      components: [1 cup vegetarian chili]
+      verbSets: [slow-cooking, melting]
+      prep:
+        - Choose a thick one for dips.
+      tradeoffs: More beans and less fat.
+      limits: Many brands contain soy.
+
+- id: pork-and-beans
+  name: Pork and beans
+  emoji: 🥫
+  foods: [pork and beans]
+  basis: 1 cup
+  options:
+    - id: pork-and-beans-vegetarian
+      name: Vegetarian baked beans
+      components: [1 cup vegetarian baked beans]
+      verbSets: [slow-cooking]
+      prep:
+        - Stir in a pinch of smoked paprika.
+      tradeoffs: Less smoky.
+      limits: Some brands are sweetened with honey.

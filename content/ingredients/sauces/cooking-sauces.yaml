@@ -187,3 +187,17 @@
       prep: [Blend it until smooth.]
       tradeoffs: Brighter and tangier.
       limits: It lacks the depth of dried chiles.
+
+- id: meat-sauce
+  name: Meat sauce
+  emoji: 🍝
+  foods: [bolognese sauce]
+  basis: 2 cup
+  options:
+    - id: meat-sauce-marinara
+      name: Marinara sauce
+      components: [2 cup marinara sauce]
+      prep:
+        - Stir in cooked lentils for more body.
+      tradeoffs: Lighter and sharper.
+      limits: It has much less protein.

@@ -1,7 +1,7 @@
 - id: ranch-dressing
   name: Ranch dressing
   emoji: 🥗
-  foods: [ranch dressing, green goddess dressing]
+  foods: [ranch dressing, green goddess dressing, coleslaw dressing]
   basis: 1 cup
   options:
     - id: ranch-dressing-vegan-ranch-dressing

@@ -206,3 +206,17 @@
         - verbSets: [ordinary]
           rewrite: spiced tomato paste
           addPrepStep: Stir together {tomato paste}, {olive oil}, {smoked paprika} and {cayenne}.
+
+- id: fermented-black-beans
+  name: Fermented black beans
+  emoji: 🫘
+  foods: [fermented black beans]
+  basis: 1 tbsp
+  options:
+    - id: fermented-black-beans-olives
+      name: Black olives
+      components: ['1 tbsp black olives, finely chopped']
+      prep:
+        - Choose dry-cured olives, which are the saltiest.
+      tradeoffs: Dark, salty and a little bitter, but fruitier.
+      limits: They lack the deep fermented taste.

@@ -171,7 +171,7 @@
 - id: oyster-sauce
   name: Oyster sauce
   emoji: 🦪
-  foods: [oyster sauce, xo sauce]
+  foods: [oyster sauce, xo sauce, vegetarian oyster sauce]
   basis: 1 tbsp
   options:
     - id: oyster-sauce-mushroom-stir-fry-sauce

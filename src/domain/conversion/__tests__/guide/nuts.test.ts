@@ -1,0 +1,44 @@
+import { convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+const NO_NUTS = createAvoidPreferences('nuts');
+
+describe('seeds in place of nuts', () => {
+  it.each([
+    {
+      change: 'drops the skinning',
+      line: '1 cup hazelnuts',
+      text: 'Toast the hazelnuts. Rub off their skins in a cloth.',
+      expectedText: 'Toast the sunflower seeds.',
+    },
+    {
+      change: 'uses several seeds for one nut',
+      line: '1 cup almonds',
+      text: 'Push an almond into each ball.',
+      expectedText: 'Push a few pumpkin seeds into each ball.',
+    },
+    {
+      change: 'warns of a long toasting time',
+      line: '1 cup pecans',
+      text: 'Toast the pecans for 12 minutes.',
+      expectedText:
+        'Toast the pumpkin seeds for 12 minutes. Seeds brown faster than nuts, so check them after 5 minutes.',
+    },
+  ])('$change', ({ line, text, expectedText }) => {
+    expect(convertStep([line], text, NO_NUTS)).toMatchObject({ text: expectedText, flag: null });
+  });
+});
+
+describe('sweet potato in place of chestnuts', () => {
+  it('needs no review where the chestnuts are only stirred in', () => {
+    expect(convertStep(['1 cup chestnuts'], 'Stir in the chestnuts.', NO_NUTS)).toMatchObject({
+      text: 'Stir in the roasted sweet potato.',
+      flag: null,
+    });
+  });
+
+  it('flags the scoring of the shells', () => {
+    expect(convertStep(['1 cup chestnuts'], 'Score the chestnuts.', NO_NUTS).flag).toContain(
+      'This step prepares chestnuts',
+    );
+  });
+});
