@@ -14,7 +14,7 @@ phraseGroups:
         rewrite: reduce the liquid
       # "until the alcohol has cooked off"
       - keywords: alcohol
-        pattern: '(?<=until )(?:most of |all )?(?:the )?alcohol (?:has |is )?(?:evaporate[sd]|(?:cook|burn|boil)(?:s|ed|t) (?:off|out|away))'
+        pattern: '(?<=until )(?:most of |all )?(?:the )?(?:alcohol|{food}) (?:has |is )?(?:evaporate[sd]|(?:cook|burn|boil)(?:s|ed|t) (?:off|out|away))'
         rewrite: slightly reduced
       - keywords: alcohol
         pattern: '(?<=\b(?:let|allow|allowing|evaporate) (?:some of )?the )alcohol\b(?!-free)'
