@@ -67,7 +67,7 @@
     - terms: ferrero rocher, kinder bueno, ferrero, raffaello
       tags: [dairy, nuts, gluten, soy]
       possibleTags: []
-    - terms: kit kat, kitkat, twix, maltesers, whoppers, malted milk balls, malt balls, crunch bar
+    - terms: kit kat, kitkat, twix, maltesers, whoppers, malted milk balls, malt balls, chocolate malt balls, chocolate-covered malted milk balls, crunch bar
       tags: [dairy, gluten]
       possibleTags: [soy, peanuts, nuts]
     - terms: mars bar, milky way

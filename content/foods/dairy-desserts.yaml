@@ -27,7 +27,10 @@
     - terms: rocky road ice cream
       tags: [dairy, nuts]
       possibleTags: [eggs, meat, soy, peanuts]
-    - terms: cookies and cream ice cream, cookie dough ice cream, ice cream sandwich
+    - terms: cookies and cream ice cream, cookie dough ice cream
+      tags: [dairy, gluten]
+      possibleTags: [eggs, soy]
+    - terms: ice cream sandwich
       tags: [dairy, gluten]
       possibleTags: [eggs, soy]
 
@@ -56,6 +59,11 @@
   foods:
     - terms: panna cotta
       tags: [dairy, meat]
+    - terms: orange sherbet, lime sherbet, lemon sherbet, raspberry sherbet, pineapple sherbet, rainbow sherbet, strawberry sherbet
+      possibleTags: [eggs]
+      genericTerms: [sherbet]
+      gramsPerCup: 148
+      unitGrams: { scoop: 74 }
     - terms: sherbet
       tags: []
       possibleTags: [dairy, eggs]

@@ -51,7 +51,9 @@
   isLiquid: true
   foods:
     - heavy cream, heavy whipping cream, whipping cream, double cream, thickened cream, thick cream,
-      light whipping cream, full-fat cream, pure cream, crème fleurette, panna
+      light whipping cream, full-fat cream, pure cream, crème fleurette, panna fresca
+    - terms: panna
+      genericTerms: []
     - terms:
         cream, single cream, light cream, pouring cream, table cream, cooking cream, fresh cream,
         coffee cream, sweet cream, dairy cream, all-purpose cream, media crema, malai, elmlea

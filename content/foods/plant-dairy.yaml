@@ -145,6 +145,8 @@
     - terms: vegan yogurt, vegan yoghurt, dairy-free yogurt, dairy-free yoghurt, non-dairy yogurt,
         non-dairy yoghurt, plant-based yogurt, plant-based yoghurt, plant yogurt, plant yoghurt
       possibleTags: [soy, nuts, gluten]
+    - terms: nut-free vegan yogurt
+      possibleTags: [soy, gluten]
     - terms: vegan sour cream, dairy-free sour cream, vegan crème fraîche
       possibleTags: [soy, nuts]
       gramsPerCup: 230
@@ -165,6 +167,7 @@
     - vegan cheddar, vegan cheddar cheese, dairy-free cheddar
     - vegan mozzarella, vegan mozzarella cheese, dairy-free mozzarella
     - vegan provolone
+    - vegan gouda
     - vegan jack cheese
     - vegan pepper jack
     - vegan swiss cheese
@@ -183,6 +186,8 @@
         cheese, vegan soft cheese
       gramsPerCup: 232
       genericTerms: [cream cheese, cheese]
+    - terms: vegan halloumi
+      gramsPerCup: 140
     - terms: vegan brie, vegan camembert
       gramsPerCup: 144
     - terms: vegan garlic and herb cheese, vegan herb cheese

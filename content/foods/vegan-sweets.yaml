@@ -27,6 +27,8 @@
     - terms: nut-free vegan soft caramels
       gramsPerCup: 200
       pieceGrams: 8
+    - terms: nut-free vegan lemon curd
+      gramsPerCup: 290
     - terms: nut-free vegan toffee
       gramsPerCup: 160
     - terms: nut-free vegan frosting

@@ -28,7 +28,7 @@ phraseGroups:
         pattern: '(?:{commandStart}|{listOrCommandStart}){butterWord}(?= (?:and|&|or) (?:base[ -])?(?:line|dust|spray)\b)|{commandStart}{butterWord}(?=(?: and| &| or|,) (?:then |lightly )?(?:flour|sugar|oil|line)\b.*\b(?:{bakeware}|them|it|well)\b)'
         rewrite: grease
       - keywords: butter
-        pattern: '(?<=\bthen |\boven\b.*(?: and|,) ){butterWord}(?= (?:and|&) (?:lightly )?(?:flour|sugar) {objectOpener}.*\b{bakeware})'
+        pattern: '{listOrCommandStart}{butterWord}(?= (?:and|&) (?:lightly )?(?:flour|sugar)(?!{nounFollower}) {objectOpener}.*\b{bakeware})'
         rewrite: grease
       # "Butter the rolls with half of the butter" already names the fat.
       - keywords: butter

@@ -22,3 +22,15 @@ roleSets:
           line: 'softened, room temperature, spreadable',
           unless: { sentence: crumble },
         }
+
+  mozzarella:
+    roles:
+      - id: dough
+        label: cheese doughs
+        description: In this recipe it is melted to hold a flourless dough together.
+        flag: 'This dough is held together by stretchy dairy cheese, and {replacement} will not bind it. Use a dough recipe written without cheese.'
+    cues:
+      - role: dough
+        siblings: almond flour, coconut flour, almond meal, ground almond
+        sentence: microwave, melt
+        later: dough

@@ -40,7 +40,11 @@ roleSets:
       - role: instant-pudding
         siblings: [instant, pudding]
         step: pudding
-        unless: { sentence: 'cake mix, flour, baking powder, boil' }
+        unless:
+          {
+            sentence: 'cake mix, flour, baking powder, boil',
+            title: 'ice cream, popsicle, shake, smoothie',
+          }
       - role: curdled
         recipe: [$curdWords, $straining, 'curdle, separate, rennet']
         unless: { siblings: 'flour, egg, yolk, gelatin, protein' }

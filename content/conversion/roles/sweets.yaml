@@ -8,3 +8,15 @@ roleSets:
       - { role: sauce, line: 'sauce, topping, syrup, jar, can, tin, drizzle, drizzling' }
       - { role: candy, line: 'unwrapped, wrapped, wrapper, package, bag, piece, chopped, halved' }
       - { role: candy, sentence: 'melt, melted, unwrap, unwrapped, microwave, double boiler' }
+
+  marshmallow:
+    roles:
+      - id: gelling
+        label: chilled fillings
+        description: In this recipe its gelatin sets a chilled filling.
+        flag: 'The gelatin in marshmallows sets this filling, and {replacement} have none. Freeze the dessert, or serve it in glasses.'
+    cues:
+      - role: gelling
+        sentence: 'milk, coffee, juice, half and half'
+        step: melt, melted, dissolved
+        later: [fold, 'whipped, whip']

@@ -285,6 +285,14 @@
           addPrepStep:
             Press and slice {extra-firm tofu}. Rub with {lemon juice} and {salt}, and leave for 20
             minutes.
+    - id: halloumi-vegan
+      name: Vegan halloumi
+      components: [8 oz vegan halloumi]
+      prep:
+        - Slice it thickly and fry it in a nonstick pan.
+      tradeoffs: Salty and golden, but softer inside.
+      limits: It can slump through the bars of a grill.
+      verbSets: [searing, grating]
     - id: halloumi-paneer
       name: Paneer
       components: [8 oz paneer]

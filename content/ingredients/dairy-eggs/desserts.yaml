@@ -67,6 +67,52 @@
           rewrite: blended banana
           addPrepStep: Slice and freeze {banana}. Blend with {cocoa powder} until smooth.
 
+- id: nut-ice-cream
+  name: Ice cream with nuts or cookies
+  emoji: 🍨
+  foods: [butter pecan ice cream, rocky road ice cream, cookies and cream ice cream]
+  verbSets: [melting]
+  basis: 1 cup
+  options:
+    - id: nut-ice-cream-vanilla
+      name: Vanilla ice cream
+      components: [1 cup vanilla ice cream]
+      prep:
+        - Check the label for a nut or wheat warning.
+      tradeoffs: Smooth, with no crunch.
+      limits: It is still made from milk.
+      rewrite: ice cream
+    - id: nut-ice-cream-vegan
+      name: Vegan ice cream
+      components: [1 cup vegan ice cream]
+      prep:
+        - Choose the closest flavor that suits you.
+      tradeoffs: Creamy, with a hint of its oat, soy, nut or coconut base.
+      limits: It freezes harder and melts faster.
+      qualifier: vegan
+
+- id: sherbet
+  name: Sherbet
+  emoji: 🍧
+  foods: [orange sherbet, sherbet]
+  verbSets: [melting]
+  basis: 1 cup
+  options:
+    - id: sherbet-sorbet
+      name: Sorbet
+      components: ['1 cup sorbet, in the same flavor']
+      prep:
+        - Let it soften for 5 minutes before scooping.
+      tradeoffs: Sharper and icier.
+      limits: It gives a punch less foam.
+    - id: sherbet-frozen-yogurt
+      name: Frozen yogurt
+      components: ['1 cup frozen yogurt, in the same flavor']
+      prep:
+        - Let it soften for 5 minutes before scooping.
+      tradeoffs: Creamier and tangier.
+      limits: It clouds a clear punch.
+
 - id: custard
   name: Custard
   emoji: 🍮

@@ -101,6 +101,7 @@
   name: Mozzarella
   emoji: 🧀
   foods: [mozzarella, bocconcini, string cheese, oaxaca, sulguni, akkawi, chechil, cheese curd]
+  roleSet: mozzarella
   basis: 1 cup
   options:
     - id: mozzarella-vegan
@@ -311,8 +312,8 @@
   basis: 1 cup
   options:
     - id: gouda-vegan
-      name: Vegan cheese
-      components: [1 cup vegan cheese]
+      name: Vegan Gouda
+      components: [1 cup vegan Gouda]
       prep:
         - Choose a mild or smoked block and grate it finely.
       tradeoffs: Less buttery, with a softer melt.

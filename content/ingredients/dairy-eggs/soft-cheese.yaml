@@ -8,7 +8,6 @@
     - id: cream-cheese-vegan
       name: Vegan cream cheese
       components: [8 oz vegan cream cheese]
-      qualifier: vegan
       prep:
         - Choose a firm, plain kind.
         - Use it cool and beat it briefly.
@@ -18,7 +17,6 @@
     - id: cream-cheese-nut-free
       name: Nut-free vegan cream cheese
       components: [8 oz nut-free vegan cream cheese]
-      qualifier: nut-free vegan
       prep:
         - Choose one with no cashews, almonds or nut warning on its label.
         - Choose a firm, plain kind.

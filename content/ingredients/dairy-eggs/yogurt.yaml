@@ -88,6 +88,16 @@
       tradeoffs: Just as sweet, and a little less tangy.
       limits: Most brands are made from soy, almonds or oats.
       qualifier: vegan
+    - id: flavored-yogurt-nut-free
+      name: Nut-free vegan yogurt
+      components: [1 cup nut-free vegan yogurt]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Choose the same flavor.
+      tradeoffs: Just as sweet, and a little less tangy.
+      limits: Most brands are made from soy or oats.
+      qualifier: nut-free vegan
+      rewrite: vegan yogurt
     - id: flavored-yogurt-coconut
       name: Coconut yogurt and maple
       components: [1 cup coconut yogurt, 1 tbsp maple syrup]

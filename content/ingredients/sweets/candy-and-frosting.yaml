@@ -2,6 +2,7 @@
   name: Marshmallows
   emoji: ☁️
   foods: [marshmallows]
+  roleSet: marshmallow
   basis: 1 cup
   verbSets: [melting, toasting]
   options:

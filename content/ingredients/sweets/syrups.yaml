@@ -271,6 +271,23 @@
   foods: [lemon curd]
   basis: 1 cup
   options:
+    - id: lemon-curd-vegan-lemon-curd
+      name: Vegan lemon curd
+      components: [1 cup vegan lemon curd]
+      qualifier: vegan
+      prep: [Stir it to loosen.]
+      tradeoffs: More like a jelly, and less rich.
+      limits: Some brands use soy or cashews.
+    - id: lemon-curd-nut-free
+      name: Nut-free vegan lemon curd
+      components: [1 cup nut-free vegan lemon curd]
+      qualifier: nut-free vegan
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Stir it to loosen.
+      tradeoffs: More like a jelly, and less rich.
+      limits: Some brands use soy.
+      rewrite: vegan lemon curd
     - id: lemon-curd-coconut-lemon-filling
       name: Coconut lemon filling
       components:
@@ -287,9 +304,3 @@
         - verbSets: [ordinary]
           rewrite: lemon filling
           addPrepStep: Whisk {coconut milk}, {lemon juice}, {sugar} and {cornstarch} in a pan. Simmer for 2 minutes, stirring, then chill.
-    - id: lemon-curd-vegan-lemon-curd
-      name: Vegan lemon curd
-      components: [1 cup vegan lemon curd]
-      prep: [Stir it to loosen.]
-      tradeoffs: More like a jelly, and less rich.
-      limits: Some brands use soy or cashews.

@@ -48,6 +48,8 @@ describe('browning', () => {
   it.each([
     'Melt the butter in a small pan until it starts to brown.',
     'Swirl until the butter turns a deep amber.',
+    'Heat the butter, swirling often, until golden brown.',
+    'Pour in the brown butter.',
     'Melt the butter and skim off the foam.',
   ])('flags "%s"', (text) => {
     expect(convertStep(LINES, text).flag).toContain('will not brown or clarify');
@@ -59,6 +61,13 @@ describe('browning', () => {
       expect(convertStep(LINES, text).flag).toBeNull();
     },
   );
+});
+
+it.each([
+  { text: 'Melt the butter or margarine.', expected: 'Melt the vegan butter.' },
+  { text: 'Spoon on the sage butter.', expected: 'Spoon on the vegan sage butter.' },
+])('rewrites the whole name in "$text"', ({ text, expected }) => {
+  expect(convertStep(LINES, text).text).toBe(expected);
 });
 
 it('does not wait for oil to foam', () => {

@@ -37,8 +37,22 @@ it.each([
     steps: ['Whisk the milk into the pudding.'],
     expectedFlag: 'Instant pudding stays runny',
   },
+  {
+    title: 'Flourless rolls',
+    lines: ['2 cups mozzarella', '1 cup almond flour'],
+    steps: ['Melt the mozzarella.', 'Knead it into a dough.'],
+    expectedFlag: 'held together by stretchy dairy cheese',
+  },
 ])('flags the dairy chemistry of "$title"', ({ expectedFlag, ...sketch }) => {
   expect(convertSketch(sketch).steps[0].flag).toContain(expectedFlag);
+});
+
+it('flags a filling that melted marshmallows set', () => {
+  const { steps } = convertSketch({
+    lines: ['20 marshmallows', '½ cup milk', '1 cup heavy cream'],
+    steps: ['Melt the marshmallows in the milk.', 'Whip the cream and fold it in.'],
+  });
+  expect(steps[0].flag).toContain('The gelatin in marshmallows sets this filling');
 });
 
 it('does not flag pudding mix that goes into a batter', () => {

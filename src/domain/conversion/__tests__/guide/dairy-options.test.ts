@@ -31,6 +31,15 @@ it.each([
   expect(convertLine(line, createAvoidPreferences('dairy', 'nuts'))).toEqual([expected]);
 });
 
+it.each([
+  { line: '1 pint coffee ice cream', expected: '1 pint vegan coffee ice cream' },
+  { line: '1 pint pistachio ice cream', expected: '1 pint vegan pistachio ice cream' },
+  { line: '1 cup peach yogurt', expected: '1 cup vegan peach yogurt' },
+  { line: '2 cups lime sherbet', expected: '2 cups sorbet, in the same flavor' },
+])('keeps the flavor of "$line"', ({ line, expected }) => {
+  expect(convertLine(line)).toEqual([expected]);
+});
+
 it('keeps a 1:1 butter without dairy, nuts and soy', () => {
   expect(convertLine('2 tbsp butter', createAvoidPreferences('dairy', 'nuts', 'soy'))).toEqual([
     '2 tbsp soy-free nut-free vegan butter',
