@@ -11,7 +11,7 @@ export interface QuantityMatch {
   end: number;
 }
 
-const RANGE_SEPARATOR = '(?:-? to[ -]|-to-|-? or | ?(?:--|[-–—−‑~]) ?)';
+const RANGE_SEPARATOR = '(?:-? to[ -]|-to[ -]|-? or | ?(?:--|[-–—−‑~]) ?)';
 const DOZEN = '((?: an?)?[ -]dozen\\b)?';
 const QUANTITY = new RegExp(
   `(${NUMBER_PATTERN}|a(?= dozen))(?:${RANGE_SEPARATOR}(${NUMBER_PATTERN}))?${DOZEN}`,

@@ -44,7 +44,7 @@ const OTHER_SIZE = new RegExp(
 );
 /** The amount in "2 large (100 g) eggs" and "1 ripe 8-ounce tomato". */
 const INNER_AMOUNT = new RegExp(
-  `^((?:${ADJECTIVE},? ){1,3})(?:(\\(\\d[^()]*\\))|(\\d[\\d./½ ]{0,6}-(?:ounce|pound|oz|lb))) `,
+  `^((?:${ADJECTIVE},? ){1,3})(?:(\\(\\d[^()]*\\))|(\\d(?:[\\d./½ -]|to){0,16}[ -](?:ounce|pound|oz|lb))) `,
   'i',
 );
 

@@ -8,7 +8,13 @@ import { LineScanner } from './line-scanner';
 import { markPerItem } from './note-amounts';
 import { splitRemarks, takeAsides, takeLength } from './take-asides';
 import { extendMeasure, takeMeasureText, takeSum } from './take-measure';
-import { APPROXIMATOR, buildAlternation, DISH_PART, UNIT_MODIFIER } from './word-patterns';
+import {
+  APPROXIMATOR,
+  buildAlternation,
+  DISH_PART,
+  LENGTH_UNIT,
+  UNIT_MODIFIER,
+} from './word-patterns';
 
 export interface AmountSplit extends Measurement {
   /** The other words of the amount: "about", "heaped", "14 oz each", "240 ml". */
@@ -42,7 +48,8 @@ const MODIFIERS = new RegExp(`(?:${UNIT_MODIFIER}[.,]? ){1,3}`, 'iy');
 /** Without a name after it, a count unit is the name: "4 cloves", "2 ribs, trimmed". */
 const NAME_END = /$|[,;-]|(?:or|and|eye|roast|steak|mix|gourd|sticker)s?\b|\([^)]*\)(?:$|,)/iy;
 /** Names whose first word only looks like a unit. */
-const UNIT_LOOKALIKE = /t[- ]bone|glass noodle|stem ginger|cake flour|(?:cup|pound) cakes?$/iy;
+const UNIT_LOOKALIKE =
+  /t[- ]bone|glass noodle|stem ginger|cake flour|ball park|(?:square|round) (?:[a-z]+ )?(?:wrapper|cracker)s|rib (?:[a-z]+ )?chop|(?:cup|pound) cakes?$/iy;
 const PLUS = /plus\b|\+/iy;
 const OF = /of\b(?! (?:your )?choice)/iy;
 const CONTAINER = buildAlternation([...CONTAINER_UNIT_IDS, 'pkg'].join(', '));
@@ -52,9 +59,16 @@ const COUNT_BEFORE_SIZE = new RegExp(
   'iy',
 );
 
+/** "4 3/4-inch-thick chops" is a count and a thickness, whereas "2 1/2-inch piece" is a length. */
+const COUNT_BEFORE_THICKNESS = new RegExp(
+  `(?:[2-9]|\\d\\d)(?= [1-7]/\\d\\d?[ -]?${LENGTH_UNIT}[ -](?:thick|slices))|1(?= [1-7]/\\d[ -]?${LENGTH_UNIT}[ -]thick slice\\b)`,
+  'iy',
+);
+
 function takeCount(scanner: LineScanner): Quantity | null {
-  const countText = scanner.takeText(COUNT_BEFORE_SIZE);
+  const countText = scanner.takeText(COUNT_BEFORE_SIZE) ?? scanner.takeText(COUNT_BEFORE_THICKNESS);
   if (countText) return { qty: Number(countText), qtyMax: null };
+  if (takeLength(scanner) !== null) return null;
   const quantity = scanner.takeQuantity();
   if (quantity) return scanner.isAt(NAME_CONTINUATION) ? null : quantity;
   if (scanner.takeText(ARTICLE) === null) return null;
@@ -67,7 +81,7 @@ function takePrefixedCount(scanner: LineScanner, notes: string[]): Quantity | nu
   return scanner.tryRead(() => {
     const prefix = scanner.takeText(PREFIX);
     if (prefix) scanner.takeText(PREFIX_END);
-    const quantity = takeLength(scanner) === null ? takeCount(scanner) : null;
+    const quantity = takeCount(scanner);
     if (prefix && quantity) notes.push(...splitRemarks(prefix));
     return quantity;
   });

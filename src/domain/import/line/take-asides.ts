@@ -5,7 +5,9 @@ import { takeMeasureText } from './take-measure';
 import { BRACKETED, LENGTH_UNIT } from './word-patterns';
 
 const BRACKETS = new RegExp(BRACKETED, 'y');
-const BRACKETS_OR_TEXT = new RegExp(`(${BRACKETED})|.[^([]*`, 'g');
+/** The metric length in "cut into 1-inch (2.5-cm) cubes" does not end its remark. */
+const RESTATED_LENGTH = `\\(\\d[^()]*[cm]m\\)(?= [a-z])`;
+const BRACKETS_OR_TEXT = new RegExp(`(${BRACKETED})|.(?:[^([]|${RESTATED_LENGTH})*`, 'g');
 const INNER_BRACKETS = /\d ?\([^()]*\) ?[a-z]/i;
 const MEASURE_SEPARATOR = /[/|=;,–-]|or\b/iy;
 
@@ -13,7 +15,7 @@ const DIMENSION = `${NUMBER_PATTERN}(?:[ -]?${LENGTH_UNIT})?`;
 const DIMENSION_SEPARATOR = '(?:[ -]{0,2}(?:to|or|by|[x×/–])[ -]?|-)';
 // V8 unrolls a repetition whose maximum is 3 or less, which makes a large group slow to compile.
 const LENGTH = new RegExp(
-  `(?:${DIMENSION}${DIMENSION_SEPARATOR}){0,4}${NUMBER_PATTERN}[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide))?`,
+  `(?:${DIMENSION}${DIMENSION_SEPARATOR}){0,4}${NUMBER_PATTERN}[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide|diameter))?`,
   'iy',
 );
 

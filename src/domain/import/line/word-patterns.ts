@@ -17,7 +17,7 @@ export const SIZE_WORD = buildAlternation(`
 export const UNIT_MODIFIER = buildAlternation(`
   ${SIZE_WORD}, heaped, heaping, level, scant, rounded, generous,
   (?:(?:loosely|lightly|firmly|tightly|well)[- ])?packed, good, hefty, healthy, full, whole, tiny,
-  little, very, thin, thick, fat, plump, long, short, wide, leafy, fresh, peeled, unpeeled,
+  little, very, (?:paper[- ]|ultra-?)?thin, thick, diagonal, oval, fat, plump, long, short, wide, leafy, fresh, peeled, unpeeled,
   additional, more, extra
 `);
 
