@@ -16,16 +16,22 @@ patternParts:
   solidFat: 'butter|margarine|shortening|coconut oil|ghee|lard'
   liquid: '(?:milk|cream|creamer|juice|broth|stock|water|oil|syrup|half-and-half)$'
   cheeseLike: 'cheese|cheddar|mozzarella|parmesan|feta|gouda|provolone|jack'
+  cutDirection: '(?: (?:up|crosswise|lengthwise|diagonally|(?:across|against|on) the (?:grain|bias|diagonal)))?'
+  cutShape: ' (?:in|into) (?:[^,;()]|\(\d[^()]*\))*?(?:pieces|cubes|chunks|strips|slices|rounds|dice|bits|squares|pats|tablespoons|ribbons|rings|lardons|medallions)'
+  cutThickness: '(?<=sliced) [\d¼-¾][^,;()]* thick'
   # A replacement that is bought whole and whose name holds no cutting instruction.
   uncut: '^(?!.*(?:cut into|sliced|chopped|crumbled|diced|blended|crushed|mashed|ground|silken|cream cheese))'
   cuttable: 'tofu|tempeh|seitan|mushroom|portobello|jackfruit|palm|cauliflower|eggplant|artichoke|bacon|ham\b|sausage|chorizo|pepperoni|chicken|beef|pork|turkey|cheese|cheddar|mozzarella|feta|chocolate|nuts|pecans|almonds|cashews|tomatoes|bread\b|baguette|cookies|butter$|margarine|shortening'
 
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
-  - pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()if (?:needed|desired)\b'
+  - pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
   - pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
   - pattern: '\b(?=for|to){notAfterMeasure}(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:pans?|tins?|dish|tops?|bowl))?(?! [a-z])|for garnish|for the (?:pans?|tins?|top)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
   - pattern: '(?=plus|\+){notAfterMeasure}(?:\bplus|\+) [\d¼-¾⅐-⅞][^,;()]*'
+  # How a line is split between two states: "6 tbsp softened and 2 tbsp melted".
+  - pattern: '(?<!plus )(?:\d+ )?(?:\d+/)?\d?{measure}\.? (?:softened|melted|cold|chilled|at room temperature)\b'
+    replacement: '{solidFat}'
   - pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'
     replacement: '{solidFat}|milk$|cream|yogurt'
   - pattern: '\b(?:very |ice[ -]|fridge[ -])?(?:cold|chilled)\b'
@@ -34,13 +40,15 @@ preparations:
     replacement: '{liquid}'
   - pattern: '\b(?:very )?(?:softened|soft)\b'
     replacement: '{solidFat}|cream cheese|ice cream'
-  - pattern: '\bmelted(?:,? (?:and|then|&) (?:slightly )?cooled(?: slightly)?)?'
+  - pattern: '\bmelted(?:,? (?:and|then|&) (?:slightly |completely )?cooled(?: slightly)?)?'
     replacement: '{solidFat}|chocolate|{cheeseLike}'
+  - pattern: '(?<=, )(?:softly |lightly |stiffly )?whipped(?: (?:to|until) [^,;()]+)?'
+    replacement: 'cream$'
   - pattern: '\bfrozen\b'
     replacement: 'butter|shortening'
   - pattern: '\b{manner}(?:grated|shredded|shaved)\b'
     replacement: '{cheeseLike}|chocolate|jackfruit|chicken|butter$'
-  - pattern: '\b{manner}(?:chopped|diced|sliced|cubed|minced|torn|halved|cut)(?: (?:up )?(?:in|into) [^,;()]*(?:pieces|cubes|chunks|strips|slices|rounds|dice)|(?<!cut))\b'
+  - pattern: '\b{manner}(?:chopped|diced|sliced|cubed|minced|torn|halved|cut)(?:{cutDirection}{cutShape}|{cutThickness}|(?<!cut))\b'
     replacement: '{uncut}.*{cuttable}'
   - pattern: '\b{manner}(?:chopped|ground)\b'
     replacement: 'pumpkin seeds|sunflower seeds'
@@ -54,6 +62,9 @@ preparations:
     replacement: 'flour|starch'
   - pattern: '\b(?:cooked|drained)(?: (?:and drained|al dente))?\b'
     replacement: 'gluten-free (?!.*(?:flour|bread))|pasta|noodles|rice$|quinoa|bacon|sausage'
+  # No step cooks what replaces "1 lb cooked shrimp".
+  - pattern: '\b(?<!hard[ -])(?:(?:pre-?)?cooked|grilled|browned)\b'
+    replacement: '^(?!.*(?:broth|sauce|silken|cooked)).*(?:mushrooms|tofu|tempeh|seitan|eggplant|cauliflower|mince)'
   - pattern: '(?<=^flour, )self[ -]ra?ising\b'
     replacement: '^(?!.*self-rising).*flour'
   - pattern: '\bthawed\b'
@@ -66,6 +77,9 @@ preparations:
   - isStepOnly: true
     pattern: '\b(?:cooked|browned|seared|grilled|fried|baked|roasted|marinated|seasoned|coated|breaded|crispy|cooled|prepared|whipped|soaked|drained|reserved|stuffed|filled|rolled)\b'
     replacement: '^(?!.*(?:butter|oil|mixture)$)'
+
+# A cut in a replacement's own name, which gives way to the author's.
+cutPattern: '(?:^|, | and )(?:\w+ly )?(?:cut (?:\w+ )*?in(?:to)? [^,]+|sliced|chopped|diced|cubed|minced)'
 
 roleNotes:
   - { roles: [whole-cut], replacement: firm tofu$, note: pressed and cut into thick slabs }

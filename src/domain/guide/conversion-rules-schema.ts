@@ -94,6 +94,8 @@ export const conversionRulesSchema = z.object({
   /** The share of a bone-in weight that is replaced. */
   bonelessShare: z.number().positive().max(1),
   preparations: z.array(preparationSchema),
+  /** Matches a note that says how a food is cut. The author's cut displaces the option's. */
+  cutPattern: patternSchema,
   /** The author's words (`pattern`) that are dropped after an option's `qualifier`. */
   qualifierExclusions: z.array(
     z.strictObject({ qualifier: patternSchema, pattern: patternSchema }),

@@ -49,6 +49,35 @@ describe("a line's note", () => {
     ]);
   });
 
+  it.each([
+    { text: '3 tbsp butter, cut into bits', expectedNote: 'cut into bits' },
+    { text: '3 tbsp butter, cut crosswise into 6 pats', expectedNote: 'cut crosswise into 6 pats' },
+    {
+      text: '3 tbsp butter, cut into 1-inch (2.5-cm) cubes',
+      expectedNote: 'cut into 1-inch (2.5-cm) cubes',
+    },
+    {
+      text: '3 tbsp butter, 2 tbsp softened and 1 tbsp melted',
+      expectedNote: '2 tbsp softened and 1 tbsp melted',
+    },
+    {
+      text: '2 tbsp cold butter, plus 1 tbsp butter, melted',
+      expectedNote: 'cold, 1 tbsp of it melted',
+    },
+  ])('keeps the whole preparation of "$text"', ({ text, expectedNote }) => {
+    expect(convertLine(text)).toEqual([`3 tbsp vegan butter, ${expectedNote}`]);
+  });
+
+  it("displaces the option's own cut", () => {
+    expect(convertLine('1 lb shrimp, finely chopped')).toEqual([
+      '1 lb king oyster mushrooms, finely chopped',
+    ]);
+  });
+
+  it('says that the replacement of a cooked food is cooked', () => {
+    expect(convertLine('1 lb ground beef, cooked')[0]).toMatch(/, cooked$/);
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',

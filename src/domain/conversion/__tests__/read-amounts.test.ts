@@ -31,6 +31,30 @@ describe('the amount to replace', () => {
     });
   });
 
+  it.each([
+    '2 chicken breasts (1 lb each)',
+    '2 1-pound chicken breasts',
+    '4 chicken breasts (1/2 lb)',
+  ])('multiplies the weight of one piece in "%s"', (text) => {
+    expect(convertLine(text).components[0]).toMatchObject({ qty: 2, unit: 'lb' });
+  });
+
+  it.each([
+    { text: '1/2 cup plus 2 tbsp milk', expected: '10 tbsp soy milk' },
+    { text: '1 tbsp plus 1 tsp milk', expected: '4 tsp soy milk' },
+    { text: '1/4 cup plus 4 tsp butter or olive oil', expected: '⅓ cup olive oil' },
+    { text: '1/3 cup plus 1 tbsp butter or olive oil', expected: '6 tbsp olive oil' },
+  ])('can be measured for the sum in "$text"', ({ text, expected }) => {
+    expect(formatComponents(convertLine(text))).toEqual([expected]);
+  });
+
+  it.each([
+    { text: '5 slices bacon (about 9 oz)', expected: { qty: 5, unit: 'slice' } },
+    { text: '3 tbsp chopped bacon', expected: { qty: 3, unit: 'tbsp' } },
+  ])('is the one that "$text" states for a counted replacement', ({ text, expected }) => {
+    expect(convertLine(text).components[0]).toMatchObject(expected);
+  });
+
   it('leaves out the weight of bones', () => {
     expect(convertLine('4 lb bone-in chicken thighs').components[0]).toMatchObject({
       qty: 3,
@@ -57,4 +81,9 @@ it('keeps the unit of noodle nests', () => {
 
 it('stores no density for a weight of meat, which is never shown in cups', () => {
   expect(convertSketch({ lines: ['200 g pancetta'] }).lines[0].gramsPerCup).toBeNull();
+});
+
+it('scales by the unit that ends a counted name', () => {
+  const { lines } = convertSketch({ lines: ['5 phyllo sheets'] }, createAvoidPreferences('gluten'));
+  expect(lines[0].basisLabel).toBeNull();
 });

@@ -43,7 +43,7 @@ describe('scaling a replacement', () => {
   it.each([
     { text: '4 slices cheddar', preferences: VEGAN, expected: '4 slices vegan cheddar' },
     {
-      text: '12 shortbread cookies',
+      text: '12 cookies',
       preferences: createAvoidPreferences('gluten'),
       expected: '12 gluten-free cookies',
     },

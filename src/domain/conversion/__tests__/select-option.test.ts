@@ -61,8 +61,8 @@ describe('choosing an option', () => {
     });
   });
 
-  it('reviews a line with a second restricted food', () => {
-    expect(convertSketch({ lines: ['1 egg, beaten with 1 tbsp milk'] }).lines[0].state).toBe(
+  it('reviews a line with a second restricted food that has no ready swap', () => {
+    expect(convertSketch({ lines: ['1 cup milk, beaten with 1 egg'] }).lines[0].state).toBe(
       'review',
     );
   });

@@ -1,15 +1,19 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
+import { formatMeasurement } from '@domain/measurement/format-measurement';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
+import { findExtraMatch, findOwnAmount } from './second-foods';
 
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
 const ADVICE = /\b(?:can|could|may|if using|substitute|see|i)\b.*/i;
 
 /** A clause that rules a preparation out: "not melted". */
 const NEGATION = /\b(?:not|never|no need|don['’]t|instead of|rather than)\b[^,;()]*/gi;
+
+const ADDITION = /(?:\bplus|\+) (?=[\d¼-¾])/i;
 
 /** Joins two preparations into one note: "shredded or grated". */
 const CONNECTOR = /^ (?:or|and|to) $/i;
@@ -30,7 +34,7 @@ export function findPreparations(
   const preparations: string[] = [];
   let end = 0;
   for (const { 0: preparation, index: start } of matches) {
-    if (start < end || replacementName.includes(preparation.toLowerCase())) continue;
+    if (start < end || replacementName.toLowerCase().includes(preparation.toLowerCase())) continue;
     const gap = text.slice(end, start);
     const previous = CONNECTOR.test(gap) ? preparations.pop() : undefined;
     preparations.push((previous ? previous + gap + preparation : preparation).trim());
@@ -52,21 +56,42 @@ export function listCarriedNotes(
   return [...new Set(notes)];
 }
 
+function appendNotes(name: string, text: string, context: ConversionContext): string {
+  const { cutPattern } = context.rules;
+  const uncutName = name.replace(cutPattern, '');
+  if (uncutName !== name) {
+    const notes = listCarriedNotes(text, uncutName, context);
+    if (notes.some((note) => cutPattern.test(note))) return [uncutName, ...notes].join(', ');
+  }
+  return [name, ...listCarriedNotes(text, name, context)].join(', ');
+}
+
+/** The notes of an extra amount, which the total includes, keep that amount: "2 tbsp of it melted". */
+function appendLineNotes(name: string, source: AnalyzedLine, context: ConversionContext): string {
+  const text = `${source.line.name}, ${source.line.note ?? ''}`;
+  const extraMatch = findExtraMatch(source);
+  const extraAmount = extraMatch && findOwnAmount(extraMatch, source);
+  if (!extraAmount) return appendNotes(name, text, context);
+  const [mainText = '', extraText = ''] = text.split(ADDITION);
+  const extraNotes = listCarriedNotes(extraText, name, context).join(', ');
+  const extraPart = extraNotes && `, ${formatMeasurement(extraAmount)} of it ${extraNotes}`;
+  return appendNotes(name, mainText, context) + extraPart;
+}
+
 /**
  * Adds the author's notes that still apply ("softened", "divided") to a replacement of one food.
  */
 export function carryNotes(
   components: readonly LineComponent[],
-  { source: { line, scan }, role }: { source: AnalyzedLine; role: Role | null },
+  { source, role }: { source: AnalyzedLine; role: Role | null },
   context: ConversionContext,
 ): LineComponent[] {
   const [first, ...others] = components;
-  if (!first || others.length > 0 || scan.secondMatches.length > 0) return [...components];
+  if (!first || others.length > 0) return [...components];
   const roleNote = context.index.guide.conversion.roleNotes.find(
     ({ roles, replacement }) =>
       roles.includes(role?.id ?? '') && new RegExp(replacement, 'i').test(first.name),
   );
   const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
-  const notes = listCarriedNotes(`${line.name}, ${line.note ?? ''}`, name, context);
-  return [{ ...first, name: [name, ...notes].join(', ') }];
+  return [{ ...first, name: appendLineNotes(name, source, context) }];
 }

@@ -1,4 +1,5 @@
 import type { Tag } from '@domain/diet/tags';
+import type { FoodMatch } from '@domain/guide/find-foods';
 import type { LineOverride } from '@domain/recipe/overrides';
 import { formatList } from '@domain/text/format-text';
 
@@ -6,6 +7,7 @@ import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { annotateLine } from '../annotate-body';
 import type { ConversionContext } from '../conversion-context';
 import { detectConflicts } from '../detection/detect-conflicts';
+import { listSecondFoods } from './classify-second-food';
 import type { LineDecision } from './line-decision';
 import {
   createReview,
@@ -16,7 +18,9 @@ import {
   type Outcome,
 } from './line-outcomes';
 import { getLineRequirements } from './line-requirements';
-import { getExtraGrams } from './second-foods';
+import { selectReadyOption } from './ready-swap';
+import { replaceListItems } from './replace-list-items';
+import { findOwnAmount } from './second-foods';
 import { assessOptions, selectOption, type Requirements } from './select-option';
 
 interface LineFacts {
@@ -52,18 +56,27 @@ function applyOverride(
   }
 }
 
+/** A second restricted food is swapped only when its own amount shows that it is an ingredient. */
+function hasUncoveredFood(source: AnalyzedLine, context: ConversionContext): boolean {
+  const { mainMatch } = source.scan;
+  const isMainSwapped = mainMatch !== null && isRestricted(mainMatch, context);
+  const isUncovered = (match: FoodMatch): boolean =>
+    isRestricted(match, context) &&
+    !(isMainSwapped && findOwnAmount(match, source) && selectReadyOption(match, context));
+  return (
+    listSecondFoods('compound', source, context).length > 0 ||
+    listSecondFoods('added', source, context).some(isUncovered)
+  );
+}
+
 function resolveConflict(
   { source, requirements, conflictTags }: LineFacts,
   context: ConversionContext,
 ): Outcome {
   const conflictText = `Contains ${formatList(conflictTags)}`;
-  const hasUncoveredFood = source.scan.secondMatches.some(
-    (match) =>
-      isRestricted(match, context) &&
-      match.food !== source.scan.mainMatch?.food &&
-      getExtraGrams(match, source) === null,
-  );
-  if (hasUncoveredFood) {
+  const list = replaceListItems(source, context);
+  if (list) return list;
+  if (hasUncoveredFood(source, context)) {
     const reason = `${conflictText}, and it names more than one food. Type your own swap, or put each food on its own line.`;
     return createReview(reason, conflictTags);
   }
@@ -96,12 +109,12 @@ export function decideLine(
   const hasConflict = conflictTags.length > 0;
   const requirements = hasConflict || override ? getLineRequirements(source, analysis) : null;
   const facts = { source, requirements, conflictTags };
-  const { fields, swap }: Outcome =
+  const { fields, swap, swapsByFood }: Outcome =
     (override && applyOverride(override, facts, context)) ??
     (hasConflict ? resolveConflict(facts, context) : { fields: { caution } });
   const isUnrecognized = !source.scan.isRecognized && context.restrictedTags.size > 0;
   const line = { ...annotateLine(source), isUnrecognized, ...fields };
   // The directions of a line in review still name the original food.
   if (line.state === 'review' && hasConflict) line.remainingTags = conflictTags;
-  return { source, line, role: requirements?.role ?? null, swap: swap ?? null };
+  return { source, line, role: requirements?.role ?? null, swap: swap ?? null, swapsByFood };
 }

@@ -8,12 +8,16 @@ import type { Line } from '@domain/recipe/recipe-body';
 import { isPluralWord } from '../rules/inflect-noun';
 import { isMeasure } from './portion';
 
+const OTHER_DIMENSION = String.raw`%|percent|inch|in\b|cm|["”]|count|proof|(?<=\d-)[a-z]`;
 /** A number that is no percentage, size or flour grade. */
-const STRAY_NUMBER = /(?:^|[ (])[1-9]\d*(?![\d./-]* ?(?:%|percent|inch|in\b|cm|["”]|count))/i;
+const STRAY_NUMBER = new RegExp(
+  String.raw`(?:^|[ (])[1-9](?!(?:[\d./ x-]|to|by)*(?:${OTHER_DIMENSION}))`,
+  'i',
+);
 /** The share by which two measures of one quantity may differ. */
 const AMOUNT_TOLERANCE = 0.25;
 /** Grating or packing changes a food's density, but not by more than this factor. */
-const MAX_DENSITY_ERROR_FACTOR = 2.1;
+const MAX_DENSITY_ERROR_FACTOR = 4;
 
 /** True for "2 tbps butter", which has a quantity and still shows only the guide's ratio. */
 function hasUnreadQuantity({ qty, unit, basisLabel, parseWarning }: Line): boolean {
@@ -28,7 +32,7 @@ function hasSecondUnit({ name, unit }: Line): boolean {
 
 /** False for the "110 g" of "1 stick butter 110 g", which repeats the line's quantity. */
 function hasStrayNumber({ name, qty, unit }: Line, food: Food | undefined): boolean {
-  const [firstChoice = ''] = name.split(' or ');
+  const [firstChoice = ''] = name.split(/ (?:or|with|and) /);
   if (!STRAY_NUMBER.test(firstChoice)) return false;
   return !findAmounts(firstChoice).some(({ amount }) => {
     const converted = convertAmount(amount, unit, food);

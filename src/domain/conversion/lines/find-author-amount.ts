@@ -65,7 +65,8 @@ function keepMeasure(
   index: GuideIndex,
 ): Amount | null {
   const componentFood = index.foodsById.get(component.foodId);
-  const isSameMeasure = option.qualifier !== undefined || unit.kind === component.unitKind;
+  const isSameMeasure =
+    option.qualifier !== undefined || [unit.kind, 'count'].includes(component.unitKind);
   if (!isSameMeasure && !hasSimilarDensity(portion.food, componentFood)) return null;
   // Millilitres of a solid would be no help to a metric cook.
   const isUnweighedSolid =
@@ -82,7 +83,10 @@ function keepMeasure(
 /** Returns the author's own amount where the component replaces the food 1:1. */
 export function findAuthorAmount(swap: ComponentSwap, index: GuideIndex): Amount | null {
   const { component, option, portion, system } = swap;
-  const [amount] = sortAmounts(portion.amounts, system);
+  const sameCount = portion.amounts.find(
+    ({ unit }) => component.unitKind === 'count' && unit === component.unit,
+  );
+  const amount = sameCount ?? sortAmounts(portion.amounts, system)[0];
   const isOneToOne = component.ratio === 1 && component.unit === option.basis.unit;
   if (!amount || !(isOneToOne || option.qualifier)) return null;
   const unit = findUnit(amount.unit);

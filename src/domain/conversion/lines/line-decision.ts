@@ -1,5 +1,5 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
-import type { SubstitutionOption } from '@domain/guide/guide-schema';
+import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
 import type { Line } from '@domain/recipe/recipe-body';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
@@ -21,6 +21,8 @@ export interface LineDecision {
   role: Role | null;
   /** Null unless the line is `replaced`, and for a line that is left out. */
   swap: Swap | null;
+  /** The swap of each food that `swap` may not stand for: the milk of "egg beaten with milk". */
+  swapsByFood?: ReadonlyMap<Food, Swap> | undefined;
 }
 
 export function createOptionSwap(

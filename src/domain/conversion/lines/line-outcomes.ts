@@ -1,6 +1,9 @@
 import type { Tag } from '@domain/diet/tags';
+import type { Role } from '@domain/guide/conversion-rules-schema';
 import type { FoodMatch } from '@domain/guide/find-foods';
+import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
+import { roundAmount } from '@domain/measurement/round-amount';
 import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
@@ -8,25 +11,36 @@ import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { findCaution, type ConversionContext } from '../conversion-context';
 import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
+import { listSecondFoods } from './classify-second-food';
 import { createOptionSwap, type Swap } from './line-decision';
 import {
   getLineDensity,
   getWeighedDensity,
+  isMeasurable,
   isMeasure,
   listLineAmounts,
   sortAmounts,
 } from './portion';
 import { describeQualifiedProduct } from './qualify-product';
-import { scaleComponents } from './scale-components';
-import { findOwnAmount, isRemark } from './second-foods';
+import { selectReadyOption } from './ready-swap';
+import { scaleComponents, type ScaledComponents } from './scale-components';
+import { findOwnAmount } from './second-foods';
 import type { OptionAssessment, Requirements } from './select-option';
 
 export interface Outcome {
   fields: Partial<Line>;
   swap?: Swap;
+  swapsByFood?: ReadonlyMap<Food, Swap>;
 }
 
-const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
+interface AddedFood {
+  match: FoodMatch;
+  /** Null for a permitted food. */
+  option: SubstitutionOption | null;
+  component: LineComponent;
+}
+
+export const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
 
 export function createReview(reviewReason: string, remainingTags: Tag[]): Outcome {
   return { fields: { state: 'review', reviewReason, remainingTags } };
@@ -36,13 +50,48 @@ export function isRestricted(match: FoodMatch, context: ConversionContext): bool
   return match.tags.some((tag) => context.restrictedTags.has(tag));
 }
 
-/** Keeps the "jam" of "butter and jam" when the butter is replaced. */
-function createSecondComponent(match: FoodMatch, source: AnalyzedLine): LineComponent {
-  return {
-    ...(findOwnAmount(match, source) ?? NO_MEASUREMENT),
-    name: source.line.raw.slice(match.start, match.end),
+/** Lists the "jam" of "butter and jam", or `option` in its place. */
+function createSecondComponent(
+  match: FoodMatch,
+  option: SubstitutionOption | null,
+  source: AnalyzedLine,
+  { preferences, index }: ConversionContext,
+): LineComponent {
+  const amount = findOwnAmount(match, source);
+  const name = option?.components[0]?.name ?? source.line.raw.slice(match.start, match.end);
+  const component = {
+    ...(amount ?? NO_MEASUREMENT),
+    name,
     gramsPerCup: getWeighedDensity(match.food),
   };
+  if (!option || !amount) return component;
+  const portion = { amounts: [amount], food: match.food, name };
+  const { components, basisLabel } = scaleComponents(option, portion, preferences.units, index);
+  return (basisLabel === null && components[0]) || component;
+}
+
+/** Lists the line's other foods. A restricted one is replaced, or left out when nothing fits. */
+function convertAddedFoods(source: AnalyzedLine, context: ConversionContext): AddedFood[] {
+  return listSecondFoods('added', source, context).flatMap((match) => {
+    const option = isRestricted(match, context) ? selectReadyOption(match, context) : null;
+    if (isRestricted(match, context) && !option) return [];
+    return { match, option, component: createSecondComponent(match, option, source, context) };
+  });
+}
+
+function describeComponents(
+  { components, basisLabel }: ScaledComponents,
+  { qualifier }: SubstitutionOption,
+  usage: { source: AnalyzedLine; role: Role | null },
+  context: ConversionContext,
+): LineComponent[] {
+  // The author's words need not agree with the guide's count: "1 baguette slices".
+  const isGuideCount = basisLabel !== null && components[0]?.unit === null;
+  const name =
+    qualifier && !isGuideCount && describeQualifiedProduct(usage.source, qualifier, context);
+  return name
+    ? components.map((component) => ({ ...component, name }))
+    : carryNotes(components, usage, context);
 }
 
 export function replaceWithOption(
@@ -52,25 +101,26 @@ export function replaceWithOption(
   context: ConversionContext,
 ): Outcome {
   const scaled = scaleComponents(option, portion, context.preferences.units, context.index);
-  const keptMatches = source.scan.secondMatches.filter(
-    (match) =>
-      !isRestricted(match, context) &&
-      match.food.ingredientId !== option.ingredientId &&
-      !isRemark(match, source),
-  );
-  const productName =
-    option.qualifier && describeQualifiedProduct(source, option.qualifier, context);
+  const addedFoods = convertAddedFoods(source, context);
   const components = [
-    ...(productName
-      ? scaled.components.map((component) => ({ ...component, name: productName }))
-      : carryNotes(scaled.components, { source, role }, context)),
-    ...keptMatches.map((match) => createSecondComponent(match, source)),
+    // With a second food, a note may be about either.
+    ...(addedFoods.length > 0
+      ? scaled.components
+      : describeComponents(scaled, option, { source, role }, context)),
+    ...addedFoods.map(({ component }) => component),
   ];
-  const possibleTags = [option, ...keptMatches].flatMap((item) => item.possibleTags);
-  const caution = findCaution(possibleTags, context);
+  const foods = [option, ...addedFoods.map((added) => added.option ?? added.match)];
+  const caution = findCaution(
+    foods.flatMap(({ possibleTags }) => possibleTags),
+    context,
+  );
+  const addedSwaps = addedFoods.flatMap((added) =>
+    added.option ? [[added.match.food, createOptionSwap(added.option, null)] as const] : [],
+  );
   return {
     fields: { ...scaled, state: 'replaced', optionId: option.id, components, caution },
     swap: createOptionSwap(option, unsuitableReason),
+    swapsByFood: new Map(addedSwaps),
   };
 }
 
@@ -87,11 +137,15 @@ export function replaceWithAlternative(
   );
   if (!alternative) return null;
   const { name, match } = alternative;
-  const [amount = NO_MEASUREMENT] = sortAmounts(
-    listLineAmounts(source.line),
-    context.preferences.units,
-  );
-  const component = { ...amount, name, gramsPerCup: getWeighedDensity(match.food) };
+  const { units } = context.preferences;
+  const [lineAmount] = sortAmounts(listLineAmounts(source.line), units);
+  const amount =
+    lineAmount && !isMeasurable(lineAmount) ? roundAmount(lineAmount, units) : lineAmount;
+  const component = {
+    ...(amount ?? NO_MEASUREMENT),
+    name,
+    gramsPerCup: getWeighedDensity(match.food),
+  };
   const components = carryNotes([component], { source, role: null }, context);
   return {
     fields: { state: 'replaced', components, caution: findCaution(match.possibleTags, context) },

@@ -21,6 +21,12 @@ function listEdibleAmounts(source: AnalyzedLine, { scope }: RecipeAnalysis): Amo
   );
 }
 
+/** Reads the unit that ends a counted name: "9 phyllo sheets", "1 brioche loaf". */
+function listNamedUnitAmounts({ line: { qty, qtyMax, unit, name } }: AnalyzedLine): Amount[] {
+  const namedUnit = unit === null ? findUnit(name.slice(name.lastIndexOf(' ') + 1)) : null;
+  return qty && namedUnit?.kind === 'count' ? [{ qty, qtyMax, unit: namedUnit.id }] : [];
+}
+
 /** Returns null for a line whose food has no options. */
 export function getLineRequirements(
   source: AnalyzedLine,
@@ -32,7 +38,7 @@ export function getLineRequirements(
   return {
     ingredient,
     portion: {
-      amounts: listEdibleAmounts(source, analysis),
+      amounts: [...listEdibleAmounts(source, analysis), ...listNamedUnitAmounts(source)],
       food,
       name: source.line.raw.slice(start, end).toLowerCase(),
     },

@@ -21,18 +21,19 @@ const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
 
 const SOLD_BY_WEIGHT_TAGS = new Set(['meat', 'fish', 'shellfish']);
 
-/** A large piece may weigh this many times its food's `pieceGrams`. */
-const MAX_PIECE_FACTOR = 2;
-
-const WRITTEN_DENOMINATORS = [8, 3, 100];
 const SMALLEST_WRITTEN_QTY = 1 / 8;
 
+function listWrittenDenominators({ qty, unit }: Amount): number[] {
+  if (unit === 'tbsp') return [4];
+  return unit === 'cup' && qty < 1 ? [4, 3] : [8, 3, 100];
+}
+
 /** False for a sum such as "⅓ cup plus 1 tbsp", which is parsed into a quantity that no measure has. */
-export function isMeasurable({ qty }: Amount): boolean {
+export function isMeasurable(amount: Amount): boolean {
   return (
-    qty < SMALLEST_WRITTEN_QTY ||
-    WRITTEN_DENOMINATORS.some((denominator) =>
-      Number.isInteger(Number((qty * denominator).toFixed(6))),
+    amount.qty <= SMALLEST_WRITTEN_QTY ||
+    listWrittenDenominators(amount).some((denominator) =>
+      Number.isInteger(Number((amount.qty * denominator).toFixed(6))),
     )
   );
 }
@@ -51,18 +52,6 @@ export function getWeighedDensity(food: Food | undefined): number | null {
 export function getLineDensity({ unit }: ParsedLine, food: Food | undefined): number | null {
   const isSoldByWeight = food?.tags.some((tag) => SOLD_BY_WEIGHT_TAGS.has(tag));
   return isSoldByWeight && findUnit(unit)?.kind === 'weight' ? null : getWeighedDensity(food);
-}
-
-/**
- * The weight in "4 (1 lb) breasts" is that of each or of all. Returns the line under the reading
- * that is closer to the food's usual size.
- */
-export function resolvePackageSize(line: ParsedLine, food: Food | undefined): ParsedLine {
-  const { qty, unit, packageSize } = line;
-  const grams = packageSize && convertAmount(packageSize, 'g')?.qty;
-  if (!qty || qty <= 1 || unit !== null || !grams || !food?.pieceGrams) return line;
-  const isTotal = grams / food.pieceGrams > Math.max(Math.sqrt(qty), MAX_PIECE_FACTOR);
-  return isTotal ? { ...line, packageSize: null, alternateAmount: packageSize } : line;
 }
 
 /** True for "Pinch of salt", and false for "Several slices of ham" or a quantity that was unreadable. */

@@ -11,16 +11,18 @@ const BRACKETED = / ?\([^()]*\)/g;
 /** A brand, or another choice, before the product. */
 const TEXT_BEFORE_PRODUCT = /^.*(?:[®™:,]|\b(?:or|the)\b)/i;
 const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|with|and)\b).*/i;
+const PRODUCT_STATE =
+  'ground|dry|dried|fresh|frozen|stale|day-old|(?:un|pre-?)?baked|prepared|purchased|store-bought';
 /** Words that stand before the qualifier: "finely crushed gluten-free pretzels". */
 const LEADING_STATE = new RegExp(
-  `^(?:(?:${SIZE_WORD}|${ADVERB}|${PREPARATION}|frozen|prepared|purchased|unbaked) )+`,
+  `^(?:(?:${SIZE_WORD}|${ADVERB}|${PREPARATION}|${PRODUCT_STATE}) )+`,
   'i',
 );
 const CAPITALIZED_WORD = /\b[A-Z][^ ]*/g;
 /** What the parser keeps of an amount that it has already read: "about", "plus 2 tbsp". */
 const AMOUNT_REMARK = /^about$|(?:plus|minus|\+) [\d¼-¾][\d/ ]* ?[a-z.]+$/i;
-/** Says how much is needed, and calls for no other food: "for a 9-inch double-crust pie". */
-const DISH_SIZE = /^for (?:an?|one|two|\d) /i;
+/** Remarks that call for no other food: "for a double-crust pie", "crusts removed". */
+const OWN_REMARK = /^for (?:an?|one|two|\d) |^\w+ (?:removed|trimmed|discarded)$/i;
 /** The start of a remark about brands, other choices or other recipes. */
 const REFERENCE =
   /^(?:or (?!more|less|as|to)|like|from|e\.?g\b)|[®™*]|\b(?:such as|preferably|recommended|see|recipes?|available|can|could|may|use|used|using|substitute|i|we)\b/i;
@@ -60,7 +62,8 @@ function listProductWordings(
     .replace(CAPITALIZED_WORD, (word) => (isCommonWord(word) ? word.toLowerCase() : ''));
   const product =
     (match.start === 0 ? term.toLowerCase() : term) + textAfter.replace(TEXT_AFTER_PRODUCT, '');
-  return [descriptors + product, product].map((words) => words.replace(/[®™]/g, '').trim());
+  const state = LEADING_STATE.exec(descriptors)?.[0] ?? '';
+  return [descriptors + product, state + product].map((words) => words.replace(/[®™]/g, '').trim());
 }
 
 function listProductNotes(
@@ -72,7 +75,7 @@ function listProductNotes(
   return splitNote(line.note).flatMap((part) => {
     if (parseNoteAmount(part) || AMOUNT_REMARK.test(part)) return [];
     isInReference ||= REFERENCE.test(part);
-    const isPermitted = DISH_SIZE.test(part) || !hasRestrictedFood(part, context);
+    const isPermitted = OWN_REMARK.test(part) || !hasRestrictedFood(part, context);
     return isInReference || !isPermitted ? listCarriedNotes(part, name, context) : part;
   });
 }

@@ -4,18 +4,21 @@ import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { listLineAmounts, resolvePackageSize } from './portion';
+import { listLineAmounts } from './portion';
+import { resolvePieceSize } from './resolve-piece-size';
 
 const ADDITION = /(?:\bplus|\+) [^,()]*$/i;
+/** "2 tbsp each sugar and honey" gives its amount to both foods. */
+const EACH_FOOD = /^each\b/i;
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
 
 /** Returns the amount that stands before one of a line's foods: "beaten with 1 tbsp water". */
-export function findOwnAmount(
-  { start }: FoodMatch,
-  { line: { raw } }: AnalyzedLine,
-): Amount | null {
-  const amounts = findAmounts(raw.slice(0, start));
-  return amounts.find(({ end }) => AMOUNT_GAP.test(raw.slice(end, start)))?.amount ?? null;
+export function findOwnAmount({ start }: FoodMatch, { line }: AnalyzedLine): Amount | null {
+  const ownMatch = findAmounts(line.raw).find(({ end }) =>
+    AMOUNT_GAP.test(line.raw.slice(end, start)),
+  );
+  const sharedAmount = EACH_FOOD.test(line.name) ? listLineAmounts(line)[0] : null;
+  return ownMatch?.amount ?? sharedAmount ?? null;
 }
 
 /** True for a food that a parenthesis names without an amount. */
@@ -33,16 +36,27 @@ export function getExtraGrams(match: FoodMatch, source: AnalyzedLine): number | 
   return (amount && convertAmount(amount, 'g', match.food)?.qty) ?? null;
 }
 
-/** Like `listLineAmounts`, with the extra amounts of the same food added. */
-export function listTotalAmounts(source: AnalyzedLine): Amount[] {
-  const { scan, line } = source;
-  const addedMatches = scan.matches.filter(
+function listAddedMatches({ scan, line }: AnalyzedLine): FoodMatch[] {
+  return scan.matches.filter(
     (match) =>
       scan.secondMatches.includes(match) ||
       (match !== scan.mainMatch && ADDITION.test(line.raw.slice(scan.mainMatch?.end, match.start))),
   );
-  const grams = addedMatches.reduce((sum, match) => sum + (getExtraGrams(match, source) ?? 0), 0);
-  return listLineAmounts(resolvePackageSize(line, scan.mainMatch?.food)).map(
+}
+
+/** Finds the second "butter" of "6 tbsp cold butter, plus 2 tbsp butter, melted". */
+export function findExtraMatch(source: AnalyzedLine): FoodMatch | undefined {
+  return listAddedMatches(source).find((match) => getExtraGrams(match, source) !== null);
+}
+
+/** Like `listLineAmounts`, with the extra amounts of the same food added. */
+export function listTotalAmounts(source: AnalyzedLine): Amount[] {
+  const { scan, line } = source;
+  const grams = listAddedMatches(source).reduce(
+    (sum, match) => sum + (getExtraGrams(match, source) ?? 0),
+    0,
+  );
+  return listLineAmounts(resolvePieceSize(line, scan.mainMatch?.food)).map(
     ({ qty, qtyMax, unit }) => {
       const extra = convertAmount(
         { qty: grams, qtyMax: null, unit: 'g' },

@@ -31,6 +31,7 @@ export interface CompiledRules extends TechniqueLookup {
   vocabulary: Vocabulary;
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
+  cutPattern: RegExp;
   qualifierExclusions: { qualifier: RegExp; pattern: RegExp }[];
   phraseGroups: PhraseGroup[];
   /** Finds every cue, technique phrase and keyword in one pass over a text. */
@@ -57,6 +58,7 @@ function compileRules(index: GuideIndex): CompiledRules {
     vocabulary,
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
+    cutPattern: new RegExp(source.cutPattern, 'i'),
     qualifierExclusions: source.qualifierExclusions.map(({ qualifier, pattern }) => ({
       qualifier: new RegExp(qualifier, 'i'),
       pattern: new RegExp(pattern, 'gi'),

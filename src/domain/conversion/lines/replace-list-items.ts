@@ -1,0 +1,64 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+import type { Food } from '@domain/guide/guide-schema';
+
+import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { findCaution, hasRestrictedFood, type ConversionContext } from '../conversion-context';
+import { createOptionSwap, type Swap } from './line-decision';
+import { isRestricted, NO_MEASUREMENT, type Outcome } from './line-outcomes';
+import { qualifyName } from './qualify-product';
+import { selectReadyOption } from './ready-swap';
+
+/** A heading, or a sentence that was read as a line. */
+const NOT_A_LIST = /:$|\b(?:is|are|can|you|we|them|equipment)\b/i;
+const LIST_SEPARATOR = /^[^(]*(?:;|\band\/or\b|,.*,)/;
+/** "Butter for the pan, plus 2 tbsp melted butter". */
+const LATE_AMOUNT = /\bplus [\d¼-¾]/i;
+
+/** True for a line of several foods without a quantity: "salsa, sour cream and lime, to serve". */
+function isFoodList({ line, scan }: AnalyzedLine): boolean {
+  if (line.qty !== null || line.unparsedQuantity !== null || NOT_A_LIST.test(line.raw))
+    return false;
+  if (scan.matches.length > 1 && LATE_AMOUNT.test(line.raw)) return true;
+  return (
+    scan.secondMatches.length > 0 || (scan.matches.length > 2 && LIST_SEPARATOR.test(line.raw))
+  );
+}
+
+/** True for either food of "anchovy mayonnaise", which is no item of its own. */
+function isInCompound(match: FoodMatch, { line: { raw }, scan }: AnalyzedLine): boolean {
+  const isAdjacent = (first: FoodMatch, second: FoodMatch): boolean =>
+    raw.slice(first.end, second.start) === ' ';
+  return (
+    [raw[match.start - 1], raw[match.end]].includes('-') ||
+    scan.matches.some((other) => isAdjacent(other, match) || isAdjacent(match, other))
+  );
+}
+
+/** Replaces each restricted food of a list where it stands. Returns null unless all have a swap. */
+export function replaceListItems(source: AnalyzedLine, context: ConversionContext): Outcome | null {
+  if (!isFoodList(source)) return null;
+  const { line, scan } = source;
+  const swapsByFood = new Map<Food, Swap>();
+  const possibleTags = scan.matches.flatMap((match) =>
+    isRestricted(match, context) ? [] : match.possibleTags,
+  );
+  let name = '';
+  let offset = 0;
+  for (const match of scan.matches.filter((item) => isRestricted(item, context))) {
+    const option = selectReadyOption(match, context);
+    if (!option || match.start < offset || isInCompound(match, source)) return null;
+    const swap = createOptionSwap(option, null);
+    swapsByFood.set(match.food, swap);
+    possibleTags.push(...option.possibleTags);
+    const words = line.raw.slice(match.start, match.end).toLowerCase();
+    const qualifiedName = option.qualifier && qualifyName(words, option.qualifier, context);
+    name += line.raw.slice(offset, match.start) + (qualifiedName ?? swap.name);
+    offset = match.end;
+  }
+  name += line.raw.slice(offset);
+  const [swap] = swapsByFood.values();
+  if (!swap || !scan.isRecognized || hasRestrictedFood(name, context)) return null;
+  const components = [{ ...NO_MEASUREMENT, name, gramsPerCup: null }];
+  const caution = findCaution(possibleTags, context);
+  return { fields: { state: 'replaced', components, caution }, swap, swapsByFood };
+}
