@@ -30,6 +30,7 @@
       silverside, chateaubriand
     - terms: roast beef, shredded beef, cooked beef, barbacoa, machaca
       gramsPerCup: 140
+      unitGrams: { slice: 28 }
 
 - tags: [meat]
   genericTerms: [steak, beef, meat]
@@ -44,18 +45,21 @@
       sirloin tip
     - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin
     - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
-      eye fillet, tournedos
+      beef filet, filet of beef, eye fillet, tournedos
     - terms: flank steak, beef flank, beef flank steak, bavette steak, london broil, flank
       pieceGrams: 680
     - terms: skirt steak, arrachera, carne asada
       pieceGrams: 680
     - terms: t-bone, t-bone steak, porterhouse, porterhouse steak
       pieceGrams: 450
-    - hanger steak, onglet
-    - flat iron steak
+    - terms: hanger steak, onglet
+      pieceGrams: 450
+    - terms: flat iron steak
+      pieceGrams: 340
     - flap steak, flap meat
     - rump steak, beef rump, picanha
-    - round steak, top round, bottom round
+    - terms: round steak, top round, bottom round
+      pieceGrams: 450
     - terms: tri-tip
       pieceGrams: 1000
     - denver steak

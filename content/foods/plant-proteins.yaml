@@ -78,6 +78,11 @@
     - terms: vegan ham, vegan deli slices, tofurky
       gramsPerCup: 140
       unitGrams: { slice: 28 }
+    - terms: vegan chorizo, plant-based chorizo
+      gramsPerCup: 140
+      pieceGrams: 75
+      unitGrams: { link: 75 }
+      genericTerms: [chorizo, sausage]
     - terms: vegan pepperoni
       gramsPerCup: 120
       unitGrams: { slice: 2 }

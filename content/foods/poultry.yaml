@@ -1,6 +1,6 @@
 - tags: [meat]
   genericTerms: [chicken, meat]
-  gramsPerCup: 225
+  gramsPerCup: 160
   foods:
     - terms: chicken, chicken meat, chicken pieces, chicken parts
       genericTerms: [meat]
@@ -20,9 +20,10 @@
     - terms: chicken tender, chicken tenderloin, chicken breast tender, chicken strip, chicken mini fillet
       pieceGrams: 50
       genericTerms: [chicken, meat]
-    - terms:
-        chicken leg, chicken drumstick, drumstick, chicken leg quarter, chicken quarter, chicken
-        maryland
+    - terms: chicken leg quarter, chicken quarter, chicken maryland, whole chicken leg
+      pieceGrams: 300
+      genericTerms: [chicken, leg, meat]
+    - terms: chicken leg, chicken drumstick, drumstick
       pieceGrams: 130
       genericTerms: [chicken, leg, meat]
     - terms:
@@ -35,12 +36,20 @@
         chicken, capon, hen, rooster, cockerel, pullet, boiling fowl
       pieceGrams: 1800
       genericTerms: [chicken, bird, meat]
-    - terms: cooked chicken, rotisserie chicken, shredded chicken, leftover chicken, roast chicken,
-        roasted chicken, grilled chicken, pulled chicken, poached chicken, canned chicken, smoked
-        chicken, cooked chicken breast, cooked chicken meat, shredded chicken breast, shredded
-        chicken meat, rotisserie chicken breast, rotisserie chicken meat
+    - terms:
+        cooked chicken, shredded chicken, leftover chicken, grilled chicken, pulled chicken, poached
+        chicken, canned chicken, smoked chicken, cooked chicken meat, shredded chicken meat,
+        rotisserie chicken meat
       gramsPerCup: 140
-    - ground chicken, chicken mince, minced chicken, ground chicken breast, duck mince, ground duck
+    # One piece is the meat of one bird.
+    - terms: rotisserie chicken, roast chicken, roasted chicken
+      gramsPerCup: 140
+      pieceGrams: 560
+    - terms: cooked chicken breast, shredded chicken breast, rotisserie chicken breast
+      gramsPerCup: 140
+      pieceGrams: 140
+    - terms: ground chicken, chicken mince, minced chicken, ground chicken breast, duck mince, ground duck
+      gramsPerCup: 225
 
 - tags: [meat, gluten]
   genericTerms: [chicken, meat]
@@ -50,18 +59,20 @@
 
 - tags: [meat]
   genericTerms: [turkey, meat]
-  gramsPerCup: 225
+  gramsPerCup: 160
   foods:
     - turkey, turkey meat, turkey breast, turkey thigh, turkey tenderloin
     - terms: turkey cutlet, turkey steak, turkey escalope
       pieceGrams: 115
     - terms: cooked turkey, leftover turkey, shredded turkey, roast turkey, roasted turkey
       gramsPerCup: 140
-    - ground turkey, turkey mince, minced turkey, ground turkey breast
+    - terms: ground turkey, turkey mince, minced turkey, ground turkey breast
+      gramsPerCup: 225
     - whole turkey, turkey crown
     - turkey leg, turkey drumstick
     - turkey wing
     - turkey neck
+    - turkey tail, smoked turkey tail
 
 - tags: [meat]
   genericTerms: [meat, bird]

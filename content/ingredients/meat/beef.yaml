@@ -51,6 +51,16 @@
       tradeoffs: Firm and nutty.
       limits: Dry without a sauce.
       verbSets: [searing]
+    - id: steak-jackfruit
+      name: Young jackfruit
+      components: ['1 lb young jackfruit, drained']
+      roles: [shredded]
+      prep:
+        - Rinse it, simmer it in the sauce and pull it apart.
+      tradeoffs: Soft strands that carry a spicy sauce.
+      limits: It has no beef flavor and little protein.
+      verbSets: [searing, shredding, slow-cooking]
+      rewrite: jackfruit
 
 - id: beef
   name: Beef
@@ -257,6 +267,15 @@
       tradeoffs: Firm, and good with lemon or mushroom sauces.
       limits: It is wheat gluten and needs no pounding.
       verbSets: [searing]
+    - id: veal-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped]
+      prep:
+        - Use the soft, raw-style kind.
+      tradeoffs: Darker, with a beefier taste.
+      limits: Only for dishes in which the veal is ground.
+      verbSets: [searing, shaping, kneading]
     - id: veal-pork
       name: Pork cutlets
       components: [1 lb pork cutlets]

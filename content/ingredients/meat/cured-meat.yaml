@@ -2,6 +2,7 @@
   name: Bacon
   emoji: 🥓
   foods: [bacon, turkey bacon, beef bacon]
+  roleSet: bacon
   basis: 4 slice
   options:
     - id: bacon-vegan
@@ -15,6 +16,7 @@
     - id: bacon-mushrooms
       name: Smoky mushrooms
       components: [4 oz shiitake mushrooms, 1 tbsp olive oil, 1/2 tsp smoked paprika, 1/4 tsp salt]
+      roles: [fried]
       prep:
         - Slice the shiitake mushrooms thinly.
         - Toss with the olive oil, the smoked paprika and the salt.
@@ -27,6 +29,7 @@
     - id: bacon-tempeh
       name: Smoky tempeh
       components: [3 oz tempeh, 1 tbsp soy sauce, 2 tsp maple syrup, 1/2 tsp smoked paprika]
+      roles: [fried]
       prep:
         - Slice the tempeh thinly.
         - Coat with the soy sauce, the maple syrup and the smoked paprika, and leave for 15 minutes.
@@ -51,6 +54,7 @@
   name: Pancetta and guanciale
   emoji: 🥓
   foods: [pancetta, guanciale, lardon, salt pork, ventrèche]
+  roleSet: bacon
   basis: 4 oz
   options:
     - id: pancetta-vegan
@@ -64,6 +68,7 @@
     - id: pancetta-mushrooms
       name: Salted shiitake mushrooms
       components: [6 oz shiitake mushrooms, 2 tbsp olive oil, 1/4 tsp salt]
+      roles: [fried]
       prep:
         - Dice the shiitake mushrooms.
         - Toss with the olive oil and the salt.

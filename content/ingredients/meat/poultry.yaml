@@ -19,7 +19,7 @@
     - id: chicken-breast-jackfruit
       name: Young jackfruit
       components: ['1 lb young jackfruit, drained']
-      roles: [shredded]
+      roles: [shredded, broth]
       prep:
         - Rinse canned jackfruit and squeeze it dry.
         - Simmer it in the sauce, then pull it apart.
@@ -37,10 +37,20 @@
       tradeoffs: Savory and tender, with far less protein. They shrink by about half.
       limits: They steam and turn limp in a crowded pan.
       verbSets: [searing, shredding]
+    - id: chicken-breast-plant
+      name: Plant-based chicken
+      components: [1 lb plant-based chicken]
+      roles: [pieces, whole-cut, precooked]
+      prep:
+        - Choose plain pieces or fillets.
+        - Brown them in oil.
+      tradeoffs: The closest in chew, and already seasoned.
+      limits: It dries out if cooked much longer than the packet says.
+      verbSets: [searing]
     - id: chicken-breast-chickpeas
       name: Chickpeas
       components: ['2 1/2 cup chickpeas, cooked']
-      roles: [pieces]
+      roles: [pieces, precooked]
       prep:
         - Drain, rinse and dry them.
       tradeoffs: Filling in curries, soups and tray bakes.
@@ -55,16 +65,6 @@
         - Cook until a knife slides in.
       tradeoffs: Sweet and nutty when browned, with little protein.
       limits: It cannot be pounded or stuffed, and may need a few minutes under a lid.
-      verbSets: [searing]
-    - id: chicken-breast-plant
-      name: Plant-based chicken
-      components: [1 lb plant-based chicken]
-      roles: [pieces, whole-cut]
-      prep:
-        - Choose plain pieces or fillets.
-        - Brown them in oil.
-      tradeoffs: The closest in chew, and already seasoned.
-      limits: It dries out if cooked much longer than the packet says.
       verbSets: [searing]
     - id: chicken-breast-turkey
       name: Turkey cutlets
@@ -98,7 +98,7 @@
     - id: chicken-thighs-mushrooms
       name: Oyster mushrooms
       components: [1 lb oyster mushrooms]
-      roles: [pieces, whole-cut, shredded]
+      roles: [pieces, whole-cut]
       prep:
         - Keep them in clusters or tear them into strips.
         - Press them into a hot, oiled pan.
@@ -108,7 +108,7 @@
     - id: chicken-thighs-jackfruit
       name: Young jackfruit
       components: ['1 lb young jackfruit, drained']
-      roles: [shredded, pieces]
+      roles: [shredded, pieces, precooked, broth]
       prep:
         - Rinse canned jackfruit and squeeze it dry.
       tradeoffs: Holds up in a braise and pulls into strands.
@@ -160,10 +160,38 @@
       tradeoffs: Savory and tender, with far less protein. They shrink by about half.
       limits: They steam and turn limp in a crowded pan.
       verbSets: [searing, shredding]
+    - id: chicken-tofu-slabs
+      name: Tofu slabs
+      components: ['9 oz extra-firm tofu, pressed and cut into thick slabs']
+      roles: [jointed]
+      prep:
+        - Press it for 15 minutes and cut one slab for each piece of chicken.
+      tradeoffs: Browns well and takes on a sauce. With no bones, you need less.
+      limits: It has no skin to crisp, and is done in about 30 minutes.
+      verbSets: [searing]
+      rewrite: tofu
+    - id: chicken-cauliflower
+      name: Cauliflower wedges
+      components: ['10 oz cauliflower, cut into thick wedges']
+      roles: [jointed]
+      prep:
+        - Cut through the core so that the wedges hold.
+      tradeoffs: Sweet and nutty when browned, with little protein.
+      limits: It falls apart after about 35 minutes in a sauce.
+      verbSets: [searing]
+    - id: chicken-plant
+      name: Plant-based chicken
+      components: [1 lb plant-based chicken]
+      roles: [pieces, precooked]
+      prep:
+        - Choose plain pieces and brown them in oil.
+      tradeoffs: The closest in chew, and already seasoned.
+      limits: It dries out if cooked much longer than the packet says.
+      verbSets: [searing]
     - id: chicken-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
-      roles: [pieces]
+      roles: [pieces, precooked]
       prep:
         - Drain and rinse them.
       tradeoffs: Hearty in stews, curries and rice dishes.
@@ -172,7 +200,7 @@
     - id: chicken-jackfruit
       name: Young jackfruit
       components: ['1 lb young jackfruit, drained']
-      roles: [shredded, pieces]
+      roles: [shredded, pieces, broth]
       prep:
         - Rinse canned jackfruit, squeeze it dry and pull it apart.
       tradeoffs: Looks like pulled chicken, but is softer.
@@ -201,7 +229,7 @@
 - id: cooked-chicken
   name: Cooked chicken
   emoji: 🍗
-  foods: [cooked chicken, cooked turkey]
+  foods: [cooked chicken, rotisserie chicken, cooked chicken breast, cooked turkey]
   basis: 1 cup
   options:
     - id: cooked-chicken-plant
@@ -293,7 +321,7 @@
 - id: chicken-legs
   name: Chicken legs
   emoji: 🍗
-  foods: [chicken leg]
+  foods: [chicken leg, chicken leg quarter]
   roleSet: meat
   basis: 1 lb
   options:
@@ -335,7 +363,7 @@
     - id: turkey-plant
       name: Plant-based chicken
       components: [1 lb plant-based chicken]
-      roles: [pieces, shredded]
+      roles: [pieces, shredded, precooked]
       prep:
         - Brown it in oil, then add it to the dish.
       tradeoffs: Mild and chewy, much like white meat.
@@ -362,7 +390,7 @@
     - id: turkey-beans
       name: White beans
       components: ['2 1/2 cup white beans, cooked']
-      roles: [pieces, shredded, ground]
+      roles: [pieces, shredded, ground, precooked]
       prep:
         - Drain them and add for the last 15 minutes.
       tradeoffs: Creamy and filling in soup, chili and pot pie.

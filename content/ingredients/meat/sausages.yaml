@@ -68,7 +68,7 @@
 - id: smoked-sausage
   name: Smoked sausage
   emoji: 🌭
-  foods: [smoked sausage, kielbasa, andouille, knackwurst, mettwurst, linguiça]
+  foods: [smoked sausage, kielbasa, andouille, knackwurst, mettwurst, linguiça, chinese sausage]
   basis: 1 lb
   options:
     - id: smoked-sausage-vegan
@@ -101,6 +101,15 @@
   foods: [chorizo, chistorra]
   basis: 8 oz
   options:
+    - id: chorizo-vegan
+      name: Vegan chorizo
+      components: [8 oz vegan chorizo]
+      prep:
+        - Choose firm links for slicing, or the soft kind for crumbling.
+        - Fry it in a little oil.
+      tradeoffs: The same smoky heat, with less fat.
+      limits: It gives off little red oil, and softens in a long simmer.
+      verbSets: [searing, shaping]
     - id: chorizo-soy
       name: Soy chorizo
       components: [8 oz soy chorizo]

@@ -1,0 +1,52 @@
+import { convertSketch, formatComponents, VEGAN } from '@test/fixtures/conversion';
+
+it.each([
+  { title: 'Holiday dinner', line: '1 (14 lb) turkey', expectedReason: 'whole roast' },
+  { title: 'Glazed ham', line: '1 (7 lb) sliced ham', expectedReason: 'whole roast' },
+  { title: 'Sunday lunch', line: '1 (4 lb) chicken', expectedReason: 'whole roast' },
+  { title: 'Beef tartare', line: '8 oz sirloin, diced', expectedReason: 'served raw' },
+])('reviews "$line" in "$title"', ({ title, line, expectedReason }) => {
+  expect(convertSketch({ title, lines: [line] }).lines[0].reviewReason).toContain(expectedReason);
+});
+
+it('leaves the weight of the bones out of a cut-up chicken', () => {
+  const { lines } = convertSketch({ lines: ['1 (4 lb) chicken, cut into 8 pieces'] });
+  expect(lines[0].components[0]).toMatchObject({ qty: 2.25, unit: 'lb' });
+});
+
+it('replaces chicken that is already cooked with a food that is ready to eat', () => {
+  const { lines } = convertSketch({ lines: ['1 lb chicken breast, poached'] });
+  expect(formatComponents(lines[0])).toEqual(['1 lb plant-based chicken, cooked']);
+});
+
+it('chooses jackfruit when a later sentence shreds the meat', () => {
+  const { lines } = convertSketch({
+    lines: ['1 lb flank steak'],
+    steps: ['Lift out the steak. Shred finely.'],
+  });
+  expect(formatComponents(lines[0])).toEqual(['1 lb young jackfruit, drained']);
+});
+
+it('keeps bacon in slices when it wraps another food', () => {
+  const { lines } = convertSketch(
+    { lines: ['4 slices bacon', '4 dates'], steps: ['Wrap each date in bacon and bake.'] },
+    { ...VEGAN, avoid: ['soy'] },
+  );
+  expect(formatComponents(lines[0])).toEqual(['4 slices vegan bacon']);
+});
+
+it('flags a cut that is rolled around a filling', () => {
+  const { steps } = convertSketch({
+    lines: ['4 chicken cutlets'],
+    steps: ['Fold the chicken over the spinach.', 'Pin with a toothpick.'],
+  });
+  expect(steps[0].flag).toContain('would break if rolled or stuffed');
+});
+
+it('flags meat that turns the water into broth', () => {
+  const { steps } = convertSketch({
+    lines: ['2 chicken breasts', '6 cups water'],
+    steps: ['Simmer the chicken in the water.', 'Season the broth.'],
+  });
+  expect(steps[0].flag).toContain('Use vegetable broth for the water');
+});
