@@ -1,0 +1,144 @@
+# Checks that tell when meat or fish is done.
+patternParts:
+  degreeRange: '(?:\d{2,3}(?: ?[°º˚]| degrees?)?(?: ?(?:[FC]|fahrenheit|celsius)\b)?(?: ?(?:/|or|to|and|-|–) ?(?=\d\d))?)+'
+  # 110 to 209°F or 40 to 99°C, which leaves out ovens and frying oil.
+  coreDegreesAhead: '(?=(?:1[1-9]\d|20\d)(?!\d| ?(?:[°º˚] ?|degrees )?C\b)|[4-9]\d(?!\d))'
+  coreTemperature: '(?:at least |about |around |approximately |between )?{coreDegreesAhead}{degreeRange}(?!\d| min)(?:\.(?=,| [a-z]))?(?: ?\( ?{degreeRange} ?\))?'
+  meatCore: '(?:(?:in|into|at|near|on) )?(?:the |its )?(?:center|centre|middle|thickest (?:part|point|portion)|bone|inside)\b(?: of (?:the |an? |each )?(?:{food}|[a-z]+))?'
+  checkEnd: '(?=[,.;:)]|$| \(| (?:and|or|about|then|before)\b)'
+
+  # "medium" alone is a level unless it describes the heat.
+  donenessLevel: '(?:very )?(?:medium[ -]rare|medium[ -]well|well[ -]done|rare\b|medium(?=[,.;)]|$| \(| (?:or|and|to|doneness)\b)(?!.{0,20}heat))'
+  levelRange: '{donenessLevel}(?: \({degreeRange}\))?(?: (?:to|or) {donenessLevel}(?: \({degreeRange}\))?)?(?: doneness| meat| {food})?'
+  forLevel: ',? for (?:an? )?{levelRange}'
+
+  thermometer: '(?:(?:an?|the|your) )?(?:(?:instant|quick|read|meat|digital|internal|probe|kitchen|cooking)[ -])*thermometer'
+  onThermometer: ',? (?:on|with|using|as measured (?:by|with)|when (?:tested|measured|checked) with) {thermometer}'
+  whenInserted: '(?: when)? (?:inserted|placed)(?: [a-z]+ly)?'
+  coreReading: '{coreTemperature}(?: {meatCore})?{onThermometer}?(?:{whenInserted} {meatCore})?(?:,? for {levelRange})?'
+  readingVerb: '(?:reads?|registers?|reach(?:es)?|ha(?:s|ve) reached|hits?|measures?|shows?)'
+  internalTemperature: '(?:(?:the|an?|its|their) )?(?:{food}(?:.s)? |minimum |safe )?internal (?:{food} )?temp(?:erature)?'
+
+  # Whole clauses: "a thermometer reads 165°F", "the internal temperature is 145°F", "the juices run clear".
+  thermometerCheck: '{thermometer}[^.;]{0,110}? {readingVerb} {coreReading}'
+  internalCheck: '(?:{internalTemperature}|the thickest part)(?: of [^,.;\d]{1,30}?)? (?:{readingVerb}|is|of) {coreReading}(?: is reached)?'
+  juiceCheck: '(?:(?:the|its|their) )?(?:{food} )?juices? (?:runs?|are|are running) clear(?: when [^,.;]{0,30}?(?:pierced|pricked|poked|cut)(?: with [a-z ]{0,22}?(?:fork|knife|skewer))?)?'
+  meatCheck: '{thermometerCheck}|{internalCheck}|{juiceCheck}'
+  notPink: '(?:not? longer|not) pink'
+  notPinkCheck: '(?:(?:the )?(?:{food}|it|they) (?:is |are )?)?{notPink}(?: {meatCore})?'
+  furtherCheck: '(?:,|,? and|,? or) (?:{thermometerCheck}|{internalCheck}|{juiceCheck}|{notPinkCheck}|well[ -]done|cooked through)'
+  moistHeat: '\b(?:simmer|boil|poach|steam|microwave|cooker|on low|on high)'
+  # These turn opaque or pink too.
+  notAfterVegetable: '(?<!\b(?:rice|grains?|onions?|garlic|noodles?|shallots?|sauce|dough|wrappers?)\b.{0,25})'
+
+phraseGroups:
+  - roleSets: [meat, seafood]
+    genericTerms: [meat, fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      # "A thermometer inserted into the center should read 165°F."
+      - keywords: thermometer, internal
+        pattern: '^(?:For {levelRange}, )?(?:{thermometer}|{internalTemperature})[^.;]{0,110}? should (?:{readingVerb}|be) {coreReading}(?:,? (?:and|or) {coreReading})*(?: when done)?\W*$'
+        remove: sentence
+      # "(165°F on a meat thermometer)", "(medium-rare)"
+      - keywords: thermometer, internal, pink, rare, for medium
+        pattern: ' \((?![^()]*(?:minute|\boil\b))[^()]{0,60}(?:internal temp|(?:meat|read) thermometer|{notPink}|{donenessLevel})[^()]{0,80}\)'
+        rewrite: ''
+      # "until a thermometer reads 165°F and the juices run clear"
+      - keywords: thermometer, internal, thickest, clear
+        pattern: '\b(until|till|when|once)(?<!\b(?:whisking|custard|syrup)\b.*) {meatCheck}{furtherCheck}*'
+        rewrite: $1 hot all the way through
+      # "until cooked through and no longer pink inside"
+      - keywords: pink
+        pattern: '(?:,|,? and)(?<=(?:cooked|through|done)(?:,|,? and)) (?:is )?{notPink}(?: {meatCore})?{furtherCheck}*{checkEnd}'
+        rewrite: ''
+      # "until browned and no longer pink"
+      - keywords: pink
+        pattern: '(?:,|,? and)(?<=(?:browned|brown|golden)(?:,|,? and)) (?:is )?{notPink}{furtherCheck}*{checkEnd}'
+        rewrite: ''
+      - keywords: pink
+        pattern: '\b{notPink}(?: {meatCore}{furtherCheck}*|{furtherCheck}+|(?<={moistHeat}.*))'
+        rewrite: hot all the way through
+      # "until golden and the juices run clear"
+      - keywords: thermometer, internal, thickest, clear
+        pattern: '(?:,|,? and|,? or)(?<=\buntil .*) {meatCheck}{furtherCheck}*{checkEnd}'
+        rewrite: ''
+      # "until they reach 160°F"
+      - keywords: they reach, they register
+        pattern: '(?<=\bthey ){readingVerb} (?:{internalTemperature} of )?{coreReading}'
+        rewrite: are hot all the way through
+      # "until the pork reaches an internal temperature of 145°F"
+      - keywords: internal
+        pattern: '\b(?:{readingVerb}|has) {internalTemperature} of {coreReading}{furtherCheck}*(?<=\b(?:until|when|once) .*)'
+        rewrite: '{is} hot all the way through'
+      - keywords: reach, register
+        pattern: '\b(?:reach(?:es)?|registers?)(?<=until (?:the )?{food} [a-z]+) {coreReading}'
+        rewrite: '{is} hot all the way through'
+      # "until browned, reaching an internal temperature of 165°F"
+      - keywords: internal
+        pattern: ',? (?:reaching|with|(?:or )?to)(?<=\buntil .*) {internalTemperature} of {coreReading}{checkEnd}'
+        rewrite: ''
+      - keywords: internal
+        pattern: '\bto {internalTemperature} of {coreReading}'
+        rewrite: until hot all the way through
+
+      # "1 minute a side for rare" is too short for any replacement.
+      - keywords: rare
+        pattern: '(?<![\d/])(?:[12] (?:more )?minutes?|\d\d seconds)[^,.;]* for (?:medium.)?rare\b'
+        note: 'Allow a few more minutes if the {replacement} {is} not yet well browned.'
+      # "4 minutes a side for rare, or 6 minutes for medium"
+      - keywords: rare, for medium, well done
+        pattern: '(?=,? for )(?<=\b(?:min|minute|second)s?\b.{0,50}){forLevel}(?:[,;]? (?:or |and )?(?:about )?\d[^.;,]{0,35}?{forLevel})*{checkEnd}'
+        rewrite: ''
+      - keywords: rare, until medium, well done
+        pattern: '\buntil (?:cooked to )?{levelRange}(?: {meatCore})?'
+        rewrite: until well browned
+      - keywords: rare
+        pattern: '\b(?:medium.)?rare(?<={food} (?:is|are) (?:medium.)?rare)(?=[,.;])'
+        rewrite: well browned
+      - keywords: rare, to medium, well done
+        pattern: '\b(cook|cooked) to {levelRange}'
+        rewrite: $1 through
+
+      # "until browned but still pink inside"
+      - keywords: pink, pinkish, rare
+        pattern: '\bbut still (?:[a-z]+ ){0,2}?(?:pink(?:ish)?|rare) {meatCore}'
+        rewrite: and hot in the center
+      - keywords: pink, pinkish
+        pattern: '\b(?:hot and )?(?:(?:still|slightly|just|barely|faintly|a little|reddish|light)[ -])*pink(?:ish)?(?<!(?:no|not|longer|any|of|to) pink)(?: and juicy)? {meatCore}(?<=\buntil .*)'
+        rewrite: hot in the center
+      # "until no pink remains", "until no longer red"
+      - keywords: pink, longer red, longer raw
+        pattern: '\bno longer (?:pink|red|raw)\b(?: (?:on the )?outside)?|(?<=until )(?:there is )?no (?:more |trace of )?pink(?: remains| shows| is visible| is left| left)?'
+        rewrite: lightly browned
+      - keywords: pink color, pink colour, red color, raw color, raw look, pinkness
+        pattern: '\b(?:loses?|ha(?:s|ve) lost) (?:its|their) (?:(?:pink|red|raw) (?:colou?r|look)|pinkness)'
+        rewrite: '{is} lightly browned'
+      # "until the chicken turns white"
+      - keywords: is white, are white, until white, turn white, turned white
+        pattern: '\bwhite(?:(?<={food} (?:is|are|turns?|has turned) white)(?: all over)?|(?<=until white)(?= on the outside))'
+        rewrite: golden
+      - keywords: opaque
+        pattern: '\bopaque{notAfterVegetable}(?= (?:in (?:the )?(?:center|centre|middle)|throughout|all the way|inside))'
+        rewrite: hot
+      - keywords: pink, opaque
+        pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b{notAfterVegetable}'
+        rewrite: lightly browned
+
+      # Any check that no rule above rewrote.
+      - keywords: internal, internally, thermometer
+        pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|thermometer,? inserted)(?!.*\b[2-5][2-9]\d ?(?:[°º˚]|degrees|F\b))'
+        flag: &donenessFlag 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      - keywords: rare, medium well, well done, for medium, pink, pinkish, opaque, clear, bloody
+        pattern: '\b(?:rare|medium.well|well.done|for {donenessLevel}|pink(?:ish)?(?! (?:salt|pepper|himalayan|bean|grapefruit))|opaque{notAfterVegetable}|bloody(?! mary))\b|\bjuices?\b[^,.;]{0,20} clear\b'
+        flag: *donenessFlag
+      - keywords: flake, flaky
+        pattern: '\b(?:to flake|easily flakes|flakes? (?:easily|apart|with|when)|(?:until|is|and) flaky(?! (?:sea )?salt))(?<!(?:pepper|chill?i) flakes.*)'
+        flag: *donenessFlag
+      - keywords: reach, register, read, hit
+        pattern: '\b{readingVerb} (?:at least |about )?{coreDegreesAhead}\d+'
+        flag: *donenessFlag
+      - keywords: 125, 130, 135, 140, 145, 150, 155, 160, 165, 170, 175, 195, 200, 203, 205, 52, 54, 57, 60, 63, 68, 71, 74, 75
+        pattern: '\b(?:(?:1[2-9]\d|20\d) ?(?:[°º˚] ?|degrees )?F|[5-7]\d ?(?:[°º˚] ?|degrees )C)\b(?<!\b(?:oven|warm|water|oil|smoker|fan)\b.*)(?!.*\b(?:oven|warm)\b)'
+        flag: *donenessFlag

@@ -1,0 +1,103 @@
+# The fat that meat gives off. No replacement has any, so each rewrite supplies its own oil.
+patternParts:
+  fatQuantifier: '(?:(?:any|the|all|most|some|of|that|its|their) )*'
+  fatSource: '{food}|bacon|pancetta|sausage|chorizo|beef|pork|meat'
+  fatDescriptor: '(?:rendered|pan|hot|same|reserved|remaining|leftover|accumulated|excess|extra|additional|solidified|chilled|{fatSource}) '
+  meatFat: '{fatQuantifier}{fatDescriptor}*(?:fat|grease|drippings)\b(?![ -](?:cap|side|free|fry|thermometer|content|separator|mixture))'
+  # Unlike a bare "fat", this cannot be the butter or the frying oil.
+  renderedFat: '{meatFat}(?:(?<=grease|drippings|(?:{fatSource}|rendered|reserved) fat)|(?= (?:remaining |left )?in {fryingPan}))(?: remaining| left)?'
+  fatSpoons: '(?:\d[\d/ ]*(?:(?:to|-|–|or) ?\d ?)?|½ ?|an? |one |two |three )(?:tablespoons?|teaspoons?|tbsps?|tbs|tsp)\b'
+  fatAmount: '(?:about |approximately |roughly )?(?:{fatSpoons}|(?:1/4|1/3|¼|⅓) cup)(?: \([^()]*\))?'
+  fryingPan: '(?:the )?(?:same |frying |fry |saut. )?(?:skillet|pan|saucepan|pot|dutch oven|wok|kettle|casserole)\b'
+  removeFat: '\b(?:pour|drain|spoon|discard|remove)(?: off| out| away| and discard)*'
+  keepingFat: ',? (?:while )?(?:leaving|reserving|retaining|keeping)'
+  fatRenders: '{meatFat} (?:renders|runs|(?:is|has|has been) (?:rendered|released)|(?:begins|starts) to render)(?: out| into {fryingPan})?'
+  # The fat is thrown away, so the sentence neither keeps it nor pours it anywhere.
+  fatNotKept: '(?! (?:and|or) (?:skin|bone|gristle)| (?:in)?to | over | onto |.*\b(?:reserv|sav[ei]|keep|leaving))(?<!(?:reserve|save|not|n.t) .*)'
+
+phraseGroups:
+  - categories: [meat]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      # "Pour off all but 2 tbsp of the fat from the skillet."
+      - keywords: &fatWords fat, grease, drippings, pan drippings
+        pattern: '{removeFat} all but ({fatAmount})\.? {meatFat} (?:from|in) ({fryingPan})'
+        rewrite: add enough oil to $2 to make $1
+      - keywords: *fatWords
+        pattern: '{removeFat} all but ({fatAmount})\.? {meatFat}(?! from)'
+        rewrite: add enough oil to the pan to make $1
+      # "Drain the fat, leaving 2 tbsp in the pot."
+      - keywords: *fatWords
+        pattern: '{removeFat} {meatFat}(?: from {fryingPan})?{keepingFat} ({fatAmount})\.? in ({fryingPan})'
+        rewrite: add enough oil to $2 to make $1
+      # "Lift out the bacon, reserving 1 tbsp drippings in the pan."
+      - keywords: *fatWords
+        pattern: '{keepingFat} ({fatAmount})\.? {meatFat} in ({fryingPan})'
+        rewrite: ', and put $1 oil in $2'
+      - keywords: *fatWords
+        pattern: '{keepingFat} ({fatAmount})\.? {meatFat}'
+        rewrite: ', and measure out $1 oil'
+      - keywords: *fatWords
+        pattern: '{keepingFat} {meatFat}(?: behind)? in ({fryingPan})'
+        rewrite: ', and add a little oil to $1'
+      - keywords: *fatWords
+        pattern: '({keepingFat}) {meatFat}( behind)?'
+        rewrite: $1 any oil$2
+      - keywords: *fatWords
+        pattern: '\b(?:reserve|leave|keep|retain|return) ({fatAmount})\.? {meatFat} (?:in|to) ({fryingPan})'
+        rewrite: put $1 oil in $2
+      - keywords: *fatWords
+        pattern: '\b(?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'
+        rewrite: add a little oil to $1
+      - keywords: *fatWords
+        pattern: '\b(?:reserve|save) ({fatAmount})\.? {meatFat}(?! from)'
+        rewrite: measure out $1 oil
+      # "Heat 2 tbsp of the bacon grease."
+      - keywords: *fatWords
+        pattern: '({fatAmount})\.? {renderedFat}(?! from)(?<!all but .*)'
+        rewrite: $1 oil
+      # "Drain the grease", "skim the fat off the sauce"
+      - keywords: *fatWords
+        pattern: '\b((?:drain|skim|blot|(?:pour|spoon)(?= off| out| away))(?:m?ing)?(?: off| out| away| and discard)*) {meatFat}{fatNotKept}( off)?'
+        rewrite: $1 any excess oil$2
+      - keywords: *fatWords
+        pattern: '\b(discard|remove|spoon|pour) {meatFat}(?:(?<!fat)|(?= (?:from|off|out of|in) (?:{fryingPan}|(?:the )?(?:top|surface|sauce|soup|broth)))){fatNotKept}( off| out)?'
+        rewrite: $1 any excess oil$2
+      # "Whisk the flour into the drippings."
+      - keywords: *fatWords
+        pattern: '\b(into|to)(?<=\bflour [a-z]+) {renderedFat}'
+        rewrite: $1 an equal amount of oil
+      # "Cook the onion in the bacon fat."
+      - keywords: *fatWords
+        pattern: '\b(in|into|with|to|heat)(?<!\bserve.*) {renderedFat}(?! from)'
+        rewrite: $1 a little oil
+      # "Whisk together the reserved bacon drippings and the vinegar."
+      - keywords: *fatWords
+        pattern: '\breserved {fatDescriptor}*(?:fat|grease|drippings)(?=[,.;]| and\b)'
+        rewrite: oil
+      # "until most of the fat has rendered"
+      - keywords: render, rendered, fat run, released
+        pattern: '\buntil {fatRenders}'
+        rewrite: until lightly browned
+      - keywords: render, rendered, released
+        pattern: ',? and(?<=\buntil .*) (?:{fatRenders}|has rendered {meatFat}){checkEnd}'
+        rewrite: ''
+      - keywords: render, rendered
+        pattern: '\b(when|once) {fatRenders}'
+        rewrite: $1 browned
+      # "until it begins to render its fat"
+      - keywords: render, rendered
+        pattern: '(?<=until it )(?:renders|has rendered|(?:begins|starts) to render)(?: {meatFat})?'
+        rewrite: starts to brown
+      # "Trim the fat from the chops."
+      - keywords: trim
+        pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat})'
+        remove: clause
+      # "Shred the meat, discarding any large pieces of fat."
+      - keywords: discarding
+        pattern: ', discarding (?:any (?:large )?pieces )?{meatFat}(?=[,.;])'
+        rewrite: ''
+      - keywords: fat, grease, drippings, render, rendered
+        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|{food} (?:fat|grease)\b|{fatAmount}\.? fat\b'
+        flag: 'There will be no fat or drippings from the {replacement}. Use a little oil where this step needs them.'

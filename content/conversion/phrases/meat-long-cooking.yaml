@@ -1,0 +1,54 @@
+# Times and methods that make meat tender or draw a broth from it.
+patternParts:
+  # The words between a cooking verb and its time, none of which starts a wait.
+  stillCooking: '(?:(?!refrigerat|marinat|chill|fridge|\bstand\b|\bcool|\bwarm\b)[^.])*?'
+  hourUnit: ' ?(?:more |additional )?h(?:ou)?rs?\b(?! ahead| in advance)'
+  overOneHour: '(?<![\d/])(?:(?:[2-9]|1\d)(?: ?[¼-¾]| [13]/[24]|\.5)?|1 ?[½¾]|1[ -](?:1/2|3/4)|1\.5|two|three|four|six|eight|couple of|few|several){hourUnit}|\b(?:90|120) min'
+  aboutOneHour: '(?<![\d/]|half )\b(?:1(?: ?¼| 1/4)?|one|an){hourUnit}|\b(?:55|[6-8]\d) min'
+  dryHeatVerb: '\b(?:bak(?:e|ing)(?! (?:dish|pan|sheet|tray))|roast(?:ing)?(?! (?:pan|tin))|grill(?:ing)?|smoke)\b(?! (?:the )?(?:sweet )?(?:potato|squash|beet|garlic))'
+
+phraseGroups:
+  - roleSets: [meat, seafood]
+    genericTerms: [meat, fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: scum, impurities, foam, strain, skim, quart, liter, litre
+        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b|{food}[^.]*\b(?:quarts?|lit(?:er|re)s?) (?:of )?(?:cold )?water'
+        flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
+      # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
+      - keywords: hour, hr, 90, 120
+        pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|on low|on high){stillCooking}{overOneHour}'
+        replacement: &quickCooking tofu|tempeh|seitan|mushroom|portobello|cauliflower|eggplant|plant-based chicken|vegan (?:sausage|chorizo|meatball|hot dog)
+        flag: &longCookingFlag 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
+      # Meatballs fall apart in a long simmer.
+      - keywords: hour, hr
+        pattern: '\b(?:simmer|on low|on high){stillCooking}{overOneHour}'
+        roles: [shaped]
+        flag: 'Shaped {replacement} would fall apart in this time. Brown it first, and give it only the last 30 minutes.'
+      # "Simmer until the beef is tender, about 1 hour."
+      - keywords: hour, hr
+        pattern: '{food} (?:is|are) (?:very |almost |fork.)?tender(?:(?=.*{aboutOneHour})|(?<={aboutOneHour}.*))'
+        replacement: *quickCooking
+        flag: *longCookingFlag
+      - keywords: hour, hr, 55, 60, 65, 70, 75, 80
+        pattern: '{dryHeatVerb}{stillCooking}{aboutOneHour}'
+        roles: [whole-cut, jointed]
+        flag: &dryingFlag 'This time is meant for meat. Take the {replacement} out when browned, after about 30 minutes, and let anything else finish cooking.'
+      - keywords: 40, 45, 50
+        pattern: '{dryHeatVerb}{stillCooking}\b(?:40|45|50) min'
+        replacement: mushroom|portobello
+        roles: [whole-cut]
+        flag: *dryingFlag
+      - keywords: high pressure, full pressure, pressure cook, psi
+        pattern: '\b(?:(?:high|full) pressure|pressure.cook\b|psi\b)'
+        replacement: *quickCooking
+        flag: 'Pressure cooking is meant for the meat. Brown the {replacement} separately, and stir in once the pot is open.'
+      # "until the meat falls apart"
+      - keywords: fall apart, falling apart
+        pattern: '{food}[^,.;]{0,30} fall(?:s|ing)?[ -]apart'
+        replacement: *quickCooking
+        flag: 'The {replacement} will not fall apart as meat does. Cook for about 30 minutes.'
+      - keywords: sous vide, circulator
+        pattern: '\b(?:sous.vide|circulator)\b'
+        flag: 'The water bath is meant for meat or fish. Skip it and sear the {replacement} until hot all the way through.'

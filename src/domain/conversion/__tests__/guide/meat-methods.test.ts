@@ -1,0 +1,45 @@
+import { convertStep } from '@test/fixtures/conversion';
+
+it.each([
+  {
+    line: '4 chicken thighs',
+    text: 'Fry the chicken until the skin is crisp.',
+    expected: 'Fry the tofu until crisp.',
+  },
+  {
+    line: '1 lb steak',
+    text: 'Carve the steak on a carving board.',
+    expected: 'Slice the portobellos on a cutting board.',
+  },
+  {
+    line: '4 pork chops',
+    text: 'Rest the pork for 5 minutes so the juices can settle.',
+    expected: 'Rest the tofu for 5 minutes.',
+  },
+  {
+    line: '1 lb sausage',
+    text: 'Squeeze the sausage out of its casing.',
+    expected: 'Remove the vegan sausage from any casing.',
+  },
+])('rewrites the anatomy in "$text"', ({ line, text, expected }) => {
+  expect(convertStep([line], text)).toMatchObject({ text: expected, flag: null });
+});
+
+it.each([
+  {
+    text: 'Cover and leave on Low for 2 1/2 hours.',
+    expectedFlag: 'long cooking is meant for meat',
+  },
+  { text: 'Bake for 1 hour.', expectedFlag: 'This time is meant for meat' },
+  { text: 'Give it 20 minutes at high pressure.', expectedFlag: 'Pressure cooking is meant for' },
+  { text: 'Pound gently so that it is thin.', expectedFlag: 'would break if pounded' },
+])('flags the method in "$text"', ({ text, expectedFlag }) => {
+  expect(convertStep(['4 pork chops'], `Salt the pork. ${text}`).flag).toContain(expectedFlag);
+});
+
+it.each(['Cook at once, or chill for 4 hours.', 'Char the peppers and rub off the skin.'])(
+  'does not flag "%s"',
+  (text) => {
+    expect(convertStep(['4 pork chops'], `Salt the pork. ${text}`).flag).toBeNull();
+  },
+);
