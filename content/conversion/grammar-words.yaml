@@ -2,7 +2,7 @@
 grammarWords:
   predicateVerbs: >-
     absorb, appear, become, begin, bubble, come, curl, darken, fall, feel, float, get,
-    harden, hold, look, lose, reach, release, resemble, shrink, sizzle, smell, soften, start, stop,
+    harden, hold, look, lose, reach, release, remain, resemble, shrink, sizzle, smell, soften, start, stop,
     thicken
   containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl
   nonAntecedents: >-

@@ -58,6 +58,10 @@ describe('a mass noun in the place of a plural', () => {
       expected: 'Season the tofu and top each piece with dill.',
     },
     { text: 'Dip the thighs, one at a time.', expected: 'Dip the tofu, one piece at a time.' },
+    {
+      text: 'Wait until the thighs are hot, dry, and look crisp.',
+      expected: 'Wait until the tofu is hot, dry, and looks crisp.',
+    },
     { text: 'Add a few thighs.', expected: 'Add a few pieces of tofu.' },
     { text: 'Add the second chicken thigh.', expected: 'Add the second piece of tofu.' },
   ])('keeps "$text" grammatical', ({ text, expected }) => {

@@ -5,7 +5,7 @@ import { convertSketch, createAvoidPreferences } from '@test/fixtures/conversion
 const LINES = ['1 cup milk', '1 cup walnuts', '1 onion'];
 
 /** Converts `steps` with a guide whose only phrase rules are `rules`. */
-function convertWithRules(rules, steps) {
+function convertWithRules(rules, steps, selector = { categories: ['dairy-eggs', 'nuts-beans'] }) {
   const { guide } = getBundledGuideIndex();
   const conversion = {
     ...guide.conversion,
@@ -15,11 +15,14 @@ function convertWithRules(rules, steps) {
       middle: '{inner}',
       inner: 'rinse',
     },
-    phraseGroups: [{ categories: ['dairy-eggs', 'nuts-beans'], scope: 'recipe', rules }],
+    phraseGroups: [{ ...selector, scope: 'recipe', rules }],
   };
   const index = createGuideIndex({ ...guide, conversion });
-  return convertSketch({ lines: LINES, steps }, createAvoidPreferences('dairy', 'nuts'), index)
-    .steps;
+  return convertSketch(
+    { lines: LINES, steps },
+    createAvoidPreferences('dairy', 'nuts', 'eggs'),
+    index,
+  ).steps;
 }
 
 function rewriteText(rule, text) {
@@ -133,4 +136,11 @@ it('rewrites an unlisted food that is a keyword of the rule', () => {
 it('does not flag a verb that a rule has rewritten', () => {
   const rule = { keywords: 'mull', pattern: 'mull', rewrite: 'warm' };
   expect(convertWithRules([rule], ['Mull the milk.'])[0].flag).toBeNull();
+});
+
+it('adds a note for a restricted food that has no line and no swap', () => {
+  const rule = { keywords: 'packet', pattern: 'packet', note: 'Read it first.' };
+  expect(convertWithRules([rule], ['Follow the packet.'], { food: 'egg' })[0].text).toBe(
+    'Follow the packet. Read it first.',
+  );
 });

@@ -54,3 +54,23 @@ it('chills a whipping cream whose group has only sugar beside it', () => {
   );
   expect(steps[0].text).toContain('Chill ½ cup coconut cream');
 });
+
+describe('two lines with the same preparation', () => {
+  const listPrepTexts = (steps) =>
+    convertSketch({ title: 'Cake', lines: ['1 cup buttermilk', '1 cup buttermilk'], steps })
+      .steps.filter((step) => step.isInserted)
+      .map((step) => step.text);
+
+  it('share one batch when one sentence uses both', () => {
+    expect(listPrepTexts(['Add the buttermilk.'])).toEqual([
+      expect.stringContaining('into 2 cups soy milk'),
+    ]);
+  });
+
+  it('get a batch each, which names the step that uses it', () => {
+    expect(listPrepTexts(['Add the buttermilk.', 'Wait.', 'Pour on the buttermilk.'])).toEqual([
+      expect.stringMatching(/^Stir .* Use this batch in step 2\.$/),
+      expect.stringMatching(/^Make a separate batch\. Stir .* Use this batch in step 5\.$/),
+    ]);
+  });
+});

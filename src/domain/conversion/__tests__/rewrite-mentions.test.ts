@@ -172,3 +172,15 @@ it('replaces an optional plural ending with its noun', () => {
     'Add the vegan mozzarella.',
   );
 });
+
+it('splits a hyphenated pair of foods', () => {
+  expect(convertStep(['1 cup flour', '2 tbsp butter'], 'Add the flour-butter mixture.').text).toBe(
+    'Add the flour and vegan butter mixture.',
+  );
+});
+
+it('keeps a hyphenated descriptor whole', () => {
+  expect(convertStep(['1 cup cheddar'], 'Add the star-shaped cheddar.').text).toBe(
+    'Add the star-shaped vegan cheddar.',
+  );
+});

@@ -3,6 +3,8 @@ import pluralize from 'pluralize';
 const PLURAL_ENDING = /(?<![su'’]|asse)s$/i;
 /** `pluralize.singular` is not fit to display: it returns "cooky". */
 const PLURAL_SUFFIX = /(?<=ch|sh|to)es$|(?<![su'’]|asse)s$/i;
+/** Matches "candies", "patties" and "berries", and not "cookies" or "brownies". */
+const PLURAL_OF_Y = /(?<=and|tt|r|ov)ies$/i;
 
 export function isPluralWord(word: string): boolean {
   return PLURAL_ENDING.test(word);
@@ -15,7 +17,7 @@ export function isPluralName(name: string): boolean {
 }
 
 export function toSingular(name: string): string {
-  return name.replace(PLURAL_SUFFIX, '');
+  return name.replace(PLURAL_OF_Y, 'y').replace(PLURAL_SUFFIX, '');
 }
 
 /** Gives a counted name the number that `count` needs: "1 tortilla", "2 tortillas". */

@@ -27,6 +27,8 @@ export interface Subject {
   swap: Swap;
   decision: LineDecision | null;
   mentions: Mention[];
+  /** True for an unlisted food that nothing replaces. `swap` then names the food itself. */
+  isUnreplaced?: boolean;
 }
 
 export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
@@ -106,6 +108,8 @@ export function listSubjects(
       decision.swap ? { swap: decision.swap, decision, mentions: [] } : [],
     );
   }
-  const swap = unlistedFood && findUnlistedSwap(unlistedFood, sentence, context);
-  return swap ? [{ swap, decision: null, mentions: [] }] : [];
+  if (!unlistedFood) return [];
+  const swap = findUnlistedSwap(unlistedFood, sentence, context);
+  const ownName = { name: unlistedFood.id, option: null, unsuitableReason: null };
+  return [{ swap: swap ?? ownName, decision: null, mentions: [], isUnreplaced: !swap }];
 }

@@ -27,6 +27,8 @@ const PLURAL_BY_SINGULAR_VERB = new Map(
   [...SINGULAR_BY_PLURAL_VERB].map(([plural, singular]) => [singular, plural]),
 );
 const MODAL_VERBS = new Set(['will', 'should', 'can', 'may', 'be']);
+/** Any punctuation but a comma, or the number of "about 5 minutes". */
+const CLAUSE_END = /[^a-z,]/;
 const COORDINATORS = new Set(['and', 'but', 'or']);
 const ADVERBIAL_WORDS = new Set(['no', 'longer', 'still', 'almost', 'all']);
 
@@ -62,9 +64,9 @@ function listLaterVerbIndexes(
   const { predicateVerbs } = getGrammarWords(guideIndex);
   const verbIndexes: number[] = [];
   for (let index = firstVerbIndex + 1; index < sentence.tokens.length; index += 1) {
-    const key = getAdjoiningKey(sentence, index);
+    const { key = '', punctuation = '' } = sentence.tokens[index] ?? {};
     const isOtherFood = sentence.mentions.some(({ startIndex }) => startIndex === index);
-    if (key === '' || SUBORDINATORS.has(key) || isOtherFood) break;
+    if (CLAUSE_END.test(punctuation + key) || SUBORDINATORS.has(key) || isOtherFood) break;
     if (!COORDINATORS.has(key)) continue;
     const verbIndex = skipAdverbs(sentence, index + 1);
     const isVerb =

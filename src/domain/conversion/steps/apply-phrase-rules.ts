@@ -47,11 +47,16 @@ function maskMentions(sentence: Sentence, mentions: readonly Mention[]): string 
   return text + sentence.stepText.slice(offset, sentence.end);
 }
 
+function needsReplacement({ rewrite, remove, note, flag }: PhraseRule): boolean {
+  return rewrite !== null || remove !== null || `${note} ${flag}`.includes('{replacement}');
+}
+
 function isRuleApplicable(rule: PhraseRule, { subject, maskedText }: RuleTarget): boolean {
   return (
     (rule.roles?.includes(subject.decision?.role?.id ?? '') ?? true) &&
     (rule.replacement?.test(subject.swap.name) ?? true) &&
-    !rule.unless?.test(maskedText)
+    !rule.unless?.test(maskedText) &&
+    !(subject.isUnreplaced && needsReplacement(rule))
   );
 }
 

@@ -8,6 +8,7 @@ import type { CompiledRules } from '../rules/compile-rules';
 import { SINGULAR_DETERMINERS } from '../rules/function-words';
 import { inflectNoun, isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { createPhraseSet } from '../rules/phrase-list';
+import { getWord } from './edit-words';
 import { getMentionText } from './resolution';
 import { isEdited, type StepChanges } from './step-changes';
 
@@ -65,6 +66,8 @@ export function inflectReplacement(
   const { sentence, endIndex } = mention;
   const { name, option } = swap;
   const countNoun = { classifier: '', isCountable: true, pieceNoun: null };
+  if (option?.qualifier && name.endsWith(` ${getWord(sentence, endIndex - 1)}`))
+    return { ...countNoun, text: name };
   const lastKey = tokenizeText(name).at(-1)?.key;
   if (isAttributive(mention, rules) && lastKey !== getAdjoiningKey(sentence, endIndex))
     return { ...countNoun, text: toSingular(name) };

@@ -1,4 +1,4 @@
-import { tokenizeText } from '@domain/guide/tokenize';
+import { tokenizeText, type Token } from '@domain/guide/tokenize';
 
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
@@ -17,11 +17,11 @@ import { addEdit, isEdited, type StepChanges } from './step-changes';
 const APOSTROPHE_S = /['’]s$/;
 const OPTIONAL_PLURAL = '(s)';
 
-/** Returns the descriptors that still apply to `name`, each followed by a space. */
+/** Returns the descriptors that still apply to the swap, each followed by a space. */
 function filterDescriptors(
   mention: Mention,
   text: string,
-  name: string,
+  { name, option }: Swap,
   rules: CompiledRules,
 ): string {
   const { sentence, descriptorIndex } = mention;
@@ -32,6 +32,10 @@ function filterDescriptors(
   const isPaired =
     CONJUNCTIONS.has(previousKey) && (modifiers.has(partnerKey) || states.has(partnerKey));
   if (isPaired || DEGREE_ADVERBS.has(previousKey) || previousKey === 'using') return text;
+  const isStateKept = ({ key }: Token): boolean =>
+    (states.has(key) || rules.verbs.get(key)?.form === 'participle') && !name.includes(key);
+  // The same product with a label is prepared in the same way.
+  if (option?.qualifier && tokenizeText(text).every(isStateKept)) return text;
   return findPreparations(text, name, rules.preparations.step)
     .map((word) => `${word} `)
     .join('');
@@ -45,6 +49,24 @@ function getApostropheSuffix(mention: Mention, noun: string): string {
   return isVerb ? ' are' : suffix.charAt(0);
 }
 
+/** Skips a descriptor that ends a longer word: the "shaped" of "pear-shaped". */
+function findPhraseStart({ sentence, descriptorIndex, startIndex, start }: Mention): number {
+  const descriptor = sentence.tokens
+    .slice(descriptorIndex, startIndex)
+    .find((token) => sentence.stepText.charAt(token.start - 1) !== '-');
+  return descriptor?.start ?? start;
+}
+
+/** Turns "flour-butter mixture" into "flour and vegan butter mixture". */
+function splitCompound(mention: Mention, changes: StepChanges): void {
+  const { sentence, start, end } = mention;
+  for (const other of sentence.mentions) {
+    const offset = other.end === start - 1 ? other.end : other.start === end + 1 && end;
+    if (offset && sentence.stepText.charAt(offset) === '-')
+      addEdit(changes, { start: offset, end: offset + 1, text: ' and ', isMinor: true });
+  }
+}
+
 /** Puts `swap.name` in the place of the mention and its descriptors. */
 export function replaceNounPhrase(
   mention: Mention,
@@ -55,14 +77,13 @@ export function replaceNounPhrase(
   const { rules } = context;
   const { sentence, start, end, endIndex } = mention;
   const noun = inflectReplacement(mention, swap, changes, rules);
-  const phraseStart = sentence.tokens[mention.descriptorIndex]?.start ?? start;
+  const phraseStart = findPhraseStart(mention);
   const descriptorRange = { start: phraseStart, end: start };
   const descriptorText = isEdited(changes, descriptorRange)
     ? ''
     : sentence.stepText.slice(phraseStart, start);
   const prefix =
-    noun.classifier +
-    (descriptorText && filterDescriptors(mention, descriptorText, swap.name, rules));
+    noun.classifier + (descriptorText && filterDescriptors(mention, descriptorText, swap, rules));
   if (prefix !== descriptorText) {
     const text = matchCapitalization(prefix, sentence, phraseStart);
     addEdit(changes, { ...descriptorRange, text, isMinor: true });
@@ -77,5 +98,6 @@ export function replaceNounPhrase(
   if (tokenizeText(swap.name).at(-1)?.key === getAdjoiningKey(sentence, endIndex)) {
     addEdit(changes, { start: end, end: sentence.tokens[endIndex]?.end ?? end, text: '' });
   }
+  if (noun.text.includes(' ')) splitCompound(mention, changes);
   agreeGrammar(mention, { ...noun, text: prefix + noun.text }, changes, context);
 }

@@ -9,6 +9,7 @@ import type { LineDecision } from '../lines/line-decision';
 import type { CompiledRules } from '../rules/compile-rules';
 import { collectPhrases } from '../rules/phrase-list';
 import { findSecondRoleFlag } from './flag-swaps';
+import { qualifyMention } from './qualify-mention';
 import { replaceNounPhrase } from './replace-noun-phrase';
 import { getMentionText, type SwapResolution } from './resolution';
 import { listUnlistedCautionTags } from './resolve-unlisted';
@@ -106,5 +107,6 @@ export function rewriteMention(
     return;
   }
   scaleMention(resolution, changes, context);
-  replaceNounPhrase(mention, { ...swap, name }, changes, context);
+  const productName = qualifyMention(resolution, context);
+  replaceNounPhrase(mention, { ...swap, name: productName ?? name }, changes, context);
 }

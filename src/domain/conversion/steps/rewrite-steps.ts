@@ -10,12 +10,8 @@ import { adjustTime } from './adjust-time';
 import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
 import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
-import {
-  insertPrepSteps,
-  listStepNumbers,
-  planPrepSteps,
-  renumberReferences,
-} from './insert-prep-steps';
+import { insertPrepSteps, listStepNumbers, renumberReferences } from './insert-prep-steps';
+import { planPrepSteps } from './plan-prep-steps';
 import { pruneLists } from './prune-lists';
 import type { Resolution } from './resolution';
 import { resolveMention } from './resolve-mention';
@@ -57,7 +53,7 @@ function rewriteSentence(
   context: RewriteContext,
 ): void {
   const resolutions = sentence.mentions.map((mention) => resolveMention(mention, context));
-  if (resolutions.some(({ kind }) => kind !== 'leave')) pruneLists(resolutions, changes);
+  pruneLists(resolutions, changes, context);
   for (const group of activeGroups)
     applyPhraseRules(group, { sentence, resolutions }, changes, context);
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
@@ -73,7 +69,7 @@ export function rewriteSteps(
 ): Step[] {
   const context = createRewriteContext(analysis, decisions, conversionContext);
   const activeGroups = listActiveGroups(context);
-  const prepSteps = planPrepSteps(decisions);
+  const prepSteps = planPrepSteps(decisions, analysis.steps.length, context.preferences.units);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
   const changesByStep = analysis.steps.map((source) => {
     const { step, sentences } = source;

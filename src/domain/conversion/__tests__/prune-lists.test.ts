@@ -1,0 +1,19 @@
+import { convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+const NO_NUTS = createAvoidPreferences('nuts');
+const LINES = ['1 cup walnuts', '½ cup pecans', '1 cup jam'];
+
+it.each(['Add 1 cup walnuts and ½ cup pecans.', 'Add 1 cup walnuts and the pecans.'])(
+  'keeps both amounts of one replacement in "%s"',
+  (text) => {
+    expect(convertStep(LINES, text, NO_NUTS).text).toBe(
+      'Add 1 cup pumpkin seeds and another ½ cup pumpkin seeds.',
+    );
+  },
+);
+
+it('keeps a food that the author repeats', () => {
+  expect(convertStep(LINES, 'Layer walnuts, jam, walnuts and jam.', NO_NUTS).text).toBe(
+    'Layer pumpkin seeds, jam, pumpkin seeds and jam.',
+  );
+});

@@ -1,0 +1,65 @@
+import { convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+const NO_DAIRY_OR_SOY = createAvoidPreferences('dairy', 'soy');
+
+it.each([
+  {
+    name: 'a share of the line',
+    line: '2 eggs',
+    text: 'Add 1/2 of the eggs.',
+    expected: 'Add 1/2 of the flax mixture.',
+  },
+  {
+    name: 'a spoonful of a counted food',
+    line: '2 eggs',
+    text: 'Add 3 tbsp of the egg.',
+    expected: 'Add 3 tbsp of the flax mixture.',
+  },
+  {
+    name: 'a serving of a weighed food',
+    line: '1 lb chicken breast',
+    text: 'Top with 1 cup chicken.',
+    expected: 'Top with 1 cup tofu.',
+  },
+])('keeps $name', ({ line, text, expected }) => {
+  expect(convertStep([line], text).text).toBe(expected);
+});
+
+it('keeps the amount of a dish that is named after the food', () => {
+  expect(convertStep(['1 cup parmesan'], 'Add ½ cup parmesan topping.', NO_DAIRY_OR_SOY).text).toBe(
+    'Add ½ cup nutritional yeast topping.',
+  );
+});
+
+it('counts pieces of a mass noun', () => {
+  expect(convertStep(['4 chicken thighs'], 'Add 2 of the thighs.').text).toBe(
+    'Add 2 pieces of the tofu.',
+  );
+});
+
+it('gives the listed amount for all of a bone-in weight', () => {
+  expect(convertStep(['4 lb bone-in chicken thighs'], 'Add 4 lb chicken thighs.').text).toMatch(
+    /^Add 3 lb of /,
+  );
+});
+
+it('drops a count of the kinds of a food', () => {
+  expect(convertStep(['1 cup cheddar', '1 cup feta'], 'Mix the two cheeses.').text).toBe(
+    'Mix the vegan cheddar and vegan feta.',
+  );
+});
+
+it('keeps "more" beside a scaled amount', () => {
+  expect(convertStep(['1 cup parmesan'], 'Add ½ cup more parmesan.', NO_DAIRY_OR_SOY).text).toBe(
+    'Add ¼ cup more nutritional yeast.',
+  );
+});
+
+it('repeats an amount that a scaled food shared with the next', () => {
+  const step = convertStep(
+    ['1 cup parmesan', '1 cup parsley'],
+    'Add ½ cup each of parmesan and parsley.',
+    NO_DAIRY_OR_SOY,
+  );
+  expect(step.text).toBe('Add ¼ cup of nutritional yeast and ½ cup parsley.');
+});
