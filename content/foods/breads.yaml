@@ -94,7 +94,7 @@
       possibleTags: [dairy, soy]
     - terms: bao buns, bao, steamed buns, mantou
       possibleTags: [dairy, meat]
-    - terms: naan, naan bread, garlic naan, kulcha
+    - terms: naan, naan bread, garlic naan, kulcha, tandoori naan, tandoori naan bread
       possibleTags: [dairy, eggs]
     - terms: flatbread, flat bread, lavash, khubz, markook, laffa, sangak, barbari, pide, yufka,
         piadina
@@ -143,7 +143,8 @@
     - terms: stuffing mix, cornbread stuffing, stove top stuffing, bread stuffing mix, dry bread
         stuffing mix, cornbread stuffing mix, corn bread stuffing mix, herb stuffing mix,
         herb-seasoned stuffing, herb-seasoned stuffing mix, herb-seasoned dry stuffing mix,
-        herb-flavored stuffing mix, sage and onion stuffing mix, stuffing cubes
+        herb-flavored stuffing mix, sage and onion stuffing mix, stuffing cubes, sage and onion
+        stuffing, dry stuffing
       possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
       genericTerms: [stuffing]
       gramsPerCup: 50

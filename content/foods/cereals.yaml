@@ -35,6 +35,7 @@
       tags: [gluten]
       gramsPerCup: 45
       possibleTags: [dairy]
+      pieceGrams: 19
     - terms: wheat chex, wheat chex cereal, wheat cereal squares, shreddies
       tags: [gluten]
       gramsPerCup: 45

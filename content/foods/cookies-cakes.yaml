@@ -81,7 +81,7 @@
     - terms: dacquoise
       tags: [nuts, eggs]
       possibleTags: [dairy, soy, gluten]
-    - terms: macaroons, coconut macaroons
+    - terms: macaroons, coconut macaroons, macaroon cookies
       tags: [eggs]
       possibleTags: [nuts, dairy, gluten]
     - terms: ice cream cones, waffle cones, sugar cones, wafer cones
@@ -159,7 +159,10 @@
       possibleTags: [dairy, nuts, soy]
     - terms: fruitcake, fruit cake, christmas pudding
       possibleTags: [dairy, nuts, alcohol, meat]
-    - terms: pancakes, waffles, crêpes, blini, cheesecake
+    - terms: pancakes, crêpes, blini, cheesecake
+      tags: [gluten, eggs, dairy]
+      possibleTags: [soy]
+    - terms: waffles
       tags: [gluten, eggs, dairy]
       possibleTags: [soy]
     - terms: doughnuts, donuts, churros, beignets
@@ -172,6 +175,9 @@
     - terms: gluten-free brownies
       tags: [eggs]
       possibleTags: [dairy, soy, nuts]
+    - terms: gluten-free waffles
+      tags: []
+      possibleTags: [eggs, dairy, soy]
     - terms: vegan sponge cake
       tags: [gluten]
       possibleTags: [soy, nuts]
@@ -179,6 +185,9 @@
     - terms: vegan brownies
       tags: [gluten]
       possibleTags: [soy, nuts]
+    - terms: vegan waffles
+      tags: [gluten]
+      possibleTags: [soy]
 - tags: [gluten]
   possibleTags: [dairy, eggs, soy, nuts]
   foods:

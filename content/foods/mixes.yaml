@@ -56,12 +56,15 @@
     - terms: chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix,
         chocolate instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch
         pudding mix, lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white
-        chocolate pudding mix
+        chocolate pudding mix, chocolate fudge pudding mix
       possibleTags: [dairy]
       genericTerms: [pudding, pudding mix]
-    - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix
+    - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix, instant
+        pistachio pudding, instant pistachio pudding mix
       tags: [nuts]
       possibleTags: [dairy]
+      genericTerms: [pudding, pudding mix]
+      unitGrams: { box: 96, package: 96 }
     - terms: pudding
       possibleTags: [dairy, eggs, gluten]
     - terms: custard powder, bird's custard powder

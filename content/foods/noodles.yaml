@@ -6,9 +6,15 @@
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
       unitGrams: { package: 340, bag: 340 }
+    - terms: cooked egg noodles, cooked wide egg noodles, cooked medium egg noodles
+      tags: [gluten, eggs]
+      genericTerms: [noodles, egg noodles]
+      gramsPerCup: 160
     - terms: egg-free noodles, egg-free wide noodles
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
+    - terms: cooked egg-free noodles
+      gramsPerCup: 160
     - terms: chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton
         noodles, hong kong noodles, yi mein
       tags: [gluten, eggs]
@@ -48,6 +54,8 @@
         noodles, banh pho, brown rice noodles
       gramsPerCup: 90
     - wide rice noodles, thick rice noodles, ho fun, chow fun, chow fun noodles, sen yai, kway teow
+    - terms: cooked rice noodles
+      gramsPerCup: 175
     - fresh rice noodles
     - rice vermicelli, rice vermicelli noodles, vermicelli rice noodles, thin rice noodles, bee
       hoon, bihon, mei fun, idiyappam

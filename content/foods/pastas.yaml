@@ -30,7 +30,8 @@
       riccioli
     - farfalle, farfalle pasta, bow tie pasta, bowtie pasta, bow ties, farfalline
     - pasta shells, shell pasta, conchiglie, conchigliette, small shells, medium shells, shell
-      macaroni, orecchiette, orecchiette pasta, cavatelli, lumache, gnocchetti, malloreddus
+      macaroni, orecchiette, orecchiette pasta, cavatelli, lumache, gnocchetti, malloreddus,
+      seashell pasta
     - terms: orzo, orzo pasta, risoni, kritharaki
       gramsPerCup: 180
     - terms: ditalini, ditalini pasta, ditali, tubetti, pastina, stelline, acini di pepe, anelli,

@@ -9,7 +9,8 @@
       pieceGrams: 210
       unitGrams: { sheet: 210, package: 420, box: 420 }
     - terms: butter pie crust, all-butter pie crust, all-butter pie dough, all-butter shortcrust
-        pastry, all-butter pastry dough, butter pie crust dough, all-butter pastry
+        pastry, all-butter pastry dough, butter pie crust dough, all-butter pastry, butter pastry
+        dough, butter pastry
       tags: [gluten, dairy]
       possibleTags: [eggs]
       pieceGrams: 210
@@ -56,7 +57,8 @@
         biscuits
       possibleTags: [dairy, soy]
       genericTerms: [biscuits, dough]
-    - terms: buttermilk biscuit dough, refrigerated buttermilk biscuits
+    - terms: buttermilk biscuit dough, refrigerated buttermilk biscuits, refrigerated jumbo
+        buttermilk biscuits, canned buttermilk biscuits
       tags: [gluten, dairy]
       possibleTags: [soy]
       genericTerms: [biscuits, biscuit dough, dough]

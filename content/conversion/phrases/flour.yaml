@@ -36,7 +36,11 @@ phraseGroups:
       - keywords: floured with
         pattern: '\bfloured(?= with\b)'
         rewrite: dusted
-      # "a floured board with a floured pin": a second "with" would read as part of the first.
+      # "a floured board with a floured rolling pin"
+      - keywords: floured rolling pin
+        pattern: '\b(?:[a-z]+ly |well[ -])?floured ({dustedThing}),? (with|using) a (?:[a-z]+ly |well[ -])?floured rolling pin'
+        rewrite: $1 $2 a rolling pin (both dusted with {replacement})
+      # "a floured board with your hands": a second "with" would read as part of the first.
       - keywords: floured
         pattern: '\b(?:(?:very )?[a-z]+ly[ -]|well[ -])?floured ({dustedThing})(?= with (?:an?|your|the|floured|lightly)\b(?! remov))'
         rewrite: $1 (dusted with {replacement})

@@ -50,6 +50,10 @@ roleSets:
       - { role: thickener, line: 'thicken, thickening' }
       - { role: coating, group: $coatingGroups }
       - { role: thickener, group: 'sauce, gravy, roux, bechamel, soup, stew' }
+      # Sourdough discard only flavors a batter that soda or baking powder raises.
+      - role: batter
+        siblings: ['starter, discard', 'baking powder, baking soda, bicarbonate']
+        unless: { recipe: 'yeast, knead, doubled, proof, prove' }
       - role: yeast-dough
         siblings: yeast, starter, levain, poolish, biga
         unless: { siblings: nutritional yeast }
@@ -70,6 +74,11 @@ roleSets:
           later: 'pasta machine, pasta roller, pasta maker',
           grams: { min: 100 },
         }
+      # These are stretched around a filling even where the dough has a leavener.
+      - role: stretched-dough
+        title: pierogi, vareniki, pelmeni, potsticker, gyoza, momo, strudel
+        step: dough
+        grams: { min: 100 }
       - { role: coating, sentence: $dipWords, unless: { recipe: dough } }
       - { role: batter, siblings: $leaveners }
       - { role: pastry, group: 'crust, pastry' }

@@ -229,3 +229,17 @@
       prep: [Use it the same way.]
       tradeoffs: Fries crisper and paler.
       limits: Batters thicken as they stand, so thin them if needed.
+
+- id: pistachio-pudding-mix
+  name: Pistachio pudding mix
+  emoji: 🍮
+  foods: [pistachio pudding mix]
+  basis: 1 oz
+  options:
+    - id: pistachio-pudding-mix-vanilla-pudding-mix
+      name: Vanilla pudding mix
+      components: [1 oz instant vanilla pudding mix]
+      prep: [Add a drop of green food coloring if you like.]
+      tradeoffs: It sets the same, without the nutty taste or color.
+      limits: Check the label for a nut warning.
+      rewrite: vanilla pudding mix

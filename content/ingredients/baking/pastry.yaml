@@ -105,6 +105,7 @@
         - Brush with oil and use only two or three layers.
       tradeoffs: Crisp outside and chewy inside.
       limits: For small parcels and pie tops, not baklava.
+      rewrite: rice paper
     - id: phyllo-gluten-free-puff-pastry
       name: Gluten-free puff pastry
       basis: 8 oz

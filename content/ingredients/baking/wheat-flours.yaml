@@ -4,7 +4,7 @@
   foods: [all-purpose flour, instant flour]
   roleSet: flour
   basis: 1 cup
-  verbSets: [cutting-in, shaping, toasting]
+  verbSets: [kneading, cutting-in, shaping, toasting]
   options:
     - id: all-purpose-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
@@ -157,7 +157,7 @@
   foods: [whole wheat flour, spelt flour, barley flour]
   roleSet: flour
   basis: 1 cup
-  verbSets: [cutting-in, shaping, toasting]
+  verbSets: [kneading, cutting-in, shaping, toasting]
   options:
     - id: whole-wheat-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
@@ -206,7 +206,7 @@
   foods: [cake flour, pastry flour]
   roleSet: flour
   basis: 1 cup
-  verbSets: [cutting-in, shaping]
+  verbSets: [kneading, cutting-in, shaping]
   options:
     - id: cake-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
@@ -241,7 +241,7 @@
   foods: [self-rising flour]
   roleSet: flour
   basis: 1 cup
-  verbSets: [cutting-in, shaping]
+  verbSets: [kneading, cutting-in, shaping]
   options:
     - id: self-rising-flour-gluten-free-self-rising-flour
       name: Gluten-free self-rising flour

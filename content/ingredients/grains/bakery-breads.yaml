@@ -80,3 +80,25 @@
       prep: [Warm them before splitting.]
       tradeoffs: Smaller and more like bread.
       limits: They need less soaking. Most contain egg or milk.
+
+- id: waffles
+  name: Ready-made waffles
+  emoji: 🧇
+  foods: [waffles]
+  basis: 1
+  verbSets: [toasting]
+  options:
+    - id: waffles-gluten-free-waffles
+      name: Gluten-free waffles
+      components: [1 gluten-free waffles]
+      qualifier: gluten-free
+      prep: [Toast them until crisp.]
+      tradeoffs: Drier and more brittle.
+      limits: Many brands contain egg or soy.
+    - id: waffles-vegan-waffles
+      name: Vegan waffles
+      components: [1 vegan waffles]
+      qualifier: vegan
+      prep: [Toast them until crisp.]
+      tradeoffs: A little denser.
+      limits: They contain wheat, and often soy.

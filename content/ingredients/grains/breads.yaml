@@ -42,6 +42,7 @@
       prep: [Use it the same way.]
       tradeoffs: Just as soft, with a less buttery taste.
       limits: It contains wheat, and some brands contain soy.
+      rewrite: vegan bread
     - id: enriched-bread-french-bread
       name: French bread
       components: [1 slice french bread]
@@ -79,6 +80,7 @@
       prep: [Crisp it in a hot oven for 5 minutes.]
       tradeoffs: A closer crumb, and often a smaller loaf.
       limits: It goes stale within hours. Many brands contain egg.
+      rewrite: gluten-free bread
     - id: baguette-allergy-friendly
       name: Allergy-friendly baguette
       components: [1 allergy-friendly baguette]

@@ -248,3 +248,25 @@
         - Let the rolls dry for 10 minutes, and fry them well apart.
       tradeoffs: Blistered and crisp, with a little chew.
       limits: They stick to each other and stay pale.
+
+- id: cooked-egg-noodles
+  name: Cooked egg noodles
+  emoji: 🍜
+  foods: [cooked egg noodles]
+  basis: 1 cup
+  options:
+    - id: cooked-egg-noodles-egg-free-noodles
+      name: Egg-free noodles
+      components: [1 cup cooked egg-free noodles]
+      prep: [Choose wheat noodles of a similar width.]
+      tradeoffs: Paler and a little firmer.
+      limits: They contain wheat.
+      rewrite: egg-free noodles
+    - id: cooked-egg-noodles-rice-noodles
+      name: Rice noodles
+      components: [1 cup cooked rice noodles]
+      prep:
+        - Choose a similar width, and toss them with a little oil.
+      tradeoffs: Softer and more slippery.
+      limits: They clump as they cool.
+      rewrite: rice noodles

@@ -40,6 +40,7 @@
         - Stir well for the first 2 minutes, and taste 2 minutes early.
       tradeoffs: Close in taste, though the strands snap more easily.
       limits: It clumps as it stands, so sauce it at once.
+      rewrite: gluten-free pasta
     - id: spaghetti-zucchini-noodles
       name: Zucchini noodles
       components: [1 1/2 lb zucchini noodles]
@@ -70,6 +71,7 @@
       prep: [Choose ribbons made only from durum wheat., Boil them for the time on the packet.]
       tradeoffs: Firmer and less silky.
       limits: Dried takes several minutes longer than fresh.
+      rewrite: egg-free pasta
     - id: fettuccine-gluten-free-fettuccine
       name: Gluten-free fettuccine
       components: [8 oz gluten-free fettuccine]
@@ -78,6 +80,7 @@
         - Boil it for the time on the packet, stirring so that the ribbons stay apart.
       tradeoffs: Less silky, and more fragile.
       limits: Dried takes longer than fresh, and cannot replace a dough that you roll. Fresh kinds usually contain egg.
+      rewrite: gluten-free pasta
     - id: fettuccine-linguine
       name: Linguine
       components: [8 oz linguine]
@@ -126,6 +129,7 @@
       prep: [Boil it 2 minutes less than the packet says if it will be baked.]
       tradeoffs: Holds sauce just as well.
       limits: The tubes split if overcooked or stirred hard.
+      rewrite: gluten-free pasta
     - id: penne-red-lentil-pasta
       name: Red lentil pasta
       components: [8 oz red lentil pasta]

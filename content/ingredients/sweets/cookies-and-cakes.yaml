@@ -98,6 +98,7 @@
       peanut butter cookies,
       amaretti,
       cantucci,
+      macaroons,
       thin mints,
     ]
   basis: 8 oz

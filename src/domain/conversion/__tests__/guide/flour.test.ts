@@ -29,6 +29,10 @@ it.each([
     expected: 'Stamp out rounds, dusting the cutter with gluten-free flour often.',
   },
   {
+    text: 'Flatten on a floured board with a floured rolling pin.',
+    expected: 'Flatten on a board with a rolling pin (both dusted with gluten-free flour).',
+  },
+  {
     text: 'Flatten on a floured board with your palm.',
     expected: 'Flatten on a board (dusted with gluten-free flour) with your palm.',
   },
@@ -84,4 +88,18 @@ it('finds a yeast dough whose yeast is under another heading', () => {
     GLUTEN_FREE,
   );
   expect(formatComponents(lines[2])).toEqual(['3 cups gluten-free bread flour']);
+});
+
+it('treats a batter with sourdough discard as a batter', () => {
+  const { lines } = convertSketch(
+    { lines: ['2 cups flour', '1 cup sourdough starter', '1 tsp baking soda'] },
+    GLUTEN_FREE,
+  );
+  expect(formatComponents(lines[0])).toEqual(['2 cups gluten-free flour blend']);
+});
+
+it('does not flag flour that is only kneaded in', () => {
+  expect(convertStep(['2 cups flour'], 'Knead the flour into the butter.', GLUTEN_FREE).flag).toBe(
+    null,
+  );
 });
