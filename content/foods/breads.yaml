@@ -10,7 +10,8 @@
       possibleTags: [dairy, eggs, soy, sesame]
     - terms: whole wheat bread, wholemeal bread, wheat bread, brown bread, whole grain bread,
         wholegrain bread, multigrain bread, granary bread, seeded bread, sprouted bread, ezekiel
-        bread, seeded rye bread, seeded sourdough, seeded loaf, seeded baguette
+        bread, seeded rye bread, seeded sourdough, seeded loaf, seeded baguette, granary loaf,
+        wholemeal loaf
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
     - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country
         bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule,
@@ -85,7 +86,7 @@
       possibleTags: [dairy, eggs]
     - terms: bread rolls, rolls, dinner rolls, sandwich rolls, hoagie rolls, hoagie buns, hoagies,
         sub rolls, hero rolls, kaiser rolls, french rolls, crusty rolls, potato rolls, slider rolls,
-        bolillo, bolillo rolls, telera, pav, pandesal, ciabatta rolls, onion rolls
+        bolillo, bolillo rolls, telera, pav, pandesal, ciabatta rolls, onion rolls, kaisers
       possibleTags: [dairy, eggs, soy, sesame]
       genericTerms: [rolls, bread]
     - terms: bagels, bialy
@@ -144,7 +145,7 @@
         stuffing mix, cornbread stuffing mix, corn bread stuffing mix, herb stuffing mix,
         herb-seasoned stuffing, herb-seasoned stuffing mix, herb-seasoned dry stuffing mix,
         herb-flavored stuffing mix, sage and onion stuffing mix, stuffing cubes, sage and onion
-        stuffing, dry stuffing
+        stuffing, dry stuffing, paxo
       possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
       genericTerms: [stuffing]
       gramsPerCup: 50

@@ -23,7 +23,7 @@
       possibleTags: [soy]
       pieceGrams: 15
     - terms: digestive biscuits, digestives, rich tea biscuits, marie biscuits, maria cookies, tea
-        biscuits, hobnobs, arrowroot biscuits, parle-g
+        biscuits, hobnobs, arrowroot biscuits, parle-g, rich tea
       possibleTags: [dairy, soy]
       pieceGrams: 15
     - terms: chocolate sandwich cookies, oreos, oreo cookies, oreo biscuits, golden oreos, sandwich

@@ -28,7 +28,7 @@
       possibleTags: [meat, dairy, soy, eggs]
       unitGrams: { box: 240, package: 240 }
     - tempura batter, tempura flour, tempura mix, batter mix, frying mix, fish fry mix, coating mix,
-      shake and bake
+      shake and bake, shake n bake
     - tenkasu, tempura
     - terms: seasoned flour
       possibleTags: []

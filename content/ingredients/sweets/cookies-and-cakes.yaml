@@ -106,6 +106,7 @@
     - id: cookies-gluten-free-cookies
       name: Gluten-free cookies
       components: [8 oz gluten-free cookies]
+      qualifier: gluten-free
       prep:
         - Choose a plain, crisp kind.
         - For a crust, hold back a spoonful of the fat.
