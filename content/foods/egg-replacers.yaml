@@ -4,7 +4,7 @@
       isLiquid: true
     - terms:
         egg replacer, egg replacer powder, powdered egg replacer, ener-g, ener-g egg replacer, vegan
-        egg replacer
+        egg replacer, dry egg substitute, powdered egg substitute, egg substitute powder
       gramsPerCup: 150
     - terms: flax egg, flaxseed egg, linseed egg
       genericTerms: [egg]
@@ -15,3 +15,5 @@
       gramsPerCup: 243
       isLiquid: true
       genericTerms: [egg]
+    - terms: vegan jelly dessert mix, vegan jel dessert, vegan jelly crystals, vegetarian jelly crystals
+      gramsPerCup: 200

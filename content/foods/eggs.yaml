@@ -10,7 +10,7 @@
     - terms: egg white, liquid egg white, albumen
       pieceGrams: 33
       genericTerms: [whites, egg]
-    - terms: liquid egg, egg beaters, liquid egg substitute
+    - terms: liquid egg, egg beaters, egg substitute, liquid egg substitute
       pieceGrams: 50
     - terms: egg wash, egg whisk, eggwash
       possibleTags: [dairy]
@@ -51,9 +51,6 @@
     - swiss meringue
     - terms: omelet, omelette
       possibleTags: [dairy]
-    - terms: egg substitute
-      tags: []
-      possibleTags: [eggs, soy]
 - tags: [eggs]
   foods:
     - terms: pavlova

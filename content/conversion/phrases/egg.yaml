@@ -21,10 +21,55 @@ verbSets:
     roleSets: [egg]
     flag: '{replacement} will not scramble. Choose an option that does, or leave it out.'
 
+patternParts:
+  eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|pale'
+  beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
+  beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
+
 phraseGroups:
+  # Warnings about raw egg.
+  - roleSets: [egg]
+    scope: recipe
+    rules:
+      - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne
+        pattern: 'salmonella|pregnant|elderly|immune|food.?borne'
+        remove: sentence
+      - keywords: raw egg, uncooked egg, undercooked egg
+        pattern: '\b(?:contains?|uses?|consum\w+|eating|concern\w*|warning|caution)\b'
+        remove: sentence
+  # A mix that is made up from its packet takes eggs that no line lists.
+  - food: egg
+    scope: recipe
+    rules:
+      - keywords: package, packet, box
+        pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake) (?:the )?(?:[a-z]+ )?(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per)\b'
+        unless: '{food}|\beggs?\b'
+        note: For each egg that the package calls for, use 1 tbsp ground flaxseed soaked in 3 tbsp water.
   - roleSets: [egg]
     scope: sentence
     rules:
+      # "Separate the eggs."
+      - keywords: separate
+        pattern: '\bseparate{object}(?:(?: into| from| and)?{object}){0,2}(?: into (?:two|2|separate|different)(?: [a-z]+){0,2} bowls)?'
+        roles: [separated, separated-chilled]
+        remove: clause
+      # "Brush with egg glaze."
+      - keywords: glaze, mixture
+        pattern: '{food} (?:glaze|mixture)\b'
+        replacement: wash$
+        rewrite: '{replacement}'
+      - keywords: glaze
+        pattern: '{food} glaze\b'
+        rewrite: '{replacement}'
+      # "Beat the eggs and sugar until thick and lemon-colored." Butter still turns pale and fluffy.
+      - keywords: pale, yellow, lemon colored, lemon coloured, fluffy, foamy, frothy, thick and light, light and thick
+        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are|becomes?|turns?|looks?) )?){beatenLooks}(?![a-z]| peak)'
+        unless: 'butter|margarine|shortening|cream cheese|\b(?:bake|cook|fry)\b'
+        replacement: flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea
+        rewrite: smooth
+      - keywords: yellow
+        pattern: '\b(?:the )?yellow (?:just )?disappears'
+        rewrite: blended
       - keywords: at a time, one by one
         pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
         rewrite: a little at a time
@@ -33,7 +78,7 @@ phraseGroups:
         rewrite: addition
       - keywords: make, create, form
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
-        roles: [wash]
+        roles: [wash, savory-wash]
         rewrite: a glaze
       - keywords: to egg wash
         pattern: '(?<=\bto ){food}(?= and| the)'
@@ -52,6 +97,38 @@ phraseGroups:
         pattern: '\b(?:whisk|beat)\b'
         replacement: ^crumbled
         rewrite: stir
+      # "Cook until the eggs are just set."
+      - keywords: set, runny
+        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are) )?)(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?'
+        replacement: ^crumbled
+        rewrite: hot
       - keywords: crack, break
         pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
         rewrite: pour
+  # Only egg puffs up as it sets.
+  - roleSets: [egg]
+    scope: after-first-use
+    rules:
+      - keywords: puffed, puffy
+        pattern: '(?<!\bhas )\b(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?(?:,| and) (?=[a-z])(?!and|about|the|a\b)'
+        unless: pastry is puff
+        roles: [custard, savory-custard, omelet]
+        rewrite: ''
+      - keywords: puffed, puffy
+        pattern: ',? and (?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?=[,.;]| \()'
+        roles: [custard, savory-custard, omelet]
+        rewrite: ''
+      - keywords: brown, browned, golden
+        pattern: '\b(?:meringue|peaks|tips)\b.*\b(?:brown|golden)|\b(?:brown|golden).*\bmeringue'
+        unless: torch|broil|grill
+        roles: [meringue-topping, separated]
+        note: Aquafaba meringue sinks if it bakes for long, so brown it with a kitchen torch or for a minute under the broiler instead, and serve it the same day.
+  - roleSets: [egg]
+    scope: recipe
+    rules:
+      # An oven at 285°F (140°C) or more.
+      - keywords: oven, bake
+        pattern: '\b(?:[34]\d[05](?! ?(?:g|ml))|(?:1[4-9]|2[0-2])\d ?(?:[°º]|degrees)? ?C)(?!\d)'
+        roles: [meringue]
+        replacement: aquafaba
+        flag: Aquafaba meringue melts in an oven this hot. Bake the meringue at 250°F (120°C) for about twice as long, and let it cool in the oven.

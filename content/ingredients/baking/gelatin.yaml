@@ -25,6 +25,23 @@
       convertible: false
       rewrite: agar
 
+- id: flavored-gelatin
+  name: Flavored gelatin
+  emoji: 🍮
+  foods: [jello]
+  basis: 3 oz
+  options:
+    - id: flavored-gelatin-vegan-mix
+      name: Vegan jelly dessert mix
+      components: ['3 oz vegan jelly dessert mix, in the same flavor']
+      prep:
+        - Dissolve it in boiling liquid.
+        - Stir in everything else at once, because it sets as it cools, before it is chilled.
+      tradeoffs: A softer, less springy set.
+      limits: It cannot be whipped or left to half set.
+      convertible: false
+      rewrite: vegan jelly
+
 - id: agar
   name: Agar
   emoji: 🍮

@@ -1,0 +1,60 @@
+# Wording that guards egg against heat, which its replacements do not need.
+patternParts:
+  eggSubject: '(?:(?:the |your )?{food}(?: mixture)?|it|they|them|(?:the )?(?:mixture|custard|sauce))'
+  curdleWord: '(?:curdl|scrambl)(?:e|es|ed|ing)'
+  preventCurdling: '(?:in order |so as )?to (?:prevent|avoid|keep|stop) (?:{eggSubject} (?:from )?)?(?:{curdleWord}|cooking)(?: {eggSubject})?'
+  lestCurdling: '(?:so(?: that)?|to (?:ensure|make sure)|or(?: else)?|otherwise,?) {eggSubject} (?:(?:do|does|wo)n.t|(?:do|does|will) not|will|may|might|could) (?:{curdleWord}|cook)'
+  carefulOfCurdling: '(?:without|(?:being careful|taking care|so as) not to) (?:{curdleWord}|cook(?:ing)?) {eggSubject}'
+  doNotBoil: '(?:do not|don.t|never|(?:be|being) careful not to|tak(?:e|ing) care not to|mak(?:e|ing) sure not to) (?:(?:let|allow) (?:(?:it|(?:the )?(?:mixture|custard|sauce|curd)) )?(?:to )?)?(?:boil|simmer|come to (?:a|the) boil)(?:,? {lestCurdling})?'
+
+phraseGroups:
+  # Starch thickens only near a boil.
+  - roleSets: [egg]
+    scope: after-first-use
+    rules:
+      - keywords: boil, simmer
+        pattern: '^\(?{doNotBoil}[.!)]*$'
+        roles: [stirred-custard, separated]
+        remove: sentence
+      - keywords: boil, simmer
+        pattern: ' ?\({doNotBoil}\.?\)|[,;]? (?:but |and )?{doNotBoil}(?=[.,;)]| and )'
+        roles: [stirred-custard, separated]
+        rewrite: ''
+      # "Until a thermometer registers 170°F."
+      - keywords: thermometer, register, reach, read
+        pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
+        unless: oven|bake|meringue|peak|\boil\b
+        roles: [stirred-custard, separated]
+        rewrite: 200°F (93°C)
+  - roleSets: [egg]
+    scope: step
+    rules:
+      # "This tempers the yolks so that they do not curdle."
+      - keywords: temper, tempering, curdle, curdling, scramble, scrambling
+        pattern: '^\(?(?:this|that|doing so|tempering|you (?:do not|don.t) want)\b.*\b(?:temper(?:s|ing)?|{curdleWord})\b'
+        unless: chocolate
+        remove: sentence
+      # "Whisk constantly so that the eggs do not scramble."
+      - keywords: curdle, curdling, scramble, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
+        pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling})(?=[.,;)!]|$)'
+        rewrite: ''
+      - keywords: temper
+        pattern: '\btemper(?={object}| (?:it|them)\b)'
+        replacement: cornstarch|tofu|coconut|chickpea
+        rewrite: loosen
+      - keywords: tempering
+        pattern: '\btempering(?={object}| (?:it|them)\b)'
+        replacement: cornstarch|tofu|coconut|chickpea
+        rewrite: loosening
+      - keywords: to temper
+        pattern: ',? to temper(?=[.,;]|$)'
+        replacement: cornstarch|tofu|coconut|chickpea
+        rewrite: ''
+      # "Temper the hot milk into the yolks."
+      - keywords: temper
+        pattern: '\btemper(?= [^.;]{0,40}\binto\b| in\b)'
+        replacement: cornstarch|tofu|coconut|chickpea
+        rewrite: whisk
+      - keywords: tempered
+        pattern: '\btempered (?=mixture|custard)'
+        rewrite: ''

@@ -1,0 +1,51 @@
+# The lists that the cues in egg.yaml share.
+phraseLists:
+  structureFoods: >-
+    flour, meal, cornmeal, masa, semolina, oat, oatmeal, bran, crumb, breadcrumb, panko, cracker,
+    bread, cake mix, brownie mix, baking mix, muffin mix, cookie mix, pancake mix, bisquick, dough,
+    starch, cornstarch, potato, rice, quinoa, bean, lentil, chickpea, ground beef, ground turkey,
+    ground chicken, ground pork, ground lamb, mince, minced meat, patty, ricotta, almond, peanut
+    butter, tahini, coconut, cocoa, chocolate
+  batterFlours: >-
+    flour, meal, cornmeal, polenta, semolina, oat, oatmeal, bran, cake mix, brownie mix, baking mix,
+    muffin mix, cookie mix, pancake mix, biscuit mix, cornbread mix, bread mix, bisquick
+  crumbFoods: >-
+    flour, crumb, breadcrumb, panko, starch, cornstarch, cornflour, meal, cornmeal, cracker,
+    cornflake, corn flake, coconut, parmesan, nut, almond, pecan, macadamia, pistachio
+  boundFoods: >-
+    breadcrumb, bread crumb, panko, ground beef, ground chuck, ground turkey, ground chicken, ground
+    pork, ground lamb, ground veal, mince, matzo meal
+  custardLiquids: milk, cream, half and half, creme fraiche, buttermilk
+  pieShells: >-
+    crust, piecrust, pie shell, pastry shell, tart shell, pastry case, tart case, pastry, pie dough,
+    pie plate, tart pan, tart tin
+  doughGroups: crust, pastry, dough, base, cake, sponge, batter
+  crustGroups: crust, dough, base, shell, shortcrust, shortbread
+  icingGroups: frosting, icing, buttercream, meringue, mousse, topping, filling
+  washWords: wash, eggwash, brushing, to brush, glazing, to glaze, for glaze, sealing, to seal
+  brushWords: brush, brushing, egg wash, to glaze, glaze the, glaze with, paint
+  foamWords: peak, stiff, stiffly, meringue, foamy, glossy, dry shake, shaker, until firm
+  foamDishes: >-
+    meringue, pavlova, macaron, angel food, chiffon, genoise, souffle, mousse, royal icing, fizz
+  foamCakes: >-
+    angel food, angel cake, chiffon, genoise, souffle, roulade, swiss roll, jelly roll, yule log,
+    buche de noel, ladyfinger, castella
+  cakeTitles: cake, cupcake, sponge, torte, gateau, madeleine, financier, friand, tres leches
+  denseBakes: brownie, blondie, cookie, bar, square, biscotti, biscuit, pizzelle, cheesecake, cheese cake
+  volumeWords: >-
+    tripled, triple in volume, doubled in volume, double in volume, ribbon, trail, mousse like
+  chilledDesserts: >-
+    tiramisu, mousse, semifreddo, parfait, eggnog, nog, flip, irish cream, coquito, silk pie, icebox,
+    frosting, icing, buttercream, sherbet, ice cream, gelato, smoothie, milkshake, truffle, frozen
+  ovenWords: bake, oven
+  stoveWords: >-
+    saucepan, double boiler, simmering water, boiling water, low heat, medium heat, moderate heat,
+    gentle heat, from heat, from the heat, temper, tempering, microwave, to a boil, to the boil
+  thickeningWords: >-
+    until thick, is thick, very thick, thick enough, thicken, thickened, curd, back of a spoon, back of spoon, back of a wooden spoon,
+    back of the spoon, thermometer, stirring constantly, whisking constantly
+  waterBathWords: >-
+    water bath, bain marie, halfway up, half way up, pan of hot water, pan of water, roasting pan,
+    ramekin, custard cup
+  heatWords: bake, oven, fry, skillet, griddle, frying pan, pan, microwave
+  fryingPans: skillet, wok, frying pan, fry pan, nonstick pan, non stick pan, saute pan

@@ -1,0 +1,140 @@
+import { convertSketch, formatComponents } from '@test/fixtures/conversion';
+
+type Sketch = Parameters<typeof convertSketch>[0];
+
+function joinFlags(sketch: Sketch): string {
+  return convertSketch(sketch)
+    .steps.map((step) => step.flag ?? '')
+    .join('');
+}
+
+describe('the role of eggs', () => {
+  it.each([
+    {
+      title: 'Quince curd',
+      lines: ['3 eggs', '1 cup sugar', '1/2 cup lemon juice'],
+      steps: ['Stir the eggs, sugar and juice in a saucepan until thickened.'],
+      expectedOptionId: 'egg-cornstarch-stirred',
+    },
+    {
+      title: 'Malt cream pie',
+      lines: ['4 egg yolks', '2 cups milk', '1/2 cup sugar'],
+      steps: ['Cook the yolks, milk and sugar over low heat, stirring constantly.'],
+      expectedOptionId: 'egg-yolk-cornstarch',
+    },
+    {
+      title: 'Fig cheesecake',
+      lines: ['2 egg yolks', '1 lb cream cheese', '1/2 cup sugar'],
+      steps: ['Mix the yolks, cream cheese and sugar, then bake.'],
+      expectedOptionId: 'egg-yolk-cornstarch-baked',
+    },
+    {
+      title: 'Harvest pie',
+      lines: ['2 eggs', '1 cup sugar', '1 pie shell'],
+      steps: ['Mix the eggs and sugar.', 'Pour into the pie shell and bake.'],
+      expectedOptionId: 'egg-tofu-custard',
+    },
+    {
+      title: 'Mocha silk pie',
+      lines: ['2 eggs', '1 cup sugar'],
+      steps: ['Mix the eggs and sugar, then chill.'],
+      expectedOptionId: 'egg-tofu-enrichment',
+    },
+    {
+      title: 'Shallot tart',
+      lines: ['2 eggs', '1 cup heavy cream', '4 shallots', '1 cup flour'],
+      steps: ['Mix the eggs and cream, then bake.'],
+      expectedOptionId: 'egg-tofu-quiche',
+    },
+    {
+      title: 'Chive omelet',
+      lines: ['3 eggs'],
+      steps: ['Pour the eggs into a skillet.'],
+      expectedOptionId: 'egg-chickpea-batter',
+    },
+    {
+      title: 'Rye crepes',
+      lines: ['4 eggs', '2 cups flour', '2 cups milk'],
+      steps: ['Blend the eggs, flour and milk.'],
+      expectedOptionId: 'egg-cornstarch-dip',
+    },
+    {
+      title: 'Small pound cake',
+      lines: ['3 eggs', '2 cups flour', '1 cup sugar'],
+      steps: ['Mix the eggs, sugar and flour, then bake.'],
+      expectedOptionId: 'egg-yogurt-baking-powder',
+    },
+    {
+      title: 'Festive braid',
+      lines: ['5 eggs', '6 cups flour', '1 tbsp yeast'],
+      steps: ['Mix the eggs, flour and yeast.'],
+      expectedOptionId: 'egg-aquafaba-dough',
+    },
+    {
+      title: 'Hand-cut ribbons',
+      lines: ['2 eggs', '200 g flour'],
+      steps: ['Knead the eggs and flour into a pasta dough.'],
+      expectedOptionId: 'egg-aquafaba-dough',
+    },
+    {
+      title: 'Leek parcels',
+      lines: ['1 egg', '2 leeks'],
+      steps: ['Brush the parcels with egg.'],
+      expectedOptionId: 'egg-aquafaba-wash',
+    },
+    {
+      title: 'Crunchy mushrooms',
+      lines: ['2 eggs', '1 cup panko', '8 mushrooms'],
+      steps: ['Coat the mushrooms in the egg and then the panko.'],
+      expectedOptionId: 'egg-cornstarch-dip',
+    },
+  ])('chooses $expectedOptionId for "$title"', ({ expectedOptionId, ...sketch }) => {
+    expect(convertSketch(sketch).lines[0].optionId).toBe(expectedOptionId);
+  });
+
+  it('gives a quiche enough starch to set its cream', () => {
+    expect(
+      formatComponents(convertSketch({ title: 'Quiche', lines: ['4 eggs'] }).lines[0]),
+    ).toEqual([
+      '¾ cup silken tofu',
+      '¼ cup chickpea flour',
+      '2 tbsp cornstarch',
+      '4 tsp nutritional yeast',
+    ]);
+  });
+
+  it.each([
+    {
+      title: 'Angel food cake',
+      lines: ['10 egg whites', '1 cup flour'],
+      steps: ['Whip the egg whites to peaks, fold in the flour and bake.'],
+      expectedFlag: 'held up by whipped egg',
+    },
+    {
+      title: 'Sunday cake',
+      lines: ['4 eggs', '1 cup flour', '1 cup sugar'],
+      steps: ['Beat the eggs and sugar to a ribbon.', 'Fold in the flour and bake.'],
+      expectedFlag: 'held up by whipped egg',
+    },
+    {
+      title: 'Tea crème brûlée',
+      lines: ['4 egg yolks', '2 cups heavy cream'],
+      steps: ['Mix the yolks and cream, then bake.'],
+      expectedFlag: 'will not set in the oven',
+    },
+    {
+      title: 'Molten cakes',
+      lines: ['2 eggs', '2 tbsp flour'],
+      steps: ['Mix the eggs and flour, then bake.'],
+      expectedFlag: 'dishes that are mostly egg',
+    },
+    {
+      title: 'Party bites',
+      lines: ['3 eggs', '1 cup flour', '1/2 cup butter'],
+      steps: ['Boil the butter and add the flour all at once.', 'Add the eggs one at a time.'],
+      expectedFlag: 'dishes that are mostly egg',
+    },
+  ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
+    expect(joinFlags(sketch)).toContain(expectedFlag);
+  });
+});

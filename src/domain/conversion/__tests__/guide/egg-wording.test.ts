@@ -1,0 +1,80 @@
+import { convertSketch, convertStep } from '@test/fixtures/conversion';
+
+function convertCustardStep(text: string) {
+  return convertSketch({
+    title: 'Pouring custard',
+    lines: ['4 egg yolks', '1/2 cup sugar', '2 cups oat milk'],
+    steps: ['Put the yolks and sugar in a saucepan.', text],
+  }).steps.at(-1);
+}
+
+describe('wording that is tied to eggs', () => {
+  it.each([
+    { text: 'Stir until thick (do not boil).', expected: 'Stir until thick.' },
+    { text: 'Stir until thick, but do not let it boil.', expected: 'Stir until thick.' },
+    { text: 'Stir until thick. Never let the custard boil.', expected: 'Stir until thick.' },
+    { text: 'Stir until it reaches 175°F.', expected: 'Stir until it reaches 200°F (93°C).' },
+    {
+      text: 'Add a ladleful to temper the yolks.',
+      expected: 'Add a ladleful to loosen the cornstarch mixture.',
+    },
+    { text: 'Whisk hard so that the yolks do not scramble.', expected: 'Whisk hard.' },
+    {
+      text: 'Beat the yolks until thick and lemon-colored.',
+      expected: 'Beat the cornstarch mixture until smooth.',
+    },
+  ])('rewrites "$text" for a starch custard', ({ text, expected }) => {
+    expect(convertCustardStep(text)).toMatchObject({ text: expected, flag: null });
+  });
+
+  it('keeps "pale and fluffy" where butter is beaten', () => {
+    const lines = ['1 egg', '1/2 cup vegan butter', '1 cup flour'];
+    expect(convertStep(lines, 'Beat the butter and egg until pale and fluffy.').text).toBe(
+      'Beat the butter and flax mixture until pale and fluffy.',
+    );
+  });
+
+  it('removes a warning about raw egg', () => {
+    expect(
+      convertStep(['2 egg whites'], 'Whip the egg whites. Raw eggs can carry salmonella.').text,
+    ).toBe('Whip the aquafaba.');
+  });
+
+  it('does not wait for scrambled tofu to set', () => {
+    expect(convertStep(['4 eggs'], 'Scramble the eggs until just set.').text).toBe(
+      'Scramble the crumbled tofu until hot.',
+    );
+  });
+
+  it('does not wait for a quiche to puff', () => {
+    const { steps } = convertSketch({
+      title: 'Quiche',
+      lines: ['3 eggs'],
+      steps: ['Add the eggs.', 'Bake until puffed and golden.'],
+    });
+    expect(steps.at(-1).text).toBe('Bake until golden.');
+  });
+
+  it.each([
+    { oven: '350°F', isFlagged: true },
+    { oven: '150C', isFlagged: true },
+    { oven: '225°F', isFlagged: false },
+    { oven: '120C', isFlagged: false },
+  ])('flags a meringue in an oven at $oven: $isFlagged', ({ oven, isFlagged }) => {
+    const { steps } = convertSketch({
+      title: 'Pavlova',
+      lines: ['4 egg whites'],
+      steps: [`Heat the oven to ${oven}.`, 'Whip the egg whites, then bake.'],
+    });
+    expect(steps[0].flag !== null).toBe(isFlagged);
+  });
+
+  it('says how to brown a meringue topping', () => {
+    const { steps } = convertSketch({
+      title: 'Plum pie',
+      lines: ['3 egg whites'],
+      steps: ['Whip the egg whites to peaks.', 'Bake until the meringue is golden.'],
+    });
+    expect(steps.at(-1).text).toContain('brown it with a kitchen torch');
+  });
+});
