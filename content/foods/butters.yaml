@@ -8,6 +8,8 @@
       butter with canola oil, butter with olive oil
     - terms: brown butter, browned butter, beurre noisette
       genericTerms: [butter]
+    - terms: clarified butter, drawn butter
+      genericTerms: [butter]
     - terms: garlic butter, herb butter, compound butter, garlic herb butter, truffle butter
       genericTerms: [butter]
     - terms: honey butter
@@ -22,7 +24,7 @@
 - tags: [dairy]
   gramsPerCup: 205
   foods:
-    - ghee, desi ghee, clarified butter, drawn butter, butter oil, niter kibbeh, smen, samneh
+    - ghee, desi ghee, butter oil, niter kibbeh, smen, samneh
 
 - possibleTags: [dairy]
   foods:

@@ -50,6 +50,9 @@
       tags: [dairy, peanuts]
       gramsPerCup: 170
     - terms: snickers, snickers bar
+      gramsPerCup: 170
+      pieceGrams: 52
+      unitGrams: { bar: 52 }
       tags: [dairy, peanuts, soy, eggs]
       possibleTags: [nuts]
     - terms: heath bar, heath bits, heath toffee bits, skor, daim, almond roca, toffee bar, toffee candy bar, english toffee candy bar, chocolate-covered toffee, chocolate-covered toffee bar, chocolate-covered english toffee
@@ -71,6 +74,9 @@
       tags: [dairy, gluten]
       possibleTags: [soy, peanuts, nuts]
     - terms: mars bar, milky way
+      gramsPerCup: 170
+      pieceGrams: 52
+      unitGrams: { bar: 52 }
       tags: [dairy, gluten, eggs]
       possibleTags: [soy, peanuts]
     - terms: creme eggs, cadbury creme eggs
@@ -88,6 +94,7 @@
       pieceGrams: 7
     - terms: marshmallow creme, marshmallow fluff, marshmallow cream, marshmallow spread
       tags: [eggs]
+      genericTerms: [marshmallow]
       gramsPerCup: 96
       unitGrams: { jar: 198 }
     - terms: vegan marshmallow creme, vegan marshmallow fluff

@@ -260,9 +260,14 @@
   gramsPerCup: 100
   foods:
     - vegetarian parmesan, vegetarian parmesan cheese, vegetarian hard cheese
-    - terms: parmesan rind, parmesan cheese rind, cheese rind
+    - terms: parmesan rind, parmesan cheese rind, cheese rind, pecorino rind
       possibleTags: [meat]
       genericTerms: [rind]
+      pieceGrams: 40
+    - terms: parmigiano-reggiano rind, parmigiano rind, parmigiano-reggiano cheese rind
+      tags: [dairy, meat]
+      genericTerms: [rind]
+      pieceGrams: 40
 
 - tags: [dairy]
   genericTerms: [cheese]
@@ -274,7 +279,9 @@
       mozzarella, part-skim mozzarella cheese, whole milk mozzarella, whole milk mozzarella cheese,
       smoked mozzarella, smoked mozzarella cheese, mozzarella di bufala, fior di latte, mozarella,
       mozarella cheese, mozzerella, mozzarela, mozz, mozzerella cheese
-    - string cheese
+    - terms: string cheese, mozzarella string cheese
+      pieceGrams: 28
+      unitGrams: { stick: 28 }
     - scamorza, scamorza cheese
     - provolone, provolone cheese
     - provola, provola cheese
@@ -288,7 +295,11 @@
   genericTerms: [cheese, mozzarella]
   gramsPerCup: 113
   foods:
-    - bocconcini, bocconcini cheese, ciliegine, ciliegine cheese, mozzarella ball, mozzarella pearl
+    - terms: bocconcini, bocconcini cheese
+      pieceGrams: 28
+    - terms: ciliegine, ciliegine cheese
+      pieceGrams: 9
+    - mozzarella ball, mozzarella pearl
 
 - tags: [dairy]
   genericTerms: [cheese]
@@ -558,9 +569,13 @@
   foods:
     - terms:
         american cheese, white american cheese, processed cheese, cheese slice, cheese singles, kraft
-        singles, velveeta, velveeta cheese, provel, dairylea, laughing cow, cheese product, cheese
+        singles, velveeta, velveeta cheese, provel, cheese product, cheese
         food, processed cheese food
       unitGrams: { slice: 21 }
+    - terms: laughing cow, laughing cow cheese, dairylea, cheese triangle
+      gramsPerCup: 232
+      pieceGrams: 19
+      unitGrams: { wedge: 19 }
     - cheese curd
     - brunost, gjetost
     - cancoillotte

@@ -20,16 +20,20 @@
       possibleTags: [dairy, soy, nuts]
     - terms:
         milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons,
-        cadbury flake, ruby chocolate, milk chocolate candy bar, milk chocolate candy, chocolate candy bar, milk chocolate curls, milk chocolate shavings
+        terry's chocolate orange, ruby chocolate, milk chocolate candy bar, milk chocolate candy, chocolate candy bar, milk chocolate curls, milk chocolate shavings
       tags: [dairy]
       possibleTags: [soy]
+    - terms: cadbury flake, flake bar
+      tags: [dairy]
+      possibleTags: [soy]
+      pieceGrams: 32
     - terms: milk chocolate chips, milk chocolate chunks, milk chocolate morsels
       tags: [dairy]
       possibleTags: [soy]
       genericTerms: [chocolate chips, chocolate, chips]
     - terms:
         white chocolate, white chocolate bar, white baking chocolate, blond chocolate, caramelized
-        white chocolate, milkybar, white chocolate curls, white chocolate shavings, white baking bar
+        white chocolate, milkybar, white chocolate curls, white chocolate buttons, white chocolate shavings, white baking bar
       tags: [dairy]
       possibleTags: [soy]
     - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla
@@ -101,3 +105,4 @@
       tags: [dairy]
       possibleTags: [soy]
       gramsPerCup: 290
+      unitGrams: { jar: 340 }

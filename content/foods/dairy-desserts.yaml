@@ -40,6 +40,11 @@
       gramsPerCup: 250
       tags: [dairy]
       possibleTags: [eggs]
+    - terms: prepared pudding, prepared vanilla pudding, prepared chocolate pudding, pudding snack
+      gramsPerCup: 260
+      tags: [dairy]
+      possibleTags: [eggs]
+      genericTerms: [pudding]
     - terms: egg custard, crème anglaise
       gramsPerCup: 250
     - terms: pastry cream, crème pâtissière, crème pat, diplomat cream

@@ -61,7 +61,7 @@
     - terms: half-and-half, half n half, half-and-half cream, half cream, half half, 1/2 and 1/2, ½
         and ½
       gramsPerCup: 242
-    - terms: coffee creamer, creamer, coffee mate, coffee whitener
+    - terms: coffee creamer, creamer, coffee mate, coffee whitener, vanilla creamer, french vanilla creamer, vanilla coffee creamer, french vanilla coffee creamer
       possibleTags: [soy]
       genericTerms: [creamer]
 
@@ -78,8 +78,10 @@
         whipped cream, whipped heavy cream, chantilly, chantilly cream, crème chantilly, squirty
         cream, reddi wip
       gramsPerCup: 120
-    - terms: whipped topping, cool whip, dream whip, truwhip, whipped cream topping, coolwhip,
+    - terms: whipped topping, cool whip, truwhip, whipped cream topping, coolwhip,
         whipped dessert topping, dessert topping
       gramsPerCup: 75
       unitGrams: { container: 227, tub: 227 }
+      genericTerms: []
+    - terms: whipped topping mix, dream whip
       genericTerms: []

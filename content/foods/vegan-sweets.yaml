@@ -29,6 +29,9 @@
       pieceGrams: 8
     - terms: nut-free vegan lemon curd
       gramsPerCup: 290
+    - terms: nut-free vegan custard
+      possibleTags: [soy, gluten]
+      gramsPerCup: 250
     - terms: nut-free vegan toffee
       gramsPerCup: 160
     - terms: nut-free vegan frosting

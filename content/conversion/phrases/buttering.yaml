@@ -21,7 +21,7 @@ phraseGroups:
         rewrite: grease
       # "Butter six small ramekins", "heat the oven and butter a tin".
       - keywords: butter
-        pattern: '(?:{commandStart}{butterWord}|{listOrCommandStart}{butterWord}(?= (?:{objectOpener}|{bakeware})))(?!{nounFollower})(?=(?: (?!(?:bread|toast|slices?|buns?|rolls?|phyllo|filo|place|put|lay|set|arrange|on|in|into|with)\b)[^ ,;]+){0,12}? {greasedThing}(?! of (?:phyllo|filo|pastry|dough)))'
+        pattern: '(?:{commandStart}{butterWord}|{listOrCommandStart}{butterWord}(?= (?:{objectOpener}|{bakeware})))(?!{nounFollower})(?=(?: (?!(?:bread|toast|slices?|buns?|rolls?(?! pan| tin)|phyllo|filo|place|put|lay|set|arrange|on|in|into|with)\b)[^ ,;]+){0,12}? {greasedThing}(?! of (?:phyllo|filo|pastry|dough)))'
         rewrite: grease
       # "Butter and line a tin", "butter, flour and line it".
       - keywords: butter
@@ -47,14 +47,14 @@ phraseGroups:
         pattern: '{commandStart}(?<![:(] ?){food}(?!{nounFollower})(?= [a-z\d])(?![^,;]*\b(?:is|are|can|will|should)\b)'
         rewrite: spread {replacement} on
       - keywords: unbuttered, non buttered, un buttered
-        pattern: '\b(?:un|non)-?buttered(?= {bakeware})'
+        pattern: '\b(?:un|non)-?buttered(?= (?:[a-z]+ )?{bakeware})'
         rewrite: ungreased
       - keywords: unbuttered, non buttered, un buttered
         pattern: '\b(?:un|non)-?buttered\b'
         rewrite: uncoated
       # The buttered side of foil is greased, and that of bread has the replacement.
-      - keywords: buttered side
-        pattern: '(?<=\b(?:foil|paper|parchment|wrap)\b[^.;]{0,30})\bbuttered(?=[ -]side)'
+      - keywords: buttered side, butter side
+        pattern: '(?<=\b(?:foil|paper|parchment|wrap)\b[^.;]{0,30})(?:\bbuttered|{butterWord})(?=[ -]side)'
         rewrite: greased
       - keywords: buttered side, butter side
         pattern: '(?:\bbuttered|{butterWord})[ -](sides?)\b'

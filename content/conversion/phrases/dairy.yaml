@@ -19,15 +19,6 @@ phraseGroups:
         roles: [sweet, savory]
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
-      - keywords: tuile, frico, crisps, lacy
-        pattern: '\b(?:tuiles?|frico|lacy)\b|{food} crisps\b'
-        replacement: '{cheeseLike}'
-        flag: &crispsFlag '{replacement} will not bake into crisps. Sprinkle it on instead.'
-      # "Spoon mounds of the cheese onto a baking sheet".
-      - keywords: mound, pile, heap, circle
-        pattern: '(?:\b(?:mounds|piles|heaps|circles) of {the}(?:[a-z]+ )?{food}|{food} (?:in|into) (?:\S+ ){0,3}(?:mounds|piles|heaps|circles))(?! mixture)[^.]*\b(?:sheet|tray|parchment|liner|skillet)'
-        replacement: vegan (?:parmesan|cheddar|cheese)$
-        flag: *crispsFlag
 
   - roleSets: [cream]
     scope: recipe
@@ -47,16 +38,3 @@ phraseGroups:
       - keywords: mashed potatoes, potato flakes, instant potatoes
         pattern: '\bpotato[^.]*{byThePackage}'
         note: 'If the package calls for milk or butter, use {replacement} and vegan butter.'
-
-  - genericTerms: [cheese]
-    scope: sentence
-    rules:
-      # Only a vegan brie has a rind.
-      - keywords: rind
-        pattern: '(?:cut|trim|remove|discard|slice|pare)(?: off| away| and discard)? (?:the |any )?rinds? (?:off|from|of)(?: of)? {the}{food}'
-        replacement: '^vegan (?!brie)'
-        remove: clause
-      - keywords: rind
-        pattern: '(?<!lemon |orange |lime )\brinds?\b'
-        replacement: '^vegan (?!brie)'
-        flag: '{replacement} has no rind. Skip that part.'

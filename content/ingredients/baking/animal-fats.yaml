@@ -68,6 +68,7 @@
   name: Bacon fat
   emoji: 🥓
   foods: [bacon fat]
+  roleSet: fat
   basis: 2 tbsp
   options:
     - id: bacon-fat-paprika

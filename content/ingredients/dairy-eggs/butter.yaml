@@ -128,9 +128,9 @@
       verbSets: [melting, toasting, kneading]
 
 - id: brown-butter
-  name: Brown butter
+  name: Brown or clarified butter
   emoji: 🧈
-  foods: [brown butter]
+  foods: [brown butter, clarified butter]
   roleSet: fat
   basis: 1/2 cup
   options:
@@ -141,7 +141,7 @@
         - Melt it gently and let it bubble for 2 minutes.
       tradeoffs: Rich, but without the toffee flavor.
       limits: Most brands never turn brown, so do not wait for the color.
-      verbSets: [melting, creaming]
+      verbSets: *veganButterVerbSets
     - id: brown-butter-nut-free
       name: Nut-free melted vegan butter
       components: ['1/2 cup nut-free vegan butter, melted']
@@ -150,7 +150,7 @@
         - Melt it gently and let it bubble for 2 minutes.
       tradeoffs: Rich, but without the toffee flavor.
       limits: Most brands never turn brown, so do not wait for the color.
-      verbSets: [melting, creaming]
+      verbSets: *veganButterVerbSets
       rewrite: vegan butter
     - id: brown-butter-olive-oil
       name: Olive oil

@@ -116,16 +116,27 @@
 - id: custard
   name: Custard
   emoji: 🍮
-  foods: [custard, egg custard]
+  foods: [custard, egg custard, prepared pudding]
   basis: 1 cup
   options:
     - id: custard-vegan
       name: Vegan custard
       components: [1 cup vegan custard]
+      qualifier: vegan
       prep:
         - Serve it cold, or warm it gently.
       tradeoffs: Smooth and sweet, without the egg flavor.
       limits: It stays pourable, so a trifle layer is softer.
+    - id: custard-nut-free
+      name: Nut-free vegan custard
+      components: [1 cup nut-free vegan custard]
+      qualifier: nut-free vegan
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Serve it cold, or warm it gently.
+      tradeoffs: Smooth and sweet, without the egg flavor.
+      limits: It stays pourable, so a trifle layer is softer.
+      rewrite: vegan custard
     - id: custard-soy
       name: Soy milk vanilla sauce
       components: [1 cup soy milk, 1 tbsp cornstarch, 2 tbsp sugar, 1/2 tsp vanilla extract]

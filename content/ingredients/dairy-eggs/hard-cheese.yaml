@@ -171,7 +171,7 @@
 - id: parmesan-rind
   name: Parmesan rind
   emoji: 🧀
-  foods: [parmesan rind]
+  foods: [parmesan rind, parmigiano-reggiano rind]
   basis: 1
   options:
     - id: parmesan-rind-yeast
@@ -181,7 +181,6 @@
         - Stir it into the soup or sauce.
       tradeoffs: Adds savory depth and clouds the broth a little.
       limits: It dissolves, so there is nothing to take out at the end.
-      convertible: false
     - id: parmesan-rind-miso
       name: White miso
       components: [1 tbsp white miso]

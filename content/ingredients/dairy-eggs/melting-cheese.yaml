@@ -2,11 +2,11 @@
   name: Cheese
   emoji: 🧀
   foods: [cheese]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: cheese-vegan
       name: Vegan cheese
-      components: [1 cup vegan cheese]
+      components: [4 oz vegan cheese]
       prep:
         - Choose a kind made for melting.
         - Cover the dish for part of the cooking to help it melt.
@@ -53,11 +53,11 @@
       salers,
       laguiole,
     ]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: cheddar-vegan
       name: Vegan cheddar
-      components: [1 cup vegan cheddar]
+      components: [4 oz vegan cheddar]
       prep:
         - Grate it finely.
         - Melt it over low heat or under a lid.
@@ -90,7 +90,7 @@
             {nutritional yeast} and {salt}.
     - id: cheddar-gouda
       name: Gouda
-      components: [1 cup Gouda]
+      components: [4 oz Gouda]
       prep:
         - Choose a young one for melting.
       tradeoffs: Sweeter and milder.
@@ -100,13 +100,25 @@
 - id: mozzarella
   name: Mozzarella
   emoji: 🧀
-  foods: [mozzarella, bocconcini, string cheese, oaxaca, sulguni, akkawi, chechil, cheese curd]
+  foods:
+    [
+      mozzarella,
+      bocconcini,
+      ciliegine,
+      mozzarella ball,
+      string cheese,
+      oaxaca,
+      sulguni,
+      akkawi,
+      chechil,
+      cheese curd,
+    ]
   roleSet: mozzarella
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: mozzarella-vegan
       name: Vegan mozzarella
-      components: [1 cup vegan mozzarella]
+      components: [4 oz vegan mozzarella]
       prep:
         - Use shreds for baking and a soft ball for salads.
       tradeoffs: Mild and creamy, with less stretch.
@@ -130,7 +142,7 @@
             over medium heat for about 5 minutes, until stretchy.
     - id: mozzarella-provolone
       name: Provolone
-      components: [1 cup provolone]
+      components: [4 oz provolone]
       prep:
         - Choose a mild one.
       tradeoffs: Stretches well, with a stronger flavor.
@@ -165,11 +177,11 @@
   name: Monterey Jack
   emoji: 🧀
   foods: [monterey jack, chihuahua, asadero, queso quesadilla]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: monterey-jack-vegan
       name: Vegan Jack cheese
-      components: [1 cup vegan Jack cheese]
+      components: [4 oz vegan Jack cheese]
       prep:
         - Choose mild shreds.
       tradeoffs: Creamy but less gooey.
@@ -185,7 +197,7 @@
       convertible: false
     - id: monterey-jack-cheddar
       name: Mild cheddar
-      components: [1 cup mild cheddar]
+      components: [4 oz mild cheddar]
       prep:
         - Grate it from the block.
       tradeoffs: A little sharper.
@@ -197,18 +209,18 @@
   emoji: 🧀
   foods: [pepper jack]
   verbSets: [grating, melting, shredding]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: pepper-jack-vegan
       name: Vegan pepper Jack
-      components: [1 cup vegan pepper Jack]
+      components: [4 oz vegan pepper Jack]
       prep:
         - Grate it finely.
       tradeoffs: The same heat, and less gooey.
       limits: It needs a lid or foil to melt fully.
     - id: pepper-jack-monterey
       name: Monterey Jack
-      components: [1 cup Monterey Jack]
+      components: [4 oz Monterey Jack]
       prep:
         - Add a little chopped jalapeño.
       tradeoffs: Melts the same way.
@@ -309,11 +321,11 @@
       huntsman cheese,
       pinconning,
     ]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: gouda-vegan
       name: Vegan Gouda
-      components: [1 cup vegan Gouda]
+      components: [4 oz vegan Gouda]
       prep:
         - Choose a mild or smoked block and grate it finely.
       tradeoffs: Less buttery, with a softer melt.
@@ -321,7 +333,7 @@
       verbSets: [grating, melting, shredding]
     - id: gouda-jack
       name: Monterey Jack
-      components: [1 cup Monterey Jack]
+      components: [4 oz Monterey Jack]
       prep:
         - Grate it cold.
       tradeoffs: Melts just as smoothly, with a plainer taste.
@@ -351,11 +363,11 @@
       appenzell,
       l'etivaz,
     ]
-  basis: 1 cup
+  basis: 4 oz
   options:
     - id: swiss-cheese-vegetarian
       name: Vegetarian cheddar
-      components: [1 cup vegetarian cheddar]
+      components: [4 oz vegetarian cheddar]
       prep:
         - Choose a mature white one made with microbial rennet.
       tradeoffs: Browns well in gratins and quiche. Sharper and less nutty.
@@ -363,7 +375,7 @@
       verbSets: [grating, melting, shredding]
     - id: swiss-cheese-vegan
       name: Vegan Swiss cheese
-      components: [1 cup vegan Swiss cheese]
+      components: [4 oz vegan Swiss cheese]
       prep:
         - Choose a Swiss-style or smoked kind.
         - Grate it finely.

@@ -1,7 +1,18 @@
 - id: cream-cheese
   name: Cream cheese
   emoji: 🧀
-  foods: [cream cheese, stracchino, requeijão, squacquerone, robiolino, crowdie, kiri, saint-môret]
+  foods:
+    [
+      cream cheese,
+      stracchino,
+      requeijão,
+      squacquerone,
+      robiolino,
+      crowdie,
+      kiri,
+      laughing cow,
+      saint-môret,
+    ]
   roleSet: dish
   basis: 8 oz
   options:

@@ -100,7 +100,7 @@
 - id: milk-chocolate
   name: Milk chocolate
   emoji: 🍫
-  foods: [milk chocolate, chocolate candy coating]
+  foods: [milk chocolate, chocolate candy coating, cadbury flake]
   basis: 4 oz
   verbSets: [melting, grating, tempering]
   options:

@@ -65,9 +65,3 @@ it('flags the milk that the directions on a pudding package call for', () => {
     convertStep(['1 box pudding mix'], 'Make the pudding as directed on the box.').flag,
   ).toContain('Pudding mix is made up with milk. Use soy milk');
 });
-
-it('drops the trimming of a rind that the replacement lacks', () => {
-  expect(
-    convertStep(['4 oz gouda'], 'Trim the rind from the gouda, then heat the oven.').text,
-  ).toBe('Heat the oven.');
-});

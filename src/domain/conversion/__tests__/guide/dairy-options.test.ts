@@ -58,3 +58,11 @@ it('replaces caramels that are melted with candies', () => {
     '20 vegan soft caramels',
   ]);
 });
+
+it.each([
+  { line: '100 g cheddar', expected: '3½ oz vegan cheddar' },
+  { line: '8 bocconcini', expected: '8 oz vegan mozzarella' },
+  { line: '1 camembert', expected: '9 oz vegan brie' },
+])('gives a weight for "$line"', ({ line, expected }) => {
+  expect(convertLine(line)).toEqual([expected]);
+});

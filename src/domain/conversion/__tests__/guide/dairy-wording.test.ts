@@ -1,0 +1,37 @@
+import { convertSketch, convertStep } from '@test/fixtures/conversion';
+
+it('drops the trimming of a rind that the replacement lacks', () => {
+  expect(
+    convertStep(['4 oz gouda'], 'Trim the rind from the gouda, then heat the oven.').text,
+  ).toBe('Heat the oven.');
+});
+
+it.each([
+  { text: 'Fish out the parmesan rind and add the kale.', expected: 'Add the kale.' },
+  { text: 'Discard the thyme and the rind.', expected: 'Discard the thyme.' },
+  { text: 'Remove the rind and bay leaves.', expected: 'Remove the bay leaves.' },
+])('takes out no rind that has dissolved in "$text"', ({ text, expected }) => {
+  const { steps } = convertSketch({
+    lines: ['1 parmesan rind'],
+    steps: ['Drop in the parmesan rind.', text],
+  });
+  expect(steps[1]).toMatchObject({ text: expected, flag: null });
+});
+
+it('flags cheese that is baked into crisps', () => {
+  expect(
+    convertStep(['1 cup parmesan'], 'Spoon the parmesan in flat piles on a tray.').flag,
+  ).toContain('will not bake into crisps');
+});
+
+it('calls melted chips chocolate', () => {
+  expect(convertStep(['1 cup white chocolate chips'], 'Cool the chocolate mixture.').text).toBe(
+    'Cool the vegan white chocolate mixture.',
+  );
+});
+
+it('heats the oil that replaces bacon fat', () => {
+  expect(convertStep(['2 tbsp bacon fat'], 'Melt the bacon fat.').text).toBe(
+    'Heat the paprika oil.',
+  );
+});
