@@ -84,6 +84,16 @@ const preparationSchema = z.strictObject({
   isStepOnly: z.boolean().optional(),
 });
 
+const edibleShareSchema = z.strictObject({
+  /** One term of each food that the entry is limited to. */
+  foods: z.array(z.string()).optional(),
+  /** True to limit the entry to lines that count whole items. */
+  isCounted: z.boolean().optional(),
+  pattern: patternSchema.optional(),
+  unless: patternSchema,
+  share: z.number().positive().max(1),
+});
+
 export const conversionRulesSchema = z.object({
   roleSets: z.record(z.string(), roleSetSchema),
   vocabulary: vocabularySchema,
@@ -91,8 +101,8 @@ export const conversionRulesSchema = z.object({
   partTerms: z.record(z.string(), z.string()),
   /** Count units that measure a replacement as well as the original: "a pinch", "2 slices". */
   portableUnits: z.array(z.string()),
-  /** The share of a bone-in weight that is replaced. */
-  bonelessShare: z.number().positive().max(1),
+  /** The first that fits a line gives the share of its weight that is replaced. */
+  edibleShares: z.array(edibleShareSchema),
   preparations: z.array(preparationSchema),
   /** Matches a note that says how a food is cut. The author's cut displaces the option's. */
   cutPattern: patternSchema,

@@ -62,6 +62,16 @@ describe('the amount to replace', () => {
     });
   });
 
+  it.each([
+    { text: '1 (5 lb) chicken, cut into 8 pieces', expectedQty: 3 },
+    { text: '5 lb chicken, cut into small pieces', expectedQty: 5 },
+    { text: '4 lb chicken thighs with skin and bones', expectedQty: 3 },
+    { text: '5 (2-pound) live lobsters', expectedQty: 3 },
+    { text: '2 lb lobster meat', expectedQty: 2 },
+  ])('is the edible weight of "$text"', ({ text, expectedQty }) => {
+    expect(convertLine(text).components[0]).toMatchObject({ qty: expectedQty, unit: 'lb' });
+  });
+
   it('is unknown for a quantity that could not be read', () => {
     expect(convertLine('1-11/2 pounds ground beef').basisLabel).toBe('per 1 lb of ground beef');
   });

@@ -5,18 +5,15 @@ import { findUnit } from '@domain/measurement/units';
 import { findUsage } from '../analysis/find-usage';
 import { inferRole } from '../analysis/infer-role';
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
-import { hasCommonPhrase } from '../rules/phrase-list';
+import { getEdibleShare } from './edible-share';
 import { listTotalAmounts } from './second-foods';
 import type { Requirements } from './select-option';
 
-/** Takes the bones off a weight, because the replacement has none. */
+/** Takes bones and shells off a weight, because the replacement has none. */
 function listEdibleAmounts(source: AnalyzedLine, { scope }: RecipeAnalysis): Amount[] {
-  const { boneCues, bonelessCues } = scope.rules.vocabulary;
-  const hasBones =
-    hasCommonPhrase(source.phrases, boneCues) && !hasCommonPhrase(source.phrases, bonelessCues);
   return listTotalAmounts(source).map((amount) =>
-    hasBones && findUnit(amount.unit)?.kind === 'weight'
-      ? multiplyAmount(amount, scope.index.guide.conversion.bonelessShare)
+    findUnit(amount.unit)?.kind === 'weight'
+      ? multiplyAmount(amount, getEdibleShare(source, scope.rules.edibleShares))
       : amount,
   );
 }

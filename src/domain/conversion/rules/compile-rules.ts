@@ -2,6 +2,7 @@ import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
 import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
 import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
 
+import { compileEdibleShare, type EdibleShare } from '../lines/edible-share';
 import { compileCues, listCuePhraseSets, type Cue } from './compile-cues';
 import {
   compilePhraseGroups,
@@ -32,6 +33,7 @@ export interface CompiledRules extends TechniqueLookup {
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
   cutPattern: RegExp;
+  edibleShares: EdibleShare[];
   qualifierExclusions: { qualifier: RegExp; pattern: RegExp }[];
   phraseGroups: PhraseGroup[];
   /** Finds every cue, technique phrase and keyword in one pass over a text. */
@@ -58,6 +60,7 @@ function compileRules(index: GuideIndex): CompiledRules {
     vocabulary,
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
+    edibleShares: source.edibleShares.map(compileEdibleShare),
     cutPattern: new RegExp(source.cutPattern, 'i'),
     qualifierExclusions: source.qualifierExclusions.map(({ qualifier, pattern }) => ({
       qualifier: new RegExp(qualifier, 'i'),
@@ -69,8 +72,6 @@ function compileRules(index: GuideIndex): CompiledRules {
       new Set(techniques.techniquesByPhrase.keys()),
       ...phraseGroups.map((group) => group.keywords),
       vocabulary.servingCues,
-      vocabulary.boneCues,
-      vocabulary.bonelessCues,
     ]),
   };
 }

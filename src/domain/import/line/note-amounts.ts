@@ -22,7 +22,7 @@ const PREFIX = new RegExp(
   `(?:each )?(?:weighing |(?:a )?total (?:of )?)?(?:${APPROXIMATOR}|~)?`,
   'iy',
 );
-const SUFFIX = /^(?:|each|ea\.?|apiece|(?:in )?total(?: weight)?|in all)$/i;
+const SUFFIX = /^(?:|each|ea\.?|apiece|(?:in )?total(?: weight)?|in all|and .+ thick)$/i;
 const PER_ITEM_WORD = /\b(?:each|ea|apiece)\b/i;
 const TOTAL_WORD = /\b(?:total|all)\b/i;
 /** Not "plus", which joins the weights of "1 cup (200 g) plus 2 tbsp (25 g)" into one amount. */

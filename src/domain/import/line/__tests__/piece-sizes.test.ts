@@ -18,6 +18,12 @@ describe('the size of a counted piece', () => {
     },
   );
 
+  it('is read beside a thickness', () => {
+    expect(
+      parseIngredientLine('6 steaks, each about 3 oz and 1 inch thick').packageSize,
+    ).toMatchObject({ qty: 3, unit: 'oz' });
+  });
+
   it.each(['30 round dumpling wrappers', '6 rib lamb chops'])('is no unit in "%s"', (text) => {
     expect(parseIngredientLine(text).unit).toBeNull();
   });
