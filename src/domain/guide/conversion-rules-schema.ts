@@ -103,6 +103,7 @@ export const conversionRulesSchema = z.object({
   portableUnits: z.array(z.string()),
   /** The first that fits a line gives the share of its weight that is replaced. */
   edibleShares: z.array(edibleShareSchema),
+  bonelessShare: z.number().optional(),
   preparations: z.array(preparationSchema),
   /** Matches a note that says how a food is cut. The author's cut displaces the option's. */
   cutPattern: patternSchema,
