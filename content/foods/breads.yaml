@@ -174,6 +174,7 @@
       pieceGrams: 26
     - terms: gluten-free tortillas, gluten-free wraps
       possibleTags: [soy, eggs]
+    - allergy-friendly tortillas
     - cassava tortillas, cassava flour tortillas
     - terms: almond flour tortillas
       tags: [nuts]
@@ -237,7 +238,9 @@
     - terms: dosa, dosa batter, idli, idli batter, appam, injera, papadum, poppadom, papad
       possibleTags: [gluten]
     - socca, farinata
-    - allergy-friendly baguette
+    - terms: allergy-friendly baguette
+      gramsPerCup: 40
     - allergy-friendly buns
     - allergy-friendly rolls
     - allergy-friendly flatbread
+    - allergy-friendly pita

@@ -4,7 +4,7 @@
     - terms: pie crust, piecrust, pie shell, pie dough, pie pastry, pie crust dough, pastry, pastry
         dough, pastry crust, pastry shell, pastry case, tart shell, tart case, tart crust, tart
         dough, shortcrust pastry, shortcrust, sweet pastry, pâte brisée, pâte sucrée, pâte sablée,
-        crust, quiche dough, shortbread pastry
+        crust, quiche dough, shortbread pastry, pie crust dough disk, pie dough disk
       possibleTags: [dairy, meat, eggs, soy]
       pieceGrams: 210
       unitGrams: { sheet: 210, package: 420, box: 420 }

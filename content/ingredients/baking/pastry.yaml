@@ -131,6 +131,10 @@
         - Bake for 8 to 10 minutes before adding toppings.
       tradeoffs: Crisper and less chewy.
       limits: It cannot be stretched or tossed.
+      stepRules:
+        - verbSets: [ordinary, shaping]
+          matchVerb: [stretch]
+          rewrite: gluten-free pizza dough
     - id: pizza-dough-quick-yogurt-dough
       name: Quick yogurt dough
       components: [1 3/4 cup self-rising flour, 1 cup greek yogurt]

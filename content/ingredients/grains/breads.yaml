@@ -80,7 +80,6 @@
       prep: [Crisp it in a hot oven for 5 minutes.]
       tradeoffs: A closer crumb, and often a smaller loaf.
       limits: It goes stale within hours. Many brands contain egg.
-      rewrite: gluten-free bread
     - id: baguette-allergy-friendly
       name: Allergy-friendly baguette
       components: [1 allergy-friendly baguette]
@@ -261,6 +260,14 @@
       prep: [Warm them until soft before rolling.]
       tradeoffs: A little chewier.
       limits: They crack when cold. Some brands contain soy or egg.
+    - id: flour-tortillas-allergy-friendly-tortillas
+      name: Allergy-friendly tortillas
+      components: [1 allergy-friendly tortillas]
+      prep:
+        - Choose a brand labeled free of everything that you avoid.
+        - Warm them until soft before rolling.
+      tradeoffs: Thinner and chewier.
+      limits: They crack when cold.
     - id: flour-tortillas-corn-tortillas
       name: Corn tortillas
       components: [1 corn tortillas]
@@ -350,6 +357,14 @@
       prep: [Warm it before opening the pocket.]
       tradeoffs: Denser, and it tears more easily.
       limits: Some brands contain egg.
+    - id: pita-allergy-friendly-pita
+      name: Allergy-friendly pita
+      components: [1 allergy-friendly pita]
+      prep:
+        - Choose a brand labeled free of everything that you avoid.
+        - Warm it before opening the pocket.
+      tradeoffs: Denser and chewier.
+      limits: It cracks when cold.
     - id: pita-corn-tortillas
       name: Corn tortillas
       components: [2 corn tortillas]

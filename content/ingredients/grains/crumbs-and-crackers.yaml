@@ -172,6 +172,7 @@
     - id: pretzels-salted-rice-cereal-squares
       name: Salted rice cereal squares
       components: [1 cup rice chex, 1/4 tsp salt]
+      convertible: false
       prep: [Toss the cereal with the salt.]
       tradeoffs: Airier, without the malty taste.
       limits: They soften faster under a wet filling.
