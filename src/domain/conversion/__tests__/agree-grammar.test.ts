@@ -26,6 +26,7 @@ describe('a plural replacement of a singular food', () => {
 
   it.each([
     'and bring it to a boil.',
+    'and stir; it is key to keep going.',
     'and wait; it will take a while.',
     'and stir in the leek until it wilts.',
     'and cover the pan until it is hot.',
@@ -62,6 +63,7 @@ describe('a mass noun in the place of a plural', () => {
       text: 'Wait until the thighs are hot, dry, and look crisp.',
       expected: 'Wait until the tofu is hot, dry, and looks crisp.',
     },
+    { text: 'Dry the thighs and season each one.', expected: 'Dry the tofu and salt each piece.' },
     { text: 'Add a few thighs.', expected: 'Add a few pieces of tofu.' },
     { text: 'Add the second chicken thigh.', expected: 'Add the second piece of tofu.' },
   ])('keeps "$text" grammatical', ({ text, expected }) => {
@@ -69,6 +71,20 @@ describe('a mass noun in the place of a plural', () => {
   });
 });
 
-it('turns "another" into "more" before a food that is spooned', () => {
-  expect(convertStep(['3 eggs'], 'Stir in another egg.').text).toBe('Stir in more flax mixture.');
+it.each([
+  { text: 'Stir in another egg.', expected: 'Stir in more flax mixture.' },
+  { text: 'Stir in an egg.', expected: 'Stir in some flax mixture.' },
+  { text: 'Stir in the last egg.', expected: 'Stir in the last portion of flax mixture.' },
+  {
+    text: 'Add the eggs, stirring until each is mixed in.',
+    expected: 'Add the flax mixture, stirring until each addition is mixed in.',
+  },
+])('does not count a spooned replacement in "$text"', ({ text, expected }) => {
+  expect(convertStep(['3 eggs'], text).text).toBe(expected);
+});
+
+it('puts a plural replacement in the singular before a dish', () => {
+  expect(convertStep(['1 cup pecans'], 'Snap the pecan toffee.', NO_NUTS).text).toBe(
+    'Snap the pumpkin seed toffee.',
+  );
 });

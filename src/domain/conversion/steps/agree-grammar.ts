@@ -43,14 +43,19 @@ function isSubjectOfPredicate(mention: Mention, { index }: RewriteContext): bool
   );
 }
 
-function chooseDeterminer(determiner: string, { text, isCountable }: Noun): string {
+function chooseDeterminer(
+  determiner: string,
+  { text, isCountable }: Noun,
+  { lines }: Mention,
+): string {
   if (determiner === 'both') return isCountable ? determiner : 'the';
   if (determiner === 'another') return isCountable ? determiner : 'more';
   if (determiner === 'these' || determiner === 'those')
     return isPluralName(text) ? determiner : 'the';
   if (determiner === 'this') return isPluralName(text) ? 'the' : determiner;
   if (determiner !== 'a' && determiner !== 'an') return determiner;
-  if (!isCountable) return 'the';
+  // "An egg" is only a part of a line that lists several.
+  if (!isCountable) return lines.some(({ line }) => (line.qty ?? 1) > 1) ? 'some' : 'the';
   return VOWEL_SOUND.test(text) ? 'an' : 'a';
 }
 
@@ -73,7 +78,7 @@ export function agreeGrammar(
   const { sentence, descriptorIndex, endIndex } = mention;
   const determinerIndex = findDeterminerIndex(mention);
   if (determinerIndex < descriptorIndex) {
-    const determiner = chooseDeterminer(getWord(sentence, determinerIndex), noun);
+    const determiner = chooseDeterminer(getWord(sentence, determinerIndex), noun, mention);
     replaceWord(sentence, determinerIndex, determiner, changes);
   }
   if (isAttributive(mention, context.rules)) return;
@@ -89,5 +94,5 @@ export function agreeGrammar(
     agreeVerbs(sentence, endIndex + 1, agreement);
   // In "pour the sauce over the beef and stir it", the "it" is more likely the sauce.
   const isIndirectObject = PREPOSITIONS.has(getKeyBefore(sentence, determinerIndex));
-  if (!isPlural || !isIndirectObject) agreePronouns(mention, noun.pieceNoun, agreement);
+  if (!isPlural || !isIndirectObject) agreePronouns(mention, noun.pronounClassifier, agreement);
 }

@@ -6,6 +6,7 @@ import { agreeVerbs, type Agreement } from './agree-verbs';
 import { getWord, replaceWord } from './edit-words';
 import { isPluralAntecedent, isSingularAntecedent } from './find-antecedents';
 import type { RewriteContext } from './rewrite-context';
+import type { StepChanges } from './step-changes';
 
 const SINGULAR_BY_PLURAL_PRONOUN = new Map([
   ['them', 'it'],
@@ -24,11 +25,23 @@ const PLURAL_BY_SINGULAR_PRONOUN = new Map([
 /** The sentence of the mention, and those after it in which a pronoun may still refer to it. */
 const MAX_SENTENCE_COUNT = 3;
 const SUBJECT_OPENERS = new Set(['', 'and', 'but', 'or', 'then', 'otherwise', ...SUBORDINATORS]);
-/** The words after an "it" that refers to nothing: "it will take", "it's best to". */
-const DUMMY_SUBJECT_PREDICATE =
-  /^(?:['’]s| is| will| should| may| might| only| be)* (?:takes?|helps?|depends|best|time|important|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been)\b/i;
-/** What follows an "each" or a "one" that stands for a piece: "top each with", "one at a time". */
-const PIECE_PRONOUN = /^(?:each (?:with|in|into|on|onto)\b|(?:one|1) at a time)/i;
+const LINKING_WORDS = "(?:['’]s|['’]ll| is| will| should| may| might| can| not| only| very| be)*";
+const IMPERSONAL_WORDS =
+  'takes?|helps?|depends|best|time|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been';
+const ADJECTIVE_WITH_CLAUSE =
+  '(?<=s |be )(?!ready|[a-z]+(?:ed|ing) )[a-z]+ (?:not to|to(?! the)|that)';
+/** The words after an "it" that refers to nothing: "it will take", "it is key to". */
+const DUMMY_SUBJECT_PREDICATE = new RegExp(
+  `^${LINKING_WORDS} (?:${IMPERSONAL_WORDS}|${ADJECTIVE_WITH_CLAUSE})\\b`,
+  'i',
+);
+/** By classifier, the "each" or "one" that stands for it: "top each with", "after each,". */
+const COUNTING_PRONOUNS = {
+  piece: /^(?:each(?: one\b|(?= (?:with|in|into|on|onto|to)\b))|(?:one|1)(?= at a time))/i,
+  addition: /^each(?: one\b|(?=[.,;]| (?:is|has|just|until|before|to|and)\b))/i,
+};
+
+export type Classifier = keyof typeof COUNTING_PRONOUNS;
 
 /** True for an "it" that means no food: "it takes an hour", "bring it to a boil". */
 function isOtherReferent(sentence: Sentence, index: number, context: RewriteContext): boolean {
@@ -59,22 +72,34 @@ function replacePronoun(
   if (isSubject) agreeVerbs(sentence, index + 1, agreement);
 }
 
+function addClassifier(
+  sentence: Sentence,
+  index: number,
+  classifier: Classifier,
+  changes: StepChanges,
+): void {
+  const { start = 0, word = '' } = sentence.tokens[index] ?? {};
+  const match = COUNTING_PRONOUNS[classifier].exec(sentence.stepText.slice(start, sentence.end));
+  if (!match) return;
+  const text = `${word} ${classifier}`;
+  changes.agreementEdits.push({ start, end: start + match[0].length, text, isMinor: true });
+}
+
 /** Returns false once a word appears that later pronouns may refer to instead. */
 function agreeSentence(
   sentence: Sentence,
   startIndex: number,
-  classifier: string | null,
+  classifier: Classifier | null,
   agreement: Agreement,
 ): boolean {
   const { isPlural, changes, context } = agreement;
   const pronouns = isPlural ? PLURAL_BY_SINGULAR_PRONOUN : SINGULAR_BY_PLURAL_PRONOUN;
   const isAntecedent = isPlural ? isSingularAntecedent : isPluralAntecedent;
-  return sentence.tokens.slice(startIndex).every(({ start }, offset) => {
+  return sentence.tokens.slice(startIndex).every((_, offset) => {
     const index = startIndex + offset;
     const word = getWord(sentence, index);
     const pronoun = pronouns.get(word);
-    if (classifier && PIECE_PRONOUN.test(sentence.stepText.slice(start, sentence.end)))
-      replaceWord(sentence, index, `${word} ${classifier}`, changes);
+    if (classifier) addClassifier(sentence, index, classifier, changes);
     if (!pronoun) return !isAntecedent(sentence, index, context);
     if (isPlural && isOtherReferent(sentence, index, context)) return false;
     replacePronoun(sentence, index, pronoun, agreement);
@@ -88,7 +113,7 @@ function agreeSentence(
  */
 export function agreePronouns(
   mention: Mention,
-  classifier: string | null,
+  classifier: Classifier | null,
   agreement: Agreement,
 ): void {
   const { sentence, endIndex } = mention;

@@ -1,15 +1,17 @@
+import { findFoodsInTokens } from '@domain/guide/find-foods';
 import { tokenizeText } from '@domain/guide/tokenize';
 
 import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { Swap } from '../lines/line-decision';
-import type { CompiledRules } from '../rules/compile-rules';
-import { SINGULAR_DETERMINERS } from '../rules/function-words';
+import { isFunctionWord, SINGULAR_DETERMINERS } from '../rules/function-words';
 import { inflectNoun, isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { createPhraseSet } from '../rules/phrase-list';
+import type { Classifier } from './agree-pronouns';
 import { getWord } from './edit-words';
 import { getMentionText } from './resolution';
+import type { RewriteContext } from './rewrite-context';
 import { isEdited, type StepChanges } from './step-changes';
 
 export interface Noun {
@@ -17,12 +19,14 @@ export interface Noun {
   /** What makes a mass noun countable: the "piece of " in "each piece of tofu". */
   classifier: string;
   isCountable: boolean;
-  /** What a pronoun such as "each" counts when a solid is named by a mass noun. */
-  pieceNoun: string | null;
+  /** What a later "each" counts, once a mass noun has replaced a plural. */
+  pronounClassifier: Classifier | null;
 }
 
 const ORDINALS = createPhraseSet('first, second, third, last, next, other, single');
 const PLURAL_QUANTIFIERS = createPhraseSet('few, several, many, couple, both');
+/** The determiners that have a form for mass nouns: "some", "more", "the". */
+const ARTICLES = createPhraseSet('a, an, another, both');
 const PLURAL_COUNT = 2;
 
 /** True for "2 of the steaks" and "⅓ of the eggs", which take a part of the whole line. */
@@ -53,7 +57,32 @@ function getCount(mention: Mention, changes: StepChanges): number | null {
 
 /** True for a replacement that a cook handles in pieces, and false for one that is spooned. */
 export function isSolid({ option }: Swap): boolean {
-  return !!option && option.components[0]?.unitKind !== 'volume';
+  return option?.components.length === 1 && option.components[0]?.unitKind !== 'volume';
+}
+
+function inflectMassNoun(mention: Mention, swap: Swap, count: number | null): Noun {
+  const { name: text } = swap;
+  const previousKey = getKeyBefore(mention.sentence, mention.descriptorIndex);
+  const isPortioned =
+    count !== null && swap.option && (isSolid(swap) || !ARTICLES.has(previousKey));
+  if (isPortioned) {
+    const classifier = `${inflectNoun(isSolid(swap) ? 'piece' : 'portion', count)} of `;
+    return { text, classifier, isCountable: true, pronounClassifier: null };
+  }
+  const pronounClassifier = isSolid(swap) ? 'piece' : 'addition';
+  return {
+    text,
+    classifier: '',
+    isCountable: false,
+    pronounClassifier: isPluralName(text) ? null : pronounClassifier,
+  };
+}
+
+/** True for a mention before the name of what is made of it: "walnut brittle". */
+function isBeforeDish({ sentence, endIndex }: Mention, { index, rules }: RewriteContext): boolean {
+  const nextKey = getAdjoiningKey(sentence, endIndex);
+  if (nextKey === '' || isFunctionWord(nextKey) || rules.verbs.has(nextKey)) return false;
+  return findFoodsInTokens(sentence.tokens.slice(endIndex, endIndex + 1), index).length > 0;
 }
 
 /** Gives `swap.name` the form that the words around `mention` need. */
@@ -61,15 +90,17 @@ export function inflectReplacement(
   mention: Mention,
   swap: Swap,
   changes: StepChanges,
-  rules: CompiledRules,
+  context: RewriteContext,
 ): Noun {
   const { sentence, endIndex } = mention;
   const { name, option } = swap;
-  const countNoun = { classifier: '', isCountable: true, pieceNoun: null };
+  const countNoun = { classifier: '', isCountable: true, pronounClassifier: null };
   if (option?.qualifier && name.endsWith(` ${getWord(sentence, endIndex - 1)}`))
     return { ...countNoun, text: name };
   const lastKey = tokenizeText(name).at(-1)?.key;
-  if (isAttributive(mention, rules) && lastKey !== getAdjoiningKey(sentence, endIndex))
+  const isModifier =
+    isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context));
+  if (isModifier && lastKey !== getAdjoiningKey(sentence, endIndex))
     return { ...countNoun, text: toSingular(name) };
 
   const count = getCount(mention, changes);
@@ -87,8 +118,5 @@ export function inflectReplacement(
       isCountable: mention.lines.length <= 1,
     };
   }
-  if (count !== null && isSolid(swap))
-    return { ...countNoun, text: name, classifier: `${inflectNoun('piece', count)} of ` };
-  const hasPieces = isSolid(swap) && !isPluralName(name);
-  return { text: name, classifier: '', isCountable: false, pieceNoun: hasPieces ? 'piece' : null };
+  return inflectMassNoun(mention, swap, count);
 }

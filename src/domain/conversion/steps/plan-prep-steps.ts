@@ -13,6 +13,8 @@ import { fillTemplate } from './step-changes';
 
 /** One mixture to prepare, for `line` and for the lines of `otherLineIds` that go in with it. */
 interface Batch {
+  /** What the steps call it. */
+  name: string;
   template: string;
   option: SubstitutionOption;
   line: Line;
@@ -26,6 +28,13 @@ const LONG_WAIT = /\b(?:hours?|overnight)\b/;
 
 function getUseIndex({ firstUse }: Batch): number {
   return firstUse?.sentence.stepIndex ?? 0;
+}
+
+function compareUses(first: Batch, second: Batch): number {
+  return (
+    getUseIndex(first) - getUseIndex(second) ||
+    (first.firstUse?.start ?? 0) - (second.firstUse?.start ?? 0)
+  );
 }
 
 /** Two lines that the steps call by the same words are taken to be used in their listed order. */
@@ -71,8 +80,9 @@ function listBatches(decisions: readonly LineDecision[], system: UnitSystem): Ba
       batch.components = components;
       batch.otherLineIds.push(line.id);
     } else {
-      const { option } = swap;
+      const { name, option } = swap;
       batches.push({
+        name,
         template,
         option,
         line,
@@ -95,18 +105,20 @@ function formatPreparation({ template, option, components, line }: Batch): strin
   return line.basisLabel ? `${text} These amounts are ${line.basisLabel}.` : text;
 }
 
-/** Tells `batch` from the others with its template by the number of the step that uses it. */
+/** Tells `batch` from the others with its name by the number of the step that uses it. */
 function formatBatch(
   batch: Batch,
   batches: readonly Batch[],
   stepNumbers: readonly number[],
 ): string {
   const text = formatPreparation(batch);
-  const twins = batches.filter(({ template }) => template === batch.template);
+  const twins = batches.filter(({ name }) => name === batch.name);
   if (twins.length === 1) return text;
-  const opening = twins[0] === batch ? '' : 'Make a separate batch. ';
+  const previous = twins[twins.indexOf(batch) - 1];
+  const opening = previous ? 'Make a separate batch. ' : '';
+  const order = previous && getUseIndex(previous) === getUseIndex(batch) ? 'later ' : '';
   const closing = batch.firstUse
-    ? ` Use this batch in step ${stepNumbers[getUseIndex(batch)]}.`
+    ? ` Use this batch ${order}in step ${stepNumbers[getUseIndex(batch)]}.`
     : '';
   return opening + text + closing;
 }
@@ -128,9 +140,7 @@ export function planPrepSteps(
   stepCount: number,
   system: UnitSystem,
 ): ReadonlyMap<number, Step[]> {
-  const batches = listBatches(decisions, system).sort(
-    (first, second) => getUseIndex(first) - getUseIndex(second),
-  );
+  const batches = listBatches(decisions, system).sort(compareUses);
   const batchesByIndex = new Map<number, Batch[]>();
   for (const batch of batches) {
     const stepIndex = LONG_WAIT.test(batch.template) ? 0 : getUseIndex(batch);

@@ -15,7 +15,7 @@ export function qualifyMention(
   context: RewriteContext,
 ): string | null {
   const qualifier = swap.option?.qualifier;
-  if (!qualifier || decision?.line.components[0]?.name.startsWith(qualifier) === false) return null;
+  if (!qualifier || decision?.line.components[0]?.name.includes(qualifier) === false) return null;
   const { sentence, start, end } = mention;
   const text = sentence.stepText.slice(start, end).replace(POSSESSIVE_OR_TRADEMARK, '');
   const lineName = decision?.line.components[0]?.name.toLowerCase() ?? '';

@@ -76,7 +76,7 @@ export function replaceNounPhrase(
 ): void {
   const { rules } = context;
   const { sentence, start, end, endIndex } = mention;
-  const noun = inflectReplacement(mention, swap, changes, rules);
+  const noun = inflectReplacement(mention, swap, changes, context);
   const phraseStart = findPhraseStart(mention);
   const descriptorRange = { start: phraseStart, end: start };
   const descriptorText = isEdited(changes, descriptorRange)

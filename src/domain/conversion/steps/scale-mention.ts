@@ -29,7 +29,7 @@ function isSameAmount(first: Amount, second: Amount | null): boolean {
 /** True for "a piece of" and "2 of the cookies", which count the replacement just as well. */
 function isPortionCount({ unit }: Amount, swap: Swap, { index }: RewriteContext): boolean {
   if (unit !== null) return index.guide.conversion.portionUnits.includes(unit);
-  return isSolid(swap) && swap.option?.components.length === 1;
+  return isSolid(swap);
 }
 
 /** Turns "2 of the tofu" into "2 pieces of the tofu". */
