@@ -136,6 +136,9 @@ keywords:
     - soup pot, soup bowl, soup spoon, salad spinner, tortilla press, potato masher, rice cooker
     - vegetable peeler, potato peeler, spice grinder, coffee grinder, coffee filter, garlic press
     - seeds and ribs, ribs and seeds, stems and ribs, ribs and stems, center ribs, dark roast
+    - margarita glass, martini glass, highball glass, cocktail glass, champagne flute, brandy snifter
+    - cupcake tin, cupcake tray, fairy cake tin, brownie tin, brownie pan, sponge tin, crêpe pan
+    - omelet pan, omelette pan, flan ring, flan tin, flan dish, pudding basin, cream whipper
     - their liquor, reserved liquor, cooking liquor, poaching liquor, soaking liquor, pot liquor
     - toast it, toast them, toast these, toast first
 

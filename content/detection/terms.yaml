@@ -4,6 +4,7 @@ specialTerms:
   exact:
     - crisps, sweets, greens, bitters, preserves, chops, rosé, fries, hops, pulses, grains, steamers, brains
     - tarts, sprinkles, gummies, frosties, wheaties, shreddies, smarties, crappie, maní
+    - drippings, roe
 
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:

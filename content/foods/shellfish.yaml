@@ -1,5 +1,5 @@
 - tags: [shellfish]
-  genericTerms: [seafood, shellfish]
+  genericTerms: [seafood, shellfish, meat]
   gramsPerCup: 145
   foods:
     - terms: shrimp, prawn, jumbo shrimp, tiger shrimp, rock shrimp, bay shrimp, brown shrimp, gulf
@@ -24,7 +24,7 @@
         lobster, squat lobster, norway lobster, langouste, homard
       pieceGrams: 140
     - terms: lobster meat, cooked lobster meat
-      genericTerms: [lobster, seafood]
+      genericTerms: [lobster, seafood, meat]
     - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop, queenie,
         coquille saint-jacques
       pieceGrams: 30
@@ -33,7 +33,7 @@
         coquina, hard clam, ark shell, venus clam, carpet shell, razor shell, razorfish, steamers
       pieceGrams: 35
     - terms: clam meat, canned clam, minced clam, chopped clam, shucked clam, baby clam, clam strip
-      genericTerms: [clam, seafood]
+      genericTerms: [clam, seafood, meat]
       pieceGrams: 15
       unitGrams: { can: 184 }
     - terms: cockle

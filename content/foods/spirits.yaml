@@ -60,7 +60,7 @@
     - campari, aperol, amaro, fernet, cynar, pimm's, jägermeister, chartreuse, galliano, strega,
       suze, averna, amaro montenegro, ramazzotti, unicum, becherovka, pelinkovac, underberg, gentian
       liqueur, génépi, izarra, kümmel, patxaran, mirto, mastiha liqueur, byrrh, punt e mes, cocchi,
-      aperitif, digestif, fernet-branca, bitter orange aperitif
+      aperitif, digestif, fernet-branca, bitter orange aperitif, orange aperitif
     - fruit liqueur, schnapps, apple schnapps, apple liqueur, midori, melon liqueur, banana liqueur,
       crème de banane, cranberry liqueur, pear liqueur, pomegranate liqueur, ginger liqueur, crème de
       violette, ginjinha, passoã, hpnotiq

@@ -16,9 +16,19 @@ phraseGroups:
       - keywords: skin, skinned, flesh
         pattern: ' \({fishSide}\)|(?<!\b(?:is|are|be|it.s)),? (?:starting |with (?:the )?)?{fishSide}(?: first)?(?:,(?= (?:on|in|into|onto|for|until|to|over|atop)\b))?'
         rewrite: ''
+      # One fillet is several mushrooms: "Put a salmon fillet on each plate".
+      - keywords: fillet, filet, steak
+        pattern: '\b(?:(a)n?|(one|each|(?<![\d/])1)) {food}(?: (?:fill?et|steak))?(?=[,.;]| (?:on|in|onto|into|atop|with|over|and)\b)'
+        replacement: mushrooms
+        roles: [whole-cut]
+        rewrite: $1$2 portion of {replacement}
+      # "Brush the skin side of the trout with oil"
+      - keywords: skin side, skinned side, flesh side
+        pattern: '\b(?:the )?(?:skin|skinned|flesh) side(?= of (?:the |each )?{food})'
+        rewrite: one side
       # "until the skin is crisp"
       - keywords: skin
-        pattern: '(?<=until )(?:the )?skin is (?=(?:[a-z]+ly |very )?(?:crisp|golden|brown))(?<!(?:chicken|duck|pepper|potato).*)'
+        pattern: '(?<=until )(?:the )?skin is (?=(?:[a-z]+ly |very )?(?:crisp|golden|brown|char))(?<!(?:chicken|duck|pepper|potato).*)'
         roles: [whole-cut]
         rewrite: ''
       # "Discard the skin and bones"
@@ -63,10 +73,14 @@ phraseGroups:
         rewrite: fragrant
       # "rub it over the flesh of the salmon"
       - keywords: flesh
-        pattern: '\bflesh(?: side)?(?= of (?:the |each )?{food})'
+        pattern: '\bflesh(?= of (?:the |each )?{food})'
         rewrite: top
-      - keywords: inside, flat, curling
-        pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling'
+      - keywords: thaw, defrost
+        pattern: '^(?:if frozen, )?(?:thaw|defrost) (?:the )?{food}(?:,? if frozen| \([^()]*\))?\.'
+        replacement: '{plantSeafood}'
+        remove: sentence
+      - keywords: inside, flat, curling, thaw, defrost
+        pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling|\b(?:thaw|defrost){object}'
         flag: &originalOnlyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
       # "peel and eat", "pick over the crab"
       - keywords: peel, pick
@@ -78,7 +92,7 @@ phraseGroups:
         replacement: chickpeas|capers|palm|jackfruit
         flag: 'This step uses the liquid from canned fish. With {replacement}, use olive oil or vegetable broth for it.'
       - keywords: roll, pocket, butterfly, butterflied, stuff
-        pattern: '\broll(?: up)?(?: each)?{object}(?! in\b| mixture)|\bpocket (?:in|into)\b|\bbutterfl|\bstuff(?: each)?{object}(?! mixture| salad)'
+        pattern: '\broll(?: up)?(?: each)?{object}(?![^,.;]*\b(?:in|mixture)\b)|\bpocket (?:in|into)\b|\bbutterfl|\bstuff(?: each)?{object}(?![^,.;]*\b(?:into|inside)\b)'
         replacement: mushroom|tofu
         flag: 'The {replacement} cannot be opened out, rolled or stuffed. Spoon any filling on top instead.'
 
@@ -86,10 +100,15 @@ phraseGroups:
     scope: after-first-use
     isDoneness: true
     rules:
+      # A fillet that is not resolved to its line: "Dip 1 side of each coated fillet".
+      - keywords: fillet, filet
+        pattern: '(?<=\b(?:a|1|of|dip|[a-z]+ed) )fill?et(s?)\b(?! of)'
+        replacement: '{plantSeafood}'
+        rewrite: piece$1
       - keywords: shell, shelled, shuck, beard, debeard, scrub, open, opened, unopened, closed, grit, sand, purge, liquor, juices
         pattern: '(?<!pasta )\b(?:shell(?:s|ed)?|shuck|(?:de-?)?beards?|scrub|(?:un)?open(?:s|ed)?|closed|grit|sand|purge|liquor|their juices)\b'
         roles: [steamed-open]
         flag: 'The {replacement} have no shells or brine. Skip that part, simmer until tender, and add broth if the pan is dry.'
-      - keywords: shell, head, vein, cartilage, tentacle, fin, gill, scales, membrane, muscle, bloodline, leg
-        pattern: '\b(?:(?:their|reserved?|reserving(?: the)?|discard(?: the)?|remove(?: the)?|arrange|bits of) (?:shells?|heads)|shell[ -]sides?|veins?|cartilage|tentacles?|fins?|gills|scales|muscles?|bloodline)\b|{food}[^.]{0,40}\b(?:membranes?|legs|heads)\b'
+      - keywords: shell, head, vein, cartilage, tentacle, fin, gill, scales, membrane, muscle, bloodline, leg, flesh side
+        pattern: '\b(?:(?:their|reserved?|reserving(?: the)?|discard(?: the)?|remove(?: the)?|arrange|bits of) (?:shells?|heads)|(?:shell|flesh)[ -]sides?|veins?|cartilage|tentacles?|fins?|gills|scales|muscles?|bloodline)\b|{food}[^.]{0,40}\b(?:membranes?|legs|heads)\b'
         flag: *originalOnlyFlag

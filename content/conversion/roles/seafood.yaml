@@ -71,6 +71,8 @@ roleSets:
         title: cake, fishcake, patty, burger, ball, toast, mousse, quenelle, gefilte, terrine
         sentence: processor, pulse, puree, grind, grinder
         unless: { sentence: 'flake, flaked, poach', line: 'crab, crabmeat' }
+      # Fillets are cooked before they are flaked into a mixture.
+      - { role: pieces, title: 'cake, fishcake, patty, croquette', line: 'fillet, filet, fresh' }
       - { role: flaked, title: 'cake, fishcake, patty, burger, dip, pate, croquette' }
       - { role: pieces, line: $pieceWords }
       - { role: pieces, sentence: 'cube, chunk, bite size, bite sized, strip' }

@@ -184,10 +184,19 @@
       limits: It does not flake.
       verbSets: [searing]
       rewrite: tofu
+    - id: cod-mushrooms
+      name: King oyster mushrooms
+      components: [1 lb king oyster mushrooms]
+      roles: [whole-cut, pieces]
+      verbSets: [searing]
+      prep:
+        - Halve them lengthwise and score the cut side.
+      tradeoffs: Juicy and mild, with more chew.
+      limits: They shrink and have little protein.
     - id: cod-palm
       name: Hearts of palm
       components: ['1 lb hearts of palm, drained and chopped']
-      roles: [flaked, pieces, precooked]
+      roles: [flaked, precooked]
       prep:
         - Rinse and dry them.
         - Crush them lightly into flakes.
@@ -339,7 +348,7 @@
     - id: white-fish-palm
       name: Hearts of palm
       components: ['1 lb hearts of palm, drained and chopped']
-      roles: [pieces, flaked, precooked]
+      roles: [flaked, precooked]
       prep:
         - Rinse them, then slice or flake them.
       tradeoffs: Tender and lightly briny in tacos and cakes.

@@ -1,0 +1,14 @@
+phraseGroups:
+  - categories: [sauces]
+    scope: sentence
+    rules:
+      # "Spread the undiluted soup on top"
+      - keywords: undiluted
+        pattern: '\bundiluted (?:condensed )?{food}|{food} \(undiluted\)'
+        replacement: sauce$
+        rewrite: '{replacement}'
+      # "Add the soup, straight from the can"
+      - keywords: straight from, right from, directly from
+        pattern: '(?<={food}),? (?:straight|right|directly) from the (?:can|tin|jar|bottle)\b'
+        replacement: sauce$
+        rewrite: ''
