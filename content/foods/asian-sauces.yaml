@@ -12,7 +12,7 @@
         sauce
       tags: [soy, gluten]
       genericTerms: [soy sauce, soy]
-    - terms: kecap manis, ketjap manis, sweet soy sauce
+    - terms: kecap manis, ketjap manis, sweet soy sauce, ketjap
       tags: [soy, gluten]
       gramsPerCup: 320
     - terms: tamari, tamari sauce, tamari soy sauce
@@ -65,6 +65,9 @@
         vegetarian stir-fry sauce
       tags: [soy]
       possibleTags: [gluten]
+    - terms: gluten-free teriyaki sauce
+      tags: [soy]
+      possibleTags: [sesame, alcohol, honey]
     - terms: hoisin sauce, hoisin, peking sauce
       tags: [soy]
       possibleTags: [gluten, sesame, peanuts]
@@ -170,6 +173,8 @@
     - terms: japanese curry roux, curry roux, golden curry, curry cubes
       tags: [gluten]
       possibleTags: [dairy, soy, meat, peanuts, honey, sesame]
+    - terms: gluten-free curry roux
+      possibleTags: [dairy, soy]
     - terms: curry sauce, simmer sauce
       possibleTags: [dairy, nuts, gluten, soy, fish, shellfish, peanuts]
     - terms: tikka masala sauce, butter chicken sauce, korma sauce, makhani sauce

@@ -9,7 +9,7 @@
       brown ale, blonde ale, belgian ale, wheat beer, hefeweizen, witbier, saison, bock, kölsch,
       mexican beer, budweiser, heineken, barley wine, malt liquor, shandy, porter beer, pils,
       dunkel, doppelbock, tripel, dubbel, lambic, gueuze, kriek, märzen, weissbier, radler, bitter
-      ale, corona beer, lager-style beer, pilsner-style beer
+      ale, corona beer, lager-style beer, pilsner-style beer, coors, bud light, modelo
     - terms:
         stout, stout beer, guinness, guinness stout, guinness beer, irish stout, porter, dark beer,
         dark ale, oatmeal stout, chocolate stout

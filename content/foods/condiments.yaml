@@ -51,7 +51,8 @@
   foods:
     - ketchup, tomato ketchup, catsup
     - terms: worcestershire sauce, worcestershire, worcester sauce, lea & perrins, salsa inglesa,
-        worchestershire, worchestershire sauce, worcestshire sauce, worstershire sauce
+        worchestershire, worchestershire sauce, worcestshire sauce, worstershire sauce, white wine
+        worcestershire sauce
       tags: [fish]
       possibleTags: [gluten, soy]
       isLiquid: true
@@ -82,7 +83,7 @@
       possibleTags: [dairy, eggs]
       gramsPerCup: 240
     - relish, pickle relish, sweet relish, sweet pickle relish, dill relish, dill pickle relish,
-      corn relish, tomato relish
+      corn relish, tomato relish, hot dog relish, hamburger relish
     - terms: piccalilli, branston pickle
       possibleTags: [gluten]
     - mint sauce

@@ -31,7 +31,8 @@
     - sea bream, sea bream fillet, bream, bream fillet, dorade, dorade fillet, orata, orata fillet,
       seabream, gilthead, gilt-head bream, daurade, madai
     - porgy, porgy fillet, scup, scup fillet, scuppaug
-    - snapper, snapper fillet, red snapper, red snapper fillet, huachinango, huachinango fillet
+    - snapper, snapper fillet, red snapper, red snapper fillet, huachinango, huachinango fillet,
+      onaga, opakapaka
     - grouper, grouper fillet, hammour, hammour fillet
     - rockfish, rockfish fillet
     - lingcod, lingcod fillet, ling, ling fillet
@@ -57,7 +58,8 @@
     - tilefish, tilefish fillet
     - flathead, flathead fillet
     - skate wing, skate wing fillet, ray wing, ray wing fillet, skate, ray, stingray, thornback ray
-    - sablefish, sablefish fillet, black cod, black cod fillet, butterfish, butterfish fillet
+    - sablefish, sablefish fillet, black cod, black cod fillet, butterfish, butterfish fillet,
+      smoked sable
     - pompano, pompano fillet
     - triggerfish, triggerfish fillet
     - hogfish, hogfish fillet
@@ -146,15 +148,15 @@
     - mahi-mahi, mahi-mahi fillet, mahi, mahi fillet, dorado, dorado fillet, mahimahi, dolphinfish
     - monkfish, monkfish fillet, monkfish tail, anglerfish, goosefish
     - marlin, marlin fillet
-    - wahoo, wahoo fillet
+    - wahoo, wahoo fillet, ono fillet
     - shark, shark fillet, mako, mako fillet
     - opah, opah fillet
     - cobia, cobia fillet
     - kingfish, kingfish fillet, surmai, surmai fillet, seer fish, seer fish fillet
     - amberjack, amberjack fillet, kampachi, kampachi fillet
-    - yellowtail, yellowtail fillet, hamachi, hamachi fillet
+    - yellowtail, yellowtail fillet, hamachi, hamachi fillet, hiramasa
     - sturgeon, sturgeon fillet
-    - escolar, escolar fillet
+    - escolar, escolar fillet, walu
     - barracuda, barracuda fillet
     - fish steak
 
@@ -241,15 +243,16 @@
     - terms: anchovy, anchovy fillet, anchovy filet, boquerones, alici, olive oil-packed anchovy
       pieceGrams: 4
       unitGrams: { fillet: 4, can: 45 }
+      genericTerms: []
       gramsPerCup: 200
-    - terms: anchovy paste, anchovy essence, gentleman's relish
+    - terms: anchovy paste, anchovy essence, gentleman's relish, patum peperium, pissalat
       gramsPerCup: 250
     - dried anchovy, niboshi, iriko, ikan bilis, myeolchi
     - salt cod, saltfish, salted fish, bacalao, bacalhau, baccalà
     - stockfish, dried fish, maldive fish
     - lutefisk
     - pickled herring, rollmop
-    - sprat, brisling
+    - sprat, brisling, sild
     - smelt
     - whitebait
     - capelin
@@ -268,10 +271,11 @@
     - terms: fish finger, fish stick, breaded fish, battered fish
       tags: [fish, gluten]
       possibleTags: [eggs, dairy]
-    - terms: fish cake, fishcake, fish ball, kamaboko, narutomaki, chikuwa, eomuk, gefilte fish
+    - terms: fish cake, fishcake, fish ball, kamaboko, narutomaki, chikuwa, eomuk, gefilte fish,
+        naruto, fish paste
       possibleTags: [gluten, eggs, soy, shellfish]
     - terms: imitation crab, imitation crab meat, imitation crabmeat, crab stick, surimi, kanikama,
-        seafood stick
+        seafood stick, krab
       possibleTags: [shellfish, gluten, eggs, soy]
       gramsPerCup: 135
       genericTerms: [crab]

@@ -15,7 +15,7 @@
     - terms: banana, ripe banana, mashed banana, overripe banana, saba banana, lady finger banana
       pieceGrams: 118
       gramsPerCup: 225
-    - terms: peach, white peach, canned peaches, tinned peaches
+    - terms: peach, white peach, canned peaches, tinned peaches, doughnut peach, donut peach
       pieceGrams: 150
       gramsPerCup: 154
     - terms: nectarine
@@ -47,7 +47,7 @@
     - crab apple, crabapple
     - custard apple, cherimoya, soursop
     - quince
-    - fig
+    - fig, brown turkey fig
     - persimmon, sharon fruit
     - pomegranate
     - kiwi, kiwifruit, kiwi fruit

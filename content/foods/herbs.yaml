@@ -83,7 +83,7 @@
     - dried rosemary
     - dried sage, rubbed sage, ground sage
     - dried parsley, parsley flakes
-    - dried dill, dill weed, dried dill weed
+    - dried dill, dill weed, dried dill weed, dried dillweed
     - dried mint
     - dried tarragon
     - dried marjoram, marjoram

@@ -72,7 +72,8 @@
     - terms: pistachio paste, pistachio cream, pistachio spread, hazelnut paste, praline paste,
         praline, gianduja, nougatine, gianduia
       possibleTags: [dairy, soy]
-    - chestnut purée, chestnut paste, chestnut cream, crème de marrons, marrons glacés
+    - chestnut purée, chestnut paste, chestnut cream, crème de marrons, marrons glacés, chestnut
+      spread
     - terms: frangipane, almond filling
       possibleTags: [dairy, eggs, gluten]
     - terms: chocolate hazelnut spread, hazelnut spread, hazelnut chocolate spread, hazelnut cocoa
@@ -101,3 +102,10 @@
     - peanut flour, peanut powder, peanut butter powder, powdered peanut butter, pb2, pbfit
     - terms: bamba, cracker jack, mazapán, kare-kare
       possibleTags: [soy, nuts]
+
+- gramsPerCup: 296
+  foods:
+    - terms: vegan chocolate hazelnut spread
+      tags: [nuts]
+      possibleTags: [soy]
+    - chocolate sunflower butter

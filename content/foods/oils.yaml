@@ -54,7 +54,7 @@
     - terms: nut oil
       tags: [nuts]
       possibleTags: [peanuts]
-    - terms: chili oil, chilli oil, chile oil, rayu
+    - terms: chili oil, chilli oil, chile oil, rayu, la-yu
       possibleTags: [sesame, soy, peanuts, shellfish]
     - terms: sesame chili oil, chili sesame oil, hot sesame oil
       tags: [sesame]

@@ -10,7 +10,8 @@
       possibleTags: [fish, dairy, nuts]
     - terms: caper, caperberry, caper berry, nonpareil capers
       gramsPerCup: 136
-    - terms: dill pickle, pickle, gherkin, cornichon, pickle chip, pickle spear
+    - terms: dill pickle, pickle, gherkin, cornichon, pickle chip, pickle spear, hamburger dill
+        chips, hamburger pickle, hamburger dill pickle
       gramsPerCup: 143
     - terms: kimchi, kimchee, cabbage kimchi
       possibleTags: [fish, shellfish, soy, gluten, sesame]

@@ -79,6 +79,7 @@
     - terms: nut-free pesto, pistou
       tags: [dairy]
       possibleTags: [meat]
+    - nut-free vegan pesto
     - terms: pine nut-free pesto
       tags: [dairy]
       possibleTags: [nuts, meat, eggs]

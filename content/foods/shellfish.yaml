@@ -9,7 +9,7 @@
     - langoustine, langostino
     - terms: scampi
       possibleTags: [gluten, dairy]
-    - crayfish, crawfish, crawfish tail, crawdad, yabby
+    - crayfish, crawfish, crawfish tail, crawdad, yabby, mudbug
     - terms:
         crab, crabmeat, crab meat, lump crab, lump crabmeat, lump crab meat, blue crab, dungeness
         crab, king crab, snow crab, brown crab, spider crab, stone crab, mud crab, swimming crab,
@@ -28,9 +28,9 @@
     - terms: scallop, sea scallop, bay scallop, king scallop, queen scallop, diver scallop, queenie,
         coquille saint-jacques
       pieceGrams: 30
-    - terms: clam, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam,
-        surf clam, littleneck, quahog, vongole, pipi, palourde, geoduck clam, tellina,
-        coquina, hard clam, ark shell, venus clam, carpet shell, razor shell, razorfish, steamers
+    - terms: clam, littleneck clam, cherrystone clam, manila clam, razor clam, steamer clam, surf
+        clam, littleneck, quahog, vongole, pipi, palourde, geoduck clam, tellina, coquina, hard
+        clam, ark shell, venus clam, carpet shell, razor shell, razorfish, steamers, cherrystone
       pieceGrams: 35
     - terms: clam meat, canned clam, minced clam, chopped clam, shucked clam, baby clam, clam strip
       genericTerms: [clam, seafood, meat]
@@ -46,7 +46,7 @@
       totano
     - cuttlefish, sepia, seppia
     - octopus, pulpo
-    - terms: seafood, seafood mix, mixed seafood, frutti di mare, marinara mix
+    - terms: seafood, seafood mix, mixed seafood, frutti di mare, marinara mix, fruits de mer
       possibleTags: [fish]
       genericTerms: []
     - shellfish, crustacean, mollusc, mollusk

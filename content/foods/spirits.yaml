@@ -10,7 +10,7 @@
     - calvados, apple brandy, applejack, pear brandy, poire williams
     - bourbon, whiskey, whisky, bourbon whiskey, scotch, scotch whisky, rye whiskey, irish whiskey,
       malt whisky, single malt, tennessee whiskey, jack daniel's, jameson, jim beam, maker's mark,
-      southern comfort, wild turkey bourbon
+      southern comfort, wild turkey bourbon, crown royal, sour mash
     - rum, dark rum, white rum, light rum, gold rum, golden rum, spiced rum, aged rum, overproof
       rum, bacardi, captain morgan, cachaça, rhum, rhum agricole, stroh, flavored rum
     - vodka, vanilla vodka, citrus vodka, grain alcohol, everclear, lemon vodka, smirnoff, absolut,
@@ -18,7 +18,7 @@
       pear vodka
     - gin, dry gin, london dry gin, genever
     - tequila, tequila blanco, blanco tequila, silver tequila, reposado, añejo tequila, mezcal
-    - kirsch, kirschwasser, cherry brandy, cherry liqueur, maraschino liqueur, cherry heering
+    - kirsch, kirschwasser, cherry brandy, cherry liqueur, maraschino liqueur, cherry heering, kirsh
     - liquor, alcohol, spirits, booze, moonshine, aquavit, slivovitz, aguardiente, akvavit, arrack,
       horilka, poitín, feni, sotol, raicilla, lambanog, ethanol, ethyl alcohol, neutral spirit
     - terms: soju, shochu, baijiu, awamori
@@ -68,7 +68,7 @@
       schnapps, goldschläger, fireball whisky
     - terms: drambuie, bénédictine, honey liqueur, honey whiskey
       tags: [alcohol, honey]
-    - terms: liqueur, falernum
+    - terms: liqueur, falernum, liquer
       possibleTags: [nuts, dairy]
 - tags: [alcohol]
   foods:

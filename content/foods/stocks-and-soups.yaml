@@ -46,7 +46,8 @@
       possibleTags: [shellfish]
     - terms: anchovy stock, anchovy broth
       tags: [fish]
-    - terms: dashi, dashi stock, dashi broth, awase dashi, bonito stock, katsuo dashi
+    - terms: dashi, dashi stock, dashi broth, awase dashi, bonito stock, katsuo dashi, bonito soup
+        stock
       tags: [fish]
     - terms: kombu dashi
       possibleTags: [fish]
@@ -162,6 +163,9 @@
     - terms: cream of chicken soup, condensed cream of chicken soup, cream of chicken
       tags: [dairy, gluten, meat]
       possibleTags: [soy]
+    - terms: golden mushroom soup, beefy mushroom soup
+      tags: [meat, gluten]
+      possibleTags: [dairy, soy, alcohol]
     - terms: gluten-free cream of mushroom soup
       tags: [dairy]
       possibleTags: [soy]

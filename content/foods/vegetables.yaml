@@ -160,7 +160,7 @@
       unitGrams: { bunch: 450 }
     - terms: water chestnut
       gramsPerCup: 140
-    - terms: artichoke heart, marinated artichoke
+    - terms: artichoke heart, marinated artichoke, artichoke bottom
       gramsPerCup: 168
       unitGrams: { can: 240 }
     - terms: hearts of palm, palm heart

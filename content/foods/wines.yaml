@@ -22,7 +22,7 @@
       tinto, vin rouge, red spanish wine, red table wine, red italian wine
     - rosé wine, blush wine, white zinfandel, dry rosé, rosé
     - sparkling wine, champagne, prosecco, cava, crémant, spumante, asti, brut, sparkling white
-      wine, sekt, franciacorta, clairette, moscato d'asti
+      wine, sekt, franciacorta, clairette, moscato d'asti, cold duck wine
     - dessert wine, sweet wine, sweet white wine, moscato, muscat wine, moscatel, sauternes, vin
       santo, ice wine, tokaji, banyuls, maury, rivesaltes, monbazillac, passito, recioto, malvasia,
       commandaria, mavrodaphne, málaga wine, pineau des charentes, pommeau, floc de gascogne,
@@ -33,12 +33,11 @@
     - marsala, marsala wine, dry marsala, sweet marsala, madeira, madeira wine
     - port, port wine, ruby port, tawny port
     - dry vermouth, vermouth, white vermouth, noilly prat, lillet
-    - sweet vermouth, red vermouth, dubonnet
+    - sweet vermouth, red vermouth, dubonnet, cinzano, martini rosso, dubonnet rouge
     - mirin, hon mirin, aji mirin, sweet rice wine, mirin wine, mirim
     - sake, cooking sake, japanese rice wine, cheongju
-    - terms:
-        shaoxing wine, shaoxing, shaoxing rice wine, shaoxing cooking wine, shaohsing wine, shao
-        hsing wine, chinese cooking wine, chinese rice wine, huangjiu
+    - terms: shaoxing wine, shaoxing, shaoxing rice wine, shaoxing cooking wine, shaohsing wine,
+        shao hsing wine, chinese cooking wine, chinese rice wine, huangjiu, shaohsing
       tags: [alcohol, gluten]
     - terms: rice wine, rice cooking wine, michiu, makgeolli, pulque, palm wine, toddy, chicha,
         tapuy

@@ -1,7 +1,7 @@
 - id: peanuts
   name: Peanuts
   emoji: 🥜
-  foods: [peanuts, honey-roasted peanuts]
+  foods: [peanuts]
   basis: 1 cup
   verbSets: [toasting]
   options:
@@ -89,8 +89,22 @@
   basis: 1 cup
   verbSets: [melting, creaming]
   options:
+    - id: chocolate-hazelnut-spread-vegan
+      name: Vegan chocolate hazelnut spread
+      components: [1 cup vegan chocolate hazelnut spread]
+      prep:
+        - Stir it well.
+      tradeoffs: Darker and a little less sweet.
+      limits: It still contains hazelnuts.
+    - id: chocolate-hazelnut-spread-sunflower
+      name: Chocolate sunflower butter
+      components: [1 cup chocolate sunflower butter]
+      prep:
+        - Stir it well.
+      tradeoffs: Less sweet, with a roasted seed taste.
+      limits: Check that it was made away from nuts and milk.
     - id: chocolate-hazelnut-spread-chocolate-sunflower-spread
-      name: Chocolate sunflower spread
+      name: Homemade cocoa spread
       components: [2/3 cup sunflower seed butter, 1/3 cup maple syrup, 3 tbsp cocoa powder]
       prep:
         - Stir until smooth, adding warm water by the teaspoon if it is stiff.
@@ -139,3 +153,25 @@
       prep: [Knead it until soft.]
       tradeoffs: Sweeter and plainer.
       limits: For covering and modeling only, since it melts when baked.
+
+- id: honey-roasted-peanuts
+  name: Honey-roasted peanuts
+  emoji: 🥜
+  foods: [honey-roasted peanuts]
+  verbSets: [toasting]
+  basis: 1 cup
+  options:
+    - id: honey-roasted-peanuts-plain
+      name: Roasted peanuts
+      components: [1 cup peanuts]
+      prep:
+        - Use roasted ones, tossed with a pinch of sugar.
+      tradeoffs: Less sweet.
+      limits: They have no crisp coating.
+    - id: honey-roasted-peanuts-sunflower-seeds
+      name: Sunflower seeds
+      components: [1 cup sunflower seeds]
+      prep:
+        - Use roasted ones, tossed with a pinch of sugar.
+      tradeoffs: Smaller and less sweet.
+      limits: Many are roasted on the same lines as peanuts, so read the label.

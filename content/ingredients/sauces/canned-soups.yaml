@@ -1,7 +1,7 @@
 - id: cream-of-mushroom-soup
   name: Cream of mushroom soup
   emoji: 🥫
-  foods: [cream of mushroom soup]
+  foods: [cream of mushroom soup, golden mushroom soup]
   basis: 1 can
   options:
     - id: cream-of-mushroom-soup-gluten-free

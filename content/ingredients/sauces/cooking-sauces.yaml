@@ -16,6 +16,13 @@
       prep: [Stir it well.]
       tradeoffs: More herbal and less salty.
       limits: Most brands contain cashews or pine nuts.
+    - id: pesto-nut-free-vegan
+      name: Nut-free vegan pesto
+      components: [1/2 cup nut-free vegan pesto]
+      prep:
+        - Look for one made with seeds, and stir it well.
+      tradeoffs: More herbal and less salty.
+      limits: It is harder to find than other pesto.
     - id: pesto-sunflower-seed-pesto
       name: Sunflower seed pesto
       components:

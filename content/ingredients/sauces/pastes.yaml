@@ -96,7 +96,7 @@
 - id: shrimp-paste
   name: Shrimp paste
   emoji: 🦐
-  foods: [shrimp paste]
+  foods: [shrimp paste, salted shrimp]
   basis: 1 tsp
   options:
     - id: shrimp-paste-red-miso
@@ -220,3 +220,18 @@
         - Choose dry-cured olives, which are the saltiest.
       tradeoffs: Dark, salty and a little bitter, but fruitier.
       limits: They lack the deep fermented taste.
+
+- id: curry-roux
+  name: Japanese curry roux
+  emoji: 🍛
+  foods: [japanese curry roux]
+  basis: 4 oz
+  options:
+    - id: curry-roux-gluten-free
+      name: Gluten-free curry roux
+      components: [4 oz gluten-free curry roux]
+      verbSets: [melting]
+      prep:
+        - Look for blocks or flakes made with rice flour.
+      tradeoffs: Very close, and a little lighter.
+      limits: Some brands contain soy or milk.

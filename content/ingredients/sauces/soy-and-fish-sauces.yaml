@@ -237,6 +237,14 @@
   foods: [teriyaki sauce, stir-fry sauce]
   basis: 1/2 cup
   options:
+    - id: teriyaki-sauce-gluten-free
+      name: Gluten-free teriyaki sauce
+      components: [1/2 cup gluten-free teriyaki sauce]
+      qualifier: gluten-free
+      prep:
+        - Look for one made with tamari.
+      tradeoffs: Very close in taste.
+      limits: It still contains soy, and often sesame or mirin.
     - id: teriyaki-sauce-tamari-glaze
       name: Tamari glaze
       components:

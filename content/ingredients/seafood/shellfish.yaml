@@ -17,7 +17,7 @@
       stepRules:
         - verbSets: [ordinary, searing]
           rewrite: king oyster mushrooms
-          matchVerb: [cook, saute, sear, fry, grill, broil]
+          matchVerb: [cook, saute, sear, fry, grill, broil, simmer, poach, roast]
           timeDeltaMin: 2
           timeThresholdMin: 1
     - id: shrimp-palm
@@ -122,9 +122,9 @@
       verbSets: [searing, shredding]
 
 - id: lobster
-  name: Lobster
+  name: Lobster and crab in the shell
   emoji: 🦞
-  foods: [lobster]
+  foods: [lobster, crab leg]
   roleSet: seafood
   basis: 8 oz
   options:
@@ -164,7 +164,7 @@
       stepRules:
         - verbSets: [ordinary, searing]
           rewrite: king oyster mushrooms
-          matchVerb: [cook, saute, sear, fry, grill, broil]
+          matchVerb: [cook, saute, sear, fry, grill, broil, simmer, poach, roast]
           timeDeltaMin: 2
           timeThresholdMin: 1
     - id: scallops-palm
@@ -191,14 +191,17 @@
   basis: 8 oz
   options:
     - id: clams-mushrooms
-      name: Oyster mushrooms
-      components: ['6 oz oyster mushrooms, chopped']
+      name: Oyster mushrooms in broth
+      components: ['5 oz oyster mushrooms, chopped', 1/2 cup vegetable broth]
       prep:
-        - Fry them briefly, then simmer in the sauce.
+        - Simmer the mushrooms in the broth for 5 minutes.
         - Add a little nori for a taste of the sea.
       tradeoffs: A similar chew in chowder and pasta.
-      limits: They release no briny juice, so add broth.
-      convertible: false
+      limits: Less briny, so add salt.
+      stepRules:
+        - verbSets: [ordinary]
+          rewrite: oyster mushrooms
+          addPrepStep: Simmer {oyster mushrooms} in {vegetable broth}, covered, for 5 minutes. Keep the liquid for any step that uses their juice.
     - id: clams-cod
       name: Cod
       components: ['6 oz cod, cut into chunks']
