@@ -43,6 +43,8 @@
         irish cream, irish cream liqueur, baileys, baileys irish cream, cream liqueur, rumchata,
         amarula
       tags: [alcohol, dairy]
+    - terms: oat cream liqueur
+      possibleTags: [gluten]
     - terms: advocaat, rompope
       tags: [alcohol, eggs]
       possibleTags: [dairy, nuts]

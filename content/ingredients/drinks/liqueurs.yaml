@@ -91,6 +91,13 @@
   foods: [irish cream]
   basis: 1/2 cup
   options:
+    - id: irish-cream-oat
+      name: Oat cream liqueur
+      components: [1/2 cup oat cream liqueur]
+      prep:
+        - Shake it well.
+      tradeoffs: A little thinner, with a mild cereal taste.
+      limits: It has as much alcohol as Irish cream.
     - id: irish-cream-coconut-coffee-cream
       name: Coconut coffee cream
       components:
@@ -199,7 +206,7 @@
       limits: Frozen desserts set harder without the alcohol.
 
 - id: mint-liqueur
-  name: Crème de menthe
+  name: Mint liqueur
   emoji: 🌿
   foods: [crème de menthe]
   roleSet: alcohol
