@@ -62,8 +62,11 @@ phraseGroups:
         pattern: '\b((?:drain|skim|blot|(?:pour|spoon)(?= off| out| away))(?:m?ing)?(?: off| out| away| and discard)*) {meatFat}{fatNotKept}( off)?'
         rewrite: $1 any excess oil$2
       - keywords: *fatWords
-        pattern: '\b(discard|remove|spoon|pour) {meatFat}(?:(?<!fat)|(?= (?:from|off|out of|in) (?:{fryingPan}|(?:the )?(?:top|surface|sauce|soup|broth)))){fatNotKept}( off| out)?'
+        pattern: '\b(discard|remove|spoon|pour) {meatFat}(?:(?<!fat)|(?=\.)|(?= (?:from|off|out of|in) (?:{fryingPan}|(?:the )?(?:top|surface|sauce|soup|broth)))){fatNotKept}( off| out)?'
         rewrite: $1 any excess oil$2
+      - keywords: drippings
+        pattern: '\b((?:scrap(?:e|ing)|loosen(?:ing)?)(?: up)?) {meatFat}'
+        rewrite: $1 any browned bits
       # "Whisk the flour into the drippings."
       - keywords: *fatWords
         pattern: '\b(into|to)(?<=\bflour [a-z]+) {renderedFat}'

@@ -18,7 +18,7 @@ phraseGroups:
         flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
       - keywords: hour, hr, 90, 120
-        pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|on low|on high){stillCooking}{overOneHour}'
+        pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|oven|on low|on high){stillCooking}{overOneHour}'
         replacement: &quickCooking tofu|tempeh|seitan|mushroom|portobello|cauliflower|eggplant|plant-based chicken|vegan (?:sausage|chorizo|meatball|hot dog)
         flag: &longCookingFlag 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
       # Meatballs fall apart in a long simmer.
@@ -40,6 +40,16 @@ phraseGroups:
         replacement: mushroom|portobello
         roles: [whole-cut]
         flag: *dryingFlag
+      # "Grill for 20 minutes a side."
+      - keywords: per side, each side, a side
+        pattern: '\b(?:1[5-9]|[2-4]\d) min[a-z]* (?:per|on each|each|a) side'
+        replacement: *quickCooking
+        flag: 'This time is meant for meat. Turn the {replacement} when browned, after about 6 minutes a side.'
+      - keywords: brine, brining
+        pattern: '{food}.*\bbrin(?:e|ing)\b|\bbrin(?:e|ing)\b.*{food}'
+        unless: caper|olives|pickle|feta
+        roles: [whole-cut, jointed]
+        flag: 'Brining is meant for meat and would make the {replacement} too salty. Skip it and season well instead.'
       - keywords: high pressure, full pressure, pressure cook, psi
         pattern: '\b(?:(?:high|full) pressure|pressure.cook\b|psi\b)'
         replacement: *quickCooking

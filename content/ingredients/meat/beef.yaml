@@ -121,7 +121,7 @@
       roles: [pieces, whole-cut, ground]
       prep:
         - Brown them in batches.
-        - Simmer just until the other vegetables are tender.
+        - Use a third less liquid, and simmer only until the other vegetables are tender.
       tradeoffs: A dark, savory stew with a thinner gravy.
       limits: They need about 40 minutes, not hours. Use a third less liquid.
       convertible: false
@@ -202,7 +202,7 @@
       components: [12 oz king oyster mushrooms]
       prep:
         - Halve and score them.
-        - Sear well, then simmer or glaze them in the sauce.
+        - Sear well, then simmer or glaze them in the sauce for about 30 minutes.
       tradeoffs: Meaty and juicy, with a lighter sauce.
       limits: They need about 30 minutes, not hours.
       convertible: false

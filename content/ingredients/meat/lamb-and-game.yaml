@@ -11,7 +11,7 @@
       roles: [pieces, shredded]
       prep:
         - Rinse and dry it.
-        - Brown it well in oil before adding the sauce.
+        - Brown it well in oil, then simmer it in the sauce for about 30 minutes.
       tradeoffs: Fibrous and tender in curry and biryani.
       limits: It needs about 30 minutes, not hours.
       convertible: false

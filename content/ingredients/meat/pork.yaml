@@ -10,7 +10,7 @@
       components: ['12 oz young jackfruit, drained']
       prep:
         - Rinse it and squeeze it dry.
-        - Simmer it in the sauce, pull it apart and crisp it in a hot oven.
+        - Simmer it in the sauce for about 40 minutes, pull it apart and crisp it in a hot oven.
       tradeoffs: Looks and shreds like pulled pork, but is much leaner.
       limits: It needs about 40 minutes, not hours, and some oil in place of the fat.
       convertible: false
@@ -139,10 +139,13 @@
       components: ['1 lb cauliflower, cut into thick slices']
       prep:
         - Slice through the core.
-        - Brown both sides, then cover until tender.
+        - Steam for 5 minutes, then brown both sides.
       tradeoffs: Sweet and nutty with a pan sauce.
       limits: Less filling, and fragile to turn.
-      verbSets: [searing]
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: cauliflower
+          addPrepStep: Slice {cauliflower} thickly through the core. Steam for 5 minutes and pat dry.
     - id: pork-chops-chicken
       name: Chicken breast
       components: [1 lb chicken breast]
@@ -227,7 +230,7 @@
       components: [8 oz tempeh]
       prep:
         - Cut it into thick fingers and steam for 10 minutes.
-        - Add the rub, then bake or grill with the sauce.
+        - Add the rub, then bake or grill with the sauce for about 30 minutes.
       tradeoffs: Firm and sticky. With no bones, you need half the weight.
       limits: It needs about 30 minutes, not hours.
       convertible: false
@@ -252,6 +255,7 @@
       components: [2 tsp smoked paprika, 2 tbsp olive oil]
       prep:
         - Warm the smoked paprika in the olive oil for 30 seconds.
+        - Stir it in where the hock goes in, and skip taking out and cutting up the meat.
       tradeoffs: Gives beans, greens and soup their smoky depth.
       limits: There is no meat to shred, and the pot will need more salt.
       convertible: false

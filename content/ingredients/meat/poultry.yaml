@@ -62,10 +62,13 @@
       roles: [whole-cut]
       prep:
         - Slice through the core so that the pieces hold.
-        - Cook until a knife slides in.
+        - Steam for 5 minutes, then cook until a knife slides in.
       tradeoffs: Sweet and nutty when browned, with little protein.
-      limits: It cannot be pounded or stuffed, and may need a few minutes under a lid.
-      verbSets: [searing]
+      limits: It cannot be pounded or stuffed, and stays hard in the middle unless it is steamed first.
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: cauliflower
+          addPrepStep: Slice {cauliflower} thickly through the core. Steam for 5 minutes and pat dry.
     - id: chicken-breast-turkey
       name: Turkey cutlets
       components: [1 lb turkey cutlets]
@@ -328,13 +331,24 @@
     - id: chicken-legs-tofu
       name: Extra-firm tofu
       components: [10 oz extra-firm tofu]
+      roles: [whole-cut, pieces]
       prep:
         - Press it and cut it into thick slabs.
         - Score them so that the marinade gets in.
       tradeoffs: Takes on spices well. With no bones, you need less.
       limits: It is done in about 25 minutes, sooner than legs are.
-      convertible: false
+      verbSets: [searing]
       rewrite: tofu
+    - id: chicken-legs-jackfruit
+      name: Young jackfruit
+      components: ['10 oz young jackfruit, drained']
+      roles: [shredded, broth]
+      prep:
+        - Rinse canned jackfruit and squeeze it dry.
+      tradeoffs: Pulls into strands. With no bones, you need less.
+      limits: Bland without a bold sauce.
+      verbSets: [searing, shredding, slow-cooking]
+      rewrite: jackfruit
     - id: chicken-legs-mushrooms
       name: King oyster mushrooms
       components: [12 oz king oyster mushrooms]
