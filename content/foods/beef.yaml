@@ -17,7 +17,7 @@
     - beef shank, beef shin, shin of beef
     - beef cheek, ox cheek
     - oxtail
-    - brisket, beef brisket, brisket point, brisket flat
+    - brisket, beef brisket, brisket point, brisket flat, burnt ends
     - terms: short rib, beef short rib, beef rib, beef back rib, flanken
       genericTerms: [beef, meat, rib]
       pieceGrams: 170
@@ -43,7 +43,8 @@
       steak, tomahawk steak
     - sirloin, sirloin steak, top sirloin, top sirloin steak, beef sirloin, beef sirloin steak,
       sirloin tip
-    - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin
+    - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin,
+      shell steak, top loin steak
     - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
       beef filet, filet of beef, eye fillet, tournedos
     - terms: flank steak, beef flank, beef flank steak, bavette steak, london broil, flank
@@ -54,11 +55,11 @@
       pieceGrams: 450
     - terms: hanger steak, onglet
       pieceGrams: 450
-    - terms: flat iron steak
+    - terms: flat iron steak, flat iron
       pieceGrams: 340
     - flap steak, flap meat
     - rump steak, beef rump, picanha
-    - terms: round steak, top round, bottom round
+    - terms: round steak, top round, bottom round, beef round, beef round steak
       pieceGrams: 450
     - terms: tri-tip
       pieceGrams: 1000

@@ -224,12 +224,12 @@
     - linguiça
     - chistorra
     - terms:
-        hot dog, hotdog, beef hot dog, frankfurter, wiener, beef frank, vienna sausage, saveloy,
+        hot dog, hotdog, beef hot dog, frankfurter, wiener, franks, beef frank, vienna sausage, saveloy,
         cocktail sausage, little smokies
       pieceGrams: 50
       unitGrams: { link: 50 }
       possibleTags: [gluten, dairy, soy]
-    - terms: chinese sausage, lap cheong, lap chong
+    - terms: chinese sausage, lap cheong, lap chong, lop cheong
       possibleTags: [soy, gluten, alcohol]
     - terms: black pudding, white pudding
       tags: [meat, gluten]

@@ -23,7 +23,7 @@
     - terms: pork belly, belly pork, side pork, samgyeopsal
       unitGrams: { slice: 40, strip: 40 }
     - terms:
-        pork rib, spare rib, sparerib, pork spare rib, baby back rib, back rib, country-style rib, st
+        pork rib, spare rib, sparerib, pork spare rib, baby back rib, baby backs, back rib, country-style rib, st
         louis rib, rack of ribs, riblet, ribs
       genericTerms: [pork, meat, rib]
     - terms: ham hock, pork hock, pork knuckle, pork shank, ham bone, ham shank

@@ -32,7 +32,7 @@
       pieceGrams: 60
       genericTerms: [chicken, wing, meat]
     - terms:
-        whole chicken, roasting chicken, fryer chicken, broiler chicken, stewing hen, spatchcock
+        whole chicken, roasting chicken, fryer chicken, broiler chicken, broiler-fryer, roaster chicken, stewing hen, spatchcock
         chicken, capon, hen, rooster, cockerel, pullet, boiling fowl
       pieceGrams: 1800
       genericTerms: [chicken, bird, meat]

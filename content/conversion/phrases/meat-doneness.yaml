@@ -53,9 +53,13 @@ phraseGroups:
       - keywords: pink
         pattern: '(?:,|,? and)(?<=(?:cooked|through|done)(?:,|,? and)) (?:is )?{notPink}(?: {meatCore})?{furtherCheck}*{checkEnd}'
         rewrite: ''
+      # "until crumbly, browned, and no longer pink" needs its last item.
+      - keywords: pink
+        pattern: '(?<=(?:browned|brown|golden), and ){notPink}(?=[,.;])'
+        rewrite: hot all the way through
       # "until browned and no longer pink"
       - keywords: pink
-        pattern: '(?:,|,? and)(?<=(?:browned|brown|golden)(?:,|,? and)) (?:is )?{notPink}{furtherCheck}*{checkEnd}'
+        pattern: '(?:,| and)(?<=(?:browned|brown|golden)(?:,| and)) (?:is )?{notPink}{furtherCheck}*{checkEnd}'
         rewrite: ''
       - keywords: pink
         pattern: '\b{notPink}(?: {meatCore}{furtherCheck}*|{furtherCheck}+|(?<={moistHeat}.*))'
@@ -117,7 +121,7 @@ phraseGroups:
         rewrite: '{is} lightly browned'
       # "until the chicken turns white"
       - keywords: is white, are white, until white, turn white, turned white
-        pattern: '\bwhite(?:(?<={food} (?:is|are|turns?|has turned) white)(?: all over)?|(?<=until white)(?= on the outside))'
+        pattern: '\bwhite(?:(?<={food} (?:is|are|turns?|has turned) white)(?: all over)?|(?<=until white)(?= on the outside)|(?<={food}.* until white)(?=[,.;]))'
         rewrite: golden
       - keywords: opaque
         pattern: '\bopaque{notAfterVegetable}(?= (?:in (?:the )?(?:center|centre|middle)|throughout|all the way|inside))'

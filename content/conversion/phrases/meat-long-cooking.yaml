@@ -5,7 +5,7 @@ patternParts:
   hourUnit: ' ?(?:more |additional )?h(?:ou)?rs?\b(?! ahead| in advance)'
   overOneHour: '(?<![\d/])(?:(?:[2-9]|1\d)(?: ?[¼-¾]| [13]/[24]|\.5)?|1 ?[½¾]|1[ -](?:1/2|3/4)|1\.5|two|three|four|six|eight|couple of|few|several){hourUnit}|\b(?:90|120) min'
   aboutOneHour: '(?<![\d/]|half )\b(?:1(?: ?¼| 1/4)?|one|an){hourUnit}|\b(?:55|[6-8]\d) min'
-  dryHeatVerb: '\b(?:bak(?:e|ing)(?! (?:dish|pan|sheet|tray))|roast(?:ing)?(?! (?:pan|tin))|grill(?:ing)?|smoke)\b(?! (?:the )?(?:sweet )?(?:potato|squash|beet|garlic))'
+  dryHeatVerb: '\b(?:bak(?:e|ing)(?! (?:dish|pan|sheet|tray))|roast(?:ing)?(?! (?:pan|tin))|grill(?:ing)?|smoke|baste)\b(?! (?:the )?(?:sweet )?(?:potato|squash|beet|garlic))'
 
 phraseGroups:
   - roleSets: [meat, seafood]
@@ -18,7 +18,7 @@ phraseGroups:
         flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
       - keywords: hour, hr, 90, 120
-        pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|oven|on low|on high){stillCooking}{overOneHour}'
+        pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|bast|oven|on low|on high){stillCooking}{overOneHour}'
         replacement: &quickCooking tofu|tempeh|seitan|mushroom|portobello|cauliflower|eggplant|plant-based chicken|vegan (?:sausage|chorizo|meatball|hot dog)
         flag: &longCookingFlag 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
       # Meatballs fall apart in a long simmer.

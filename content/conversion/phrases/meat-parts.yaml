@@ -17,11 +17,14 @@ phraseGroups:
         pattern: '(?:,? (?:cutting|slicing|going)| and)? (?:against|across) (?:the )?grain\b(?: of the {food})?(?<!\b(?:before|by|when|and) (?:cutting|slicing) [a-z ]+)'
         rewrite: ''
       - keywords: grain
-        pattern: ' (?:against|across) (?:the )?grain\b'
+        pattern: ' (?:against|across|with|along) (?:the )?grain\b(?! mustard)'
         rewrite: ''
       - keywords: carving board
         pattern: '\bcarving board'
         rewrite: cutting board
+      - keywords: meat chopper, meat masher
+        pattern: '\bmeat (chopper|masher)'
+        rewrite: $1
       - keywords: carve, carving
         pattern: '\bcarv(e|ing)\b(?! (?:knife|fork))((?: the)? {food}(?: [a-z]+wise)?)?'
         rewrite: slic$1$2
@@ -37,7 +40,7 @@ phraseGroups:
         pattern: '\b(?:its|their)(?<={food},? \(?(?:and|with|along with) [a-z]+) juices\b'
         rewrite: any juices
       - keywords: skin side, skinned side, skin up, skin down, bone side, fat side
-        pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until)\b))?'
+        pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly)\b))?'
         unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)'
         rewrite: ''
       # "until the skin is golden"
@@ -88,5 +91,5 @@ phraseGroups:
       - keywords: roll, pocket
         pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
         replacement: tofu|cauliflower|portobello|mushroom
-        roles: [whole-cut]
+        roles: [whole-cut, rolled]
         flag: 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
