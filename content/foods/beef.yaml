@@ -8,7 +8,7 @@
       genericTerms: [meat]
     - terms:
         beef, wagyu, wagyu beef, angus beef, beef strips, stir-fry beef, shaved beef, shaved steak,
-        beef loin, beef knuckle, beef tips, beef cubes, ox, braciole
+        beef loin, beef knuckle, beef tips, beef cubes, beef stir-fry strips, ox, braciole
       genericTerms: [meat]
     - beef chuck, chuck, chuck roast, beef chuck roast, chuck steak, pot roast, stew meat, stewing
       meat, beef stew meat, stew beef, stewing beef, stewing steak, braising steak, braising beef,

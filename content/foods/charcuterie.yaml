@@ -30,11 +30,13 @@
   foods:
     - terms:
         ham, cooked ham, smoked ham, deli ham, country ham, black forest ham, virginia ham, spiral
-        ham, leg ham, ham steak, prosciutto cotto, jambon
+        ham, leg ham, prosciutto cotto, jambon
       genericTerms: [meat]
     - terms: honey ham, honey-baked ham, honey roast ham, honey-glazed ham
       tags: [meat, honey]
-    - gammon, gammon steak, gammon joint
+    - gammon, gammon joint
+    - terms: ham steak, gammon steak
+      pieceGrams: 200
     - canadian bacon, peameal bacon
     - tasso, tasso ham
     - kassler

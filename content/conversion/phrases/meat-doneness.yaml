@@ -8,7 +8,7 @@ patternParts:
   checkEnd: '(?=[,.;:)]|$| \(| (?:and|or|about|then|before)\b)'
 
   # "medium" alone is a level unless it describes the heat.
-  donenessLevel: '(?:very )?(?:medium[ -]rare|medium[ -]well|well[ -]done|rare\b|medium(?=[,.;)]|$| \(| (?:or|and|to|doneness)\b)(?!.{0,20}heat))'
+  donenessLevel: '(?:very )?(?:medium[ –-]rare|medium[ –-]well|well[ -]done|rare\b|medium(?=[,.;)]|$| \(| (?:or|and|to|doneness)\b)(?!.{0,20}heat))'
   levelRange: '{donenessLevel}(?: \({degreeRange}\))?(?: (?:to|or) {donenessLevel}(?: \({degreeRange}\))?)?(?: doneness| meat| {food})?'
   forLevel: ',? for (?:an? )?{levelRange}'
 
@@ -42,8 +42,8 @@ phraseGroups:
         pattern: '^(?:For {levelRange}, )?(?:{thermometer}|{internalTemperature})[^.;]{0,110}? should (?:{readingVerb}|be) {coreReading}(?:,? (?:and|or) {coreReading})*(?: when done)?\W*$'
         remove: sentence
       # "(165°F on a meat thermometer)", "(medium-rare)"
-      - keywords: thermometer, internal, pink, rare, for medium
-        pattern: ' \((?![^()]*(?:minute|\boil\b))[^()]{0,60}(?:internal temp|(?:meat|read) thermometer|{notPink}|{donenessLevel})[^()]{0,80}\)'
+      - keywords: thermometer, internal, pink, rare, for medium, clear
+        pattern: ' \((?![^()]*(?:minute|\boil\b))[^()]{0,60}(?:internal temp|(?:meat|read) thermometer|{notPink}|juices run clear|{donenessLevel})[^()]{0,80}\)'
         rewrite: ''
       # "until a thermometer reads 165°F and the juices run clear"
       - keywords: thermometer, internal, thickest, clear
@@ -64,6 +64,10 @@ phraseGroups:
       - keywords: pink
         pattern: '\b{notPink}(?: {meatCore}{furtherCheck}*|{furtherCheck}+|(?<={moistHeat}.*))'
         rewrite: hot all the way through
+      # "until cooked through with no pink meat showing"
+      - keywords: no pink
+        pattern: ',? (?:with|and there is|and there.s) no pink(?: {food}| meat)?(?: showing| remaining| left)?{checkEnd}'
+        rewrite: ''
       # "until golden and the juices run clear"
       - keywords: thermometer, internal, thickest, clear
         pattern: '(?:,|,? and|,? or)(?<=\buntil .*) {meatCheck}{furtherCheck}*{checkEnd}'
@@ -109,6 +113,9 @@ phraseGroups:
       - keywords: pink, pinkish, rare
         pattern: '\bbut still (?:[a-z]+ ){0,2}?(?:pink(?:ish)?|rare) {meatCore}'
         rewrite: and hot in the center
+      - keywords: rare
+        pattern: '\band (?:still )?{donenessLevel} {meatCore}'
+        rewrite: and hot in the center
       - keywords: pink, pinkish
         pattern: '\b(?:hot and )?(?:(?:still|slightly|just|barely|faintly|a little|reddish|light)[ -])*pink(?:ish)?(?<!(?:no|not|longer|any|of|to) pink)(?: and juicy)? {meatCore}(?<=\buntil .*)'
         rewrite: hot in the center
@@ -118,6 +125,9 @@ phraseGroups:
         rewrite: lightly browned
       - keywords: pink color, pink colour, red color, raw color, raw look, pinkness
         pattern: '\b(?:loses?|ha(?:s|ve) lost) (?:its|their) (?:(?:pink|red|raw) (?:colou?r|look)|pinkness)'
+        rewrite: '{is} lightly browned'
+      - keywords: change color, change colour, changed color, changed colour
+        pattern: '(?<={food} )(?:changes?|ha(?:s|ve) changed) colou?r'
         rewrite: '{is} lightly browned'
       # "until the chicken turns white"
       - keywords: is white, are white, until white, turn white, turned white

@@ -53,6 +53,9 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\b(?:reserve|save) ({fatAmount})\.? {meatFat}(?! from)'
         rewrite: measure out $1 oil
+      - keywords: *fatWords
+        pattern: '\breserve {meatFat}(?=[.;]| in a )'
+        rewrite: set aside a little oil
       # "Heat 2 tbsp of the bacon grease."
       - keywords: *fatWords
         pattern: '({fatAmount})\.? {renderedFat}(?! from)(?<!all but .*)'
@@ -77,7 +80,7 @@ phraseGroups:
         rewrite: $1 a little oil
       # "Whisk together the reserved bacon drippings and the vinegar."
       - keywords: *fatWords
-        pattern: '\breserved {fatDescriptor}*(?:fat|grease|drippings)(?=[,.;]| and\b)'
+        pattern: '\breserved {fatDescriptor}*(?:fat|grease|drippings)(?=[,.;]| (?:and|on|over)\b)'
         rewrite: oil
       # "until most of the fat has rendered"
       - keywords: render, rendered, fat run, released
@@ -93,14 +96,26 @@ phraseGroups:
       - keywords: render, rendered
         pattern: '(?<=until it )(?:renders|has rendered|(?:begins|starts) to render)(?: {meatFat})?'
         rewrite: starts to brown
+      # "Fry the chorizo until it releases its oil."
+      - keywords: release, released, releasing
+        pattern: '\b(?:(?:starts?|begins?) to release|releases?|ha(?:s|ve) released)(?<=\b(?:it|{food}) [a-z ]{7,18}) (?:some of )?(?:its|their) (?:[a-z]+ )?(?:oils?|fat)\b'
+        rewrite: start{s} to brown
+      - keywords: chorizo oil
+        pattern: '{food} oil\b'
+        rewrite: oil
+      # "Put the lardons in a dry pan."
+      - keywords: dry fry, dry pan, dry frying pan, dry skillet, without oil, no need for oil
+        pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
+        unless: '^(?!.*{food})'
+        note: 'The {replacement} give{s} off no fat, so do add a little oil.'
       # "Trim the fat from the chops."
       - keywords: trim
         pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat})'
         remove: clause
       # "Shred the meat, discarding any large pieces of fat."
       - keywords: discarding
-        pattern: ', discarding (?:any (?:large )?pieces )?{meatFat}(?=[,.;])'
+        pattern: ', discarding (?:any (?:large )?pieces )?{meatFat}(?: as you go)?(?=[,.;])'
         rewrite: ''
       - keywords: fat, grease, drippings, render, rendered
-        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|{food} (?:fat|grease)\b|{fatAmount}\.? fat\b'
+        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|batter into the hot|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|{food} (?:fat|grease)\b|{fatAmount}\.? fat\b'
         flag: 'There will be no fat or drippings from the {replacement}. Use a little oil where this step needs them.'

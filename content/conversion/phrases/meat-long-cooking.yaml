@@ -28,7 +28,7 @@ phraseGroups:
         flag: 'Shaped {replacement} would fall apart in this time. Brown it first, and give it only the last 30 minutes.'
       # "Simmer until the beef is tender, about 1 hour."
       - keywords: hour, hr
-        pattern: '{food} (?:is|are) (?:very |almost |fork.)?tender(?:(?=.*{aboutOneHour})|(?<={aboutOneHour}.*))'
+        pattern: '{food} (?:is|are) (?:very |almost |[a-z]+ly |fork.)?tender(?:(?=.*{aboutOneHour})|(?<={aboutOneHour}.*))'
         replacement: *quickCooking
         flag: *longCookingFlag
       - keywords: hour, hr, 55, 60, 65, 70, 75, 80
@@ -45,6 +45,10 @@ phraseGroups:
         pattern: '\b(?:1[5-9]|[2-4]\d) min[a-z]* (?:per|on each|each|a) side'
         replacement: *quickCooking
         flag: 'This time is meant for meat. Turn the {replacement} when browned, after about 6 minutes a side.'
+      # "Roast for 20 minutes per 450 g."
+      - keywords: minute per, min per
+        pattern: '\bmin[a-z]* per (?:pound|lb|kg|kilo|\d+ ?g)\b'
+        flag: *dryingFlag
       - keywords: brine, brining
         pattern: '{food}.*\bbrin(?:e|ing)\b|\bbrin(?:e|ing)\b.*{food}'
         unless: caper|olives|pickle|feta

@@ -59,10 +59,14 @@ phraseGroups:
         unless: '{skinnedFood}'
         remove: clause
       # "Remove the sausages from their casings." Some vegan sausages have one.
-      - keywords: casing
-        pattern: '\b(?:remove|squeeze) (?:the )?{food} (?:from|out of) (?:the |its |their )?casings?'
+      - keywords: casing, skin
+        pattern: '\b(?:remove|squeeze) (?:the )?{food} (?:from|out of) (?:the |its |their )?(?:casing|skin)s?'
         replacement: sausage|chorizo
         rewrite: remove the {replacement} from any casing
+      # "Wash your hands after handling raw chicken."
+      - keywords: raw
+        pattern: '\bwash\b.* (?:handling|touching) (?:the )?(?:raw )?{food}'
+        remove: sentence
 
       - keywords: skin, bone, debone, cavity, giblet, carcass, gristle, sinew, silverskin, backbone, cartilage, tendon, blood, fat
         pattern: '{meatSkin}|\b(?:(?:de|back)?bones?\b(?! broth)|giblets|carcass|gristle|sinew|silverskin|cartilage|tendons?|blood\b(?! orange)|fat (?:cap|side)|trim[^,.]* fat)|\bcavity(?<!{skinnedFood}.*)'
@@ -70,6 +74,14 @@ phraseGroups:
       - keywords: devein, deveined, vein, tail, shell, peel
         pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
         flag: *anatomyFlag
+      # "Cut the rind off the bacon", "split the sausage skins"
+      - keywords: rind, skin
+        pattern: '\b(?:rinds?|skins) (?:off|from|of) (?:the )?{food}|{food} (?:rinds?|skins)\b'
+        flag: *anatomyFlag
+      # "Toss the beef with baking soda to tenderize it."
+      - keywords: tenderize, tenderise, tenderizes, tenderizing
+        pattern: '\btenderi[sz](?:es?|ing)\b'
+        flag: 'The {replacement} need{s} no tenderizing. Skip that part.'
       # "Tie the pork with twine", "freeze the steak so that it is easier to slice"
       - keywords: membrane, joint, twine, string, freeze, freezer
         pattern: '{food}.*\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .*{food}|\bfreezer?\b.*\b(?:slic|until firm)'

@@ -8,6 +8,7 @@ phraseLists:
   bonelessMeatWords: >-
     boneless, meat, cooked, cubed, cube, diced, chopped, sliced, strip, chunk, bite size, bite
     sized, inch
+  cookedMeatWords: cooked, leftover, poached, roasted, grilled
   jointedWords: >-
     piece, part, cut up, quartered, quarter, eighth, jointed, disjointed, cut into, cut in
   meatCuttingWords: dice, cube, chunk, strip, bite size, bite sized, inch piece, small piece
@@ -72,7 +73,7 @@ roleSets:
       - role: whole-roast
         line: ham, gammon, turkey
         grams: { min: 1300 }
-        unless: { line: 'sausage, diced, cubed, chopped, cutlet, steak' }
+        unless: { line: 'sausage, diced, cubed, cube, chopped, cutlet, steak' }
       - { role: whole-roast, line: 'tied, picnic ham, whole ham, bone in ham, gammon joint' }
       - { role: whole-roast, title: wellington, unless: { line: 'steak, breast, ham, sausage' } }
       # "1 chicken, cut into 8 pieces"
@@ -84,10 +85,18 @@ roleSets:
         line: chicken, duck
         grams: { min: 1100 }
         unless: { line: '$poultryParts, $bonelessMeatWords' }
+      # "1 large chicken" or "1.2 kg beef" in a recipe that roasts it and never cuts it up.
+      - role: whole-roast
+        line: chicken, duck, turkey, beef, pork, lamb, venison
+        title: roast, roasted, rotisserie, beer can
+        later: roast, oven, grill
+        unless:
+          line: $poultryParts, $portionCuts, $bonelessMeatWords, $jointedWords, $cookedMeatWords, shredded
+          sentence: $meatCuttingWords
 
       - { role: shredded, line: 'shredded, pulled, rotisserie' }
       - role: precooked
-        line: ['chicken, turkey', 'cooked, leftover, poached, roasted, grilled']
+        line: ['chicken, turkey', $cookedMeatWords]
         unless: { line: sausage }
       # "Cover the chicken with water … strain the broth", with no broth in the list.
       - role: broth
@@ -108,16 +117,18 @@ roleSets:
         line: >-
           whole chicken, whole turkey, whole duck, whole goose, roasting chicken, cornish hen, prime
           rib, rib roast, leg of lamb, rack, baby back, spare rib, sparerib, spiral, joint, turkey
-          crown, giblet
-        unless: { line: 'breast, thigh, wing, drumstick, chicken leg' }
+          crown, giblet, lamb leg, leg of pork, pork leg, suckling pig, lechon, porchetta, pernil, rib
+          of beef, topside, silverside, eye of round, chateaubriand
+        unless: { line: 'breast, thigh, wing, drumstick, chicken leg, steak' }
       - role: whole-roast
         sentence: cavity, carve, carving, truss, spatchcock, breast side, giblet, fat side, fat cap
         unless: { line: 'steak, chop, thigh, duck breast, chicken breast, sausage' }
       - role: whole-roast
         line: roast, brisket, shoulder, butt, loin, tenderloin, belly, shank
         unless:
-          line: chop, steak, chicken, cutlet
-          sentence: $meatCuttingWords, medallion, stir fry
+          line: chop, steak, chicken, cutlet, slice, medallion
+          sentence: ['cut, slice, chop, dice, cube', '$meatCuttingWords, medallion']
+          title: stir fry, stir fried
       # "1 (2 lb) fillet of beef", cooked in the oven.
       - role: whole-roast
         line: fillet of beef, filet of beef, beef fillet, tri tip, sirloin, ribeye, rib eye

@@ -65,7 +65,7 @@
 - id: beef
   name: Beef
   emoji: 🥩
-  foods: [beef]
+  foods: [beef, prime rib]
   roleSet: meat
   basis: 1 lb
   options:

@@ -118,7 +118,7 @@
 - id: ham
   name: Ham
   emoji: 🍖
-  foods: [ham, honey ham, gammon, canadian bacon, tasso, kassler, spam, pork roll]
+  foods: [ham, honey ham, ham steak, gammon, canadian bacon, tasso, kassler, spam, pork roll]
   roleSet: meat
   basis: 8 oz
   options:

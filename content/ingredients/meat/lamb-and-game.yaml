@@ -1,7 +1,7 @@
 - id: lamb
   name: Lamb and goat
   emoji: 🍖
-  foods: [lamb, mutton, goat meat]
+  foods: [lamb, leg of lamb, mutton, goat meat]
   roleSet: meat
   basis: 1 lb
   options:

@@ -76,7 +76,7 @@
 - id: pork
   name: Pork
   emoji: 🥩
-  foods: [pork, pork loin]
+  foods: [pork, pork loin, pork roast]
   roleSet: meat
   basis: 1 lb
   options:

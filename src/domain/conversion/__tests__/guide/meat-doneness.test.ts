@@ -30,6 +30,18 @@ it.each([
     expected: 'Poach the tofu until hot all the way through.',
   },
   { text: 'Stir until the chicken turns white.', expected: 'Stir until the tofu turns golden.' },
+  {
+    text: 'Stir until the chicken changes colour.',
+    expected: 'Stir until the tofu is lightly browned.',
+  },
+  {
+    text: 'Bake the chicken until cooked through with no pink showing.',
+    expected: 'Bake the tofu until cooked through.',
+  },
+  {
+    text: 'Stir the chicken until firm, browned, and no longer pink.',
+    expected: 'Stir the tofu until firm, browned, and hot all the way through.',
+  },
 ])('rewrites the doneness check in "$text"', ({ text, expected }) => {
   expect(convertStep(['1 lb chicken thighs'], text)).toMatchObject({ text: expected, flag: null });
 });

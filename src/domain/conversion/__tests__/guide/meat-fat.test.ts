@@ -13,11 +13,20 @@ it.each([
   { text: 'Skim the fat off the stew.', expected: 'Skim any excess oil off the stew.' },
   { text: 'Soften the leek in the bacon fat.', expected: 'Soften the leek in a little oil.' },
   { text: 'Stir until most of the fat has rendered.', expected: 'Stir until lightly browned.' },
+  { text: 'Scrape up the drippings.', expected: 'Scrape up any browned bits.' },
+  { text: 'Reserve the bacon fat.', expected: 'Set aside a little oil.' },
+  { text: 'Stir until it releases its fat.', expected: 'Stir until it starts to brown.' },
 ])('rewrites the meat fat in "$text"', ({ text, expected }) => {
   expect(convertStep(['4 slices bacon', '1 leek'], `Fry the bacon. ${text}`)).toMatchObject({
     text: `Fry the vegan bacon. ${expected}`,
     flag: null,
   });
+});
+
+it('advises oil for a pan that the recipe leaves dry', () => {
+  expect(convertStep(['4 slices bacon'], 'Crisp the bacon in a dry pan.').text).toBe(
+    'Crisp the vegan bacon in a dry pan. The vegan bacon gives off no fat, so do add a little oil.',
+  );
 });
 
 it('removes an instruction to trim the fat', () => {

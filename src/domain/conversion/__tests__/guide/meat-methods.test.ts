@@ -33,6 +33,11 @@ it.each([
   { text: 'Bake for 1 hour.', expectedFlag: 'This time is meant for meat' },
   { text: 'Give it 20 minutes at high pressure.', expectedFlag: 'Pressure cooking is meant for' },
   { text: 'Pound gently so that it is thin.', expectedFlag: 'would break if pounded' },
+  { text: 'Allow 25 minutes per pound.', expectedFlag: 'This time is meant for meat' },
+  { text: 'Grill for 20 minutes a side.', expectedFlag: 'about 6 minutes a side' },
+  { text: 'Leave the pork in the brine.', expectedFlag: 'too salty' },
+  { text: 'Wait an hour for the soda to tenderize it.', expectedFlag: 'needs no tenderizing' },
+  { text: 'Cut the rind off the pork.', expectedFlag: 'applies only to the original' },
 ])('flags the method in "$text"', ({ text, expectedFlag }) => {
   expect(convertStep(['4 pork chops'], `Salt the pork. ${text}`).flag).toContain(expectedFlag);
 });

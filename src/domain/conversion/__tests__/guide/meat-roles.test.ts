@@ -5,8 +5,14 @@ it.each([
   { title: 'Glazed ham', line: '1 (7 lb) sliced ham', expectedReason: 'whole roast' },
   { title: 'Sunday lunch', line: '1 (4 lb) chicken', expectedReason: 'whole roast' },
   { title: 'Beef tartare', line: '8 oz sirloin, diced', expectedReason: 'served raw' },
+  { title: 'Roast chicken', line: '1 large chicken', expectedReason: 'whole roast' },
 ])('reviews "$line" in "$title"', ({ title, line, expectedReason }) => {
-  expect(convertSketch({ title, lines: [line] }).lines[0].reviewReason).toContain(expectedReason);
+  const { lines } = convertSketch({
+    title,
+    lines: [line],
+    steps: ['Rub the meat with salt and heat the oven.'],
+  });
+  expect(lines[0].reviewReason).toContain(expectedReason);
 });
 
 it('leaves the weight of the bones out of a cut-up chicken', () => {
@@ -25,6 +31,16 @@ it('chooses jackfruit when a later sentence shreds the meat', () => {
     steps: ['Lift out the steak. Shred finely.'],
   });
   expect(formatComponents(lines[0])).toEqual(['1 lb young jackfruit, drained']);
+});
+
+it('steams a cauliflower steak before it is cooked like a cutlet', () => {
+  const { steps } = convertSketch(
+    { lines: ['1 lb pork chops'], steps: ['Grill the pork for 2 minutes.'] },
+    { ...VEGAN, avoid: ['soy'] },
+  );
+  expect(steps[0].text).toBe(
+    'Slice 1 lb cauliflower thickly through the core. Steam for 5 minutes and pat dry.',
+  );
 });
 
 it('keeps bacon in slices when it wraps another food', () => {
