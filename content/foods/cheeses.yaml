@@ -299,7 +299,7 @@
       pieceGrams: 28
     - terms: ciliegine, ciliegine cheese
       pieceGrams: 9
-    - mozzarella ball, mozzarella pearl
+    - mozzarella ball, mozzarella cheese ball, mozzarella pearl
 
 - tags: [dairy]
   genericTerms: [cheese]

@@ -12,7 +12,7 @@ phraseGroups:
         flag: &crispsFlag '{replacement} will not bake into crisps. Sprinkle it on instead.'
       # "Spoon mounds of the cheese onto a baking sheet".
       - keywords: mound, pile, heap, circle
-        pattern: '(?:\b(?:mounds|piles|heaps|circles) of {the}(?:[a-z]+ )?{food}|{food} (?:in|into) (?:\S+ ){0,3}(?:mounds|piles|heaps|circles))(?! mixture)[^.]*\b(?:sheet|tray|parchment|liner|skillet)'
+        pattern: '(?:\b(?:mounds|piles|heaps|circles) of {the}(?:[a-z]+ )?{food}|{food} (?:in|into) (?:\S+ ){0,3}(?:mounds|piles|heaps|circles))(?!{food}| mixture)[^.]*\b(?:sheet|tray|parchment|liner|skillet)'
         replacement: vegan (?:parmesan|cheddar|cheese)$
         flag: *crispsFlag
 

@@ -50,6 +50,7 @@ describe('browning', () => {
     'Swirl until the butter turns a deep amber.',
     'Heat the butter, swirling often, until golden brown.',
     'Pour in the brown butter.',
+    'Cook the butter for 4 minutes, or until the solids turn golden.',
     'Melt the butter and skim off the foam.',
   ])('flags "%s"', (text) => {
     expect(convertStep(LINES, text).flag).toContain('will not brown or clarify');

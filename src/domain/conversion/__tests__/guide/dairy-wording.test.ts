@@ -35,3 +35,22 @@ it('heats the oil that replaces bacon fat', () => {
     'Heat the paprika oil.',
   );
 });
+
+it.each(['Do not use skim milk here.', 'Whole milk works best.', 'I prefer full-fat milk.'])(
+  'drops the advice "%s"',
+  (advice) => {
+    expect(convertStep(['1 cup milk'], `Warm the pan. ${advice}`).text).toBe('Warm the pan.');
+  },
+);
+
+it('keeps an instruction that names the fat content', () => {
+  expect(convertStep(['1 cup milk'], 'Use whole milk to thin it.').text).toBe(
+    'Use soy milk to thin it.',
+  );
+});
+
+it('does not warn that vegan cream turns into butter', () => {
+  expect(convertStep(['1 cup heavy cream'], 'Stop before the cream turns into butter.').text).toBe(
+    'Stop before the vegan cream turns grainy.',
+  );
+});
