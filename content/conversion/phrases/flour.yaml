@@ -7,10 +7,13 @@ patternParts:
   flourVerb: '{food}|flour\b'
   # A word that describes a pan or a surface: "9", "x", "13-inch", "round".
   dustedModifier: '(?!(?:and|in|into|on|onto|with|until|then|for|the|an?|is|will|should) |(?:to|or) \D)[^ ,;]+ '
-  dustedNoun: '(?:surface|counter ?top|counter|work ?top|workspace|board|bench|table|hand|finger|fingertip|thumb|pin|cutter|knife|fork|spatula|spoon|bowl|plate|tray|sheet|pan|tin|dish|dishe|mou?ld|ramekin|(?:muffin|custard) cup|towel|cloth|paper|parchment|foil|mat|peel|banneton|basket|glass|area|top|dough|ball)s?\b(?![-/])'
-  # What still belongs to the noun: "with 2-inch sides", "and your rolling pin".
-  dustedTail: '(?: with (?:[^ ,;]+ ){0,4}?(?:sides|bottom|rim)\b| and (?:the |your |a )?(?:rolling pin|hands)\b| of (?:the )?(?:dough|(?:parchment|baking|wax|waxed) paper|parchment)\b)?'
-  dustedThing: '{dustedModifier}{0,10}?{dustedNoun}(?! or | (?:baking |pie |loaf )?{dustedNoun}){dustedTail}'
+  dustedNoun: '(?:surface|counter ?top|counter|work ?top|workspace|board|bench|table|hand|finger|fingertip|thumb|pin|cutter|scraper|wheel|knife|fork|spatula|spoon|bowl|plate|tray|sheet|pan|tin|dish|dishe|mou?ld|ramekin|(?:muffin|custard) cup|towel|cloth|paper|parchment|foil|mat|peel|banneton|basket|glass|area|top|dough|ball)(?:\(s\)|s?\b(?![-/(]))'
+  dustedFeature: ' with (?:[^ ,;]+ ){0,4}?(?:sides|bottom|rim)\b'
+  dustedPartner: ' and (?:(?:an?|one|two|your) {dustedModifier}{0,4}?{dustedNoun}|(?:the )?(?:rolling pin|hands|parchment(?: paper)?)\b)'
+  dustedMaterial: ' of (?:the )?(?:dough|(?:parchment|baking|wax|waxed) paper|parchment)\b'
+  # What still belongs to the noun: "with 2-inch sides", "and your rolling pin", "of parchment".
+  dustedTail: '(?:{dustedFeature}|{dustedPartner}|{dustedMaterial})?'
+  dustedThing: '{dustedModifier}{0,10}?{dustedNoun}(?! or | (?:(?:baking|pie|loaf|cake|covered|lined) )?{dustedNoun}){dustedTail}'
   dustedPart: '(?:the )?(?:bottoms?|base|insides?|sides)(?: and sides?)? of '
   dustedCount: '(?:the|an?|your|each|both|all|one|two|three|four|six|eight|twelve|\d+) '
   beforeFlourVerb: '(?<=^|, |\b(?:then|and|[a-z]+ly) |& )'
@@ -27,7 +30,7 @@ phraseGroups:
         flag: 'Dough made with {replacement} will not turn stretchy. Mix it until smooth, and roll or press it out gently between sheets of parchment.'
       # "rest the batter so that the gluten relaxes"
       - keywords: gluten
-        pattern: ',? (?:(?:in order )?to (?:(?:let|allow|help) the gluten (?:to )?(?:relax|rest|develop)|(?:relax|develop|activate) the gluten)|so (?:that )?the gluten (?:can )?(?:relax(?:es)?|rests?))(?=[.,;)]|$)'
+        pattern: ',? (?:(?:in order )?to (?:(?:let|allow|help) the gluten (?:to )?(?:relax|rest|develop)|(?:relax|develop|activate) the gluten)|so (?:that )?the gluten (?:can )?(?:relax(?:es)?|rests?))(?=[.,;)]| before\b|$)'
         rewrite: ''
 
   - food: all-purpose flour
@@ -44,9 +47,13 @@ phraseGroups:
       - keywords: floured
         pattern: '\b(?:(?:very )?[a-z]+ly[ -]|well[ -])?floured ({dustedThing})(?= with (?:an?|your|the|floured|lightly)\b(?! remov))'
         rewrite: $1 (dusted with {replacement})
-      # "a greased and floured pan"
+      # "an oiled or floured board"
       - keywords: floured
-        pattern: '(?<=ed)(?:,| and| &) (lightly )?floured ({dustedThing})'
+        pattern: '(?<=ed or (?:lightly )?)floured\b'
+        rewrite: dusted (with {replacement})
+      # "a greased and floured pan", "a clean, floured board"
+      - keywords: floured
+        pattern: '(?<=ed|clean|large|sharp|dry|flat|cool|smooth)(?:,| and| &) (?:(lightly )|well[ -])?floured ({dustedThing})'
         rewrite: ' $2 $1dusted with {replacement}'
       - keywords: floured
         pattern: '\b(?:((?:very )?[a-z]+ly )|well[ -]|lightly-)?floured,? ({dustedThing})'
@@ -76,7 +83,7 @@ phraseGroups:
         pattern: '(?<=^|ly |then |(?:grease|butter) (?:and|&) ){flourVerb} (?!or )({dustedThing})'
         rewrite: dust $1 with {replacement}
       - keywords: flour
-        pattern: '(?<=\bgrease (?:and|&) (?:lightly )?){flourVerb}'
+        pattern: '(?<=\bgrease (?:and|&) (?:lightly )?){flourVerb}|^{flourVerb}(?= \d)'
         rewrite: dust (with {replacement})
       - keywords: flour
         pattern: '(?<=^|^[a-z]+, |\b(?:then|[a-z]+ly) ){flourVerb}(?= (?:the|an?|your|each|both) (?!little|bit|few))'

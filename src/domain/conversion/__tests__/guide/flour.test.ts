@@ -21,6 +21,18 @@ it.each([
     expected: 'Spoon into a greased 8 x 4 inch loaf pan dusted with gluten-free flour.',
   },
   {
+    text: 'Tip it onto a clean, floured counter.',
+    expected: 'Tip it onto a clean counter dusted with gluten-free flour.',
+  },
+  {
+    text: 'Halve it using a floured bench scraper.',
+    expected: 'Halve it using a bench scraper dusted with gluten-free flour.',
+  },
+  {
+    text: 'Grease and flour a loaf tin and two small ramekins.',
+    expected: 'Grease and dust a loaf tin and two small ramekins with gluten-free flour.',
+  },
+  {
     text: 'Oil the molds, then flour them.',
     expected: 'Oil the molds, then dust them with gluten-free flour.',
   },
