@@ -30,10 +30,13 @@ const phraseRuleSchema = z.strictObject({
    */
   rewrite: z.string().optional(),
   /**
-   * Deletes the match with its connector where it is a whole clause, or the sentence around it
-   * where that names no other food. Any other match is left to the later rules.
+   * What to delete. A match that does not qualify is left to the later rules.
+   * - `clause`: the match and its connector, where the match is a whole clause.
+   * - `sentence`: the sentence, where it names no other food.
+   * - `tip`: the sentence and a label such as "Note:", whatever foods it names.
+   * - `footnote`: the step, where the sentence ends it and follows its first one after a semicolon.
    */
-  remove: z.enum(['clause', 'sentence']).optional(),
+  remove: z.enum(['clause', 'sentence', 'tip', 'footnote']).optional(),
   /** A sentence that is appended to the first step that matches. Unlike a flag, it needs no review. */
   note: z.string().optional(),
   flag: z.string().optional(),

@@ -63,7 +63,10 @@ describe('a mass noun in the place of a plural', () => {
       text: 'Wait until the thighs are hot, dry, and look crisp.',
       expected: 'Wait until the tofu is hot, dry, and looks crisp.',
     },
-    { text: 'Dry the thighs and season each one.', expected: 'Dry the tofu and salt each piece.' },
+    {
+      text: 'Dry the thighs and season each one.',
+      expected: 'Dry the tofu and season each piece.',
+    },
     { text: 'Add a few thighs.', expected: 'Add a few pieces of tofu.' },
     { text: 'Add the second chicken thigh.', expected: 'Add the second piece of tofu.' },
   ])('keeps "$text" grammatical', ({ text, expected }) => {

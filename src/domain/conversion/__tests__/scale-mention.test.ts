@@ -63,3 +63,9 @@ it('repeats an amount that a scaled food shared with the next', () => {
   );
   expect(step.text).toBe('Add ¼ cup of nutritional yeast and ½ cup parsley.');
 });
+
+it('does not flag a count that the replacement can take', () => {
+  expect(
+    convertStep(['1 cup macadamias'], 'Set 10 macadamias aside.', createAvoidPreferences('nuts')),
+  ).toMatchObject({ text: 'Set 10 sunflower seeds aside.', flag: null });
+});

@@ -9,6 +9,8 @@ export const MENTION_MASK = '\ue000';
 
 type PhraseGroupSource = ConversionRules['phraseGroups'][number];
 
+export type RemovalExtent = NonNullable<PhraseGroupSource['rules'][number]['remove']>;
+
 export interface Preparation {
   pattern: RegExp;
   replacement: RegExp | null;
@@ -19,7 +21,7 @@ export interface PhraseRule extends Preparation {
   roles: readonly string[] | null;
   unless: RegExp | null;
   rewrite: string | null;
-  remove: 'clause' | 'sentence' | null;
+  remove: RemovalExtent | null;
   note: string | null;
   flag: string | null;
 }

@@ -83,6 +83,7 @@ function isDeletedKeyword(mention: Mention, edit: TextEdit, rule: PhraseRule): b
 
 /** An edit that took in another food would keep that food from being replaced or flagged. */
 function hidesOtherFood(edit: TextEdit, rule: PhraseRule, target: RuleTarget): boolean {
+  if (rule.remove === 'tip' || rule.remove === 'footnote') return false;
   return target.resolutions.some((item) => {
     const { mention } = item;
     const isInRange = mention.start < edit.end && edit.start < mention.end;

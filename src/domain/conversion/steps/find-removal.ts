@@ -1,4 +1,5 @@
 import type { Sentence } from '../analysis/recipe-analysis';
+import type { RemovalExtent } from '../rules/compile-patterns';
 import type { TextEdit, TextRange } from './apply-edits';
 
 const CONNECTOR = '(?:,? (?:and then|and|or|but|then|&) |, )';
@@ -7,6 +8,8 @@ const CONNECTOR_AFTER = new RegExp(`^${CONNECTOR}`, 'i');
 const SENTENCE_TAIL = /^[\s.!;()]*$/;
 const TRAILING_PUNCTUATION = /[\s.!;(]*$/;
 const SEMICOLON_BEFORE = /;\s*$/;
+const LABEL_BEFORE = /(?<=^|[.!?] )[^.!?]{1,30}:\s*$/;
+const FOOTNOTE_OPENING = /^[^.!?;]+;\s*$/;
 
 function findSentenceRange({ stepText, start, end }: Sentence): TextRange | null {
   const text = stepText.slice(start, end).replace(/\($/, '');
@@ -20,7 +23,7 @@ function findSentenceRange({ stepText, start, end }: Sentence): TextRange | null
     : { start: start - Number(isInParentheses), end: start + text.length };
 }
 
-function findClauseRange({ start, end }: TextRange, sentence: Sentence): TextRange | null {
+function findClauseRange(sentence: Sentence, { start, end }: TextRange): TextRange | null {
   const textAfter = sentence.stepText.slice(end, sentence.end);
   const before = CONNECTOR_BEFORE.exec(sentence.stepText.slice(sentence.start, start))?.[0];
   const after = CONNECTOR_AFTER.exec(textAfter)?.[0];
@@ -30,16 +33,36 @@ function findClauseRange({ start, end }: TextRange, sentence: Sentence): TextRan
   return after ? { start, end: end + after.length } : findSentenceRange(sentence);
 }
 
+function findTipRange(sentence: Sentence): TextRange | null {
+  const range = findSentenceRange(sentence);
+  const label = LABEL_BEFORE.exec(sentence.stepText.slice(0, sentence.start));
+  // A label stays for the sentences after this one.
+  return range?.end === sentence.stepText.length && label
+    ? { ...range, start: label.index }
+    : range;
+}
+
+function findFootnoteRange({ stepText, start, end }: Sentence): TextRange | null {
+  const isFootnote = end === stepText.length && FOOTNOTE_OPENING.test(stepText.slice(0, start));
+  return isFootnote ? { start: 0, end } : null;
+}
+
+const RANGE_FINDERS = {
+  clause: findClauseRange,
+  sentence: findSentenceRange,
+  tip: findTipRange,
+  footnote: findFootnoteRange,
+};
+
 /**
- * Returns the edit that deletes the clause at `range` or its whole sentence, or null where the rest
- * would not read as a sentence.
+ * Returns the edit that deletes the `extent` around `matchRange`, or null where the rest would not
+ * read as a sentence.
  */
 export function findRemoval(
-  extent: 'clause' | 'sentence',
-  range: TextRange,
+  extent: RemovalExtent,
+  matchRange: TextRange,
   sentence: Sentence,
 ): TextEdit | null {
-  const removedRange =
-    extent === 'clause' ? findClauseRange(range, sentence) : findSentenceRange(sentence);
-  return removedRange && { ...removedRange, text: '' };
+  const range = RANGE_FINDERS[extent](sentence, matchRange);
+  return range && { ...range, text: '' };
 }

@@ -21,6 +21,7 @@ import {
   applyStepChanges,
   createStepChanges,
   isCovered,
+  isDeleted,
   isEdited,
   type StepChanges,
 } from './step-changes';
@@ -56,6 +57,8 @@ function rewriteSentence(
   pruneLists(resolutions, changes, context);
   for (const group of activeGroups)
     applyPhraseRules(group, { sentence, resolutions }, changes, context);
+  const wordRange = { start: sentence.start, end: sentence.tokens.at(-1)?.end ?? sentence.end };
+  if (isDeleted(changes, wordRange)) return;
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
   flagAdjoiningSwaps(resolutions, changes);
 }

@@ -49,6 +49,11 @@ function countPieces(
   addEdit(changes, { start: end, end, text, isMinor: true });
 }
 
+/** True for "⅓ cheese" and "10 nuts", which hold for the replacement as they are. */
+function isCountPortable({ qty, unit }: Amount, { name }: Swap): boolean {
+  return unit === null && (qty < 1 || isPluralName(name));
+}
+
 function flagAmount({ name }: Swap, changes: StepChanges): void {
   changes.flags.push(
     `The amount here is for the original ingredient. Use the same share of the ${name}.`,
@@ -128,7 +133,7 @@ function scaleLeadingAmount(
   } else if (scaled) {
     replaceAmount(match, scaled, end, stepText, changes);
     repeatSharedAmount(match, mention, changes);
-  } else {
+  } else if (!isCountPortable(amount, swap)) {
     flagAmount(swap, changes);
   }
 }

@@ -63,6 +63,10 @@ export function isCovered({ edits }: StepChanges, { start, end }: TextRange): bo
   return edits.some((edit) => edit.start <= start && end <= edit.end);
 }
 
+export function isDeleted({ edits }: StepChanges, { start, end }: TextRange): boolean {
+  return edits.some((edit) => edit.text === '' && edit.start <= start && end <= edit.end);
+}
+
 /** Of two edits that overlap, the first one stays. */
 export function addEdit(changes: StepChanges, edit: TextEdit): void {
   if (!isEdited(changes, edit)) changes.edits.push(edit);

@@ -1,0 +1,31 @@
+# Remarks about the original food, which turn into nonsense once it is renamed.
+patternParts:
+  tipOpening: '^(?:(?:or|alternatively|if [^,]+|for [^,]+),? )?'
+  mayDo: '(?:you (?:can|could|may)|feel free to)(?: also| easily)?'
+  dietName: '(?:vegan|vegetarian|non-?dairy|(?:dairy|gluten|egg|nut)[ -]free)'
+  shopName: '\b(?:stores?|(?:super)?markets?|shops?|grocers?|online)\b'
+
+phraseGroups:
+  - categories: [dairy-eggs, baking, grains, meat, seafood, nuts-beans, sweets, sauces, drinks]
+    scope: sentence
+    rules:
+      # "Paneer is available at Indian markets."
+      - keywords: available, can be found, is found, sold
+        pattern: '^[^,(]{0,20}{food}[^,(]{0,60}? (?:(?:is|are) (?:available|sold|found)|can be found) (?:at|in|from)\b.*{shopName}'
+        remove: tip
+      # "You can substitute turkey for the beef."
+      - keywords: substitute, swap, replace
+        pattern: '{tipOpening}{mayDo} (?:substitute|swap|replace)\b'
+        remove: tip
+      # "For a vegan version, use oat milk instead of milk."
+      - keywords: vegan, vegetarian, nondairy, non dairy, dairy free, gluten free, egg free, nut free
+        pattern: '^(?:for (?:an? )?|to make (?:it|this|these|them)(?: [a-z]+)? ){dietName}\b[^,:]{0,20},.*\b(?:substitute|swap|replace|instead of|in place of|omit|leave out|skip)\b'
+        remove: tip
+
+  - categories: [dairy-eggs, baking, grains, meat, seafood, nuts-beans, sweets, sauces, drinks]
+    scope: step
+    rules:
+      # The footnote "A firm Indian cheese; available at Asian markets."
+      - keywords: available, sold
+        pattern: '^(?:available|sold) (?:at|in|from)\b.*{shopName}'
+        remove: footnote

@@ -1,0 +1,25 @@
+import { convertStep } from '@test/fixtures/conversion';
+
+it.each([
+  'Feta is available at Greek markets.',
+  'You can substitute ricotta for the feta.',
+  '(Or you could swap the feta for tofu.)',
+  'Note: For a dairy-free salad, leave out the feta.',
+])('drops the remark "%s"', (remark) => {
+  expect(convertStep(['1 cup feta'], `Add the feta. ${remark}`)).toMatchObject({
+    text: 'Add the vegan feta.',
+    flag: null,
+  });
+});
+
+it('drops a footnote that explains the original', () => {
+  expect(convertStep(['1 cup feta'], 'A salty white cheese; sold at Greek markets.').text).toBe(
+    'Skip this step: the swap does not need it.',
+  );
+});
+
+it('keeps an instruction that mentions a shop', () => {
+  expect(convertStep(['1 cup feta'], 'Add the feta (it is sold in most shops).').text).toBe(
+    'Add the vegan feta (it is sold in most shops).',
+  );
+});
