@@ -70,6 +70,8 @@
     - terms: custard powder, bird's custard powder
       possibleTags: [dairy, gluten]
       gramsPerCup: 128
+    - terms: cake decorations
+      possibleTags: [gluten, dairy, eggs, soy, meat]
     - terms: gravy mix, gravy granules, gravy powder, brown gravy mix, au jus mix, au jus gravy mix,
         bisto
       possibleTags: [gluten, soy, meat, dairy]

@@ -74,9 +74,9 @@ roleSets:
           later: 'pasta machine, pasta roller, pasta maker',
           grams: { min: 100 },
         }
-      # These are stretched around a filling even where the dough has a leavener.
+      # These are stretched or rolled very thin even where the dough has a leavener.
       - role: stretched-dough
-        title: pierogi, vareniki, pelmeni, potsticker, gyoza, momo, strudel
+        title: pierogi, vareniki, pelmeni, potsticker, gyoza, momo, strudel, flour tortilla, cannoli
         step: dough
         grams: { min: 100 }
       - { role: coating, sentence: $dipWords, unless: { recipe: dough } }

@@ -95,3 +95,16 @@ describe('gluten-free pizza dough', () => {
     );
   });
 });
+
+it.each(['1 angel food cake pan', '1 flour sifter', 'cake decorations'])(
+  'does not take "%s" for a wheat food',
+  (text) => {
+    expect(convertSketch({ lines: [text] }, GLUTEN_FREE).lines[0].state).toBe('unchanged');
+  },
+);
+
+it('keeps the pocket of a pita when eggs are avoided too', () => {
+  expect(convertLine('4 pitas', createAvoidPreferences('gluten', 'eggs'))).toEqual([
+    '4 allergy-friendly pitas',
+  ]);
+});
