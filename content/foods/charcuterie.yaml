@@ -88,7 +88,7 @@
   foods:
     - terms: deli meat, lunch meat, cold cuts, charcuterie, cured meat
       possibleTags: [dairy, soy, gluten, nuts]
-    - deli turkey, smoked turkey
+    - deli turkey, smoked turkey, deli turkey breast, smoked turkey breast
     - pastrami
     - terms: bologna, baloney, polony
       possibleTags: [dairy, soy, gluten]

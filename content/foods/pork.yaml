@@ -12,7 +12,7 @@
       gramsPerCup: 140
     - terms:
         pork chop, pork loin chop, pork rib chop, pork steak, pork loin steak, pork shoulder steak,
-        pork cutlet, pork escalope, pork medallion
+        pork loin rib chop, pork cutlet, pork escalope, pork medallion
       pieceGrams: 170
     - terms: pork tenderloin, pork fillet
       pieceGrams: 450

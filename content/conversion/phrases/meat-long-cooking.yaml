@@ -26,6 +26,11 @@ phraseGroups:
         pattern: '\b(?:simmer|on low|on high){stillCooking}{overOneHour}'
         roles: [shaped]
         flag: 'Shaped {replacement} would fall apart in this time. Brown it first, and give it only the last 30 minutes.'
+      # "Simmer the meatballs in the sauce", "grill the patties"
+      - keywords: meatball, patty, burger
+        pattern: '\b(?:simmer|boil|poach|grill)\b(?! pan)'
+        replacement: bean mixture|chickpea mixture
+        flag: 'The {replacement} would break up in liquid or on a grill. Bake or pan-fry instead, and add any sauce at the end.'
       # "Simmer until the beef is tender, about 1 hour."
       - keywords: hour, hr
         pattern: '{food} (?:is|are) (?:very |almost |[a-z]+ly |fork.)?tender(?:(?=.*{aboutOneHour})|(?<={aboutOneHour}.*))'

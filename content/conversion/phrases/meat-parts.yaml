@@ -17,7 +17,7 @@ phraseGroups:
         pattern: '(?:,? (?:cutting|slicing|going)| and)? (?:against|across) (?:the )?grain\b(?: of the {food})?(?<!\b(?:before|by|when|and) (?:cutting|slicing) [a-z ]+)'
         rewrite: ''
       - keywords: grain
-        pattern: ' (?:against|across|with|along) (?:the )?grain\b(?! mustard)'
+        pattern: ' (?:against|across|with|along) (?:the )?grain\b(?! mustard)| \((?:against|across) the grain\)'
         rewrite: ''
       - keywords: carving board
         pattern: '\bcarving board'
@@ -39,6 +39,10 @@ phraseGroups:
       - keywords: juices
         pattern: '\b(?:its|their)(?<={food},? \(?(?:and|with|along with) [a-z]+) juices\b'
         rewrite: any juices
+      # "Brown the thighs, starting skin side down and turning once."
+      - keywords: skin side
+        pattern: '\bstarting (?:with )?(?:the )?{facingSide} and '
+        rewrite: ''
       - keywords: skin side, skinned side, skin up, skin down, bone side, fat side
         pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly)\b))?'
         unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)'
@@ -99,9 +103,14 @@ phraseGroups:
       - keywords: mallet, pounder, pounding, pound
         pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'
         roles: [whole-cut, pieces, rolled]
-        flag: '{replacement} would break if pounded. Slice it to the same thickness instead.'
+        flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
       - keywords: roll, pocket
         pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
         replacement: tofu|cauliflower|portobello|mushroom
-        roles: [whole-cut, rolled]
-        flag: 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
+        roles: [whole-cut]
+        flag: &rollingFlag 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
+      # The role's own flag is at the first use, which may be several steps earlier.
+      - keywords: roll, pocket, stuff
+        pattern: '\broll\b[^,.;]{0,30} (?:up|around|over)\b|\broll up\b|\bpockets?\b|\bstuff\b'
+        roles: [rolled]
+        flag: *rollingFlag

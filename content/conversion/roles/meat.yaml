@@ -8,7 +8,7 @@ phraseLists:
   bonelessMeatWords: >-
     boneless, meat, cooked, cubed, cube, diced, chopped, sliced, strip, chunk, bite size, bite
     sized, inch
-  cookedMeatWords: cooked, leftover, poached, roasted, grilled
+  cookedMeatWords: cooked, leftover, poached, roasted, grilled, smoked
   jointedWords: >-
     piece, part, cut up, quartered, quarter, eighth, jointed, disjointed, cut into, cut in
   meatCuttingWords: dice, cube, chunk, strip, bite size, bite sized, inch piece, small piece
@@ -171,29 +171,30 @@ roleSets:
       - { role: fried, sentence: 'cook, fry, saute, brown, bake, crisp, skillet, pan, pot' }
 
 roleNotes:
+  - { roles: [jointed], replacement: firm tofu$, note: pressed and cut into thick slabs }
   - { roles: [rolled], replacement: firm tofu$, note: pressed and cut into thin slabs }
   - { roles: [precooked], replacement: plant-based chicken$, note: cooked }
 
 verbSets:
   searing:
     verbs: brown, sear, grill, char, barbecue
-    flag: '{replacement} will not sear the same way. Heat it through gently instead.'
+    flag: '{replacement} will not sear the same way. Heat {them} through gently instead.'
   slow-cooking:
     verbs: braise, pressure cook, slow cook
     roleSets: [meat, seafood]
-    flag: '{replacement} does not need long cooking. Cook the rest first and add it for the last 20 minutes.'
+    flag: '{replacement} {does} not need long cooking. Cook the rest first and add {them} for the last 20 minutes.'
   shredding:
     verbs: shred, pull apart
     roleSets: [meat]
-    flag: '{replacement} will not shred. Tear, chop or mash it instead.'
+    flag: '{replacement} will not shred. Tear, chop or mash {them} instead.'
   pounding:
     verbs: pound out, butterfly, tenderize, tenderise, flatten
     sentencePhrases: mallet, pound the, pound each, pound to, pound until, pound them, pound it, pounded
     roleSets: [meat]
-    flag: '{replacement} would break if pounded. Slice it to the same thickness instead.'
+    flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
   rendering:
     verbs: render
-    flag: '{replacement} gives off no fat. Cook it in a little oil instead.'
+    flag: '{replacement} give{s} off no fat. Cook {them} in a little oil instead.'
   shaping:
     verbs: shape, form
     flag: '{replacement} will not hold a shape alone. Add a binder, or choose another option.'

@@ -83,7 +83,7 @@
     - id: pork-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [pieces, ground]
+      roles: [pieces, whole-cut, ground]
       prep:
         - Press it for 15 minutes, cut it up and fry until golden.
       tradeoffs: Good with sweet, sour or spicy sauces. Softer than pork.
@@ -93,7 +93,7 @@
     - id: pork-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [pieces, shredded]
+      roles: [pieces, whole-cut, shredded]
       prep:
         - Slice or shred them, then sear in a hot pan.
       tradeoffs: Springy and savory.

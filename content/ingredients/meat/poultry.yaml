@@ -146,7 +146,7 @@
     - id: chicken-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [pieces, whole-cut, ground]
+      roles: [pieces, whole-cut, jointed, ground]
       prep:
         - Press it for 15 minutes, cut it up and brown it in oil.
       tradeoffs: Mild and tender. It takes on the dish's flavor.
@@ -163,20 +163,10 @@
       tradeoffs: Savory and tender, with far less protein. They shrink by about half.
       limits: They steam and turn limp in a crowded pan.
       verbSets: [searing, shredding]
-    - id: chicken-tofu-slabs
-      name: Tofu slabs
-      components: ['9 oz extra-firm tofu, pressed and cut into thick slabs']
-      roles: [jointed]
-      prep:
-        - Press it for 15 minutes and cut one slab for each piece of chicken.
-      tradeoffs: Browns well and takes on a sauce. With no bones, you need less.
-      limits: It has no skin to crisp, and is done in about 30 minutes.
-      verbSets: [searing]
-      rewrite: tofu
     - id: chicken-cauliflower
       name: Cauliflower wedges
-      components: ['10 oz cauliflower, cut into thick wedges']
-      roles: [jointed]
+      components: ['1 lb cauliflower, cut into thick wedges']
+      roles: [jointed, whole-cut]
       prep:
         - Cut through the core so that the wedges hold.
       tradeoffs: Sweet and nutty when browned, with little protein.
@@ -330,7 +320,7 @@
   options:
     - id: chicken-legs-tofu
       name: Extra-firm tofu
-      components: [10 oz extra-firm tofu]
+      components: [12 oz extra-firm tofu]
       roles: [whole-cut, pieces]
       prep:
         - Press it and cut it into thick slabs.
@@ -341,7 +331,7 @@
       rewrite: tofu
     - id: chicken-legs-jackfruit
       name: Young jackfruit
-      components: ['10 oz young jackfruit, drained']
+      components: ['12 oz young jackfruit, drained']
       roles: [shredded, broth]
       prep:
         - Rinse canned jackfruit and squeeze it dry.
@@ -377,7 +367,7 @@
     - id: turkey-plant
       name: Plant-based chicken
       components: [1 lb plant-based chicken]
-      roles: [pieces, shredded, precooked]
+      roles: [pieces, whole-cut, shredded, precooked]
       prep:
         - Brown it in oil, then add it to the dish.
       tradeoffs: Mild and chewy, much like white meat.

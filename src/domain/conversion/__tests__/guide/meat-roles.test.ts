@@ -15,9 +15,11 @@ it.each([
   expect(lines[0].reviewReason).toContain(expectedReason);
 });
 
-it('leaves the weight of the bones out of a cut-up chicken', () => {
-  const { lines } = convertSketch({ lines: ['1 (4 lb) chicken, cut into 8 pieces'] });
-  expect(lines[0].components[0]).toMatchObject({ qty: 2.25, unit: 'lb' });
+it('replaces a cut-up chicken with slabs of its boneless weight', () => {
+  const { lines } = convertSketch({ lines: ['1 (5 lb) chicken, jointed'] });
+  expect(formatComponents(lines[0])).toEqual([
+    '3 lb extra-firm tofu, pressed and cut into thick slabs',
+  ]);
 });
 
 it('replaces chicken that is already cooked with a food that is ready to eat', () => {
