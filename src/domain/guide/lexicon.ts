@@ -24,6 +24,8 @@ export interface Lexicon {
   modifiersByUnit: Readonly<Record<string, string>>;
   powderRule: { cue: string; units: readonly string[]; noun: string };
   termKeysByKind: ReadonlyMap<TermKind, ReadonlySet<string>>;
+  /** The ingredients with an option that keeps the author's product and adds a label. */
+  labeledIngredientIds: ReadonlySet<string>;
 }
 
 function createFoodTrie(foods: readonly Food[]): PhraseTrie<Food> {
@@ -43,7 +45,7 @@ function createKeywordTrie({ keywords, qualifiers }: DetectionRules): PhraseTrie
   return trie;
 }
 
-function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
+function createLexicon({ guide: { foods, detection, ingredients } }: GuideIndex): Lexicon {
   return {
     foodTrie: createFoodTrie(foods),
     keywordTrie: createKeywordTrie(detection),
@@ -52,6 +54,11 @@ function createLexicon({ guide: { foods, detection } }: GuideIndex): Lexicon {
     concentratedNouns: detection.concentratedNouns,
     modifiersByUnit: detection.modifiersByUnit,
     powderRule: detection.powderRule,
+    labeledIngredientIds: new Set(
+      ingredients
+        .filter(({ options }) => options.some(({ qualifier }) => qualifier))
+        .map(({ id }) => id),
+    ),
     termKeysByKind: new Map(
       termKindSchema.options.map((kind) => [kind, new Set(detection.specialTerms[kind])]),
     ),

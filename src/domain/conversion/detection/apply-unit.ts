@@ -23,6 +23,8 @@ export function applyUnit(
 ): FoodMatch[] {
   const [firstMatch, ...laterMatches] = matches;
   if (!firstMatch || unit === null) return matches;
+  // The "chicken" of "chicken or beef broth" already stands for a longer term.
+  if (!firstMatch.food.termKeys.includes(getRangeKey(context, firstMatch))) return matches;
   const food = context.lexicon.foodTrie.get(getImpliedKey(firstMatch, unit, context) ?? '');
   if (!food) return matches;
   return [addTags({ ...firstMatch, food }, food.tags, food.possibleTags), ...laterMatches];

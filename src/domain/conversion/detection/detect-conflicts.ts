@@ -2,7 +2,7 @@ import type { Tag } from '@domain/diet/tags';
 import { findFoodsInContext, type FoodMatch } from '@domain/guide/find-foods';
 import { subtractTags } from '@domain/guide/food-span';
 import type { GuideIndex } from '@domain/guide/guide-index';
-import { createScanContext } from '@domain/guide/scan-context';
+import { createScanContext, type ScanContext } from '@domain/guide/scan-context';
 import { tokenizeText } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
@@ -16,7 +16,7 @@ import { findMisspelledFoods } from './find-misspelled-foods';
 import { listAlternatives, type LineAlternative, type ScannedFields } from './list-alternatives';
 import { listSecondMatches } from './list-second-matches';
 import { resolvePhrase } from './resolve-phrase';
-import { hasFood, splitPhrases } from './split-phrases';
+import { hasFood, splitPhrases, type Phrase } from './split-phrases';
 
 export interface LineScan {
   /** Every food of the line, with offsets in `line.raw`. */
@@ -39,6 +39,20 @@ interface LineConflicts {
 
 const UNRECOGNIZED_CAUTION = 'Not recognized — check the label';
 
+/** True for "cream of leek", which is not cream, and false for "breadcrumbs from a baguette". */
+function isNameContinued(
+  head: FoodMatch,
+  phrase: Phrase | undefined,
+  context: ScanContext,
+): boolean {
+  if (phrase?.link !== 'possessive' || !hasFood(phrase)) return false;
+  const isSource =
+    context.tokens[phrase.startIndex - 1]?.key === 'from' &&
+    head.tags.length > 0 &&
+    phrase.matches.every(({ tags }) => subtractTags(tags, head.tags).length === 0);
+  return !isSource;
+}
+
 /** Reads the whole line. The result does not depend on the user's preferences. */
 export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
@@ -47,9 +61,9 @@ export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
   const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);
   const namePhrases = skipToName(phrases);
   const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);
-  // "Cream of leek" is not cream.
-  const isCompound = laterPhrases[0]?.link === 'possessive' && hasFood(laterPhrases[0]);
-  const mainMatch = headPhrase && !isCompound ? resolvePhrase(headPhrase, context) : null;
+  const headMatch = headPhrase ? resolvePhrase(headPhrase, context) : null;
+  const mainMatch =
+    headMatch && !isNameContinued(headMatch, laterPhrases[0], context) ? headMatch : null;
   return {
     matches: [
       ...phrases.flatMap((phrase) => phrase.matches),

@@ -80,6 +80,13 @@ function weakenDerivedTerms(matches: readonly FoodMatch[], context: ScanContext)
   });
 }
 
+/** Puts the shellfish of "mushrooms, such as oyster" in doubt, because oyster mushrooms have none. */
+function readAsVariety(match: FoodMatch, firstMatch: FoodMatch, context: ScanContext): FoodMatch {
+  const nounKey = context.tokens[firstMatch.endIndex - 1]?.key;
+  const variety = context.lexicon.foodTrie.get(`${getRangeKey(context, match)} ${nounKey}`);
+  return variety ? weakenTags(match, subtractTags(match.tags, variety.tags)) : match;
+}
+
 /** A remark starts at "for" or "to", except in "2 to 3", and runs on through "of" and "on". */
 function isInRemark(phrase: Phrase, isPreviousInRemark: boolean, context: ScanContext): boolean {
   if (phrase.link !== 'remark') {
@@ -94,14 +101,19 @@ export function disambiguateMatches(phrases: readonly Phrase[], context: ScanCon
   const reading: LineReading = { phrases: [], doubtfulMatches: [] };
   let firstMatch: FoodMatch | undefined;
   let isRemark = false;
+  let isExample = false;
   phrases.forEach((phrase, phraseIndex) => {
     isRemark = firstMatch !== undefined && isInRemark(phrase, isRemark, context);
+    isExample ||=
+      phrase.link === 'example' ||
+      (firstMatch !== undefined && phrase.isParenthesized && phrase.link === null);
     const matches: FoodMatch[] = [];
     for (const match of selectNouns(phrase, phrases[phraseIndex + 1], context)) {
       if (firstMatch && isPartOf(match, phrase, firstMatch, context)) continue;
       const isHead = !firstMatch && !hasUnknownWordAfter(match, phrase);
       const isDoubtful = isRemark || (!isHead && isHeadOnly(match, context));
       if (isDoubtful) reading.doubtfulMatches.push(weakenTags(match, match.tags));
+      else if (firstMatch && isExample) matches.push(readAsVariety(match, firstMatch, context));
       else matches.push(match);
     }
     firstMatch ??= matches.at(-1);

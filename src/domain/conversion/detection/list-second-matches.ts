@@ -7,7 +7,8 @@ import type { Phrase } from './split-phrases';
 /** True when `match` only says more about `main`: "cheese (cheddar)", "tuna in olive oil". */
 function isRestatement(match: FoodMatch, phrase: Phrase, main: FoodMatch): boolean {
   if (phrase.link === 'addition') return isVarietyOf(main.food, match.food);
-  const isAside = phrase.isParenthesized || phrase.link === 'medium';
+  const isAside =
+    phrase.isParenthesized || phrase.link === 'medium' || phrase.link === 'possessive';
   const hasNoOtherTag = match.tags.every((tag) => main.tags.includes(tag));
   return hasNoOtherTag && (isAside || isSameKind(match.food, main.food));
 }

@@ -1,7 +1,13 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { subtractTags } from '@domain/guide/food-span';
 import type { Food } from '@domain/guide/guide-schema';
-import { getRangeKey, isSpecialTerm, type ScanContext } from '@domain/guide/scan-context';
+import {
+  getRangeKey,
+  isOneWord,
+  isPreparationWord,
+  isSpecialTerm,
+  type ScanContext,
+} from '@domain/guide/scan-context';
 
 import { findMisspelledFoods } from './find-misspelled-foods';
 import { hasUnknownWordAfter, type Phrase } from './split-phrases';
@@ -33,9 +39,32 @@ function hasFormAfter(head: FoodMatch, phrase: Phrase, context: ScanContext): bo
   return laterKeywords.some((keyword) => keyword?.value.kind === 'form');
 }
 
+/**
+ * True when the plain food before `head` can only be its flavor: "pear vodka", "lime-flavored
+ * gelatin". A base noun may be made of that food instead: "pumpkin seed butter".
+ */
+function isFlavored(modifier: FoodMatch, head: FoodMatch, context: ScanContext): boolean {
+  if (modifier.tags.length > 0 || head.tags.length === 0) return false;
+  if (isSpecialTerm(context, 'derived', getRangeKey(context, head))) return false;
+  if (context.lexicon.labeledIngredientIds.has(head.food.ingredientId ?? '')) return true;
+  // Any other swap would lose the coating of "chocolate-covered almonds".
+  if (modifier.possibleTags.length > 0) return false;
+  return (
+    isPreparationWord(context, modifier.endIndex) ||
+    !isOneWord(head) ||
+    (!!head.food.genericTerms?.length &&
+      !isSpecialTerm(context, 'vague', getRangeKey(context, head)))
+  );
+}
+
 /** Returns the one food that two adjacent foods name, or null when they name a third. */
-function resolveCompound(modifier: FoodMatch, head: FoodMatch): FoodMatch | null {
+function resolveCompound(
+  modifier: FoodMatch,
+  head: FoodMatch,
+  context: ScanContext,
+): FoodMatch | null {
   if (isVarietyOf(modifier.food, head.food)) return modifier;
+  if (isFlavored(modifier, head, context)) return head;
   const { tags } = modifier.food;
   const isCovered = tags.length > 0 && subtractTags(tags, head.food.tags).length === 0;
   return isCovered ? head : null;
@@ -55,7 +84,7 @@ export function resolvePhrase(phrase: Phrase, context: ScanContext): FoodMatch |
   const resolvedMatch = phrase.matches
     .slice(0, -1)
     .reduceRight<FoodMatch | null>(
-      (match, modifier) => match && resolveCompound(modifier, match),
+      (match, modifier) => match && resolveCompound(modifier, match, context),
       head,
     );
   const hasOtherTag = resolvedMatch?.tags.some((tag) => !resolvedMatch.food.tags.includes(tag));

@@ -15,6 +15,10 @@ it.each([
   ['1 cup almond or oat milk', 'almond milk'],
   ['1 cup rice (or oat) milk', 'rice milk'],
   ['2 tbsp Zorblat or other butter', 'butter'],
+  ['1 can chicken or beef broth', 'chicken broth'],
+  ['2 oz quince vodka', 'vodka'],
+  ['6 ginger graham crackers', 'graham crackers'],
+  ['1 cup breadcrumbs from a stale baguette', 'breadcrumbs'],
   ['1 cup guava or peach yogurt', 'fruit yogurt'],
 ])('reads "%s" as %s', (text, expectedFoodId) => {
   expect(scanText(text).mainMatch?.food.id).toBe(expectedFoodId);
@@ -26,6 +30,7 @@ it.each([
   '2 tbsp kefir powder',
   '2 breaded hake fillets',
   '1 can cream of leek',
+  '1 cup chocolate-coated macadamias',
   '1 cup butter skordalia',
 ])('gives the unlisted compound "%s" no main food', (text) => {
   expect(scanText(text).mainMatch).toBeNull();
@@ -53,4 +58,9 @@ it.each([
   '1 cup buttermilk (or milk with lemon juice)',
 ])('finds no second food in "%s"', (text) => {
   expect(scanText(text).secondMatches).toEqual([]);
+});
+
+it('reads an example as a variety of the main food', () => {
+  const { matches } = scanText('8 oz mushrooms, such as cremini and oyster');
+  expect(matches.flatMap((match) => match.tags)).toEqual([]);
 });
