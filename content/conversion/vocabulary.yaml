@@ -6,49 +6,101 @@ vocabulary:
     fat, low fat, lowfat, nonfat, non fat, fat free, reduced fat, skim, part skim, heavy, double,
     single, whipping, sharp, extra sharp, mature, greek, plain, all purpose, unbleached, wheat,
     whole wheat, wholemeal, strong, low sodium, reduced sodium, runny, real, pure, good quality,
-    semi sweet, semisweet, bittersweet, store bought, homemade
+    semi sweet, semisweet, bittersweet, store bought, homemade, italian, italian style, mild, bulk,
+    deli, jumbo lump, premade, ready made, shop bought, boxed, jarred
   states: >-
     cold, soft, room, temperature, temp, fresh, freshly, finely, thinly, roughly, coarsely,
     lightly, beaten, ground, frozen, torn, crispy, lukewarm
-  cuts: fillet, filet, breast, thigh, drumstick, cutlet, rasher, meat, loin, wash
+  cuts: >-
+    fillet, filet, breast, thigh, drumstick, cutlet, rasher, meat, loin, wash, chop, tenderloin,
+    steak
   shortTerms: >-
-    breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib, shank,
-    loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss
+    breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib,
+    shank, loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss, roast,
+    leg, shoulder, butt, hock, link, lardon, belly, cheek
+  mainCuts: >-
+    cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
+  cuttingVerbs: cut, cutting, slice, carve, divide, form, shape, portion, pound, split
+  uncutIngredients: >-
+    ground, sausage, canned, clam, crab, lobster, mussel, oyster, scallop, shrimp, squid, seafood
   headNouns: >-
-    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, block, blob, lump, pat, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit, bite, half, crumble, crumb, shaving, sheet,
-    sauce, filling, topping, layer, coating, batter, dough, base, crust, marinade, glaze, dressing,
-    paste, syrup, frosting, icing, soup, salad, bowl, ball, skewer, patty, square, round, circle,
-    shell, case, blend, pot, pan, dish, cooking, water, flavor, flavour, spread, packet, package
+    mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, block, blob,
+    lump, pat, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit,
+    bite, half, crumble, crumb, shaving, sheet, sauce, filling, topping, layer, coating, batter,
+    dough, base, crust, marinade, glaze, dressing, paste, syrup, frosting, icing, soup, salad,
+    bowl, ball, skewer, patty, square, round, circle, shell, case, blend, pot, pan, dish, cooking,
+    water, flavor, flavour, spread, packet, package, bottom, rectangle, triangle, wedge, link, log,
+    tube, cup, section, hole, disk, disc, stack, shred, shard, loaf, reduction, mousse, pudding,
+    stew, curry, casserole, fritter, ingredient, addition, trimming, overhang, medallion, kebab,
+    kabob, parcel, bundle
   nonFoodPhrases: >-
-    whites and greens, whites and light green, whites from the greens, greens and whites, butter dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry
-    board, pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut
-    pan, jelly roll, swiss roll, sponge roll, ramen base, ramen stock, ramen bowl, steak knife, wine bottle, champagne flute, champagne glass, martini
-    glass, milk frother, milk solids, meat of, almond sized, cream until light, cream until fluffy,
-    cream until pale, cream together until light, cream together until fluffy
+    whites and greens, whites and light green, whites from the greens, greens and whites, butter
+    dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
+    dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry board,
+    pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut pan,
+    jelly roll, swiss roll, sponge roll, ramen base, ramen stock, ramen bowl, steak knife, wine
+    bottle, champagne flute, champagne glass, martini glass, milk frother, milk solids, meat of,
+    almond sized, cream until light, cream until fluffy, cream until pale, cream together until
+    light, cream together until fluffy, pasta pot, pasta cooking liquid, pasta bowl, pastry cloth,
+    pastry bag, cheese platter, meat tenderiser, nut bag, nut brown, chestnut brown, hazelnut
+    brown, caramel brown, chocolate brown, elbow grease, vanilla caviar, roasting rack, poultry
+    rack, poultry shears, wine suggestion, wine pairing, cheese cloth, egg carton, bird's eye,
+    bird's nest, bird chile, bird chili, stock pot, flan ring, tart ring, meat side, stops
+    dripping, stop dripping, from dripping, not dripping
   tools: >-
-    chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency, texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould, liner,
-    button, setting, attachment, function, program, cycle, carrier
+    chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
+    texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
+    liner, button, setting, attachment, function, program, cycle, carrier, fork, knife, baster,
+    mill, whipper, coddler, mallet, pounder, tenderizer, grinder, grater, thermometer, probe,
+    injector, shears, size, color, colour, colored, coloured
+  containers: >-
+    dish, pan, tin, pot, rack, tray, platter, plate, glass, goblet, ramekin, skillet, stone, foil,
+    paper, parchment, baking sheet
   comparisonCues: >-
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,
-    color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like, taste like, smell like
+    color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like,
+    taste like, smell like, shape of, shaped like, almost like, just like, up like, as you would,
+    size as
+  likenessSuffixes: like, thin, thick, brown, soft, smooth, shape
   foodVerbs: >-
-    cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet, scallop,
-    dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading
+    cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet,
+    scallop, dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading,
+    oil, roast
+  coatingVerbs: butter, flour
+  leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter
+  blends: cream, crema, butter, yogurt, mayo, mayonnaise, milk, broth, stock
+  byproducts: fat, grease, dripping
   intermediates: >-
     dough, batter, crust, crumb, breading, crumble, streusel, roux, pastry, sauce, marinade, dip,
-    dressing, glaze, icing, frosting, buttercream, ganache, caramel, curd, meringue, meatball, patty,
-    burger, loaf, shell, cake, cupcake, cheesecake, cookie, muffin, brownie, pancake, waffle, crepe,
-    scone, doughnut, donut, dumpling, pie, tart, sponge, starter, lasagna, lasagne, sandwich, bechamel, omelet, omelette
+    dressing, glaze, icing, frosting, buttercream, ganache, caramel, curd, meringue, meatball,
+    patty, burger, loaf, shell, cake, cupcake, cheesecake, cookie, muffin, brownie, pancake,
+    waffle, crepe, scone, doughnut, donut, dumpling, pie, tart, sponge, starter, lasagna, lasagne,
+    sandwich, bechamel, omelet, omelette, custard, stuffing, praline, tartlet, fritter
   accompaniments: >-
-    gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap, toast,
-    aioli, crema
+    gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap,
+    toast, aioli, crema, white sauce, cream sauce, cheese sauce, butter sauce, yogurt sauce, creme
+    anglaise, veloute, besciamella, beurre manie, sabayon, zabaglione, raita, pistou, remoulade,
+    compound butter, seasoned flour, au jus, alioli, onion rings, fried onions, crostini, caramel
+    candy, herb butter
   dishes: >-
-    mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti, chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia, ciabatta, baguette, brioche, challah, bagel,
-    pretzel, cornbread, shortbread, gingerbread, croissant, sourdough, pizza, cracker, granola,
-    bolognese, ramen, wonton, gyoza, pesto, hummus, tzatziki,
-    mayonnaise, mayo, ranch, hollandaise, alfredo, queso, ice cream, gelato, pudding, mousse, fudge,
-    toffee, truffle, praline, macaron, macaroon, biscotti, tiramisu, eggnog, sausage, meatloaf,
-    nugget, steak, roast, wing, chip, soup, martini, margarita, sangria
+    mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti,
+    chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia,
+    ciabatta, baguette, brioche, challah, bagel, pretzel, cornbread, shortbread, gingerbread,
+    croissant, sourdough, pizza, cracker, granola, bolognese, ramen, wonton, gyoza, pesto, hummus,
+    tzatziki, mayonnaise, mayo, ranch, hollandaise, alfredo, queso, ice cream, gelato, pudding,
+    mousse, fudge, toffee, truffle, praline, macaron, macaroon, biscotti, tiramisu, eggnog,
+    sausage, meatloaf, nugget, steak, roast, wing, chip, soup, martini, margarita, sangria,
+    gnocchi, ravioli, tortelloni, cannelloni, spaetzle, spatzle, mantou, bao, stollen, florentine,
+    paneer, labneh, jerky, wafer, blintz, trifle, cobbler, shortcake, popover, breadstick, irish
+    cream, almond milk, nut milk
+  doughProducts: >-
+    pasta, pasta sheet, noodle, ravioli, tortellini, gnocchi, bread, roll, bun, biscuit, cracker,
+    flatbread, tortilla, wonton, wrapper
+  doughCues: knead
+  appliances: maker, machine
+  fixedNames: >-
+    matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
+  noteOpeners: equipment, special equipment, ingredient info, available at, available in
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
   boneCues: bone in, on the bone, with bones

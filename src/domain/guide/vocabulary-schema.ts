@@ -11,22 +11,50 @@ export const vocabularySchema = z.strictObject({
   cuts: phraseListSchema,
   /** Last words of a line's food that a step may use alone: "the thighs". */
   shortTerms: phraseListSchema,
+  /** Words that mean the recipe's meat or fish, whichever cut its line names: "the cutlets". */
+  mainCuts: phraseListSchema,
+  /** Verbs whose "into" gives a shape and no food: "cut into steaks". */
+  cuttingVerbs: phraseListSchema,
+  /** Words in the names of the ingredients that `mainCuts` never mean. */
+  uncutIngredients: phraseListSchema,
   /** Nouns that a mention may modify: "the bacon pieces". */
   headNouns: phraseListSchema,
   /** Phrases that hold a food term and name no food: "butter knife". */
   nonFoodPhrases: phraseListSchema,
   /** Nouns that turn the food before them into equipment or a likeness: "meat chopper". */
   tools: phraseListSchema,
+  /** Nouns that do the same to a food that no line lists: "gratin dish". */
+  containers: phraseListSchema,
   /** Food terms that use no such food when they are verbs: "cream the sugar". */
   foodVerbs: phraseListSchema,
+  /** Food terms that put that food on something when they are verbs: "butter the pan". */
+  coatingVerbs: phraseListSchema,
+  /** Verbs that form a food term with their object or subject: "roast chicken", "turkey roasts". */
+  leadingVerbs: phraseListSchema,
+  /** Foods that name a mixture when they follow one of the recipe's foods: "almond cream". */
+  blends: phraseListSchema,
+  /** What cooking a line leaves in the pan: "2 tbsp bacon fat". */
+  byproducts: phraseListSchema,
   /** What a recipe makes from its lines, unless a step suggests it as a side: "the dough". */
   intermediates: phraseListSchema,
   /** What a recipe may make or merely suggest. It is made where a step says "the custard". */
   accompaniments: phraseListSchema,
   /** What a recipe makes when its title or a heading says so: "the bread". */
   dishes: phraseListSchema,
+  /** What a recipe makes when its directions have one of `doughCues`: "cook the pasta". */
+  doughProducts: phraseListSchema,
+  /** Words of directions that make their own dough. */
+  doughCues: phraseListSchema,
+  /** Nouns that show a recipe to make the dish named before them: "ice cream maker". */
+  appliances: phraseListSchema,
+  /** Dishes whose words stay as they are when a heading names them: "egg rolls". */
+  fixedNames: phraseListSchema,
+  /** The first one or two words of a line that calls for no food: "special equipment". */
+  noteOpeners: phraseListSchema,
   /** Words after which a food is only a comparison: "resembles". */
   comparisonCues: phraseListSchema,
+  /** Words that make a comparison of the food to which a hyphen joins them: "wafer-thin". */
+  likenessSuffixes: phraseListSchema,
   /** Verbs whose times are not cooking times: "proof", "chill". */
   waitingVerbs: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */

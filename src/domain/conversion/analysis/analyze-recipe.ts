@@ -1,11 +1,11 @@
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { tokenizeText, type Token } from '@domain/guide/tokenize';
-import type { Group, Line, RecipeBody, Step } from '@domain/recipe/recipe-body';
+import type { Group, RecipeBody, Step } from '@domain/recipe/recipe-body';
 
 import { scanLine, type LineScan } from '../detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
-import { isFunctionWord } from '../rules/function-words';
 import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
+import { isHeading, isNote } from './classify-line';
 import { findMentions } from './find-mentions';
 import { findUnknownFoods } from './find-unknown-foods';
 import { createLineLookup } from './line-lookup';
@@ -13,7 +13,10 @@ import { narrowMentions } from './narrow-mentions';
 import type { AnalyzedLine, AnalyzedStep, MentionScope, RecipeAnalysis } from './recipe-analysis';
 import { splitSentences } from './split-sentences';
 
-const HEADING_SCAN: LineScan = {
+/** "For the sauce:" and "Make the pesto." say what a step makes. */
+const LEAD_IN = /^(?:meanwhile,? )?(?:for the|(?:to )?make(?: the)?) ([^.,:;\d]{1,30})[.,:]/i;
+
+const EMPTY_SCAN: LineScan = {
   matches: [],
   mainMatch: null,
   secondMatches: [],
@@ -23,13 +26,6 @@ const HEADING_SCAN: LineScan = {
 
 function collectKeys(tokens: readonly Token[]): PhraseSet {
   return new Set(tokens.map((token) => token.key));
-}
-
-/** True for a line such as "Cake:", which names what the next lines make. */
-function isHeading({ raw }: Line, tokens: readonly Token[], rules: CompiledRules): boolean {
-  const isHeadingWord = ({ key }: Token): boolean =>
-    isFunctionWord(key) || rules.vocabulary.intermediates.has(key);
-  return raw.endsWith(':') && tokens.every(isHeadingWord);
 }
 
 function analyzeGroup(
@@ -49,7 +45,8 @@ function analyzeGroup(
     linePhrases: mergePhraseSets(tokenizedLines.map(({ phrases }) => phrases)),
   };
   return tokenizedLines.map(({ line, tokens, phrases }) => {
-    const scan = isHeading(line, tokens, rules) ? HEADING_SCAN : scanLine(line, index);
+    const hasNoFood = isHeading(line, tokens, rules) || isNote(line, tokens, rules);
+    const scan = hasNoFood ? EMPTY_SCAN : scanLine(line, index);
     const ingredient = index.ingredientsById.get(scan.mainMatch?.food.ingredientId ?? '') ?? null;
     const tokenKeys = collectKeys(tokens);
     return { line, scan, ingredient, group, tokens, tokenKeys, phrases, mentions: [] };
@@ -74,13 +71,18 @@ export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex
   const headings = [
     title,
     ...body.groups.map((group) => group.name),
+    ...lines
+      .filter(({ line, tokens }) => isHeading(line, tokens, rules))
+      .map(({ line }) => line.raw),
     ...body.steps.map((step) => step.sectionTitle ?? ''),
+    ...body.steps.map((step) => LEAD_IN.exec(step.text)?.[1] ?? ''),
   ];
   const scope = {
     index,
     rules,
     lookup: createLineLookup(lines, index),
     headingKeys: collectKeys(tokenizeText(headings.join(' '))),
+    directionsText: body.steps.map(({ text }) => text.toLowerCase()).join('\n'),
   };
   const steps = body.steps.map((step, stepIndex) => analyzeStep(step, stepIndex, scope));
   narrowMentions(steps, rules);

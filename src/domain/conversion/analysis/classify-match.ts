@@ -1,18 +1,23 @@
 import type { TokenRange } from '@domain/guide/phrase-trie';
+import { getRangeKey } from '@domain/guide/scan-context';
 import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import {
+  AUXILIARIES,
   CONJUNCTIONS,
   DEFINITE_DETERMINERS,
   INDEFINITE_MARKERS,
+  isAdverb,
   PREPOSITIONS,
+  SUBORDINATORS,
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import type { Sentence } from './recipe-analysis';
-import { getKeyBefore } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
+const AMOUNT_ADVERBS = new Set(['more', 'less', 'half', 'only', 'but']);
 
 /** Returns the keys of the few words before `startIndex`, nearest first. */
 function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
@@ -21,6 +26,17 @@ function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
     .slice(firstIndex, startIndex)
     .map((token) => token.key)
     .reverse();
+}
+
+export function isPluralAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
+  const token = tokens[tokenIndex];
+  return !!token && stepText.charAt(token.end - 1) === 's' && !token.key.endsWith('s');
+}
+
+/** True where an instruction starts: first in its sentence, or after "then" or "lightly". */
+export function isImperativeAt(sentence: Sentence, tokenIndex: number): boolean {
+  const previousKey = getKeyBefore(sentence, tokenIndex);
+  return tokenIndex === 0 || (isAdverb(previousKey) && !AMOUNT_ADVERBS.has(previousKey));
 }
 
 export function isDefinite(sentence: Sentence, startIndex: number): boolean {
@@ -38,31 +54,80 @@ export function isIndefinite(sentence: Sentence, startIndex: number): boolean {
   );
 }
 
-/**
- * True for "serve with garlic bread" and "a dash of fish sauce", which the recipe does not make.
- */
-export function isBought(
+/** True for "serve with garlic bread". */
+export function isServed(
   { startIndex }: TokenRange,
   sentence: Sentence,
-  rules: CompiledRules,
+  { vocabulary: { servingCues } }: CompiledRules,
 ): boolean {
-  const { servingCues } = rules.vocabulary;
-  const isServed =
+  return (
     hasCommonPhrase(sentence.phrases, servingCues) &&
-    !servingCues.has(getKeyBefore(sentence, startIndex));
-  const isMeasured = listKeysBefore(sentence, startIndex)
-    .slice(0, 2)
-    .some((key) => findUnit(key)?.system === null);
-  return (isServed || isMeasured) && !isDefinite(sentence, startIndex);
+    !servingCues.has(getKeyBefore(sentence, startIndex)) &&
+    !isDefinite(sentence, startIndex)
+  );
 }
 
-/** True for "resembles coarse breadcrumbs", which uses no breadcrumbs. */
+/** True for a served food and for "a dash of fish sauce", which the recipe does not make. */
+export function isBought(range: TokenRange, sentence: Sentence, rules: CompiledRules): boolean {
+  const isMeasured = listKeysBefore(sentence, range.startIndex)
+    .slice(0, 2)
+    .some((key) => findUnit(key)?.system === null);
+  return (
+    isServed(range, sentence, rules) || (isMeasured && !isDefinite(sentence, range.startIndex))
+  );
+}
+
+/** True for the first word of "butter 2 pans" and the "flour" of "and flour the board". */
+export function isCoatingVerb(
+  range: TokenRange,
+  sentence: Sentence,
+  { vocabulary }: CompiledRules,
+): boolean {
+  if (!vocabulary.coatingVerbs.has(getRangeKey(sentence, range))) return false;
+  const nextKey = getAdjoiningKey(sentence, range.endIndex);
+  if (isImperativeAt(sentence, range.startIndex)) {
+    const isSubject = sentence.tokens
+      .slice(range.endIndex, range.endIndex + 2)
+      .some(({ key }) => AUXILIARIES.has(key));
+    const isListItem = [CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS].some((words) =>
+      words.has(nextKey),
+    );
+    return nextKey !== '' && nextKey !== 'mixture' && !isSubject && !isListItem;
+  }
+  const previousKey = getKeyBefore(sentence, range.startIndex);
+  return (
+    (previousKey === '' || CONJUNCTIONS.has(previousKey)) &&
+    (nextKey === 'the' || vocabulary.containers.has(nextKey))
+  );
+}
+
+/** True for the "steaks" of "cut it into 4 thick steaks", which any replacement can be cut into. */
+export function isCutShape(range: TokenRange, sentence: Sentence, rules: CompiledRules): boolean {
+  const { mainCuts, cuttingVerbs } = rules.vocabulary;
+  if (!mainCuts.has(getRangeKey(sentence, range)) || !isPluralAt(sentence, range.startIndex)) {
+    return false;
+  }
+  const keys = sentence.tokens.slice(0, range.startIndex).map(({ key }) => key);
+  const intoIndex = keys.lastIndexOf('into');
+  return (
+    intoIndex !== -1 &&
+    keys.slice(0, intoIndex).some((key) => cuttingVerbs.has(key)) &&
+    keys.slice(intoIndex).every((key) => !DEFINITE_DETERMINERS.has(key) && key !== 'and')
+  );
+}
+
+/** True for "resembles coarse breadcrumbs" and "wafer-thin", which use no such food. */
 export function isComparison(
-  { startIndex }: TokenRange,
+  { startIndex, endIndex }: TokenRange,
   sentence: Sentence,
   rules: CompiledRules,
 ): boolean {
-  const { comparisonCues } = rules.vocabulary;
+  const { comparisonCues, likenessSuffixes } = rules.vocabulary;
+  if (
+    likenessSuffixes.has(getAdjoiningKey(sentence, endIndex)) &&
+    isHyphenatedAt(sentence, endIndex)
+  )
+    return true;
   for (let index = startIndex; index > startIndex - DETERMINER_DISTANCE; index -= 1) {
     const key = getKeyBefore(sentence, index);
     if (

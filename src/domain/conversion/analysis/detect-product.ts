@@ -3,9 +3,9 @@ import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
 import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
-import { isBought, isIndefinite } from './classify-match';
+import { isBought, isIndefinite, isServed } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getKeyBefore } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** True when `phrases` has the term `key` or its last word. */
 function hasNoun(phrases: PhraseSet, key: string): boolean {
@@ -34,15 +34,39 @@ function isNamedByHeading(match: FoodMatch, sentence: Sentence, scope: MentionSc
   return isPreparedDish || hasNoun(intermediates, key) || hasNoun(accompaniments, key);
 }
 
+/** True for the "egg" of "egg rolls" in a recipe of that name. */
+function isInFixedName(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const firstKey = sentence.tokens[match.startIndex]?.key ?? '';
+  if (!scope.headingKeys.has(firstKey) || match.endIndex > match.startIndex + 2) return false;
+  const key = `${firstKey} ${getAdjoiningKey(sentence, match.startIndex + 1)}`;
+  return scope.rules.vocabulary.fixedNames.has(key) && !scope.lookup.bySuffix.has(key);
+}
+
 /** True for "the lasagna" in a recipe of that name, although a line has lasagna noodles. */
 export function isTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
   const key = getRangeKey(sentence, match);
   const { intermediates, accompaniments } = scope.rules.vocabulary;
-  return (
+  const isDishNoun =
     scope.headingKeys.has(key) &&
     !scope.lookup.bySuffix.has(key) &&
-    (intermediates.has(key) || accompaniments.has(key))
-  );
+    (intermediates.has(key) || accompaniments.has(key));
+  return isDishNoun || isInFixedName(match, sentence, scope);
+}
+
+/** True for the pasta of a recipe that kneads a dough, and the ice cream of an "ice cream maker". */
+function isMadeByMethod(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const { rules, lookup, directionsText } = scope;
+  const { doughProducts, doughCues, dishes, appliances } = rules.vocabulary;
+  const key = getRangeKey(sentence, match);
+  if (!doughProducts.has(key) && !dishes.has(key)) return false;
+  const isListed = lookup.byIngredientId.has(match.food.ingredientId ?? '');
+  if (isListed || isServed(match, sentence, rules)) return false;
+  const nounKey = sentence.tokens[match.endIndex - 1]?.key;
+  const cues = [
+    ...(doughProducts.has(key) ? doughCues : []),
+    ...[...appliances].map((appliance) => `${nounKey} ${appliance}`),
+  ];
+  return cues.some((cue) => directionsText.includes(cue));
 }
 
 /** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
@@ -51,13 +75,15 @@ export function isRecipeProduct(
   sentence: Sentence,
   scope: MentionScope,
 ): boolean {
-  if (isNamedByHeading(match, sentence, scope)) return true;
+  if (isNamedByHeading(match, sentence, scope) || isMadeByMethod(match, sentence, scope))
+    return true;
   const { rules, headingKeys, lookup } = scope;
   const { intermediates, accompaniments, headNouns } = rules.vocabulary;
   const key = getRangeKey(sentence, match);
   const words = key.split(' ');
   // Nothing in a recipe without fish explains the first word of "fish sauce".
   const isExplained = (word: string): boolean =>
+    rules.verbs.get(word)?.form === 'participle' ||
     [intermediates, accompaniments, headNouns, headingKeys, lookup.byWord].some((set) =>
       set.has(word),
     );

@@ -5,18 +5,20 @@ import {
   AUXILIARIES,
   CONJUNCTIONS,
   DETERMINERS,
-  isAdverb,
   isFunctionWord,
   OBJECT_PRONOUNS,
   PARTICLES,
   PREPOSITIONS,
   VERB_MARKERS,
 } from '../rules/function-words';
-import { isIndefinite } from './classify-match';
+import { isImperativeAt, isIndefinite, isPluralAt } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 const PARTICIPLE_OR_NUMBER = /ed$|^[\d¼-¾⅐-⅞]/;
+/** Words that follow "roll" or "wrap" as a verb, and hardly ever as a noun. */
+const WRAPPING_PREPOSITIONS = new Set(['in', 'into', 'around']);
+const MANNER_WORDS = new Set(['together', 'until', 'well', 'again', 'thoroughly']);
 
 function isObjectAt(
   tokenIndex: number,
@@ -57,26 +59,32 @@ export function isUsedAsVerb(
   if (!vocabulary.foodVerbs.has(key) || AUXILIARIES.has(nextKey)) return false;
 
   const isAfterConjunction = CONJUNCTIONS.has(previousKey);
-  const isImperative = match.startIndex === 0 || (isAdverb(previousKey) && previousKey !== 'more');
+  const isImperative = isImperativeAt(sentence, match.startIndex);
   const isClauseStart =
     isImperative || isAfterConjunction || previousKey === '' || VERB_MARKERS.has(previousKey);
   if (!isClauseStart) {
     // The comma is missing in "in a bowl cream butter" and "on a board roll out the dough".
     const hasObject = vocabulary.accompaniments.has(key)
       ? PARTICLES.has(nextKey)
-      : nextKey !== '' && (nextKey === 'the' || nextMatch?.startIndex === match.endIndex);
+      : nextKey !== '' &&
+        (nextKey === 'the' || nextKey === 'together' || nextMatch?.startIndex === match.endIndex);
     return (
       hasObject &&
       !isFunctionWord(previousKey) &&
-      isAfterOpeningPreposition(sentence, match.startIndex) &&
+      (nextKey === 'out' || isAfterOpeningPreposition(sentence, match.startIndex)) &&
       !verbs.has(previousKey)
     );
   }
   // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
+  const isMadeFood = vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key);
+  const isListed = lookup.bySuffix.has(key) || lookup.byShortTerm.has(key);
+  const isBaseForm = verbs.get(key)?.form === 'base' && !isPluralAt(sentence, match.startIndex);
+  if (isMadeFood && isBaseForm && WRAPPING_PREPOSITIONS.has(nextKey)) return true;
+  if (!isListed && MANNER_WORDS.has(nextKey)) return true;
   const isRarelyFood =
-    (vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key)) &&
+    isMadeFood &&
     !lookup.bySuffix.has(key) &&
-    !isIndefinite(sentence, match.startIndex);
+    ((nextKey === 'with' && isBaseForm) || !isIndefinite(sentence, match.startIndex));
   if (isRarelyFood && (nextKey !== '' || !isAfterConjunction)) return true;
   if (nextKey === '' || CONJUNCTIONS.has(nextKey)) return false;
   if (isImperative || (nextKey === 'together' && !isAfterConjunction)) return true;

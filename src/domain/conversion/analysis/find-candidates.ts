@@ -2,7 +2,7 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import { getPhraseKey } from '@domain/guide/tokenize';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { isIndefinite } from './classify-match';
+import { isCoatingVerb, isIndefinite } from './classify-match';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';
@@ -15,15 +15,18 @@ function hasTagsOfFood({ scan }: AnalyzedLine, match: FoodMatch): boolean {
 export function findShortenedLines(
   match: FoodMatch,
   sentence: Sentence,
-  { lookup }: MentionScope,
+  { lookup, rules }: MentionScope,
 ): AnalyzedLine[] {
   const key = getRangeKey(sentence, match);
   const lines = new Set([
     ...(lookup.byShortTerm.get(key) ?? []),
     ...(lookup.bySuffix.get(key) ?? []),
   ]);
+  // Neither "with butter" nor "butter the pan" means the peanut butter.
   return [...lines].filter(
-    (line) => hasTagsOfFood(line, match) || !isIndefinite(sentence, match.startIndex),
+    (line) =>
+      hasTagsOfFood(line, match) ||
+      !(isIndefinite(sentence, match.startIndex) || isCoatingVerb(match, sentence, rules)),
   );
 }
 

@@ -1,52 +1,14 @@
-import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
-import { findPhrases, type TokenRange } from '@domain/guide/phrase-trie';
+import { findPhrases } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
 import type { CompiledRules } from '../rules/compile-rules';
-import { DEFINITE_DETERMINERS } from '../rules/function-words';
-import { isComparison } from './classify-match';
-import { isUsedAsVerb } from './detect-verb-use';
+import { findShortReferences } from './find-short-references';
+import { filterUsedFoods, findStepFoods } from './find-step-foods';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
 import type { Mention, MentionScope, Sentence } from './recipe-analysis';
-import { isPluralAt, resolveMatch, type Reference } from './resolve-match';
+import { resolveMatch, type Reference } from './resolve-match';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
-
-/** Finds the short terms that the food table lacks: "the whites", "the thighs". */
-function findShortReferences(
-  sentence: Sentence,
-  usedRanges: readonly TokenRange[],
-  lookup: LineLookup,
-): Reference[] {
-  const references: Reference[] = [];
-  sentence.tokens.forEach((token, startIndex) => {
-    const shortenedLines = lookup.byShortTerm.get(token.key);
-    const lines = shortenedLines ?? lookup.byPartTerm.get(token.key);
-    // A term right after another food is a part of that food: "scallion whites".
-    const isUsed = (range: TokenRange): boolean =>
-      range.startIndex <= startIndex &&
-      startIndex < range.endIndex + Number(token.punctuation === '');
-    if (!lines || usedRanges.some(isUsed)) return;
-    const isPlural = isPluralAt(sentence, startIndex);
-    const nextKey = getAdjoiningKey(sentence, startIndex + 1);
-    const previousKey = getKeyBefore(sentence, startIndex);
-    const isDefinite = DEFINITE_DETERMINERS.has(previousKey) || previousKey === 'one';
-    // "The white parts" and "the tender stems" use the term as an adjective.
-    const isNoun =
-      isPlural ||
-      (isDefinite && shortenedLines && !isPluralAt(sentence, startIndex + 1) && nextKey !== 'part');
-    if (!isNoun || nextKey === 'of') return;
-    const extent = isPlural && lines.length > 1 ? 'all' : 'one';
-    references.push({
-      startIndex,
-      endIndex: startIndex + 1,
-      match: null,
-      lines,
-      extent: shortenedLines ? extent : 'part',
-    });
-  });
-  return references;
-}
 
 /** Joins the words that name one line together: "parmesan" and "cheese", "salmon" and "fillets". */
 function mergeReferences(
@@ -67,7 +29,8 @@ function mergeReferences(
     // The last word of "salt and pepper meat" is no cut of pepper.
     const hasCut =
       reference.match?.food.tags.length !== 0 &&
-      rules.vocabulary.cuts.has(getAdjoiningKey(sentence, reference.endIndex));
+      rules.vocabulary.cuts.has(getAdjoiningKey(sentence, reference.endIndex)) &&
+      getAdjoiningKey(sentence, reference.endIndex + 1) !== 'side';
     const endIndex = reference.endIndex + Number(hasCut);
     if (previous && commonLines.length > 0) {
       merged[merged.length - 1] = { ...previous, lines: commonLines, endIndex };
@@ -97,24 +60,12 @@ function extendOverElision(
 }
 
 function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
-  const { tokens } = sentence;
-  const matches = findFoodsInTokens(tokens, scope.index);
-  const nonFoodRanges = findPhrases(tokens, scope.rules.nonFoodPhrases);
-  const isFood = (match: FoodMatch, matchIndex: number): boolean => {
-    const isVerb = isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope);
-    const isTool = scope.rules.vocabulary.tools.has(getAdjoiningKey(sentence, match.endIndex));
-    const isInside = (range: TokenRange): boolean =>
-      range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
-    return (
-      !isVerb &&
-      !isTool &&
-      !nonFoodRanges.some(isInside) &&
-      !isComparison(match, sentence, scope.rules)
-    );
-  };
+  const matches = findStepFoods(sentence, scope);
+  const nonFoodRanges = findPhrases(sentence.tokens, scope.rules.nonFoodPhrases);
+  const usedMatches = filterUsedFoods(matches, nonFoodRanges, sentence, scope);
   const references = [
-    ...matches.filter(isFood).flatMap((match) => resolveMatch(match, sentence, scope)),
-    ...findShortReferences(sentence, [...matches, ...nonFoodRanges], scope.lookup),
+    ...usedMatches.flatMap((match) => resolveMatch(match, sentence, scope)),
+    ...findShortReferences(sentence, [...matches, ...nonFoodRanges], scope),
   ].sort((first, second) => first.startIndex - second.startIndex);
   return mergeReferences(references, sentence, scope.rules).map((reference, index, merged) =>
     extendOverElision(reference, merged[index - 1]?.endIndex ?? 0, sentence, scope.lookup),

@@ -1,4 +1,5 @@
 import type { Tag } from '@domain/diet/tags';
+import type { FoodMatch } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { getPhraseKey, joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
 
@@ -69,12 +70,41 @@ function listPartTerms({ scan }: AnalyzedLine, index: GuideIndex): string[] {
     .map(([term]) => getPhraseKey(term));
 }
 
+function canBeCut({ ingredient }: AnalyzedLine, index: GuideIndex, rules: CompiledRules): boolean {
+  return (
+    !!ingredient?.roleSet &&
+    index.guide.conversion.rawFoods.categories?.includes(ingredient.category) === true &&
+    !tokenizeText(ingredient.name).some(({ key }) => rules.vocabulary.uncutIngredients.has(key))
+  );
+}
+
+/** A cut that no line names means any line of meat or fish: "the cutlets" for a pork loin. */
+function indexShortTerms(
+  lines: readonly AnalyzedLine[],
+  index: GuideIndex,
+  rules: CompiledRules,
+): LineIndex {
+  const linesByTerm = groupByKeys(lines, (line) => listShortTerms(line, rules));
+  const cutLines = lines.filter((line) => canBeCut(line, index, rules));
+  if (cutLines.length === 0) return linesByTerm;
+  const cutEntries = [...rules.vocabulary.mainCuts].map((key) => [key, cutLines] as const);
+  return new Map([...cutEntries, ...linesByTerm]);
+}
+
+/** Omits a dish that a remark only mentions: the "pancakes" of "flour, for the pancakes". */
+function listExampleIds({ scan }: AnalyzedLine, rules: CompiledRules): string[] {
+  const isNamed = ({ food, possibleTags }: FoodMatch): boolean =>
+    !food.tags.some((tag) => possibleTags.includes(tag)) ||
+    !rules.vocabulary.intermediates.has(food.termKeys[0] ?? '');
+  return scan.matches.filter(isNamed).map(({ food }) => food.id);
+}
+
 export function createLineLookup(lines: readonly AnalyzedLine[], index: GuideIndex): LineLookup {
   const rules = getCompiledRules(index);
   return {
     byFoodId: groupByKeys(lines, listFoodIds),
-    byExampleId: groupByKeys(lines, (line) => line.scan.matches.map((match) => match.food.id)),
-    byShortTerm: groupByKeys(lines, (line) => listShortTerms(line, rules)),
+    byExampleId: groupByKeys(lines, (line) => listExampleIds(line, rules)),
+    byShortTerm: indexShortTerms(lines, index, rules),
     byPartTerm: groupByKeys(lines, (line) => listPartTerms(line, index)),
     bySuffix: groupByKeys(lines, listSuffixes),
     byIngredientId: groupByKeys(lines, (line) => (line.ingredient ? [line.ingredient.id] : [])),

@@ -11,6 +11,8 @@ import {
   SINGULAR_DETERMINERS,
   SUBORDINATORS,
 } from '../rules/function-words';
+import { createPhraseSet } from '../rules/phrase-list';
+import { isCoatingVerb } from './classify-match';
 import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
@@ -19,6 +21,12 @@ const CLAUSE_OPENERS = new Set(['', 'and', 'or', 'then']);
 const OBJECT_OPENERS = new Set(['the', 'a', 'an', 'your', 'it', 'them']);
 /** "And flour a little at a time" has no object. */
 const PORTION_WORDS = new Set(['little', 'bit', 'few', 'third', 'quarter']);
+
+/** Adverbs and prepositions that end a noun phrase: "halve each egg lengthwise". */
+const COMPLEMENT_WORDS = createPhraseSet(
+  'lengthwise, lengthways, crosswise, widthwise, flat, dry, open, together, apart, aside, down, ' +
+    'off, well, halfway, near, during, across, along, among, atop, inside, against, using',
+);
 
 /** Returns the index of the mention's determiner, or else of its first descriptor. */
 export function findDeterminerIndex({ sentence, descriptorIndex }: Mention): number {
@@ -76,6 +84,7 @@ export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
   return (
     isFunctionWord(key) ||
     PARTICLES.has(key) ||
+    COMPLEMENT_WORDS.has(key) ||
     rules.verbs.has(key) ||
     isAttributive(mention, rules)
   );
@@ -101,7 +110,7 @@ export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean 
   if (isInMisspelledName) return true;
   const previousKey = getKeyBefore(sentence, descriptorIndex);
   if (SINGULAR_DETERMINERS.has(previousKey)) return !isPhraseEnd(mention, rules);
-  if (isSecondVerb(mention, rules)) return true;
+  if (isSecondVerb(mention, rules) || isCoatingVerb(mention, sentence, rules)) return true;
   const nextKey = getAdjoiningKey(sentence, endIndex);
   const secondKey = getAdjoiningKey(sentence, endIndex + 1);
   const isPortion = PORTION_WORDS.has(secondKey) || findUnit(secondKey) !== null;

@@ -5,6 +5,7 @@ import { narrowCandidates } from '../collections';
 import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
+import { hasCommonPhrase } from '../rules/phrase-list';
 import { isDescriptive, isMixtureName } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
 
@@ -80,7 +81,11 @@ function listGenericCriteria(
 ): LineCriterion[] {
   if (isDescriptive(mention, rules)) return [];
   const sentenceLines = listCertainLines(mention.sentence.mentions);
+  const { servingCues } = rules.vocabulary;
+  const isServing = hasCommonPhrase(mention.sentence.phrases, servingCues);
   return [
+    // "Serve with the cheese" means the one that is "for serving".
+    (line) => isServing && hasCommonPhrase(line.phrases, servingCues),
     // A step that adds "the cheese" means the one that no other step adds.
     (line) => !state.claimedLines.has(line) && line.line.qty !== null,
     // The "cream" of "sour cream, salt and cream" is another cream.
@@ -118,10 +123,7 @@ function listCriteria(
       ({ scan }) => !!food && !!scan.mainMatch && isVarietyOf(scan.mainMatch.food, food),
       ...groupCriteria,
       ...listGenericCriteria(mention, state, rules),
-      // "The cream" is the heavy cream when the steps call the sour cream by its name.
-      (line) =>
-        isPlainVariety(line, mention, rules) &&
-        mention.lines.every((other) => other === line || state.claimedLines.has(other)),
+      (line) => isPlainVariety(line, mention, rules),
     ];
   }
   // "The butter" is not the peanut butter when another mention calls that by its name.

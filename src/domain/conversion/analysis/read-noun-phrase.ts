@@ -4,10 +4,13 @@ import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
+import { createPhraseSet } from '../rules/phrase-list';
 import type { AnalyzedLine, Sentence } from './recipe-analysis';
+import { getKeyBefore } from './split-sentences';
 
 const MAX_MODIFIER_LENGTH = 2;
 const LENGTH_UNITS = new Set(['inch', 'cm']);
+const PERFECT_AUXILIARIES = createPhraseSet("has, have, having, you've, we've");
 const AMOUNT_WINDOW_LENGTH = 56;
 const QUANTITY_HINT = /[\d¼-¾⅐-⅞]|\b(?:an?|one|two|three|four|five|six)\b/i;
 const SECOND_MEASURE = '(?: ?\\([^()]{1,24}\\)| ?/ ?[\\d¼-¾⅐-⅞][^ ]* ?[a-z]*)?';
@@ -40,6 +43,11 @@ function isLineWord(key: string, lines: readonly AnalyzedLine[], rules: Compiled
   return isInName && !findUnit(key) && !LENGTH_UNITS.has(key);
 }
 
+/** True for the "added" of "once you have added flour", which is the clause's verb. */
+function isAfterAuxiliary(sentence: Sentence, tokenIndex: number): boolean {
+  return PERFECT_AUXILIARIES.has(getKeyBefore(sentence, tokenIndex));
+}
+
 /**
  * Returns the index of the first word from `minIndex` on that describes the food at `startIndex`.
  */
@@ -53,13 +61,13 @@ export function findDescriptorIndex(
   while (index > minIndex) {
     const token = sentence.tokens[index - 1];
     const punctuation = sentence.tokens[index]?.punctuation;
-    if (!token || isNumberToken(token)) break;
+    if (!token || isNumberToken(token) || QUANTITY_HINT.test(token.key)) break;
     const modifierLength = measureModifier(sentence, index, rules);
     const isInSeries = punctuation === ',' && index < startIndex && modifierLength > 0;
     if (punctuation !== '' && !isInSeries) break;
     const isDescriptor =
       modifierLength > 0 ||
-      isPreparationWord(token.key, rules) ||
+      (isPreparationWord(token.key, rules) && !isAfterAuxiliary(sentence, index - 1)) ||
       (index < startIndex && token.key.endsWith('ly') && !rules.verbs.has(token.key)) ||
       isLineWord(token.key, lines, rules);
     if (!isDescriptor) break;

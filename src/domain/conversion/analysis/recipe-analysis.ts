@@ -71,8 +71,10 @@ export interface MentionScope {
   index: GuideIndex;
   rules: CompiledRules;
   lookup: LineLookup;
-  /** The token keys of the title and of every heading. */
+  /** The token keys of the title, of every heading and of lead-ins such as "For the sauce:". */
   headingKeys: PhraseSet;
+  /** The text of all steps, in lowercase. */
+  directionsText: string;
 }
 
 /** What a recipe says about its ingredients. It does not depend on the preferences. */

@@ -3,7 +3,7 @@ import type { TokenRange } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { isBought, isIndefinite } from './classify-match';
+import { isBought, isIndefinite, isPluralAt, isServed } from './classify-match';
 import { isRecipeProduct, isTitleDish } from './detect-product';
 import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
@@ -11,11 +11,6 @@ import { getKeyBefore } from './split-sentences';
 
 /** A mention before its noun phrase is read. */
 export type Reference = TokenRange & Pick<Mention, 'match' | 'lines' | 'extent'>;
-
-export function isPluralAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
-  const token = tokens[tokenIndex];
-  return !!token && stepText.charAt(token.end - 1) === 's' && !token.key.endsWith('s');
-}
 
 function isMassNounLine({ line, scan }: AnalyzedLine): boolean {
   return line.unit !== null && line.raw.charAt((scan.mainMatch?.end ?? 0) - 1) !== 's';
@@ -82,6 +77,26 @@ function findInnerReferences(
   return references;
 }
 
+/** Links the "peanut" of "the peanut sauce" to the peanut butter that the sauce is made of. */
+function findFlavorReference(
+  { startIndex, endIndex }: FoodMatch,
+  sentence: Sentence,
+  { index, lookup, rules }: MentionScope,
+): Reference | null {
+  const { headNouns, intermediates } = rules.vocabulary;
+  const [flavorToken, nounToken, ...otherTokens] = sentence.tokens.slice(startIndex, endIndex);
+  if (!flavorToken || !headNouns.has(nounToken?.key ?? '') || otherTokens.length > 0) return null;
+  const [flavor] = intermediates.has(flavorToken.key)
+    ? []
+    : findFoodsInTokens([flavorToken], index);
+  const lines = lookup.byWord
+    .get(flavorToken.key)
+    ?.filter(({ scan }) => flavor?.tags.some((tag) => scan.mainMatch?.tags.includes(tag)));
+  return flavor && lines?.length
+    ? createReference({ ...flavor, startIndex, endIndex: startIndex + 1 }, lines, 'one')
+    : null;
+}
+
 /** True when the rest of the term adds no food: the "fried" of "fried chicken". */
 function hasOnlyPlainWords(
   match: FoodMatch,
@@ -103,6 +118,16 @@ function hasOnlyPlainWords(
   });
 }
 
+/** True for "a dash of fish sauce" beside a line of fish, and false for "2 tbsp garlic butter". */
+function isSeparateProduct(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  const { accompaniments, blends, byproducts } = rules.vocabulary;
+  if (accompaniments.has(getRangeKey(sentence, match))) return false;
+  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  return blends.has(nounKey) || byproducts.has(nounKey)
+    ? isServed(match, sentence, rules)
+    : isBought(match, sentence, rules);
+}
+
 /** "With cookies", or a crust that no line could make, may be bought. That earns a caution. */
 function listDoubtfulProducts(
   match: FoodMatch,
@@ -111,9 +136,9 @@ function listDoubtfulProducts(
 ): Reference[] {
   const isAnnounced = headingKeys.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
   const isNew = isIndefinite(sentence, match.startIndex);
-  const possibleTags = match.tags.filter((tag) => isNew || !lookup.tags.has(tag));
-  if (isAnnounced || !match.food.ingredientId || possibleTags.length === 0) return [];
-  return [createReference({ ...match, tags: [], possibleTags }, [], 'one')];
+  const canBeMade = !isNew && match.tags.some((tag) => lookup.tags.has(tag));
+  if (isAnnounced || canBeMade || !match.food.ingredientId || match.tags.length === 0) return [];
+  return [createReference({ ...match, tags: [], possibleTags: match.tags }, [], 'one')];
 }
 
 /** Links a food in a step to lines. The result is empty for something that the recipe makes. */
@@ -129,9 +154,7 @@ export function resolveMatch(
   const innerReferences = isHarmless ? [] : findInnerReferences(match, sentence, scope);
   const isPlain =
     innerReferences.length > 0 && hasOnlyPlainWords(match, innerReferences, sentence, scope);
-  const isAccompaniment = scope.rules.vocabulary.accompaniments.has(getRangeKey(sentence, match));
-  if (isPlain && (isAccompaniment || !isBought(match, sentence, scope.rules)))
-    return innerReferences;
+  if (isPlain && !isSeparateProduct(match, sentence, scope)) return innerReferences;
   if (isRecipeProduct(match, sentence, scope)) {
     // The "cream" of "ice cream" names the product, not the line.
     const references = innerReferences.filter(
@@ -140,7 +163,9 @@ export function resolveMatch(
         endIndex < match.endIndex ||
         CONJUNCTIONS.has(getKeyBefore(sentence, startIndex)),
     );
-    return references.length > 0 ? references : listDoubtfulProducts(match, sentence, scope);
+    if (references.length > 0) return references;
+    const flavor = isHarmless ? null : findFlavorReference(match, sentence, scope);
+    return flavor ? [flavor] : listDoubtfulProducts(match, sentence, scope);
   }
   const relatedLines = findRelatedLines(match, sentence, scope);
   const wholeLines = relatedLines.length > 0 ? [] : findWholeLines(match, scope);

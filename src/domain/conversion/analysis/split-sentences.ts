@@ -55,3 +55,9 @@ export function getAdjoiningKey({ tokens }: Sentence, tokenIndex: number): strin
   const token = tokens[tokenIndex];
   return token?.punctuation === '' ? token.key : '';
 }
+
+/** True when a hyphen joins the token at `tokenIndex` to the one before it. */
+export function isHyphenatedAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
+  const token = tokens[tokenIndex];
+  return token?.punctuation === '' && stepText.charAt(token.start - 1) === '-';
+}

@@ -5,8 +5,8 @@ import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineScan } from '../detection/detect-conflicts';
-import { isSameKind } from '../detection/resolve-phrase';
-import type { LineDecision } from '../lines/line-decision';
+import { isSameKind, isVarietyOf } from '../detection/resolve-phrase';
+import type { LineDecision, Swap } from '../lines/line-decision';
 import { isFunctionWord } from '../rules/function-words';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
@@ -79,6 +79,12 @@ function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean 
   return isAuthorAlternative(decision) && (isConditional || isSecondChoice);
 }
 
+/** Finds the swap for one of a line's several foods: the milk of "1 egg beaten with milk". */
+function findOwnSwap({ match }: Mention, { swapsByFood }: LineDecision): Swap | undefined {
+  if (!match || !swapsByFood) return undefined;
+  return [...swapsByFood].find(([food]) => isVarietyOf(food, match.food))?.[1];
+}
+
 /** The id of a part without a term of its own is its whole's id and its word: "the whites". */
 function getPartFoodId({ match, sentence, startIndex }: Mention, { mainMatch }: LineScan): string {
   return match?.food.id ?? `${mainMatch?.food.id} ${sentence.tokens[startIndex]?.key}`;
@@ -97,6 +103,8 @@ export function resolveLine(
   if (isAlreadyTrue(mention, decision, context)) return leaveMention(mention);
   if (line.state === 'review')
     return leaveMention(mention, line.remainingTags, getFinalName(decision));
+  const ownSwap = findOwnSwap(mention, decision);
+  if (ownSwap) return { mention, kind: 'swap', swap: ownSwap, decision: null };
 
   const tags = filterRestrictedTags(
     source.scan.matches.flatMap((match) => match.tags),

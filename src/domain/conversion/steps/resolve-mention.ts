@@ -1,7 +1,9 @@
+import { getRangeKey } from '@domain/guide/scan-context';
 import { tokenizeText } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
-import { isAttributive } from '../analysis/mention-syntax';
+import { isDefinite } from '../analysis/classify-match';
+import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
@@ -98,7 +100,27 @@ function resolveAmbiguous(
   };
 }
 
+/** True for the "cream" of "almond cream", which an earlier step made and no swap describes. */
+function isBlendNoun(mention: Mention, context: RewriteContext): boolean {
+  const { sentence, startIndex, lines } = mention;
+  const { rules, analysis, decisionsByLine } = context;
+  const key = getRangeKey(sentence, mention);
+  if (!rules.vocabulary.blends.has(key) || isMixtureName(mention)) return false;
+  const flavor = sentence.mentions.find(({ endIndex }) => endIndex === startIndex);
+  if (!flavor?.lines.length || sentence.stepText.slice(flavor.end, mention.start) !== ' ')
+    return false;
+  if (lines.length === 0) {
+    return analysis.scope.headingKeys.has(key) || isDefinite(sentence, flavor.startIndex);
+  }
+  // Where a line is first named, two foods in a row are a list without its comma.
+  if (lines.some(({ mentions }) => mentions[0] === mention)) return false;
+  return (
+    flavor.lines.some((line) => decisionsByLine.get(line)?.swap) && flavor.match?.tags.length !== 0
+  );
+}
+
 export function resolveMention(mention: Mention, context: RewriteContext): Resolution {
+  if (isBlendNoun(mention, context)) return leaveMention(mention);
   const candidates = mention.lines.flatMap((line) => context.decisionsByLine.get(line) ?? []);
   const isSettled = mention.extent === 'all' || hasOneOutcome(candidates);
   const decisions = isSettled ? candidates : filterByRole(candidates, mention, context);

@@ -3,13 +3,14 @@ import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { isBought, isDefinite } from '../analysis/classify-match';
+import { isBought, isCoatingVerb, isDefinite } from '../analysis/classify-match';
 import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type Swap } from '../lines/line-decision';
+import { isReadyToUse } from '../lines/ready-swap';
 import { selectOption } from '../lines/select-option';
 import { leaveMention, type Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
@@ -27,10 +28,7 @@ export function findUnlistedSwap(
   const auxiliaryRole = roles.find((role) => role.isAuxiliary);
   // One sentence cannot rule out that "top with an egg" is a use that has no substitute.
   if (roles.some((role) => role.noSubstituteReason) && !sentenceRole?.isAuxiliary) return null;
-  const options = ingredient.options.filter(
-    ({ components, convertible, stepRules }) =>
-      components.length === 1 && convertible && stepRules.every((rule) => !rule.addPrepStep),
-  );
+  const options = ingredient.options.filter(isReadyToUse);
   const requirements = {
     ingredient: { ...ingredient, options },
     portion: { amounts: [], food, name: food.id },
@@ -51,6 +49,7 @@ export function listUnlistedCautionTags({ name, option }: Swap, { index }: Rewri
  */
 function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): boolean {
   const { sentence, startIndex } = mention;
+  if (isCoatingVerb(mention, sentence, rules)) return true;
   const isAfterFood =
     getKeyBefore(sentence, startIndex) !== '' &&
     sentence.mentions.some((other) => other.endIndex === startIndex);

@@ -1,0 +1,98 @@
+import type { TokenRange } from '@domain/guide/phrase-trie';
+import { isNumberToken } from '@domain/guide/tokenize';
+
+import type { CompiledRules } from '../rules/compile-rules';
+import {
+  AUXILIARIES,
+  DEFINITE_DETERMINERS,
+  DETERMINERS,
+  OBJECT_PRONOUNS,
+  PREPOSITIONS,
+  SUBORDINATORS,
+} from '../rules/function-words';
+import { isCutShape, isPluralAt } from './classify-match';
+import type { MentionScope, Sentence } from './recipe-analysis';
+import type { Reference } from './resolve-match';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+const COUNTING_WORDS = new Set(['one', 'another', 'other', 'first', 'second', 'entire', 'whole']);
+/** Nouns that make the term before them an adjective: "the white part", "breast side up". */
+const REGION_NOUNS = new Set(['part', 'side', 'end', 'bone', 'tip', 'joint']);
+
+/** True where only a noun can stand without an article: "cover roast", "until steak is done". */
+function isNounPosition(sentence: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
+  const previousKey = getKeyBefore(sentence, tokenIndex);
+  const previousToken = sentence.tokens[tokenIndex - 1];
+  const nextKey = getAdjoiningKey(sentence, tokenIndex + 1);
+  const hasObject = OBJECT_PRONOUNS.has(nextKey) || nextKey === 'the';
+  if (!previousToken || previousKey === '' || previousKey === 'to' || hasObject) return false;
+  if (previousKey === 'let') return rules.vocabulary.waitingVerbs.has(nextKey);
+  return (
+    (rules.verbs.has(previousKey) && !AUXILIARIES.has(previousKey)) ||
+    PREPOSITIONS.has(previousKey) ||
+    SUBORDINATORS.has(previousKey) ||
+    isNumberToken(previousToken)
+  );
+}
+
+function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
+  const { mainCuts, leadingVerbs } = rules.vocabulary;
+  const key = sentence.tokens[tokenIndex]?.key ?? '';
+  const previousKey = getKeyBefore(sentence, tokenIndex);
+  const nextKey = getAdjoiningKey(sentence, tokenIndex + 1);
+  if (nextKey === 'of') return false;
+  if (isPluralAt(sentence, tokenIndex)) {
+    // "While it roasts" has a verb.
+    const canBeVerb = leadingVerbs.has(key) && !DETERMINERS.has(previousKey);
+    return !canBeVerb || isNounPosition(sentence, tokenIndex, rules);
+  }
+  // "The tender stems" uses the term as an adjective.
+  const isBeforePluralNoun =
+    nextKey !== '' &&
+    isPluralAt(sentence, tokenIndex + 1) &&
+    !(mainCuts.has(key) && (rules.verbs.has(nextKey) || rules.vocabulary.headNouns.has(nextKey)));
+  if (isBeforePluralNoun || REGION_NOUNS.has(nextKey)) return false;
+  return (
+    DEFINITE_DETERMINERS.has(previousKey) ||
+    COUNTING_WORDS.has(previousKey) ||
+    (mainCuts.has(key) && isNounPosition(sentence, tokenIndex, rules))
+  );
+}
+
+/** Finds the short terms that the food table lacks: "the whites", "the thighs", "the roast". */
+export function findShortReferences(
+  sentence: Sentence,
+  usedRanges: readonly TokenRange[],
+  { lookup, rules }: MentionScope,
+): Reference[] {
+  const references: Reference[] = [];
+  sentence.tokens.forEach((token, startIndex) => {
+    const shortenedLines = lookup.byShortTerm.get(token.key);
+    const lines = shortenedLines ?? lookup.byPartTerm.get(token.key);
+    if (!lines) return;
+    const endIndex = startIndex + 1;
+    const isPlural = isPluralAt(sentence, startIndex);
+    // A term right after another food is a part of that food: "scallion whites".
+    const isUsed = (range: TokenRange): boolean =>
+      range.startIndex <= startIndex &&
+      startIndex < range.endIndex + Number(token.punctuation === '');
+    // A term right before another food describes it: "the roast garlic".
+    const isModified = (range: TokenRange): boolean =>
+      !isPlural &&
+      range.startIndex === endIndex &&
+      getAdjoiningKey(sentence, endIndex) !== '' &&
+      !rules.vocabulary.cuts.has(getAdjoiningKey(sentence, endIndex));
+    if (usedRanges.some((range) => isUsed(range) || isModified(range))) return;
+    if ((!shortenedLines && !isPlural) || !isNounAt(sentence, startIndex, rules)) return;
+    if (isCutShape({ startIndex, endIndex }, sentence, rules)) return;
+    const extent = isPlural && lines.length > 1 ? 'all' : 'one';
+    references.push({
+      startIndex,
+      endIndex,
+      match: null,
+      lines,
+      extent: shortenedLines ? extent : 'part',
+    });
+  });
+  return references;
+}
