@@ -31,7 +31,7 @@ verbSets:
       warm, was, wash, watch, weave, weigh, were, whip, whisk, whizz, will, wipe, work, wrap
   toasting:
     verbs: toast
-    flag: '{replacement} does not toast the same way. Add it as it is.'
+    flag: '{replacement} {does} not toast the same way. Add {them} as {they} {is}.'
   blooming:
     verbs: bloom
     sentencePhrases: bloom

@@ -12,3 +12,9 @@ it('keeps the preparation of a product with a label', () => {
     'Add the toasted vegan marshmallows.',
   );
 });
+
+it('labels a short term for the product', () => {
+  expect(convertStep(['24 wonton wrappers'], 'Fill the wrappers.').text).toBe(
+    'Fill the egg-free wrappers.',
+  );
+});

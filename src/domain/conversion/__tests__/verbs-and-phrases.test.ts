@@ -38,6 +38,11 @@ describe('verbs', () => {
     ]);
   });
 
+  it('does not take a word of an "until" clause for the verb', () => {
+    const text = 'Fry the leeks until golden brown and the butter bubbles.';
+    expect(convertStep(['2 leeks', '2 tbsp butter'], text).flag).toBeNull();
+  });
+
   it('leaves "cream" as a verb', () => {
     expect(
       convertStep(['1 cup heavy cream', '1 cup sugar'], 'Cream the sugar with the oil.').text,

@@ -3,10 +3,17 @@ import { matchPhrase } from '@domain/guide/phrase-trie';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import type { Technique } from '../rules/compile-verbs';
-import { DETERMINERS, isAdverb, isFunctionWord, PREPOSITIONS } from '../rules/function-words';
+import {
+  CONJUNCTIONS,
+  DETERMINERS,
+  isAdverb,
+  isFunctionWord,
+  PREPOSITIONS,
+  SUBORDINATORS,
+} from '../rules/function-words';
 import { createPhraseSet, type PhraseSet } from '../rules/phrase-list';
 import { findDeterminerIndex, isSubject } from './mention-syntax';
-import type { Mention } from './recipe-analysis';
+import type { Mention, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** What a sentence does with a mentioned food. */
@@ -21,6 +28,15 @@ export interface Usage {
 const LINKING_WORDS = createPhraseSet('is, are, has, have, be, been, start, begin, to, well');
 const LOCATION_PREPOSITIONS = createPhraseSet('in, into, on, onto, over, to, around');
 
+/** True for the "form" of "until peaks form" and the "brown" of "until golden brown". */
+function isInResultClause(sentence: Sentence, verbIndex: number): boolean {
+  const nextKey = getAdjoiningKey(sentence, verbIndex + 1);
+  if (nextKey !== '' && !CONJUNCTIONS.has(nextKey)) return false;
+  for (let index = verbIndex; getKeyBefore(sentence, index) !== ''; index -= 1)
+    if (SUBORDINATORS.has(getKeyBefore(sentence, index))) return true;
+  return false;
+}
+
 function findGoverningVerb(mention: Mention, rules: CompiledRules): string | null {
   const { sentence } = mention;
   const isInMention = (index: number): boolean =>
@@ -34,7 +50,8 @@ function findGoverningVerb(mention: Mention, rules: CompiledRules): string | nul
     const previousKey = getKeyBefore(sentence, index);
     const isNoun =
       DETERMINERS.has(previousKey) || (PREPOSITIONS.has(previousKey) && previousKey !== 'to');
-    if (!isNoun) return isLocation && index < phraseIndex - 2 ? null : form.verb;
+    if (!isNoun && !isInResultClause(sentence, index))
+      return isLocation && index < phraseIndex - 2 ? null : form.verb;
   }
   return null;
 }

@@ -22,5 +22,7 @@ export function qualifyMention(
   const words = text.replace(PROPER_NAME_PREFIX, (prefix) =>
     start === sentence.start || lineName.includes(prefix.trim().toLowerCase()) ? prefix : '',
   );
+  // A short term is no food by itself, and stands for the line's product: "the wrappers".
+  if (!mention.match && lineName.includes(text)) return `${qualifier} ${text}`;
   return qualifyName(words.toLowerCase(), qualifier, context);
 }
