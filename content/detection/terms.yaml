@@ -11,7 +11,7 @@ specialTerms:
     - mince, chops, ribs, wings, thighs, breast, loin, tenderloin, roast, bones, kidneys, tongue
     - sole, dab, skate, ray, char, drum, wholemeal, wholegrain, romano, swiss
     - speck, gluten, dairy, goat, sheep, ewe, buffalo, horse, hen, calf, ox, bittersweet, semisweet
-    - grains, truffle, curry, soup, stew, pie, tarts, sandwich, pizza, pudding, mousse, hops
+    - grains, truffle, curry, stew, pie, tarts, sandwich, pizza, pudding, mousse, hops
     - chub, flank, fries, carcass
 
   # After another food, it may be made of that food, so its tags are only possible: "acorn flour".

@@ -6,8 +6,10 @@
         walnuts, walnut halves, walnut pieces, black walnuts, english walnuts, akhrot, walnut meats,
         walnut kernels, heartnuts
       gramsPerCup: 117
+      pieceGrams: 2
     - terms: pecans, pecan halves, pecan pieces, pecan nuts, hickory nuts
       gramsPerCup: 110
+      pieceGrams: 1.5
     - terms: almonds, whole almonds, blanched almonds, marcona almonds, smoked almonds, badam,
         mamra, mamra almonds, almond kernels, bitter almonds, amandes, almendras, mandorle
       gramsPerCup: 143
@@ -21,19 +23,26 @@
       pieceGrams: 1.5
     - terms: pistachios, pistachio nuts, pistachio kernels, pista
       gramsPerCup: 123
+      pieceGrams: 0.7
     - terms: hazelnuts, hazel nuts, filberts, cobnuts, nocciola, nocciole, avellanas
       gramsPerCup: 135
+      pieceGrams: 1.4
     - terms: macadamias, macadamia nuts
       gramsPerCup: 134
+      pieceGrams: 2.6
     - terms: pine nuts, pinenuts, pine kernels, pignoli, piñon, pinoli, pignolias, chilgoza
       gramsPerCup: 135
     - terms: brazil nuts, pili nuts, baru nuts
       gramsPerCup: 133
-    - candlenuts, kemiri, kukui nuts
+      pieceGrams: 5
+    - terms: candlenuts, kemiri, kukui nuts
+      gramsPerCup: 134
+      pieceGrams: 3
     - ginkgo nuts, chironji, charoli, beechnuts, apricot kernels, kola nuts, shea nuts, mongongo,
       sacha inchi, bunya nuts, canarium nuts, paradise nuts
     - terms: chestnuts, sweet chestnuts, marrons
       gramsPerCup: 143
+      pieceGrams: 8
     - terms: nuts, mixed nuts, tree nuts, nut pieces, nutmeats, nut meats
       possibleTags: [peanuts]
       gramsPerCup: 130

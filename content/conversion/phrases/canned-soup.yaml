@@ -5,10 +5,10 @@ phraseGroups:
       # "Spread the undiluted soup on top"
       - keywords: undiluted
         pattern: '\bundiluted (?:condensed )?{food}|{food} \(undiluted\)'
-        replacement: sauce$
+        replacement: ^homemade|sauce$
         rewrite: '{replacement}'
       # "Add the soup, straight from the can"
       - keywords: straight from, right from, directly from
         pattern: '(?<={food}),? (?:straight|right|directly) from the (?:can|tin|jar|bottle)\b'
-        replacement: sauce$
+        replacement: ^homemade|sauce$
         rewrite: ''

@@ -30,9 +30,9 @@
       limits: It can weep if frozen.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: mushroom sauce
+          rewrite: homemade soup
           addPrepStep:
-            For the mushroom sauce, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {soy
+            To replace the canned soup, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {soy
             milk}, pour it in and simmer until thick.
     - id: cream-of-mushroom-soup-coconut
       name: Mushroom sauce with coconut milk
@@ -52,9 +52,9 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: mushroom sauce
+          rewrite: homemade soup
           addPrepStep:
-            For the mushroom sauce, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {light
+            To replace the canned soup, fry {mushrooms} in {olive oil} until browned. Whisk {cornstarch} and {salt} into {light
             coconut milk}, pour it in and simmer until thick.
     - id: cream-of-mushroom-soup-white-sauce
       name: Thick white sauce
@@ -106,9 +106,9 @@
       limits: It can weep if frozen.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: creamy sauce
+          rewrite: homemade soup
           addPrepStep:
-            For the creamy sauce, whisk {vegetable broth}, {soy cream}, {cornstarch} and {poultry seasoning} in a cold
+            To replace the canned soup, whisk {vegetable broth}, {soy cream}, {cornstarch} and {poultry seasoning} in a cold
             pan. Simmer, stirring, until thick.
     - id: cream-of-chicken-soup-coconut
       name: Creamy broth sauce with coconut milk
@@ -122,9 +122,9 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: creamy sauce
+          rewrite: homemade soup
           addPrepStep:
-            For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {nutritional yeast} in a cold
+            To replace the canned soup, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {nutritional yeast} in a cold
             pan. Simmer, stirring, until thick.
 
 - id: condensed-cream-soup
@@ -152,8 +152,8 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: creamy sauce
-          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {onion powder} in a cold pan. Simmer, stirring, until thick.
+          rewrite: homemade soup
+          addPrepStep: To replace the canned soup, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {onion powder} in a cold pan. Simmer, stirring, until thick.
 
 - id: cream-of-shrimp-soup
   name: Cream of shrimp soup
@@ -179,8 +179,8 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: creamy sauce
-          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {paprika} in a cold pan. Simmer, stirring, until thick.
+          rewrite: homemade soup
+          addPrepStep: To replace the canned soup, whisk {vegetable broth}, {coconut milk}, {cornstarch} and {paprika} in a cold pan. Simmer, stirring, until thick.
 
 - id: cheese-soup
   name: Condensed cheese soup
@@ -197,8 +197,8 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: cheddar sauce
-          addPrepStep: For the cheddar sauce, whisk {milk}, {cheddar}, {cornstarch} and {salt} in a cold pan. Simmer, stirring, until thick.
+          rewrite: homemade soup
+          addPrepStep: To replace the canned soup, whisk {milk}, {cheddar}, {cornstarch} and {salt} in a cold pan. Simmer, stirring, until thick.
     - id: cheese-soup-nutritional-yeast
       name: Nutritional yeast sauce
       components:
@@ -214,8 +214,8 @@
       limits: It thins after many hours in a slow cooker.
       stepRules:
         - verbSets: [ordinary, slow-cooking, melting]
-          rewrite: creamy sauce
-          addPrepStep: For the creamy sauce, whisk {vegetable broth}, {coconut milk}, {nutritional yeast} and {cornstarch} in a cold pan. Simmer, stirring, until thick.
+          rewrite: homemade soup
+          addPrepStep: To replace the canned soup, whisk {vegetable broth}, {coconut milk}, {nutritional yeast} and {cornstarch} in a cold pan. Simmer, stirring, until thick.
 
 - id: canned-chili
   name: Canned chili

@@ -42,3 +42,9 @@ describe('sweet potato in place of chestnuts', () => {
     );
   });
 });
+
+it('leaves a nut that only gives a size', () => {
+  expect(convertStep(['1 cup walnuts'], 'Roll walnut-size balls.', NO_NUTS).text).toBe(
+    'Roll walnut-size balls.',
+  );
+});

@@ -1,4 +1,9 @@
-import { convertSketch, createAvoidPreferences, VEGAN } from '@test/fixtures/conversion';
+import {
+  convertSketch,
+  convertStep,
+  createAvoidPreferences,
+  VEGAN,
+} from '@test/fixtures/conversion';
 
 import { getConflictTags } from '../../detection/__tests__/scan-text';
 
@@ -27,7 +32,19 @@ describe('a name that holds the name of a restricted food', () => {
     '1 tbsp margarita salt',
     '1 can chow mein vegetables',
     '1 cup cooking liquor',
+    '1 can Ro-Tel',
+    '4 margarita glasses',
   ])('gives "%s" no tag', (text) => {
     expect(getConflictTags(text)).toEqual([]);
+  });
+});
+
+describe('a homemade condensed soup', () => {
+  it.each([
+    { text: 'Mix soup and rice.', expectedText: 'Mix homemade soup and rice.' },
+    { text: 'Spread the undiluted soup on top.', expectedText: 'Spread the homemade soup on top.' },
+    { text: 'Add the soup straight from the can.', expectedText: 'Add the homemade soup.' },
+  ])('takes the place of the can in "$text"', ({ text, expectedText }) => {
+    expect(convertStep(['1 can cream of mushroom soup'], text).text).toBe(expectedText);
   });
 });

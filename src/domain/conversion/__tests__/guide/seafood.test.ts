@@ -120,3 +120,12 @@ describe('seafood steps', () => {
     expect(convertStep([line], text).flag).toContain(expectedFlag);
   });
 });
+
+it('serves a portion of mushrooms for one fillet', () => {
+  const step = convertStep(
+    ['4 salmon fillets'],
+    'Put a salmon fillet on each plate.',
+    createAvoidPreferences('fish', 'soy'),
+  );
+  expect(step.text).toBe('Put a portion of king oyster mushrooms on each plate.');
+});
