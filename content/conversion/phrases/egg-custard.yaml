@@ -20,6 +20,9 @@ phraseGroups:
         pattern: ' ?\({doNotBoil}\.?\)|[,;]? (?:but |and )?{doNotBoil}(?=[.,;)]| and )'
         roles: [stirred-custard, separated]
         rewrite: ''
+      - keywords: tempered mixture, tempered custard
+        pattern: '\btempered (?=mixture|custard)'
+        rewrite: ''
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
         pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
@@ -55,6 +58,3 @@ phraseGroups:
         pattern: '\btemper(?= [^.;]{0,40}\binto\b| in\b)'
         replacement: cornstarch|tofu|coconut|chickpea
         rewrite: whisk
-      - keywords: tempered
-        pattern: '\btempered (?=mixture|custard)'
-        rewrite: ''

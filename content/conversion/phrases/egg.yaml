@@ -25,6 +25,10 @@ patternParts:
   eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|pale'
   beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
+  creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring)\b'
+  ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
+  # The replacements that do not foam.
+  flatEggSwap: 'flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
 
 phraseGroups:
   # Warnings about raw egg.
@@ -61,18 +65,35 @@ phraseGroups:
       - keywords: glaze
         pattern: '{food} glaze\b'
         rewrite: '{replacement}'
+      # "Beat the yolks until they fall in a ribbon from the whisk."
+      - keywords: ribbon
+        pattern: '(?<=\buntil )(?:{beatenLooks},? and )?{ribbonLook}'
+        unless: '{creamedOrCooked}'
+        replacement: '{flatEggSwap}'
+        rewrite: smooth
+      - keywords: break, broken
+        pattern: '\b(?:just )?(?:to break (?:them|it) up|to break up{object}|until (?:they are |it is )?broken up(?: and smooth)?)'
+        rewrite: until smooth
       # "Beat the eggs and sugar until thick and lemon-colored." Butter still turns pale and fluffy.
-      - keywords: pale, yellow, lemon colored, lemon coloured, fluffy, foamy, frothy, thick and light, light and thick
-        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are|becomes?|turns?|looks?) )?){beatenLooks}(?![a-z]| peak)'
-        unless: 'butter|margarine|shortening|cream cheese|\b(?:bake|cook|fry)\b'
-        replacement: flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea
+      - keywords: pale, yellow, lemon colored, lemon coloured, fluffy, foamy, frothy, airy, thick, thickened, light, lightened
+        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are|becomes?|turns?|looks?) )?){beatenLooks}(?![a-z]| (?:peak|enough|brown|golden))'
+        unless: '{creamedOrCooked}'
+        replacement: '{flatEggSwap}'
         rewrite: smooth
       - keywords: yellow
         pattern: '\b(?:the )?yellow (?:just )?disappears'
         rewrite: blended
       - keywords: at a time, one by one
         pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
+        unless: '\b(?:dip|dredge|dunk|coat|working|soak)\b'
         rewrite: a little at a time
+      # "Whisk in the second egg."
+      - keywords: second, third, last, final, other, another
+        pattern: '\b(?:(?:the )?(?:second|third|last|final|other)|another) {food}'
+        rewrite: more of the {replacement}
+      - keywords: first egg
+        pattern: '\b(?:the )?first {food}'
+        rewrite: some of the {replacement}
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}'
         rewrite: addition

@@ -8,9 +8,12 @@ roleSets:
       - { id: dough, label: yeast dough, description: In this recipe they enrich a dough. }
       - { id: pasta, label: pasta dough, description: In this recipe they moisten a stiff dough. }
       - { id: crepe, label: crêpes, description: In this recipe they hold a thin batter together. }
+      - id: rich-cake
+        label: cakes rich in egg
+        description: In this recipe they weigh about as much as the flour.
       - id: unleavened-cake
-        label: cakes with no baking powder
-        description: In this recipe they are all that lifts the cake.
+        label: pound cakes
+        description: In this recipe they are most of what lifts the cake.
       - { id: whipped, label: whipping, description: In this recipe they are whipped to a foam. }
       - id: meringue
         label: crisp meringue
@@ -90,7 +93,12 @@ roleSets:
       - { role: wash, group: $washWords }
       - { role: coating, group: $coatingGroups }
       - { role: scrambled, title: 'scramble, scrambled', unless: { group: $doughGroups } }
-      - { role: omelet, title: 'omelet, omelette, frittata', line: white, unless: { line: yolk } }
+      - {
+          role: omelet,
+          title: 'omelet, omelette, frittata',
+          line: white,
+          unless: { line: yolk, step: 'peak, stiff' },
+        }
 
       # Foams that must set in the oven.
       - role: baked-foam
@@ -139,7 +147,7 @@ roleSets:
         line: separated
         later: chill, refrigerate, fridge, freeze
         unless: { later: '$heatWords, $stoveWords' }
-      - { role: separated, line: 'separated, separate' }
+      - { role: separated, line: 'separated, separate', unless: { line: 'egg yolk, egg white' } }
       - role: separated
         sentence: [yolk, 'egg white, the white, beat white']
         unless:
@@ -153,7 +161,7 @@ roleSets:
       # Whipped whites.
       - role: meringue-topping
         line: white
-        title: pie, tart, tartlet, pudding, alaska
+        title: pie, tart, tartlet, pudding, alaska, dessert, bar, square
         step: $foamWords
         later: ['meringue, spread', 'brown, browned, golden']
         unless: { line: yolk }
@@ -250,6 +258,12 @@ roleSets:
           sentence: flour, yeast, vanilla, mixer, add the egg, add egg
           grams: { min: 140 }
       - { role: wash, isExplicit: true, sentence: $brushWords, unless: *mixedIntoDough }
+      # "Beat the last egg with water. Brush it over the loaf."
+      - role: wash
+        sentence: water
+        step: $brushWords
+        grams: { max: 60 }
+        unless: { sentence: 'flour, yeast, add, butter, oil' }
 
       # The pastry of a pie, whatever its filling.
       - {
@@ -327,6 +341,11 @@ roleSets:
         step: ['$fryingPans, pan', 'omelet, omelette, egg pancake, thin layer, flip']
         sentence: $fryingPans, pan, omelet, omelette
         unless: { step: 'scramble, scrambled, batter', siblings: $batterFlours }
+      # "Cut the egg into strips."
+      - role: omelet
+        sentence: into strip, into thin strip, egg strip, into ribbon
+        recipe: $fryingPans
+        unless: { siblings: $batterFlours }
       - role: scrambled
         isExplicit: true
         sentence: scramble, scrambled, scrambling, curd form
@@ -490,6 +509,12 @@ roleSets:
         grams: { min: 140 }
         weightRatio: { to: $batterFlours, min: 2 }
         unless: { siblings: $savoryFoods }
+      - role: base
+        title: $cakeTitles, swiss roll, jelly roll, cake roll
+        later: bake
+        grams: { min: 140 }
+        weightRatio: { to: '$batterFlours, ground almond, cocoa', min: 1.45 }
+        unless: { siblings: $savoryFoods, line: 'yolk, white' }
       - role: coating
         title: fried, schnitzel, katsu, breaded, crusted, crumbed, nugget, cutlet, milanese, parmigiana, tempura
         siblings: [$crumbFoods, $savoryFoods]
@@ -498,6 +523,18 @@ roleSets:
             step: 'dough, $leaveners, patty, shape, form',
             title: 'cake, fritter, ball, dumpling, stir fried',
           }
+      # Yolks whose whites are whipped, so that the directions do not call both "aquafaba".
+      - { role: separated, line: yolk, siblings: egg white, recipe: 'peak, stiff' }
+      - role: unleavened-cake
+        title: pound cake
+        siblings: [flour, $sweeteners]
+        unless: { line: yolk, siblings: 'self raising, self rising, cake mix' }
+      - role: rich-cake
+        title: $cakeTitles, traybake
+        siblings: $leaveners
+        grams: { min: 140 }
+        weightRatio: { to: $batterFlours, min: 0.8 }
+        unless: { line: 'yolk, white' }
       - { role: binder, siblings: $leaveners }
       - role: unleavened-cake
         title: $cakeTitles

@@ -15,7 +15,6 @@
         - Measure it before whisking.
       tradeoffs: Holds a dough together, but is paler and less rich.
       limits: It does not thicken custard or curd.
-      verbSets: [creaming, kneading, shaping]
     - id: egg-yolk-cornstarch
       name: Cornstarch and coconut cream
       components: [1 tsp cornstarch, 1 tbsp coconut cream]
@@ -26,19 +25,19 @@
       tradeoffs: Thick and smooth, but paler, with a hint of coconut.
       limits: It must simmer to thicken, even where the recipe says not to boil.
       stepRules:
-        - verbSets: [ordinary, creaming, tempering]
+        - verbSets: [ordinary, tempering]
           rewrite: cornstarch mixture
           addPrepStep: Whisk {cornstarch} into {coconut cream} until smooth. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
     - id: egg-yolk-cornstarch-baked
       name: Cornstarch and coconut milk
       components: [1 1/2 tsp cornstarch, 1 tbsp coconut milk]
-      roles: [custard, thin-custard]
+      roles: [custard, thin-custard, separated]
       prep:
         - Whisk the cornstarch into the coconut milk until smooth.
       tradeoffs: Firms up cheesecake, pumpkin pie and bread pudding. Paler than yolk.
       limits: It sinks in a thin custard such as crème brûlée, so simmer that instead of baking it.
       stepRules:
-        - verbSets: [ordinary, creaming, tempering]
+        - verbSets: [ordinary, tempering]
           rewrite: cornstarch mixture
           addPrepStep: Whisk {cornstarch} into {coconut milk} until smooth.
     - id: egg-yolk-chickpea
@@ -62,7 +61,7 @@
       tradeoffs: Gives body to sauces and batters, with a milder taste.
       limits: It does not thicken with heat, so add other liquids slowly.
       stepRules:
-        - verbSets: [ordinary, creaming, kneading, tempering]
+        - verbSets: [ordinary, tempering]
           rewrite: blended tofu
           addPrepStep: Blend {silken tofu} with {sunflower oil} until completely smooth.
     - id: egg-yolk-coconut
@@ -73,7 +72,7 @@
         - Use the thick part of a chilled can.
       tradeoffs: Rich and smooth, with a hint of coconut.
       limits: It does not thicken with heat.
-      verbSets: [creaming, tempering]
+      verbSets: [tempering]
     - id: egg-yolk-aquafaba-emulsion
       name: Aquafaba for mayonnaise
       components: [2 tbsp aquafaba]
@@ -104,4 +103,4 @@
         - Beat the egg until no streaks remain.
       tradeoffs: Sets firmer and tastes less rich.
       limits: It curdles sooner than yolks do, so keep the heat low.
-      verbSets: [creaming, tempering]
+      verbSets: [tempering]

@@ -96,7 +96,7 @@ describe('the role of eggs', () => {
     expect(
       formatComponents(convertSketch({ title: 'Quiche', lines: ['4 eggs'] }).lines[0]),
     ).toEqual([
-      '¾ cup silken tofu',
+      '1 cup silken tofu',
       '¼ cup chickpea flour',
       '2 tbsp cornstarch',
       '4 tsp nutritional yeast',
