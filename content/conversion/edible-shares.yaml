@@ -6,17 +6,11 @@ edibleShares:
       unless: '^(?:(?! or ).)*(?:tail|meat|soft)',
       share: 0.3,
     }
-  # "1 (4 lb) chicken", but not "1 lb chicken".
-  - foods: [chicken, whole chicken, rotisserie chicken, turkey, duck, rabbit]
+  # "1 (3 lb) rabbit", but not "1 lb rabbit". The options for a jointed chicken allow for its bones.
+  - foods: [rotisserie chicken, turkey, duck, rabbit]
     isCounted: true
     unless: 'boneless|breast|thigh'
     share: 0.6
-  # "3 lb chicken pieces".
-  - {
-      pattern: '\bchicken (?:pieces|parts)|cut[ -]up chicken|\bchicken,? cut (?:up|into (?:\d+ )?serving)',
-      unless: 'boneless|cooked',
-      share: 0.6,
-    }
   # "2 whole trout, gutted".
   - {
       pattern: '\b(?:gutted|scaled and|heads? and tails?)\b',

@@ -10,3 +10,5 @@ qualifierExclusions:
     pattern: '\bhoney\b'
   - qualifier: .
     pattern: '\b(?:real|regular|original|homemade|imported|your favou?rite|(?:good|best|high|top)[ -]quality|good)\b'
+
+densityCues: crushed, ground, cooked

@@ -1,6 +1,6 @@
 import { getRestrictedTags, type Preferences } from '@domain/diet/preferences';
 import { TAGS, type Tag } from '@domain/diet/tags';
-import { findFoods } from '@domain/guide/find-foods';
+import { findFoods, type FoodMatch } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
 
 import { formatCaution } from './detection/detect-conflicts';
@@ -28,10 +28,12 @@ export function filterRestrictedTags(tags: readonly Tag[], context: ConversionCo
   return TAGS.filter((tag) => tags.includes(tag) && context.restrictedTags.has(tag));
 }
 
+export function isRestricted(match: FoodMatch, context: ConversionContext): boolean {
+  return match.tags.some((tag) => context.restrictedTags.has(tag));
+}
+
 export function hasRestrictedFood(text: string, context: ConversionContext): boolean {
-  return findFoods(text, context.index).some(({ tags }) =>
-    tags.some((tag) => context.restrictedTags.has(tag)),
-  );
+  return findFoods(text, context.index).some((match) => isRestricted(match, context));
 }
 
 /** Returns the check-the-label note for the restricted ones of `possibleTags`. */

@@ -105,12 +105,16 @@ export const conversionRulesSchema = z.object({
   edibleShares: z.array(edibleShareSchema),
   bonelessShare: z.number().optional(),
   preparations: z.array(preparationSchema),
+  /** Words that are removed from a line's notes before `preparations` are matched. */
+  omittedNotePattern: patternSchema,
   /** Matches a note that says how a food is cut. The author's cut displaces the option's. */
   cutPattern: patternSchema,
   /** The author's words (`pattern`) that are dropped after an option's `qualifier`. */
   qualifierExclusions: z.array(
     z.strictObject({ qualifier: patternSchema, pattern: patternSchema }),
   ),
+  /** Words that change a product's density. With a `qualifier`, its cups then stay cups. */
+  densityCues: phraseListSchema,
   /** Notes that a replacement needs in some roles. The first that fits is added to its line. */
   roleNotes: z.array(
     z.strictObject({ roles: z.array(z.string()), replacement: patternSchema, note: z.string() }),

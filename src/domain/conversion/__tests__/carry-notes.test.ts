@@ -78,6 +78,27 @@ describe("a line's note", () => {
     expect(convertLine('1 lb ground beef, cooked')[0]).toMatch(/, cooked$/);
   });
 
+  it('outlasts advice in brackets', () => {
+    expect(convertLine('1 cup butter (see tips), melted')).toEqual(['1 cup vegan butter, melted']);
+  });
+
+  it('follows the bulk of a mixture', () => {
+    expect(convertLine('1 cup buttermilk, lukewarm')).toEqual([
+      '1 cup soy milk, lukewarm',
+      '1 tbsp lemon juice',
+    ]);
+  });
+
+  it('keeps a cut without the grain of the meat', () => {
+    expect(convertLine('1 lb flank steak, cut across the grain into wide strips')[0]).toMatch(
+      /, cut into wide strips$/,
+    );
+  });
+
+  it('drops the purpose of a part that is set aside', () => {
+    expect(convertLine('1 egg yolk, white reserved for glazing').join()).not.toContain('glazing');
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',

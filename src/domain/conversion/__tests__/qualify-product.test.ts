@@ -39,6 +39,19 @@ describe('an option with a qualifier', () => {
     expect(convertLine(text)).toEqual(['10 oz gluten-free linguine']);
   });
 
+  it('does not repeat a unit that ends the name', () => {
+    expect(convertLine('2 puff pastry sheets')).toEqual(['2 sheets gluten-free puff pastry']);
+  });
+
+  it.each([
+    { text: '2 cups crushed pretzels', expected: '2 cups crushed gluten-free pretzels' },
+    { text: '1/4 cup panko', expected: '4 tbsp gluten-free panko' },
+  ])('does not weigh "$text" for a metric cook', ({ text, expected }) => {
+    expect(convertLine(text, { ...createAvoidPreferences('gluten'), units: 'metric' })).toEqual([
+      expected,
+    ]);
+  });
+
   it("converts a package size to the cook's units", () => {
     const preferences = { ...createAvoidPreferences('gluten'), units: 'metric' };
     expect(convertLine('1 (16 oz) box yellow cake mix', preferences)).toEqual([

@@ -63,8 +63,8 @@ describe('the amount to replace', () => {
   });
 
   it.each([
-    { text: '1 (5 lb) chicken, cut into 8 pieces', expectedQty: 3 },
-    { text: '5 lb chicken, cut into small pieces', expectedQty: 5 },
+    { text: '2 (2 1/2-pound) rotisserie chickens', expectedQty: 3 },
+    { text: '5 lb rotisserie chicken', expectedQty: 5 },
     { text: '4 lb chicken thighs with skin and bones', expectedQty: 3 },
     { text: '5 (2-pound) live lobsters', expectedQty: 3 },
     { text: '2 lb lobster meat', expectedQty: 2 },

@@ -1,4 +1,5 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
+import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { formatMeasurement } from '@domain/measurement/format-measurement';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
@@ -10,9 +11,11 @@ import { findExtraMatch, findOwnAmount } from './second-foods';
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
 const ADVICE = /\b(?:can|could|may|if using|substitute|see|i)\b.*/i;
 
-/** A clause that rules a preparation out: "not melted". */
-const NEGATION = /\b(?:not|never|no need|don['’]t|instead of|rather than)\b[^,;()]*/gi;
+/** A clause that rules a preparation out, or is about another part: "not melted", "reserved for glazing". */
+const NEGATION =
+  /\b(?:not|never|no need|don['’]t|instead of|rather than|reserved(?= for))\b[^,;()]*/gi;
 
+const BRACKETED = /\([^()]*\)/g;
 const ADDITION = /(?:\bplus|\+) (?=[\d¼-¾])/i;
 
 /** Joins two preparations into one note: "shredded or grated". */
@@ -49,11 +52,23 @@ export function listCarriedNotes(
   replacementName: string,
   context: ConversionContext,
 ): string[] {
-  const ownText = text.replace(ADVICE, '').replace(NEGATION, '');
+  const ownText = text
+    .replace(ADVICE, '')
+    .replace(NEGATION, '')
+    .replace(context.rules.omittedNotePattern, '');
   const notes = findPreparations(ownText, replacementName, context.rules.preparations.line)
     .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
     .filter((note) => !hasRestrictedFood(note, context));
   return [...new Set(notes)];
+}
+
+/** Returns the line's name and note. Advice in brackets ends with them: "butter (see note), melted". */
+function getDescription({ line }: AnalyzedLine): string {
+  const raw = line.raw.replace(BRACKETED, (text) =>
+    ADVICE.test(text) ? `${text.replace(ADVICE, '')})` : text,
+  );
+  const { name, note } = raw === line.raw ? line : parseIngredientLine(raw);
+  return `${name}, ${note ?? ''}`;
 }
 
 function appendNotes(name: string, text: string, context: ConversionContext): string {
@@ -68,7 +83,7 @@ function appendNotes(name: string, text: string, context: ConversionContext): st
 
 /** The notes of an extra amount, which the total includes, keep that amount: "2 tbsp of it melted". */
 function appendLineNotes(name: string, source: AnalyzedLine, context: ConversionContext): string {
-  const text = `${source.line.name}, ${source.line.note ?? ''}`;
+  const text = getDescription(source);
   const extraMatch = findExtraMatch(source);
   const extraAmount = extraMatch && findOwnAmount(extraMatch, source);
   if (!extraAmount) return appendNotes(name, text, context);
@@ -79,19 +94,17 @@ function appendLineNotes(name: string, source: AnalyzedLine, context: Conversion
 }
 
 /**
- * Adds the author's notes that still apply ("softened", "divided") to a replacement of one food.
+ * Adds the author's notes that still apply ("softened", "divided") to a replacement.
  */
 export function carryNotes(
-  components: readonly LineComponent[],
+  component: LineComponent,
   { source, role }: { source: AnalyzedLine; role: Role | null },
   context: ConversionContext,
-): LineComponent[] {
-  const [first, ...others] = components;
-  if (!first || others.length > 0) return [...components];
+): LineComponent {
   const roleNote = context.index.guide.conversion.roleNotes.find(
     ({ roles, replacement }) =>
-      roles.includes(role?.id ?? '') && new RegExp(replacement, 'i').test(first.name),
+      roles.includes(role?.id ?? '') && new RegExp(replacement, 'i').test(component.name),
   );
-  const name = roleNote ? `${first.name}, ${roleNote.note}` : first.name;
-  return [{ ...first, name: appendLineNotes(name, source, context) }];
+  const name = roleNote ? `${component.name}, ${roleNote.note}` : component.name;
+  return { ...component, name: appendLineNotes(name, source, context) };
 }

@@ -5,13 +5,12 @@ import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { annotateLine } from '../annotate-body';
-import type { ConversionContext } from '../conversion-context';
+import { isRestricted, type ConversionContext } from '../conversion-context';
 import { detectConflicts } from '../detection/detect-conflicts';
 import { listSecondFoods } from './classify-second-food';
 import type { LineDecision } from './line-decision';
 import {
   createReview,
-  isRestricted,
   replaceWithAlternative,
   replaceWithOption,
   replaceWithOwnText,

@@ -3,17 +3,19 @@ import type { GuideIndex } from '@domain/guide/guide-index';
 import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
 import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
-import { convertToSystem, roundAmount } from '@domain/measurement/round-amount';
+import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit, type Unit } from '@domain/measurement/units';
 
 import { isPluralName } from '../rules/inflect-noun';
 import {
   convertToBasis,
+  getProductFood,
   getWeighedDensity,
   isMeasurable,
   sortAmounts,
   type Portion,
 } from './portion';
+import { roundComponentAmount } from './round-component-amount';
 
 interface ComponentSwap {
   component: SubstitutionOption['components'][number];
@@ -64,7 +66,9 @@ function keepMeasure(
   { component, option, portion, system }: ComponentSwap,
   index: GuideIndex,
 ): Amount | null {
-  const componentFood = index.foodsById.get(component.foodId);
+  const componentFood = option.qualifier
+    ? getProductFood(portion)
+    : index.foodsById.get(component.foodId);
   const isSameMeasure =
     option.qualifier !== undefined || [unit.kind, 'count'].includes(component.unitKind);
   if (!isSameMeasure && !hasSimilarDensity(portion.food, componentFood)) return null;
@@ -74,8 +78,8 @@ function keepMeasure(
   if (isMeasurable(amount) && ((unit.system ?? system) === system || isUnweighedSolid))
     return amount;
   if (option.qualifier) {
-    const gramsPerCup = unit.kind === 'volume' ? getWeighedDensity(portion.food) : null;
-    return convertToSystem(amount, system, gramsPerCup);
+    const gramsPerCup = unit.kind === 'volume' ? getWeighedDensity(componentFood) : null;
+    return roundComponentAmount(amount, system, gramsPerCup);
   }
   return convertToBasis(portion, option, system) ? null : roundAmount(amount, system);
 }

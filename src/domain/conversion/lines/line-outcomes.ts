@@ -1,17 +1,16 @@
 import type { Tag } from '@domain/diet/tags';
-import type { Role } from '@domain/guide/conversion-rules-schema';
-import type { FoodMatch } from '@domain/guide/find-foods';
-import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
+import type { Food } from '@domain/guide/guide-schema';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { roundAmount } from '@domain/measurement/round-amount';
-import type { Line, LineComponent } from '@domain/recipe/recipe-body';
+import type { Line } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { findCaution, type ConversionContext } from '../conversion-context';
+import { findCaution, isRestricted, type ConversionContext } from '../conversion-context';
 import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
-import { listSecondFoods } from './classify-second-food';
+import { convertAddedFoods } from './convert-added-foods';
+import { describeComponents } from './describe-components';
 import { createOptionSwap, type Swap } from './line-decision';
 import {
   getLineDensity,
@@ -19,12 +18,10 @@ import {
   isMeasurable,
   isMeasure,
   listLineAmounts,
+  NO_MEASUREMENT,
   sortAmounts,
 } from './portion';
-import { describeQualifiedProduct } from './qualify-product';
-import { selectReadyOption } from './ready-swap';
-import { scaleComponents, type ScaledComponents } from './scale-components';
-import { findOwnAmount } from './second-foods';
+import { scaleComponents } from './scale-components';
 import type { OptionAssessment, Requirements } from './select-option';
 
 export interface Outcome {
@@ -33,65 +30,8 @@ export interface Outcome {
   swapsByFood?: ReadonlyMap<Food, Swap>;
 }
 
-interface AddedFood {
-  match: FoodMatch;
-  /** Null for a permitted food. */
-  option: SubstitutionOption | null;
-  component: LineComponent;
-}
-
-export const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
-
 export function createReview(reviewReason: string, remainingTags: Tag[]): Outcome {
   return { fields: { state: 'review', reviewReason, remainingTags } };
-}
-
-export function isRestricted(match: FoodMatch, context: ConversionContext): boolean {
-  return match.tags.some((tag) => context.restrictedTags.has(tag));
-}
-
-/** Lists the "jam" of "butter and jam", or `option` in its place. */
-function createSecondComponent(
-  match: FoodMatch,
-  option: SubstitutionOption | null,
-  source: AnalyzedLine,
-  { preferences, index }: ConversionContext,
-): LineComponent {
-  const amount = findOwnAmount(match, source);
-  const name = option?.components[0]?.name ?? source.line.raw.slice(match.start, match.end);
-  const component = {
-    ...(amount ?? NO_MEASUREMENT),
-    name,
-    gramsPerCup: getWeighedDensity(match.food),
-  };
-  if (!option || !amount) return component;
-  const portion = { amounts: [amount], food: match.food, name };
-  const { components, basisLabel } = scaleComponents(option, portion, preferences.units, index);
-  return (basisLabel === null && components[0]) || component;
-}
-
-/** Lists the line's other foods. A restricted one is replaced, or left out when nothing fits. */
-function convertAddedFoods(source: AnalyzedLine, context: ConversionContext): AddedFood[] {
-  return listSecondFoods('added', source, context).flatMap((match) => {
-    const option = isRestricted(match, context) ? selectReadyOption(match, context) : null;
-    if (isRestricted(match, context) && !option) return [];
-    return { match, option, component: createSecondComponent(match, option, source, context) };
-  });
-}
-
-function describeComponents(
-  { components, basisLabel }: ScaledComponents,
-  { qualifier }: SubstitutionOption,
-  usage: { source: AnalyzedLine; role: Role | null },
-  context: ConversionContext,
-): LineComponent[] {
-  // The author's words need not agree with the guide's count: "1 baguette slices".
-  const isGuideCount = basisLabel !== null && components[0]?.unit === null;
-  const name =
-    qualifier && !isGuideCount && describeQualifiedProduct(usage.source, qualifier, context);
-  return name
-    ? components.map((component) => ({ ...component, name }))
-    : carryNotes(components, usage, context);
 }
 
 export function replaceWithOption(
@@ -146,7 +86,7 @@ export function replaceWithAlternative(
     name,
     gramsPerCup: getWeighedDensity(match.food),
   };
-  const components = carryNotes([component], { source, role: null }, context);
+  const components = [carryNotes(component, { source, role: null }, context)];
   return {
     fields: { state: 'replaced', components, caution: findCaution(match.possibleTags, context) },
     swap: { name, option: null, unsuitableReason: null },

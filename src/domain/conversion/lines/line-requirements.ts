@@ -1,21 +1,25 @@
 import type { Amount } from '@domain/measurement/amount';
 import { multiplyAmount } from '@domain/measurement/convert-amount';
+import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit } from '@domain/measurement/units';
 
 import { findUsage } from '../analysis/find-usage';
 import { inferRole } from '../analysis/infer-role';
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
+import { hasCommonPhrase } from '../rules/phrase-list';
 import { getEdibleShare } from './edible-share';
 import { listTotalAmounts } from './second-foods';
 import type { Requirements } from './select-option';
 
 /** Takes bones and shells off a weight, because the replacement has none. */
 function listEdibleAmounts(source: AnalyzedLine, { scope }: RecipeAnalysis): Amount[] {
-  return listTotalAmounts(source).map((amount) =>
-    findUnit(amount.unit)?.kind === 'weight'
-      ? multiplyAmount(amount, getEdibleShare(source, scope.rules.edibleShares))
-      : amount,
-  );
+  return listTotalAmounts(source).map((amount) => {
+    const unit = findUnit(amount.unit);
+    const share = unit?.kind === 'weight' ? getEdibleShare(source, scope.rules.edibleShares) : 1;
+    return unit?.system && share < 1
+      ? roundAmount(multiplyAmount(amount, share), unit.system)
+      : amount;
+  });
 }
 
 /** Reads the unit that ends a counted name: "9 phyllo sheets", "1 brioche loaf". */
@@ -37,6 +41,7 @@ export function getLineRequirements(
     portion: {
       amounts: [...listEdibleAmounts(source, analysis), ...listNamedUnitAmounts(source)],
       food,
+      isDensityChanged: hasCommonPhrase(source.tokenKeys, analysis.scope.rules.densityCues),
       name: source.line.raw.slice(start, end).toLowerCase(),
     },
     role: inferRole(source, analysis),

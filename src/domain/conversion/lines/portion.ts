@@ -14,7 +14,11 @@ export interface Portion {
   food: Food;
   /** The food as the cook knows it, for the basis label. */
   name: string;
+  /** True when the food is crushed or cooked, so that its `gramsPerCup` does not hold. */
+  isDensityChanged?: boolean;
 }
+
+export const NO_MEASUREMENT = { qty: null, qtyMax: null, unit: null };
 
 /** Units that count whole items, which `pieceGrams` weighs. */
 const ITEM_UNITS = new Set(['piece', 'portion', 'fillet', 'link']);
@@ -46,6 +50,11 @@ export function isMeasure(unitId: string | null): boolean {
 
 export function getWeighedDensity(food: Food | undefined): number | null {
   return food?.isLiquid ? null : (food?.gramsPerCup ?? null);
+}
+
+/** Returns the food whose density a labeled version of the same product has, if any does. */
+export function getProductFood({ food, isDensityChanged }: Portion): Food | undefined {
+  return isDensityChanged ? undefined : food;
 }
 
 /** Like `getWeighedDensity`, but a weight of meat or seafood stays a weight for US cooks too. */

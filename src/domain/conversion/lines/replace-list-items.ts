@@ -2,9 +2,15 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { findCaution, hasRestrictedFood, type ConversionContext } from '../conversion-context';
+import {
+  findCaution,
+  hasRestrictedFood,
+  isRestricted,
+  type ConversionContext,
+} from '../conversion-context';
 import { createOptionSwap, type Swap } from './line-decision';
-import { isRestricted, NO_MEASUREMENT, type Outcome } from './line-outcomes';
+import type { Outcome } from './line-outcomes';
+import { NO_MEASUREMENT } from './portion';
 import { qualifyName } from './qualify-product';
 import { selectReadyOption } from './ready-swap';
 

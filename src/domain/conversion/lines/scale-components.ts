@@ -2,29 +2,18 @@ import type { UnitSystem } from '@domain/diet/preferences';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import type { SubstitutionOption } from '@domain/guide/guide-schema';
 import type { Amount } from '@domain/measurement/amount';
-import { convertAmount, multiplyAmount } from '@domain/measurement/convert-amount';
+import { multiplyAmount } from '@domain/measurement/convert-amount';
 import { formatMeasurement } from '@domain/measurement/format-measurement';
-import { convertToSystem, roundAmount } from '@domain/measurement/round-amount';
 import type { LineComponent } from '@domain/recipe/recipe-body';
 
 import { inflectNoun } from '../rules/inflect-noun';
 import { findAuthorAmount } from './find-author-amount';
-import { convertToBasis, getWeighedDensity, type Portion } from './portion';
+import { convertToBasis, getProductFood, getWeighedDensity, type Portion } from './portion';
+import { roundComponentAmount } from './round-component-amount';
 
 export interface ScaledComponents {
   components: LineComponent[];
   basisLabel: string | null;
-}
-
-/** A solid that is too little to weigh is measured in spoons, never in millilitres. */
-function roundComponentAmount(
-  amount: Amount,
-  system: UnitSystem,
-  gramsPerCup: number | null,
-): Amount {
-  const rounded = convertToSystem(amount, system, gramsPerCup);
-  const spoons = gramsPerCup !== null && rounded.unit === 'ml' && convertAmount(amount, 'tbsp');
-  return spoons ? roundAmount(spoons, system) : rounded;
 }
 
 /** Puts a counted name in the plural: "2 pizza crusts". */
@@ -52,7 +41,9 @@ export function scaleComponents(
       : null,
   );
   const components = option.components.map(({ name, foodId, unit, ratio }, componentIndex) => {
-    const gramsPerCup = getWeighedDensity(index.foodsById.get(foodId));
+    const gramsPerCup = getWeighedDensity(
+      option.qualifier ? getProductFood(portion) : index.foodsById.get(foodId),
+    );
     const amount =
       authorAmounts[componentIndex] ??
       roundComponentAmount(multiplyAmount({ qty, qtyMax, unit }, ratio), system, gramsPerCup);

@@ -33,6 +33,8 @@ export interface CompiledRules extends TechniqueLookup {
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
   cutPattern: RegExp;
+  omittedNotePattern: RegExp;
+  densityCues: PhraseSet;
   edibleShares: EdibleShare[];
   qualifierExclusions: { qualifier: RegExp; pattern: RegExp }[];
   phraseGroups: PhraseGroup[];
@@ -61,6 +63,8 @@ function compileRules(index: GuideIndex): CompiledRules {
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
     edibleShares: source.edibleShares.map(compileEdibleShare),
+    densityCues: createPhraseSet(source.densityCues),
+    omittedNotePattern: new RegExp(source.omittedNotePattern, 'gi'),
     cutPattern: new RegExp(source.cutPattern, 'i'),
     qualifierExclusions: source.qualifierExclusions.map(({ qualifier, pattern }) => ({
       qualifier: new RegExp(qualifier, 'i'),
