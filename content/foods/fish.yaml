@@ -181,7 +181,7 @@
   genericTerms: [fish, fillet]
   gramsPerCup: 200
   pieceGrams: 100
-  unitGrams: { fillet: 90, can: 100 }
+  unitGrams: { fillet: 90, can: 100, tin: 100 }
   foods:
     - mackerel, mackerel fillet, saba, saba fillet
     - sardine, sardine fillet, pilchard, pilchard fillet, fresh anchovy
@@ -225,12 +225,13 @@
         light tuna, white tuna, albacore, skipjack, ventresca, white meat tuna, dark meat tuna, light
         meat tuna
       gramsPerCup: 154
-      unitGrams: { can: 142 }
+      unitGrams: { can: 142, tin: 142 }
     - terms: canned salmon, tinned salmon, pink salmon
       gramsPerCup: 154
-      unitGrams: { can: 170 }
+      unitGrams: { can: 170, tin: 170 }
       genericTerms: [salmon, fish]
-    - terms: smoked salmon, cold-smoked salmon, lox, nova lox, gravlax, gravadlax
+    - terms: smoked salmon, cold-smoked salmon, lox, nova lox, gravlax, gravadlax, smoked salmon
+        trimmings
       gramsPerCup: 136
       unitGrams: { slice: 20 }
       genericTerms: [salmon, fish]
@@ -242,7 +243,7 @@
       unitGrams: { fillet: 100 }
     - terms: anchovy, anchovy fillet, anchovy filet, boquerones, alici, olive oil-packed anchovy
       pieceGrams: 4
-      unitGrams: { fillet: 4, can: 45 }
+      unitGrams: { fillet: 4, can: 45, tin: 45 }
       genericTerms: []
       gramsPerCup: 200
     - terms: anchovy paste, anchovy essence, gentleman's relish, patum peperium, pissalat

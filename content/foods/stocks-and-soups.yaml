@@ -147,7 +147,7 @@
 
 - genericTerms: [soup]
   gramsPerCup: 250
-  unitGrams: { can: 298 }
+  unitGrams: { can: 298, tin: 298 }
   foods:
     - terms: cream of mushroom soup, condensed cream of mushroom soup, cream of mushroom, condensed
         mushroom soup, mushroom soup

@@ -5,6 +5,14 @@ verbSets:
     roleSets: [alcohol]
     flag: '{replacement} will not catch light. Skip the flame and simmer for a minute instead.'
 
+preparations:
+  # "Add the reduced wine"
+  - {
+      isStepOnly: true,
+      pattern: '\breduced\b(?![ -](?:sodium|fat|salt))',
+      replacement: 'wine|juice|broth',
+    }
+
 phraseGroups:
   - roleSets: [alcohol]
     scope: after-first-use
@@ -19,6 +27,10 @@ phraseGroups:
       - keywords: alcohol
         pattern: '(?<=\b(?:let|allow|allowing|evaporate) (?:some of )?the )alcohol\b(?!-free)'
         rewrite: liquid
+      # "until you can no longer smell the alcohol"
+      - keywords: alcohol
+        pattern: '(?<=until )[^,.;]*\b(?:smell|taste|scent)s?\b[^,.;\d]*(?=[,.;])'
+        rewrite: slightly reduced
       - keywords: ignite, ignited, flambe, flame, match, lighter, alight, fire
         pattern: '\b(?:ignit|flamb|alight|(?:catch(?:es)?|on) fire|(?:a|long|lit|kitchen) (?:match|lighter)\b(?! colou?r)|flames? (?:[a-z]+ )?(?:subside|die|burn|go(?:es)? out|disappear))'
         unless: charcoal|coals|grill

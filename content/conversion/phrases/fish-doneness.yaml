@@ -9,8 +9,8 @@ patternParts:
   checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)| throughout| all over| all the way through| inside)?'
   fleshSubject: '(?:(?:the )?(?:flesh|meat|it|they)(?:.s|.re)? )?'
   seafoodCheck: '{checkLeadIn}(?:{flakeCheck}|{colorCheck}){checkLocation}'
-  furtherChecks: '(?:(?:,? and|,| &) {fleshSubject}{checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear){checkLocation})*'
-  shellsOpen: '(?:(?:are|have|has|all|just|fully|completely|pop|(?:begin|start) to) )*open(?:s|ed)?\b(?: wide| up)?(?: and release their juices)?'
+  furtherChecks: '(?:(?:,? and|,| &) {fleshSubject}{checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear|(?:reach(?:es)?|registers?) (?:an internal temperature of )?{temperature}){checkLocation})*'
+  shellsOpen: '(?:(?:are|have|has|all|just|fully|completely|pop|break|(?:begin|start) to) )*open(?:s|ed)?\b(?: wide| up)?(?: and release their juices)?'
   unopenedShells: '(?:discard(?:ing)?|throw (?:away|out)|remove and discard) (?:any|all|those)(?: unopened(?: {food}| ones| shells)?|(?: {food}| shellfish| shells)? (?:that|which) (?:[a-z’'']+ ){1,3}(?:open(?:ed)?|unopened|closed|shut)\b)(?: after [^.;)]{1,16}minutes)?'
 
 phraseGroups:
@@ -20,7 +20,7 @@ phraseGroups:
     rules:
       # "until cooked through and opaque"
       - keywords: &checkWords flake, flaked, flaky, flaking, opaque, pink, translucent, transparent, curl, curled, change color, change colour
-        pattern: '(?<=cooked through),? and {seafoodCheck}(?=[,.;]| about)'
+        pattern: '(?<=cooked|cooked through|[°º ]F\)?|[°º ]C\)?),? and {seafoodCheck}(?=[,.;]| about)'
         replacement: '{plantSeafood}'
         rewrite: ''
       # "until the cod pieces flake easily"
@@ -67,6 +67,6 @@ phraseGroups:
         pattern: '^{unopenedShells}(?=\.|$)'
         roles: [steamed-open]
         remove: sentence
-      - keywords: translucent, transparent, raw, flaked, bright red, only
-        pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent'
+      - keywords: translucent, transparent, raw, flaked, bright red, only in, shape
+        pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent|\b[CO]\W{1,2}shape'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'

@@ -55,8 +55,8 @@ phraseGroups:
         pattern: '(?<=\binto (?:very )?(?:large |small |big |chunky )?)flakes\b'
         rewrite: pieces
       # "Peel and devein the shrimp, leaving the tails on"
-      - keywords: devein, vein
-        pattern: '\b(?:{shellingVerbs}|^de-?vein)( (?:the )?{food})(?:{tailsLeftOn})?'
+      - keywords: devein, vein, peel
+        pattern: '\b(?:{shellingVerbs}|^de-?vein|^peel)( (?:the )?{food})(?:{tailsLeftOn})?'
         rewrite: trim$1
       # "Scrub the mussels well and pull off the beards"
       - keywords: scrub

@@ -3,7 +3,7 @@ phraseGroups:
     scope: sentence
     rules:
       - keywords: cut, slice, dice, cube, halve, tear, thread, skewer, dredge, prick, score, wrap, flip, lay, submerge, unwrap
-        pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|(?:un)?wrap|flip|lay|submerge)(?: up)?{object}(?! mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
+        pattern: '\b(?:cut|slice|dice|cube|halve|tear|thread|skewer|dredge|prick|score|(?:un)?wrap|flip|lay|submerge)(?: up| each)?{object}(?!{food}| mixture)|\b(?:slices?|strips?|cubes?) of (?:the )?{food}'
         replacement: '(?:beans|lentils|chickpeas|yeast|(?<!coconut) oil|aquafaba|miso|syrup|sauce|yogurt|milk|dried tomatoes)$'
         flag: 'The {replacement} cannot be cut or handled this way. Add or spoon it on instead.'
       - keywords: whipped cream
@@ -21,3 +21,12 @@ phraseGroups:
       - keywords: also use, instead of, rather than, in place of, replace, substitute, swap
         pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}|\b(?:replace|substitute|swap)\b.*{food}.* (?:with|for) .*{food}'
         flag: 'This tip compares kinds of the original ingredient. It does not apply to {replacement}.'
+
+  - categories: [nuts-beans]
+    scope: sentence
+    rules:
+      # "Blend the tofu with the lemon juice"
+      - keywords: blender, puree, smooth, creamy
+        pattern: '{food}'
+        replacement: mushroom|portobello
+        flag: 'The {replacement} will not blend into a cream. Use as much cooked white beans here instead.'

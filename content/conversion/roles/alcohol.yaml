@@ -21,6 +21,9 @@ roleSets:
       - id: acid
         label: fondue and butter sauces
         description: In this recipe its acidity keeps a sauce smooth.
+      - id: in-can
+        label: roasting on the can
+        description: In this recipe it stays in its can.
       - id: preservative
         label: infusions and preserves
         description: In this recipe it keeps something from spoiling.
@@ -33,7 +36,8 @@ roleSets:
         unless: { line: 'wine, beer, ale, stout, cider, port' }
       - role: preservative
         title: fruitcake, fruit cake, christmas cake, christmas pudding, plum pudding, mincemeat
-        recipe: week, month
+        recipe: week, fortnight, month, feed, feeding, mature
+      - { role: in-can, line: 'beer, lager, ale', title: 'beer can, beer butt' }
       - role: drink
         step: shaker, glass, flute, ice cube, over ice, with ice, pitcher, cocktail, mug, punch bowl
         unless: { recipe: 'bake, oven, skillet, garlic, grill, marinate, whipping cream' }

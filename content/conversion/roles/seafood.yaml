@@ -76,7 +76,7 @@ roleSets:
       - { role: flaked, title: 'cake, fishcake, patty, burger, dip, pate, croquette' }
       - { role: pieces, line: $pieceWords }
       - { role: pieces, sentence: 'cube, chunk, bite size, bite sized, strip' }
-      - { role: whole-cut, line: 'fillet, filet, steak, portion' }
+      - { role: whole-cut, line: 'fillet, filet, steak, portion, side, loin' }
 
 roleNotes:
   - { roles: [whole-cut], replacement: ^king oyster mushrooms$, note: halved lengthwise }

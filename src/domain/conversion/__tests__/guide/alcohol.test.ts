@@ -92,3 +92,20 @@ describe('alcohol steps', () => {
     ).toContain('The alcohol is what makes this keep');
   });
 });
+
+it('rewrites a wait for the smell of alcohol to fade', () => {
+  const step = convertStep(
+    ['1/2 cup vodka', '1 onion'],
+    'Boil the vodka until the smell of alcohol fades.',
+    NO_ALCOHOL,
+  );
+  expect(step.text).toBe('Boil the water until slightly reduced.');
+});
+
+it('keeps a can for a chicken that roasts on one', () => {
+  const { lines } = convertSketch(
+    { title: 'Beer can chicken', lines: ['1 can beer', '1 chicken'] },
+    NO_ALCOHOL,
+  );
+  expect(lines[0]?.components[0]?.name).toBe('alcohol-free beer');
+});
