@@ -13,7 +13,7 @@ phraseGroups:
     scope: after-first-use
     rules:
       - keywords: boil, simmer
-        pattern: '^\(?{doNotBoil}[.!)]*$'
+        pattern: '^\(?{doNotBoil}[.!) ]*$'
         roles: [stirred-custard, separated]
         remove: sentence
       - keywords: boil, simmer

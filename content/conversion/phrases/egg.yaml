@@ -46,7 +46,7 @@ phraseGroups:
     scope: recipe
     rules:
       - keywords: package, packet, box
-        pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake) (?:the )?(?:[a-z]+ )?(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per)\b'
+        pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake|mix) (?:[a-z]+ ){0,3}(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per)\b'
         unless: '{food}|\beggs?\b'
         note: For each egg that the package calls for, use 1 tbsp ground flaxseed soaked in 3 tbsp water.
   - roleSets: [egg]
@@ -60,7 +60,7 @@ phraseGroups:
       # "Brush with egg glaze."
       - keywords: glaze, mixture
         pattern: '{food} (?:glaze|mixture)\b'
-        replacement: wash$
+        replacement: wash$|batter$
         rewrite: '{replacement}'
       - keywords: glaze
         pattern: '{food} glaze\b'
@@ -87,13 +87,6 @@ phraseGroups:
         pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
         unless: '\b(?:dip|dredge|dunk|coat|working|soak)\b'
         rewrite: a little at a time
-      # "Whisk in the second egg."
-      - keywords: second, third, last, final, other, another
-        pattern: '\b(?:(?:the )?(?:second|third|last|final|other)|another) {food}'
-        rewrite: more of the {replacement}
-      - keywords: first egg
-        pattern: '\b(?:the )?first {food}'
-        rewrite: some of the {replacement}
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}'
         rewrite: addition

@@ -11,6 +11,7 @@ function convertCustardStep(text: string) {
 describe('wording that is tied to eggs', () => {
   it.each([
     { text: 'Stir until thick (do not boil).', expected: 'Stir until thick.' },
+    { text: 'Stir until thick; do not boil. Cool.', expected: 'Stir until thick. Cool.' },
     { text: 'Stir until thick, but do not let it boil.', expected: 'Stir until thick.' },
     { text: 'Stir until thick. Never let the custard boil.', expected: 'Stir until thick.' },
     { text: 'Stir until it reaches 175°F.', expected: 'Stir until it reaches 200°F (93°C).' },
