@@ -3,10 +3,11 @@ grammarWords:
   predicateVerbs: >-
     absorb, appear, become, begin, bubble, come, curl, darken, fall, feel, float, get,
     harden, hold, look, lose, reach, release, remain, resemble, shrink, sizzle, smell, soften, start, stop,
-    thicken
+    thicken, form a, form soft, form stiff, leave a, stand in, turn golden, turn pale, turn white
   containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl
   nonAntecedents: >-
     minute, min, second, hour, day, week, month, time, degree, inch, side, batch, hand, finger,
     fork, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,
     out, up, well, together, overnight, twice, often, tender, golden
+  shapeNouns: slice, strip, rasher, piece, bit, cube, chunk, crumble, link, patty, round, stick, sheet
   invariantNouns: shrimp, squid, calamari, crawfish, crayfish, scampi, fish, gnocchi, ravioli, tortellini

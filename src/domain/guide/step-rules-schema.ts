@@ -60,6 +60,8 @@ const grammarWordsSchema = z.strictObject({
   containerVerbs: phraseListSchema,
   /** Words that no pronoun refers to: "minutes", "tongs". */
   nonAntecedents: phraseListSchema,
+  /** Words after a food that describe its replacement as well: "bacon slices". */
+  shapeNouns: phraseListSchema,
   /** Foods whose plural has no ending: "the shrimp are". */
   invariantNouns: phraseListSchema,
 });

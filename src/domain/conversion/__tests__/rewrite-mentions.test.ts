@@ -184,3 +184,9 @@ it('keeps a hyphenated descriptor whole', () => {
     'Add the star-shaped vegan cheddar.',
   );
 });
+
+it('keeps the shape of a food that has an imitation', () => {
+  expect(convertStep(['4 bacon slices'], 'Lay out the bacon slices and roll them up.').text).toBe(
+    'Lay out the vegan bacon slices and roll them up.',
+  );
+});

@@ -69,3 +69,43 @@ it('does not flag a count that the replacement can take', () => {
     convertStep(['1 cup macadamias'], 'Set 10 macadamias aside.', createAvoidPreferences('nuts')),
   ).toMatchObject({ text: 'Set 10 sunflower seeds aside.', flag: null });
 });
+
+it.each([
+  {
+    text: 'Add ½ cup plus 2 tbsp of the parmesan.',
+    expected: 'Add ¼ cup plus 1 tbsp of the nutritional yeast.',
+  },
+  {
+    text: 'Add the parmesan, reserving 2 tbsp.',
+    expected: 'Add the nutritional yeast, reserving 1 tbsp.',
+  },
+  {
+    text: 'Add the parmesan, ½ cup at a time.',
+    expected: 'Add the nutritional yeast, ¼ cup at a time.',
+  },
+  {
+    text: 'Add ½ cup of the parmesan; save the remaining ½ cup.',
+    expected: 'Add ¼ cup of the nutritional yeast; save the rest.',
+  },
+])('scales the amount without a noun in "$text"', ({ text, expected }) => {
+  expect(convertStep(['1 cup parmesan'], text, NO_DAIRY_OR_SOY).text).toBe(expected);
+});
+
+it('keeps the amount of the next food', () => {
+  expect(
+    convertStep(['1 cup parmesan'], 'Add the parmesan, 2 tbsp zorp and dill.', NO_DAIRY_OR_SOY)
+      .text,
+  ).toBe('Add the nutritional yeast, 2 tbsp zorp and dill.');
+});
+
+it('does not count the rest of a mixture', () => {
+  expect(convertStep(['3 eggs'], 'Add 1 egg, then the other two.').text).toBe(
+    'Add ¼ cup of flax mixture, then the rest.',
+  );
+});
+
+it('tells a mixture from the powder that names it', () => {
+  expect(convertStep(['4 eggs', '2 cups flour'], 'Stir 2 eggs into the flour.').text).toBe(
+    'Stir 5 tbsp of the prepared egg replacer into the flour.',
+  );
+});

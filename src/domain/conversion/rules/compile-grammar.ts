@@ -8,6 +8,7 @@ function compileGrammarWords({ guide }: GuideIndex) {
     predicateVerbs: createPhraseSet(grammarWords.predicateVerbs),
     containerVerbs: createPhraseSet(grammarWords.containerVerbs),
     nonAntecedents: createPhraseSet(grammarWords.nonAntecedents),
+    shapeNouns: createPhraseSet(grammarWords.shapeNouns),
     invariantNouns: createPhraseSet(grammarWords.invariantNouns),
   };
 }

@@ -69,12 +69,14 @@ function listLaterVerbIndexes(
     if (CLAUSE_END.test(punctuation + key) || SUBORDINATORS.has(key) || isOtherFood) break;
     if (!COORDINATORS.has(key)) continue;
     const verbIndex = skipAdverbs(sentence, index + 1);
+    const verbKey = getAdjoiningKey(sentence, verbIndex);
     const isVerb =
       isInflectedAuxiliary(getWord(sentence, verbIndex)) ||
-      predicateVerbs.has(getAdjoiningKey(sentence, verbIndex));
+      predicateVerbs.has(verbKey) ||
+      predicateVerbs.has(`${verbKey} ${getAdjoiningKey(sentence, verbIndex + 1)}`);
     if (isVerb) verbIndexes.push(verbIndex);
     // "And the sauce" starts a clause with its own subject.
-    else if (getAdjoiningKey(sentence, verbIndex) === 'the') break;
+    else if (verbKey === 'the') break;
   }
   return verbIndexes;
 }

@@ -4,6 +4,7 @@ import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { findPreparations } from '../lines/carry-notes';
 import type { Swap } from '../lines/line-decision';
+import { getGrammarWords } from '../rules/compile-grammar';
 import type { CompiledRules } from '../rules/compile-rules';
 import { CONJUNCTIONS, DEGREE_ADVERBS } from '../rules/function-words';
 import { isPluralWord } from '../rules/inflect-noun';
@@ -49,6 +50,22 @@ function getApostropheSuffix(mention: Mention, noun: string): string {
   return isVerb ? ' are' : suffix.charAt(0);
 }
 
+/** Keeps the "slices" of "bacon slices" for another kind of the same food. */
+function appendShapeNoun(
+  { sentence, startIndex, endIndex }: Mention,
+  name: string,
+  { index }: RewriteContext,
+): string {
+  const [foodToken, shapeToken] = sentence.tokens.slice(
+    Math.max(startIndex, endIndex - 2),
+    endIndex,
+  );
+  if (!foodToken || !shapeToken || !name.endsWith(` ${foodToken.key}`)) return name;
+  return getGrammarWords(index).shapeNouns.has(shapeToken.key)
+    ? `${name} ${shapeToken.word.toLowerCase()}`
+    : name;
+}
+
 /** Skips a descriptor that ends a longer word: the "shaped" of "pear-shaped". */
 function findPhraseStart({ sentence, descriptorIndex, startIndex, start }: Mention): number {
   const descriptor = sentence.tokens
@@ -76,7 +93,8 @@ export function replaceNounPhrase(
 ): void {
   const { rules } = context;
   const { sentence, start, end, endIndex } = mention;
-  const noun = inflectReplacement(mention, swap, changes, context);
+  const name = appendShapeNoun(mention, swap.name, context);
+  const noun = inflectReplacement(mention, { ...swap, name }, changes, context);
   const phraseStart = findPhraseStart(mention);
   const descriptorRange = { start: phraseStart, end: start };
   const descriptorText = isEdited(changes, descriptorRange)

@@ -91,3 +91,7 @@ export function scaleAmount(
   if (swap.option.qualifier || isServingVolume(amount, resolution)) return amount;
   return findListedAmount(amount, decision) ?? scaleByOption(amount, swap.option, mention, context);
 }
+
+export function isSameAmount(first: Amount, second: Amount | null): boolean {
+  return first.qty === second?.qty && first.unit === second.unit;
+}

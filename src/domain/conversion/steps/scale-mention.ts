@@ -1,30 +1,22 @@
 import type { Amount } from '@domain/measurement/amount';
-import { findAmounts, type AmountMatch } from '@domain/measurement/find-amounts';
-import { formatMeasurement } from '@domain/measurement/format-measurement';
+import type { AmountMatch } from '@domain/measurement/find-amounts';
 
 import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
-import type { Mention } from '../analysis/recipe-analysis';
 import type { Swap } from '../lines/line-decision';
 import { isMeasure } from '../lines/portion';
 import { inflectNoun, isPluralName } from '../rules/inflect-noun';
 import { matchCapitalization } from './edit-words';
 import { isPartitive, isShareOfLine, isSolid } from './inflect-replacement';
+import { replaceAmount } from './replace-amount';
 import { getMentionText, type SwapResolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
-import { scaleAmount } from './scale-amount';
+import { isSameAmount, scaleAmount } from './scale-amount';
+import { flagAmount, scaleFirstAddend, scaleLaterAmounts } from './scale-detached-amounts';
 import { addEdit, type StepChanges } from './step-changes';
 
 const DETERMINER_BEFORE = /\b(?:the|remaining|other|last|your|reserved|additional|another) $/i;
-const DETERMINER_AFTER = /(?:of )?(?:the|your)(?: remaining| reserved)? $/i;
-const AMOUNT_ASIDE = /^ \(((?:about )?[\d¼-¾⅐-⅞][^() ]*(?: [^() ]+){0,2})\)/;
-const SHARED_AMOUNT = /\beach\b/i;
-const MORE = /\bmore\b/i;
 const CONTEXT_LENGTH = 12;
-
-function isSameAmount(first: Amount, second: Amount | null): boolean {
-  return first.qty === second?.qty && first.unit === second.unit;
-}
 
 /** True for "a piece of" and "2 of the cookies", which count the replacement just as well. */
 function isPortionCount({ unit }: Amount, swap: Swap, { index }: RewriteContext): boolean {
@@ -52,47 +44,6 @@ function countPieces(
 /** True for "⅓ cheese" and "10 nuts", which hold for the replacement as they are. */
 function isCountPortable({ qty, unit }: Amount, { name }: Swap): boolean {
   return unit === null && (qty < 1 || isPluralName(name));
-}
-
-function flagAmount({ name }: Swap, changes: StepChanges): void {
-  changes.flags.push(
-    `The amount here is for the original ingredient. Use the same share of the ${name}.`,
-  );
-}
-
-/** Writes `scaled` in the place of the amount, and fits the words up to the mention to it. */
-function replaceAmount(
-  match: AmountMatch,
-  scaled: Amount,
-  phraseStart: number,
-  stepText: string,
-  changes: StepChanges,
-): void {
-  const gapText = stepText.slice(match.end, phraseStart);
-  const more = MORE.test(gapText) ? 'more ' : '';
-  const determiner =
-    DETERMINER_AFTER.exec(gapText)?.[0] ?? (scaled.unit === null || more ? '' : 'of ');
-  addEdit(changes, { start: match.start, end: match.end, text: formatMeasurement(scaled) });
-  addEdit(changes, {
-    start: match.end,
-    end: phraseStart,
-    text: ` ${more}${determiner}`,
-    isMinor: true,
-  });
-}
-
-/** Gives the later foods of "2 tbsp each of butter and oil" the amount that they shared. */
-function repeatSharedAmount(match: AmountMatch, mention: Mention, changes: StepChanges): void {
-  const { stepText, mentions, tokens } = mention.sentence;
-  if (!SHARED_AMOUNT.test(stepText.slice(match.end, mention.start))) return;
-  const text = `${stepText.slice(match.start, match.end)} `;
-  let previous = mention;
-  for (const next of mentions.slice(mentions.indexOf(mention) + 1)) {
-    if (next.amount || next.descriptorIndex > previous.endIndex + 1) return;
-    const start = tokens[next.descriptorIndex]?.start ?? next.start;
-    addEdit(changes, { start, end: start, text, isMinor: true });
-    previous = next;
-  }
 }
 
 function scaleLeadingAmount(
@@ -131,33 +82,10 @@ function scaleLeadingAmount(
     const text = hasDeterminer ? '' : matchCapitalization('the ', mention.sentence, start);
     addEdit(changes, { start, end, text, isMinor: true });
   } else if (scaled) {
-    replaceAmount(match, scaled, end, stepText, changes);
-    repeatSharedAmount(match, mention, changes);
+    replaceAmount(match, scaled, resolution, changes);
+    scaleFirstAddend(match, resolution, changes, context);
   } else if (!isCountPortable(amount, swap)) {
     flagAmount(swap, changes);
-  }
-}
-
-/** Scales the "(50 g)" of "the butter (50 g)". */
-function scaleTrailingAmount(
-  resolution: SwapResolution,
-  changes: StepChanges,
-  context: RewriteContext,
-): void {
-  const { sentence, end } = resolution.mention;
-  const [aside, asideText = ''] =
-    AMOUNT_ASIDE.exec(sentence.stepText.slice(end, sentence.end)) ?? [];
-  const [match] = aside ? findAmounts(asideText) : [];
-  if (!aside || !match) return;
-  const scaled = scaleAmount(match.amount, resolution, context);
-  if (!scaled) {
-    flagAmount(resolution.swap, changes);
-  } else if (!isSameAmount(match.amount, scaled)) {
-    addEdit(changes, {
-      start: end + 1,
-      end: end + aside.length,
-      text: `(${formatMeasurement(scaled)})`,
-    });
   }
 }
 
@@ -169,5 +97,5 @@ export function scaleMention(
 ): void {
   const { amount } = resolution.mention;
   if (amount) scaleLeadingAmount(amount, resolution, changes, context);
-  scaleTrailingAmount(resolution, changes, context);
+  scaleLaterAmounts(resolution, changes, context);
 }
