@@ -24,8 +24,10 @@
       possibleTags: []
       pieceGrams: 280
       unitGrams: { slice: 15, loaf: 400 }
-    - terms: ciabatta, ciabatta bread, focaccia, focaccia bread, italian bread, cuban bread,
-        fougasse
+    - terms: ciabatta, ciabatta bread, focaccia, focaccia bread, fougasse
+      possibleTags: [dairy, meat, sesame]
+      pieceGrams: 454
+    - terms: italian bread, italian loaf, cuban bread
       possibleTags: [dairy, meat, sesame]
       pieceGrams: 454
     - terms: brioche, brioche bread, brioche loaf

@@ -29,13 +29,16 @@
       possibleTags: [nuts, dairy]
     - terms: crunchy nut cornflakes, crunchy nut cereal
       tags: [gluten, peanuts, honey]
-    - terms: bran flakes, bran cereal, all-bran, raisin bran, shredded wheat, weetabix, weet-bix,
-        wheaties, grape-nuts, puffed wheat, special k, froot loops, wheat flake cereal, bran flakes
-        cereal, wheat and barley nugget cereal
+    - terms: bran flakes, raisin bran, shredded wheat, weetabix, weet-bix, wheaties, grape-nuts,
+        puffed wheat, special k, froot loops, wheat flake cereal, bran flakes cereal, wheat and
+        barley nugget cereal
       tags: [gluten]
       gramsPerCup: 45
       possibleTags: [dairy]
       pieceGrams: 19
+    - terms: bran cereal, all-bran, all-bran cereal, whole bran cereal, bran buds
+      tags: [gluten]
+      gramsPerCup: 60
     - terms: wheat chex, wheat chex cereal, wheat cereal squares, shreddies
       tags: [gluten]
       gramsPerCup: 45

@@ -1,11 +1,12 @@
 - tags: [gluten]
   genericTerms: [noodles]
   foods:
-    - terms: egg noodles, wide egg noodles, lokshen, kluski, spaetzle, spätzle
+    - terms: egg noodles, wide egg noodles, lokshen, kluski, spaetzle, spätzle, fine egg noodles,
+        medium egg noodles
       tags: [gluten, eggs]
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
-      unitGrams: { package: 340, bag: 340 }
+      unitGrams: { package: 340, bag: 340, nest: 60 }
     - terms: cooked egg noodles, cooked wide egg noodles, cooked medium egg noodles
       tags: [gluten, eggs]
       genericTerms: [noodles, egg noodles]
@@ -15,8 +16,7 @@
       gramsPerCup: 40
     - terms: cooked egg-free noodles
       gramsPerCup: 160
-    - terms: chinese egg noodles, thin egg noodles, fine egg noodles, medium egg noodles, wonton
-        noodles, hong kong noodles, yi mein
+    - terms: chinese egg noodles, thin egg noodles, wonton noodles, hong kong noodles, yi mein
       tags: [gluten, eggs]
       gramsPerCup: 40
       unitGrams: { nest: 60 }

@@ -1,7 +1,7 @@
 - id: bread
   name: Bread
   emoji: 🍞
-  foods: [bread, whole wheat bread, sourdough bread, rye bread]
+  foods: [bread, whole wheat bread, sourdough bread, rye bread, italian bread]
   basis: 1 slice
   verbSets: [toasting, searing]
   options:

@@ -396,3 +396,23 @@
       prep: [Choose small twists and cut back the salt.]
       tradeoffs: Harder and saltier.
       limits: For snack mixes only. Many brands contain soy.
+
+- id: bran-cereal
+  name: Bran cereal
+  emoji: 🥣
+  foods: [bran cereal]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: bran-cereal-gluten-free-oats
+      name: Gluten-free oats
+      components: [2/3 cup gluten-free oats]
+      prep: [Soak them the same way.]
+      tradeoffs: Paler and chewier.
+      limits: Some people with celiac disease react to all oats.
+    - id: bran-cereal-rice-bran
+      name: Rice bran
+      components: [1/2 cup rice bran]
+      prep: [Stir it into the liquid. It needs no soaking.]
+      tradeoffs: Finer and milder.
+      limits: For batters only, since it has no crunch.

@@ -59,6 +59,7 @@
     - id: egg-noodles-egg-free-wide-noodles
       name: Egg-free wide noodles
       components: [8 oz egg-free wide noodles]
+      qualifier: egg-free
       prep:
         - Look for eggless ribbons, or break up dried fettuccine.
       tradeoffs: Paler and a little firmer.
@@ -67,6 +68,7 @@
     - id: egg-noodles-gluten-free-wide-noodles
       name: Gluten-free wide noodles
       components: [8 oz gluten-free wide noodles]
+      qualifier: gluten-free
       prep: [Stir often and taste 2 minutes early.]
       tradeoffs: Tender, and quicker to break.
       limits: They soften in soup that stands. Many brands contain egg.

@@ -46,7 +46,7 @@ it.each([
 });
 
 it.each([
-  { text: '8 oz egg noodles', expected: '8 oz egg-free wide noodles' },
+  { text: '8 oz wide egg noodles', expected: '8 oz egg-free wide noodles' },
   { text: '6 slices brioche', expected: '6 slices vegan brioche' },
   { text: '4 croissants', expected: '4 vegan croissants' },
   { text: '20 ladyfingers', expected: '20 vegan ladyfingers' },
@@ -107,4 +107,8 @@ it('keeps the pocket of a pita when eggs are avoided too', () => {
   expect(convertLine('4 pitas', createAvoidPreferences('gluten', 'eggs'))).toEqual([
     '4 allergy-friendly pitas',
   ]);
+});
+
+it('gives bran cereal a swap that soaks up a batter', () => {
+  expect(convertLine('3 cups bran cereal')).toEqual(['2 cups gluten-free oats']);
 });
