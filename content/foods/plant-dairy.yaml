@@ -228,6 +228,14 @@
     - terms: nut-free vegan ricotta
       gramsPerCup: 246
 
+- genericTerms: [cheese]
+  foods:
+    - terms: soy-free nut-free vegan parmesan
+      gramsPerCup: 100
+    - terms: soy-free nut-free vegan cream cheese
+      gramsPerCup: 232
+      genericTerms: [cream cheese, cheese]
+
 - possibleTags: [soy, nuts, gluten]
   genericTerms: [ice cream]
   gramsPerCup: 132

@@ -30,16 +30,19 @@ phraseGroups:
         flag: '{replacement} has no rind. Skip that part.'
 
   # What replaces a rind dissolves, so there is nothing to take out.
-  - genericTerms: [rind]
+  - genericTerms: [rind, cheese]
     scope: after-first-use
     rules:
       # "Discard the bay leaf and the rind" keeps the bay leaf.
       - keywords: rind
         pattern: '(?<={takeOut} [^,;]*) and {the}{cheeseRind}|(?<={takeOut} {the}){cheeseRind} and (?:the )?(?=bay|thyme|rosemary|herb|parsley)|(?<={takeOut} [^;]*), {the}{cheeseRind}(?=,? and)'
+        replacement: &dissolving yeast$|miso$
         rewrite: ''
       - keywords: rind
         pattern: '{takeOut} {the}{cheeseRind}(?: from (?:the )?[a-z]+)?(?: and discard(?: it)?)?'
+        replacement: *dissolving
         remove: clause
       - keywords: rind
         pattern: '(?<={takeOut} (?!from)[^.;]*){cheeseRind}'
+        replacement: *dissolving
         flag: '{replacement} dissolves, so there is nothing to take out.'

@@ -16,7 +16,6 @@ phraseGroups:
       - keywords: rennet, whey, curds
         pattern: '\b(?:rennet|the whey|curds (?:separate|form))\b'
         unless: '\b(?:eggs?|scrambled?|skillet|protein)\b'
-        roles: [sweet, savory]
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
 

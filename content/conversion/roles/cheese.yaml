@@ -8,6 +8,7 @@ roleSets:
         label: spreads and fillings
         description: In this recipe it is spread or mixed until smooth.
     cues:
+      - { role: crumbled, line: 'aged, hard, firm, grated, shaved' }
       - role: smooth
         verb: spread, beat, whip, whisk, blend, puree, process, mash, cream, pipe, smear
         unless: { sentence: 'sprinkle, scatter' }
@@ -34,3 +35,20 @@ roleSets:
         siblings: almond flour, coconut flour, almond meal, ground almond
         sentence: microwave, melt
         later: dough
+
+  hard-cheese:
+    roles:
+      - id: seasoning
+        label: stirring in and sprinkling
+        description: In this recipe it seasons the dish.
+      - id: texture
+        label: crusts, shavings and cheese sauces
+        description: In this recipe its texture matters as much as its taste.
+    cues:
+      - { role: texture, line: 'shaved, shavings, curls, piece, wedge, chunk' }
+      - {
+          role: texture,
+          title: 'parmesan, parmigiano, parmigiana, parm, alfredo, carbonara, cheese',
+        }
+      - { role: texture, sentence: 'brown, browned, golden, broil, crust, melted' }
+      - { role: seasoning }

@@ -3,6 +3,7 @@ phraseLists:
   milkSweets: >-
     dulce de leche, cajeta, khoya, khoa, mawa, rabri, basundi, burfi, barfi, peda, kalakand, gulab
     jamun, rasmalai, rasgulla, sandesh
+  unsetDesserts: ice cream, popsicle, shake, smoothie
   curdWords: curds, whey, rennet
   straining: cheesecloth, muslin, colander, whey, rennet
 
@@ -40,10 +41,13 @@ roleSets:
       - role: instant-pudding
         siblings: [instant, pudding]
         step: pudding
+        unless: { sentence: 'cake mix, flour, baking powder, boil', title: $unsetDesserts }
+      - role: instant-pudding
+        sentence: pudding mix
         unless:
           {
-            sentence: 'cake mix, flour, baking powder, boil',
-            title: 'ice cream, popsicle, shake, smoothie',
+            step: 'cake mix, flour, baking powder, boil, saucepan, microwave',
+            title: $unsetDesserts,
           }
       - role: curdled
         recipe: [$curdWords, $straining, 'curdle, separate, rennet']

@@ -2,6 +2,7 @@
   name: Parmesan
   emoji: 🧀
   foods: [parmesan, parmigiano-reggiano, grana padano]
+  roleSet: hard-cheese
   basis: 1/2 cup
   options:
     - id: parmesan-vegetarian
@@ -33,6 +34,7 @@
     - id: parmesan-yeast
       name: Nutritional yeast
       components: [1/4 cup nutritional yeast]
+      roles: [seasoning]
       maxQty: 1
       prep:
         - Stir it in or sprinkle it over.
@@ -42,6 +44,7 @@
     - id: parmesan-cashew
       name: Cashew crumble
       components: [1/2 cup cashews, 2 tbsp nutritional yeast, 1/2 tsp salt]
+      roles: [seasoning]
       prep:
         - Pulse the cashews, the nutritional yeast and the salt to fine crumbs.
       tradeoffs: Rich and salty on pasta and salads.
@@ -82,6 +85,16 @@
         - Choose one with no cashews, almonds or nut warning on its label.
         - Grate it finely.
         - Add extra black pepper.
+      tradeoffs: Milder and less sharp.
+      limits: Cacio e pepe will be less creamy.
+      verbSets: [grating, melting]
+      rewrite: vegan parmesan
+    - id: pecorino-soy-free
+      name: Soy-free, nut-free vegan parmesan
+      components: [1/2 cup soy-free nut-free vegan parmesan]
+      prep:
+        - Choose one with no soy, cashews or almonds on its label.
+        - Grate it finely.
       tradeoffs: Milder and less sharp.
       limits: Cacio e pepe will be less creamy.
       verbSets: [grating, melting]

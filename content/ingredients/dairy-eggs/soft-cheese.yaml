@@ -36,6 +36,16 @@
       limits: Frosting loosens if overbeaten. Chill a cheesecake overnight before slicing.
       verbSets: [creaming, melting, whipping]
       rewrite: vegan cream cheese
+    - id: cream-cheese-soy-free
+      name: Soy-free, nut-free vegan cream cheese
+      components: [8 oz soy-free nut-free vegan cream cheese]
+      prep:
+        - Choose one with no soy, cashews or almonds on its label.
+        - Use it cool and beat it briefly.
+      tradeoffs: Close in taste, and a little softer.
+      limits: Most are made from coconut oil, and thin as they warm.
+      verbSets: [creaming, melting, whipping]
+      rewrite: vegan cream cheese
     - id: cream-cheese-sunflower
       name: Sunflower seed spread
       components: [1 cup sunflower seeds, 1/3 cup water, 2 tbsp lemon juice, 1/2 tsp salt]
@@ -151,6 +161,16 @@
       limits: Tiramisu needs a night in the fridge to firm up.
       verbSets: [creaming, whipping, melting]
       rewrite: vegan cream cheese
+    - id: mascarpone-soy-free
+      name: Soy-free, nut-free vegan cream cheese
+      components: [8 oz soy-free nut-free vegan cream cheese]
+      prep:
+        - Choose one with no soy, cashews or almonds on its label.
+        - Beat it briefly.
+      tradeoffs: Tangier and less rich.
+      limits: Tiramisu needs a night in the fridge to firm up.
+      verbSets: [creaming, whipping, melting]
+      rewrite: vegan cream cheese
     - id: mascarpone-coconut
       name: Chilled coconut cream
       components: ['8 oz coconut cream, chilled']
@@ -213,6 +233,7 @@
       name: Mashed white beans
       components: ['1 1/4 cup white beans, cooked', 1 tbsp lemon juice, 1 tbsp olive oil]
       roles: [savory]
+      convertible: false
       prep:
         - Mash the white beans with the lemon juice and the olive oil.
       tradeoffs: Creamy and denser, with a bean flavor.
@@ -438,6 +459,7 @@
     - id: goat-cheese-sunflower
       name: Tangy sunflower seed spread
       components: [1/2 cup sunflower seeds, 2 tbsp lemon juice, 1 tbsp olive oil, 1/4 tsp salt]
+      convertible: false
       prep:
         - Simmer the sunflower seeds for 15 minutes, then drain.
         - Blend with the lemon juice, the olive oil and the salt to a thick paste, and chill.

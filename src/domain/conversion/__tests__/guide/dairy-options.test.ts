@@ -66,3 +66,19 @@ it.each([
 ])('gives a weight for "$line"', ({ line, expected }) => {
   expect(convertLine(line)).toEqual([expected]);
 });
+
+it.each([
+  { step: 'Stir in the parmesan.', expected: '¼ cup nutritional yeast' },
+  { step: 'Broil until the parmesan is golden.', expected: '½ cup vegan parmesan' },
+])('uses nutritional yeast only as a seasoning: "$step"', ({ step, expected }) => {
+  expect(convertLine('½ cup parmesan', createAvoidPreferences('dairy', 'soy'), [step])).toEqual([
+    expected,
+  ]);
+});
+
+it('keeps a cheese for ricotta without dairy, nuts and soy', () => {
+  const preferences = createAvoidPreferences('dairy', 'nuts', 'soy');
+  expect(convertLine('1 cup ricotta', preferences, ['Mix the ricotta and garlic.'])).toEqual([
+    '1 cup vegan ricotta',
+  ]);
+});
