@@ -87,7 +87,8 @@
       possibleTags: [dairy, eggs, gluten]
     - terms: chocolate hazelnut spread, hazelnut spread, hazelnut chocolate spread, hazelnut cocoa
         spread, nocciolata
-      possibleTags: [dairy, soy]
+      tags: [nuts, dairy]
+      possibleTags: [soy]
       gramsPerCup: 296
     - terms: nutella
       tags: [nuts, dairy, soy]

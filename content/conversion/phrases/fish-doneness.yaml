@@ -1,4 +1,4 @@
-# Doneness checks for fish and shellfish. The file's name sorts before meat.yaml, whose more general
+# Doneness checks for fish and shellfish. The file's name sorts before meat-*.yaml, whose more general
 # rules flag the wording that these leave.
 patternParts:
   # The cook may choose chicken or another fish, whose checks must stay.

@@ -1,5 +1,5 @@
 # Skinning, shelling and flaking. The file's name sorts after fish-doneness.yaml, which takes
-# "flakes easily", and before meat.yaml, which flags the skin, bones and tails that these rules leave.
+# "flakes easily", and before meat-*.yaml, which flag the skin, bones and tails that these rules leave.
 patternParts:
   fishSide: '(?:skin|skinned|flesh)[ -](?:sides?[ -])?(?:facing )?(?:up|down)(?:wards?)?\b'
   skinAndBones: '(?:the |any |all )?(?:skin|(?:pin )?bones)(?: (?:and|or) (?:the |any )?(?:skin|(?:pin )?bones))?'

@@ -21,12 +21,3 @@ phraseGroups:
       - keywords: also use, instead of, rather than, in place of, replace, substitute, swap
         pattern: '{food}.*\b(?:also use|instead of|rather than|in place of){object}|\b(?:replace|substitute|swap)\b.*{food}.* (?:with|for) .*{food}'
         flag: 'This tip compares kinds of the original ingredient. It does not apply to {replacement}.'
-
-  - categories: [nuts-beans]
-    scope: sentence
-    rules:
-      # "Blend the tofu with the lemon juice"
-      - keywords: blender, puree, smooth, creamy
-        pattern: '{food}'
-        replacement: mushroom|portobello
-        flag: 'The {replacement} will not blend into a cream. Use as much cooked white beans here instead.'

@@ -16,6 +16,11 @@ describe('canned and bottled products', () => {
     },
     { line: '1 can cream of celery soup', preferences: VEGAN, expectedName: 'vegetable broth' },
     { line: '1 cup creamy salad dressing', preferences: VEGAN, expectedName: 'vegan mayonnaise' },
+    {
+      line: '1 cup hazelnut spread, such as Nutella',
+      preferences: VEGAN,
+      expectedName: 'vegan chocolate hazelnut spread',
+    },
     { line: '2 cups pork and beans', preferences: VEGAN, expectedName: 'vegetarian baked beans' },
   ])('replaces "$line" with $expectedName', ({ line, preferences, expectedName }) => {
     expect(convertSketch({ lines: [line] }, preferences).lines[0]?.components[0]?.name).toBe(
@@ -46,5 +51,22 @@ describe('a homemade condensed soup', () => {
     { text: 'Add the soup straight from the can.', expectedText: 'Add the homemade soup.' },
   ])('takes the place of the can in "$text"', ({ text, expectedText }) => {
     expect(convertStep(['1 can cream of mushroom soup'], text).text).toBe(expectedText);
+  });
+});
+
+describe('mushrooms in place of tofu', () => {
+  const NO_SOY = createAvoidPreferences('soy');
+
+  it('drops the pressing before a cut', () => {
+    expect(convertStep(['14 oz firm tofu'], 'Press and cube the tofu.', NO_SOY).text).toBe(
+      'Cube the king oyster mushrooms.',
+    );
+  });
+
+  it.each([
+    { text: 'Put a weight on the tofu.', expectedFlag: 'need no pressing' },
+    { text: 'Puree the tofu.', expectedFlag: 'will not blend into a cream' },
+  ])('flags "$text"', ({ text, expectedFlag }) => {
+    expect(convertStep(['14 oz firm tofu'], text, NO_SOY).flag).toContain(expectedFlag);
   });
 });
