@@ -11,3 +11,8 @@ grammarWords:
     out, up, well, together, overnight, twice, often, tender, golden
   shapeNouns: slice, strip, rasher, piece, bit, cube, chunk, crumble, link, patty, round, stick, sheet
   invariantNouns: shrimp, squid, calamari, crawfish, crayfish, scampi, fish, gnocchi, ravioli, tortellini
+
+preparations:
+  # These say which part of a food is meant: "pass extra cheese", "add the reduced broth".
+  - isStepOnly: true
+    pattern: '\b(?:additional|extra(?= $)|wrapped|dipped|crumbed|moistened|strained|reduced(?= $))\b'

@@ -17,3 +17,10 @@ it('keeps a food that the author repeats', () => {
     'Layer pumpkin seeds, jam, pumpkin seeds and jam.',
   );
 });
+
+it.each(['Chop the walnuts and pecans together.', 'Chop together the walnuts and pecans.'])(
+  'drops "together" with the second food of "%s"',
+  (text) => {
+    expect(convertStep(LINES, text, NO_NUTS).text).toBe('Chop the pumpkin seeds.');
+  },
+);

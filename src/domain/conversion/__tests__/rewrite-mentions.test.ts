@@ -190,3 +190,21 @@ it('keeps the shape of a food that has an imitation', () => {
     'Lay out the vegan bacon slices and roll them up.',
   );
 });
+
+it('names a mixture of two foods once', () => {
+  expect(convertStep(['2 eggs', '1 cup milk'], 'Add the egg/milk mixture.').text).toBe(
+    'Add the flax and soy milk mixture.',
+  );
+});
+
+it('keeps the pieces of a solid', () => {
+  expect(convertStep(['1 lb boneless chicken pieces'], 'Add the chicken pieces.').text).toBe(
+    'Add the tofu pieces.',
+  );
+});
+
+it('keeps a word that says which part of the line is meant', () => {
+  expect(convertStep(['Additional feta'], 'Pass additional feta.').text).toBe(
+    'Pass additional vegan feta.',
+  );
+});

@@ -64,10 +64,11 @@ it('repeats an amount that a scaled food shared with the next', () => {
   expect(step.text).toBe('Add ¼ cup of nutritional yeast and ½ cup parsley.');
 });
 
-it('does not flag a count that the replacement can take', () => {
-  expect(
-    convertStep(['1 cup macadamias'], 'Set 10 macadamias aside.', createAvoidPreferences('nuts')),
-  ).toMatchObject({ text: 'Set 10 sunflower seeds aside.', flag: null });
+it('does not flag a fraction without a unit', () => {
+  expect(convertStep(['2 cups cheddar'], 'Top with 1/3 cheddar.')).toMatchObject({
+    text: 'Top with 1/3 vegan cheddar.',
+    flag: null,
+  });
 });
 
 it.each([
@@ -107,5 +108,11 @@ it('does not count the rest of a mixture', () => {
 it('tells a mixture from the powder that names it', () => {
   expect(convertStep(['4 eggs', '2 cups flour'], 'Stir 2 eggs into the flour.').text).toBe(
     'Stir 5 tbsp of the prepared egg replacer into the flour.',
+  );
+});
+
+it('drops a count of kinds that have one replacement', () => {
+  expect(convertStep(['1 lb ground beef', '1 lb ground pork'], 'Mix the two meats.').text).toBe(
+    'Mix the plant-based mince.',
   );
 });

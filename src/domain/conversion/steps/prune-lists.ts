@@ -1,13 +1,14 @@
-import { formatMeasurement } from '@domain/measurement/format-measurement';
-
-import { isMixtureName } from '../analysis/mention-syntax';
-import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
-import { isMeasure } from '../lines/portion';
 import { isFunctionWord } from '../rules/function-words';
-import { qualifyMention } from './qualify-mention';
-import { getMentionText, type Resolution } from './resolution';
+import {
+  createListItem,
+  getItemStart,
+  isRequired,
+  measureRepeatedItems,
+  type ListItem,
+} from './list-items';
+import type { Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
@@ -15,27 +16,9 @@ const LIST_SEPARATOR = /^(?:, ?|\/|,? (?:and|or|&|\+|plus) )(?:the )?$/i;
 const CHOICE_SEPARATOR = /\bor\b|\//i;
 const SERIAL_COMMA = /^,(?= (?:and|or) )/i;
 const ASIDE_OPENING = /^ \((?:or )?$/;
-const ARTICLE_BEFORE = /\bthe $/i;
-
-/** A resolution with the words that the rewritten sentence has for it. */
-type ListItem = Resolution & { name: string };
-
-function createListItem(resolution: Resolution, context: RewriteContext): ListItem {
-  const { mention } = resolution;
-  const name =
-    resolution.kind === 'swap'
-      ? (qualifyMention(resolution, context) ?? resolution.swap.name.toLowerCase())
-      : getMentionText(mention);
-  return { ...resolution, name };
-}
-
-function getItemStart({ amount, sentence, descriptorIndex, start }: Mention): number {
-  return amount?.start ?? sentence.tokens[descriptorIndex]?.start ?? start;
-}
-
-function getItemText({ sentence, descriptorIndex, end }: Mention): string {
-  return sentence.stepText.slice(sentence.tokens[descriptorIndex]?.start, end).toLowerCase();
-}
+const TOGETHER_BEFORE = / together (?:the )?$/i;
+const TOGETHER_AFTER = /^ together\b/i;
+const LIST_CONTINUATION = /^(?:,| and| with| together with)/i;
 
 function getSeparator(previous: Mention, next: Mention): string {
   return next.sentence.stepText.slice(previous.end, getItemStart(next));
@@ -54,63 +37,6 @@ function splitLists(items: readonly ListItem[]): ListItem[][] {
   return lists.filter((list) => list.length > 1);
 }
 
-function isPartialAmount({ amount, lines }: Mention): boolean {
-  return !!amount && !lines.some((line) => isWholeLineAmount(amount.amount, line));
-}
-
-/** Returns the earlier item that already names what `item` names. */
-function findRepeatedItem(item: ListItem, earlierItems: readonly ListItem[]): ListItem | undefined {
-  const [line, secondLine] = item.mention.lines;
-  // The "oil" of "olive oil or oil" shortens the name before it.
-  const isShortened = (other: ListItem): boolean =>
-    !!line &&
-    !secondLine &&
-    other.mention.lines[0] === line &&
-    other.name.endsWith(` ${item.name}`);
-  return earlierItems.find(
-    (other) =>
-      (other.kind === 'swap' || (other.kind === 'leave' && item.kind === 'swap')) &&
-      (other.name === item.name || isShortened(other)) &&
-      // The author repeats a food on purpose: "cake, jam, cake".
-      getItemText(other.mention) !== getItemText(item.mention),
-  );
-}
-
-/** True when `item` adds to a measure that would be wrong without it: "1 cup flour, rye flour". */
-function isAddedToMeasure(item: ListItem, repeatedItem: ListItem): boolean {
-  const { amount, lines } = repeatedItem.mention;
-  return (
-    isMeasure(amount?.amount.unit ?? null) &&
-    item.mention.lines.some((line) => !lines.includes(line))
-  );
-}
-
-/** False for an item that is left out, or whose replacement another item already names. */
-function isRequired(item: ListItem, itemIndex: number, list: readonly ListItem[]): boolean {
-  if (item.kind === 'omit') return false;
-  const repeatedItem = findRepeatedItem(item, list.slice(0, itemIndex));
-  return (
-    !repeatedItem ||
-    isMixtureName(item.mention) ||
-    isPartialAmount(item.mention) ||
-    isAddedToMeasure(item, repeatedItem)
-  );
-}
-
-/** Gives a repeated item that stays its line's amount: "1 cup flour, another 2 cups flour". */
-function measureRepeatedItems(list: readonly ListItem[], changes: StepChanges): void {
-  list.forEach((item, itemIndex) => {
-    const repeatedItem = findRepeatedItem(item, list.slice(0, itemIndex));
-    if (item.kind !== 'swap' || !repeatedItem || !isAddedToMeasure(item, repeatedItem)) return;
-    const { mention, decision } = item;
-    const end = getItemStart(mention);
-    const article = ARTICLE_BEFORE.exec(mention.sentence.stepText.slice(0, end))?.[0] ?? '';
-    const component = !mention.amount && decision?.line.components[0];
-    const text = component ? `another ${formatMeasurement(component)} ` : 'another ';
-    addEdit(changes, { start: end - article.length, end, text, isMinor: true });
-  });
-}
-
 /** False where the words after the list hang on its last item: "and the nuts are golden". */
 function hasCleanEnd({ sentence, endIndex }: Mention): boolean {
   const nextKey = getAdjoiningKey(sentence, endIndex);
@@ -124,6 +50,16 @@ function mergeSeparators(separators: readonly string[]): string {
     separators[0] ??
     ''
   );
+}
+
+/** One food is mixed "together" with nothing: "melt the oil and ghee together". */
+function pruneTogether(first: Mention, last: Mention, changes: StepChanges): void {
+  const { stepText, start: sentenceStart } = first.sentence;
+  if (!hasCleanEnd(last) || LIST_CONTINUATION.test(stepText.slice(last.end))) return;
+  const after = TOGETHER_AFTER.exec(stepText.slice(last.end));
+  const before = TOGETHER_BEFORE.exec(stepText.slice(sentenceStart, getItemStart(first)));
+  const start = after ? last.end : before && sentenceStart + before.index;
+  if (start) addEdit(changes, { start, end: start + ' together'.length, text: '' });
 }
 
 function pruneList(list: readonly ListItem[], changes: StepChanges): void {
@@ -140,6 +76,7 @@ function pruneList(list: readonly ListItem[], changes: StepChanges): void {
   if (isEndOmitted && !hasCleanEnd(last)) return;
   if (isEdited(changes, { start: getItemStart(first), end: last.end })) return;
 
+  if (keptItems.length === 1) pruneTogether(first, last, changes);
   const separators = items.map((item, index) => getSeparator(items[index - 1] ?? item, item));
   addEdit(changes, { start: getItemStart(first), end: getItemStart(firstKept), text: '' });
   addEdit(changes, { start: lastKept.end, end: last.end, text: '' });

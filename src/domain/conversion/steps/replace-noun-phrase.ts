@@ -7,12 +7,13 @@ import type { Swap } from '../lines/line-decision';
 import { getGrammarWords } from '../rules/compile-grammar';
 import type { CompiledRules } from '../rules/compile-rules';
 import { CONJUNCTIONS, DEGREE_ADVERBS } from '../rules/function-words';
-import { isPluralWord } from '../rules/inflect-noun';
+import { isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar } from './agree-grammar';
 import { matchCapitalization } from './edit-words';
-import { inflectReplacement } from './inflect-replacement';
+import { inflectReplacement, isSolid } from './inflect-replacement';
 import { getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
+import { shortenCompoundName, splitCompound } from './split-compound';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 const APOSTROPHE_S = /['’]s$/;
@@ -50,20 +51,21 @@ function getApostropheSuffix(mention: Mention, noun: string): string {
   return isVerb ? ' are' : suffix.charAt(0);
 }
 
-/** Keeps the "slices" of "bacon slices" for another kind of the same food. */
-function appendShapeNoun(
-  { sentence, startIndex, endIndex }: Mention,
-  name: string,
-  { index }: RewriteContext,
-): string {
+/** Keeps the "rashers" of "bacon rashers" for an imitation, and "pieces" for any solid. */
+function appendShapeNoun(mention: Mention, swap: Swap, { index }: RewriteContext): string {
+  const { sentence, startIndex, endIndex } = mention;
+  const { name, option } = swap;
   const [foodToken, shapeToken] = sentence.tokens.slice(
     Math.max(startIndex, endIndex - 2),
     endIndex,
   );
-  if (!foodToken || !shapeToken || !name.endsWith(` ${foodToken.key}`)) return name;
-  return getGrammarWords(index).shapeNouns.has(shapeToken.key)
-    ? `${name} ${shapeToken.word.toLowerCase()}`
-    : name;
+  if (!foodToken || !shapeToken || name.includes(shapeToken.key)) return name;
+  const isKept = name.endsWith(` ${foodToken.key}`)
+    ? getGrammarWords(index).shapeNouns.has(shapeToken.key)
+    : option?.components[0]?.unitKind === 'weight' &&
+      isSolid(swap) &&
+      index.guide.conversion.portionUnits.includes(shapeToken.key);
+  return isKept ? `${toSingular(name)} ${shapeToken.word.toLowerCase()}` : name;
 }
 
 /** Skips a descriptor that ends a longer word: the "shaped" of "pear-shaped". */
@@ -72,16 +74,6 @@ function findPhraseStart({ sentence, descriptorIndex, startIndex, start }: Menti
     .slice(descriptorIndex, startIndex)
     .find((token) => sentence.stepText.charAt(token.start - 1) !== '-');
   return descriptor?.start ?? start;
-}
-
-/** Turns "flour-butter mixture" into "flour and vegan butter mixture". */
-function splitCompound(mention: Mention, changes: StepChanges): void {
-  const { sentence, start, end } = mention;
-  for (const other of sentence.mentions) {
-    const offset = other.end === start - 1 ? other.end : other.start === end + 1 && end;
-    if (offset && sentence.stepText.charAt(offset) === '-')
-      addEdit(changes, { start: offset, end: offset + 1, text: ' and ', isMinor: true });
-  }
 }
 
 /** Puts `swap.name` in the place of the mention and its descriptors. */
@@ -93,7 +85,7 @@ export function replaceNounPhrase(
 ): void {
   const { rules } = context;
   const { sentence, start, end, endIndex } = mention;
-  const name = appendShapeNoun(mention, swap.name, context);
+  const name = shortenCompoundName(mention, appendShapeNoun(mention, swap, context));
   const noun = inflectReplacement(mention, { ...swap, name }, changes, context);
   const phraseStart = findPhraseStart(mention);
   const descriptorRange = { start: phraseStart, end: start };
@@ -116,6 +108,6 @@ export function replaceNounPhrase(
   if (tokenizeText(swap.name).at(-1)?.key === getAdjoiningKey(sentence, endIndex)) {
     addEdit(changes, { start: end, end: sentence.tokens[endIndex]?.end ?? end, text: '' });
   }
-  if (noun.text.includes(' ')) splitCompound(mention, changes);
+  if (swap.name.includes(' ')) splitCompound(mention, changes);
   agreeGrammar(mention, { ...noun, text: prefix + noun.text }, changes, context);
 }

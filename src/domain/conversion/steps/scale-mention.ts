@@ -3,6 +3,7 @@ import type { AmountMatch } from '@domain/measurement/find-amounts';
 
 import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
+import type { Mention } from '../analysis/recipe-analysis';
 import type { Swap } from '../lines/line-decision';
 import { isMeasure } from '../lines/portion';
 import { inflectNoun, isPluralName } from '../rules/inflect-noun';
@@ -46,6 +47,12 @@ function isCountPortable({ qty, unit }: Amount, { name }: Swap): boolean {
   return unit === null && (qty < 1 || isPluralName(name));
 }
 
+/** True for "the 3 cheeses", which counts lines of different foods. */
+function isCountOfKinds({ qty, unit }: Amount, { lines, extent }: Mention): boolean {
+  const foods = new Set(lines.map(({ scan }) => scan.mainMatch?.food));
+  return extent === 'all' && unit === null && qty > 1 && qty === foods.size;
+}
+
 function scaleLeadingAmount(
   match: AmountMatch,
   resolution: SwapResolution,
@@ -55,12 +62,12 @@ function scaleLeadingAmount(
   const { amount, start } = match;
   const { mention, swap } = resolution;
   const { stepText, tokens } = mention.sentence;
-  const isKindCount =
-    amount.unit === null && amount.qty > 1 && amount.qty === mention.lines.length && !swap.option;
+  const isKindCount = isCountOfKinds(amount, mention);
   const isWhole = isKindCount || mention.lines.some((line) => isWholeLineAmount(amount, line));
   // In "1 cup of the egg mixture" and "½ cup shrimp salad" the amount measures the dish.
   const isDishAmount =
-    isMixtureName(mention) || (!isWhole && isAttributive(mention, context.rules));
+    isMixtureName(mention) ||
+    ((!isWhole || amount.unit === null) && isAttributive(mention, context.rules));
   if (isDishAmount || isShareOfLine(mention)) return;
   if (!isWhole && isPortionCount(amount, swap, context)) {
     countPieces(match, resolution, changes);

@@ -1,0 +1,27 @@
+import { isMixtureName } from '../analysis/mention-syntax';
+import type { Mention } from '../analysis/recipe-analysis';
+import { addEdit, type StepChanges } from './step-changes';
+
+/** A slash offers a choice, unless the two foods name a mixture. */
+function isCompound(first: Mention, second: Mention): boolean {
+  if (second.start !== first.end + 1) return false;
+  const joiner = first.sentence.stepText.charAt(first.end);
+  return joiner === '-' || (joiner === '/' && isMixtureName(second));
+}
+
+/** Keeps "egg-milk mixture" from becoming "flax mixture and soy milk mixture". */
+export function shortenCompoundName(mention: Mention, name: string): string {
+  const isInMixtureName = mention.sentence.mentions.some(
+    (other) => isCompound(mention, other) && isMixtureName(other),
+  );
+  return isInMixtureName ? name.replace(/ mixture$/, '') : name;
+}
+
+/** Turns "flour-butter mixture" into "flour and vegan butter mixture". */
+export function splitCompound(mention: Mention, changes: StepChanges): void {
+  for (const other of mention.sentence.mentions) {
+    if (!isCompound(other, mention) && !isCompound(mention, other)) continue;
+    const start = Math.min(mention.end, other.end);
+    addEdit(changes, { start, end: start + 1, text: ' and ', isMinor: true });
+  }
+}
