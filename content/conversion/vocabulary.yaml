@@ -32,7 +32,7 @@ vocabulary:
     water, flavor, flavour, spread, packet, package, bottom, rectangle, triangle, wedge, link, log,
     tube, cup, section, hole, disk, disc, stack, shred, shard, loaf, reduction, mousse, pudding,
     stew, curry, casserole, fritter, ingredient, addition, trimming, overhang, medallion, kebab,
-    kabob, parcel, bundle
+    kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster
   nonFoodPhrases: >-
     whites and greens, whites and light green, whites from the greens, greens and whites, butter
     dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
@@ -56,6 +56,9 @@ vocabulary:
   containers: >-
     dish, pan, tin, pot, rack, tray, platter, plate, glass, goblet, ramekin, skillet, stone, foil,
     paper, parchment, baking sheet
+  utensils: >-
+    bowl, mixer, processor, blender, spoon, pin, sheet, saucepan, board, surface, speed, pan,
+    skillet
   comparisonCues: >-
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,
     color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like,
@@ -81,7 +84,7 @@ vocabulary:
     toast, aioli, crema, white sauce, cream sauce, cheese sauce, butter sauce, yogurt sauce, creme
     anglaise, veloute, besciamella, beurre manie, sabayon, zabaglione, raita, pistou, remoulade,
     compound butter, seasoned flour, au jus, alioli, onion rings, fried onions, crostini, caramel
-    candy, herb butter
+    candy, herb butter, soup, vinaigrette
   dishes: >-
     mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti,
     chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia,
@@ -101,10 +104,9 @@ vocabulary:
   fixedNames: >-
     matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
   noteOpeners: equipment, special equipment, ingredient info, available at, available in
+  cookware: pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
-  boneCues: bone in, on the bone, with bones
-  bonelessCues: boneless
   toppingVerbs: >-
     serve, served, top, topped, garnish, garnished, brush, brushed, drizzle, drizzled, sprinkle,
     sprinkled, spread, finish, dust, decorate, enjoy, pair, accompany
@@ -113,11 +115,10 @@ vocabulary:
     chopstick, hand, finger, fingertip, palm, back, lid, foil, aluminum, aluminium, tin, plastic,
     film, cling, clingfilm, parchment, paper, towel, kitchen, damp, clean, cloth, glass, sieve,
     torch, bag, family, friend, everything, anything, whatever, much, many, second, final, last,
-    bottom, next, right, away, them, immediately, alone, straight, together, down, out, there, here,
-    motion, pattern, hour, minute, time, way, thing, same, such, own, option, accompaniment, fixing,
-    nozzle, else, share, course, across, addition, me, us, him, her
-
-bonelessShare: 0.75
+    bottom, next, right, away, them, immediately, alone, straight, together, down, out, there,
+    here, motion, pattern, hour, minute, time, way, thing, same, such, own, option, accompaniment,
+    fixing, nozzle, else, share, course, across, addition, me, us, him, her, knocking, tapping,
+    excess
 
 partTerms: { whites: egg }
 

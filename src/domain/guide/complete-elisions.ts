@@ -118,13 +118,15 @@ function includeSynonym(conjunction: TokenRange, spans: SpansByToken, context: S
   setSpan(spans, addTags({ ...span, endIndex: noun.endIndex }, [], noun.tags));
 }
 
-/** Returns the tokens of each "or", and an empty range for each slash. */
+/** Returns the tokens of each "or" and "and/or", and an empty range for each slash. */
 function listConjunctions({ tokens, keywords }: ScanContext): TokenRange[] {
   const conjunctions: TokenRange[] = [];
   for (let tokenIndex = 1; tokenIndex < tokens.length; tokenIndex += 1) {
     const keyword = keywords[tokenIndex];
     if (keyword?.startIndex === tokenIndex && keyword.value.kind === 'alternative') {
-      conjunctions.push(keyword);
+      const isAndOr =
+        tokens[tokenIndex]?.punctuation === '/' && tokens[tokenIndex - 1]?.key === 'and';
+      conjunctions.push({ startIndex: tokenIndex - Number(isAndOr), endIndex: keyword.endIndex });
     } else if (tokens[tokenIndex]?.punctuation === '/') {
       conjunctions.push({ startIndex: tokenIndex, endIndex: tokenIndex });
     }

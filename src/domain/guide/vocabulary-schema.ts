@@ -25,6 +25,8 @@ export const vocabularySchema = z.strictObject({
   tools: phraseListSchema,
   /** Nouns that do the same to a food that no line lists: "gratin dish". */
   containers: phraseListSchema,
+  /** Nouns after which a clause may start without its comma: "in a bowl cream the butter". */
+  utensils: phraseListSchema,
   /** Food terms that use no such food when they are verbs: "cream the sugar". */
   foodVerbs: phraseListSchema,
   /** Food terms that put that food on something when they are verbs: "butter the pan". */
@@ -51,6 +53,8 @@ export const vocabularySchema = z.strictObject({
   fixedNames: phraseListSchema,
   /** The first one or two words of a line that calls for no food: "special equipment". */
   noteOpeners: phraseListSchema,
+  /** The last one or two words of a line's name that make it equipment: "12-hole cupcake tin". */
+  cookware: phraseListSchema,
   /** Words after which a food is only a comparison: "resembles". */
   comparisonCues: phraseListSchema,
   /** Words that make a comparison of the food to which a hyphen joins them: "wafer-thin". */
@@ -59,10 +63,6 @@ export const vocabularySchema = z.strictObject({
   waitingVerbs: phraseListSchema,
   /** Phrases after which a food is a side that the ingredient list may not have. */
   servingCues: phraseListSchema,
-  /** Phrases of a line whose weight includes bones. */
-  boneCues: phraseListSchema,
-  /** Phrases that cancel `boneCues`: "boneless or bone-in". */
-  bonelessCues: phraseListSchema,
   /** Verbs whose "with" introduces foods: "top with". */
   toppingVerbs: phraseListSchema,
   /** Words that follow such a "with" and name no food: "with a spatula". */

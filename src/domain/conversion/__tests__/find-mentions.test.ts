@@ -13,6 +13,10 @@ describe('a food word that names no food', () => {
     { line: '4 flour tortillas', text: 'Form a log, and wrap in foil.' },
     { line: '1 onion', text: 'Shape into a ball and roll in the seeds.' },
     { line: '8 oz cream cheese', text: 'Add the sugar and cream together.' },
+    { line: '1 cup heavy cream', text: 'Add the oil and sugar and cream together.' },
+    { line: '1 cup heavy cream', text: 'In a bowl cream 1 cup of the sugar.' },
+    { line: '4 flour tortillas', text: 'Shape 2 logs and wrap separately.' },
+    { line: '2 squashes', text: 'Discard medium shells.' },
     { line: '1 onion', text: 'Tip into a gratin dish.' },
     { line: '8 oz penne', text: 'Fill a pasta pot with water.' },
     { line: '1 onion', text: 'Prick with a meat fork.' },
@@ -126,13 +130,15 @@ describe('what the recipe makes', () => {
   });
 });
 
-it.each(['Almond icing:', 'For the walnut filling:', 'Special equipment: a pan for the bacon'])(
-  'finds no food in the line "%s"',
-  (line) => {
-    const { lines } = convertSketch(
-      { lines: ['1 pear', line, '1 plum'] },
-      { ...VEGAN, avoid: ['nuts'] },
-    );
-    expect(lines.filter(({ state }) => state !== 'unchanged')).toEqual([]);
-  },
-);
+it.each([
+  'Almond icing:',
+  '1 brioche mold',
+  'For the walnut filling:',
+  'Special equipment: a pan for the bacon',
+])('finds no food in the line "%s"', (line) => {
+  const { lines } = convertSketch(
+    { lines: ['1 pear', line, '1 plum'] },
+    { ...VEGAN, avoid: ['nuts'] },
+  );
+  expect(lines.filter(({ state }) => state !== 'unchanged')).toEqual([]);
+});

@@ -41,7 +41,7 @@ describe('a short mention', () => {
       steps: ['Season the meat.', 'Fry the ground beef with the chorizo.'],
     });
     expect(steps[0]).toMatchObject({
-      flag: '“meat” fits more than one ingredient. Use the plant-based mince or soy chorizo, whichever belongs here.',
+      flag: '“meat” fits more than one ingredient. Use the plant-based mince or vegan chorizo, whichever belongs here.',
       remainingTags: ['meat'],
     });
   });
@@ -98,7 +98,7 @@ describe('a short mention', () => {
 describe('a food that only the directions name', () => {
   it('is rewritten when it has a ready swap', () => {
     expect(convertStep(['1 onion'], 'Serve with naan.', NO_GLUTEN).text).toBe(
-      'Serve with gluten-free flatbread.',
+      'Serve with gluten-free naan.',
     );
   });
 
@@ -181,7 +181,7 @@ describe('a mention that fits several lines', () => {
   });
 
   it.each([
-    { text: 'Season the meat.', expected: 'Season the plant-based mince and soy chorizo.' },
+    { text: 'Season the meat.', expected: 'Season the plant-based mince and vegan chorizo.' },
     { text: 'Stir the meat sauce.', expected: 'Stir the plant-based mince sauce.' },
   ])('means what earlier steps added in "$text"', ({ text, expected }) => {
     const { steps } = convertSketch({

@@ -5,7 +5,7 @@ import type { Group, RecipeBody, Step } from '@domain/recipe/recipe-body';
 import { scanLine, type LineScan } from '../detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
-import { isHeading, isNote } from './classify-line';
+import { isCookware, isHeading, isNote } from './classify-line';
 import { findMentions } from './find-mentions';
 import { findUnknownFoods } from './find-unknown-foods';
 import { createLineLookup } from './line-lookup';
@@ -28,6 +28,13 @@ function collectKeys(tokens: readonly Token[]): PhraseSet {
   return new Set(tokens.map((token) => token.key));
 }
 
+function scanFoods(line: Line, tokens: readonly Token[], index: GuideIndex): LineScan {
+  const rules = getCompiledRules(index);
+  if (isHeading(line, tokens, rules) || isNote(line, tokens, rules)) return EMPTY_SCAN;
+  const scan = scanLine(line, index);
+  return isCookware(scan, tokens, rules) ? EMPTY_SCAN : scan;
+}
+
 function analyzeGroup(
   { name, lines }: Group,
   index: GuideIndex,
@@ -45,8 +52,7 @@ function analyzeGroup(
     linePhrases: mergePhraseSets(tokenizedLines.map(({ phrases }) => phrases)),
   };
   return tokenizedLines.map(({ line, tokens, phrases }) => {
-    const hasNoFood = isHeading(line, tokens, rules) || isNote(line, tokens, rules);
-    const scan = hasNoFood ? EMPTY_SCAN : scanLine(line, index);
+    const scan = scanFoods(line, tokens, index);
     const ingredient = index.ingredientsById.get(scan.mainMatch?.food.ingredientId ?? '') ?? null;
     const tokenKeys = collectKeys(tokens);
     return { line, scan, ingredient, group, tokens, tokenKeys, phrases, mentions: [] };

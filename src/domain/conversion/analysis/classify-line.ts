@@ -1,7 +1,9 @@
 import { joinTokenKeys, type Token } from '@domain/guide/tokenize';
 import type { Line } from '@domain/recipe/recipe-body';
 
+import type { LineScan } from '../detection/detect-conflicts';
 import type { CompiledRules } from '../rules/compile-rules';
+import { isFunctionWord, PREPOSITIONS } from '../rules/function-words';
 
 /** True for a line such as "Cake:" or "Almond icing:", which names what the next lines make. */
 export function isHeading(
@@ -24,4 +26,24 @@ export function isNote({ qty }: Line, tokens: readonly Token[], rules: CompiledR
   const isOpener = (length: number): boolean =>
     rules.vocabulary.noteOpeners.has(joinTokenKeys(tokens.slice(0, length)));
   return qty === null && (isOpener(1) || isOpener(2));
+}
+
+/** True for "1 brioche mold", whose food words only say what the equipment is for. */
+export function isCookware(
+  { matches }: LineScan,
+  tokens: readonly Token[],
+  rules: CompiledRules,
+): boolean {
+  const { cookware } = rules.vocabulary;
+  const lastMatch = matches.filter(({ tags }) => tags.length > 0).at(-1);
+  if (!lastMatch) return false;
+  for (let index = lastMatch.endIndex; index < tokens.length; index += 1) {
+    const { key = '', punctuation = '' } = tokens[index] ?? {};
+    if (isFunctionWord(key) || (punctuation !== '' && punctuation !== '/')) return false;
+    const isNameEnd = tokens[index + 1]?.punctuation !== '';
+    if (isNameEnd && (cookware.has(key) || cookware.has(`${tokens[index - 1]?.key} ${key}`))) {
+      return !tokens.slice(0, index).some((token) => PREPOSITIONS.has(token.key));
+    }
+  }
+  return false;
 }

@@ -84,6 +84,7 @@ export function isRecipeProduct(
   // Nothing in a recipe without fish explains the first word of "fish sauce".
   const isExplained = (word: string): boolean =>
     rules.verbs.get(word)?.form === 'participle' ||
+    rules.vocabulary.modifiers.has(word) ||
     [intermediates, accompaniments, headNouns, headingKeys, lookup.byWord].some((set) =>
       set.has(word),
     );

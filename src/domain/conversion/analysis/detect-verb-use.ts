@@ -1,6 +1,7 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { getRangeKey } from '@domain/guide/scan-context';
 
+import type { CompiledRules } from '../rules/compile-rules';
 import {
   AUXILIARIES,
   CONJUNCTIONS,
@@ -18,6 +19,7 @@ import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 const PARTICIPLE_OR_NUMBER = /ed$|^[\d¼-¾⅐-⅞]/;
 /** Words that follow "roll" or "wrap" as a verb, and hardly ever as a noun. */
 const WRAPPING_PREPOSITIONS = new Set(['in', 'into', 'around']);
+const CLOSED_LIST_DISTANCE = 4;
 const MANNER_WORDS = new Set(['together', 'until', 'well', 'again', 'thoroughly']);
 
 function isObjectAt(
@@ -44,6 +46,33 @@ function isAfterOpeningPreposition({ tokens }: Sentence, tokenIndex: number): bo
     );
 }
 
+function canStartClause(sentence: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
+  const previousKey = getKeyBefore(sentence, tokenIndex);
+  return (
+    previousKey === '' ||
+    isImperativeAt(sentence, tokenIndex) ||
+    [CONJUNCTIONS, VERB_MARKERS, rules.vocabulary.utensils].some((words) => words.has(previousKey))
+  );
+}
+
+/** True for "roll in sugar", "wrap separately" and "wrap with foil". */
+function hasVerbComplement(match: FoodMatch, sentence: Sentence, rules: CompiledRules): boolean {
+  const isBaseForm =
+    rules.verbs.get(getRangeKey(sentence, match))?.form === 'base' &&
+    !isPluralAt(sentence, match.startIndex);
+  const nextKey = getAdjoiningKey(sentence, match.endIndex);
+  const hasTool =
+    nextKey === 'with' &&
+    rules.vocabulary.nonFoodNouns.has(getAdjoiningKey(sentence, match.endIndex + 1));
+  return isBaseForm && (WRAPPING_PREPOSITIONS.has(nextKey) || nextKey.endsWith('ly') || hasTool);
+}
+
+/** True at the last word of "butter and sugar and cream", where the first "and" ended the list. */
+function isAfterClosedList({ tokens }: Sentence, tokenIndex: number): boolean {
+  const earlierTokens = tokens.slice(Math.max(0, tokenIndex - CLOSED_LIST_DISTANCE), tokenIndex);
+  return earlierTokens.filter(({ key }) => key === 'and').length > 1;
+}
+
 /**
  * Tells "cream the butter" and "and roll into balls" from "add the cream" and "milk, cream and
  * sugar".
@@ -51,42 +80,38 @@ function isAfterOpeningPreposition({ tokens }: Sentence, tokenIndex: number): bo
 export function isUsedAsVerb(
   match: FoodMatch,
   { sentence, nextMatch }: { sentence: Sentence; nextMatch: FoodMatch | undefined },
-  { lookup, rules: { vocabulary, verbs } }: MentionScope,
+  { lookup, rules }: MentionScope,
 ): boolean {
+  const { vocabulary, verbs } = rules;
   const key = getRangeKey(sentence, match);
   const previousKey = getKeyBefore(sentence, match.startIndex);
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (!vocabulary.foodVerbs.has(key) || AUXILIARIES.has(nextKey)) return false;
 
-  const isAfterConjunction = CONJUNCTIONS.has(previousKey);
-  const isImperative = isImperativeAt(sentence, match.startIndex);
-  const isClauseStart =
-    isImperative || isAfterConjunction || previousKey === '' || VERB_MARKERS.has(previousKey);
-  if (!isClauseStart) {
-    // The comma is missing in "in a bowl cream butter" and "on a board roll out the dough".
-    const hasObject = vocabulary.accompaniments.has(key)
+  const isMadeFood = vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key);
+  if (!canStartClause(sentence, match.startIndex, rules)) {
+    // The comma is missing in "on waxed paper roll out the dough".
+    const hasObject = isMadeFood
       ? PARTICLES.has(nextKey)
-      : nextKey !== '' &&
-        (nextKey === 'the' || nextKey === 'together' || nextMatch?.startIndex === match.endIndex);
+      : nextKey !== '' && (nextKey === 'the' || nextMatch?.startIndex === match.endIndex);
     return (
       hasObject &&
       !isFunctionWord(previousKey) &&
-      (nextKey === 'out' || isAfterOpeningPreposition(sentence, match.startIndex)) &&
+      isAfterOpeningPreposition(sentence, match.startIndex) &&
       !verbs.has(previousKey)
     );
   }
-  // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
-  const isMadeFood = vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key);
+  const isAfterConjunction = CONJUNCTIONS.has(previousKey);
   const isListed = lookup.bySuffix.has(key) || lookup.byShortTerm.has(key);
-  const isBaseForm = verbs.get(key)?.form === 'base' && !isPluralAt(sentence, match.startIndex);
-  if (isMadeFood && isBaseForm && WRAPPING_PREPOSITIONS.has(nextKey)) return true;
-  if (!isListed && MANNER_WORDS.has(nextKey)) return true;
-  const isRarelyFood =
-    isMadeFood &&
-    !lookup.bySuffix.has(key) &&
-    ((nextKey === 'with' && isBaseForm) || !isIndefinite(sentence, match.startIndex));
+  if (isMadeFood && hasVerbComplement(match, sentence, rules)) return true;
+  if (MANNER_WORDS.has(nextKey) && (!isListed || isAfterClosedList(sentence, match.startIndex)))
+    return true;
+  // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
+  const isOffered = isIndefinite(sentence, match.startIndex) && nextKey !== 'with';
+  const isRarelyFood = isMadeFood && !lookup.bySuffix.has(key) && !isOffered;
   if (isRarelyFood && (nextKey !== '' || !isAfterConjunction)) return true;
   if (nextKey === '' || CONJUNCTIONS.has(nextKey)) return false;
-  if (isImperative || (nextKey === 'together' && !isAfterConjunction)) return true;
+  if (isImperativeAt(sentence, match.startIndex) || (nextKey === 'together' && !isAfterConjunction))
+    return true;
   return isObjectAt(match.endIndex + Number(nextKey === 'together'), sentence, nextMatch);
 }

@@ -1,4 +1,4 @@
-import { joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
+import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 
 import { narrowCandidates } from '../collections';
@@ -6,6 +6,7 @@ import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
+import { agreesInNumber, findLastLines, hasSameTags, isPlainVariety } from './compare-lines';
 import { isDescriptive, isMixtureName } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
 
@@ -29,7 +30,7 @@ export function isWholeLineAmount(amount: Amount | undefined, { line }: Analyzed
   );
 }
 
-function listCertainLines(mentions: readonly Mention[]): AnalyzedLine[] {
+export function listCertainLines(mentions: readonly Mention[]): AnalyzedLine[] {
   return mentions.flatMap((mention) => (mention.lines.length === 1 ? mention.lines : []));
 }
 
@@ -37,10 +38,6 @@ function listNamedLines({ lines, match }: Mention): AnalyzedLine[] {
   return lines.length === 1
     ? lines
     : lines.filter(({ scan }) => scan.mainMatch?.food === match?.food);
-}
-
-function hasSameTags({ scan }: AnalyzedLine, { match }: Mention): boolean {
-  return !!match?.tags.length && match.tags.join() === scan.mainMatch?.tags.join();
 }
 
 function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
@@ -55,8 +52,8 @@ function listWordingCriteria(mention: Mention, state: ReadingState): LineCriteri
   if (amount) criteria.push((line) => isWholeLineAmount(amount.amount, line));
   // "The egg mixture" holds whichever egg line was used last.
   if (isMixtureName(mention) && listNamedLines(mention).length > 0) {
-    const recentLine = state.recentLines.find((line) => mention.lines.includes(line));
-    criteria.push((line) => line === recentLine);
+    const lastLines = findLastLines(mention);
+    criteria.push((line) => lastLines.includes(line));
   }
   if (words.length > 1) criteria.push((line) => words.every(({ key }) => line.tokenKeys.has(key)));
   return criteria;
@@ -93,17 +90,6 @@ function listGenericCriteria(
   ];
 }
 
-/** True for "heavy cream", whose first word only picks a grade, and false for "sour cream". */
-function isPlainVariety(
-  { tokens, scan }: AnalyzedLine,
-  { sentence, endIndex }: Mention,
-  { vocabulary: { modifiers } }: CompiledRules,
-): boolean {
-  const words = tokens.slice(scan.mainMatch?.startIndex, scan.mainMatch?.endIndex);
-  if (words.pop()?.key !== sentence.tokens[endIndex - 1]?.key) return false;
-  return modifiers.has(joinTokenKeys(words)) || modifiers.has(words.at(-1)?.key ?? '');
-}
-
 function listCriteria(
   mention: Mention,
   state: ReadingState,
@@ -113,7 +99,11 @@ function listCriteria(
   const groupCriteria = listGroupCriteria(mention, state);
   const food = mention.match?.food;
   const isNamed: LineCriterion = ({ scan }) => scan.mainMatch?.food === food;
-  if (mention.lines.every(isNamed)) return [...wordingCriteria, ...groupCriteria];
+  const hasRightNumber: LineCriterion = (line) =>
+    !isNamed(line) ||
+    agreesInNumber(line, mention, rules) ||
+    !mention.lines.some((other) => isNamed(other) && agreesInNumber(other, mention, rules));
+  if (mention.lines.every(isNamed)) return [...wordingCriteria, ...groupCriteria, hasRightNumber];
 
   wordingCriteria.push(({ scan }) => !scan.secondMatches.some((match) => match.food === food));
   if (!mention.lines.some(isNamed)) {
@@ -134,6 +124,7 @@ function listCriteria(
     (line) => isPlausible(line) || hasSameTags(line, mention),
     ...groupCriteria,
     isPlausible,
+    hasRightNumber,
     ({ scan }) => scan.mainMatch !== null,
   ];
 }

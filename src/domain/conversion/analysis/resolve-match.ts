@@ -167,10 +167,11 @@ export function resolveMatch(
     const flavor = isHarmless ? null : findFlavorReference(match, sentence, scope);
     return flavor ? [flavor] : listDoubtfulProducts(match, sentence, scope);
   }
-  const relatedLines = findRelatedLines(match, sentence, scope);
-  const wholeLines = relatedLines.length > 0 ? [] : findWholeLines(match, scope);
+  const wholeLines = findWholeLines(match, scope);
   const isPart = [...scope.lookup.byPartTerm.values()].some((lines) =>
     wholeLines.some((line) => lines.includes(line)),
   );
-  return [createReference(match, [...relatedLines, ...wholeLines], isPart ? 'part' : 'one')];
+  if (isPart) return [createReference(match, wholeLines, 'part')];
+  const relatedLines = findRelatedLines(match, sentence, scope);
+  return [createReference(match, relatedLines.length > 0 ? relatedLines : wholeLines, 'one')];
 }

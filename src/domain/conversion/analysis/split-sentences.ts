@@ -5,11 +5,12 @@ import type { Sentence } from './recipe-analysis';
 
 const SENTENCE_END = /[.!?;:\n]/;
 const UNMISTAKABLE_ABBREVIATION = /^(?:tsp|tbsp|tbl?|oz|lb|pkg|approx)$/;
-/** "c." is a cup, but "180 C." ends a sentence. */
-const ANY_ABBREVIATION = new RegExp(`^[tc]$|${UNMISTAKABLE_ABBREVIATION.source}`);
+/** "1 c. milk" and "350°F. for" go on, but "180 C. Bake" does not. */
+const ANY_ABBREVIATION = new RegExp(`^[tcf]$|${UNMISTAKABLE_ABBREVIATION.source}`);
 
 function isSentenceStart(token: Token, previousToken: Token, text: string): boolean {
   if (token.punctuation === '' || !SENTENCE_END.test(token.punctuation)) return false;
+  if (token.punctuation === '.,') return false;
   const isLowercase = /[a-z]/.test(text.charAt(token.start));
   const abbreviation = isLowercase ? ANY_ABBREVIATION : UNMISTAKABLE_ABBREVIATION;
   return token.punctuation !== '.' || !abbreviation.test(previousToken.key);

@@ -1,4 +1,5 @@
 import type { Food } from '@domain/guide/guide-schema';
+import { tokenizeText } from '@domain/guide/tokenize';
 
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
@@ -7,7 +8,7 @@ import { filterRestrictedTags } from '../conversion-context';
 import type { LineScan } from '../detection/detect-conflicts';
 import { isSameKind, isVarietyOf } from '../detection/resolve-phrase';
 import type { LineDecision, Swap } from '../lines/line-decision';
-import { isFunctionWord } from '../rules/function-words';
+import { CONJUNCTIONS, isFunctionWord } from '../rules/function-words';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 
@@ -20,8 +21,11 @@ export function getFinalName({ swap, line, source: { scan } }: LineDecision): st
   const match =
     scan.matches.find(({ tags }) => tags.some((tag) => line.remainingTags.includes(tag))) ??
     scan.mainMatch;
-  const isNamedByMatch = match && (scan.mainMatch || line.name.length > MAX_NAME_LENGTH);
-  return (isNamedByMatch ? line.raw.slice(match.start, match.end) : line.name).toLowerCase();
+  if (!match) return line.name.toLowerCase();
+  const matchText = line.raw.slice(match.start, match.end);
+  // The name of "Garnish: bacon" is only its label.
+  const isUsableName = line.name.length <= MAX_NAME_LENGTH && line.name.includes(matchText);
+  return (scan.mainMatch || !isUsableName ? matchText : line.name).toLowerCase();
 }
 
 function isAuthorAlternative({ source, swap }: LineDecision): boolean {
@@ -46,7 +50,12 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
     context.analysis.scope.headingKeys.has(previousKey) && !isFunctionWord(previousKey);
   const isOtherFood =
     match.food !== mainMatch?.food && matches.some(({ food }) => food === match.food);
-  return isQualified || isDishName || isOtherFood || isAuthorAlternative(decision);
+  const fitsAlternative =
+    isAuthorAlternative(decision) &&
+    tokenizeText(decision.swap?.name ?? '').some(
+      ({ key }) => key === sentence.tokens[mention.endIndex - 1]?.key,
+    );
+  return isQualified || isDishName || isOtherFood || fitsAlternative;
 }
 
 /** True for a food that the line offers besides its own: an alternative, or another kind of food. */
@@ -85,6 +94,18 @@ function findOwnSwap({ match }: Mention, { swapsByFood }: LineDecision): Swap | 
   return [...swapsByFood].find(([food]) => isVarietyOf(food, match.food))?.[1];
 }
 
+/** True for the "yolk" of "add the eggs and yolk", where the whole line goes in at once. */
+function followsWhole({ sentence, descriptorIndex }: Mention, { source }: LineDecision): boolean {
+  return sentence.mentions.some(
+    ({ lines, extent, endIndex }) =>
+      extent !== 'part' &&
+      lines.includes(source) &&
+      CONJUNCTIONS.has(getAdjoiningKey(sentence, endIndex)) &&
+      endIndex < descriptorIndex &&
+      descriptorIndex <= endIndex + 2,
+  );
+}
+
 /** The id of a part without a term of its own is its whole's id and its word: "the whites". */
 function getPartFoodId({ match, sentence, startIndex }: Mention, { mainMatch }: LineScan): string {
   return match?.food.id ?? `${mainMatch?.food.id} ${sentence.tokens[startIndex]?.key}`;
@@ -105,6 +126,10 @@ export function resolveLine(
     return leaveMention(mention, line.remainingTags, getFinalName(decision));
   const ownSwap = findOwnSwap(mention, decision);
   if (ownSwap) return { mention, kind: 'swap', swap: ownSwap, decision: null };
+  // The other foods of a list line stay as they are.
+  if (swap && !swap.option && decision.swapsByFood?.size) {
+    return leaveMention(mention, filterRestrictedTags(mention.match?.tags ?? [], context));
+  }
 
   const tags = filterRestrictedTags(
     source.scan.matches.flatMap((match) => match.tags),
@@ -122,7 +147,8 @@ export function resolveLine(
     const flag = `Skip the part about ${text}: you are using ${swap.name}.`;
     return { mention, kind: 'omit', tags, flag };
   }
-  if (mention.extent !== 'part') return { mention, kind: 'swap', swap, decision };
+  if (mention.extent !== 'part' || followsWhole(mention, decision))
+    return { mention, kind: 'swap', swap, decision };
   const partName = swap.option?.partRewrites?.[getPartFoodId(mention, source.scan)];
   if (partName) {
     return { mention, kind: 'swap', swap: { ...swap, name: partName, option: null }, decision };

@@ -4,11 +4,11 @@ import { formatList } from '@domain/text/format-text';
 
 import { isDefinite } from '../analysis/classify-match';
 import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
-import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { isPluralName } from '../rules/inflect-noun';
+import { narrowDecisions } from './narrow-decisions';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
 import { getFinalName, resolveLine } from './resolve-line';
 import { findUnlistedSwap, resolveUnlisted } from './resolve-unlisted';
@@ -17,21 +17,6 @@ import type { RewriteContext } from './rewrite-context';
 function hasOneOutcome(decisions: readonly LineDecision[]): boolean {
   const outcomes = decisions.map(({ swap, line }) => swap?.name ?? line.state);
   return outcomes.every((outcome) => outcome === outcomes[0]);
-}
-
-/** Of lines with different swaps, keeps those whose role is the one that the sentence shows. */
-function filterByRole(
-  decisions: readonly LineDecision[],
-  { sentence }: Mention,
-  { analysis }: RewriteContext,
-): readonly LineDecision[] {
-  const roleSet = decisions.find(({ role }) => role)?.source.ingredient?.roleSet;
-  const sentenceRole = inferSentenceRole(roleSet, sentence, analysis);
-  // A line without a role may be meant whatever the sentence shows.
-  const hasRoles = decisions.every(({ role }) => role !== null);
-  const matchingDecisions = decisions.filter(({ role }) => hasRoles && role === sentenceRole);
-  const mainDecisions = decisions.filter(({ role }) => !role?.isAuxiliary);
-  return [matchingDecisions, mainDecisions].find((list) => list.length > 0) ?? decisions;
 }
 
 /** Returns a name that is as general as the mention: "vegan cheese" for "cheese". */
@@ -45,7 +30,6 @@ function findGenericName(mention: Mention, context: RewriteContext): string | nu
 /** True when earlier words have added every one of the lines, or when no step names any of them. */
 function isCollective(mention: Mention, decisions: readonly LineDecision[]): boolean {
   const lines = decisions.map(({ source }) => source);
-  if (new Set(lines.map(({ scan }) => scan.mainMatch?.food)).size === 1) return false;
   return (
     lines.every(({ mentions }) => mentions[0] !== mention) ||
     lines.every(({ mentions }) => mentions.every((other) => other.lines.length > 1))
@@ -59,14 +43,17 @@ function findCommonName(
   context: RewriteContext,
 ): string | null {
   const listedNames = formatList([...new Set(decisions.map(getFinalName))]);
-  if (mention.extent === 'all' || isPluralName(getMentionText(mention))) return listedNames;
+  const hasSeveralFoods =
+    new Set(decisions.map(({ source }) => source.scan.mainMatch?.food)).size > 1;
+  const isPlural = hasSeveralFoods && isPluralName(getMentionText(mention));
+  if (mention.extent === 'all' || isPlural || decisions.length === 1) return listedNames;
   const genericName = decisions.every(({ swap }) => swap) && findGenericName(mention, context);
   if (genericName) return genericName;
   // "The egg mixture" and "the meat sauce" can go by the name of any of their foods.
   if (isAttributive(mention, context.rules)) {
     return decisions.find(({ swap }) => swap)?.swap?.name ?? null;
   }
-  return isCollective(mention, decisions) ? listedNames : null;
+  return hasSeveralFoods && isCollective(mention, decisions) ? listedNames : null;
 }
 
 function resolveAmbiguous(
@@ -123,7 +110,7 @@ export function resolveMention(mention: Mention, context: RewriteContext): Resol
   if (isBlendNoun(mention, context)) return leaveMention(mention);
   const candidates = mention.lines.flatMap((line) => context.decisionsByLine.get(line) ?? []);
   const isSettled = mention.extent === 'all' || hasOneOutcome(candidates);
-  const decisions = isSettled ? candidates : filterByRole(candidates, mention, context);
+  const decisions = isSettled ? candidates : narrowDecisions(candidates, mention, context);
   const [firstDecision] = decisions;
   if (!firstDecision) return resolveUnlisted(mention, context);
   const decision = hasOneOutcome(decisions)
