@@ -101,7 +101,7 @@
   gramsPerCup: 120
   unitGrams: { slice: 6 }
   foods:
-    - terms: pepperoni
+    - terms: pepperoni, pepperoni sausage
       possibleTags: []
       unitGrams: { slice: 2 }
     - salami, salame, genoa salami
@@ -151,7 +151,7 @@
       possibleTags: [gluten, dairy, soy]
     - terms: kielbasa, kielbasa sausage, polish sausage, kolbasa
       possibleTags: [gluten, dairy, soy]
-    - andouille, andouille sausage
+    - andouille, andouille sausage, andouille sausage link
     - merguez, merguez sausage
     - boerewors
     - cotechino
@@ -221,7 +221,7 @@
   unitGrams: { link: 75 }
   foods:
     - terms: chorizo, chorizo sausage, mexican chorizo, spanish chorizo, cooking chorizo, pork
-        chorizo, beef chorizo, chouriço
+        chorizo, chorizo sausage link, beef chorizo, chouriço
       possibleTags: [dairy]
     - linguiça
     - chistorra

@@ -22,7 +22,7 @@ patternParts:
   # Whole clauses: "a thermometer reads 165°F", "the internal temperature is 145°F", "the juices run clear".
   thermometerCheck: '{thermometer}[^.;]{0,110}? {readingVerb} {coreReading}'
   internalCheck: '(?:{internalTemperature}|the thickest part)(?: of [^,.;\d]{1,30}?)? (?:{readingVerb}|is|of) {coreReading}(?: is reached)?'
-  juiceCheck: '(?:(?:the|its|their) )?(?:{food} )?juices? (?:runs?|are|are running) clear(?: when [^,.;]{0,30}?(?:pierced|pricked|poked|cut)(?: with [a-z ]{0,22}?(?:fork|knife|skewer))?)?'
+  juiceCheck: '(?:(?:the|its|their) )?(?:{food} )?juices? (?:of (?:the )?{food} )?(?:runs?|are|are running) clear(?: when [^,.;]{0,30}?(?:pierced|pricked|poked|cut)(?: with [a-z ]{0,22}?(?:fork|knife|skewer))?)?'
   meatCheck: '{thermometerCheck}|{internalCheck}|{juiceCheck}'
   notPink: '(?:not? longer|not) pink'
   notPinkCheck: '(?:(?:the )?(?:{food}|it|they) (?:is |are )?)?{notPink}(?: {meatCore})?'
@@ -83,6 +83,9 @@ phraseGroups:
       - keywords: reach, register
         pattern: '\b(?:reach(?:es)?|registers?)(?<=until (?:the )?{food} [a-z]+) {coreReading}'
         rewrite: '{is} hot all the way through'
+      - keywords: it reach, it register
+        pattern: '\buntil it(?<={food}.*) {readingVerb} {coreReading}'
+        rewrite: until hot all the way through
       # "until browned, reaching an internal temperature of 165°F"
       - keywords: internal
         pattern: ',? (?:reaching|with|(?:or )?to)(?<=\buntil .*) {internalTemperature} of {coreReading}{checkEnd}'
@@ -114,8 +117,8 @@ phraseGroups:
         pattern: '\bbut still (?:[a-z]+ ){0,2}?(?:pink(?:ish)?|rare) {meatCore}'
         rewrite: and hot in the center
       - keywords: rare
-        pattern: '\band (?:still )?{donenessLevel} {meatCore}'
-        rewrite: and hot in the center
+        pattern: '\b(and|is|are) (?:still )?{donenessLevel} {meatCore}'
+        rewrite: $1 hot in the center
       - keywords: pink, pinkish
         pattern: '\b(?:hot and )?(?:(?:still|slightly|just|barely|faintly|a little|reddish|light)[ -])*pink(?:ish)?(?<!(?:no|not|longer|any|of|to) pink)(?: and juicy)? {meatCore}(?<=\buntil .*)'
         rewrite: hot in the center

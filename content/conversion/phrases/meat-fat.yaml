@@ -11,7 +11,7 @@ patternParts:
   fryingPan: '(?:the )?(?:same |frying |fry |saut. )?(?:skillet|pan|saucepan|pot|dutch oven|wok|kettle|casserole)\b'
   removeFat: '\b(?:pour|drain|spoon|discard|remove)(?: off| out| away| and discard)*'
   keepingFat: ',? (?:while )?(?:leaving|reserving|retaining|keeping)'
-  fatRenders: '{meatFat} (?:renders|runs|(?:is|has|has been) (?:rendered|released)|(?:begins|starts) to render)(?: out| into {fryingPan})?'
+  fatRenders: '{meatFat} (?:renders|runs|(?:is|has|has been) (?:rendered|released)|(?:begins|starts) to render)(?: out| into {fryingPan})?(?: (?:from|of) (?:the )?{food})?'
   # The fat is thrown away, so the sentence neither keeps it nor pours it anywhere.
   fatNotKept: '(?! (?:and|or) (?:skin|bone|gristle)| (?:in)?to | over | onto |.*\b(?:reserv|sav[ei]|keep|leaving))(?<!(?:reserve|save|not|n.t) .*)'
 
@@ -72,7 +72,7 @@ phraseGroups:
         rewrite: $1 any browned bits
       # "Whisk the flour into the drippings."
       - keywords: *fatWords
-        pattern: '\b(into|to)(?<=\bflour [a-z]+) {renderedFat}'
+        pattern: '\b(into|to)(?<=\bflour (?:and [a-z]+ )?[a-z]+) {renderedFat}'
         rewrite: $1 an equal amount of oil
       # "Cook the onion in the bacon fat."
       - keywords: *fatWords
@@ -82,6 +82,10 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\breserved {fatDescriptor}*(?:fat|grease|drippings)(?=[,.;]| (?:and|on|over)\b)'
         rewrite: oil
+      # "Add the bacon and grease to the pot."
+      - keywords: *fatWords
+        pattern: '(?<={food} and )(?:its |their )?(?:grease|drippings)\b'
+        rewrite: any oil
       # "until most of the fat has rendered"
       - keywords: render, rendered, fat run, released
         pattern: '\buntil {fatRenders}'

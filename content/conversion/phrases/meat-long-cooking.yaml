@@ -24,13 +24,8 @@ phraseGroups:
       # Meatballs fall apart in a long simmer.
       - keywords: hour, hr
         pattern: '\b(?:simmer|on low|on high){stillCooking}{overOneHour}'
-        roles: [shaped]
+        roles: [shaped-firm]
         flag: 'Shaped {replacement} would fall apart in this time. Brown it first, and give it only the last 30 minutes.'
-      # "Simmer the meatballs in the sauce", "grill the patties"
-      - keywords: meatball, patty, burger
-        pattern: '\b(?:simmer|boil|poach|grill)\b(?! pan)'
-        replacement: bean mixture|chickpea mixture
-        flag: 'The {replacement} would break up in liquid or on a grill. Bake or pan-fry instead, and add any sauce at the end.'
       # "Simmer until the beef is tender, about 1 hour."
       - keywords: hour, hr
         pattern: '{food} (?:is|are) (?:very |almost |[a-z]+ly |fork.)?tender(?:(?=.*{aboutOneHour})|(?<={aboutOneHour}.*))'
@@ -40,6 +35,10 @@ phraseGroups:
         pattern: '{dryHeatVerb}{stillCooking}{aboutOneHour}'
         roles: [whole-cut, jointed]
         flag: &dryingFlag 'This time is meant for meat. Take the {replacement} out when browned, after about 30 minutes, and let anything else finish cooking.'
+      - keywords: hour, hr, 45, 50
+        pattern: '\b(?:simmer|boil|brais){stillCooking}(?:{aboutOneHour}|\b(?:45|50) min)'
+        replacement: cauliflower|eggplant
+        flag: *longCookingFlag
       - keywords: 40, 45, 50
         pattern: '{dryHeatVerb}{stillCooking}\b(?:40|45|50) min'
         replacement: mushroom|portobello

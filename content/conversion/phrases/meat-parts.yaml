@@ -52,6 +52,9 @@ phraseGroups:
         pattern: '\buntil (?:the )?(?:{food} )?skin (?:is|turns|gets|becomes) ((?:[a-z]+ )??(?:golden(?: brown)?|browned|brown|crispy?))\b'
         rewrite: until $1
       - keywords: skin
+        pattern: '\buntil (?:the )?skin browns'
+        rewrite: until browned
+      - keywords: skin
         pattern: '\band (?:the )?skin is(?<=until (?:the )?{food} (?:is|are) [a-z ]+) (golden(?: brown)?|browned|crispy?)\b'
         rewrite: and $1
       # "Shred the chicken, discarding the skin and bones."
@@ -75,9 +78,6 @@ phraseGroups:
       - keywords: skin, bone, debone, cavity, giblet, carcass, gristle, sinew, silverskin, backbone, cartilage, tendon, blood, fat
         pattern: '{meatSkin}|\b(?:(?:de|back)?bones?\b(?! broth)|giblets|carcass|gristle|sinew|silverskin|cartilage|tendons?|blood\b(?! orange)|fat (?:cap|side)|trim[^,.]* fat)|\bcavity(?<!{skinnedFood}.*)'
         flag: &anatomyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
-      - keywords: devein, deveined, vein, tail, shell, peel
-        pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
-        flag: *anatomyFlag
       # "Cut the rind off the bacon", "split the sausage skins"
       - keywords: rind, skin
         pattern: '\b(?:rinds?|skins) (?:off|from|of) (?:the )?{food}|{food} (?:rinds?|skins)\b'
@@ -114,3 +114,12 @@ phraseGroups:
         pattern: '\broll\b[^,.;]{0,30} (?:up|around|over)\b|\broll up\b|\bpockets?\b|\bstuff\b'
         roles: [rolled]
         flag: *rollingFlag
+
+  - roleSets: [seafood]
+    genericTerms: [fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: devein, deveined, vein, tail, shell, peel
+        pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
+        flag: *anatomyFlag

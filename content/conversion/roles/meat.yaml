@@ -23,6 +23,9 @@ roleSets:
       - id: shaped
         label: burgers and meatballs
         description: In this recipe it is shaped and has to hold together.
+      - id: shaped-firm
+        label: simmered meatballs and grilled burgers
+        description: In this recipe it is shaped and has to hold together in a sauce or on a grill.
       - { id: pieces, label: bite-size pieces, description: In this recipe it is cooked in pieces. }
       - id: whole-cut
         label: steaks and cutlets
@@ -58,6 +61,9 @@ roleSets:
       - role: raw
         title: tartare, carpaccio, jerky, biltong
         unless: { title: tartare sauce }
+      - role: shaped-firm
+        line: $groundWords
+        later: ['meatball, patty, kofta, into ball', 'simmer, boil, slow cooker, grill, skewer']
       - role: shaped
         line: $groundWords, sausage
         title: $shapedWords, sausage roll, scotch egg
@@ -160,41 +166,7 @@ roleSets:
       - { role: pieces, line: 'cooked, leftover' }
       - { role: whole-cut, line: '$portionCuts, drumstick, leg, wing, tender' }
 
-  bacon:
-    roles:
-      - { id: wrap, label: wrapping, description: In this recipe it is wrapped around other food. }
-      - { id: precooked, label: toppings, description: In this recipe it is added already cooked. }
-      - { id: fried, label: frying, description: In this recipe it is cooked until browned. }
-    cues:
-      - { role: wrap, sentence: 'wrap, wrapped, drape, toothpick, skewer, thread, weave, roll' }
-      - { role: precooked, line: 'cooked, precooked, crumbled, fried, crisp, crispy' }
-      - { role: fried, sentence: 'cook, fry, saute, brown, bake, crisp, skillet, pan, pot' }
-
 roleNotes:
   - { roles: [jointed], replacement: firm tofu$, note: pressed and cut into thick slabs }
   - { roles: [rolled], replacement: firm tofu$, note: pressed and cut into thin slabs }
   - { roles: [precooked], replacement: plant-based chicken$, note: cooked }
-
-verbSets:
-  searing:
-    verbs: brown, sear, grill, char, barbecue
-    flag: '{replacement} will not sear the same way. Heat {them} through gently instead.'
-  slow-cooking:
-    verbs: braise, pressure cook, slow cook
-    roleSets: [meat, seafood]
-    flag: '{replacement} {does} not need long cooking. Cook the rest first and add {them} for the last 20 minutes.'
-  shredding:
-    verbs: shred, pull apart
-    roleSets: [meat]
-    flag: '{replacement} will not shred. Tear, chop or mash {them} instead.'
-  pounding:
-    verbs: pound out, butterfly, tenderize, tenderise, flatten
-    sentencePhrases: mallet, pound the, pound each, pound to, pound until, pound them, pound it, pounded
-    roleSets: [meat]
-    flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
-  rendering:
-    verbs: render
-    flag: '{replacement} give{s} off no fat. Cook {them} in a little oil instead.'
-  shaping:
-    verbs: shape, form
-    flag: '{replacement} will not hold a shape alone. Add a binder, or choose another option.'

@@ -91,7 +91,7 @@
     - id: beef-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Brown it in a little oil.
       tradeoffs: Close to ground beef.
@@ -270,7 +270,7 @@
     - id: veal-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use the soft, raw-style kind.
       tradeoffs: Darker, with a beefier taste.

@@ -28,7 +28,7 @@
     - id: lamb-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Brown it in oil with a little extra cumin.
       tradeoffs: A similar texture and a milder taste.

@@ -27,7 +27,7 @@
     - id: pork-shoulder-plant-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use it straight from the fridge, with a little oil in the pan.
       tradeoffs: Close to ground meat, with less fat.
@@ -102,7 +102,7 @@
     - id: pork-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [shaped, ground]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use the soft, raw-style kind.
       tradeoffs: Juicy in dumplings and meatballs.

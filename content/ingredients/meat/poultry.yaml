@@ -121,7 +121,7 @@
     - id: chicken-thighs-plant-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use it straight from the fridge, with a little oil in the pan.
       tradeoffs: Close to ground meat, with less fat.
@@ -146,7 +146,7 @@
     - id: chicken-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [pieces, whole-cut, jointed, ground]
+      roles: [pieces, whole-cut, ground]
       prep:
         - Press it for 15 minutes, cut it up and brown it in oil.
       tradeoffs: Mild and tender. It takes on the dish's flavor.
@@ -163,9 +163,19 @@
       tradeoffs: Savory and tender, with far less protein. They shrink by about half.
       limits: They steam and turn limp in a crowded pan.
       verbSets: [searing, shredding]
+    - id: chicken-tofu-slabs
+      name: Tofu slabs
+      components: [10 oz extra-firm tofu]
+      roles: [jointed]
+      prep:
+        - Press it for 15 minutes and cut one slab for each piece of chicken.
+      tradeoffs: Browns well and takes on a sauce. With no bones, you need less.
+      limits: It has no skin to crisp, and is done in about 30 minutes.
+      verbSets: [searing]
+      rewrite: tofu
     - id: chicken-cauliflower
       name: Cauliflower wedges
-      components: ['1 lb cauliflower, cut into thick wedges']
+      components: ['10 oz cauliflower, cut into thick wedges']
       roles: [jointed, whole-cut]
       prep:
         - Cut through the core so that the wedges hold.
@@ -203,7 +213,7 @@
     - id: chicken-plant-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use it straight from the fridge, with a little oil in the pan.
       tradeoffs: Close to ground meat, with less fat.
@@ -385,7 +395,7 @@
     - id: turkey-plant-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Use it straight from the fridge, with a little oil in the pan.
       tradeoffs: Close to ground meat, with less fat.

@@ -55,7 +55,7 @@
     - id: sausage-pork
       name: Seasoned ground pork
       components: [1 lb ground pork, 2 tsp fennel seeds, 1 tsp garlic powder, 1 tsp salt]
-      roles: [ground, shaped]
+      roles: [ground, shaped, shaped-firm]
       prep:
         - Mix the ground pork with the fennel seeds, the garlic powder and the salt.
       tradeoffs: Fresh sausage meat with no fillers.

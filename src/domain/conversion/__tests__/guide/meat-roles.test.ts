@@ -16,9 +16,9 @@ it.each([
 });
 
 it('replaces a cut-up chicken with slabs of its boneless weight', () => {
-  const { lines } = convertSketch({ lines: ['1 (5 lb) chicken, jointed'] });
+  const { lines } = convertSketch({ lines: ['1 (4 lb) chicken, jointed'] });
   expect(formatComponents(lines[0])).toEqual([
-    '3 lb extra-firm tofu, pressed and cut into thick slabs',
+    '2½ lb extra-firm tofu, pressed and cut into thick slabs',
   ]);
 });
 
@@ -67,4 +67,15 @@ it('flags meat that turns the water into broth', () => {
     steps: ['Simmer the chicken in the water.', 'Season the broth.'],
   });
   expect(steps[0].flag).toContain('Use vegetable broth for the water');
+});
+
+it.each([
+  { text: 'Bake the meatballs.', expectedOptionId: 'ground-beef-beans' },
+  { text: 'Simmer the meatballs.', expectedOptionId: 'ground-beef-plant' },
+])('chooses a mixture that holds together in "$text"', ({ text, expectedOptionId }) => {
+  const { lines } = convertSketch(
+    { lines: ['1 lb ground beef'], steps: ['Shape the beef.', text] },
+    { ...VEGAN, avoid: ['soy'] },
+  );
+  expect(lines[0].optionId).toBe(expectedOptionId);
 });
