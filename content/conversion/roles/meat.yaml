@@ -12,6 +12,7 @@ phraseLists:
   jointedWords: >-
     piece, part, cut up, quartered, quarter, eighth, jointed, disjointed, cut into, cut in
   meatCuttingWords: dice, cube, chunk, strip, bite size, bite sized, inch piece, small piece
+  shreddingWords: shred, shredding, two fork, 2 fork, pull apart
   boughtBrothWords: broth, stock, bouillon, consomme, base, soup, dashi, miso
 
 roleSets:
@@ -113,10 +114,19 @@ roleSets:
         title: soup, and dumpling, pho, ramen, congee, caldo
         sentence: water
         unless: { siblings: $boughtBrothWords, line: sausage }
+      # Sausages that are grilled, wrapped or skewered have to keep their shape.
+      - role: whole-cut
+        line: sausage
+        sentence: grill, broil, broiler, skewer, wrap, toothpick, prick
+      - { role: pieces, title: 'stir fry, stir fried, chow mein, lo mein, fried rice' }
       - role: pieces
         line: $pieceWords
         unless: { line: 'strip steak, new york strip, cutlet, horizontally, portion, fillet each' }
-      - { role: shredded, step: 'shred, shredding, two fork, 2 fork, pull apart' }
+      - { role: shredded, sentence: $shreddingWords }
+      # "Lift out the chicken. Shred with two forks."
+      - role: shredded
+        step: $shreddingWords
+        unless: { step: 'shred the cabbage, shred the carrot, shred the cheese, shred the lettuce' }
       - { role: shredded, title: 'pulled, shredded' }
 
       - role: whole-roast
@@ -134,7 +144,6 @@ roleSets:
         unless:
           line: chop, steak, chicken, cutlet, slice, medallion
           sentence: ['cut, slice, chop, dice, cube', '$meatCuttingWords, medallion']
-          title: stir fry, stir fried
       # "1 (2 lb) fillet of beef", cooked in the oven.
       - role: whole-roast
         line: fillet of beef, filet of beef, beef fillet, tri tip, sirloin, ribeye, rib eye
@@ -162,7 +171,7 @@ roleSets:
       - { role: ground, line: 'bulk, casing' }
       - { role: pieces, sentence: '$meatCuttingWords, stir fry, skewer, thread' }
       - role: pieces
-        title: curry, stir fry, stew, soup, skewer, kebab, fajita, fried rice, casserole, nugget
+        title: curry, stew, soup, skewer, kebab, fajita, casserole, nugget
       - { role: pieces, line: 'cooked, leftover' }
       - { role: whole-cut, line: '$portionCuts, drumstick, leg, wing, tender' }
 
