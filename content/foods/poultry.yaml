@@ -17,7 +17,7 @@
         thighs
       pieceGrams: 115
       genericTerms: [chicken, thigh, meat]
-    - terms: chicken tender, chicken tenderloin, chicken breast tender, chicken strip, chicken mini fillet
+    - terms: chicken tender, chicken tenderloin, chicken breast tender, chicken breast tenderloin, chicken strip, chicken mini fillet
       pieceGrams: 50
       genericTerms: [chicken, meat]
     - terms: chicken leg quarter, chicken quarter, chicken maryland, whole chicken leg

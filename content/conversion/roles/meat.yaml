@@ -107,9 +107,9 @@ roleSets:
         unless: { line: sausage }
       # "Cover the chicken with water … strain the broth", with no broth in the list.
       - role: broth
-        sentence: water
+        sentence: [water, 'cover, boil, simmer, pot, stockpot, saucepan']
         later: broth, stock
-        unless: { siblings: $boughtBrothWords, line: sausage }
+        unless: { siblings: $boughtBrothWords, line: sausage, sentence: cornstarch }
       - role: broth
         title: soup, and dumpling, pho, ramen, congee, caldo
         sentence: water
@@ -144,6 +144,11 @@ roleSets:
         unless:
           line: chop, steak, chicken, cutlet, slice, medallion
           sentence: ['cut, slice, chop, dice, cube', '$meatCuttingWords, medallion']
+      # A "piece" or "strip" in the steps of a large roast is seldom the meat.
+      - role: whole-roast
+        line: roast
+        grams: { min: 1300 }
+        unless: { sentence: 'cube, dice, chunk' }
       # "1 (2 lb) fillet of beef", cooked in the oven.
       - role: whole-roast
         line: fillet of beef, filet of beef, beef fillet, tri tip, sirloin, ribeye, rib eye

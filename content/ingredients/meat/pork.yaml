@@ -90,6 +90,16 @@
       limits: It cannot replace a roast.
       verbSets: [searing]
       rewrite: tofu
+    - id: pork-jackfruit
+      name: Young jackfruit
+      components: ['12 oz young jackfruit, drained']
+      roles: [shredded, broth]
+      prep:
+        - Rinse it, simmer it in the sauce and pull it apart.
+      tradeoffs: Shreds like pork, but is much leaner.
+      limits: Bland without a sauce, and low in protein.
+      verbSets: [searing, shredding, slow-cooking]
+      rewrite: jackfruit
     - id: pork-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]

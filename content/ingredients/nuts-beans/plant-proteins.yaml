@@ -2,11 +2,13 @@
   name: Tofu
   emoji: 🫘
   foods: [tofu, firm tofu, extra-firm tofu, smoked tofu, baked tofu, tofu puff]
+  roleSet: tofu
   basis: 14 oz
   options:
     - id: tofu-mushrooms
       name: King oyster mushrooms
       components: [14 oz king oyster mushrooms]
+      roles: [pieces]
       prep:
         - Cut them into cubes or slabs.
         - Brown them in a hot pan.
@@ -16,6 +18,7 @@
     - id: tofu-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
+      roles: [pieces]
       convertible: false
       prep:
         - Drain and dry them.
@@ -23,9 +26,18 @@
       tradeoffs: Just as filling in curries and bowls.
       limits: They cannot be pressed, sliced or skewered.
       verbSets: [searing]
+    - id: tofu-white-beans
+      name: White beans
+      components: ['2 cup white beans, cooked']
+      roles: [blended]
+      prep:
+        - Drain and rinse them.
+      tradeoffs: Creamy when blended, and more starchy.
+      limits: A baked filling sets more softly.
     - id: tofu-paneer
       name: Paneer
       components: [14 oz paneer]
+      roles: [pieces]
       prep:
         - Cube it and brown it.
         - It needs no pressing.
@@ -35,6 +47,7 @@
     - id: tofu-chicken
       name: Chicken breast
       components: [14 oz chicken breast]
+      roles: [pieces]
       prep:
         - Cut it into bite-size pieces.
       tradeoffs: Firmer, and good with the same sauces.

@@ -79,3 +79,24 @@ it.each([
   );
   expect(lines[0].optionId).toBe(expectedOptionId);
 });
+
+it('reads shredded pork in a stir-fry as strips', () => {
+  const { lines } = convertSketch({ title: 'Pork stir-fry', lines: ['1 lb pork loin, shredded'] });
+  expect(lines[0].optionId).toBe('pork-tofu');
+});
+
+it('keeps a sausage whole when it is grilled', () => {
+  const { lines } = convertSketch(
+    { lines: ['1 lb sausage, cut into chunks'], steps: ['Grill the sausage.'] },
+    { ...VEGAN, avoid: ['soy'] },
+  );
+  expect(lines[0].optionId).toBe('sausage-vegan');
+});
+
+it('replaces tofu that is blended with a food that blends', () => {
+  const { lines } = convertSketch(
+    { lines: ['14 oz firm tofu'], steps: ['Whizz the tofu in a blender.'] },
+    { ...VEGAN, avoid: ['soy'] },
+  );
+  expect(formatComponents(lines[0])).toEqual(['2 cups white beans, cooked']);
+});
