@@ -64,7 +64,7 @@ export const WEIGHT_UNIT_ROWS: readonly MeasuredUnitRow[] = [
 const CONTAINERS = `bag basket bottle bowl box can canister carton container envelope glass jar jigger
   mug pack package packet pot pouch punnet sachet scoop shot sleeve tin tub tube`;
 
-const PORTIONS = `ball bar batch block branch bulb bunch bundle cake chunk clove cube disc ear fillet head
+const PORTIONS = `ball bar batch block branch brick bulb bunch bundle cake chunk clove cube disc ear fillet head
   leaf length link loaf log nest pair part piece pod portion rasher recipe rib ring round serving
   sheet slab slice spear sprig square stalk stem stick strip wedge wheel`;
 

@@ -99,6 +99,32 @@ describe("a line's note", () => {
     expect(convertLine('1 egg yolk, white reserved for glazing').join()).not.toContain('glazing');
   });
 
+  it.each([
+    {
+      text: '1 beef stock cube, dissolved in 300 ml hot water',
+      expectedNote: 'dissolved in 300 ml hot water',
+    },
+    { text: '1 cup milk, scalded and cooled', expectedNote: 'scalded and cooled' },
+    {
+      text: '1 cup cheddar, plus cheddar curls, for serving',
+      expectedNote: 'plus more for serving',
+    },
+    { text: '1 tbsp butter, plus more for the cheddar toasts', expectedNote: 'plus more' },
+  ])('is "$expectedNote" for "$text"', ({ text, expectedNote }) => {
+    expect(convertLine(text)[0].split(', ').slice(1)).toEqual([expectedNote]);
+  });
+
+  it('ends where a second food starts', () => {
+    expect(convertLine('2 tbsp butter, softened with 1 tsp cold water')).toEqual([
+      '2 tbsp vegan butter, softened',
+      '1 tsp cold water',
+    ]);
+  });
+
+  it.each(['5 large chunks', '6-inch pieces'])('does not cut mushrooms into %s', (cut) => {
+    expect(convertLine(`2 lb flank steak, cut into ${cut}`)[0]).not.toContain(cut);
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',

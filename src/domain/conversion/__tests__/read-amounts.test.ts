@@ -72,6 +72,19 @@ describe('the amount to replace', () => {
     expect(convertLine(text).components[0]).toMatchObject({ qty: expectedQty, unit: 'lb' });
   });
 
+  it.each([
+    { text: '2 packages (16 oz) cream cheese', expectedQty: 16 },
+    { text: '2 bricks (16 oz) cream cheese', expectedQty: 16 },
+    { text: '2 packages (8 oz) cream cheese', expectedQty: 16 },
+    { text: '2 (16 oz) packages cream cheese', expectedQty: 32 },
+  ])('is $expectedQty oz for "$text"', ({ text, expectedQty }) => {
+    expect(convertLine(text).components[0]).toMatchObject({ qty: expectedQty, unit: 'oz' });
+  });
+
+  it('is no count for whole birds', () => {
+    expect(convertLine('2 rotisserie chickens, shredded').components[0].unit).not.toBeNull();
+  });
+
   it('is unknown for a quantity that could not be read', () => {
     expect(convertLine('1-11/2 pounds ground beef').basisLabel).toBe('per 1 lb of ground beef');
   });

@@ -12,6 +12,12 @@ describe('a second food of a line', () => {
     ]);
   });
 
+  it('is swapped where it stands when the main food stays', () => {
+    expect(formatComponents(convertLine('1 cup dates, soaked in milk'))).toEqual([
+      '1 cup dates, soaked in soy milk',
+    ]);
+  });
+
   it('is covered by the swap when one quantity measures both', () => {
     expect(formatComponents(convertLine('2 cups cheddar and gouda'))).toEqual([
       '2 cups vegan cheddar',

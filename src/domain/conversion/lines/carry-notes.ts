@@ -6,6 +6,7 @@ import type { LineComponent } from '@domain/recipe/recipe-body';
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
+import { listSecondFoods } from './classify-second-food';
 import { findExtraMatch, findOwnAmount } from './second-foods';
 
 /** The start of a remark about some other choice, whose words are not this line's preparation. */
@@ -16,7 +17,14 @@ const NEGATION =
   /\b(?:not|never|no need|don['’]t|instead of|rather than|reserved(?= for))\b[^,;()]*/gi;
 
 const BRACKETED = /\([^()]*\)/g;
-const ADDITION = /(?:\bplus|\+) (?=[\d¼-¾])/i;
+const ADDITION = /(?:\bplus|\+) [\d¼-¾][\d¼-¾/. ]*/i;
+const BEFORE_LAST_CONNECTOR = /^.*(?=,| (?:with|and|plus|in|\+) )/i;
+
+/** What is left of "plus more for the rolls" when the rolls are restricted. */
+const EXTRA_AMOUNT = /^plus (?:more|extra|[\d¼-¾][\d¼-¾/ ]*[a-z]+)/;
+/** An extra that is named by its food: "plus parmesan shavings, for serving". */
+const NAMED_EXTRA =
+  /\bplus (?![\d¼-¾]|(?:more|extra|additional) (?:for|to)\b)[^,;\d]+?,? (?=for |to (?:serve|garnish|decorate))/i;
 
 /** Joins two preparations into one note: "shredded or grated". */
 const CONNECTOR = /^ (?:or|and|to) $/i;
@@ -58,7 +66,9 @@ export function listCarriedNotes(
     .replace(context.rules.omittedNotePattern, '');
   const notes = findPreparations(ownText, replacementName, context.rules.preparations.line)
     .map((note) => note.replace(/[A-Z]{2,}|[A-Z](?=[a-z])/g, (capitals) => capitals.toLowerCase()))
-    .filter((note) => !hasRestrictedFood(note, context));
+    .flatMap((note) =>
+      hasRestrictedFood(note, context) ? (EXTRA_AMOUNT.exec(note)?.[0] ?? []) : note,
+    );
   return [...new Set(notes)];
 }
 
@@ -68,7 +78,20 @@ function getDescription({ line }: AnalyzedLine): string {
     ADVICE.test(text) ? `${text.replace(ADVICE, '')})` : text,
   );
   const { name, note } = raw === line.raw ? line : parseIngredientLine(raw);
-  return `${name}, ${note ?? ''}`;
+  return `${name}, ${note ?? ''}`.replace(NAMED_EXTRA, 'plus more ');
+}
+
+/** What follows "butter, melted with" is about the other food, which has its own component. */
+export function removeAddedFoods(
+  text: string,
+  source: AnalyzedLine,
+  context: ConversionContext,
+): string {
+  const [match] = listSecondFoods('added', source, context);
+  const [textBefore = text] = match
+    ? text.split(source.line.raw.slice(match.start, match.end))
+    : [];
+  return textBefore === text ? text : (BEFORE_LAST_CONNECTOR.exec(textBefore)?.[0] ?? '');
 }
 
 function appendNotes(name: string, text: string, context: ConversionContext): string {
@@ -83,7 +106,7 @@ function appendNotes(name: string, text: string, context: ConversionContext): st
 
 /** The notes of an extra amount, which the total includes, keep that amount: "2 tbsp of it melted". */
 function appendLineNotes(name: string, source: AnalyzedLine, context: ConversionContext): string {
-  const text = getDescription(source);
+  const text = removeAddedFoods(getDescription(source), source, context);
   const extraMatch = findExtraMatch(source);
   const extraAmount = extraMatch && findOwnAmount(extraMatch, source);
   if (!extraAmount) return appendNotes(name, text, context);

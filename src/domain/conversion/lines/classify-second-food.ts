@@ -14,7 +14,7 @@ type SecondFoodKind = 'covered' | 'added' | 'compound';
 
 const SET_ASIDE = /^[^,;]*\b(?:trimmed|removed|reserved|discarded|separated|added)\b/i;
 /** What the food is handled with, or comes from: "rinsed under cold water". */
-const HANDLING = /\b(?:rinsed|dry with|tied|stacked|covered|from|size)\b[^,;]*$/i;
+const HANDLING = /\b(?:rinsed|dry with|tied|stacked|covered|made with|from|size)\b[^,;]*$/i;
 const CONJUNCTION = /\band\b|&/i;
 const ACCOMPANIMENT = /\b(?:with|in|plus)\b/i;
 

@@ -19,7 +19,7 @@ import {
 import { getLineRequirements } from './line-requirements';
 import { selectReadyOption } from './ready-swap';
 import { replaceListItems } from './replace-list-items';
-import { findOwnAmount } from './second-foods';
+import { findOwnAmount, isWorkedIn } from './second-foods';
 import { assessOptions, selectOption, type Requirements } from './select-option';
 
 interface LineFacts {
@@ -55,13 +55,16 @@ function applyOverride(
   }
 }
 
-/** A second restricted food is swapped only when its own amount shows that it is an ingredient. */
+/** A second restricted food is swapped only where it clearly is an ingredient of its own. */
 function hasUncoveredFood(source: AnalyzedLine, context: ConversionContext): boolean {
   const { mainMatch } = source.scan;
-  const isMainSwapped = mainMatch !== null && isRestricted(mainMatch, context);
+  const canSwap = (match: FoodMatch): boolean =>
+    mainMatch !== null &&
+    isRestricted(mainMatch, context) &&
+    (findOwnAmount(match, source) !== null || isWorkedIn(match, source)) &&
+    selectReadyOption(match, context) !== null;
   const isUncovered = (match: FoodMatch): boolean =>
-    isRestricted(match, context) &&
-    !(isMainSwapped && findOwnAmount(match, source) && selectReadyOption(match, context));
+    isRestricted(match, context) && !canSwap(match);
   return (
     listSecondFoods('compound', source, context).length > 0 ||
     listSecondFoods('added', source, context).some(isUncovered)

@@ -14,6 +14,8 @@ const STRAY_NUMBER = new RegExp(
   String.raw`(?:^|[ (])[1-9](?!(?:[\d./ x-]|to|by)*(?:${OTHER_DIMENSION}))`,
   'i',
 );
+/** Units that state no size, so that the guide's ratio is all that can be shown. */
+const UNSIZED_UNITS = new Set(['recipe', 'batch', 'serving']);
 /** The share by which two measures of one quantity may differ. */
 const AMOUNT_TOLERANCE = 0.25;
 /** Grating or packing changes a food's density, but not by more than this factor. */
@@ -21,7 +23,9 @@ const MAX_DENSITY_ERROR_FACTOR = 4;
 
 /** True for "2 tbps butter", which has a quantity and still shows only the guide's ratio. */
 function hasUnreadQuantity({ qty, unit, basisLabel, parseWarning }: Line): boolean {
-  return basisLabel !== null && (qty === null ? parseWarning !== null : unit === null);
+  return (
+    basisLabel !== null && (qty === null ? parseWarning !== null : !UNSIZED_UNITS.has(unit ?? ''))
+  );
 }
 
 /** True for "2 oz" of "cans tuna". */

@@ -26,6 +26,8 @@ interface ComponentSwap {
 
 /** Foods whose densities are this close swap 1:1 by weight as well as by volume. */
 const DENSITY_TOLERANCE = 0.2;
+/** A heavier item, such as a whole bird, has no counterpart that is sold by the piece. */
+const MAX_PORTION_GRAMS = 400;
 
 function hasSimilarDensity(first: Food, second: Food | undefined): boolean {
   if (!first.gramsPerCup || !second?.gramsPerCup) return true;
@@ -52,6 +54,7 @@ function isCountKept(
   const headKeys = [name, food.id, ...(food.genericTerms ?? [])].map(getHeadKey);
   const componentKeys = [component.term, ...(componentFood?.genericTerms ?? [])].map(getHeadKey);
   if (unit === null) {
+    if ((food.pieceGrams ?? 0) > MAX_PORTION_GRAMS && !componentFood?.pieceGrams) return false;
     const isCountable =
       isPluralName(component.term) || (isPluralName(name) && headKeys[0] === componentKeys[0]);
     return isCountable && headKeys.includes(componentKeys[0]);

@@ -43,10 +43,7 @@ export function replaceWithOption(
   const scaled = scaleComponents(option, portion, context.preferences.units, context.index);
   const addedFoods = convertAddedFoods(source, context);
   const components = [
-    // With a second food, a note may be about either.
-    ...(addedFoods.length > 0
-      ? scaled.components
-      : describeComponents(scaled, option, { source, role }, context)),
+    ...describeComponents(scaled, option, { source, role }, context),
     ...addedFoods.map(({ component }) => component),
   ];
   const foods = [option, ...addedFoods.map((added) => added.option ?? added.match)];

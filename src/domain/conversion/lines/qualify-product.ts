@@ -5,12 +5,12 @@ import { SIZE_WORD } from '@domain/import/line/word-patterns';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
-import { listCarriedNotes } from './carry-notes';
+import { listCarriedNotes, removeAddedFoods } from './carry-notes';
 
 const BRACKETED = / ?\([^()]*\)/g;
 /** A brand, or another choice, before the product. */
 const TEXT_BEFORE_PRODUCT = /^.*(?:[®™:,]|\b(?:or|the)\b)/i;
-const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|with|and)\b).*/i;
+const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|(?:\w+ed )?with|and)\b).*/i;
 const PRODUCT_STATE =
   'ground|dry|dried|fresh|frozen|stale|day-old|(?:un|pre-?)?baked|prepared|purchased|store-bought';
 /** Words that stand before the qualifier: "finely crushed gluten-free pretzels". */
@@ -67,13 +67,13 @@ function listProductWordings(
 }
 
 function listProductNotes(
-  { line }: AnalyzedLine,
+  source: AnalyzedLine,
   name: string,
   context: ConversionContext,
 ): string[] {
   let isInReference = false;
-  return splitNote(line.note).flatMap((part) => {
-    if (parseNoteAmount(part) || AMOUNT_REMARK.test(part)) return [];
+  return splitNote(removeAddedFoods(source.line.note ?? '', source, context)).flatMap((part) => {
+    if (parseNoteAmount(part) || AMOUNT_REMARK.test(part) || name.includes(part)) return [];
     isInReference ||= REFERENCE.test(part);
     const isPermitted = OWN_REMARK.test(part) || !hasRestrictedFood(part, context);
     return isInReference || !isPermitted ? listCarriedNotes(part, name, context) : part;
@@ -90,7 +90,7 @@ export function describeQualifiedProduct(
   for (const words of mainMatch ? listProductWordings(source, mainMatch, context) : []) {
     const state = LEADING_STATE.exec(words)?.[0] ?? '';
     const name = qualifyName(words.slice(state.length), qualifier, context);
-    if (name) return [state + name, ...listProductNotes(source, name, context)].join(', ');
+    if (name) return [state + name, ...listProductNotes(source, state + name, context)].join(', ');
   }
   return null;
 }

@@ -13,6 +13,7 @@ import type { Outcome } from './line-outcomes';
 import { NO_MEASUREMENT } from './portion';
 import { qualifyName } from './qualify-product';
 import { selectReadyOption } from './ready-swap';
+import { findOwnAmount, isWorkedIn } from './second-foods';
 
 /** A heading, or a sentence that was read as a line. */
 const NOT_A_LIST = /:$|\b(?:is|are|can|you|we|them|equipment)\b/i;
@@ -30,6 +31,20 @@ function isFoodList({ line, scan }: AnalyzedLine): boolean {
   );
 }
 
+/** True for "1 cup raisins, soaked in rum", whose own food stays. */
+function isConflictWorkedIn(source: AnalyzedLine, context: ConversionContext): boolean {
+  const { line, scan } = source;
+  return (
+    line.packageSize === null &&
+    line.raw.includes(line.name) &&
+    scan.matches.every(
+      (match) =>
+        !isRestricted(match, context) ||
+        (scan.secondMatches.includes(match) && isWorkedIn(match, source)),
+    )
+  );
+}
+
 /** True for either food of "anchovy mayonnaise", which is no item of its own. */
 function isInCompound(match: FoodMatch, { line: { raw }, scan }: AnalyzedLine): boolean {
   const isAdjacent = (first: FoodMatch, second: FoodMatch): boolean =>
@@ -42,17 +57,20 @@ function isInCompound(match: FoodMatch, { line: { raw }, scan }: AnalyzedLine): 
 
 /** Replaces each restricted food of a list where it stands. Returns null unless all have a swap. */
 export function replaceListItems(source: AnalyzedLine, context: ConversionContext): Outcome | null {
-  if (!isFoodList(source)) return null;
+  if (!isFoodList(source) && !isConflictWorkedIn(source, context)) return null;
   const { line, scan } = source;
+  const { qty, qtyMax, unit } = line.qty === null ? NO_MEASUREMENT : line;
   const swapsByFood = new Map<Food, Swap>();
   const possibleTags = scan.matches.flatMap((match) =>
     isRestricted(match, context) ? [] : match.possibleTags,
   );
   let name = '';
-  let offset = 0;
+  let offset = qty === null ? 0 : line.raw.indexOf(line.name);
   for (const match of scan.matches.filter((item) => isRestricted(item, context))) {
     const option = selectReadyOption(match, context);
     if (!option || match.start < offset || isInCompound(match, source)) return null;
+    // The text keeps the food's own amount.
+    if (findOwnAmount(match, source) && option.components[0]?.ratio !== 1) return null;
     const swap = createOptionSwap(option, null);
     swapsByFood.set(match.food, swap);
     possibleTags.push(...option.possibleTags);
@@ -64,7 +82,7 @@ export function replaceListItems(source: AnalyzedLine, context: ConversionContex
   name += line.raw.slice(offset);
   const [swap] = swapsByFood.values();
   if (!swap || !scan.isRecognized || hasRestrictedFood(name, context)) return null;
-  const components = [{ ...NO_MEASUREMENT, name, gramsPerCup: null }];
+  const components = [{ qty, qtyMax, unit, name, gramsPerCup: null }];
   const caution = findCaution(possibleTags, context);
   return { fields: { state: 'replaced', components, caution }, swap, swapsByFood };
 }

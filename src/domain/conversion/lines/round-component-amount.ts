@@ -11,5 +11,12 @@ export function roundComponentAmount(
 ): Amount {
   const rounded = convertToSystem(amount, system, gramsPerCup);
   const spoons = gramsPerCup !== null && rounded.unit === 'ml' && convertAmount(amount, 'tbsp');
-  return spoons ? roundAmount(spoons, system) : rounded;
+  if (!spoons) return rounded;
+  const roundedSpoons = roundAmount(spoons, system);
+  if (roundedSpoons.unit !== 'ml') return roundedSpoons;
+  return {
+    ...spoons,
+    qty: Math.round(spoons.qty),
+    qtyMax: spoons.qtyMax && Math.ceil(spoons.qtyMax),
+  };
 }

@@ -10,6 +10,8 @@ import { resolvePieceSize } from './resolve-piece-size';
 const ADDITION = /(?:\bplus|\+) [^,()]*$/i;
 /** "2 tbsp each sugar and honey" gives its amount to both foods. */
 const EACH_FOOD = /^each\b/i;
+const WORKED_IN =
+  /\b(?:beaten|whisked|mixed|tossed|soaked|plumped|browned|fried|dissolved|brushed) (?:in|with) [^,;]*$/i;
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
 
 /** Returns the amount that stands before one of a line's foods: "beaten with 1 tbsp water". */
@@ -19,6 +21,11 @@ export function findOwnAmount({ start }: FoodMatch, { line }: AnalyzedLine): Amo
   );
   const sharedAmount = EACH_FOOD.test(line.name) ? listLineAmounts(line)[0] : null;
   return ownMatch?.amount ?? sharedAmount ?? null;
+}
+
+/** True for a food that the cook works into the line's own: "bread, soaked in milk". */
+export function isWorkedIn(match: FoodMatch, { line, scan }: AnalyzedLine): boolean {
+  return WORKED_IN.test(line.raw.slice(scan.mainMatch?.end, match.start));
 }
 
 /** True for a food that a parenthesis names without an amount. */

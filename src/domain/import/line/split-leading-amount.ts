@@ -46,7 +46,8 @@ const OPEN_ENDED = /or (?:more|so)\b|\+(?! ?\d)/iy;
 const CONNECTOR = /[x×*](?![a-z])|(?:of )?an? |[-–‑]/iy;
 const MODIFIERS = new RegExp(`(?:${UNIT_MODIFIER}[.,]? ){1,3}`, 'iy');
 /** Without a name after it, a count unit is the name: "4 cloves", "2 ribs, trimmed". */
-const NAME_END = /$|[,;-]|(?:or|and|eye|roast|steak|mix|gourd|sticker)s?\b|\([^)]*\)(?:$|,)/iy;
+const NAME_END =
+  /$|[,;-]|(?:or|and|eye|(?<!slices? )roast|steak|mix|gourd|sticker)s?\b|\([^)]*\)(?:$|,)/iy;
 /** Names whose first word only looks like a unit. */
 const UNIT_LOOKALIKE =
   /t[- ]bone|glass noodle|stem ginger|cake flour|ball park|(?:square|round) (?:[a-z]+ )?(?:wrapper|cracker)s|rib (?:[a-z]+ )?chop|(?:cup|pound) cakes?$/iy;
