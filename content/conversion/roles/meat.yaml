@@ -101,6 +101,10 @@ roleSets:
           line: $poultryParts, $portionCuts, $bonelessMeatWords, $jointedWords, $cookedMeatWords, shredded
           sentence: $meatCuttingWords
 
+      # In a stir-fry, "shredded" means cut into strips.
+      - role: pieces
+        title: stir fry, stir fried, chow mein, lo mein, fried rice
+        unless: { line: $cookedMeatWords }
       - { role: shredded, line: 'shredded, pulled, rotisserie' }
       - role: precooked
         line: ['chicken, turkey', $cookedMeatWords]
@@ -118,7 +122,6 @@ roleSets:
       - role: whole-cut
         line: sausage
         sentence: grill, broil, broiler, skewer, wrap, toothpick, prick
-      - { role: pieces, title: 'stir fry, stir fried, chow mein, lo mein, fried rice' }
       - role: pieces
         line: $pieceWords
         unless: { line: 'strip steak, new york strip, cutlet, horizontally, portion, fillet each' }
