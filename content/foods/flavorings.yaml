@@ -13,8 +13,28 @@
       gramsPerCup: 288
     - terms: alcohol-free vanilla, alcohol-free vanilla extract, alcohol-free vanilla flavoring, non-alcoholic vanilla extract
       genericTerms: [vanilla]
-    - terms: almond extract, almond essence, almond flavoring, almond flavouring, bitter almond extract, almond emulsion
+    - terms: almond extract, bitter almond extract
+      tags: [nuts, alcohol]
+    - terms: almond essence, almond flavoring, almond flavouring, almond emulsion, imitation almond extract
       possibleTags: [nuts, alcohol]
+    - terms: nut-free almond extract
+      tags: [alcohol]
+    # Without a term, the first word would be read as the nut or the spirit.
+    - terms: almond and vanilla extract
+      possibleTags: [nuts, alcohol]
+    - terms: rum and vanilla extract
+      possibleTags: [alcohol]
+    - terms: alcohol-free almond extract
+      tags: [nuts]
+    - terms: lemon extract
+      tags: [alcohol]
+    - terms: orange extract
+      tags: [alcohol]
+    - terms: peppermint extract, mint extract, spearmint extract
+      tags: [alcohol]
+    - alcohol-free lemon extract
+    - alcohol-free orange extract
+    - alcohol-free peppermint extract
     - terms: hazelnut extract, pistachio extract, walnut extract, pecan extract
       possibleTags: [nuts, alcohol]
     - terms: butter extract, butter flavoring, butter flavouring, butter emulsion, cake batter extract, caramel extract
@@ -24,9 +44,9 @@
   gramsPerCup: 208
   isLiquid: true
   foods:
-    - lemon extract, lemon essence, lemon flavoring
-    - orange extract, orange essence, orange flavoring, fiori di sicilia
-    - peppermint extract, mint extract, peppermint essence, peppermint flavoring, spearmint extract
+    - lemon essence, lemon flavoring
+    - orange essence, orange flavoring, fiori di sicilia
+    - peppermint essence, peppermint flavoring
     - coconut extract, coconut essence, coconut flavoring
     - maple extract, maple flavoring
     - rum extract, rum essence, rum flavoring, brandy extract, bourbon extract

@@ -28,6 +28,11 @@ phraseGroups:
         pattern: '(?<={food} (?:pieces|chunks|strips|cubes) ){seafoodCheck}{furtherChecks}'
         replacement: '{plantSeafood}'
         rewrite: are cooked through
+      # The name is part of the match, because "curl" after it would make it singular.
+      - keywords: curl
+        pattern: '(?<=until (?:the )?){food} (?=curl){seafoodCheck}{furtherChecks}'
+        replacement: mushroom
+        rewrite: '{replacement} {is} tender'
       # "until the shrimp turn pink and opaque"
       - keywords: *checkWords
         pattern: &checkAfterName '(?<=\b(?:until|till|when|once|as|and|or) (?:all )?(?:the )?{food} )(?=[a-z]){seafoodCheck}{furtherChecks}'

@@ -12,6 +12,11 @@ phraseGroups:
     scope: step
     isDoneness: true
     rules:
+      # The name is part of the match, because "skin" after it would make it singular.
+      - keywords: skin
+        pattern: '(?<!\b(?:a|each|one|1) |{food}){food} {fishSide}'
+        replacement: mushrooms
+        rewrite: '{replacement}'
       # "lay it, skin sides down, in the pan"
       - keywords: skin, skinned, flesh
         pattern: ' \({fishSide}\)|(?<!\b(?:is|are|be|it.s)),? (?:starting |with (?:the )?)?{fishSide}(?: first)?(?:,(?= (?:on|in|into|onto|for|until|to|over|atop)\b))?'
@@ -22,6 +27,11 @@ phraseGroups:
         replacement: mushrooms
         roles: [whole-cut]
         rewrite: $1$2 portion of {replacement}
+      - keywords: piece of
+        pattern: '(?<=\b(?:a|each|the|one|1) )piece(?= of (?:the )?{food})'
+        replacement: mushrooms
+        roles: [whole-cut]
+        rewrite: portion
       # "Brush the skin side of the trout with oil"
       - keywords: skin side, skinned side, flesh side
         pattern: '\b(?:the )?(?:skin|skinned|flesh) side(?= of (?:the |each )?{food})'

@@ -55,19 +55,33 @@
 - id: almond-extract
   name: Almond extract
   emoji: 🌰
-  foods: [almond extract, hazelnut extract]
+  foods: [almond extract, almond essence, hazelnut extract]
   basis: 1 tsp
   verbSets: [creaming, whipping, melting]
   options:
+    - id: almond-extract-nut-free
+      name: Nut-free almond extract
+      components: [1 tsp nut-free almond extract]
+      prep:
+        - Choose an imitation extract whose label rules out nuts.
+      tradeoffs: The same marzipan smell, a little sharper.
+      limits: Pure extract may be made from almonds, so read the label.
     - id: almond-extract-vanilla-extract
       name: Vanilla extract
-      components: [2 tsp vanilla extract]
+      components: [1 tsp vanilla extract]
       prep: [Add it at the same point.]
       tradeoffs: Warm and round, with no marzipan note.
       limits: It will not taste of almond.
+    - id: almond-extract-alcohol-free
+      name: Alcohol-free almond extract
+      components: [1 tsp alcohol-free almond extract]
+      prep:
+        - Look for one made with vegetable glycerin.
+      tradeoffs: A little milder.
+      limits: Kinds made with oil deflate meringue.
     - id: almond-extract-alcohol-free-vanilla
       name: Alcohol-free vanilla
-      components: [2 tsp alcohol-free vanilla]
+      components: [1 tsp alcohol-free vanilla]
       prep: [Add it at the same point.]
       tradeoffs: Sweet and mild, with no marzipan note.
       limits: It will not taste of almond.
@@ -75,10 +89,18 @@
 - id: lemon-extract
   name: Lemon extract
   emoji: 🍋
-  foods: [lemon extract]
+  foods: [lemon extract, lemon essence]
   basis: 1 tsp
   verbSets: [creaming]
   options:
+    - id: lemon-extract-alcohol-free
+      name: Alcohol-free lemon extract
+      components: [1 tsp alcohol-free lemon extract]
+      verbSets: [creaming, whipping, melting]
+      prep:
+        - Look for one made with vegetable glycerin.
+      tradeoffs: A little milder.
+      limits: Kinds made with oil deflate meringue.
     - id: lemon-extract-lemon-zest
       name: Lemon zest
       components: [2 tsp lemon zest]
@@ -89,10 +111,18 @@
 - id: orange-extract
   name: Orange extract
   emoji: 🍊
-  foods: [orange extract, orange blossom water]
+  foods: [orange extract, orange essence, orange blossom water]
   basis: 1 tsp
   verbSets: [creaming]
   options:
+    - id: orange-extract-alcohol-free
+      name: Alcohol-free orange extract
+      components: [1 tsp alcohol-free orange extract]
+      verbSets: [creaming, whipping, melting]
+      prep:
+        - Look for one made with vegetable glycerin.
+      tradeoffs: A little milder.
+      limits: Kinds made with oil deflate meringue.
     - id: orange-extract-orange-zest
       name: Orange zest
       components: [2 tsp orange zest]
@@ -109,10 +139,18 @@
 - id: peppermint-extract
   name: Peppermint extract
   emoji: 🌿
-  foods: [peppermint extract]
+  foods: [peppermint extract, peppermint essence]
   basis: 1 tsp
   verbSets: [creaming, melting]
   options:
+    - id: peppermint-extract-alcohol-free
+      name: Alcohol-free peppermint extract
+      components: [1 tsp alcohol-free peppermint extract]
+      verbSets: [creaming, whipping, melting]
+      prep:
+        - Look for one made with vegetable glycerin.
+      tradeoffs: A little milder.
+      limits: Kinds made with oil deflate meringue.
     - id: peppermint-extract-food-grade-peppermint-oil
       name: Food-grade peppermint oil
       components: [1/4 tsp food-grade peppermint oil]

@@ -48,3 +48,19 @@ it('leaves a nut that only gives a size', () => {
     'Roll walnut-size balls.',
   );
 });
+
+describe('almond extract', () => {
+  it('is replaced by a nut-free kind', () => {
+    expect(convertStep(['1 tsp almond extract'], 'Stir in the almond extract.', NO_NUTS).text).toBe(
+      'Stir in the nut-free almond extract.',
+    );
+  });
+
+  it('is not read as almonds when it shares its noun', () => {
+    const text = 'Stir in the almond and vanilla extracts.';
+    expect(
+      convertStep(['1 cup almonds', '1 tsp almond extract', '1 tsp vanilla extract'], text, NO_NUTS)
+        .text,
+    ).toBe(text);
+  });
+});

@@ -129,3 +129,9 @@ it('serves a portion of mushrooms for one fillet', () => {
   );
   expect(step.text).toBe('Put a portion of king oyster mushrooms on each plate.');
 });
+
+it('keeps mushrooms plural where the shrimp were to curl', () => {
+  expect(convertStep(['1 lb shrimp'], 'Stir until the shrimp curl.').text).toBe(
+    'Stir until the king oyster mushrooms are tender.',
+  );
+});
