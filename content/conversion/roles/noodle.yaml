@@ -13,7 +13,7 @@ roleSets:
     cues:
       - { role: boiled, line: 'cooked, fresh' }
       - { role: boiled, step: 'boil, boiling, simmer, soak, broth, stock, package directions, wok' }
-      - { role: crunchy, line: 'crushed, crispy, crunchy, crisp, fried, can, canned' }
+      - { role: crunchy, line: 'crushed, broken, crispy, crunchy, crisp, fried, can, canned' }
       - { role: crunchy, title: 'salad, slaw, coleslaw', unless: { step: drain } }
       - { role: crunchy, recipe: 'chocolate, butterscotch, marshmallow' }
       - { role: crunchy, verb: 'sprinkle, garnish, crush' }

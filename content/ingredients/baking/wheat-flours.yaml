@@ -211,6 +211,7 @@
     - id: cake-flour-gluten-free-flour-blend
       name: Gluten-free flour blend
       components: [1 cup gluten-free flour blend]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep: [Choose a finely milled cup-for-cup blend and sift it twice.]
       tradeoffs: Tender, but a little less tall.
       limits: Angel food cake may sink. A few blends contain milk powder.
@@ -218,6 +219,7 @@
     - id: cake-flour-dairy-free-flour-blend
       name: Dairy-free gluten-free flour blend
       components: [1 cup dairy-free gluten-free flour blend]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one with no milk powder on its label.
         - Choose a finely milled cup-for-cup blend and sift it twice.
@@ -246,6 +248,7 @@
     - id: self-rising-flour-gluten-free-self-rising-flour
       name: Gluten-free self-rising flour
       components: [1 cup gluten-free self-rising flour]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one that lists xanthan gum.
         - Add a spoonful more liquid if the batter looks stiff.
@@ -254,6 +257,7 @@
     - id: self-rising-flour-dairy-free-self-rising-flour
       name: Dairy-free gluten-free self-rising flour
       components: [1 cup dairy-free gluten-free self-rising flour]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep:
         - Choose one with no milk powder on its label.
         - Choose one that lists xanthan gum.
@@ -264,6 +268,7 @@
     - id: self-rising-flour-gluten-free-blend-and-baking-powder
       name: Gluten-free blend and baking powder
       components: [1 cup gluten-free flour blend, 1 1/2 tsp baking powder, 1/2 tsp salt]
+      roles: [batter, pastry, stretched-dough, thickener, dusting, coating]
       prep: [Whisk everything together., Leave out the salt for a British recipe.]
       tradeoffs: A little more crumbly than wheat flour.
       limits: The blend needs xanthan gum to hold together.

@@ -115,3 +115,10 @@ it('does not flag flour that is only kneaded in', () => {
     null,
   );
 });
+
+it('flags self-rising flour in a yeast dough', () => {
+  const lines = ['3 cups self-rising flour', '2 tsp dried yeast'];
+  expect(convertStep(lines, 'Stir the yeast into the flour.', GLUTEN_FREE).flag).toContain(
+    'not a good swap for bread dough',
+  );
+});
