@@ -264,9 +264,9 @@
       rewrite: ground tortilla chips
 
 - id: wheat-germ
-  name: Wheat germ and bran
+  name: Wheat germ and oat bran
   emoji: 🌾
-  foods: [wheat germ, wheat bran, oat bran]
+  foods: [wheat germ, oat bran]
   basis: 1 cup
   verbSets: [toasting]
   options:
@@ -301,3 +301,24 @@
         - verbSets: [ordinary, cutting-in, shaping]
           rewrite: cornmeal
           addPrepStep: Whisk together {cornmeal}, {baking powder} and {salt}.
+
+- id: wheat-bran
+  name: Wheat bran
+  emoji: 🌾
+  foods: [wheat bran]
+  basis: 1 cup
+  verbSets: [toasting]
+  options:
+    - id: wheat-bran-rice-bran
+      name: Rice bran
+      components: [2/3 cup rice bran]
+      prep: [Use it the same way.]
+      tradeoffs: Finer, heavier and a little sweeter.
+      limits: It turns rancid quickly, so keep it in the fridge.
+    - id: wheat-bran-ground-gluten-free-oats
+      name: Ground gluten-free oats
+      components:
+        - 2/3 cup gluten-free oats, coarsely ground
+      prep: [Pulse the oats briefly.]
+      tradeoffs: Paler and chewier.
+      limits: Some people with celiac disease react to all oats.

@@ -112,3 +112,17 @@ it('keeps the pocket of a pita when eggs are avoided too', () => {
 it('gives bran cereal a swap that soaks up a batter', () => {
   expect(convertLine('3 cups bran cereal')).toEqual(['2 cups gluten-free oats']);
 });
+
+it('replaces light wheat bran with less rice bran', () => {
+  expect(convertLine('3 cups wheat bran')).toEqual(['2 cups rice bran']);
+});
+
+it('soaks rice noodles that the recipe never boils', () => {
+  const { lines } = convertSketch(
+    { lines: ['8 oz lo mein noodles'], steps: ['Toss the noodles in a hot wok.'] },
+    GLUTEN_FREE,
+  );
+  expect(formatComponents(lines[0])).toEqual([
+    '8 oz rice noodles, soaked in hot water until pliable',
+  ]);
+});
