@@ -8,8 +8,9 @@ import { createPhraseSet, type PhraseSet } from './phrase-list';
 export const MENTION_MASK = '\ue000';
 
 type PhraseGroupSource = ConversionRules['phraseGroups'][number];
+type PhraseRuleSource = PhraseGroupSource['rules'][number];
 
-export type RemovalExtent = NonNullable<PhraseGroupSource['rules'][number]['remove']>;
+export type RemovalExtent = NonNullable<PhraseRuleSource['remove']>;
 
 export interface Preparation {
   pattern: RegExp;
@@ -46,13 +47,17 @@ function compilePattern(source: string, flags: string, { patternParts }: Convers
   return new RegExp(expandParts(source, 0), flags);
 }
 
+function compileCondition(source: string | undefined, rules: ConversionRules): RegExp | null {
+  return source === undefined ? null : compilePattern(source, 'i', rules);
+}
+
 function compilePreparation(
-  { pattern, replacement }: Pick<PhraseGroupSource['rules'][number], 'pattern' | 'replacement'>,
+  { pattern, replacement }: ConversionRules['preparations'][number],
   rules: ConversionRules,
 ): Preparation {
   return {
     pattern: compilePattern(pattern, 'gi', rules),
-    replacement: replacement === undefined ? null : compilePattern(replacement, 'i', rules),
+    replacement: compileCondition(replacement, rules),
   };
 }
 
@@ -63,21 +68,31 @@ export function compilePreparations(
   return { step, line: step.filter((_, index) => !rules.preparations[index]?.isStepOnly) };
 }
 
+/** `pattern` is compiled on first use, because most are long and few concern one recipe. */
+function compilePhraseRule(rule: PhraseRuleSource, rules: ConversionRules): PhraseRule {
+  let pattern: RegExp | undefined;
+  return {
+    get pattern() {
+      pattern ??= compilePattern(rule.pattern, 'gi', rules);
+      return pattern;
+    },
+    keywords: createPhraseSet(rule.keywords),
+    replacement: compileCondition(rule.replacement, rules),
+    roles: rule.roles ?? null,
+    unless: compileCondition(rule.unless, rules),
+    rewrite: rule.rewrite ?? null,
+    remove: rule.remove ?? null,
+    note: rule.note ?? null,
+    flag: rule.flag ?? null,
+  };
+}
+
 export function compilePhraseGroups({ guide, foodsById }: GuideIndex): PhraseGroup[] {
   const rules = guide.conversion;
   return rules.phraseGroups.map((group) => ({
     ...group,
     food: foodsById.get(group.food ?? '') ?? null,
     keywords: createPhraseSet(group.rules.map((rule) => rule.keywords).join()),
-    rules: group.rules.map((rule) => ({
-      ...compilePreparation(rule, rules),
-      keywords: createPhraseSet(rule.keywords),
-      roles: rule.roles ?? null,
-      unless: rule.unless === undefined ? null : compilePattern(rule.unless, 'i', rules),
-      rewrite: rule.rewrite ?? null,
-      remove: rule.remove ?? null,
-      note: rule.note ?? null,
-      flag: rule.flag ?? null,
-    })),
+    rules: group.rules.map((rule) => compilePhraseRule(rule, rules)),
   }));
 }

@@ -83,8 +83,9 @@ export function measureRepeatedItems(list: readonly ListItem[], changes: StepCha
     const { mention, decision } = item;
     const end = getItemStart(mention);
     const article = ARTICLE_BEFORE.exec(mention.sentence.stepText.slice(0, end))?.[0] ?? '';
-    const component = !mention.amount && decision?.line.components[0];
-    const text = component ? `another ${formatMeasurement(component)} ` : 'another ';
+    const listedAmount = decision?.line.basisLabel ? null : decision?.line.components[0];
+    const amountText = listedAmount?.qty ? `another ${formatMeasurement(listedAmount)} ` : 'more ';
+    const text = mention.amount ? 'another ' : amountText;
     addEdit(changes, { start: end - article.length, end, text, isMinor: true });
   });
 }
