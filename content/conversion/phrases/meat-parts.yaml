@@ -1,7 +1,7 @@
 # The anatomy of meat and fish, and the knife work that depends on it. This file sorts after the
 # other meat files, whose rewrites remove words such as "bone" that it would flag.
 patternParts:
-  facingSide: '(?:skin(?:ned)?(?:[ -]sides?)?|(?:bone|fat)[ -]sides?)[ -](?:facing )?(?:up|down)(?: first)?'
+  facingSide: '(?:skin(?:ned)?(?:[ -]sides?)?|(?:bone|fat|meaty?)[ -]sides?)[ -](?:facing )?(?:up|down)(?: first)?'
   inedibleParts: '(?:the |any )?(?:skin|bones?|fat)(?:(?:,|,? and) (?:the )?(?:skin|bones?|fat|gristle))*'
   skinnedFood: '\b(?:potato|tomato|peppers|chile|chillies|poblano|eggplant|aubergine|squash|avocado|peach|beet|wrapper|egg roll|wonton)'
   # "skin" in a sentence that names the meat, or no other food with a skin.
@@ -39,11 +39,16 @@ phraseGroups:
       - keywords: juices
         pattern: '\b(?:its|their)(?<={food},? \(?(?:and|with|along with) [a-z]+) juices\b'
         rewrite: any juices
+      # "Lay the tortilla meat side down."
+      - keywords: meat side
+        pattern: '\bmeat([ -]side[ -](?:up|down))'
+        roles: [ground, shaped, shaped-firm]
+        rewrite: filling$1
       # "Brown the thighs, starting skin side down and turning once."
       - keywords: skin side
         pattern: '\bstarting (?:with )?(?:the )?{facingSide} and '
         rewrite: ''
-      - keywords: skin side, skinned side, skin up, skin down, bone side, fat side
+      - keywords: skin side, skinned side, skin up, skin down, bone side, fat side, meat side, meaty side
         pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly)\b))?'
         unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)'
         rewrite: ''

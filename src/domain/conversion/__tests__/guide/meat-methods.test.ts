@@ -21,6 +21,11 @@ it.each([
     text: 'Squeeze the sausage out of its casing.',
     expected: 'Remove the vegan sausage from any casing.',
   },
+  {
+    line: '1 lb ground beef',
+    text: 'Spread the beef on a leaf and fry meat side down.',
+    expected: 'Spread the plant-based mince on a leaf and fry filling side down.',
+  },
 ])('rewrites the anatomy in "$text"', ({ line, text, expected }) => {
   expect(convertStep([line], text)).toMatchObject({ text: expected, flag: null });
 });
