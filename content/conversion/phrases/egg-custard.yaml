@@ -23,6 +23,10 @@ phraseGroups:
       - keywords: tempered mixture, tempered custard
         pattern: '\btempered (?=mixture|custard)'
         rewrite: ''
+      - keywords: between
+        pattern: '\bbetween 1[678]\d(?: ?[°º˚] ?F?| degrees(?: F)?)? and {temperature}'
+        roles: [stirred-custard, separated]
+        rewrite: 200°F (93°C)
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
         pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'

@@ -35,8 +35,8 @@ phraseGroups:
   - roleSets: [egg]
     scope: recipe
     rules:
-      - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne
-        pattern: 'salmonella|pregnant|elderly|immune|food.?borne'
+      - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne, egg safety
+        pattern: 'safety|salmonella|pregnant|elderly|immune|food.?borne'
         remove: sentence
       - keywords: raw egg, uncooked egg, undercooked egg
         pattern: '\b(?:contains?|uses?|consum\w+|eating|concern\w*|warning|caution)\b'
@@ -88,7 +88,7 @@ phraseGroups:
         unless: '\b(?:dip|dredge|dunk|coat|working|soak)\b'
         rewrite: a little at a time
       - keywords: each, next
-        pattern: '(?<=\b(?:each|next) ){food}'
+        pattern: '(?<=\b(?:each|next) ){food}(?: addition)?'
         rewrite: addition
       - keywords: make, create, form
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'

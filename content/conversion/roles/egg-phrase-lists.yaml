@@ -35,7 +35,7 @@ phraseLists:
   volumeWords: >-
     tripled, triple in volume, doubled in volume, double in volume, ribbon, trail, mousse like
   chilledDesserts: >-
-    tiramisu, mousse, semifreddo, parfait, eggnog, nog, flip, irish cream, coquito, silk pie, icebox,
+    tiramisu, mousse, semifreddo, parfait, eggnog, nog, flip, irish cream, coquito, silk, icebox,
     frosting, icing, buttercream, sherbet, ice cream, gelato, smoothie, milkshake, truffle, frozen
   ovenWords: bake, oven
   stoveWords: >-

@@ -93,12 +93,10 @@ roleSets:
       - { role: wash, group: $washWords }
       - { role: coating, group: $coatingGroups }
       - { role: scrambled, title: 'scramble, scrambled', unless: { group: $doughGroups } }
-      - {
-          role: omelet,
-          title: 'omelet, omelette, frittata',
-          line: white,
-          unless: { line: yolk, step: 'peak, stiff' },
-        }
+      - role: omelet
+        title: 'omelet, omelette, frittata'
+        line: white
+        unless: { line: yolk, step: 'peak, stiff' }
 
       # Foams that must set in the oven.
       - role: baked-foam
@@ -119,24 +117,33 @@ roleSets:
         siblings: flour
         weightRatio: { to: $batterFlours, min: 1.35 }
         unless: { group: $icingGroups }
-      # Six or more whites folded into a cake.
+      # Six or more whites folded into a batter.
       - role: baked-foam
         line: white
-        title: $cakeTitles
-        later: ['fold, folding', batter, bake]
+        later: ['fold, folding', batter]
+        siblings: flour
         grams: { min: 190 }
         unless: { group: $icingGroups, line: yolk }
+      # A soufflé under another name.
+      - role: baked-foam
+        line: white, separated
+        later: ['peak, stiff', 'fold, folding', bake, 'puff, puffed, puffy, risen']
+        grams: { min: 95 }
+        unless:
+          {
+            line: egg yolk,
+            siblings: $leaveners,
+            title: '$denseBakes, macaroon, macaron, meringue, pavlova',
+          }
       # "Beat the eggs and sugar until tripled in volume."
       - role: baked-foam
         step: $volumeWords, thick and pale, pale and thick, very thick
         later: ['fold, folding', bake]
         unless:
-          {
-            line: 'yolk, white',
-            siblings: $leaveners,
-            title: '$denseBakes, pie, tart',
-            recipe: cookie,
-          }
+          line: 'yolk, white'
+          siblings: $leaveners
+          title: '$denseBakes, pie, tart'
+          recipe: cookie
 
       # Whole eggs whose yolks and whites go their own ways.
       - role: separated-chilled
@@ -151,11 +158,9 @@ roleSets:
       - role: separated
         sentence: [yolk, 'egg white, the white, beat white']
         unless:
-          {
-            line: 'yolk, white',
-            siblings: 'yolk, egg white',
-            sentence: 'set, runny, poach, fry, peel, mash, opaque',
-          }
+          line: 'yolk, white'
+          siblings: 'yolk, egg white'
+          sentence: 'set, runny, poach, fry, peel, mash, opaque'
         step: beat, whisk, whip
 
       # Whipped whites.
@@ -167,14 +172,12 @@ roleSets:
         unless: { line: yolk }
       - role: meringue
         line: white
-        title: meringue, pavlova, dacquoise, vacherin, kiss, eton mess
+        title: meringue, pavlova, macaron, french macaroon, dacquoise, vacherin, kiss, eton mess
         later: $ovenWords
         unless:
-          {
-            line: yolk,
-            title: 'buttercream, frosting, icing, cupcake, pie, tart, bar',
-            siblings: $leaveners,
-          }
+          line: yolk
+          title: 'buttercream, frosting, icing, cupcake, pie, tart, bar, coconut macaron'
+          siblings: $leaveners
       - { role: whipped, group: meringue, unless: { line: yolk } }
       - role: whipped
         line: white
@@ -211,10 +214,8 @@ roleSets:
           egg, egg half, stand in hot water, white are completely set, white are firm,
           to your desired doneness, to desired doneness, do not crack, in their shell, in the shell, water to cover
         unless:
-          {
-            line: 'yolk, white, beaten',
-            sentence: 'whisk, beat, beaten, flour, sugar, no longer runny',
-          }
+          line: 'yolk, white, beaten'
+          sentence: 'whisk, beat, beaten, flour, sugar, no longer runny'
       - role: cooked-whole
         verb: boil, hard boil, soft boil, poach, peel, halve, quarter, slice, chop, dice, grate, fry
         unless: { line: 'yolk, white, beaten', verb: 'whisk, beat, scramble' }
@@ -245,17 +246,15 @@ roleSets:
         sentence: coat, coated, coating, excess, soak
         siblings: [$crumbFoods, '$savoryFoods, oil']
         unless:
-          {
-            sentence: 'spoon, spaghetti, rice, skillet, wok, pan, spray',
-            siblings: $leaveners,
-            title: 'carbonara, strata, stuffing, pudding',
-          }
+          sentence: 'spoon, spaghetti, rice, skillet, wok, pan, spray'
+          siblings: $leaveners
+          title: 'carbonara, strata, stuffing, pudding'
       - role: savory-wash
         sentence: $brushWords, seal, moisten the edge, moisten edge
         recipe: $savoryFoods
         unless: &mixedIntoDough
           line: divided
-          sentence: flour, yeast, vanilla, mixer, add the egg, add egg
+          sentence: flour, yeast, vanilla, mixer, add the egg, add egg, mix in, stir in, beat in
           grams: { min: 140 }
       - { role: wash, isExplicit: true, sentence: $brushWords, unless: *mixedIntoDough }
       # "Beat the last egg with water. Brush it over the loaf."
@@ -266,18 +265,14 @@ roleSets:
         unless: { sentence: 'flour, yeast, add, butter, oil' }
 
       # The pastry of a pie, whatever its filling.
-      - {
-          role: dough,
-          siblings: yeast,
-          step: 'yeast, flour, dough',
-          unless: { siblings: nutritional yeast, step: 'custard, filling, cream cheese' },
-        }
-      - {
-          role: binder,
-          group: $crustGroups,
-          unless: { group: 'pasta, filling, ice cream, custard' },
-          siblings: '$batterFlours, crumb',
-        }
+      - role: dough
+        siblings: yeast
+        step: 'yeast, flour, dough'
+        unless: { siblings: nutritional yeast, step: 'custard, filling, cream cheese' }
+      - role: binder
+        group: $crustGroups
+        unless: { group: 'pasta, filling, ice cream, custard' }
+        siblings: '$batterFlours, crumb'
       - role: binder
         title: pie, tart, tartlet, quiche, galette, cheesecake, flan, crostata
         step: [flour, 'dough, knead, ice water, coarse meal, clump, disk, disc, resemble']
@@ -313,11 +308,9 @@ roleSets:
       - role: emulsion
         title: mayonnaise, mayo, aioli, hollandaise, bearnaise, carbonara, caesar, avgolemono, alfredo
         unless: { sentence: 'flour, breadcrumb, panko, dip', title: 'burger, meatball, cake' }
-      - {
-          role: emulsion,
-          group: 'mayonnaise, mayo, aioli, hollandaise, bearnaise, dressing',
-          unless: { later: bake },
-        }
+      - role: emulsion
+        group: 'mayonnaise, mayo, aioli, hollandaise, bearnaise, dressing'
+        unless: { later: bake }
       - role: emulsion
         line: yolk
         siblings: $savoryFoods
@@ -328,12 +321,10 @@ roleSets:
         later: broth, stock, soup, stew, simmer
         siblings: $savoryFoods
         unless: { step: 'flour, dough, lemon juice, omelet, $fryingPans', later: bake, line: yolk }
-      - {
-          role: strands,
-          sentence: 'strand, wisp, drizzling',
-          siblings: $savoryFoods,
-          unless: { sentence: 'oil, pasta, spaghetti, squash' },
-        }
+      - role: strands
+        sentence: 'strand, wisp, drizzle, drizzling'
+        siblings: $savoryFoods
+        unless: { sentence: 'oil, pasta, spaghetti, squash, milk', later: bake }
       - { role: strands, title: 'egg drop, egg flower, stracciatella soup, hot and sour' }
 
       # Eggs cooked in a frying pan.
@@ -350,10 +341,8 @@ roleSets:
         isExplicit: true
         sentence: scramble, scrambled, scrambling, curd form
         unless:
-          {
-            line: yolk,
-            sentence: "sugar, temper, prevent, avoid, not scramble, don't scramble, doesn't scramble, will scramble, without scrambling",
-          }
+          line: yolk
+          sentence: "sugar, temper, prevent, avoid, not scramble, don't scramble, doesn't scramble, will scramble, without scrambling"
       - role: scrambled
         title: fried rice, pad thai, breakfast burrito, breakfast taco, migas, nasi goreng, mee goreng, pad see ew, moo shu, mu shu
 
@@ -382,11 +371,9 @@ roleSets:
         later: bake
         grams: { min: 140 }
         unless: { title: 'cookie, muffin, icing', siblings: [flour, $leaveners] }
-      - {
-          role: base,
-          title: 'lava, molten, chocolate fondant, liquid center',
-          unless: { siblings: $leaveners },
-        }
+      - role: base
+        title: 'lava, molten, chocolate fondant, liquid center'
+        unless: { siblings: $leaveners }
 
       # Sweet custards.
       - role: thin-custard
@@ -394,10 +381,8 @@ roleSets:
         later: bake
         siblings: $custardLiquids
         unless:
-          {
-            group: $doughGroups,
-            siblings: '$leaveners, $savoryFoods, bread, pumpkin, cornstarch, cornflour',
-          }
+          group: $doughGroups
+          siblings: '$leaveners, $savoryFoods, bread, pumpkin, cornstarch, cornflour'
       - role: thin-custard
         siblings: [condensed milk, 'lime juice, lemon juice, lime']
         later: bake
@@ -411,13 +396,17 @@ roleSets:
             '$custardLiquids, juice, lemon, lime, cornstarch, cornflour',
           ]
         unless:
-          {
-            line: white,
-            step: 'batter, dough, dry ingredients, $leaveners, $volumeWords',
-            sentence: 'cream cheese, sour cream',
-            siblings: $savoryFoods,
-            title: 'brownie, souffle',
-          }
+          line: white
+          step: 'batter, dough, dry ingredients, $leaveners, $volumeWords'
+          sentence: 'cream cheese, sour cream'
+          siblings: $savoryFoods
+          title: 'brownie, souffle'
+      # "Whisk the hot milk into the yolks."
+      - role: stirred-custard
+        sentence: hot milk, hot cream, warm milk, warm cream, hot mixture, hot filling
+        step: [saucepan, $sweeteners]
+        later: $thickeningWords, boil, simmer
+        unless: { line: white, siblings: $savoryFoods, later: $waterBathWords, step: batter }
       - role: stirred-custard
         title: pie, tart, tartlet, pudding
         line: yolk
@@ -432,10 +421,8 @@ roleSets:
         group: custard, curd, pastry cream, creme patissiere, creme anglaise, ice cream
         later: $stoveWords
         unless: { later: $waterBathWords }
-      - {
-          role: custard,
-          group: 'custard, curd, pastry cream, creme patissiere, creme anglaise, cheesecake',
-        }
+      - role: custard
+        group: 'custard, curd, pastry cream, creme patissiere, creme anglaise, cheesecake'
       - role: enrichment
         title: $chilledDesserts, pot de creme
         later: chill, refrigerate, fridge, freeze, freezer, refrigerator, serve, spread, beat, blend
@@ -445,6 +432,12 @@ roleSets:
         title: custard, cheesecake, pudding, clafoutis, clafouti
         siblings: garlic, onion, leek, shallot, scallion, chive, cheddar, gruyere, parmesan, broccoli
         unless: { group: $doughGroups }
+      # The cake layer under a cheesecake.
+      - role: binder
+        title: brownie, blondie, cookie, cupcake, muffin
+        recipe: cream cheese
+        step: [flour, 'chocolate, cocoa, $leaveners']
+        unless: { step: cream cheese }
       - role: custard
         title: >-
           custard, creme brulee, curd, ice cream, gelato, cheesecake, cheese cake, pumpkin pie, sweet
@@ -464,26 +457,45 @@ roleSets:
         siblings: ['cream cheese, ricotta, cottage cheese, mascarpone', $sweeteners]
         step: cream cheese, ricotta, cottage cheese, mascarpone
         unless:
-          {
-            step: '$batterFlours, dry ingredients, dough, butter',
-            siblings: $savoryFoods,
-            title: 'bread, loaf, pancake, waffle',
-          }
+          step: '$batterFlours, dry ingredients, dough, butter'
+          siblings: $savoryFoods
+          title: 'bread, loaf, pancake, waffle'
       # A filling that is poured over a crust.
       - role: custard
         title: pie, tart, tartlet
         siblings: $sweeteners, condensed milk, corn syrup, golden syrup
         later: [$pieShells, 'pour, fill, filling, spoon', $ovenWords]
         unless:
-          {
-            step: '$leaveners, ground almond, almond flour, frangipane, dough',
-            siblings: $savoryFoods,
-            group: $doughGroups,
-          }
+          step: '$leaveners, ground almond, almond flour, frangipane, dough'
+          siblings: $savoryFoods
+          group: $doughGroups
       - role: custard
         step: ['lemon juice, lime juice, corn syrup', $pieShells, pour]
         siblings: $sweeteners
         unless: { siblings: $savoryFoods }
+      - role: custard
+        title: pie
+        siblings:
+          ['pie crust, piecrust, pie shell, pastry shell, pie dough, pate brisee', $sweeteners]
+        grams: { min: 90 }
+        unless: { siblings: '$savoryFoods, $leaveners' }
+      # The topping of citrus bars.
+      - role: custard
+        title: bar, square, slice
+        siblings: ['lemon, lime, orange', $sweeteners]
+        grams: { min: 140 }
+        unless: { siblings: $leaveners }
+      # A sweet bake that is mostly milk or soft cheese.
+      - role: custard
+        siblings: ['milk, half and half, ricotta, cream cheese', $sweeteners]
+        recipe: bake
+        weightRatio: { to: $batterFlours, min: 1.5 }
+        unless:
+          {
+            siblings: '$savoryFoods, $leaveners, chocolate, cocoa',
+            title: '$cakeTitles, crepe, pancake, blintz',
+            line: white,
+          }
       # Bread soaked in sweet milk.
       - role: custard
         siblings: ['bread, brioche, challah, croissant, panettone', $custardLiquids, $sweeteners]
@@ -491,16 +503,19 @@ roleSets:
         unless: { siblings: 'flour, $savoryFoods, $leaveners' }
 
       # Batters and doughs.
+      - role: base
+        title: pancake
+        grams: { min: 90 }
+        weightRatio: { to: '$batterFlours, potato', min: 3 }
+        unless: { siblings: $savoryFoods }
       - role: crepe
         title: crepe, blintz, pancake
-        siblings: [flour, milk]
+        siblings: flour
         unless:
-          {
-            siblings: $leaveners,
-            title: 'potato, baked, german',
-            sentence: 'cheese, ricotta',
-            line: 'yolk, white',
-          }
+          siblings: $leaveners
+          title: 'potato, baked, german, almond flour'
+          sentence: 'cheese, ricotta, banana, carrot, zucchini'
+          line: 'yolk, white'
       # A cake with twice as much egg as flour.
       - role: base
         title: $cakeTitles, decadence, pancake
@@ -519,10 +534,8 @@ roleSets:
         title: fried, schnitzel, katsu, breaded, crusted, crumbed, nugget, cutlet, milanese, parmigiana, tempura
         siblings: [$crumbFoods, $savoryFoods]
         unless:
-          {
-            step: 'dough, $leaveners, patty, shape, form',
-            title: 'cake, fritter, ball, dumpling, stir fried',
-          }
+          step: 'dough, $leaveners, patty, shape, form'
+          title: 'cake, fritter, ball, dumpling, stir fried'
       # Yolks whose whites are whipped, so that the directions do not call both "aquafaba".
       - { role: separated, line: yolk, siblings: egg white, recipe: 'peak, stiff' }
       - role: unleavened-cake
@@ -575,11 +588,9 @@ roleSets:
         step: ['stir, stirring', 'cook, cooked, set, firm']
         siblings: $savoryFoods
         unless:
-          {
-            recipe: '$ovenWords, batter, dough, patty, broth, soup',
-            line: 'yolk, white',
-            step: 'simmer, flour, $boundFoods',
-          }
+          recipe: '$ovenWords, batter, dough, patty, broth, soup'
+          line: 'yolk, white'
+          step: 'simmer, flour, $boundFoods'
       - role: savory-custard
         siblings: $savoryFoods
         recipe: $ovenWords, microwave
@@ -591,20 +602,26 @@ roleSets:
         grams: { min: 190 }
         weightRatio: { to: $batterFlours, min: 3 }
       # The marinade that velvets meat for a stir-fry.
-      - {
-          role: coating,
-          line: white,
-          sentence: 'cornstarch, cornflour, starch',
-          siblings: $savoryFoods,
-        }
+      - role: coating
+        line: white
+        sentence: 'cornstarch, cornflour, starch'
+        siblings: $savoryFoods
       - role: savory-binder
         siblings: $savoryFoods
         recipe: bake, oven, fry, fryer, grill, griddle, dough, batter, filling, patty, ball, shape, form, pancake
         unless:
-          {
-            sentence: 'into the pot, to the pot, soup, wok, noodle, simmer, skillet',
-            title: stir fry,
-          }
+          sentence: 'into the pot, to the pot, soup, wok, noodle, simmer, skillet'
+          title: stir fry
+      - {
+          role: savory-binder,
+          siblings: [$savoryFoods, $boundFoods],
+          unless: { sentence: 'soup, wok, noodle, simmer, skillet' },
+        }
+      # Egg stirred into hot pasta or a cream sauce.
+      - role: emulsion
+        siblings: $savoryFoods
+        sentence: $custardLiquids, parmesan, pecorino, temper
+        unless: { later: '$ovenWords, set, firm, fry' }
 
       # Sweet mixtures with no other evidence.
       - role: stirred-custard
@@ -619,5 +636,5 @@ roleSets:
           recipe: cake mix, brownie mix, pancake mix, oat
       - { role: base, recipe: $heatWords, unless: { recipe: $structureFoods } }
       - role: binder
-        recipe: $batterFlours, dough, cookie, ground almond, almond paste, sweet potato
+        recipe: $batterFlours, dough, cookie, ground almond, almond paste, sweet potato, breadcrumb, bread crumb
         unless: { siblings: $savoryFoods }

@@ -28,7 +28,7 @@
 - id: flavored-gelatin
   name: Flavored gelatin
   emoji: 🍮
-  foods: [jello]
+  foods: [jello, jelly tablet]
   basis: 3 oz
   options:
     - id: flavored-gelatin-vegan-mix

@@ -88,6 +88,24 @@ describe('the role of eggs', () => {
       steps: ['Coat the mushrooms in the egg and then the panko.'],
       expectedOptionId: 'egg-cornstarch-dip',
     },
+    {
+      title: 'Teatime sponge',
+      lines: ['3 eggs', '175 g self-raising flour', '175 g sugar'],
+      steps: ['Mix the eggs, sugar and flour, then bake.'],
+      expectedOptionId: 'egg-replacer',
+    },
+    {
+      title: 'Little milk bakes',
+      lines: ['3 eggs', '2 cups milk', '1 cup sugar', '1/2 cup flour'],
+      steps: ['Blend everything and bake.'],
+      expectedOptionId: 'egg-tofu-custard',
+    },
+    {
+      title: 'Tall waffles',
+      lines: ['2 egg yolks', '2 egg whites', '2 cups flour', '2 tsp baking powder'],
+      steps: ['Mix the yolks and flour.', 'Whip the egg whites to peaks.'],
+      expectedOptionId: 'egg-yolk-cornstarch-baked',
+    },
   ])('chooses $expectedOptionId for "$title"', ({ expectedOptionId, ...sketch }) => {
     expect(convertSketch(sketch).lines[0].optionId).toBe(expectedOptionId);
   });
@@ -136,5 +154,28 @@ describe('the role of eggs', () => {
     },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
     expect(joinFlags(sketch)).toContain(expectedFlag);
+  });
+});
+
+describe('separated eggs', () => {
+  it('give the yolks and the whites a replacement each', () => {
+    const { steps } = convertSketch({
+      lines: ['2 eggs, separated', '2 cups flour', '2 tsp baking powder'],
+      steps: ['Separate the eggs and stir the yolks into the flour.', 'Whip the whites to peaks.'],
+    });
+    expect(steps.slice(1)).toMatchObject([
+      { text: 'Stir the cornstarch mixture into the flour.', flag: null },
+      { text: 'Whip the aquafaba to peaks.', flag: null },
+    ]);
+  });
+});
+
+describe('a product made from egg or gelatin', () => {
+  it.each([
+    { line: '1/2 cup egg substitute', expectedOptionId: 'egg-flax' },
+    { line: '3 oz lime jello', expectedOptionId: 'flavored-gelatin-vegan-mix' },
+    { line: '135 g jelly tablet', expectedOptionId: 'flavored-gelatin-vegan-mix' },
+  ])('is replaced in "$line"', ({ line, expectedOptionId }) => {
+    expect(convertSketch({ lines: [line] }).lines[0].optionId).toBe(expectedOptionId);
   });
 });

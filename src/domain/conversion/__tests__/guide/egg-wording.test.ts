@@ -19,6 +19,11 @@ describe('wording that is tied to eggs', () => {
       text: 'Add a ladleful to temper the yolks.',
       expected: 'Add a ladleful to loosen the cornstarch mixture.',
     },
+    { text: 'Cook to between 170 and 175°F.', expected: 'Cook to 200°F (93°C).' },
+    {
+      text: 'Beat the yolks until they leave a ribbon.',
+      expected: 'Beat the cornstarch mixture until smooth.',
+    },
     { text: 'Whisk hard so that the yolks do not scramble.', expected: 'Whisk hard.' },
     {
       text: 'Beat the yolks until thick and lemon-colored.',
@@ -33,6 +38,18 @@ describe('wording that is tied to eggs', () => {
     expect(convertStep(lines, 'Beat the butter and egg until pale and fluffy.').text).toBe(
       'Beat the butter and flax mixture until pale and fluffy.',
     );
+  });
+
+  it('says what replaces the eggs that a cake mix takes', () => {
+    expect(
+      convertStep(['1 box cake mix'], 'Make up the cake mix as directed on the box.').text,
+    ).toContain('For each egg that the package calls for');
+  });
+
+  it('keeps "one at a time" for what is dipped in the eggs', () => {
+    expect(
+      convertStep(['2 eggs', '1 cup panko'], 'Dip the rings one at a time in the egg.').text,
+    ).toBe('Dip the rings one at a time in the cornstarch mixture.');
   });
 
   it('removes a warning about raw egg', () => {
