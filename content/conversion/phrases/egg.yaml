@@ -27,6 +27,8 @@ patternParts:
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
   creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring)\b'
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
+  bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
+  intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,2} bowls'
   # The replacements that do not foam.
   flatEggSwap: 'flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
 
@@ -54,9 +56,14 @@ phraseGroups:
     rules:
       # "Separate the eggs."
       - keywords: separate
-        pattern: '\bseparate{object}(?:(?: into| from| and)?{object}){0,2}(?: into (?:two|2|separate|different)(?: [a-z]+){0,2} bowls)?'
+        pattern: '\bseparate{object}(?: (?:into|from|and) {the}{food}){0,2}{intoBowls}?'
         roles: [separated, separated-chilled]
         remove: clause
+      # "Separate the eggs, putting the whites in a clean bowl."
+      - keywords: separate
+        pattern: '\bseparate{object},? (?:putting|placing|dropping)\b'
+        roles: [separated, separated-chilled]
+        rewrite: put
       # "Brush with egg glaze."
       - keywords: glaze, mixture
         pattern: '{food} (?:glaze|mixture)\b'
@@ -124,7 +131,7 @@ phraseGroups:
     scope: after-first-use
     rules:
       - keywords: puffed, puffy
-        pattern: '(?<!\bhas )\b(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?(?:,| and) (?=[a-z])(?!and|about|the|a\b)'
+        pattern: '(?<!\bhas )\b(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?(?:,| and) (?={bakedLook})'
         unless: pastry is puff
         roles: [custard, savory-custard, omelet]
         rewrite: ''

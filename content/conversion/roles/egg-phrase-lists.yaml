@@ -23,7 +23,7 @@ phraseLists:
   crustGroups: crust, dough, base, shell, shortcrust, shortbread
   icingGroups: frosting, icing, buttercream, meringue, mousse, topping, filling
   washWords: wash, eggwash, brushing, to brush, glazing, to glaze, for glaze, sealing, to seal
-  brushWords: brush, brushing, egg wash, to glaze, glaze the, glaze with, paint
+  brushWords: brush, brushing, egg wash, to glaze, glaze the, glaze with, for glaze, paint
   foamWords: peak, stiff, stiffly, meringue, foamy, glossy, dry shake, shaker, until firm
   foamDishes: >-
     meringue, pavlova, macaron, angel food, chiffon, genoise, souffle, mousse, royal icing, fizz

@@ -89,6 +89,7 @@ roleSets:
       - role: wash
         line: $washWords
         unless: { line: 'plus, divided, reserve, save' }
+      - { role: wash, line: [glaze, beaten] }
       - { role: savory-wash, group: $washWords, recipe: $savoryFoods }
       - { role: wash, group: $washWords }
       - { role: coating, group: $coatingGroups }
@@ -124,6 +125,11 @@ roleSets:
         siblings: flour
         grams: { min: 190 }
         unless: { group: $icingGroups, line: yolk }
+      - role: baked-foam
+        title: cheesecake, cheese cake, custard
+        later: ['peak, stiff', 'fold, folding', bake]
+        sentence: [yolk, white]
+        unless: { line: 'egg yolk, egg white' }
       # A soufflé under another name.
       - role: baked-foam
         line: white, separated

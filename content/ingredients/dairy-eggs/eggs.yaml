@@ -181,7 +181,7 @@
           addPrepStep: Whisk {cornstarch} into {water} until smooth.
     - id: egg-tofu-emulsion
       name: Silken tofu and oil
-      components: [3 tbsp silken tofu, 1 tsp olive oil]
+      components: [1/4 cup silken tofu, 1 tsp olive oil]
       roles: [emulsion]
       prep:
         - Blend the silken tofu with the olive oil until completely smooth.

@@ -64,13 +64,20 @@ describe('wording that is tied to eggs', () => {
     );
   });
 
-  it('does not wait for a quiche to puff', () => {
+  it.each([
+    { text: 'Bake until puffed and golden.', expected: 'Bake until golden.' },
+    { text: 'Bake until set and puffed.', expected: 'Bake until set.' },
+    {
+      text: 'Bake until rim is puffed and top is set.',
+      expected: 'Bake until rim is puffed and top is set.',
+    },
+  ])('gives a quiche "$expected" for "$text"', ({ text, expected }) => {
     const { steps } = convertSketch({
       title: 'Quiche',
       lines: ['3 eggs'],
-      steps: ['Add the eggs.', 'Bake until puffed and golden.'],
+      steps: ['Add the eggs.', text],
     });
-    expect(steps.at(-1).text).toBe('Bake until golden.');
+    expect(steps.at(-1).text).toBe(expected);
   });
 
   it.each([
