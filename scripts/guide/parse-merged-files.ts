@@ -6,7 +6,7 @@ type Fields = Record<string, unknown>;
 
 interface MergedFiles {
   fields: Fields;
-  /** The file of each top-level key ("roleSets") and of each of its entries ("roleSets.egg"). */
+  /** The file that added each key or list item, by its dotted path: "roleSets.egg.cues.12". */
   pathsByKey: Map<string, string>;
 }
 
@@ -18,27 +18,34 @@ function isMapping(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function findFilePath(keys: readonly string[], merged: MergedFiles): string | undefined {
+  if (keys.length === 0) return undefined;
+  return merged.pathsByKey.get(keys.join('.')) ?? findFilePath(keys.slice(0, -1), merged);
+}
+
 function mergeFile(file: ContentFile, merged: MergedFiles, reportError: ReportError): void {
-  const { fields, pathsByKey } = merged;
-  const registerKey = (key: string): void => {
-    const otherPath = pathsByKey.get(key);
-    if (otherPath) reportError(file.path, `key "${key}" is also in ${otherPath}`);
-    pathsByKey.set(key, file.path);
-  };
-  for (const [key, value] of Object.entries(parseFile(file, fileSchema, reportError) ?? {})) {
-    const previous = fields[key];
+  const { pathsByKey } = merged;
+  const mergeValue = (previous: unknown, value: unknown, keys: string[]): unknown => {
     if (Array.isArray(previous) && Array.isArray(value)) {
-      fields[key] = [...previous, ...value];
-    } else if (isMapping(previous) && isMapping(value)) {
-      fields[key] = { ...previous, ...value };
-    } else {
-      registerKey(key);
-      fields[key] = value;
+      value.forEach((_, index) =>
+        pathsByKey.set([...keys, previous.length + index].join('.'), file.path),
+      );
+      return [...previous, ...value];
     }
-    const offset = Array.isArray(previous) ? previous.length : 0;
-    if (Array.isArray(value)) value.forEach((_, index) => registerKey(`${key}.${offset + index}`));
-    if (isMapping(value)) Object.keys(value).forEach((name) => registerKey(`${key}.${name}`));
-  }
+    if (isMapping(previous) && isMapping(value)) return mergeMappings(previous, value, keys);
+    if (previous !== undefined) {
+      reportError(file.path, `key "${keys.join('.')}" is also in ${findFilePath(keys, merged)}`);
+    }
+    pathsByKey.set(keys.join('.'), file.path);
+    return value;
+  };
+  const mergeMappings = (previous: Fields, fields: Fields, keys: string[]): Fields => {
+    const entries = Object.entries(fields).map(
+      ([key, value]) => [key, mergeValue(previous[key], value, [...keys, key])] as const,
+    );
+    return { ...previous, ...Object.fromEntries(entries) };
+  };
+  merged.fields = mergeMappings(merged.fields, parseFile(file, fileSchema, reportError) ?? {}, []);
 }
 
 /** Replaces each `$name` in the strings of `fields` with that entry of its `phraseLists`. */
@@ -58,7 +65,7 @@ function expandPhraseLists(
 }
 
 /**
- * Merges `files` into one object. Several files may add entries to one top-level list or mapping.
+ * Merges `files` into one object. Several files may add entries to one list or mapping, at any depth.
  * An error that belongs to no file, such as a missing key, is reported under `defaultPath`.
  */
 export function parseMergedFiles<Value>(
@@ -76,8 +83,7 @@ export function parseMergedFiles<Value>(
   const result = schema.safeParse(value);
   result.error?.issues.forEach((issue) => {
     const keys = [...issue.path, ...(issue.code === 'unrecognized_keys' ? issue.keys : [])];
-    const [key = '', entryKey] = keys.map(String);
-    const filePath = merged.pathsByKey.get(`${key}.${entryKey}`) ?? merged.pathsByKey.get(key);
+    const filePath = findFilePath(keys.map(String), merged);
     reportError(filePath ?? defaultPath, `${formatIssuePath(value, issue.path)}: ${issue.message}`);
   });
   return result.data ?? null;

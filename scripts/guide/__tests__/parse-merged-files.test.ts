@@ -4,6 +4,7 @@ import { parseMergedFiles } from '../parse-merged-files';
 
 const schema = z.strictObject({
   items: z.array(z.string()).optional(),
+  groups: z.record(z.string(), z.array(z.string())).optional(),
   sets: z.record(z.string(), z.string()).optional(),
 });
 
@@ -23,6 +24,12 @@ it('concatenates a list that two files share', () => {
 it('merges a mapping that two files share', () => {
   expect(parseTexts('sets: { a: x }', 'sets: { b: y }').value).toEqual({
     sets: { a: 'x', b: 'y' },
+  });
+});
+
+it('concatenates a nested list that two files share', () => {
+  expect(parseTexts('groups: { a: [x] }', 'groups: { a: [y] }').value).toEqual({
+    groups: { a: ['x', 'y'] },
   });
 });
 

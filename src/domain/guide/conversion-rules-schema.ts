@@ -103,7 +103,6 @@ export const conversionRulesSchema = z.object({
   portableUnits: z.array(z.string()),
   /** The first that fits a line gives the share of its weight that is replaced. */
   edibleShares: z.array(edibleShareSchema),
-  bonelessShare: z.number().optional(),
   preparations: z.array(preparationSchema),
   /** Words that are removed from a line's notes before `preparations` are matched. */
   omittedNotePattern: patternSchema,
