@@ -59,6 +59,9 @@ preparations:
     replacement: '{uncut}.*{cuttable}'
   - pattern: '\b(?:cubed|diced|cut{cutShape})\b'
     replacement: 'cream cheese$'
+  # The steps count on the pieces: "5 slices bacon, cut into thirds" wraps 15 dates.
+  - pattern: '\b(?:quartered|cut{cutDirection} (?:in|into) (?:half|halves|thirds|quarters|fourths))(?: (?:crosswise|lengthwise))?'
+    replacement: '{uncut}.*(?:bacon|ham\b|sausage|hot dog|pepperoni|deli slices|tortilla|pita|bread$|buns|rolls|{cheeseLike})'
   - pattern: '\bbroken(?: up)?(?:{cutShape})?'
     replacement: 'chocolate$|cookies$|spaghetti|noodles'
   - pattern: '\b{manner}(?:chopped|ground)\b'

@@ -104,6 +104,7 @@ describe("a line's note", () => {
       text: '1 beef stock cube, dissolved in 300 ml hot water',
       expectedNote: 'dissolved in 300 ml hot water',
     },
+    { text: '4 slices bacon, cut into thirds', expectedNote: 'cut into thirds' },
     { text: '1 cup milk, scalded and cooled', expectedNote: 'scalded and cooled' },
     {
       text: '1 cup cheddar, plus cheddar curls, for serving',

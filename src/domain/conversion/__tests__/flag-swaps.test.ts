@@ -109,3 +109,19 @@ describe('a method that the swap cannot follow', () => {
     );
   });
 });
+
+it('flags the swap of a food whose recipe follows', () => {
+  expect(convertStep(['1 cup pesto, recipe follows'], 'Add the pesto.').flag).toContain(
+    'make its own pesto',
+  );
+});
+
+it('flags a count that could not be scaled', () => {
+  expect(convertStep(['2 slabs beef ribs'], 'Add the ribs.').flag).toContain('its amount against');
+});
+
+it('does not flag a vague extra that the mixture carries as a note', () => {
+  expect(
+    convertStep(['1 cup buttermilk, plus more for brushing'], 'Add the buttermilk.').flag,
+  ).toBeNull();
+});

@@ -6,6 +6,7 @@ import type { LineComponent } from '@domain/recipe/recipe-body';
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
+import { listMatches } from '../rules/list-matches';
 import { listSecondFoods } from './classify-second-food';
 import { findExtraMatch, findOwnAmount } from './second-foods';
 
@@ -37,7 +38,7 @@ export function findPreparations(
 ): string[] {
   const matches = rules
     .flatMap(({ pattern, replacement }) => {
-      const patternMatches = [...text.matchAll(pattern)];
+      const patternMatches = listMatches(text, pattern);
       const isRuledOut = patternMatches.length > 0 && replacement?.test(replacementName) === false;
       return isRuledOut ? [] : patternMatches;
     })

@@ -1,5 +1,7 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+
 import { inferExplicitRole } from '../analysis/infer-role';
-import type { Mention } from '../analysis/recipe-analysis';
+import type { AnalyzedLine, Mention, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { isLineMisread } from '../lines/detect-misread-line';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import type { Resolution } from './resolution';
@@ -7,6 +9,8 @@ import type { RewriteContext } from './rewrite-context';
 import { formatFlag, type StepChanges } from './step-changes';
 
 const EXTRA_AMOUNT = /(?:^|, )((?:plus|\+) [^,;()]+)/i;
+/** "Pesto, recipe follows", unless the line offers a bought one too. */
+const SUB_RECIPE_REMARK = /^(?!.*\bor\b).*\brecipe (?:follows|below)/i;
 
 /** A mixture is scaled to the line's own amount, so it leaves out the "plus 1 for glazing". */
 function findExtraAmountFlag({ line, source }: LineDecision, swap: Swap): string | null {
@@ -14,6 +18,8 @@ function findExtraAmountFlag({ line, source }: LineDecision, swap: Swap): string
   const extraText = EXTRA_AMOUNT.exec(line.note ?? '')?.[1];
   // An extra amount that names its food ("plus 1 yolk") is already part of the total.
   if (!isMixture || !extraText || source.scan.matches.length > 1) return null;
+  const isVagueNote = !/[\d¼-¾]/.test(extraText) && line.components[0]?.name.includes('plus ');
+  if (isVagueNote) return null;
   return `The amounts for the ${swap.name} leave out the “${extraText.trim()}”. Allow for that too.`;
 }
 
@@ -23,7 +29,20 @@ function findMisreadLineFlag({ line, source }: LineDecision, swap: Swap): string
     : null;
 }
 
-/** A "¼ cup pesto" line in a recipe with a Pesto group means what that group makes. */
+/** True for a "¼ cup pesto" line in a recipe with a Pesto group. */
+function isMadeByGroup(
+  { tokens }: AnalyzedLine,
+  match: FoodMatch,
+  analysis: RecipeAnalysis,
+): boolean {
+  const foodTokens = tokens.filter(({ start, end }) => start >= match.start && end <= match.end);
+  const hasFoodName = (keys: ReadonlySet<string>): boolean =>
+    foodTokens.every(({ key }) => keys.has(key));
+  if (!hasFoodName(analysis.scope.headingKeys)) return false;
+  const groupLines = analysis.lines.filter(({ group }) => hasFoodName(group.nameKeys));
+  return groupLines.length > 0 && !groupLines.some(({ tokenKeys }) => hasFoodName(tokenKeys));
+}
+
 function findSubRecipeFlag(
   { source }: LineDecision,
   swap: Swap,
@@ -31,17 +50,10 @@ function findSubRecipeFlag(
 ): string | null {
   const { mainMatch } = source.scan;
   if (!mainMatch) return null;
-  const foodTokens = source.tokens.filter(
-    ({ start, end }) => start >= mainMatch.start && end <= mainMatch.end,
-  );
-  const hasFoodName = (keys: ReadonlySet<string>): boolean =>
-    foodTokens.every(({ key }) => keys.has(key));
-  if (!hasFoodName(analysis.scope.headingKeys)) return null;
-  const groupLines = analysis.lines.filter(({ group }) => hasFoodName(group.nameKeys));
-  if (groupLines.length === 0 || groupLines.some(({ tokenKeys }) => hasFoodName(tokenKeys)))
-    return null;
+  const isAnnounced = swap.option !== null && SUB_RECIPE_REMARK.test(source.line.raw);
+  if (!isAnnounced && !isMadeByGroup(source, mainMatch, analysis)) return null;
   const foodName = source.line.raw.slice(mainMatch.start, mainMatch.end).toLowerCase();
-  return `This recipe seems to make its own ${foodName}. If so, use that, and skip the extra ${swap.name}.`;
+  return `This recipe seems to make its own ${foodName}. If so, make that with its swaps, and skip the extra ${swap.name}.`;
 }
 
 function findUnknownRoleFlag(
