@@ -7,10 +7,16 @@
         mix, funfetti cake mix, butter cake mix, carrot cake mix, sponge mix, pound cake mix, orange
         cake mix, cherry cake mix, cupcake mix, bundt cake mix
       unitGrams: { box: 432, package: 432 }
+    - terms: vegan cake mix
+      possibleTags: [soy]
+      unitGrams: { box: 432, package: 432 }
     - terms: angel food cake mix
       tags: [gluten, eggs]
       possibleTags: [soy]
     - terms: brownie mix, fudge brownie mix, chocolate fudge brownie mix, chocolate brownie mix
+      unitGrams: { box: 520, package: 520 }
+    - terms: vegan brownie mix
+      possibleTags: [soy]
       unitGrams: { box: 520, package: 520 }
     - baking mix, biscuit mix, bisquick, pancake mix, waffle mix, scone mix, bisquick mix, pancake
       and waffle mix, biscuit baking mix

@@ -58,6 +58,8 @@
       tags: [dairy]
       possibleTags: [gluten, soy, meat]
     - plantain chips, banana chips, apple chips, cassava chips
+    - terms: waffle fries
+      possibleTags: [gluten]
     - popcorn, popcorn kernels, popping corn, popped popcorn, makhana, fox nuts
     - terms: microwave popcorn, kettle corn, caramel corn
       possibleTags: [dairy, soy, peanuts, nuts]

@@ -4,6 +4,14 @@
   foods: [cake mix, muffin mix]
   basis: 1 box
   options:
+    - id: cake-mix-vegan-cake-mix
+      name: Vegan cake mix
+      components: [1 box vegan cake mix]
+      qualifier: vegan
+      prep:
+        - Choose the same flavor, with no milk or egg on its label.
+      tradeoffs: Almost the same.
+      limits: It contains wheat.
     - id: cake-mix-gluten-free-cake-mix
       name: Gluten-free cake mix
       components: [1 box gluten-free cake mix]
@@ -46,6 +54,13 @@
   foods: [brownie mix]
   basis: 1 box
   options:
+    - id: brownie-mix-vegan-brownie-mix
+      name: Vegan brownie mix
+      components: [1 box vegan brownie mix]
+      qualifier: vegan
+      prep: [Choose a box with no milk or egg on its label.]
+      tradeoffs: Almost the same.
+      limits: It contains wheat.
     - id: brownie-mix-gluten-free-brownie-mix
       name: Gluten-free brownie mix
       components: [1 box gluten-free brownie mix]

@@ -96,7 +96,7 @@ describe('gluten-free pizza dough', () => {
   });
 });
 
-it.each(['1 angel food cake pan', '1 flour sifter', 'cake decorations'])(
+it.each(['1 angel food cake pan', '1 flour sifter', 'cake decorations', '1 lb waffle fries'])(
   'does not take "%s" for a wheat food',
   (text) => {
     expect(convertSketch({ lines: [text] }, GLUTEN_FREE).lines[0].state).toBe('unchanged');
