@@ -249,7 +249,8 @@
     - terms: anchovy paste, anchovy essence, gentleman's relish, patum peperium, pissalat
       gramsPerCup: 250
     - dried anchovy, niboshi, iriko, ikan bilis, myeolchi
-    - salt cod, saltfish, salted fish, bacalao, bacalhau, baccalà
+    - salt cod, saltfish, salted fish, bacalao, bacalhau, baccalà, salted cod, salted codfish, salt
+      codfish, dried cod, salted cod fish
     - stockfish, dried fish, maldive fish
     - lutefisk
     - pickled herring, rollmop

@@ -72,6 +72,12 @@ phraseGroups:
         pattern: '^{unopenedShells}(?=\.|$)'
         roles: [steamed-open]
         remove: sentence
-      - keywords: translucent, transparent, raw, flaked, bright red, only in, shape
-        pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent|\b[CO]\W{1,2}shape'
+      - keywords: translucent, transparent, raw, flaked, bright red, only in, shape, fleshy, very center
+        pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent|\b[CO]\W{1,2}shape|\bfleshy\b|{food} in the very center'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
+      # Shrimp cook in seconds or in a pan's residual heat: "Add the shrimp and turn off the heat".
+      - keywords: seconds, one minute, turn off, off the heat
+        pattern: '{food}.*\b(?:seconds|one minute|(?:turn off|off the) (?:the )?heat)'
+        unless: return|reheat|heated through|processor|pulse
+        replacement: king oyster
+        note: 'The {replacement} need at least 4 minutes over the heat in all.'

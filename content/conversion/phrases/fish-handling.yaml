@@ -89,13 +89,18 @@ phraseGroups:
         pattern: '^(?:if frozen, )?(?:thaw|defrost) (?:the )?{food}(?:,? if frozen| \([^()]*\))?\.'
         replacement: '{plantSeafood}'
         remove: sentence
-      - keywords: inside, flat, curling, thaw, defrost
-        pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling|\b(?:thaw|defrost){object}'
+      - keywords: inside, flat, curling, thaw, defrost, changing, darker side
+        pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling|\b(?:thaw|defrost){object}|\bchanging (?:the )?water|\bdarker side'
         flag: &originalOnlyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
       # "peel and eat", "pick over the crab"
       - keywords: peel, pick
         pattern: '\bpeel(?: them)?(?: and eat|(?=[.;]))|\bpick (?:over|through){object}|\bpick{object} over'
         flag: *originalOnlyFlag
+      # "Pour in the clam liquid"
+      - keywords: liquid
+        pattern: '{food}(?=[ -](?:cooking |steaming )?liquid)'
+        replacement: mushrooms
+        rewrite: mushroom
       # "the oil from the tuna", "the anchovies with their oil"
       - keywords: oil, liquid, juice
         pattern: '\b(?:oil|liquid|juices?) from (?:the )?(?:cans? of )?{food}|{food},? (?:(?:and|with) (?:its|their) |(?:and )?reserv(?:e|ing) (?:[^ ,.]+ ){0,4})(?:oil|liquid|juices?)\b|{food} (?:oil|liquid)\b|{food}.* (?:oil|liquid) from the can'

@@ -135,3 +135,9 @@ it('keeps mushrooms plural where the shrimp were to curl', () => {
     'Stir until the king oyster mushrooms are tender.',
   );
 });
+
+it('adds a minimum time where the shrimp cooked for seconds', () => {
+  expect(convertStep(['1 lb shrimp'], 'Blanch the shrimp for 30 seconds.').text).toBe(
+    'Blanch the king oyster mushrooms for 30 seconds. The king oyster mushrooms need at least 4 minutes over the heat in all.',
+  );
+});
