@@ -86,6 +86,15 @@ describe('a time delta', () => {
     },
   );
 
+  it('leaves a time within the cooking time', () => {
+    const [step] = convertWithDelta(
+      5,
+      ['1 cup milk'],
+      ['Simmer the milk for 20 minutes, stirring after 10 minutes.'],
+    );
+    expect(step.text).toBe('Simmer the soy milk for 25 minutes, stirring after 10 minutes.');
+  });
+
   it('flags a sentence with two times', () => {
     const [step] = convertWithDelta(
       5,

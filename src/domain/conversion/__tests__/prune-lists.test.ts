@@ -24,3 +24,13 @@ it.each(['Chop the walnuts and pecans together.', 'Chop together the walnuts and
     expect(convertStep(LINES, text, NO_NUTS).text).toBe('Chop the pumpkin seeds.');
   },
 );
+
+it('measures a listed food that repeats the replacement before it', () => {
+  expect(
+    convertStep(
+      ['1 cup walnuts', '2 tbsp pumpkin seeds'],
+      'Add ½ cup walnuts and pumpkin seeds.',
+      NO_NUTS,
+    ).text,
+  ).toBe('Add ½ cup pumpkin seeds and another 2 tbsp pumpkin seeds.');
+});

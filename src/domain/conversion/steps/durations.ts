@@ -4,6 +4,7 @@ import { formatCount } from '@domain/text/format-text';
 
 import type { Sentence } from '../analysis/recipe-analysis';
 import type { CompiledRules } from '../rules/compile-rules';
+import { listMatches } from '../rules/list-matches';
 import type { TextRange } from './apply-edits';
 
 interface Duration extends TextRange {
@@ -18,6 +19,8 @@ const DURATION = new RegExp(
   `(?<![\\w/.])${WHOLE_HOURS}(${QUANTITY}) ?(min(?:ute)?|h(?:ou)?r)s?\\b`,
   'gi',
 );
+/** The words before a time within the cooking time: "covering it after 50 minutes". */
+const CHECKPOINT_OPENING = /\b(?:after|every|first|last|final)(?: about)? $/i;
 const RANGE_SEPARATOR = /^,? ?(?:-|–|—|to|up to) ?$/;
 const MINUTES_PER_HOUR = 60;
 /** Longer times are stated in hours. */
@@ -45,10 +48,11 @@ function joinRanges(durations: readonly Duration[], stepText: string): Duration[
 export function findCookingTimes(sentence: Sentence, { vocabulary }: CompiledRules): Duration[] {
   const { stepText, start, tokens } = sentence;
   const end = tokens.find(({ key }) => vocabulary.waitingVerbs.has(key))?.start ?? sentence.end;
-  const durations = [...stepText.slice(start, end).matchAll(DURATION)].flatMap((match) => {
+  const durations = listMatches(stepText.slice(start, end), DURATION).flatMap((match) => {
     const [text, wholeHours = '0', quantityText = '', unit = ''] = match;
     const quantity = parseQuantity(quantityText);
-    if (!quantity) return [];
+    const isCheckpoint = CHECKPOINT_OPENING.test(stepText.slice(start, start + match.index));
+    if (!quantity || isCheckpoint) return [];
     const factor = /^h/i.test(unit) ? MINUTES_PER_HOUR : 1;
     const baseMinutes = Number(wholeHours) * MINUTES_PER_HOUR;
     return {

@@ -1,4 +1,5 @@
 import { formatMeasurement } from '@domain/measurement/format-measurement';
+import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 
 import { isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
@@ -75,15 +76,20 @@ export function isRequired(item: ListItem, itemIndex: number, list: readonly Lis
   );
 }
 
+function findListedAmount(item: ListItem): Line | LineComponent | undefined {
+  if (item.kind !== 'swap') return item.mention.lines[0]?.line;
+  return item.decision?.line.basisLabel ? undefined : item.decision?.line.components[0];
+}
+
 /** Gives a repeated item that stays its line's amount: "1 cup flour, another 2 cups flour". */
 export function measureRepeatedItems(list: readonly ListItem[], changes: StepChanges): void {
   list.forEach((item, itemIndex) => {
     const repeatedItem = findRepeatedItem(item, list.slice(0, itemIndex));
-    if (item.kind !== 'swap' || !repeatedItem || !isAddedToMeasure(item, repeatedItem)) return;
-    const { mention, decision } = item;
+    if (item.kind === 'omit' || !repeatedItem || !isAddedToMeasure(item, repeatedItem)) return;
+    const { mention } = item;
     const end = getItemStart(mention);
     const article = ARTICLE_BEFORE.exec(mention.sentence.stepText.slice(0, end))?.[0] ?? '';
-    const listedAmount = decision?.line.basisLabel ? null : decision?.line.components[0];
+    const listedAmount = findListedAmount(item);
     const amountText = listedAmount?.qty ? `another ${formatMeasurement(listedAmount)} ` : 'more ';
     const text = mention.amount ? 'another ' : amountText;
     addEdit(changes, { start: end - article.length, end, text, isMinor: true });
