@@ -13,8 +13,3 @@ phraseGroups:
         pattern: '\b(?:excess (?:water|liquid|moisture)|weight|heavy (?:pan|object|pot|book)|something heavy)|^(?:drain and press|press|drain) (?:the )?{food}(?: for|\.)'
         replacement: *mushrooms
         flag: 'The {replacement} need no pressing or draining. Wipe them clean and skip that part.'
-      # "Blend the tofu with the lemon juice"
-      - keywords: blender, puree, until smooth
-        pattern: '{food}'
-        replacement: *mushrooms
-        flag: 'The {replacement} will not blend into a cream. Use as much cooked white beans here instead.'

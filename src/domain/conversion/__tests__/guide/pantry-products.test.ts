@@ -63,10 +63,9 @@ describe('mushrooms in place of tofu', () => {
     );
   });
 
-  it.each([
-    { text: 'Put a weight on the tofu.', expectedFlag: 'need no pressing' },
-    { text: 'Puree the tofu.', expectedFlag: 'will not blend into a cream' },
-  ])('flags "$text"', ({ text, expectedFlag }) => {
-    expect(convertStep(['14 oz firm tofu'], text, NO_SOY).flag).toContain(expectedFlag);
+  it('flags a step that presses the water out', () => {
+    expect(convertStep(['14 oz firm tofu'], 'Put a weight on the tofu.', NO_SOY).flag).toContain(
+      'need no pressing',
+    );
   });
 });
