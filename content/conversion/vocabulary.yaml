@@ -21,8 +21,10 @@ vocabulary:
   mainCuts: >-
     cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
   cuttingVerbs: cut, cutting, slice, carve, divide, form, shape, portion, pound, split
-  uncutIngredients: >-
-    ground, sausage, canned, clam, crab, lobster, mussel, oyster, scallop, shrimp, squid, seafood
+  cutAnimals: >-
+    beef, steak, brisket, veal, pork, lamb, venison, chicken, turkey, duck, fish, cod, halibut,
+    mackerel, salmon, swordfish, trout, tuna
+  uncutIngredients: ground, sausage, canned, smoked, pulled, wing, jerky
   headNouns: >-
     mixture, mix, edge, portion, ring, stick, curl, roll, wrap, sandwich, taco, side, block, blob,
     lump, pat, cavity, skin, fat, grease, dripping, bone, piece, slice, strip, cube, chunk, bit,
@@ -33,6 +35,7 @@ vocabulary:
     tube, cup, section, hole, disk, disc, stack, shred, shard, loaf, reduction, mousse, pudding,
     stew, curry, casserole, fritter, ingredient, addition, trimming, overhang, medallion, kebab,
     kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster
+  intransitiveVerbs: curl, crumble, stick, spread, shred
   nonFoodPhrases: >-
     whites and greens, whites and light green, whites from the greens, greens and whites, butter
     dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
@@ -46,7 +49,8 @@ vocabulary:
     brown, caramel brown, chocolate brown, elbow grease, vanilla caviar, roasting rack, poultry
     rack, poultry shears, wine suggestion, wine pairing, cheese cloth, egg carton, bird's eye,
     bird's nest, bird chile, bird chili, stock pot, flan ring, tart ring, meat side, stops
-    dripping, stop dripping, from dripping, not dripping
+    dripping, stop dripping, from dripping, not dripping, pasty, egg shape, flat iron griddle, ale
+    yeast
   tools: >-
     chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
@@ -55,7 +59,7 @@ vocabulary:
     injector, shears, size, color, colour, colored, coloured
   containers: >-
     dish, pan, tin, pot, rack, tray, platter, plate, glass, goblet, ramekin, skillet, stone, foil,
-    paper, parchment, baking sheet
+    paper, parchment
   utensils: >-
     bowl, mixer, processor, blender, spoon, pin, sheet, saucepan, board, surface, speed, pan,
     skillet
@@ -70,7 +74,7 @@ vocabulary:
     scallop, dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading,
     oil, roast
   coatingVerbs: butter, flour
-  leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter
+  leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter, fry
   blends: cream, crema, butter, yogurt, mayo, mayonnaise, milk, broth, stock
   byproducts: fat, grease, dripping
   intermediates: >-
@@ -78,7 +82,8 @@ vocabulary:
     dressing, glaze, icing, frosting, buttercream, ganache, caramel, curd, meringue, meatball,
     patty, burger, loaf, shell, cake, cupcake, cheesecake, cookie, muffin, brownie, pancake,
     waffle, crepe, scone, doughnut, donut, dumpling, pie, tart, sponge, starter, lasagna, lasagne,
-    sandwich, bechamel, omelet, omelette, custard, stuffing, praline, tartlet, fritter
+    sandwich, bechamel, omelet, omelette, custard, stuffing, praline, tartlet, fritter, blondie,
+    gratin, cobbler, galette, meatloaf
   accompaniments: >-
     gravy, custard, whipped cream, pastry cream, ragu, stuffing, roll, bun, biscuit, crouton, wrap,
     toast, aioli, crema, white sauce, cream sauce, cheese sauce, butter sauce, yogurt sauce, creme
@@ -95,12 +100,15 @@ vocabulary:
     sausage, meatloaf, nugget, steak, roast, wing, chip, soup, martini, margarita, sangria,
     gnocchi, ravioli, tortelloni, cannelloni, spaetzle, spatzle, mantou, bao, stollen, florentine,
     paneer, labneh, jerky, wafer, blintz, trifle, cobbler, shortcake, popover, breadstick, irish
-    cream, almond milk, nut milk
+    cream, almond milk, nut milk, romesco, carnitas, barbacoa, gefilte fish, cheese puff, brandy
+    snap, creamer
+  shapes: roll, wrap
   doughProducts: >-
     pasta, pasta sheet, noodle, ravioli, tortellini, gnocchi, bread, roll, bun, biscuit, cracker,
     flatbread, tortilla, wonton, wrapper
-  doughCues: knead
+  doughCues: knead, to rise, let rise, dough hook
   appliances: maker, machine
+  packageCues: package, packet, box
   fixedNames: >-
     matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
   noteOpeners: equipment, special equipment, ingredient info, available at, available in

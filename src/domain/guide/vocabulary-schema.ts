@@ -15,10 +15,14 @@ export const vocabularySchema = z.strictObject({
   mainCuts: phraseListSchema,
   /** Verbs whose "into" gives a shape and no food: "cut into steaks". */
   cuttingVerbs: phraseListSchema,
-  /** Words in the names of the ingredients that `mainCuts` never mean. */
+  /** Words in the names of the ingredients that `mainCuts` may mean. */
+  cutAnimals: phraseListSchema,
+  /** Words in an ingredient's name that cancel `cutAnimals`: "ground". */
   uncutIngredients: phraseListSchema,
   /** Nouns that a mention may modify: "the bacon pieces". */
   headNouns: phraseListSchema,
+  /** The `headNouns` that may say what a food does: "until the shrimp curl". */
+  intransitiveVerbs: phraseListSchema,
   /** Phrases that hold a food term and name no food: "butter knife". */
   nonFoodPhrases: phraseListSchema,
   /** Nouns that turn the food before them into equipment or a likeness: "meat chopper". */
@@ -43,12 +47,16 @@ export const vocabularySchema = z.strictObject({
   accompaniments: phraseListSchema,
   /** What a recipe makes when its title or a heading says so: "the bread". */
   dishes: phraseListSchema,
+  /** Food terms whose singular is a shape unless something is put on it: "form a roll". */
+  shapes: phraseListSchema,
   /** What a recipe makes when its directions have one of `doughCues`: "cook the pasta". */
   doughProducts: phraseListSchema,
   /** Words of directions that make their own dough. */
   doughCues: phraseListSchema,
   /** Nouns that show a recipe to make the dish named before them: "ice cream maker". */
   appliances: phraseListSchema,
+  /** Words that show a dish to be bought: "cook the gnocchi as the packet says". */
+  packageCues: phraseListSchema,
   /** Dishes whose words stay as they are when a heading names them: "egg rolls". */
   fixedNames: phraseListSchema,
   /** The first one or two words of a line that calls for no food: "special equipment". */

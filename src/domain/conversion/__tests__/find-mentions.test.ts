@@ -17,6 +17,11 @@ describe('a food word that names no food', () => {
     { line: '1 cup heavy cream', text: 'In a bowl cream 1 cup of the sugar.' },
     { line: '4 flour tortillas', text: 'Shape 2 logs and wrap separately.' },
     { line: '2 squashes', text: 'Discard medium shells.' },
+    { line: '1 cup dates', text: 'Press the paste into a long roll.' },
+    { line: '1 can vanilla frosting', text: 'Cool fully before frosting.' },
+    { line: '1 cup clam juice', text: 'Add the tomatoes with their juices.' },
+    { line: '1 onion', text: 'Written by Brandy Miller.' },
+    { line: '4 slices bacon', text: 'Slice the roast.' },
     { line: '1 onion', text: 'Tip into a gratin dish.' },
     { line: '8 oz penne', text: 'Fill a pasta pot with water.' },
     { line: '1 onion', text: 'Prick with a meat fork.' },
@@ -141,4 +146,49 @@ it.each([
     { ...VEGAN, avoid: ['nuts'] },
   );
   expect(lines.filter(({ state }) => state !== 'unchanged')).toEqual([]);
+});
+
+it.each([
+  {
+    lines: ['4 slices bacon'],
+    text: 'Add each rasher of bacon.',
+    expected: 'Add each rasher of vegan bacon.',
+  },
+  {
+    lines: ['2 tbsp margarine'],
+    text: 'Melt the butter or margarine.',
+    expected: 'Melt the vegan butter or margarine.',
+  },
+])('replaces only the food in "$text"', ({ lines, text, expected }) => {
+  expect(convertStep(lines, text)).toMatchObject({ text: expected, flag: null });
+});
+
+it('reads the first of two words that share a noun as its line', () => {
+  const text = 'Add the almond and vanilla extracts.';
+  const step = convertStep(
+    ['1 tsp almond extract', '1 tsp vanilla extract'],
+    text,
+    createAvoidPreferences('nuts'),
+  );
+  expect(step).toMatchObject({ text, flag: null });
+});
+
+it('links a word to a line that has it in another name', () => {
+  const { lines, steps } = convertSketch({
+    lines: ['3 oz Jell-O'],
+    steps: ['Stir in the gelatin.'],
+  });
+  expect(steps.at(-1).lineIds).toEqual([lines[0].id]);
+});
+
+it('reports a title dish that comes in a packet', () => {
+  const { steps } = convertSketch(
+    {
+      title: 'Gnocchi with sage',
+      lines: ['8 sage leaves'],
+      steps: ['Boil the gnocchi as the packet says.'],
+    },
+    NO_GLUTEN,
+  );
+  expect(steps[0].remainingTags).toEqual(['gluten']);
 });

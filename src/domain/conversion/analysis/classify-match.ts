@@ -17,6 +17,7 @@ import type { Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
+const OBJECT_WORDS = new Set(['the', 'both', 'it', 'them']);
 const AMOUNT_ADVERBS = new Set(['more', 'less', 'half', 'only', 'but']);
 
 /** Returns the keys of the few words before `startIndex`, nearest first. */
@@ -97,7 +98,7 @@ export function isCoatingVerb(
   const previousKey = getKeyBefore(sentence, range.startIndex);
   return (
     (previousKey === '' || CONJUNCTIONS.has(previousKey)) &&
-    (nextKey === 'the' || vocabulary.containers.has(nextKey))
+    (OBJECT_WORDS.has(nextKey) || vocabulary.containers.has(nextKey))
   );
 }
 

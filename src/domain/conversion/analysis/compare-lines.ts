@@ -1,24 +1,22 @@
 import { joinTokenKeys } from '@domain/guide/tokenize';
 
+import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
 import { SINGULAR_DETERMINERS } from '../rules/function-words';
 import { isPluralAt } from './classify-match';
 import { isAttributive } from './mention-syntax';
-import type { AnalyzedLine, Mention, Sentence } from './recipe-analysis';
+import type { AnalyzedLine, Mention } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
 export function hasSameTags({ scan }: AnalyzedLine, { match }: Mention): boolean {
   return !!match?.tags.length && match.tags.join() === scan.mainMatch?.tags.join();
 }
 
-/** Returns the lines of the latest earlier sentence that may mean one of the mention's lines. */
+/** Of the mention's lines, returns those that the latest step has used. */
 export function findLastLines({ lines }: Mention): AnalyzedLine[] {
-  const getLastSentence = ({ mentions }: AnalyzedLine): Sentence | undefined =>
-    mentions.at(-1)?.sentence;
-  const [lastSentence] = lines
-    .flatMap((line) => getLastSentence(line) ?? [])
-    .sort((first, second) => second.stepIndex - first.stepIndex || second.start - first.start);
-  return lines.filter((line) => getLastSentence(line) === lastSentence);
+  const stepIndexes = lines.map(({ mentions }) => mentions.at(-1)?.sentence.stepIndex ?? -1);
+  const lastStepIndex = Math.max(...stepIndexes);
+  return lines.filter((_, lineIndex) => stepIndexes[lineIndex] === lastStepIndex);
 }
 
 /** "The eggs" are not a line of one egg, and "the egg" is not a line of three. */
@@ -43,4 +41,19 @@ export function isPlainVariety(
   const words = tokens.slice(scan.mainMatch?.startIndex, scan.mainMatch?.endIndex);
   if (words.pop()?.key !== sentence.tokens[endIndex - 1]?.key) return false;
   return modifiers.has(joinTokenKeys(words)) || modifiers.has(words.at(-1)?.key ?? '');
+}
+
+/** True for a chuck roast and "the beef", and false for a beef gravy. */
+export function offersVariety({ scan }: AnalyzedLine, { match }: Mention): boolean {
+  return [scan.mainMatch, ...scan.alternatives.map((alternative) => alternative.match)].some(
+    (offer) => !!offer && !!match && isVarietyOf(offer.food, match.food),
+  );
+}
+
+/** True for the sour cream and the first word of "cream and sour cream". */
+export function isListedBeside(line: AnalyzedLine, mention: Mention): boolean {
+  return mention.sentence.mentions.some(({ lines, startIndex, endIndex }) => {
+    const gap = Math.max(startIndex - mention.endIndex, mention.startIndex - endIndex);
+    return lines.length === 1 && lines[0] === line && gap <= 1;
+  });
 }

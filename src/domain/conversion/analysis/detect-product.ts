@@ -1,11 +1,15 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
+import { getLexicon } from '@domain/guide/lexicon';
 import { getRangeKey } from '@domain/guide/scan-context';
 
+import { isVarietyOf } from '../detection/resolve-phrase';
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
 import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
-import { isBought, isIndefinite, isServed } from './classify-match';
+import { isBought, isIndefinite, isPluralAt, isServed } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+const PREPOSITION_DISTANCE = 3;
 
 /** True when `phrases` has the term `key` or its last word. */
 function hasNoun(phrases: PhraseSet, key: string): boolean {
@@ -20,7 +24,7 @@ function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: Mentio
 }
 
 function isNamedByHeading(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const { intermediates, accompaniments, dishes } = scope.rules.vocabulary;
+  const { intermediates, accompaniments, dishes, packageCues } = scope.rules.vocabulary;
   const key = getRangeKey(sentence, match);
   if (!key.split(' ').every((word) => scope.headingKeys.has(word) || CONJUNCTIONS.has(word)))
     return false;
@@ -28,7 +32,8 @@ function isNamedByHeading(match: FoodMatch, sentence: Sentence, scope: MentionSc
   if (hasNoun(dishes, key))
     return (
       !scope.lookup.byIngredientId.has(match.food.ingredientId ?? '') &&
-      !isSuggestedSide(match, sentence, scope)
+      !isSuggestedSide(match, sentence, scope) &&
+      !sentence.tokens.some((token) => packageCues.has(token.key))
     );
   const isPreparedDish = !match.food.ingredientId && !match.food.genericTerms?.length;
   return isPreparedDish || hasNoun(intermediates, key) || hasNoun(accompaniments, key);
@@ -69,14 +74,41 @@ function isMadeByMethod(match: FoodMatch, sentence: Sentence, scope: MentionScop
   return cues.some((cue) => directionsText.includes(cue));
 }
 
+/** True for "the bread" of a recipe for challah, whose lines have what it takes to make one. */
+function isKindOfTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const { rules, lookup, headingKeys, index } = scope;
+  if (!rules.vocabulary.dishes.has(getRangeKey(sentence, match))) return false;
+  if (!match.tags.every((tag) => lookup.tags.has(tag)) || isServed(match, sentence, rules))
+    return false;
+  const { foodTrie } = getLexicon(index);
+  return [...headingKeys].some((key) => {
+    const food = foodTrie.get(key);
+    return !!food && food !== match.food && isVarietyOf(food, match.food);
+  });
+}
+
+/** True for "shape into a roll", and false for "serve on a roll". */
+function isShapeName(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  const { startIndex } = match;
+  if (!rules.vocabulary.shapes.has(getRangeKey(sentence, match))) return false;
+  const isBase = sentence.tokens
+    .slice(Math.max(0, startIndex - PREPOSITION_DISTANCE), startIndex)
+    .some(({ key }) => key === 'on' || key === 'onto');
+  return !isBase && !isPluralAt(sentence, startIndex) && !isServed(match, sentence, rules);
+}
+
 /** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
 export function isRecipeProduct(
   match: FoodMatch,
   sentence: Sentence,
   scope: MentionScope,
 ): boolean {
-  if (isNamedByHeading(match, sentence, scope) || isMadeByMethod(match, sentence, scope))
-    return true;
+  const isEvident =
+    isNamedByHeading(match, sentence, scope) ||
+    isMadeByMethod(match, sentence, scope) ||
+    isKindOfTitleDish(match, sentence, scope) ||
+    isShapeName(match, sentence, scope);
+  if (isEvident) return true;
   const { rules, headingKeys, lookup } = scope;
   const { intermediates, accompaniments, headNouns } = rules.vocabulary;
   const key = getRangeKey(sentence, match);

@@ -20,6 +20,7 @@ const PARTICIPLE_OR_NUMBER = /ed$|^[\d¼-¾⅐-⅞]/;
 /** Words that follow "roll" or "wrap" as a verb, and hardly ever as a noun. */
 const WRAPPING_PREPOSITIONS = new Set(['in', 'into', 'around']);
 const CLOSED_LIST_DISTANCE = 4;
+const GERUND_OPENERS = new Set(['before', 'after']);
 const MANNER_WORDS = new Set(['together', 'until', 'well', 'again', 'thoroughly']);
 
 function isObjectAt(
@@ -87,6 +88,8 @@ export function isUsedAsVerb(
   const previousKey = getKeyBefore(sentence, match.startIndex);
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (!vocabulary.foodVerbs.has(key) || AUXILIARIES.has(nextKey)) return false;
+
+  if (key.endsWith('ing') && GERUND_OPENERS.has(previousKey)) return true;
 
   const isMadeFood = vocabulary.accompaniments.has(key) || vocabulary.intermediates.has(key);
   if (!canStartClause(sentence, match.startIndex, rules)) {

@@ -1,8 +1,10 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { getPhraseKey } from '@domain/guide/tokenize';
-import { getRangeKey } from '@domain/guide/scan-context';
+import { getRangeKey, isOneWord } from '@domain/guide/scan-context';
 
+import { isFunctionWord } from '../rules/function-words';
 import { isCoatingVerb, isIndefinite } from './classify-match';
+import type { LineLookup } from './line-lookup';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';
@@ -26,8 +28,38 @@ export function findShortenedLines(
   return [...lines].filter(
     (line) =>
       hasTagsOfFood(line, match) ||
+      !isOneWord(match) ||
       !(isIndefinite(sentence, match.startIndex) || isCoatingVerb(match, sentence, rules)),
   );
+}
+
+/** Returns the lines with another name that ends in `match`: Jell-O is "flavored gelatin". */
+function findSynonymLines(
+  match: FoodMatch,
+  sentence: Sentence,
+  lookup: LineLookup,
+): AnalyzedLine[] {
+  if (match.tags.length === 0 || isIndefinite(sentence, match.startIndex)) return [];
+  const ending = ` ${getRangeKey(sentence, match)}`;
+  return lookup.lines.filter(({ scan }) =>
+    scan.mainMatch?.food.termKeys.some((term) => term.endsWith(ending)),
+  );
+}
+
+/** Returns the chicken stock for the "chicken" of "chicken and beef stocks". */
+export function findElidedLines(
+  match: FoodMatch,
+  sentence: Sentence,
+  { lookup }: MentionScope,
+): AnalyzedLine[] {
+  if (getAdjoiningKey(sentence, match.endIndex) !== 'and') return [];
+  const key = getRangeKey(sentence, match);
+  const nounIndex = match.endIndex + 2;
+  const isListed =
+    lookup.byFoodId.has(match.food.id) || lookup.byShortTerm.has(key) || lookup.bySuffix.has(key);
+  const secondKey = getAdjoiningKey(sentence, match.endIndex + 1);
+  if (isListed || secondKey === key || isFunctionWord(secondKey)) return [];
+  return lookup.bySuffix.get(`${key} ${getAdjoiningKey(sentence, nounIndex)}`) ?? [];
 }
 
 /** Returns the lines that `match` names loosely: "the pasta", "the almond mixture". */
@@ -54,7 +86,8 @@ export function findRelatedLines(
   if (lines.length > 0) return [...new Set(lines)];
   const isMixture = isMixtureName({ sentence, endIndex: match.endIndex });
   const isModifier = rules.vocabulary.headNouns.has(getAdjoiningKey(sentence, match.endIndex));
-  return (lookup.byWord.get(getRangeKey(sentence, match)) ?? []).filter((line) => {
+  const key = getRangeKey(sentence, match);
+  return (lookup.byWord.get(key) ?? findSynonymLines(match, sentence, lookup)).filter((line) => {
     const isSameKind = !line.ingredient || line.ingredient.category === ingredient?.category;
     return isMixture || (hasTagsOfFood(line, match) && (isSameKind || isModifier));
   });

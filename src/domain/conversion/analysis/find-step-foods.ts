@@ -15,6 +15,7 @@ import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const WEB_ADDRESS = /^\S*(?:www\.|:\/\/|\.com\/)/;
 
 /** True for the "roast chicken" of "roast chicken for an hour". */
@@ -75,15 +76,34 @@ function isInWebAddress({ start }: FoodMatch, { stepText }: Sentence): boolean {
 
 /** True for "meat fork", "buttered foil", and the "gratin dish" of a recipe without a gratin. */
 function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const { tools, containers } = scope.rules.vocabulary;
+  const { tools, containers, utensils } = scope.rules.vocabulary;
   const { byWord, byShortTerm } = scope.lookup;
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (isCoatingVerb(match, sentence, scope.rules)) return false;
   if (tools.has(nextKey)) return true;
   if (match.tags.length === 0) return false;
   const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
-  if (match.food.tags.length === 0) return containers.has(nounKey) || containers.has(match.food.id);
+  if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
   return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
+}
+
+/** True for the unit of "a rasher of bacon", and for "their juices", which belong to another food. */
+function isPartOfOtherFood(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  if (match.tags.length === 0) return getKeyBefore(sentence, match.startIndex) === 'their';
+  return (
+    getAdjoiningKey(sentence, match.endIndex) === 'of' &&
+    rules.vocabulary.cuts.has(getRangeKey(sentence, match))
+  );
+}
+
+/** True for the author's name in "by Brandy Miller". */
+function isPersonName({ startIndex, endIndex }: FoodMatch, sentence: Sentence): boolean {
+  if (getKeyBefore(sentence, startIndex) !== 'by' || getAdjoiningKey(sentence, endIndex) === '')
+    return false;
+  return (
+    getKeyBefore(sentence, startIndex - 1) !== 'followed' &&
+    sentence.tokens.slice(startIndex, endIndex + 1).every(({ word }) => CAPITALIZED_WORD.test(word))
+  );
 }
 
 /** Omits the matches that are verbs, equipment, comparisons or parts of `nonFoodRanges`. */
@@ -102,6 +122,8 @@ export function filterUsedFoods(
       !nonFoodRanges.some(isInside) &&
       !isComparison(match, sentence, scope.rules) &&
       !isCutShape(match, sentence, scope.rules) &&
+      !isPartOfOtherFood(match, sentence, scope) &&
+      !isPersonName(match, sentence) &&
       !isInWebAddress(match, sentence)
     );
   });

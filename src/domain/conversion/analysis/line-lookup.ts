@@ -1,7 +1,7 @@
 import type { Tag } from '@domain/diet/tags';
 import type { FoodMatch } from '@domain/guide/find-foods';
 import type { GuideIndex } from '@domain/guide/guide-index';
-import { getPhraseKey, joinTokenKeys, tokenizeText } from '@domain/guide/tokenize';
+import { getPhraseKey, tokenizeText, type Token } from '@domain/guide/tokenize';
 
 import { groupByKeys } from '../collections';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
@@ -12,6 +12,7 @@ type LineIndex = ReadonlyMap<string, AnalyzedLine[]>;
 
 /** The ways in which a step may refer to the lines of one recipe. */
 export interface LineLookup {
+  lines: readonly AnalyzedLine[];
   /** By the foods that the line calls for. */
   byFoodId: LineIndex;
   /** By every food of the line: the "penne" of "pasta, such as penne". */
@@ -38,15 +39,27 @@ function listFoodIds({ scan }: AnalyzedLine): string[] {
   return matches.map((match) => match.food.id);
 }
 
+/** Returns the words of a food's name, completing the "turkey" of "turkey or chicken broth". */
+function listNameKeys(
+  { startIndex, endIndex, food }: FoodMatch,
+  tokens: readonly Token[],
+): string[] {
+  const keys = tokens.slice(startIndex, endIndex).map(({ key }) => key);
+  if (tokens[endIndex]?.key !== 'or' || food.termKeys.includes(keys.join(' '))) return keys;
+  return food.termKeys.find((term) => term.startsWith(`${keys.join(' ')} `))?.split(' ') ?? keys;
+}
+
 function listSuffixes({ scan, tokens, line }: AnalyzedLine): string[] {
   const names = scan.mainMatch
     ? [scan.mainMatch, ...scan.alternatives.map(({ match }) => match)].map((match) =>
-        tokens.slice(match.startIndex, match.endIndex),
+        listNameKeys(match, tokens),
       )
-    : [tokenizeText(line.name).slice(-2)];
-  return names.flatMap((name) =>
-    name.map((_, tokenIndex) => joinTokenKeys(name.slice(tokenIndex))),
-  );
+    : [
+        tokenizeText(line.name)
+          .slice(-2)
+          .map(({ key }) => key),
+      ];
+  return names.flatMap((keys) => keys.map((_, keyIndex) => keys.slice(keyIndex).join(' ')));
 }
 
 function listFoodWords({ scan, tokens }: AnalyzedLine): string[] {
@@ -71,11 +84,11 @@ function listPartTerms({ scan }: AnalyzedLine, index: GuideIndex): string[] {
 }
 
 function canBeCut({ ingredient }: AnalyzedLine, index: GuideIndex, rules: CompiledRules): boolean {
-  return (
-    !!ingredient?.roleSet &&
-    index.guide.conversion.rawFoods.categories?.includes(ingredient.category) === true &&
-    !tokenizeText(ingredient.name).some(({ key }) => rules.vocabulary.uncutIngredients.has(key))
-  );
+  const { categories = [] } = index.guide.conversion.rawFoods;
+  if (!ingredient || !categories.includes(ingredient.category)) return false;
+  const { cutAnimals, uncutIngredients } = rules.vocabulary;
+  const keys = tokenizeText(ingredient.name).map(({ key }) => key);
+  return keys.some((key) => cutAnimals.has(key)) && !keys.some((key) => uncutIngredients.has(key));
 }
 
 /** A cut that no line names means any line of meat or fish: "the cutlets" for a pork loin. */
@@ -102,6 +115,7 @@ function listExampleIds({ scan }: AnalyzedLine, rules: CompiledRules): string[] 
 export function createLineLookup(lines: readonly AnalyzedLine[], index: GuideIndex): LineLookup {
   const rules = getCompiledRules(index);
   return {
+    lines,
     byFoodId: groupByKeys(lines, listFoodIds),
     byExampleId: groupByKeys(lines, (line) => listExampleIds(line, rules)),
     byShortTerm: indexShortTerms(lines, index, rules),

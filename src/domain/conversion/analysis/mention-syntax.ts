@@ -50,8 +50,20 @@ export function isMixtureName({
   return getAdjoiningKey(sentence, endIndex) === 'mixture';
 }
 
+/** True for "until the shrimp curl", whose last word is a noun in "chocolate curl". */
+function isBeforeVerb(mention: Mention, rules: CompiledRules): boolean {
+  const { sentence, endIndex } = mention;
+  return (
+    rules.vocabulary.intransitiveVerbs.has(getAdjoiningKey(sentence, endIndex)) &&
+    isSubject(mention) &&
+    !rules.verbs.has(getAdjoiningKey(sentence, endIndex + 1))
+  );
+}
+
 /** True for a mention that modifies a noun: "the bacon pieces". */
-export function isAttributive({ sentence, end, endIndex }: Mention, rules: CompiledRules): boolean {
+export function isAttributive(mention: Mention, rules: CompiledRules): boolean {
+  if (isBeforeVerb(mention, rules)) return false;
+  const { sentence, end, endIndex } = mention;
   const isHyphenated = /^-[a-z]/i.test(sentence.stepText.slice(end, end + 2));
   const nextKey = getAdjoiningKey(sentence, endIndex);
   const { headNouns, intermediates } = rules.vocabulary;

@@ -2,11 +2,17 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 
 import { narrowCandidates } from '../collections';
-import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
 import { isFunctionWord } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
-import { agreesInNumber, findLastLines, hasSameTags, isPlainVariety } from './compare-lines';
+import {
+  agreesInNumber,
+  findLastLines,
+  hasSameTags,
+  isListedBeside,
+  isPlainVariety,
+  offersVariety,
+} from './compare-lines';
 import { isDescriptive, isMixtureName } from './mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, AnalyzedStep, Mention } from './recipe-analysis';
 
@@ -45,7 +51,7 @@ function findGroups(mentions: readonly Mention[]): ReadonlySet<AnalyzedGroup> {
 }
 
 /** The amount and the words that stand with the mention. */
-function listWordingCriteria(mention: Mention, state: ReadingState): LineCriterion[] {
+function listWordingCriteria(mention: Mention): LineCriterion[] {
   const { sentence, amount, descriptorIndex, endIndex } = mention;
   const words = sentence.tokens.slice(descriptorIndex, endIndex);
   const criteria: LineCriterion[] = [];
@@ -95,7 +101,7 @@ function listCriteria(
   state: ReadingState,
   rules: CompiledRules,
 ): LineCriterion[] {
-  const wordingCriteria = listWordingCriteria(mention, state);
+  const wordingCriteria = listWordingCriteria(mention);
   const groupCriteria = listGroupCriteria(mention, state);
   const food = mention.match?.food;
   const isNamed: LineCriterion = ({ scan }) => scan.mainMatch?.food === food;
@@ -108,9 +114,9 @@ function listCriteria(
   wordingCriteria.push(({ scan }) => !scan.secondMatches.some((match) => match.food === food));
   if (!mention.lines.some(isNamed)) {
     return [
+      (line) => !isListedBeside(line, mention),
       ...wordingCriteria,
-      // "The beef" is the chuck roast before it is the "beef or chicken broth".
-      ({ scan }) => !!food && !!scan.mainMatch && isVarietyOf(scan.mainMatch.food, food),
+      (line) => offersVariety(line, mention),
       ...groupCriteria,
       ...listGenericCriteria(mention, state, rules),
       (line) => isPlainVariety(line, mention, rules),

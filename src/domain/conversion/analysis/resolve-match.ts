@@ -5,7 +5,12 @@ import { getRangeKey } from '@domain/guide/scan-context';
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
 import { isBought, isIndefinite, isPluralAt, isServed } from './classify-match';
 import { isRecipeProduct, isTitleDish } from './detect-product';
-import { findRelatedLines, findShortenedLines, findWholeLines } from './find-candidates';
+import {
+  findElidedLines,
+  findRelatedLines,
+  findShortenedLines,
+  findWholeLines,
+} from './find-candidates';
 import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
@@ -150,6 +155,8 @@ export function resolveMatch(
   if (isTitleDish(match, sentence, scope)) return [];
   const namedReference = resolveByName(match, sentence, scope);
   if (namedReference) return [namedReference];
+  const elidedLines = findElidedLines(match, sentence, scope);
+  if (elidedLines.length > 0) return [createReference(match, elidedLines, 'one')];
   const isHarmless = match.tags.length < Math.max(1, match.food.tags.length);
   const innerReferences = isHarmless ? [] : findInnerReferences(match, sentence, scope);
   const isPlain =

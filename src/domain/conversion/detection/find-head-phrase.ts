@@ -1,7 +1,9 @@
-import type { ScanContext } from '@domain/guide/scan-context';
+import type { FoodMatch } from '@domain/guide/find-foods';
+import { canHaveCuts } from '@domain/guide/match-terms';
+import { isOneWord, type ScanContext } from '@domain/guide/scan-context';
 
 import { canModifyNext } from './compare-choices';
-import { isPhraseRecognized } from './resolve-phrase';
+import { isPhraseRecognized, isSameKind } from './resolve-phrase';
 import { hasContent, hasFood, takePhrasesWhile, type Phrase } from './split-phrases';
 
 /** The most words of a list item. A longer phrase is a note. */
@@ -20,6 +22,22 @@ export function skipToName(phrases: readonly Phrase[]): readonly Phrase[] {
   return phrases.slice(isLabel ? secondIndex : firstIndex);
 }
 
+/** True for the "veal" of "veal or duck demi-glace", which is a kind of meat as the duck is. */
+function isFirstOfTwoModifiers(
+  match: FoodMatch,
+  nextPhrase: Phrase,
+  context: ScanContext,
+): boolean {
+  const nextMatch = nextPhrase.matches.at(-1);
+  const secondFood = context.lexicon.foodTrie.get(context.tokens[nextPhrase.startIndex]?.key ?? '');
+  if (!nextMatch || !secondFood || !isOneWord(match) || !canHaveCuts(match, context)) return false;
+  return (
+    secondFood !== match.food &&
+    isSameKind(match.food, secondFood) &&
+    !isSameKind(match.food, nextMatch.food)
+  );
+}
+
 /**
  * True when `phrase` may only modify the noun of `nextPhrase`: the "Acme" of "Acme or other
  * butter" and the "mango" of "mango or lemon yogurt". The next phrase is a food under both readings.
@@ -34,6 +52,7 @@ function isPossibleModifier(
   if (nextPhrase.hasNumber || nextPhrase.isParenthesized) return false;
   const match = phrase.matches.at(-1);
   if (!match) return true;
+  if (isFirstOfTwoModifiers(match, nextPhrase, context)) return true;
   const hasOwnSwap = match.tags.length > 0 && match.food.ingredientId !== undefined;
   return !hasOwnSwap && canModifyNext(match, nextMatch, context);
 }

@@ -109,7 +109,11 @@ function isBlendNoun(mention: Mention, context: RewriteContext): boolean {
 export function resolveMention(mention: Mention, context: RewriteContext): Resolution {
   if (isBlendNoun(mention, context)) return leaveMention(mention);
   const candidates = mention.lines.flatMap((line) => context.decisionsByLine.get(line) ?? []);
-  const isSettled = mention.extent === 'all' || hasOneOutcome(candidates);
+  // A guess could give the swap of one line to a step that uses a line in review.
+  const isSettled =
+    mention.extent === 'all' ||
+    hasOneOutcome(candidates) ||
+    candidates.some(({ line }) => line.state === 'review');
   const decisions = isSettled ? candidates : narrowDecisions(candidates, mention, context);
   const [firstDecision] = decisions;
   if (!firstDecision) return resolveUnlisted(mention, context);

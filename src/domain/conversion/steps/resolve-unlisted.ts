@@ -7,7 +7,7 @@ import { isBought, isCoatingVerb, isDefinite } from '../analysis/classify-match'
 import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
-import { getKeyBefore } from '../analysis/split-sentences';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type Swap } from '../lines/line-decision';
 import { isReadyToUse } from '../lines/ready-swap';
@@ -59,11 +59,13 @@ function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): 
       .every((key) => analysis.scope.headingKeys.has(key)) && !isBought(mention, sentence, rules);
   const canBeVerb =
     startIndex === 0 && rules.vocabulary.foodVerbs.has(getRangeKey(sentence, mention));
+  // "The butter or margarine" offers a food beside the listed one.
+  const isChoice = getAdjoiningKey(sentence, mention.endIndex) === 'or';
   return (
     !canBeVerb &&
     !isAfterFood &&
     !isInTitle &&
-    !isDefinite(sentence, startIndex) &&
+    (isChoice || !isDefinite(sentence, startIndex)) &&
     isPhraseStart(mention) &&
     isPhraseEnd(mention, rules)
   );

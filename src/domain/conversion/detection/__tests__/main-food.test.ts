@@ -17,6 +17,7 @@ it.each([
   ['2 tbsp Zorblat or other butter', 'butter'],
   ['1 can chicken or beef broth', 'chicken broth'],
   ['8 oz milk and/or dark chocolate', 'milk chocolate'],
+  ['2 tbsp lamb or duck demi-glace', 'demi-glace'],
   ['2 oz quince vodka', 'vodka'],
   ['6 ginger graham crackers', 'graham crackers'],
   ['1 cup breadcrumbs from a stale baguette', 'breadcrumbs'],
