@@ -4,8 +4,7 @@
   foods:
     - butter, unsalted butter, salted butter, sweet butter, sweet cream butter, cultured butter,
       european butter, european-style butter, irish butter, grass-fed butter, dairy butter, whipped
-      butter, goat butter, spreadable butter, kerrygold, lurpak, plugra, makhan, beurre, mantequilla,
-      butter with canola oil, butter with olive oil
+      butter, goat butter, spreadable butter, kerrygold, lurpak, plugra, makhan, beurre, mantequilla
     - terms: brown butter, browned butter, beurre noisette
       genericTerms: [butter]
     - terms: clarified butter, drawn butter

@@ -3,7 +3,7 @@
   foods:
     - terms:
         caramel sauce, caramel, salted caramel, salted caramel sauce, caramel topping, caramel syrup,
-        caramel ice cream topping, butterscotch sauce, toffee sauce
+        caramel ice cream topping, butterscotch sauce, butterscotch topping, toffee sauce
       gramsPerCup: 320
       pieceGrams: 8
       unitGrams: { jar: 340, can: 397, tin: 397, bag: 312, package: 312 }
@@ -55,7 +55,7 @@
       unitGrams: { bar: 52 }
       tags: [dairy, peanuts, soy, eggs]
       possibleTags: [nuts]
-    - terms: heath bar, heath bits, heath toffee bits, skor, daim, almond roca, toffee bar, toffee candy bar, english toffee candy bar, chocolate-covered toffee, chocolate-covered toffee bar, chocolate-covered english toffee
+    - terms: heath bar, heath bits, heath toffee bits, skor, chocolate-covered toffee bits, daim, almond roca, toffee bar, toffee candy bar, english toffee candy bar, chocolate-covered toffee, chocolate-covered toffee bar, chocolate-covered english toffee
       tags: [dairy, nuts, soy]
       possibleTags: []
       genericTerms: [toffee]

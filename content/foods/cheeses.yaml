@@ -13,7 +13,7 @@
       genericTerms: []
     - cheddar, cheddar cheese, sharp cheddar, sharp cheddar cheese, mild cheddar, mild cheddar
       cheese, mature cheddar, mature cheddar cheese, white cheddar, white cheddar cheese,
-      extra-sharp cheddar, extra-sharp cheddar cheese, smoked cheddar, smoked cheddar cheese, tasty
+      extra-sharp cheddar, extra-sharp cheddar cheese, smoked cheddar, chipotle cheddar, chipotle cheddar cheese, smoked cheddar cheese, tasty
       cheese, cathedral city, chedder, chedder cheese
     - vegetarian cheddar
     - terms: vegetarian blue cheese
@@ -28,7 +28,7 @@
   foods:
     - colby, colby cheese
     - colby jack, colby jack cheese, cojack, cojack cheese
-    - cheddar jack, cheddar jack cheese
+    - cheddar jack, cheddar jack cheese, cheddar-monterey blend
     - red leicester, red leicester cheese
     - double gloucester, double gloucester cheese
     - wensleydale, wensleydale cheese
@@ -283,7 +283,7 @@
       pieceGrams: 28
       unitGrams: { stick: 28 }
     - scamorza, scamorza cheese
-    - provolone, provolone cheese
+    - provolone, provolone cheese, provolone piccante
     - provola, provola cheese
     - caciocavallo, caciocavallo cheese
     - oaxaca, oaxaca cheese, queso oaxaca, quesillo, quesillo cheese
@@ -306,7 +306,7 @@
   gramsPerCup: 150
   unitGrams: { block: 200 }
   foods:
-    - feta, feta cheese, greek feta, greek feta cheese, sheep's milk feta, sheep's milk feta cheese,
+    - feta, feta cheese, greek feta, garlic and herb feta, garlic and herb feta cheese, greek feta cheese, sheep's milk feta, sheep's milk feta cheese,
       fetta, fetta cheese, feta crumbles, feta cheese crumbles
     - sirene, sirene cheese
     - beyaz peynir, beyaz peynir cheese
@@ -339,7 +339,8 @@
     - valdeón, valdeón cheese
     - stichelton, stichelton cheese
     - point reyes blue, point reyes blue cheese
-    - terms: gorgonzola, gorgonzola cheese, gorgonzola dolce, gorgonzola dolce cheese, gorgonzola
+    - terms:
+        gorgonzola, gorgonzola cheese, gorgonzola crumbles, gorgonzola dolce, gorgonzola dolce cheese, gorgonzola
         piccante, gorgonzola piccante cheese
       tags: [dairy, meat]
     - terms: roquefort, roquefort cheese
@@ -476,9 +477,11 @@
     - terms:
         cream cheese, soft cheese, philadelphia, philadelphia cream cheese, whipped cream cheese,
         brick cream cheese, block cream cheese, cream cheese spread, neufchâtel, neufchâtel cheese,
-        creamcheese, philly cheese
+        creamcheese, cooking creme, philly cheese
       unitGrams: { block: 227, package: 227, tub: 227 }
-    - boursin, boursin cheese, garlic and herb cheese, herb cream cheese, alouette, garlic herb cheese,
+    - terms: flavored cream cheese, strawberry cream cheese, blueberry cream cheese, pineapple cream cheese, cinnamon cream cheese, chocolate cream cheese, vegetable cream cheese, garden vegetable cream cheese, jalapeño cream cheese
+      genericTerms: [cream cheese, cheese]
+    - boursin, boursin cheese, garlic and herb cheese, herb cream cheese, alouette, garlic and herb spreadable cheese, garlic and herb soft cheese, garlic herb cheese,
       herb cheese, herbed cheese, herb and garlic cheese, garlic and herb cream cheese, herb and garlic cream cheese,
       garlic cream cheese, chive cream cheese, chive and onion cream cheese, onion and chive cream cheese
 

@@ -43,7 +43,7 @@
       genericTerms: [white chocolate, chocolate chips, chocolate, chips]
     - terms:
         candy melts, melting wafers, candy coating, almond bark, vanilla almond bark, white almond
-        bark, confectionery coating, candiquik, white chocolate melts, white chocolate melting
+        bark, confectionery coating, candiquik, vanilla-flavored confectioners coating, white chocolate melts, white chocolate melting
         wafers, white chocolate candy coating, confectioners coating, vanilla candy melts, vanilla candy coating, vanilla-flavored candy coating, candy wafers
       tags: [dairy]
       possibleTags: [soy, nuts]

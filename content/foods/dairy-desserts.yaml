@@ -21,7 +21,9 @@
     - mint ice cream, peppermint ice cream
     - strawberry ice cream
     - coffee ice cream
-    - caramel ice cream
+    - caramel ice cream, salted caramel ice cream, dulce de leche ice cream
+    - terms: rum raisin ice cream, rum and raisin ice cream
+      tags: [dairy, alcohol]
     - terms: butter pecan ice cream, pistachio ice cream, hazelnut ice cream, praline ice cream, spumoni
       tags: [dairy, nuts]
     - terms: rocky road ice cream
@@ -36,7 +38,7 @@
 
 - tags: [dairy, eggs]
   foods:
-    - terms: custard, vanilla custard, pouring custard
+    - terms: custard, vanilla custard, custard sauce, vanilla custard sauce, pouring custard
       gramsPerCup: 250
       tags: [dairy]
       possibleTags: [eggs]

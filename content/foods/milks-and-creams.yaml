@@ -75,7 +75,7 @@
     - mexican crema, crema, crema mexicana, crema agria
     - clotted cream, devonshire cream, devon cream, cornish cream, kaymak, ashta
     - terms:
-        whipped cream, whipped heavy cream, chantilly, chantilly cream, crème chantilly, squirty
+        whipped cream, whipped heavy cream, chantilly, vanilla whipped cream, chantilly cream, crème chantilly, squirty
         cream, reddi wip
       gramsPerCup: 120
     - terms: whipped topping, cool whip, truwhip, whipped cream topping, coolwhip,

@@ -60,7 +60,7 @@
     - terms: non-dairy cream
       possibleTags: [soy, nuts, gluten, dairy]
     - terms:
-        vegan whipping cream, vegan heavy cream, plant-based heavy cream, dairy-free heavy cream,
+        vegan whipping cream, vegan heavy cream, vegan double cream, plant-based double cream, elmlea plant, plant-based heavy cream, dairy-free heavy cream,
         plant-based whipping cream, dairy-free whipping cream
       possibleTags: [soy, nuts, gluten]
     - terms:

@@ -9,7 +9,7 @@
     - greek yogurt, greek yoghurt, greek-style yogurt, greek-style yoghurt, strained yogurt,
       strained yoghurt, turkish yogurt, turkish yoghurt, icelandic yogurt, icelandic yoghurt, whole
       milk greek yogurt, whole milk greek yoghurt, hung curd, skyr, fage, chobani
-    - vanilla yogurt, vanilla yoghurt, vanilla greek yogurt, vanilla low-fat yogurt, vanilla nonfat
+    - vanilla yogurt, vanilla yoghurt, vanilla fat-free yogurt, vanilla greek-style yogurt, vanilla greek yogurt, vanilla low-fat yogurt, vanilla nonfat
       yogurt, vanilla non-fat greek yogurt
     - fruit yogurt, strawberry yogurt, lemon yogurt, peach yogurt, blueberry yogurt, raspberry
       yogurt, flavored yogurt, mango yogurt, cherry yogurt, orange yogurt, apricot yogurt, pineapple

@@ -10,6 +10,7 @@
       strawberry ice cream,
       coffee ice cream,
       caramel ice cream,
+      rum raisin ice cream,
       mint ice cream,
       chocolate chip ice cream,
     ]

@@ -98,6 +98,29 @@
       limits: It splits if overbeaten.
       verbSets: [melting]
 
+- id: flavored-cream-cheese
+  name: Flavored cream cheese
+  emoji: 🧀
+  foods: [flavored cream cheese]
+  verbSets: [creaming, melting, whipping]
+  basis: 8 oz
+  options:
+    - id: flavored-cream-cheese-vegan
+      name: Vegan cream cheese
+      components: [8 oz vegan cream cheese]
+      prep:
+        - Choose the same flavor, or stir it into a plain one.
+      tradeoffs: Close in taste, and a little softer.
+      limits: Few flavors are sold. Many brands contain cashews or soy.
+      qualifier: vegan
+    - id: flavored-cream-cheese-plain
+      name: Plain cream cheese
+      components: [8 oz cream cheese]
+      prep:
+        - Beat in a spoonful of jam, spice or chopped vegetables.
+      tradeoffs: Firmer and less sweet.
+      limits: Soften it first, or it will not spread.
+
 - id: herb-cheese
   name: Garlic and herb cheese
   emoji: 🧀

@@ -76,3 +76,9 @@ it('does not wait for oil to foam', () => {
     convertStep(['2 tbsp butter or olive oil'], 'Heat the butter until the foam dies down.').text,
   ).toBe('Heat the olive oil until hot.');
 });
+
+it('keeps the oil that butter is melted with', () => {
+  expect(convertStep([...LINES, '1 tbsp olive oil'], 'Melt butter with olive oil.').text).toBe(
+    'Melt vegan butter with olive oil.',
+  );
+});

@@ -34,6 +34,8 @@ it.each([
 it.each([
   { line: '1 pint coffee ice cream', expected: '1 pint vegan coffee ice cream' },
   { line: '1 pint pistachio ice cream', expected: '1 pint vegan pistachio ice cream' },
+  { line: '1 pint rum raisin ice cream', expected: '1 pint vegan rum raisin ice cream' },
+  { line: '8 oz strawberry cream cheese', expected: '8 oz vegan strawberry cream cheese' },
   { line: '1 cup peach yogurt', expected: '1 cup vegan peach yogurt' },
   { line: '2 cups lime sherbet', expected: '2 cups sorbet, in the same flavor' },
 ])('keeps the flavor of "$line"', ({ line, expected }) => {
