@@ -1,32 +1,35 @@
 # Checks that tell when meat or fish is done.
 patternParts:
-  degreeRange: '(?:\d{2,3}(?: ?[°º˚]| degrees?)?(?: ?(?:[FC]|fahrenheit|celsius)\b)?(?: ?(?:/|or|to|and|-|–) ?(?=\d\d))?)+'
+  degreeRange: '\d{2,3}(?: ?(?:[°º˚]|degrees?|[FC]\b|fahrenheit|celsius|(?:/|or|to|and|-|–) ?\d{2,3}))*'
+  # The same temperature again: "(74°C)".
+  otherScale: ' ?\( ?\d\d(?![^()]*min)[^()]*\)'
   # 110 to 209°F or 40 to 99°C, which leaves out ovens and frying oil.
   coreDegreesAhead: '(?=(?:1[1-9]\d|20\d)(?!\d| ?(?:[°º˚] ?|degrees )?C\b)|[4-9]\d(?!\d))'
-  coreTemperature: '(?:at least |about |around |approximately |between )?{coreDegreesAhead}{degreeRange}(?!\d| min)(?:\.(?=,| [a-z]))?(?: ?\( ?{degreeRange} ?\))?'
+  coreTemperature: '(?:at least |about |around |approximately |between )?{coreDegreesAhead}{degreeRange}(?!\d| min)(?:\.(?=,| [a-z]))?{otherScale}?'
   meatCore: '(?:(?:in|into|at|near|on) )?(?:the |its )?(?:center|centre|middle|thickest (?:part|point|portion)|bone|inside)\b(?: of (?:the |an? |each )?(?:{food}|[a-z]+))?'
   checkEnd: '(?=[,.;:)]|$| \(| (?:and|or|about|then|before)\b)'
 
   # "medium" alone is a level unless it describes the heat.
   donenessLevel: '(?:very )?(?:medium[ –-]rare|medium[ –-]well|well[ -]done|rare\b|medium(?=[,.;)]|$| \(| (?:or|and|to|doneness)\b)(?!.{0,20}heat))'
-  levelRange: '{donenessLevel}(?: \({degreeRange}\))?(?: (?:to|or) {donenessLevel}(?: \({degreeRange}\))?)?(?: doneness| meat| {food})?'
+  levelRange: '(?:{donenessLevel}{otherScale}?(?: (?:to|or) (?=medium|well))?)+(?: doneness| meat| {food})?'
   forLevel: ',? for (?:an? )?{levelRange}'
 
   thermometer: '(?:(?:an?|the|your) )?(?:(?:instant|quick|read|meat|digital|internal|probe|kitchen|cooking)[ -])*thermometer'
-  onThermometer: ',? (?:on|with|using|as measured (?:by|with)|when (?:tested|measured|checked) with) {thermometer}'
+  onThermometer: ',? (?:on|with|using|(?:as|when) [a-z]+ed (?:by|with)) [a-z -]*?thermometer'
   whenInserted: '(?: when)? (?:inserted|placed)(?: [a-z]+ly)?'
-  coreReading: '{coreTemperature}(?: {meatCore})?{onThermometer}?(?:{whenInserted} {meatCore})?(?:,? for {levelRange})?'
+  coreReading: '{coreTemperature}{onThermometer}?(?:{whenInserted}? {meatCore})?(?:,? for {levelRange})?'
   readingVerb: '(?:reads?|registers?|reach(?:es)?|ha(?:s|ve) reached|hits?|measures?|shows?)'
   internalTemperature: '(?:(?:the|an?|its|their) )?(?:{food}(?:.s)? |minimum |safe )?internal (?:{food} )?temp(?:erature)?'
 
-  # Whole clauses: "a thermometer reads 165°F", "the internal temperature is 145°F", "the juices run clear".
-  thermometerCheck: '{thermometer}[^.;]{0,110}? {readingVerb} {coreReading}'
-  internalCheck: '(?:{internalTemperature}|the thickest part)(?: of [^,.;\d]{1,30}?)? (?:{readingVerb}|is|of) {coreReading}(?: is reached)?'
-  juiceCheck: '(?:(?:the|its|their) )?(?:{food} )?juices? (?:of (?:the )?{food} )?(?:runs?|are|are running) clear(?: when [^,.;]{0,30}?(?:pierced|pricked|poked|cut)(?: with [a-z ]{0,22}?(?:fork|knife|skewer))?)?'
-  meatCheck: '{thermometerCheck}|{internalCheck}|{juiceCheck}'
+  thermometerReads: '{thermometer}[^.;]*? {readingVerb}'
+  internalReads: '(?:{internalTemperature}|the thickest part)(?: of [^,.;\d]+?)? (?:{readingVerb}|is|of)'
+  # Whole clauses: "a thermometer reads 165°F", "the juices run clear".
+  temperatureCheck: '(?:{thermometerReads}|{internalReads}) {coreReading}(?: is reached)?'
+  juiceCheck: '(?:(?:the|its|their) )?(?:{food} )?juices? (?:of (?:the )?{food} )?(?:runs?|are|are running) clear(?: when [^,.;]*?(?:pierced|pricked|poked|cut)(?: with [a-z ]*?(?:fork|knife|skewer))?)?'
+  meatCheck: '{temperatureCheck}|{juiceCheck}'
   notPink: '(?:not? longer|not) pink'
   notPinkCheck: '(?:(?:the )?(?:{food}|it|they) (?:is |are )?)?{notPink}(?: {meatCore})?'
-  furtherCheck: '(?:,|,? and|,? or) (?:{thermometerCheck}|{internalCheck}|{juiceCheck}|{notPinkCheck}|well[ -]done|cooked through)'
+  furtherCheck: '(?:,|,? and|,? or) (?:{juiceCheck}|{notPinkCheck}|well[ -]done|cooked through)'
   moistHeat: '\b(?:simmer|boil|poach|steam|microwave|cooker|on low|on high)'
   # These turn opaque or pink too.
   notAfterVegetable: '(?<!\b(?:rice|grains?|onions?|garlic|noodles?|shallots?|sauce|dough|wrappers?)\b.{0,25})'
@@ -39,7 +42,7 @@ phraseGroups:
     rules:
       # "A thermometer inserted into the center should read 165°F."
       - keywords: thermometer, internal
-        pattern: '^(?:For {levelRange}, )?(?:{thermometer}|{internalTemperature})[^.;]{0,110}? should (?:{readingVerb}|be) {coreReading}(?:,? (?:and|or) {coreReading})*(?: when done)?\W*$'
+        pattern: '^(?:For {levelRange}, )?(?:{thermometer}|{internalTemperature})[^.;]*? should (?:{readingVerb}|be)(?: {coreReading}(?:,? (?:and|or))?)+(?: when done)?\W*$'
         remove: sentence
       # "(165°F on a meat thermometer)", "(medium-rare)"
       - keywords: thermometer, internal, pink, rare, for medium, clear
@@ -62,7 +65,7 @@ phraseGroups:
         pattern: '(?:,| and)(?<=(?:browned|brown|golden)(?:,| and)) (?:is )?{notPink}{furtherCheck}*{checkEnd}'
         rewrite: ''
       - keywords: pink
-        pattern: '\b{notPink}(?: {meatCore}{furtherCheck}*|{furtherCheck}+|(?<={moistHeat}.*))'
+        pattern: '\b{notPink}(?:(?: {meatCore}|{furtherCheck})+|(?<={moistHeat}.*))'
         rewrite: hot all the way through
       # "until cooked through with no pink meat showing"
       - keywords: no pink
