@@ -2,11 +2,13 @@
   name: Chicken bouillon
   emoji: 🍲
   foods: [chicken bouillon]
+  roleSet: bouillon
   basis: 1 tsp
   options:
     - id: chicken-bouillon-vegetable
       name: Vegetable bouillon
       components: [1 tsp vegetable bouillon]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Use it the same way.
@@ -16,6 +18,7 @@
     - id: chicken-bouillon-vegan
       name: Vegan bouillon
       components: [1 tsp vegan bouillon]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Choose one labelled vegan, because some vegetable kinds contain milk.
@@ -26,6 +29,7 @@
     - id: chicken-bouillon-yeast
       name: Nutritional yeast seasoning
       components: [2 tsp nutritional yeast, 1/4 tsp onion powder, 1/4 tsp salt]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Mix the nutritional yeast, the onion powder and the salt.
@@ -35,16 +39,28 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: nutritional yeast mixture
           addPrepStep: Mix {nutritional yeast}, {onion powder} and {salt}.
+    - id: chicken-bouillon-broth
+      name: Vegetable broth
+      basis: 1 cup
+      components: [1 cup vegetable broth]
+      roles: [liquid]
+      prep:
+        - Use it as it is.
+      tradeoffs: A little sweeter and less salty.
+      limits: Only where the recipe means bouillon that is already made up with water.
+      verbSets: [slow-cooking, melting]
 
 - id: beef-bouillon
   name: Beef bouillon
   emoji: 🍲
   foods: [beef bouillon]
+  roleSet: bouillon
   basis: 1 tsp
   options:
     - id: beef-bouillon-mushroom
       name: Mushroom bouillon
       components: [1 tsp mushroom bouillon]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Use it the same way.
@@ -54,6 +70,7 @@
     - id: beef-bouillon-vegan
       name: Vegan bouillon
       components: [1 tsp vegan bouillon]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Choose one labelled vegan, because some vegetable kinds contain milk.
@@ -64,6 +81,7 @@
     - id: beef-bouillon-powder
       name: Mushroom powder and salt
       components: [1 tsp mushroom powder, 1/4 tsp salt]
+      roles: [concentrate]
       maxQty: 12
       prep:
         - Mix the mushroom powder with the salt.
@@ -73,6 +91,16 @@
         - verbSets: [ordinary, slow-cooking, melting]
           rewrite: mushroom powder
           addPrepStep: Mix {mushroom powder} with {salt}.
+    - id: beef-bouillon-broth
+      name: Mushroom broth
+      basis: 1 cup
+      components: [1 cup mushroom broth]
+      roles: [liquid]
+      prep:
+        - Use it as it is.
+      tradeoffs: Dark, earthy and less salty.
+      limits: Only where the recipe means bouillon that is already made up with water.
+      verbSets: [slow-cooking, melting]
 
 - id: stock-cube
   name: Meat or fish stock cubes

@@ -100,3 +100,10 @@ it('replaces tofu that is blended with a food that blends', () => {
   );
   expect(formatComponents(lines[0])).toEqual(['2 cups white beans, cooked']);
 });
+
+it.each([
+  { line: '2 cups beef bouillon', expected: '2 cups mushroom broth' },
+  { line: '2 tsp beef bouillon', expected: '2 tsp vegan bouillon' },
+])('reads from the unit whether "$line" is made up', ({ line, expected }) => {
+  expect(formatComponents(convertSketch({ lines: [line] }).lines[0])).toEqual([expected]);
+});
