@@ -2,9 +2,11 @@
 patternParts:
   eggSubject: '(?:(?:the |your )?{food}(?: mixture)?|it|they|them|(?:the )?(?:mixture|custard|sauce))'
   curdleWord: '(?:curdl|scrambl)(?:e|es|ed|ing)'
+  doesNot: '(?:do|does|wo)n.t|(?:do|does|will) not'
   preventCurdling: '(?:in order |so as )?to (?:prevent|avoid|keep|stop) (?:{eggSubject} (?:from )?)?(?:{curdleWord}|cooking)(?: {eggSubject})?'
-  lestCurdling: '(?:so(?: that)?|to (?:ensure|make sure)|or(?: else)?|otherwise,?) {eggSubject} (?:(?:do|does|wo)n.t|(?:do|does|will) not|will|may|might|could) (?:{curdleWord}|cook)'
+  lestCurdling: '(?:so(?: that)?|to (?:ensure|make sure)|or(?: else)?|otherwise,?) {eggSubject} (?:{doesNot}|will|may|might|could) (?:{curdleWord}|cook)'
   carefulOfCurdling: '(?:without|(?:being careful|taking care|so as) not to) (?:{curdleWord}|cook(?:ing)?) {eggSubject}'
+  lestScrambledEggs: '(?:so(?: that)?|or(?: else)?|otherwise,?) you(?:.ll| will| {doesNot}) (?:end up with|get|have|make) (?:scrambled )?{eggPart}'
   doNotBoil: '(?:do not|don.t|never|(?:be|being) careful not to|tak(?:e|ing) care not to|mak(?:e|ing) sure not to) (?:(?:let|allow) (?:(?:it|(?:the )?(?:mixture|custard|sauce|curd)) )?(?:to )?)?(?:boil|simmer|come to (?:a|the) boil)(?:,? {lestCurdling})?'
 
 phraseGroups:
@@ -38,13 +40,18 @@ phraseGroups:
     rules:
       # "This tempers the yolks so that they do not curdle."
       - keywords: temper, tempering, curdle, curdling, scramble, scrambling
-        pattern: '^\(?(?:this|that|doing so|tempering|you (?:do not|don.t) want)\b.*\b(?:temper(?:s|ing)?|{curdleWord})\b'
+        pattern: '^\(?(?:this|that|doing so|tempering|you (?:do not|don.t) want|otherwise|if (?:it|the \w+) (?:is|gets) too hot)\b.*\b(?:temper(?:s|ing)?|{curdleWord})\b'
         unless: chocolate
         remove: sentence
       # "Whisk constantly so that the eggs do not scramble."
-      - keywords: curdle, curdling, scramble, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
-        pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling})(?=[.,;)!]|$)'
+      - keywords: curdle, curdling, scramble, scrambled, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
+        pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling}|{lestScrambledEggs}|(?:but|and) {doesNot} {curdleWord})(?=[.,;)!]|$)'
         rewrite: ''
+      # "The heat of the pasta cooks the eggs."
+      - keywords: cook the egg, cook egg, cook the yolk
+        pattern: '\bcook(s?)(?={object})'
+        roles: [emulsion]
+        rewrite: warm$1
       - keywords: temper
         pattern: '\btemper(?={object}| (?:it|them)\b)'
         replacement: cornstarch|tofu|coconut|chickpea

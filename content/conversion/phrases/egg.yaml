@@ -25,7 +25,7 @@ patternParts:
   eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|pale'
   beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
-  creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring)\b'
+  creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
   bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
   intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,2} bowls'
@@ -33,16 +33,6 @@ patternParts:
   flatEggSwap: 'flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
 
 phraseGroups:
-  # Warnings about raw egg.
-  - roleSets: [egg]
-    scope: recipe
-    rules:
-      - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne, egg safety
-        pattern: 'safety|salmonella|pregnant|elderly|immune|food.?borne'
-        remove: sentence
-      - keywords: raw egg, uncooked egg, undercooked egg
-        pattern: '\b(?:contains?|uses?|consum\w+|eating|concern\w*|warning|caution)\b'
-        remove: sentence
   # A mix that is made up from its packet takes eggs that no line lists.
   - food: egg
     scope: recipe
@@ -54,16 +44,16 @@ phraseGroups:
   - roleSets: [egg]
     scope: sentence
     rules:
-      # "Separate the eggs."
-      - keywords: separate
-        pattern: '\bseparate{object}(?: (?:into|from|and) {the}{food}){0,2}{intoBowls}?'
-        roles: [separated, separated-chilled]
-        remove: clause
       # "Separate the eggs, putting the whites in a clean bowl."
       - keywords: separate
         pattern: '\bseparate{object},? (?:putting|placing|dropping)\b'
         roles: [separated, separated-chilled]
         rewrite: put
+      # "Separate the eggs."
+      - keywords: separate
+        pattern: '\bseparate{object}(?: (?:into|from|and) {the}{food}){0,2}{intoBowls}?'
+        roles: [separated, separated-chilled, whipped, meringue, meringue-topping, stirred-custard]
+        remove: clause
       # "Brush with egg glaze."
       - keywords: glaze, mixture
         pattern: '{food} (?:glaze|mixture)\b'
@@ -142,8 +132,13 @@ phraseGroups:
       - keywords: brown, browned, golden
         pattern: '\b(?:meringue|peaks|tips)\b.*\b(?:brown|golden)|\b(?:brown|golden).*\bmeringue'
         unless: torch|broil|grill
-        roles: [meringue-topping, separated]
-        note: Aquafaba meringue sinks if it bakes for long, so brown it with a kitchen torch or for a minute under the broiler instead, and serve it the same day.
+        roles: [separated]
+        note: &toppingNote Aquafaba meringue sinks if it bakes for long, so brown it with a kitchen torch or for a minute under the broiler instead, and serve it the same day.
+      - keywords: bake, oven
+        pattern: '\b(?:min(?:ute)?s|until)\b'
+        unless: torch|broil|grill|preheat|weights|blind
+        roles: [meringue-topping]
+        note: *toppingNote
   - roleSets: [egg]
     scope: recipe
     rules:

@@ -19,6 +19,7 @@ phraseLists:
   pieShells: >-
     crust, piecrust, pie shell, pastry shell, tart shell, pastry case, tart case, pastry, pie dough,
     pie plate, tart pan, tart tin
+  pastryDishes: pie, tart, tartlet, quiche, galette, cheesecake, flan, crostata
   doughGroups: crust, pastry, dough, base, cake, sponge, batter
   crustGroups: crust, dough, base, shell, shortcrust, shortbread
   icingGroups: frosting, icing, buttercream, meringue, mousse, topping, filling

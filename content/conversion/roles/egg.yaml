@@ -89,6 +89,7 @@ roleSets:
       - role: wash
         line: $washWords
         unless: { line: 'plus, divided, reserve, save' }
+      - { role: savory-wash, line: [glaze, beaten], recipe: $savoryFoods }
       - { role: wash, line: [glaze, beaten] }
       - { role: savory-wash, group: $washWords, recipe: $savoryFoods }
       - { role: wash, group: $washWords }
@@ -174,7 +175,7 @@ roleSets:
         line: white
         title: pie, tart, tartlet, pudding, alaska, dessert, bar, square
         step: $foamWords
-        later: ['meringue, spread', 'brown, browned, golden']
+        later: ['meringue, spread', 'brown, browned, golden, $ovenWords, torch, broil, grill']
         unless: { line: yolk }
       - role: meringue
         line: white
@@ -193,8 +194,13 @@ roleSets:
       - { role: whipped, line: white, step: $foamWords, unless: { line: yolk } }
       - role: whipped
         isExplicit: true
-        sentence: peak, until stiff, stiffly, meringue
+        sentence: peak, until stiff, stiffly
         unless: { line: yolk }
+      - {
+          role: whipped,
+          sentence: meringue,
+          unless: { line: yolk, sentence: 'save, reserve, keep' },
+        }
       - { role: whipped, line: white, title: $foamDishes, unless: { line: yolk } }
       - role: whipped
         title: meringue, pavlova, macaron, royal icing
@@ -280,10 +286,15 @@ roleSets:
         unless: { group: 'pasta, filling, ice cream, custard' }
         siblings: '$batterFlours, crumb'
       - role: binder
-        title: pie, tart, tartlet, quiche, galette, cheesecake, flan, crostata
+        title: $pastryDishes
         step: [flour, 'dough, knead, ice water, coarse meal, clump, disk, disc, resemble']
         grams: { max: 60 }
         unless: { step: 'saucepan, custard' }
+      - role: binder
+        title: $pastryDishes
+        step: [flour, 'butter, lard, shortening', 'bind, breadcrumb, rub, pulse']
+        sentence: water
+        grams: { max: 60 }
 
       # Savory dishes that egg sets.
       - role: omelet
@@ -348,7 +359,7 @@ roleSets:
         sentence: scramble, scrambled, scrambling, curd form
         unless:
           line: yolk
-          sentence: "sugar, temper, prevent, avoid, not scramble, don't scramble, doesn't scramble, will scramble, without scrambling"
+          sentence: "sugar, temper, prevent, avoid, not scramble, don't scramble, doesn't scramble, will scramble, without scrambling, end up, don't want, not want, from scrambling, or you"
       - role: scrambled
         title: fried rice, pad thai, breakfast burrito, breakfast taco, migas, nasi goreng, mee goreng, pad see ew, moo shu, mu shu
 
@@ -359,6 +370,12 @@ roleSets:
       - role: base
         title: choux, eclair, profiterole, cream puff, gougere, popover, yorkshire pudding, dutch baby, toad in the hole, cloud bread, chaffle, german pancake, oven pancake, puffed pancake
         unless: { line: yolk, sentence: 'cornstarch, cornflour' }
+      # Yorkshire puddings beside a roast, and other batters that steam puffs up.
+      - role: base
+        step: [flour, milk]
+        later: [$ovenWords, batter, 'puff, puffed, puffy, risen, yorkshire, popover']
+        weightRatio: { to: flour, min: 0.6 }
+        unless: { siblings: $leaveners, line: 'yolk, white', title: 'clafoutis, clafouti' }
       # Choux pastry under another name.
       - role: base
         siblings: [flour, 'butter, margarine, shortening']

@@ -106,6 +106,12 @@ describe('the role of eggs', () => {
       steps: ['Mix the yolks and flour.', 'Whip the egg whites to peaks.'],
       expectedOptionId: 'egg-yolk-cornstarch-baked',
     },
+    {
+      title: 'Chard quiche',
+      lines: ['1 egg yolk', '1 cup flour', '1/2 cup butter'],
+      steps: ['Rub the butter into the flour. Stir in the yolk and some water.'],
+      expectedOptionId: 'egg-yolk-aquafaba',
+    },
   ])('chooses $expectedOptionId for "$title"', ({ expectedOptionId, ...sketch }) => {
     expect(convertSketch(sketch).lines[0].optionId).toBe(expectedOptionId);
   });
@@ -150,6 +156,12 @@ describe('the role of eggs', () => {
       title: 'Party bites',
       lines: ['3 eggs', '1 cup flour', '1/2 cup butter'],
       steps: ['Boil the butter and add the flour all at once.', 'Add the eggs one at a time.'],
+      expectedFlag: 'dishes that are mostly egg',
+    },
+    {
+      title: 'Sunday lunch',
+      lines: ['3 eggs', '1 cup flour', '1 cup milk', '1 onion'],
+      steps: ['Make a batter of the eggs, flour and milk.', 'Bake until well risen.'],
       expectedFlag: 'dishes that are mostly egg',
     },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {

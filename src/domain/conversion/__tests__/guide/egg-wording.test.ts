@@ -24,6 +24,7 @@ describe('wording that is tied to eggs', () => {
       text: 'Beat the yolks until they leave a ribbon.',
       expected: 'Beat the cornstarch mixture until smooth.',
     },
+    { text: 'Sieve out any cooked egg.', expected: 'Sieve out any lumps.' },
     { text: 'Whisk hard so that the yolks do not scramble.', expected: 'Whisk hard.' },
     {
       text: 'Beat the yolks until thick and lemon-colored.',
@@ -52,10 +53,16 @@ describe('wording that is tied to eggs', () => {
     ).toBe('Dip the rings one at a time in the cornstarch mixture.');
   });
 
-  it('removes a warning about raw egg', () => {
+  it.each([
+    'Whip the egg whites. Raw eggs can carry salmonella.',
+    'Whip the egg whites. Keep the yolks for another day.',
+    'Whip the egg whites (save the yolks for the sauce).',
+    'Whip the egg whites, making sure there is no speck of yolk.',
+    'Separate the eggs. Whip the egg whites.',
+  ])('removes the remark about real eggs from "%s"', (text) => {
     expect(
-      convertStep(['2 egg whites'], 'Whip the egg whites. Raw eggs can carry salmonella.').text,
-    ).toBe('Whip the aquafaba.');
+      convertSketch({ title: 'Mousse', lines: ['2 egg whites'], steps: [text] }).steps,
+    ).toMatchObject([{ text: 'Whip the aquafaba.', flag: null }]);
   });
 
   it('does not wait for scrambled tofu to set', () => {

@@ -1,0 +1,55 @@
+# Remarks about handling real eggs, which are nonsense for their replacements.
+patternParts:
+  eggPart: '{food}|(?:egg )?(?:yolks?|whites?)\b|eggs?\b'
+  spareEgg: '(?:sav(?:e|ing)|reserv(?:e|ing)|keep(?:ing)?|freez(?:e|ing)|refrigerate|use) (?:(?:the|any|leftover|extra|remaining|unused) )*{eggPart}'
+  otherUse: '(?:for|in) (?:another|other|a different|some other|a future|something else)\b[a-z ]*'
+  strayYolk: '(?:no|any)(?: (?:traces?|specks?|bits?|drops?) of)?(?: the)? {eggPart}'
+  takingCare: '(?:mak(?:e|ing) sure|be(?:ing)? (?:very )?(?:careful|sure)|tak(?:e|ing) care|ensur(?:e|ing))'
+
+phraseGroups:
+  - roleSets: [egg]
+    scope: recipe
+    rules:
+      # "Raw eggs may carry salmonella."
+      - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne, egg safety
+        pattern: 'safety|salmonella|pregnant|elderly|immune|food.?borne'
+        remove: tip
+      - keywords: raw egg, uncooked egg, undercooked egg
+        pattern: '\b(?:contains?|uses|consum\w+|eating|concern\w*|warning|caution)\b'
+        remove: sentence
+      # "Save the yolks for another use."
+      - keywords: yolk, white
+        pattern: '^\(?(?:you can )?{spareEgg} {otherUse}[.!) ]*$'
+        remove: tip
+      # "Beat the yolks (save the whites for the meringue)."
+      - keywords: yolk, white
+        pattern: ' \((?:{spareEgg} for|discard(?:ing)? (?:the )?{eggPart})[^()]*\)|,? (?:and )?{spareEgg} {otherUse}(?=[.,;)]|$)'
+        unless: scallion|onion|leek
+        rewrite: ''
+      # "Making sure there is no trace of yolk."
+      - keywords: yolk
+        pattern: '^\(?{takingCare} [^,.;]{0,25}\b{strayYolk}'
+        remove: tip
+      - keywords: yolk
+        pattern: ',? (?:and )?{takingCare} [^,.;]{0,25}\b{strayYolk}[^,.;()]*'
+        rewrite: ''
+  - roleSets: [egg]
+    scope: sentence
+    rules:
+      - keywords: pasteurize, pasteurise
+        pattern: ',? to pasteuri[sz]e(?:{object}| them| it)'
+        rewrite: ''
+      # "Do not let the whites cook."
+      - keywords: not let, don't let, not to let
+        pattern: '^\(?(?:do not|don.t|{takingCare} not to) let{object} (?:cook|{curdleWord})[.!) ]*$'
+        remove: sentence
+      # "Strain out any bits of cooked egg."
+      - keywords: strain, sieve, strainer
+        pattern: '(?<=\bany )(?:(?:small|cooked|curdled) )*(?:(?:bits|pieces|lumps) of (?:cooked |curdled |scrambled )?)?{food}(?: (?:bits|pieces|solids))?'
+        rewrite: lumps
+      # "Beat the eggs until no streaks of white remain."
+      - keywords: streak
+        pattern: '\bno (?:streaks(?: of {eggPart})?|white streaks) remains?'
+        unless: fold|flour
+        replacement: '{flatEggSwap}'
+        rewrite: evenly mixed
