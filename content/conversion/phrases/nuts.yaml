@@ -13,6 +13,11 @@ phraseGroups:
         unless: pepper|beet|tomato|potato|chicken|turkey|duck|fish|salmon|peach|chil[ei]|squash|garlic
         replacement: seeds$
         note: &noSkinsNote 'The {replacement} have no skins to remove, so skip that part.'
+      # The steaming that loosens the skins.
+      - keywords: steam
+        pattern: '^wrap (?:the )?{food} in [^,;]*\bsteam\b[^,;]*$'
+        replacement: seeds$
+        remove: sentence
       - keywords: blanch, peel, shell
         pattern: '\b{clauseStart}(?:blanch|peel|shell) (?:the )?{food}|{food}.*\bdrain and peel\b'
         replacement: seeds$

@@ -64,3 +64,8 @@ describe('almond extract', () => {
     ).toBe(text);
   });
 });
+
+it('drops the steaming that loosens nut skins', () => {
+  const text = 'Toast the hazelnuts. Wrap the nuts in a cloth to steam.';
+  expect(convertStep(['1 cup hazelnuts'], text, NO_NUTS).text).toBe('Toast the sunflower seeds.');
+});
