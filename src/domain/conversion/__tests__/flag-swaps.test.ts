@@ -125,3 +125,12 @@ it('does not flag a vague extra that the mixture carries as a note', () => {
     convertStep(['1 cup buttermilk, plus more for brushing'], 'Add the buttermilk.').flag,
   ).toBeNull();
 });
+
+it('does not take the shape of a food for a second unit', () => {
+  const step = convertStep(
+    ['3 cups cubes white bread'],
+    'Add the bread.',
+    createAvoidPreferences('gluten'),
+  );
+  expect(step.flag).toBeNull();
+});

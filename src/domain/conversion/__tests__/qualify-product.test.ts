@@ -39,6 +39,10 @@ describe('an option with a qualifier', () => {
     expect(convertLine(text)).toEqual(['10 oz gluten-free linguine']);
   });
 
+  it('keeps a description that the guide does not know', () => {
+    expect(convertLine('1 deep dish pie crust')[0]).toMatch(/deep dish/);
+  });
+
   it('does not repeat a unit that ends the name', () => {
     expect(convertLine('2 puff pastry sheets')).toEqual(['2 sheets gluten-free puff pastry']);
   });

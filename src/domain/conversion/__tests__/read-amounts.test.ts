@@ -81,6 +81,26 @@ describe('the amount to replace', () => {
     expect(convertLine(text).components[0]).toMatchObject({ qty: expectedQty, unit: 'oz' });
   });
 
+  it('is a count of pieces for candies without a weight', () => {
+    expect(convertLine('40 chocolate kisses').components[0]).toMatchObject({
+      qty: 40,
+      unit: 'piece',
+    });
+  });
+
+  it('includes a whole egg that follows yolks', () => {
+    expect(formatComponents(convertLine('1 egg yolk and 1 whole egg'))).toEqual([
+      '4 tbsp aquafaba',
+    ]);
+  });
+
+  it.each([
+    '1 cup butter (1/2 cup butter and 1/2 cup butter)',
+    '1 cup butter, divided into 1/2 cup butter and 1/2 cup butter',
+  ])('does not add the parts of "%s"', (text) => {
+    expect(convertLine(text).components[0]).toMatchObject({ qty: 1, unit: 'cup' });
+  });
+
   it('is no count for whole birds', () => {
     expect(convertLine('2 rotisserie chickens, shredded').components[0].unit).not.toBeNull();
   });

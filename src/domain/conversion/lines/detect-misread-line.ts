@@ -2,6 +2,7 @@ import type { Food } from '@domain/guide/guide-schema';
 import { parseNoteAmount, splitNote } from '@domain/import/line/note-amounts';
 import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
+import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
 import { findUnit } from '@domain/measurement/units';
 import type { Line } from '@domain/recipe/recipe-body';
 
@@ -16,6 +17,7 @@ const STRAY_NUMBER = new RegExp(
 );
 /** Units that state no size, so that the guide's ratio is all that can be shown. */
 const UNSIZED_UNITS = new Set(['recipe', 'batch', 'serving']);
+const NAME_END = / (?:or|with|and) | \(?(?:from|about) /;
 /** The share by which two measures of one quantity may differ. */
 const AMOUNT_TOLERANCE = 0.25;
 /** Grating or packing changes a food's density, but not by more than this factor. */
@@ -31,12 +33,16 @@ function hasUnreadQuantity({ qty, unit, basisLabel, parseWarning }: Line): boole
 /** True for "2 oz" of "cans tuna". */
 function hasSecondUnit({ name, unit }: Line): boolean {
   const [firstWord = ''] = name.split(' ');
-  return isMeasure(unit) && isPluralWord(firstWord) && findUnit(firstWord) !== null;
+  return (
+    isMeasure(unit) &&
+    isPluralWord(firstWord) &&
+    CONTAINER_UNIT_IDS.has(findUnit(firstWord)?.id ?? '')
+  );
 }
 
 /** False for the "110 g" of "1 stick butter 110 g", which repeats the line's quantity. */
 function hasStrayNumber({ name, qty, unit }: Line, food: Food | undefined): boolean {
-  const [firstChoice = ''] = name.split(/ (?:or|with|and) /);
+  const [firstChoice = ''] = name.split(NAME_END);
   if (!STRAY_NUMBER.test(firstChoice)) return false;
   return !findAmounts(firstChoice).some(({ amount }) => {
     const converted = convertAmount(amount, unit, food);

@@ -63,6 +63,16 @@ function isCountKept(
   return isSameKind && (portionUnits.includes(unit) || !convertToBasis(portion, option, system));
 }
 
+/** True for "40 chocolate kisses", which have no weight, when the replacement comes in pieces. */
+function isCountedInPieces(
+  { unit }: Amount,
+  { component, option, portion, system }: ComponentSwap,
+): boolean {
+  return (
+    unit === null && component.name.endsWith(' pieces') && !convertToBasis(portion, option, system)
+  );
+}
+
 function keepMeasure(
   amount: Amount,
   unit: Unit,
@@ -100,5 +110,6 @@ export function findAuthorAmount(swap: ComponentSwap, index: GuideIndex): Amount
   // A spoon does not measure something that is counted, such as a stock cube.
   if (unit?.kind === 'volume' && component.unit === null && !option.qualifier) return null;
   if (unit && unit.kind !== 'count') return keepMeasure(amount, unit, swap, index);
-  return isCountKept(amount, swap, index) ? amount : null;
+  if (isCountKept(amount, swap, index)) return amount;
+  return isCountedInPieces(amount, swap) ? { ...amount, unit: 'piece' } : null;
 }

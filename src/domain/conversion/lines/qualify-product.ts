@@ -2,14 +2,19 @@ import { findFoods, type FoodMatch } from '@domain/guide/find-foods';
 import { ADVERB, PREPARATION } from '@domain/import/line/description-words';
 import { parseNoteAmount, splitNote } from '@domain/import/line/note-amounts';
 import { SIZE_WORD } from '@domain/import/line/word-patterns';
+import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import { listCarriedNotes, removeAddedFoods } from './carry-notes';
 
 const BRACKETED = / ?\([^()]*\)/g;
-/** A brand, or another choice, before the product. */
-const TEXT_BEFORE_PRODUCT = /^.*(?:[®™:,]|\b(?:or|the)\b)/i;
+const CONTAINER = `(?:${[...CONTAINER_UNIT_IDS].join('|')})(?: of)?`;
+/** A brand, a container or another choice before the product. */
+const TEXT_BEFORE_PRODUCT = new RegExp(
+  `^.*(?:[®™:,]|\\b(?:or(?: \\d+)?|the|from|${CONTAINER}) )`,
+  'i',
+);
 const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|(?:\w+ed )?with|and)\b).*/i;
 const PRODUCT_STATE =
   'ground|dry|dried|fresh|frozen|stale|day-old|(?:un|pre-?)?baked|prepared|purchased|store-bought';
@@ -22,10 +27,25 @@ const CAPITALIZED_WORD = /\b[A-Z][^ ]*/g;
 /** What the parser keeps of an amount that it has already read: "about", "plus 2 tbsp". */
 const AMOUNT_REMARK = /^about$|(?:plus|minus|\+) [\d¼-¾][\d/ ]* ?[a-z.]+$/i;
 /** Remarks that call for no other food: "for a double-crust pie", "crusts removed". */
-const OWN_REMARK = /^for (?:an?|one|two|\d) |^\w+ (?:removed|trimmed|discarded)$/i;
+const OWN_REMARK = /^for (?:an? |one |two |single|double|\d)|^\w+ (?:removed|trimmed|discarded)$/i;
 /** The start of a remark about brands, other choices or other recipes. */
 const REFERENCE =
   /^(?:or (?!more|less|as|to)|like|from|e\.?g\b)|[®™*]|\b(?:such as|preferably|recommended|see|recipes?|available|can|could|may|use|used|using|substitute|i|we)\b/i;
+
+/** The qualifier goes between `prefix` and `words`. */
+interface Wording {
+  prefix: string;
+  words: string;
+}
+
+function removeExcludedWords(words: string, qualifier: string, context: ConversionContext): string {
+  return context.rules.qualifierExclusions
+    .filter((exclusion) => exclusion.qualifier.test(qualifier))
+    .reduce((text, { pattern }) => text.replace(pattern, ''), words.replace(/[®™]/g, ''))
+    .split(' ')
+    .filter((word) => word !== '' && !/^-|-$/.test(word))
+    .join(' ');
+}
 
 /** Puts `qualifier` before `words`. Returns null when the result is no permitted food. */
 export function qualifyName(
@@ -33,37 +53,37 @@ export function qualifyName(
   qualifier: string,
   context: ConversionContext,
 ): string | null {
-  const product = context.rules.qualifierExclusions
-    .filter((exclusion) => exclusion.qualifier.test(qualifier))
-    .reduce((text, { pattern }) => text.replace(pattern, ''), words)
-    .split(' ')
-    .filter((word) => word !== '' && !/^-|-$/.test(word))
-    .join(' ');
+  const product = removeExcludedWords(words, qualifier, context);
   const name = `${qualifier} ${product}`;
   const isFood = findFoods(product, context.index).length > 0;
   return isFood && !hasRestrictedFood(name, context) ? name : null;
 }
 
-/** Returns the "lemon cake mix" of "Acme® lemon cake mix or pound cake", then its bare term. */
+/** Returns the "lemon cake mix" of "Acme® lemon cake mix or pound cake", then shorter wordings. */
 function listProductWordings(
   { line }: AnalyzedLine,
   match: FoodMatch,
   { index }: ConversionContext,
-): string[] {
+): Wording[] {
   const term = line.raw.slice(match.start, match.end);
   // The "Italian" of "Italian or French bread" is no term by itself.
-  if (findFoods(term, index)[0]?.food !== match.food) return [match.food.id];
+  if (findFoods(term, index)[0]?.food !== match.food) return [{ prefix: '', words: match.food.id }];
   const [textBefore = '', textAfter] = line.name.replace(BRACKETED, '').split(term);
-  if (textAfter === undefined) return [term];
+  if (textAfter === undefined) return [{ prefix: '', words: term }];
   const isCommonWord = (word: string): boolean =>
     LEADING_STATE.test(`${word} `) || findFoods(word, index).length > 0;
   const descriptors = textBefore
     .replace(TEXT_BEFORE_PRODUCT, '')
-    .replace(CAPITALIZED_WORD, (word) => (isCommonWord(word) ? word.toLowerCase() : ''));
+    .replace(CAPITALIZED_WORD, (word) => (isCommonWord(word) ? word.toLowerCase() : ''))
+    .trimStart();
   const product =
     (match.start === 0 ? term.toLowerCase() : term) + textAfter.replace(TEXT_AFTER_PRODUCT, '');
   const state = LEADING_STATE.exec(descriptors)?.[0] ?? '';
-  return [descriptors + product, state + product].map((words) => words.replace(/[®™]/g, '').trim());
+  return [
+    { prefix: '', words: descriptors + product },
+    { prefix: descriptors, words: product },
+    { prefix: state, words: product },
+  ];
 }
 
 function listProductNotes(
@@ -87,10 +107,14 @@ export function describeQualifiedProduct(
   context: ConversionContext,
 ): string | null {
   const { mainMatch } = source.scan;
-  for (const words of mainMatch ? listProductWordings(source, mainMatch, context) : []) {
+  for (const { prefix, words } of mainMatch
+    ? listProductWordings(source, mainMatch, context)
+    : []) {
     const state = LEADING_STATE.exec(words)?.[0] ?? '';
-    const name = qualifyName(words.slice(state.length), qualifier, context);
-    if (name) return [state + name, ...listProductNotes(source, state + name, context)].join(', ');
+    const product = qualifyName(words.slice(state.length), qualifier, context);
+    const name = `${removeExcludedWords(prefix + state, qualifier, context)} ${product}`.trim();
+    if (product && !hasRestrictedFood(name, context))
+      return [name, ...listProductNotes(source, name, context)].join(', ');
   }
   return null;
 }

@@ -35,13 +35,10 @@ function isFoodList({ line, scan }: AnalyzedLine): boolean {
 function isConflictWorkedIn(source: AnalyzedLine, context: ConversionContext): boolean {
   const { line, scan } = source;
   return (
+    scan.secondMatches.length > 0 &&
     line.packageSize === null &&
     line.raw.includes(line.name) &&
-    scan.matches.every(
-      (match) =>
-        !isRestricted(match, context) ||
-        (scan.secondMatches.includes(match) && isWorkedIn(match, source)),
-    )
+    scan.matches.every((match) => !isRestricted(match, context) || isWorkedIn(match, source))
   );
 }
 

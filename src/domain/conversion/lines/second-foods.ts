@@ -4,12 +4,15 @@ import { convertAmount } from '@domain/measurement/convert-amount';
 import { findAmounts } from '@domain/measurement/find-amounts';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
+import { isVarietyOf } from '../detection/resolve-phrase';
 import { listLineAmounts } from './portion';
 import { resolvePieceSize } from './resolve-piece-size';
 
-const ADDITION = /(?:\bplus|\+) [^,()]*$/i;
+const ADDITION = /(?:\bplus|\+|\band(?= \d)) [^,()]*$/i;
 /** "2 tbsp each sugar and honey" gives its amount to both foods. */
 const EACH_FOOD = /^each\b/i;
+/** Amounts that split the line's quantity: "4 eggs (2 whole eggs and 2 yolks)". */
+const BREAKDOWN = /\([\d¼-¾][^()]*$|\bdivided into\b/i;
 const WORKED_IN =
   /\b(?:beaten|whisked|mixed|tossed|soaked|plumped|browned|fried|dissolved|brushed) (?:in|with) [^,;]*$/i;
 const AMOUNT_GAP = /^ (?:of )?(?:[a-z]+ )?$/i;
@@ -38,17 +41,17 @@ export function isRemark(match: FoodMatch, source: AnalyzedLine): boolean {
 export function getExtraGrams(match: FoodMatch, source: AnalyzedLine): number | null {
   const mainFood = source.scan.mainMatch?.food;
   const isSameKind =
-    match.food === mainFood || match.food.genericTerms?.includes(mainFood?.id ?? '');
+    mainFood && (isVarietyOf(match.food, mainFood) || isVarietyOf(mainFood, match.food));
   const amount = isSameKind ? findOwnAmount(match, source) : null;
   return (amount && convertAmount(amount, 'g', match.food)?.qty) ?? null;
 }
 
 function listAddedMatches({ scan, line }: AnalyzedLine): FoodMatch[] {
-  return scan.matches.filter(
-    (match) =>
-      scan.secondMatches.includes(match) ||
-      (match !== scan.mainMatch && ADDITION.test(line.raw.slice(scan.mainMatch?.end, match.start))),
-  );
+  return scan.matches.filter((match) => {
+    const textBetween = line.raw.slice(scan.mainMatch?.end, match.start);
+    if (match === scan.mainMatch || BREAKDOWN.test(textBetween)) return false;
+    return scan.secondMatches.includes(match) || ADDITION.test(textBetween);
+  });
 }
 
 /** Finds the second "butter" of "6 tbsp cold butter, plus 2 tbsp butter, melted". */

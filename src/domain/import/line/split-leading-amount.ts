@@ -50,7 +50,7 @@ const NAME_END =
   /$|[,;-]|(?:or|and|eye|(?<!slices? )roast|steak|mix|gourd|sticker)s?\b|\([^)]*\)(?:$|,)/iy;
 /** Names whose first word only looks like a unit. */
 const UNIT_LOOKALIKE =
-  /t[- ]bone|glass noodle|stem ginger|cake flour|ball park|(?:square|round) (?:[a-z]+ )?(?:wrapper|cracker)s|rib (?:[a-z]+ )?chop|(?:cup|pound) cakes?$/iy;
+  /t[- ]bone|glass noodle|stem ginger|cake flour|ball park|(?:square|round) (?:[a-z/]+ )?(?:(?:wrapper|cracker|roll)s|loaf)|rib (?:[a-z]+ )?chop|(?:cup|pound) cakes?$/iy;
 const PLUS = /plus\b|\+/iy;
 const OF = /of\b(?! (?:your )?choice)/iy;
 const CONTAINER = buildAlternation([...CONTAINER_UNIT_IDS, 'pkg'].join(', '));

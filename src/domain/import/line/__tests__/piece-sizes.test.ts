@@ -24,7 +24,10 @@ describe('the size of a counted piece', () => {
     ).toMatchObject({ qty: 3, unit: 'oz' });
   });
 
-  it.each(['30 round dumpling wrappers', '6 rib lamb chops'])('is no unit in "%s"', (text) => {
-    expect(parseIngredientLine(text).unit).toBeNull();
-  });
+  it.each(['30 round dumpling wrappers', '8 round rolls', '6 rib lamb chops'])(
+    'is no unit in "%s"',
+    (text) => {
+      expect(parseIngredientLine(text).unit).toBeNull();
+    },
+  );
 });
