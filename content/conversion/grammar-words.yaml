@@ -3,8 +3,8 @@ grammarWords:
   predicateVerbs: >-
     absorb, appear, become, begin, bubble, come, curl, darken, fall, feel, float, get,
     harden, hold, look, lose, reach, release, remain, resemble, shrink, sizzle, smell, soften, start, stop,
-    thicken, form a, form soft, form stiff, leave a, stand in, turn golden, turn pale, turn white
-  containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl
+    thicken, form a, form soft, form stiff, leave a, stand in, take on, turn golden, turn pale, turn white
+  containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl, give, taste
   nonAntecedents: >-
     minute, min, second, hour, day, week, month, time, degree, inch, side, batch, hand, finger,
     fork, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,

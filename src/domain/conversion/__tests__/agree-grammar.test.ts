@@ -15,6 +15,7 @@ describe('a plural replacement of a singular food', () => {
       text: 'Stir the walnut in the oil until it is hot.',
       expected: 'Stir the pumpkin seeds in the oil until they are hot.',
     },
+    { text: 'Do not add too much walnut.', expected: 'Do not add too many pumpkin seeds.' },
     { text: 'Warm the walnut. Let it cool.', expected: 'Warm the pumpkin seeds. Let them cool.' },
     {
       text: 'Wait until the walnut is hot and smells sweet.',
@@ -76,6 +77,7 @@ describe('a mass noun in the place of a plural', () => {
 
 it.each([
   { text: 'Stir in another egg.', expected: 'Stir in more flax mixture.' },
+  { text: 'Do not add too many eggs.', expected: 'Do not add too much flax mixture.' },
   { text: 'Stir in an egg.', expected: 'Stir in some flax mixture.' },
   { text: 'Stir in the last egg.', expected: 'Stir in the last portion of flax mixture.' },
   {

@@ -34,3 +34,10 @@ it('measures a listed food that repeats the replacement before it', () => {
     ).text,
   ).toBe('Add ½ cup pumpkin seeds and another 2 tbsp pumpkin seeds.');
 });
+
+it('puts the verb of a list that shrinks to one food in the singular', () => {
+  expect(
+    convertStep(['1 lb ground beef', '1 lb ground pork'], 'Stir until the beef and pork are hot.')
+      .text,
+  ).toBe('Stir until the plant-based mince is hot.');
+});

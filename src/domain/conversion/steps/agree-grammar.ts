@@ -13,6 +13,15 @@ import type { RewriteContext } from './rewrite-context';
 import type { StepChanges } from './step-changes';
 
 const VOWEL_SOUND = /^(?:[aeio]|u(?!ni))/i;
+const PLURAL_BY_MASS_QUANTIFIER = new Map([
+  ['much', 'many'],
+  ['little', 'few'],
+  ['less', 'fewer'],
+]);
+const MASS_BY_PLURAL_QUANTIFIER = new Map([
+  ['many', 'much'],
+  ['fewer', 'less'],
+]);
 const RELATIVE_PRONOUNS = new Set(['that', 'which']);
 
 /**
@@ -86,6 +95,9 @@ export function agreeGrammar(
   if (!hasNumberChanged(mention, isPlural, context)) return;
   if (noun.text.endsWith(getWord(sentence, endIndex - 1))) return;
 
+  const quantifiers = isPlural ? PLURAL_BY_MASS_QUANTIFIER : MASS_BY_PLURAL_QUANTIFIER;
+  const quantifier = quantifiers.get(getWord(sentence, descriptorIndex - 1));
+  if (quantifier) replaceWord(sentence, descriptorIndex - 1, quantifier, changes);
   const agreement = { isPlural, changes, context };
   if (isSubject(mention) || isSubjectOfAuxiliary(mention) || isSubjectOfPredicate(mention, context))
     agreeVerbs(sentence, endIndex, agreement);

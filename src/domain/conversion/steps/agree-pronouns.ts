@@ -27,7 +27,7 @@ const MAX_SENTENCE_COUNT = 3;
 const SUBJECT_OPENERS = new Set(['', 'and', 'but', 'or', 'then', 'otherwise', ...SUBORDINATORS]);
 const LINKING_WORDS = "(?:['’]s|['’]ll| is| will| should| may| might| can| not| only| very| be)*";
 const IMPERSONAL_WORDS =
-  'takes?|helps?|depends|best|time|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been';
+  'takes?|makes?|helps?|depends|best|time|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been';
 const ADJECTIVE_WITH_CLAUSE =
   '(?<=s |be )(?!ready|[a-z]+(?:ed|ing) )[a-z]+ (?:not to|to(?! the)|that)';
 /** The words after an "it" that refers to nothing: "it will take", "it is key to". */

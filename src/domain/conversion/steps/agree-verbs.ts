@@ -67,9 +67,9 @@ function listLaterVerbIndexes(
     const { key = '', punctuation = '' } = sentence.tokens[index] ?? {};
     const isOtherFood = sentence.mentions.some(({ startIndex }) => startIndex === index);
     if (CLAUSE_END.test(punctuation + key) || SUBORDINATORS.has(key) || isOtherFood) break;
-    if (!COORDINATORS.has(key)) continue;
-    const verbIndex = skipAdverbs(sentence, index + 1);
-    const verbKey = getAdjoiningKey(sentence, verbIndex);
+    if (!COORDINATORS.has(key) && punctuation === '') continue;
+    const verbIndex = COORDINATORS.has(key) ? skipAdverbs(sentence, index + 1) : index;
+    const verbKey = sentence.tokens[verbIndex]?.key ?? '';
     const isVerb =
       isInflectedAuxiliary(getWord(sentence, verbIndex)) ||
       predicateVerbs.has(verbKey) ||

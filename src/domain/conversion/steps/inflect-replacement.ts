@@ -24,7 +24,7 @@ export interface Noun {
 }
 
 const ORDINALS = createPhraseSet('first, second, third, last, next, other, single');
-const PLURAL_QUANTIFIERS = createPhraseSet('few, several, many, couple, both');
+const PLURAL_QUANTIFIERS = createPhraseSet('few, several, couple, both');
 /** The determiners that have a form for mass nouns: "some", "more", "the". */
 const ARTICLES = createPhraseSet('a, an, another, both');
 const PLURAL_COUNT = 2;
@@ -60,6 +60,12 @@ export function isSolid({ option }: Swap): boolean {
   return option?.components.length === 1 && option.components[0]?.unitKind !== 'volume';
 }
 
+function findPronounClassifier(swap: Swap): Classifier | null {
+  if (isPluralName(swap.name)) return null;
+  if (isSolid(swap)) return 'piece';
+  return swap.option?.components[0]?.unitKind === 'volume' ? 'addition' : null;
+}
+
 function inflectMassNoun(mention: Mention, swap: Swap, count: number | null): Noun {
   const { name: text } = swap;
   const previousKey = getKeyBefore(mention.sentence, mention.descriptorIndex);
@@ -69,12 +75,11 @@ function inflectMassNoun(mention: Mention, swap: Swap, count: number | null): No
     const classifier = `${inflectNoun(isSolid(swap) ? 'piece' : 'portion', count)} of `;
     return { text, classifier, isCountable: true, pronounClassifier: null };
   }
-  const pronounClassifier = isSolid(swap) ? 'piece' : 'addition';
   return {
     text,
     classifier: '',
     isCountable: false,
-    pronounClassifier: isPluralName(text) ? null : pronounClassifier,
+    pronounClassifier: findPronounClassifier(swap),
   };
 }
 

@@ -1,6 +1,9 @@
+import { isSubject } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isFunctionWord } from '../rules/function-words';
+import { isPluralName } from '../rules/inflect-noun';
+import { agreeVerbs } from './agree-verbs';
 import {
   createListItem,
   getItemStart,
@@ -62,9 +65,22 @@ function pruneTogether(first: Mention, last: Mention, changes: StepChanges): voi
   if (start) addEdit(changes, { start, end: start + ' together'.length, text: '' });
 }
 
-function pruneList(list: readonly ListItem[], changes: StepChanges): void {
+/** Makes the words around a list agree with `name`, the only food left of it. */
+function agreeWithSingleItem(
+  name: string,
+  [first, last]: [Mention, Mention],
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  pruneTogether(first, last, changes);
+  const agreement = { isPlural: isPluralName(name), changes, context };
+  if (isSubject(first)) agreeVerbs(last.sentence, last.endIndex, agreement);
+}
+
+function pruneList(list: readonly ListItem[], changes: StepChanges, context: RewriteContext): void {
   const items = list.map(({ mention }) => mention);
-  const keptItems = list.filter(isRequired).map(({ mention }) => mention);
+  const requiredItems = list.filter(isRequired);
+  const keptItems = requiredItems.map(({ mention }) => mention);
   const [first, firstKept, last, lastKept] = [
     items[0],
     keptItems[0],
@@ -76,7 +92,8 @@ function pruneList(list: readonly ListItem[], changes: StepChanges): void {
   if (isEndOmitted && !hasCleanEnd(last)) return;
   if (isEdited(changes, { start: getItemStart(first), end: last.end })) return;
 
-  if (keptItems.length === 1) pruneTogether(first, last, changes);
+  const [onlyItem, secondItem] = requiredItems;
+  if (onlyItem && !secondItem) agreeWithSingleItem(onlyItem.name, [first, last], changes, context);
   const separators = items.map((item, index) => getSeparator(items[index - 1] ?? item, item));
   addEdit(changes, { start: getItemStart(first), end: getItemStart(firstKept), text: '' });
   addEdit(changes, { start: lastKept.end, end: last.end, text: '' });
@@ -114,7 +131,7 @@ export function pruneLists(
   const items = resolutions.map((resolution) => createListItem(resolution, context));
   pruneAsides(items, changes);
   for (const list of splitLists(items)) {
-    pruneList(list, changes);
+    pruneList(list, changes, context);
     measureRepeatedItems(list, changes);
   }
 }
