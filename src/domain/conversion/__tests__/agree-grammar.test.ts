@@ -16,6 +16,14 @@ describe('a plural replacement of a singular food', () => {
       expected: 'Stir the pumpkin seeds in the oil until they are hot.',
     },
     { text: 'Do not add too much walnut.', expected: 'Do not add too many pumpkin seeds.' },
+    {
+      text: 'Stir the walnut, ensuring it is coated.',
+      expected: 'Stir the pumpkin seeds, ensuring they are coated.',
+    },
+    {
+      text: 'Stir the walnut so that it cools.',
+      expected: 'Stir the pumpkin seeds so that they cool.',
+    },
     { text: 'Warm the walnut. Let it cool.', expected: 'Warm the pumpkin seeds. Let them cool.' },
     {
       text: 'Wait until the walnut is hot and smells sweet.',

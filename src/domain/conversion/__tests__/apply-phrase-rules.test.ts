@@ -144,3 +144,10 @@ it('adds a note for a restricted food that has no line and no swap', () => {
     'Follow the packet. Read it first.',
   );
 });
+
+it('conjugates the verb of a rewrite with its subject', () => {
+  const rule = { pattern: 'has had a rinse', rewrite: 'looks wet' };
+  expect(rewriteText(rule, 'Stir the walnut until it has had a rinse.')).toBe(
+    'Stir the pumpkin seeds until they look wet.',
+  );
+});

@@ -1,7 +1,7 @@
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
-import { getKeyBefore } from '../analysis/split-sentences';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { getGrammarWords } from '../rules/compile-grammar';
-import { SUBORDINATORS } from '../rules/function-words';
+import { AUXILIARIES, SUBORDINATORS } from '../rules/function-words';
 import { agreeVerbs, type Agreement } from './agree-verbs';
 import { getWord, replaceWord } from './edit-words';
 import { isPluralAntecedent, isSingularAntecedent } from './find-antecedents';
@@ -24,7 +24,18 @@ const PLURAL_BY_SINGULAR_PRONOUN = new Map([
 ]);
 /** The sentence of the mention, and those after it in which a pronoun may still refer to it. */
 const MAX_SENTENCE_COUNT = 3;
-const SUBJECT_OPENERS = new Set(['', 'and', 'but', 'or', 'then', 'otherwise', ...SUBORDINATORS]);
+const SUBJECT_OPENERS = new Set([
+  '',
+  'and',
+  'but',
+  'or',
+  'then',
+  'otherwise',
+  'ensuring',
+  'how',
+  'time',
+  ...SUBORDINATORS,
+]);
 const LINKING_WORDS = "(?:['’]s|['’]ll| is| will| should| may| might| can| not| only| very| be)*";
 const IMPERSONAL_WORDS =
   'takes?|makes?|helps?|depends|best|time|ok(?:ay)?|fine|eas(?:y|ier|iest)|better|been';
@@ -54,15 +65,20 @@ function isOtherReferent(sentence: Sentence, index: number, context: RewriteCont
   );
 }
 
+function isSubjectPronoun(sentence: Sentence, index: number): boolean {
+  const word = getWord(sentence, index);
+  if (word !== 'it') return word === 'they';
+  const isBeforeAuxiliary = AUXILIARIES.has(getAdjoiningKey(sentence, index + 1));
+  return isBeforeAuxiliary || SUBJECT_OPENERS.has(getKeyBefore(sentence, index));
+}
+
 function replacePronoun(
   sentence: Sentence,
   index: number,
   pronoun: string,
   agreement: Agreement,
 ): void {
-  const word = getWord(sentence, index);
-  const isSubject =
-    word === 'they' || (word === 'it' && SUBJECT_OPENERS.has(getKeyBefore(sentence, index)));
+  const isSubject = isSubjectPronoun(sentence, index);
   replaceWord(
     sentence,
     index,

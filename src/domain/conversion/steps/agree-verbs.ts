@@ -1,3 +1,5 @@
+import { getPhraseKey } from '@domain/guide/tokenize';
+
 import type { Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey } from '../analysis/split-sentences';
 import { getGrammarWords } from '../rules/compile-grammar';
@@ -37,12 +39,10 @@ export function isInflectedAuxiliary(word: string): boolean {
   return SINGULAR_BY_PLURAL_VERB.has(word) || PLURAL_BY_SINGULAR_VERB.has(word);
 }
 
-function conjugateVerb(sentence: Sentence, verbIndex: number, agreement: Agreement): string {
-  const { isPlural, context } = agreement;
-  const word = getWord(sentence, verbIndex);
+function conjugateVerb(word: string, { isPlural, context }: Agreement): string {
   if (isInflectedAuxiliary(word))
     return (isPlural ? PLURAL_BY_SINGULAR_VERB : SINGULAR_BY_PLURAL_VERB).get(word) ?? word;
-  const { verb, form } = context.rules.verbs.get(getAdjoiningKey(sentence, verbIndex)) ?? {};
+  const { verb, form } = context.rules.verbs.get(getPhraseKey(word)) ?? {};
   if (!verb || form !== 'base' || MODAL_VERBS.has(verb)) return word;
   if (isPlural) return verb;
   return SIBILANT_ENDING.test(verb) ? `${verb}es` : `${verb.replace(/(?<![aeo])y$/, 'ie')}s`;
@@ -81,6 +81,21 @@ function listLaterVerbIndexes(
   return verbIndexes;
 }
 
+/** Conjugates the verb at `verbIndex`, or the one that a phrase rule has put in its place. */
+function agreeVerb(sentence: Sentence, verbIndex: number, agreement: Agreement): void {
+  const { changes } = agreement;
+  const rewrite = changes.edits.find(({ start }) => start === sentence.tokens[verbIndex]?.start);
+  if (rewrite)
+    rewrite.text = rewrite.text.replace(/^[a-z]+/, (word) => conjugateVerb(word, agreement));
+  else
+    replaceWord(
+      sentence,
+      verbIndex,
+      conjugateVerb(getWord(sentence, verbIndex), agreement),
+      changes,
+    );
+}
+
 /** Conjugates each verb of the subject that ends before `subjectEndIndex`. */
 export function agreeVerbs(
   sentence: Sentence,
@@ -90,6 +105,5 @@ export function agreeVerbs(
   const firstVerbIndex = skipAdverbs(sentence, subjectEndIndex);
   if (getAdjoiningKey(sentence, firstVerbIndex) === '') return;
   const laterIndexes = listLaterVerbIndexes(sentence, firstVerbIndex, agreement.context);
-  for (const index of [firstVerbIndex, ...laterIndexes])
-    replaceWord(sentence, index, conjugateVerb(sentence, index, agreement), agreement.changes);
+  for (const index of [firstVerbIndex, ...laterIndexes]) agreeVerb(sentence, index, agreement);
 }

@@ -46,7 +46,10 @@ export function isPluralAntecedent(
 
 function isVerbBefore(sentence: Sentence, index: number, { rules }: RewriteContext): boolean {
   const form = rules.verbs.get(getKeyBefore(sentence, index))?.form;
-  return !!form && form !== 'participle' && !DETERMINERS.has(getKeyBefore(sentence, index - 1));
+  const previousKey = getKeyBefore(sentence, index - 1);
+  // The "roasting" of "a large roasting dish" is no verb.
+  if (form === 'gerund' && previousKey !== '' && !isFunctionWord(previousKey)) return false;
+  return !!form && form !== 'participle' && !DETERMINERS.has(previousKey);
 }
 
 /** True for the oil of "brown the beef in the oil", and false for that of "stir in the oil". */
@@ -69,7 +72,8 @@ export function isSingularAntecedent(
   const token = sentence.tokens[index];
   if (!token || isNumberToken(token) || isInflectedAuxiliary(getWord(sentence, index - 1)))
     return false;
-  if (SUBORDINATORS.has(getKeyBefore(sentence, index))) return DETERMINERS.has(token.key);
+  if (SUBORDINATORS.has(getKeyBefore(sentence, index)))
+    return DETERMINERS.has(token.key) && !SUBORDINATORS.has(token.key);
   if (!isVerbBefore(sentence, index, context)) return false;
   const isComplement =
     isFunctionWord(token.key) ||
