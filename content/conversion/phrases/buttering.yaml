@@ -1,14 +1,22 @@
 # "Butter" as a verb, and its participles.
 patternParts:
   butterWord: '{food}|\bbutter'
-  # Only a verb follows these.
-  commandStart: '(?<=^|[;:(] ?|\b(?:[a-z]+(?<!on|final|last|preferab)ly|do not|(?:meanwhile|first|next|now),) )'
+  # Only a verb follows these. The lookahead spares the lookbehind at every other position.
+  commandStart: '(?={food}|butter)(?<=^|[;:(] ?|\b(?:[a-z]+(?<!on|final|last|preferab)ly|do not|(?:meanwhile|first|next|now),) )'
   # A verb or the next food of a list follows these.
-  listOrCommandStart: '(?<=, |\b(?:and|or|then|to|now|first) )'
+  listOrCommandStart: '(?={food}|butter)(?<=, |\b(?:and|or|then|to|now|first) )'
   greasedThing: '(?:pan|tin|dish|dishe|ramekin|mou?ld|sheet|tray|bowl|parchment|paper|foil|skillet|plate|platter|cup|iron|griddle|casserole|pot|cooker|terrine|basin|cocotte|springform|bundt|ring|insert|slab|wrap|liner|lining|maker|grill|grate|rack|mat|form|jar|mug|hand|finger|spatula|knife|shear|scissor|spoon)s?\b'
+  # The words that describe a pan end before these.
+  greasedObjectEnd: '(?:bread|toast|slices?|buns?|rolls?(?! pan| tin)|phyllo|filo|place|put|lay|set|arrange|on|in|into|with)\b'
+  # " two 9-inch round cake pans", but not " each sheet of phyllo".
+  greasedObject: '(?: (?!{greasedObjectEnd})[^ ,;]+){0,12}? {greasedThing}(?! of (?:phyllo|filo|pastry|dough))'
   objectOpener: '(?:the|an?|your|one|two|three|four|six|eight|ten|twelve|\d[^ ]*|each|all|both|bottoms?|insides?|sides|large|small|medium|shallow|deep|baking|loaf|cake|pie|tart|muffin|foil|parchment|paper|pans?)\b'
   # After these the word is the noun: "butter is", "butter into the pan", "butter a little at a time".
-  nounFollower: ' (?:(?:in|into|to|on|onto|over|with|from|for|at|as|if|until|and|or|but|that|which|is|are|was|has|will|would|should|can|could|may|might|must|does|also|too|only|needs|adds|gives|makes|helps|works|keeps|melts|burns|browns|tastes|mixture|sauce|substitutes?|pieces|cubes|temperature|\S+ (?:little|bit|few|t[a-z]+spoons?|tbsp?|tsp|sticks?|cubes?))\b|[^,.;]*\bat a time|[-–—&=(])'
+  nounFollower: ' (?:(?:{wordAfterNoun}|{verbOfButter}|{nounOfButter}|{shareOfButter})\b|[^,.;]*\bat a time|[-–—&=(])'
+  wordAfterNoun: 'in|into|to|on|onto|over|with|from|for|at|as|if|until|and|or|but|that|which'
+  verbOfButter: 'is|are|was|has|will|would|should|can|could|may|might|must|does|also|too|only|needs|adds|gives|makes|helps|works|keeps|melts|burns|browns|tastes'
+  nounOfButter: 'mixture|sauce|substitutes?|pieces|cubes|temperature'
+  shareOfButter: '\S+ (?:little|bit|few|t[a-z]+spoons?|tbsp?|tsp|sticks?|cubes?)'
   spreadThing: '(?:bread|toast|slice|bun|roll|side|top|half|halve|tortilla|muffin|bagel|baguette|outside)s?\b'
 
 phraseGroups:
@@ -21,12 +29,13 @@ phraseGroups:
         rewrite: grease
       # "Butter six small ramekins", "heat the oven and butter a tin".
       - keywords: butter
-        pattern: '(?:{commandStart}{butterWord}|{listOrCommandStart}{butterWord}(?= (?:{objectOpener}|{bakeware})))(?!{nounFollower})(?=(?: (?!(?:bread|toast|slices?|buns?|rolls?(?! pan| tin)|phyllo|filo|place|put|lay|set|arrange|on|in|into|with)\b)[^ ,;]+){0,12}? {greasedThing}(?! of (?:phyllo|filo|pastry|dough)))'
+        pattern: '(?:{commandStart}{butterWord}|{listOrCommandStart}{butterWord}(?= (?:{objectOpener}|{bakeware})))(?!{nounFollower})(?={greasedObject})'
         rewrite: grease
       # "Butter and line a tin", "butter, flour and line it".
       - keywords: butter
         pattern: '(?:{commandStart}|{listOrCommandStart}){butterWord}(?= (?:and|&|or) (?:base[ -])?(?:line|dust|spray)\b)|{commandStart}{butterWord}(?=(?: and| &| or|,) (?:then |lightly )?(?:flour|sugar|oil|line)\b.*\b(?:{bakeware}|them|it|well)\b)'
         rewrite: grease
+      # "Heat the oven, then butter and flour two pans".
       - keywords: butter
         pattern: '{listOrCommandStart}{butterWord}(?= (?:and|&) (?:lightly )?(?:flour|sugar)(?!{nounFollower}) {objectOpener}.*\b{bakeware})'
         rewrite: grease
@@ -54,7 +63,7 @@ phraseGroups:
         rewrite: uncoated
       # The buttered side of foil is greased, and that of bread has the replacement.
       - keywords: buttered side, butter side
-        pattern: '(?<=\b(?:foil|paper|parchment|wrap)\b[^.;]{0,30})(?:\bbuttered|{butterWord})(?=[ -]side)'
+        pattern: '(?={food}|butter)(?<=\b(?:foil|paper|parchment|wrap)\b[^.;]{0,30})(?:\bbuttered|{butterWord})(?=[ -]side)'
         rewrite: greased
       - keywords: buttered side, butter side
         pattern: '(?:\bbuttered|{butterWord})[ -](sides?)\b'

@@ -11,7 +11,10 @@ verbSets:
 
 phraseLists:
   flavoredButters: >-
-    garlic butter, herb butter, herbed butter, sage butter, basil butter, parsley butter, chive butter, dill butter, thyme butter, rosemary butter, tarragon butter, lemon butter, lime butter, orange butter, chili butter, spiced butter, spicy butter, flavored butter, seasoned butter, compound butter, cinnamon butter, maple butter
+    garlic butter, herb butter, herbed butter, sage butter, basil butter, parsley butter, chive
+    butter, dill butter, thyme butter, rosemary butter, tarragon butter, lemon butter, lime butter,
+    orange butter, chili butter, spiced butter, spicy butter, flavored butter, seasoned butter,
+    compound butter, cinnamon butter, maple butter
 
 patternParts:
   # Words between a fat and "until" that bring no other food into the pan.
