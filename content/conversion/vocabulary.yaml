@@ -50,7 +50,7 @@ vocabulary:
     rack, poultry shears, wine suggestion, wine pairing, cheese cloth, egg carton, bird's eye,
     bird's nest, bird chile, bird chili, stock pot, flan ring, tart ring, meat side, stops
     dripping, stop dripping, from dripping, not dripping, pasty, egg shape, flat iron griddle, ale
-    yeast
+    yeast, slow roast, dry roast, pan roast, oven roast, rough chop, stock up
   tools: >-
     chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
@@ -89,7 +89,7 @@ vocabulary:
     toast, aioli, crema, white sauce, cream sauce, cheese sauce, butter sauce, yogurt sauce, creme
     anglaise, veloute, besciamella, beurre manie, sabayon, zabaglione, raita, pistou, remoulade,
     compound butter, seasoned flour, au jus, alioli, onion rings, fried onions, crostini, caramel
-    candy, herb butter, soup, vinaigrette
+    candy, herb butter, soup, vinaigrette, veloute sauce
   dishes: >-
     mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti,
     chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia,

@@ -22,6 +22,8 @@ describe('a food word that names no food', () => {
     { line: '1 cup clam juice', text: 'Add the tomatoes with their juices.' },
     { line: '1 onion', text: 'Written by Brandy Miller.' },
     { line: '4 slices bacon', text: 'Slice the roast.' },
+    { line: '2 chicken breasts', text: 'Slow roast until golden.' },
+    { line: '2 chicken breasts', text: 'Split each one to make thinner fillets.' },
     { line: '1 onion', text: 'Tip into a gratin dish.' },
     { line: '8 oz penne', text: 'Fill a pasta pot with water.' },
     { line: '1 onion', text: 'Prick with a meat fork.' },
@@ -150,6 +152,11 @@ it.each([
 
 it.each([
   {
+    lines: ['1 lb beef mince'],
+    text: 'Stir mince well.',
+    expected: 'Stir plant-based mince well.',
+  },
+  {
     lines: ['4 slices bacon'],
     text: 'Add each rasher of bacon.',
     expected: 'Add each rasher of vegan bacon.',
@@ -191,4 +198,25 @@ it('reports a title dish that comes in a packet', () => {
     NO_GLUTEN,
   );
   expect(steps[0].remainingTags).toEqual(['gluten']);
+});
+
+it.each([
+  { line: '4 sole fillets', text: 'Season sole with salt.' },
+  { line: '1 cup Swiss cheese', text: 'Add the onion, Swiss and salt.' },
+])('links the bare variety of "$text" to its line', ({ line, text }) => {
+  const { lines, steps } = convertSketch({ lines: [line], steps: [text] });
+  expect(steps.at(-1).lineIds).toEqual([lines[0].id]);
+});
+
+it.each(['Split, butter and serve.', 'Line with foil and butter again.'])(
+  'does not put a swap in the place of the verb in "%s"',
+  (text) => {
+    expect(convertStep(['2 tbsp butter'], text).text).not.toMatch(/(?:,|and) vegan butter/);
+  },
+);
+
+it('keeps a plural before a verb that is also a noun', () => {
+  expect(convertStep(['4 rolls'], 'On the rolls layer the leaves.', NO_GLUTEN).text).toBe(
+    'On the gluten-free rolls layer the leaves.',
+  );
 });

@@ -214,3 +214,20 @@ it('does not read "many" as the Spanish for peanuts', () => {
     flag: null,
   });
 });
+
+it("swaps a line's second choice where the step does not contrast the two", () => {
+  const { steps } = convertSketch({
+    lines: ['2 tbsp ghee or butter'],
+    steps: ['Melt the ghee.', 'Pour the butter over.'],
+  });
+  expect(steps[1]).toMatchObject({ flag: null, remainingTags: [] });
+});
+
+it('keeps the main food of a line whose second food is replaced', () => {
+  const step = convertStep(
+    ['Accompaniment: rice with almonds'],
+    'Serve with the rice.',
+    createAvoidPreferences('nuts'),
+  );
+  expect(step.text).toBe('Serve with the rice.');
+});

@@ -4,20 +4,18 @@ import { findUnit } from '@domain/measurement/units';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import {
-  AUXILIARIES,
   CONJUNCTIONS,
   DEFINITE_DETERMINERS,
   INDEFINITE_MARKERS,
   isAdverb,
   PREPOSITIONS,
-  SUBORDINATORS,
 } from '../rules/function-words';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import type { Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
-const OBJECT_WORDS = new Set(['the', 'both', 'it', 'them']);
+const RESULT_OPENERS = ['into', 'make', 'making', 'create', 'get'];
 const AMOUNT_ADVERBS = new Set(['more', 'less', 'half', 'only', 'but']);
 
 /** Returns the keys of the few words before `startIndex`, nearest first. */
@@ -78,30 +76,6 @@ export function isBought(range: TokenRange, sentence: Sentence, rules: CompiledR
   );
 }
 
-/** True for the first word of "butter 2 pans" and the "flour" of "and flour the board". */
-export function isCoatingVerb(
-  range: TokenRange,
-  sentence: Sentence,
-  { vocabulary }: CompiledRules,
-): boolean {
-  if (!vocabulary.coatingVerbs.has(getRangeKey(sentence, range))) return false;
-  const nextKey = getAdjoiningKey(sentence, range.endIndex);
-  if (isImperativeAt(sentence, range.startIndex)) {
-    const isSubject = sentence.tokens
-      .slice(range.endIndex, range.endIndex + 2)
-      .some(({ key }) => AUXILIARIES.has(key));
-    const isListItem = [CONJUNCTIONS, PREPOSITIONS, SUBORDINATORS].some((words) =>
-      words.has(nextKey),
-    );
-    return nextKey !== '' && nextKey !== 'mixture' && !isSubject && !isListItem;
-  }
-  const previousKey = getKeyBefore(sentence, range.startIndex);
-  return (
-    (previousKey === '' || CONJUNCTIONS.has(previousKey)) &&
-    (OBJECT_WORDS.has(nextKey) || vocabulary.containers.has(nextKey))
-  );
-}
-
 /** True for the "steaks" of "cut it into 4 thick steaks", which any replacement can be cut into. */
 export function isCutShape(range: TokenRange, sentence: Sentence, rules: CompiledRules): boolean {
   const { mainCuts, cuttingVerbs } = rules.vocabulary;
@@ -109,11 +83,11 @@ export function isCutShape(range: TokenRange, sentence: Sentence, rules: Compile
     return false;
   }
   const keys = sentence.tokens.slice(0, range.startIndex).map(({ key }) => key);
-  const intoIndex = keys.lastIndexOf('into');
+  const openerIndex = Math.max(...RESULT_OPENERS.map((opener) => keys.lastIndexOf(opener)));
   return (
-    intoIndex !== -1 &&
-    keys.slice(0, intoIndex).some((key) => cuttingVerbs.has(key)) &&
-    keys.slice(intoIndex).every((key) => !DEFINITE_DETERMINERS.has(key) && key !== 'and')
+    openerIndex !== -1 &&
+    keys.slice(0, openerIndex).some((key) => cuttingVerbs.has(key)) &&
+    keys.slice(openerIndex).every((key) => !DEFINITE_DETERMINERS.has(key) && key !== 'and')
   );
 }
 

@@ -3,7 +3,8 @@ import { getPhraseKey } from '@domain/guide/tokenize';
 import { getRangeKey, isOneWord } from '@domain/guide/scan-context';
 
 import { isFunctionWord } from '../rules/function-words';
-import { isCoatingVerb, isIndefinite } from './classify-match';
+import { isIndefinite } from './classify-match';
+import { isCoatingVerb } from './detect-coating-verb';
 import type { LineLookup } from './line-lookup';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';

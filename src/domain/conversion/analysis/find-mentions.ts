@@ -2,8 +2,9 @@ import { findPhrases } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
 import type { CompiledRules } from '../rules/compile-rules';
+import { filterUsedFoods } from './filter-used-foods';
 import { findShortReferences } from './find-short-references';
-import { filterUsedFoods, findStepFoods } from './find-step-foods';
+import { findStepFoods } from './find-step-foods';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
 import type { Mention, MentionScope, Sentence } from './recipe-analysis';

@@ -28,7 +28,7 @@ function isNounPosition(sentence: Sentence, tokenIndex: number, rules: CompiledR
   if (!previousToken || previousKey === '' || previousKey === 'to' || hasObject) return false;
   if (previousKey === 'let') return rules.vocabulary.waitingVerbs.has(nextKey);
   return (
-    (rules.verbs.has(previousKey) && !AUXILIARIES.has(previousKey)) ||
+    (!!rules.verbs.get(previousKey) && !AUXILIARIES.has(previousKey)) ||
     PREPOSITIONS.has(previousKey) ||
     SUBORDINATORS.has(previousKey) ||
     isNumberToken(previousToken)
@@ -36,7 +36,7 @@ function isNounPosition(sentence: Sentence, tokenIndex: number, rules: CompiledR
 }
 
 function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
-  const { mainCuts, leadingVerbs } = rules.vocabulary;
+  const { mainCuts, foodVerbs, leadingVerbs } = rules.vocabulary;
   const key = sentence.tokens[tokenIndex]?.key ?? '';
   const previousKey = getKeyBefore(sentence, tokenIndex);
   const nextKey = getAdjoiningKey(sentence, tokenIndex + 1);
@@ -55,7 +55,7 @@ function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules):
   return (
     DEFINITE_DETERMINERS.has(previousKey) ||
     COUNTING_WORDS.has(previousKey) ||
-    (mainCuts.has(key) && isNounPosition(sentence, tokenIndex, rules))
+    ((mainCuts.has(key) || foodVerbs.has(key)) && isNounPosition(sentence, tokenIndex, rules))
   );
 }
 

@@ -1,3 +1,4 @@
+import { getRangeKey } from '@domain/guide/scan-context';
 import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
@@ -12,7 +13,7 @@ import {
   SUBORDINATORS,
 } from '../rules/function-words';
 import { createPhraseSet } from '../rules/phrase-list';
-import { isCoatingVerb } from './classify-match';
+import { isCoatingVerb } from './detect-coating-verb';
 import type { Mention } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
@@ -50,14 +51,12 @@ export function isMixtureName({
   return getAdjoiningKey(sentence, endIndex) === 'mixture';
 }
 
-/** True for "until the shrimp curl", whose last word is a noun in "chocolate curl". */
-function isBeforeVerb(mention: Mention, rules: CompiledRules): boolean {
-  const { sentence, endIndex } = mention;
-  return (
-    rules.vocabulary.intransitiveVerbs.has(getAdjoiningKey(sentence, endIndex)) &&
-    isSubject(mention) &&
-    !rules.verbs.has(getAdjoiningKey(sentence, endIndex + 1))
-  );
+/** True for "until the shrimp curl" and "on the rolls layer the ham", which have no compound noun. */
+function isBeforeVerb(mention: Mention, { verbs, vocabulary }: CompiledRules): boolean {
+  const nextKey = getAdjoiningKey(mention.sentence, mention.endIndex);
+  const secondKey = getAdjoiningKey(mention.sentence, mention.endIndex + 1);
+  if (secondKey === 'the') return verbs.get(nextKey)?.form === 'base';
+  return vocabulary.intransitiveVerbs.has(nextKey) && isSubject(mention) && !verbs.has(secondKey);
 }
 
 /** True for a mention that modifies a noun: "the bacon pieces". */
@@ -102,13 +101,17 @@ export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
   );
 }
 
-/** True for the "flour" of a sentence that starts with "Grease and flour". */
-function isSecondVerb({ sentence, startIndex }: Mention, rules: CompiledRules): boolean {
+/** True for the food word of a sentence that starts "Grease and flour" or "Split, butter and". */
+function isSecondVerb(mention: Mention, rules: CompiledRules): boolean {
+  const { sentence, startIndex } = mention;
+  const isInSeries =
+    startIndex === 1 &&
+    sentence.tokens[1]?.punctuation === ',' &&
+    rules.vocabulary.coatingVerbs.has(getRangeKey(sentence, mention));
   return (
-    startIndex === 2 &&
-    getKeyBefore(sentence, startIndex) === 'and' &&
-    sentence.mentions[0]?.startIndex === startIndex &&
-    rules.verbs.get(getKeyBefore(sentence, 1))?.form === 'base'
+    (isInSeries || (startIndex === 2 && getKeyBefore(sentence, startIndex) === 'and')) &&
+    sentence.mentions[0] === mention &&
+    rules.verbs.get(sentence.tokens[0]?.key ?? '')?.form === 'base'
   );
 }
 

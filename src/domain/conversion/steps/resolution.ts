@@ -4,7 +4,7 @@ import { formatList } from '@domain/text/format-text';
 
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision, Swap } from '../lines/line-decision';
-import { isPluralName } from '../rules/inflect-noun';
+import { isPluralWord } from '../rules/inflect-noun';
 
 /** What the directions must do about one mention. `tags` are those of a food that stays named. */
 export type Resolution = { mention: Mention } & (
@@ -22,7 +22,7 @@ export function getMentionText({ sentence, start, end }: Mention): string {
 export function formatRemainingFlag(name: string, tags: readonly Tag[]): string {
   const nameKeys = getPhraseKey(name).split(' ');
   if (tags.every((tag) => nameKeys.includes(getPhraseKey(tag)))) return `Still uses ${name}.`;
-  return `Still uses ${name}, which ${isPluralName(name) ? 'contain' : 'contains'} ${formatList(tags)}.`;
+  return `Still uses ${name}, which ${isPluralWord(name) ? 'contain' : 'contains'} ${formatList(tags)}.`;
 }
 
 /** Leaves the words as they are, with a flag when they name a food with `tags`. */

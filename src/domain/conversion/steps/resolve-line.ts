@@ -50,12 +50,17 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
     context.analysis.scope.headingKeys.has(previousKey) && !isFunctionWord(previousKey);
   const isOtherFood =
     match.food !== mainMatch?.food && matches.some(({ food }) => food === match.food);
+  // The swap of "rice with almonds" is not for the rice.
+  const isKeptFood =
+    match.food === mainMatch?.food &&
+    decision.swap?.option?.ingredientId !== match.food.ingredientId &&
+    !!decision.swapsByFood?.size;
   const fitsAlternative =
     isAuthorAlternative(decision) &&
     tokenizeText(decision.swap?.name ?? '').some(
       ({ key }) => key === sentence.tokens[mention.endIndex - 1]?.key,
     );
-  return isQualified || isDishName || isOtherFood || fitsAlternative;
+  return isQualified || isDishName || isOtherFood || isKeptFood || fitsAlternative;
 }
 
 /** True for a food that the line offers besides its own: an alternative, or another kind of food. */
@@ -77,7 +82,14 @@ function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean 
   if (!isOfferedFood(food, mainFood, scan)) return false;
   const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
   const otherMentions = mentions.filter((other) => other.match?.food !== food);
-  if (food !== mainFood) return isConditional || otherMentions.length > 0;
+  if (food !== mainFood) {
+    // Elsewhere the author uses either name for whichever food went in.
+    const isContrasted =
+      getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'for' ||
+      mention.sentence.tokens.some(({ key }) => key === 'if') ||
+      otherMentions.some(({ sentence }) => sentence === mention.sentence);
+    return isConditional || (otherMentions.length > 0 && isContrasted);
+  }
   // A sentence that offers "oil or butter" has already named the replacement.
   const isSecondChoice = otherMentions.some(
     ({ sentence, endIndex }) =>

@@ -3,7 +3,8 @@ import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { isBought, isCoatingVerb, isDefinite } from '../analysis/classify-match';
+import { isBought, isDefinite } from '../analysis/classify-match';
+import { isCoatingVerb } from '../analysis/detect-coating-verb';
 import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';

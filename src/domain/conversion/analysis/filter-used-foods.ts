@@ -1,0 +1,72 @@
+import type { FoodMatch } from '@domain/guide/find-foods';
+import type { TokenRange } from '@domain/guide/phrase-trie';
+import { getRangeKey } from '@domain/guide/scan-context';
+
+import { isComparison, isCutShape } from './classify-match';
+import { isCoatingVerb } from './detect-coating-verb';
+import { isUsedAsVerb } from './detect-verb-use';
+import type { MentionScope, Sentence } from './recipe-analysis';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
+const WEB_ADDRESS = /^\S*(?:www\.|:\/\/|\.com\/)/;
+
+function isInWebAddress({ start }: FoodMatch, { stepText }: Sentence): boolean {
+  if (stepText.charAt(start - 1) === ' ') return false;
+  return WEB_ADDRESS.test(stepText.slice(stepText.lastIndexOf(' ', start) + 1, start));
+}
+
+/** True for "meat fork", "buttered foil", and the "gratin dish" of a recipe without a gratin. */
+function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const { tools, containers, utensils } = scope.rules.vocabulary;
+  const { byWord, byShortTerm } = scope.lookup;
+  const nextKey = getAdjoiningKey(sentence, match.endIndex);
+  if (isCoatingVerb(match, sentence, scope.rules)) return false;
+  if (tools.has(nextKey)) return true;
+  if (match.tags.length === 0) return false;
+  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
+  return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
+}
+
+/** True for the unit of "a rasher of bacon", and for "their juices", which belong to another food. */
+function isPartOfOtherFood(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  if (match.tags.length === 0) return getKeyBefore(sentence, match.startIndex) === 'their';
+  return (
+    getAdjoiningKey(sentence, match.endIndex) === 'of' &&
+    rules.vocabulary.cuts.has(getRangeKey(sentence, match))
+  );
+}
+
+/** True for the author's name in "by Brandy Miller". */
+function isPersonName({ startIndex, endIndex }: FoodMatch, sentence: Sentence): boolean {
+  if (getKeyBefore(sentence, startIndex) !== 'by' || getAdjoiningKey(sentence, endIndex) === '')
+    return false;
+  return (
+    getKeyBefore(sentence, startIndex - 1) !== 'followed' &&
+    sentence.tokens.slice(startIndex, endIndex + 1).every(({ word }) => CAPITALIZED_WORD.test(word))
+  );
+}
+
+/** Omits the matches that are verbs, equipment, comparisons or parts of `nonFoodRanges`. */
+export function filterUsedFoods(
+  matches: readonly FoodMatch[],
+  nonFoodRanges: readonly TokenRange[],
+  sentence: Sentence,
+  scope: MentionScope,
+): FoodMatch[] {
+  return matches.filter((match, matchIndex) => {
+    const isInside = (range: TokenRange): boolean =>
+      range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
+    return (
+      !isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope) &&
+      !isEquipment(match, sentence, scope) &&
+      !nonFoodRanges.some(isInside) &&
+      !isComparison(match, sentence, scope.rules) &&
+      !isCutShape(match, sentence, scope.rules) &&
+      !isPartOfOtherFood(match, sentence, scope) &&
+      !isPersonName(match, sentence) &&
+      !isInWebAddress(match, sentence)
+    );
+  });
+}
