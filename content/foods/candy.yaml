@@ -64,7 +64,9 @@
     - terms: almond joy
       tags: [dairy, nuts, soy]
       possibleTags: []
-    - terms: toblerone
+    - terms: toblerone, toblerone chocolate, toblerone milk chocolate, toblerone bittersweet chocolate
+      genericTerms: [chocolate]
+      gramsPerCup: 170
       tags: [dairy, nuts, soy, eggs, honey]
       possibleTags: []
     - terms: ferrero rocher, kinder bueno, ferrero, raffaello

@@ -8,21 +8,15 @@ roleSets:
         label: spreads and fillings
         description: In this recipe it is spread or mixed until smooth.
     cues:
-      - { role: crumbled, line: 'aged, hard, firm, grated, shaved' }
-      - role: smooth
-        verb: spread, beat, whip, whisk, blend, puree, process, mash, cream, pipe, smear
-        unless: { sentence: 'sprinkle, scatter' }
-      - {
-          role: smooth,
-          sentence: 'until smooth, until creamy',
-          unless: { sentence: 'sprinkle, scatter' },
-        }
-      - { role: crumbled, line: 'crumbled, crumbles, sliced, rounds' }
-      - {
-          role: smooth,
-          line: 'softened, room temperature, spreadable',
-          unless: { sentence: crumble },
-        }
+      - { role: crumbled, line: 'aged, hard, firm, grated, shaved, sliced, slices, rounds' }
+      - { role: smooth, verb: 'beat, whip, whisk, blend, puree, process, mash, cream, pipe, smear' }
+      - { role: crumbled, line: 'crumbled, crumbles', sentence: 'sprinkle, scatter, top, dot' }
+      - { role: smooth, verb: spread }
+      - { role: smooth, sentence: 'until smooth, until creamy' }
+      - { role: crumbled, line: 'crumbled, crumbles' }
+      - { role: crumbled, verb: 'crumble, sprinkle, scatter, break, cut, slice' }
+      - { role: smooth, sentence: 'spread, together, log, shape, ball' }
+      - { role: smooth, line: 'softened, room temperature, spreadable' }
 
   mozzarella:
     roles:

@@ -51,6 +51,8 @@ it('keeps a 1:1 butter without dairy, nuts and soy', () => {
 it.each([
   { step: 'Scatter the goat cheese on top.', expected: '4 oz vegan feta' },
   { step: 'Spread the goat cheese on the base.', expected: '4 oz vegan cream cheese' },
+  { step: 'Spread each toast with goat cheese.', expected: '4 oz vegan cream cheese' },
+  { step: 'Roll the goat cheese into a log.', expected: '4 oz vegan cream cheese' },
 ])('matches the texture of goat cheese to "$step"', ({ step, expected }) => {
   expect(convertLine('4 oz goat cheese', VEGAN, [step])).toEqual([expected]);
 });
