@@ -7,6 +7,8 @@
     - terms: waldorf salad
       tags: [nuts]
       possibleTags: [eggs, dairy]
+    - terms: salumi
+      tags: [meat]
     - terms: cobb salad
       tags: [meat, eggs, dairy]
     - terms: niçoise salad

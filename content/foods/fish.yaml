@@ -185,6 +185,9 @@
   foods:
     - mackerel, mackerel fillet, saba, saba fillet
     - sardine, sardine fillet, pilchard, pilchard fillet, fresh anchovy
+    - terms: canned sardine, tinned sardine, oil-packed sardine
+      genericTerms: [sardine, fish]
+      pieceGrams: 25
     - herring, herring fillet
     - bluefish, bluefish fillet
     - shad, shad fillet, hilsa, hilsa fillet

@@ -2,7 +2,7 @@
   genericTerms: [noodles]
   foods:
     - terms: egg noodles, wide egg noodles, lokshen, kluski, spaetzle, spätzle, fine egg noodles,
-        medium egg noodles
+        medium egg noodles, thin egg noodles
       tags: [gluten, eggs]
       genericTerms: [noodles, pasta]
       gramsPerCup: 40
@@ -16,7 +16,7 @@
       gramsPerCup: 40
     - terms: cooked egg-free noodles
       gramsPerCup: 160
-    - terms: chinese egg noodles, thin egg noodles, wonton noodles, hong kong noodles, yi mein
+    - terms: chinese egg noodles, wonton noodles, hong kong noodles, yi mein
       tags: [gluten, eggs]
       gramsPerCup: 40
       unitGrams: { nest: 60 }

@@ -40,7 +40,8 @@
         sheets, fillo, fillo dough
       unitGrams: { sheet: 20, package: 454, box: 454 }
       pieceGrams: 20
-    - kataifi, kadayif, kataifi pastry, shredded phyllo, phyllo cups, phyllo shells, strudel dough
+    - kataifi, kadayif, kataifi pastry, shredded phyllo, strudel dough
+    - phyllo shells, phyllo cups, phyllo tart shells, filo shells, filo cups, filo tart shells
     - terms: pizza dough, pizza crust dough, refrigerated pizza crust
       possibleTags: [dairy, soy]
       pieceGrams: 454
@@ -102,6 +103,8 @@
       possibleTags: [gluten, dairy, eggs]
     - terms: crumbs, breading
       possibleTags: [gluten, dairy, eggs]
+    - terms: gluten-free mini tart shells
+      possibleTags: [dairy, eggs, soy]
     - terms: gluten-free pie crust, gluten-free shortcrust pastry, gluten-free pastry
       possibleTags: [dairy, eggs, soy]
       pieceGrams: 210

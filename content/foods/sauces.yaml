@@ -53,6 +53,9 @@
     - terms: beef gravy, chicken gravy, turkey gravy, sausage gravy
       tags: [meat, gluten]
       possibleTags: [dairy, soy]
+    - terms: gluten-free gravy
+      tags: [meat]
+      possibleTags: [dairy, soy]
     - terms: enchilada sauce, red enchilada sauce
       possibleTags: [gluten, soy, meat]
       unitGrams: { can: 283 }

@@ -32,7 +32,7 @@
       gramsPerCup: 60
       possibleTags: [soy]
     - terms: french fried onions, fried onions, crispy fried onions, crispy onions, french fried
-        onion rings
+        onion rings, french-fried dried onions
       gramsPerCup: 56
       unitGrams: { can: 170 }
       possibleTags: [dairy, soy]

@@ -2,7 +2,7 @@
   genericTerms: [liquor, alcohol]
   gramsPerCup: 222
   isLiquid: true
-  unitGrams: { shot: 42, splash: 14 }
+  unitGrams: { shot: 42, jigger: 42, splash: 14 }
   foods:
     - brandy, cognac, armagnac, grappa, pisco, metaxa, hennessy, eau de vie, marc de bourgogne, marc
       de champagne, orujo, tsipouro, rakia, pálinka, ţuică, chacha, singani, weinbrand, obstler,
@@ -29,7 +29,7 @@
   genericTerms: [liqueur]
   gramsPerCup: 255
   isLiquid: true
-  unitGrams: { shot: 48, splash: 16 }
+  unitGrams: { shot: 48, jigger: 48, splash: 16 }
   foods:
     - orange liqueur, orange-flavored liqueur, orange liquor, triple sec, cointreau, grand marnier,
       curaçao, blue curaçao, orange curaçao, grand mernier, gran marnier, gran gala, mandarine

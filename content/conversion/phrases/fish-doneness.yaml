@@ -7,7 +7,7 @@ patternParts:
   flakeCheck: 'flak(?:e[sd]?|y|ing)\b(?: (?:it|them|apart|easily)\b)*(?: when (?:tested|pressed|prodded|pierced))?(?: with (?:the (?:tip|tines) of )?(?:a )?(?:fork|knife))?'
   colorCheck: '(?:opaque|pink(?: in colou?r)?|no longer trans(?:lucent|parent)|changes? colou?r|curl(?:s|ed)?(?: up| slightly)?)\b'
   checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)| throughout| all over| all the way through| inside)?'
-  fleshSubject: '(?:(?:the )?(?:flesh|meat|it|they)(?:.s|.re)? )?'
+  fleshSubject: '(?:(?:the )?(?:flesh|meat|cent(?:er|re)|it|they)(?:.s|.re)? )?'
   seafoodCheck: '{checkLeadIn}(?:{flakeCheck}|{colorCheck}){checkLocation}'
   furtherChecks: '(?:(?:,? and|,| &) {fleshSubject}{checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear|(?:reach(?:es)?|registers?) (?:an internal temperature of )?{temperature}){checkLocation})*'
   shellsOpen: '(?:(?:are|have|has|all|just|fully|completely|pop|break|(?:begin|start) to) )*open(?:s|ed)?\b(?: wide| up)?(?: and release their juices)?'
@@ -78,6 +78,6 @@ phraseGroups:
       # Shrimp cook in seconds or in a pan's residual heat: "Add the shrimp and turn off the heat".
       - keywords: seconds, one minute, turn off, off the heat
         pattern: '{food}.*\b(?:seconds|one minute|(?:turn off|off the) (?:the )?heat)'
-        unless: return|reheat|heated through|processor|pulse
+        unless: seconds to|return|reheat|heated through|processor|pulse
         replacement: king oyster
         note: 'The {replacement} need at least 4 minutes over the heat in all.'

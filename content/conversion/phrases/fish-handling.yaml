@@ -105,7 +105,18 @@ phraseGroups:
       - keywords: oil, liquid, juice
         pattern: '\b(?:oil|liquid|juices?) from (?:the )?(?:cans? of )?{food}|{food},? (?:(?:and|with) (?:its|their) |(?:and )?reserv(?:e|ing) (?:[^ ,.]+ ){0,4})(?:oil|liquid|juices?)\b|{food} (?:oil|liquid)\b|{food}.* (?:oil|liquid) from the can'
         replacement: chickpeas|capers|palm|jackfruit
-        flag: 'This step uses the liquid from canned fish. With {replacement}, use olive oil or vegetable broth for it.'
+        flag: &cannedLiquidFlag 'This step uses the liquid from canned fish. With {replacement}, use olive oil or vegetable broth for it.'
+      # "Add the sardines to the pan with their oil"
+      - keywords: its oil, their oil, oil from
+        pattern: '{food}.*\b(?:(?:its|their) oil|oil from (?:the |\d )?(?:can|tin))'
+        replacement: '{plantSeafood}|capers'
+        flag: *cannedLiquidFlag
+      # Scallops cook in the time that a sauce takes to thicken.
+      - keywords: thickened, heated through
+        pattern: '\buntil (?:just )?(?:thickened|heated through)'
+        unless: '\d|return|reheat'
+        replacement: king oyster
+        note: 'The {replacement} need at least 4 minutes over the heat in all.'
       - keywords: roll, pocket, butterfly, butterflied, stuff
         pattern: '\broll(?: up)?(?: each)?{object}(?![^,.;]*\b(?:in|mixture)\b)|\bpocket (?:in|into)\b|\bbutterfl|\bstuff(?: each)?{object}(?![^,.;]*\b(?:into|inside)\b)'
         replacement: mushroom|tofu

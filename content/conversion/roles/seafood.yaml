@@ -66,7 +66,15 @@ roleSets:
           role: precooked,
           line: 'cooked, precooked, leftover, salad shrimp, bay shrimp, cocktail shrimp',
         }
-      - { role: paste, verb: 'puree, grind', unless: { title: 'soup, bisque, sauce, dip, spread' } }
+      - {
+          role: paste,
+          verb: 'puree, grind',
+          unless:
+            {
+              title: 'soup, bisque, sauce, dip, spread, puree',
+              verb: 'saute, sear, grill, broil, roast',
+            },
+        }
       - role: paste
         title: cake, fishcake, patty, burger, ball, toast, mousse, quenelle, gefilte, terrine
         sentence: processor, pulse, puree, grind, grinder

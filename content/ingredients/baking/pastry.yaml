@@ -210,3 +210,17 @@
       tradeoffs: Shallower, so they hold less filling.
       limits: Many brands contain butter or egg.
       rewrite: gluten-free pastry shells
+
+- id: phyllo-shells
+  name: Mini phyllo shells
+  emoji: 🥟
+  foods: [phyllo shells]
+  basis: 1
+  options:
+    - id: phyllo-shells-gluten-free
+      name: Gluten-free mini tart shells
+      components: [1 gluten-free mini tart shells]
+      prep:
+        - Bake them first if they are sold raw.
+      tradeoffs: Crumbly instead of flaky.
+      limits: They hold a little less filling.

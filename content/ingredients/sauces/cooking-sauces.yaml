@@ -137,6 +137,14 @@
   foods: [gravy, beef gravy]
   basis: 1 cup
   options:
+    - id: gravy-gluten-free
+      name: Gluten-free gravy
+      components: [1 cup gluten-free gravy]
+      qualifier: gluten-free
+      prep:
+        - Choose one thickened with cornstarch or rice flour.
+      tradeoffs: A little glossier.
+      limits: It is made with meat stock.
     - id: gravy-mushroom-broth-gravy
       name: Mushroom broth gravy
       components:

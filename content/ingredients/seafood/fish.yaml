@@ -467,7 +467,7 @@
 - id: mackerel
   name: Mackerel and sardines
   emoji: 🐟
-  foods: [mackerel, sardine, herring, bluefish, shad, saury, snoek]
+  foods: [mackerel, sardine, canned sardine, herring, bluefish, shad, saury, snoek]
   roleSet: seafood
   basis: 8 oz
   options:

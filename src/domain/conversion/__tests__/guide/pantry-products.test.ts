@@ -69,3 +69,11 @@ describe('mushrooms in place of tofu', () => {
     );
   });
 });
+
+it.each([
+  { line: '12 mini phyllo tart shells', expectedName: 'gluten-free mini tart shells' },
+  { line: '2 cups beef gravy', expectedName: 'gluten-free beef gravy' },
+])('keeps the form of "$line" when gluten is avoided', ({ line, expectedName }) => {
+  const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('gluten'));
+  expect(lines[0]?.components[0]?.name).toBe(expectedName);
+});

@@ -141,3 +141,9 @@ it('adds a minimum time where the shrimp cooked for seconds', () => {
     'Blanch the king oyster mushrooms for 30 seconds. The king oyster mushrooms need at least 4 minutes over the heat in all.',
   );
 });
+
+it('flags the oil of canned sardines', () => {
+  expect(
+    convertStep(['1 can sardines'], 'Tip the sardines into the pan with their oil.').flag,
+  ).toContain('liquid from canned fish');
+});
