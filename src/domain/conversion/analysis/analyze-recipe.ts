@@ -1,6 +1,6 @@
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { tokenizeText, type Token } from '@domain/guide/tokenize';
-import type { Group, RecipeBody, Step } from '@domain/recipe/recipe-body';
+import type { Group, Line, RecipeBody, Step } from '@domain/recipe/recipe-body';
 
 import { scanLine, type LineScan } from '../detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
