@@ -8,11 +8,12 @@
       pieceGrams: 18
       genericTerms: [egg]
     - terms: egg white, liquid egg white, albumen
-      pieceGrams: 33
+      pieceGrams: 30
       genericTerms: [whites, egg]
     - terms: liquid egg, egg beaters, egg substitute, liquid egg substitute
       pieceGrams: 50
     - terms: egg wash, egg whisk, eggwash
+      pieceGrams: 50
       possibleTags: [dairy]
       genericTerms: [egg]
     - terms:

@@ -28,13 +28,13 @@ phraseGroups:
       - keywords: between
         pattern: '\bbetween 1[678]\d(?: ?[°º˚] ?F?| degrees(?: F)?)? and {temperature}'
         roles: [stirred-custard, separated]
-        rewrite: 200°F (93°C)
+        rewrite: 190°F (88°C)
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
         pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
         unless: oven|bake|meringue|peak|\boil\b
         roles: [stirred-custard, separated]
-        rewrite: 200°F (93°C)
+        rewrite: 190°F (88°C)
   - roleSets: [egg]
     scope: step
     rules:

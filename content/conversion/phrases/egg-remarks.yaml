@@ -14,8 +14,8 @@ phraseGroups:
       - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne, egg safety
         pattern: 'safety|salmonella|pregnant|elderly|immune|food.?borne'
         remove: tip
-      - keywords: raw egg, uncooked egg, undercooked egg
-        pattern: '\b(?:contains?|uses|consum\w+|eating|concern\w*|warning|caution)\b'
+      - keywords: raw egg, uncooked egg, undercooked egg, raw state, served raw
+        pattern: '\b(?:served|contains?|uses|consum\w+|eating|concern\w*|warning|caution)\b'
         remove: sentence
       # "Save the yolks for another use."
       - keywords: yolk, white
@@ -45,11 +45,11 @@ phraseGroups:
         remove: sentence
       # "Strain out any bits of cooked egg."
       - keywords: strain, sieve, strainer
-        pattern: '(?<=\bany )(?:(?:small|cooked|curdled) )*(?:(?:bits|pieces|lumps) of (?:cooked |curdled |scrambled )?)?{food}(?: (?:bits|pieces|solids))?'
+        pattern: '(?<=\bany )(?:(?:small|cooked|curdled|coagulated) )*(?:(?:bits|pieces|lumps) of (?:cooked |curdled |scrambled )?)?{food}(?: (?:bits|pieces|solids))?'
         rewrite: lumps
       # "Beat the eggs until no streaks of white remain."
       - keywords: streak
         pattern: '\bno (?:streaks(?: of {eggPart})?|white streaks) remains?'
         unless: fold|flour
-        replacement: '{flatEggSwap}'
+        replacement: '{flatEggSwap}|^crumbled'
         rewrite: evenly mixed

@@ -27,10 +27,11 @@ patternParts:
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
   creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
+  puffedLook: '(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?'
   bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
-  intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,2} bowls'
+  intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,3} bowls'
   # The replacements that do not foam.
-  flatEggSwap: 'flax|chia|replacer|tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
+  flatEggSwap: 'flax|chia|replacer|blended tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
 
 phraseGroups:
   # A mix that is made up from its packet takes eggs that no line lists.
@@ -51,7 +52,7 @@ phraseGroups:
         rewrite: put
       # "Separate the eggs."
       - keywords: separate
-        pattern: '\bseparate{object}(?: (?:into|from|and) {the}{food}){0,2}{intoBowls}?'
+        pattern: '\bseparate{object}(?: (?:into|from|and|of) {the}{eggPart}){0,2}{intoBowls}?'
         roles: [separated, separated-chilled, whipped, meringue, meringue-topping, stirred-custard]
         remove: clause
       # "Brush with egg glaze."
@@ -77,6 +78,11 @@ phraseGroups:
         unless: '{creamedOrCooked}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
+      - keywords: smooth, fluffy, foamy, frothy, pale
+        pattern: '(?<=\buntil ){beatenLooks}(?![a-z])'
+        unless: '{creamedOrCooked}'
+        replacement: ^crumbled
+        rewrite: evenly mixed
       - keywords: yellow
         pattern: '\b(?:the )?yellow (?:just )?disappears'
         rewrite: blended
@@ -121,19 +127,27 @@ phraseGroups:
     scope: after-first-use
     rules:
       - keywords: puffed, puffy
-        pattern: '(?<!\bhas )\b(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?(?:,| and) (?={bakedLook})'
-        unless: pastry is puff
-        roles: [custard, savory-custard, omelet]
+        pattern: '(?<={bakedLook}), {puffedLook},? and (?={bakedLook})'
+        roles: &fillingRoles [custard, savory-custard, omelet]
+        rewrite: ' and '
+      - keywords: puff
+        pattern: '\bpuffs(?: up)?(?: slightly)?,? and (?=is |starts|begins|browns|sets|turns)'
+        roles: *fillingRoles
         rewrite: ''
       - keywords: puffed, puffy
-        pattern: ',? and (?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?=[,.;]| \()'
-        roles: [custard, savory-custard, omelet]
+        pattern: '(?<!\bhas )\b{puffedLook}(?:,| and) (?={bakedLook})'
+        unless: pastry is puff
+        roles: *fillingRoles
+        rewrite: ''
+      - keywords: puffed, puffy
+        pattern: ',? and {puffedLook}(?=[,.;]| \()'
+        roles: *fillingRoles
         rewrite: ''
       - keywords: brown, browned, golden
         pattern: '\b(?:meringue|peaks|tips)\b.*\b(?:brown|golden)|\b(?:brown|golden).*\bmeringue'
         unless: torch|broil|grill
         roles: [separated]
-        note: &toppingNote Aquafaba meringue sinks if it bakes for long, so brown it with a kitchen torch or for a minute under the broiler instead, and serve it the same day.
+        note: &toppingNote Aquafaba meringue sinks if it bakes for long, so do any baking that the base needs before you add it, then brown it with a kitchen torch or briefly under the broiler.
       - keywords: bake, oven
         pattern: '\b(?:min(?:ute)?s|until)\b'
         unless: torch|broil|grill|preheat|weights|blind
@@ -147,4 +161,4 @@ phraseGroups:
         pattern: '\b(?:[34]\d[05](?! ?(?:g|ml))|(?:1[4-9]|2[0-2])\d ?(?:[°º]|degrees)? ?C)(?!\d)'
         roles: [meringue]
         replacement: aquafaba
-        flag: Aquafaba meringue melts in an oven this hot. Bake the meringue at 250°F (120°C) for about twice as long, and let it cool in the oven.
+        flag: Aquafaba meringue melts in an oven this hot. If it bakes at this heat, use 250°F (120°C) for about twice as long instead, or brown a soft topping with a kitchen torch.

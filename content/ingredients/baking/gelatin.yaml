@@ -39,8 +39,7 @@
         - Stir in everything else at once, because it sets as it cools, before it is chilled.
       tradeoffs: A softer, less springy set.
       limits: It cannot be whipped or left to half set.
-      convertible: false
-      rewrite: vegan jelly
+      rewrite: vegan gelatin
 
 - id: agar
   name: Agar

@@ -38,7 +38,7 @@
     - id: egg-aquafaba-whipped
       name: Aquafaba and cream of tartar
       components: [3 tbsp aquafaba, 1/8 tsp cream of tartar]
-      roles: [whipped, baked-foam]
+      roles: [whipped, whisked-sponge]
       prep:
         - Stir the cream of tartar into the aquafaba in a clean, grease-free bowl.
       tradeoffs: It foams well but takes about twice as long to whip, and is less rich.
@@ -308,7 +308,7 @@
     - id: egg-separated
       name: Aquafaba, cornstarch and coconut cream
       components: [2 tbsp aquafaba, 1 tsp cornstarch, 1 tbsp coconut cream]
-      roles: [separated, whipped, wash, coating]
+      roles: [separated, baked-foam, whipped, wash, coating]
       maxQty: 6
       prep:
         - For the yolks, whisk the cornstarch into the coconut cream.

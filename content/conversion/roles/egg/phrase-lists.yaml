@@ -1,4 +1,4 @@
-# The lists that the cues in egg.yaml share.
+# The lists that the egg cues share.
 phraseLists:
   structureFoods: >-
     flour, meal, cornmeal, masa, semolina, oat, oatmeal, bran, crumb, breadcrumb, panko, cracker,

@@ -1,0 +1,131 @@
+roleSets:
+  egg:
+    cues:
+      # Foams that must set in the oven.
+      # "Beat the eggs and sugar until tripled in volume."
+      - role: whisked-sponge
+        step: $volumeWords, thick and pale, pale and thick, very thick
+        later: ['fold, folding', bake]
+        unless:
+          line: 'yolk, white'
+          siblings: $leaveners
+          title: '$denseBakes, pie, tart'
+          sentence: yolk
+          recipe: cookie
+      - role: whisked-sponge
+        title: $cakeTitles, $foamCakes
+        later: ['peak, stiff, thick, $volumeWords', 'fold, folding', bake]
+        weightRatio: { to: $batterFlours, min: 1.35 }
+        unless:
+          {
+            line: 'yolk, white, separated',
+            sentence: 'yolk, egg white, the white',
+            group: $icingGroups,
+          }
+      - role: baked-foam
+        title: $foamCakes
+        later: [$ovenWords, 'peak, stiff, fold, folding']
+        unless: { line: yolk, group: $icingGroups, title: 'pie, frozen, meringue' }
+      # A cake with whipped whites and no leavener.
+      - role: baked-foam
+        title: $cakeTitles
+        sentence: peak, stiff, white, fold
+        later: ['peak, stiff', 'fold, folding', bake]
+        unless:
+          { line: yolk, group: $icingGroups, siblings: $leaveners, title: 'meringue, pavlova' }
+      # A sponge with far more egg than flour, such as tres leches.
+      - role: baked-foam
+        title: $cakeTitles, roll, pudding
+        later: ['peak, stiff, $volumeWords', 'fold, folding', bake]
+        siblings: flour
+        weightRatio: { to: $batterFlours, min: 1.35 }
+        unless: { group: $icingGroups }
+      # Six or more whites folded into a batter.
+      - role: baked-foam
+        line: white
+        later: ['fold, folding', batter]
+        siblings: flour
+        grams: { min: 175 }
+        unless: { group: $icingGroups, line: yolk }
+      - role: baked-foam
+        title: cheesecake, cheese cake, custard
+        later: ['peak, stiff', 'fold, folding', bake]
+        sentence: [yolk, white]
+        unless: { line: 'egg yolk, egg white' }
+      # A soufflé under another name.
+      - role: baked-foam
+        line: white, separated
+        later: ['peak, stiff', 'fold, folding', bake, 'puff, puffed, puffy, risen']
+        grams: { min: 85 }
+        unless:
+          {
+            line: egg yolk,
+            siblings: $leaveners,
+            title: '$denseBakes, macaroon, macaron, meringue, pavlova',
+          }
+
+      # Whole eggs whose yolks and whites go their own ways.
+      - role: separated-chilled
+        title: $chilledDesserts
+        sentence: [yolk, white]
+        unless: { line: 'egg yolk, egg white', later: 'bake, custard, fry' }
+      - role: separated-chilled
+        line: separated
+        later: chill, refrigerate, fridge, freeze
+        unless: { later: '$heatWords, $stoveWords' }
+      - { role: separated, line: 'separated, separate', unless: { line: 'egg yolk, egg white' } }
+      - role: separated
+        sentence: [yolk, 'egg white, the white, beat white']
+        unless:
+          line: 'yolk, white'
+          siblings: 'yolk, egg white, separated, yeast'
+          sentence: 'set, runny, poach, fry, peel, mash, opaque'
+        step: beat, whisk, whip
+
+      # Whipped whites.
+      - role: meringue-topping
+        line: white
+        title: pie, tart, tartlet, pudding, alaska, dessert, bar, square
+        step: $foamWords
+        later: ['meringue, spread', 'brown, browned, golden, $ovenWords, torch, broil, grill']
+        unless: { line: yolk }
+      - role: meringue
+        line: white
+        title: meringue, pavlova, macaron, french macaroon, dacquoise, vacherin, kiss, eton mess
+        later: $ovenWords
+        unless:
+          line: yolk
+          title: 'buttercream, frosting, icing, cupcake, pie, tart, bar, coconut macaron'
+          siblings: $leaveners
+      # Sweetened whites baked as a cookie, a shell or a filling.
+      - role: meringue
+        line: white
+        step: ['peak, stiff', sugar]
+        later: bake
+        unless:
+          line: yolk
+          title: $cakeTitles, $chilledDesserts, macaroon, pudding, cheesecake, chess pie, tart
+          later: batter, icing, frosting
+      - { role: whipped, group: meringue, unless: { line: yolk } }
+      - role: whipped
+        line: white
+        verb: whip, whisk, beat
+        later: fold
+        unless: { line: yolk, title: 'frittata, omelet, omelette' }
+      - { role: whipped, line: white, step: $foamWords, unless: { line: yolk } }
+      - role: whipped
+        isExplicit: true
+        sentence: peak, until stiff, stiffly
+        unless: { line: yolk }
+      - {
+          role: whipped,
+          sentence: meringue,
+          unless: { line: yolk, sentence: 'save, reserve, keep' },
+        }
+      - { role: whipped, line: white, title: $foamDishes, unless: { line: yolk } }
+      - role: whipped
+        title: meringue, pavlova, macaron, royal icing
+        unless: { line: yolk, siblings: egg white, title: 'pie, tart, tartlet, cake, cupcake' }
+      - role: whipped
+        sentence: tripled, triple in volume, doubled in volume, ribbon stage
+        unless: { line: yolk, siblings: $leaveners }

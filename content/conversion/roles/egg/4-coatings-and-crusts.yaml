@@ -1,0 +1,55 @@
+roleSets:
+  egg:
+    cues:
+      # Egg on the outside of the food.
+      - { role: custard, title: 'french toast, pain perdu, eggy bread' }
+      - role: coating
+        isExplicit: true
+        sentence: $dipWords
+        recipe: $crumbFoods
+      - role: omelet
+        sentence: $dipWords
+        siblings: $savoryFoods
+        unless: { sentence: '$brushWords, seal' }
+      # "Coat the chops in the egg, then in the crumbs."
+      - role: coating
+        sentence: coat, coated, coating, excess, soak
+        siblings: [$crumbFoods, '$savoryFoods, oil']
+        unless:
+          sentence: 'spoon, spaghetti, rice, skillet, wok, pan, spray'
+          siblings: $leaveners
+          title: 'carbonara, strata, stuffing, pudding'
+      - role: savory-wash
+        sentence: $brushWords, seal, moisten the edge, moisten edge
+        recipe: $savoryFoods
+        unless: &mixedIntoDough
+          line: divided
+          sentence: flour, yeast, vanilla, mixer, add the egg, add egg, mix in, stir in, beat in
+          grams: { min: 140 }
+      - { role: wash, isExplicit: true, sentence: $brushWords, unless: *mixedIntoDough }
+      # "Beat the last egg with water. Brush it over the loaf."
+      - role: wash
+        sentence: water
+        step: $brushWords
+        grams: { max: 60 }
+        unless: { sentence: 'flour, yeast, add, butter, oil' }
+
+      # The pastry of a pie, whatever its filling.
+      - role: dough
+        siblings: yeast
+        step: 'yeast, flour, dough'
+        unless: { siblings: nutritional yeast, step: 'custard, filling, cream cheese' }
+      - role: binder
+        group: $crustGroups
+        unless: { group: 'pasta, filling, ice cream, custard' }
+        siblings: '$batterFlours, crumb'
+      - role: binder
+        title: $pastryDishes
+        step: [flour, 'dough, knead, ice water, coarse meal, clump, disk, disc, resemble']
+        grams: { max: 60 }
+        unless: { step: 'saucepan, custard' }
+      - role: binder
+        title: $pastryDishes
+        step: [flour, 'butter, lard, shortening', 'bind, breadcrumb, rub, pulse']
+        sentence: water
+        grams: { max: 60 }

@@ -1,0 +1,59 @@
+roleSets:
+  egg:
+    cues:
+      # Batters and doughs.
+      - role: base
+        title: pancake
+        grams: { min: 90 }
+        weightRatio: { to: '$batterFlours, potato', min: 3 }
+        unless: { siblings: $savoryFoods }
+      - role: crepe
+        title: crepe, blintz, pancake
+        siblings: flour
+        unless:
+          siblings: $leaveners
+          title: 'potato, baked, german, almond flour'
+          sentence: 'cheese, ricotta, banana, carrot, zucchini'
+          line: 'yolk, white'
+      # A cake with twice as much egg as flour.
+      - role: base
+        title: $cakeTitles, decadence, pancake
+        siblings: $sweeteners, chocolate
+        later: bake
+        grams: { min: 140 }
+        weightRatio: { to: $batterFlours, min: 2 }
+        unless: { siblings: $savoryFoods }
+      - role: base
+        title: $cakeTitles, swiss roll, jelly roll, cake roll
+        later: bake
+        grams: { min: 140 }
+        weightRatio: { to: '$batterFlours, ground almond, cocoa', min: 1.45 }
+        unless: { siblings: $savoryFoods, line: 'yolk, white' }
+      - role: coating
+        title: fried, schnitzel, katsu, breaded, crusted, crumbed, nugget, cutlet, milanese, parmigiana, tempura
+        siblings: [$crumbFoods, $savoryFoods]
+        unless:
+          step: 'dough, $leaveners, patty, shape, form'
+          title: 'cake, fritter, ball, dumpling, stir fried'
+      # Yolks whose whites are whipped, so that the directions do not call both "aquafaba".
+      - { role: separated, line: yolk, siblings: egg white, recipe: 'peak, stiff' }
+      - role: unleavened-cake
+        title: pound cake
+        siblings: [flour, $sweeteners]
+        unless: { line: yolk, siblings: 'self raising, self rising, cake mix' }
+      - role: rich-cake
+        title: $cakeTitles, traybake
+        siblings: $leaveners
+        grams: { min: 140 }
+        weightRatio: { to: $batterFlours, min: 0.8 }
+        unless: { line: 'yolk, white' }
+      - { role: binder, siblings: $leaveners }
+      - role: unleavened-cake
+        title: $cakeTitles
+        siblings: [flour, $sweeteners]
+        later: bake
+        unless: { line: yolk, siblings: $savoryFoods, step: dough }
+      - role: pasta
+        recipe: pasta, noodle, ravioli, tortellini, tagliatelle, fettuccine, pappardelle, pierogi
+        step: ['flour, semolina', 'dough, knead, well in the center, well in the centre']
+        unless: { sentence: 'ricotta, potato, parmesan, cheese, filling' }

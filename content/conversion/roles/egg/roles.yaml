@@ -1,0 +1,85 @@
+# The cues are in the numbered files. They are tried in that order, and the first match wins.
+roleSets:
+  egg:
+    roles:
+      - { id: binder, label: baking, description: In this recipe they hold the batter together. }
+      - id: savory-binder
+        label: patties and fillings
+        description: In this recipe they hold a savory mixture together.
+      - { id: dough, label: yeast dough, description: In this recipe they enrich a dough. }
+      - { id: pasta, label: pasta dough, description: In this recipe they moisten a stiff dough. }
+      - { id: crepe, label: crêpes, description: In this recipe they hold a thin batter together. }
+      - id: rich-cake
+        label: cakes rich in egg
+        description: In this recipe they weigh about as much as the flour.
+      - id: unleavened-cake
+        label: pound cakes
+        description: In this recipe they are most of what lifts the cake.
+      - { id: whipped, label: whipping, description: In this recipe they are whipped to a foam. }
+      - id: meringue
+        label: crisp meringue
+        description: In this recipe they are whipped, then dried in the oven.
+      - id: meringue-topping
+        label: meringue topping
+        description: In this recipe they are whipped for a soft topping.
+      - id: baked-foam
+        label: sponges and soufflés
+        description: In this recipe whipped whites hold up the dish as it bakes.
+        flag: &foamFlag This recipe is held up by whipped egg, and {replacement} does not set in the oven, so it will sink. A recipe written without eggs will work better.
+      - id: whisked-sponge
+        label: whisked sponges
+        description: In this recipe they are whisked whole to lift the cake.
+        flag: *foamFlag
+      - id: separated
+        label: separated eggs
+        description: In this recipe the yolks are cooked and the whites are whipped.
+      - id: separated-chilled
+        label: separated eggs in chilled desserts
+        description: In this recipe the yolks add richness and the whites are whipped.
+      - { id: custard, label: custards, description: In this recipe they set a sweet filling. }
+      - id: stirred-custard
+        label: stovetop custard and curd
+        description: In this recipe they thicken a custard on the stove.
+      - id: thin-custard
+        label: baked custard
+        description: In this recipe they alone set a liquid in the oven.
+        flag: Without egg this will not set in the oven. Simmer the {replacement} with the rest of the filling until thick, pour it into the dish or baked crust, and chill it instead.
+      - id: enrichment
+        label: chilled desserts and drinks
+        description: In this recipe they add richness.
+      - id: savory-custard
+        label: quiche and casseroles
+        description: In this recipe they set a savory filling.
+      - id: omelet
+        label: omelets and frittatas
+        description: In this recipe they set in one piece in a pan.
+      - id: wash
+        isAuxiliary: true
+        label: glazing
+        description: In this recipe egg is brushed on before baking.
+      - id: savory-wash
+        isAuxiliary: true
+        label: glazing savory pastry
+        description: In this recipe egg glazes or seals a savory pastry.
+      - id: coating
+        label: coating
+        description: In this recipe food is dipped in them before cooking.
+      - { id: scrambled, label: scrambling, description: In this recipe they are scrambled. }
+      - id: emulsion
+        label: creamy sauces
+        description: In this recipe they make a sauce creamy.
+      - id: mayonnaise
+        label: mayonnaise
+        description: In this recipe oil is whisked into them until thick.
+      - id: strands
+        label: egg drop soup
+        description: In this recipe they set in strands in a hot liquid.
+        flag: '{replacement} will not set in strands as egg does. Just warm it through, or leave it out.'
+      - id: base
+        label: dishes that are mostly egg
+        description: In this recipe they are most of the dish.
+      - id: cooked-whole
+        label: whole eggs
+        description: In this recipe they are cooked whole.
+        noSubstituteReason: Nothing stands in for a boiled, poached or fried egg. Leave it out or use your own idea.
+    unknownRoleFlag: It is not clear what the eggs do here. Check that {replacement} suits this dish, or choose another option.
