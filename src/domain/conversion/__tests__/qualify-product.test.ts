@@ -43,6 +43,12 @@ describe('an option with a qualifier', () => {
     expect(convertLine('1 deep dish pie crust')[0]).toMatch(/deep dish/);
   });
 
+  it("keeps the caution of the author's product", () => {
+    const preferences = createAvoidPreferences('gluten', 'sesame');
+    const { lines } = convertSketch({ lines: ['2 slices white bread'] }, preferences, index);
+    expect(lines[0].caution).toBe('May contain sesame — check the label');
+  });
+
   it('does not repeat a unit that ends the name', () => {
     expect(convertLine('2 puff pastry sheets')).toEqual(['2 sheets gluten-free puff pastry']);
   });

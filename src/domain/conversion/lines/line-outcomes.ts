@@ -1,4 +1,5 @@
 import type { Tag } from '@domain/diet/tags';
+import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { roundAmount } from '@domain/measurement/round-amount';
@@ -6,7 +7,12 @@ import type { Line } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import { findCaution, isRestricted, type ConversionContext } from '../conversion-context';
+import {
+  filterRestrictedTags,
+  findCaution,
+  isRestricted,
+  type ConversionContext,
+} from '../conversion-context';
 import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { convertAddedFoods } from './convert-added-foods';
@@ -34,6 +40,17 @@ export function createReview(reviewReason: string, remainingTags: Tag[]): Outcom
   return { fields: { state: 'review', reviewReason, remainingTags } };
 }
 
+/** Returns the brand-dependent tags of `food` that the qualifier in `productName` leaves. */
+function listProductCautionTags(
+  productName: string,
+  food: Food,
+  context: ConversionContext,
+): Tag[] {
+  return filterRestrictedTags(food.possibleTags, context).filter((tag) =>
+    findFoods(productName, context.index).some(({ possibleTags }) => possibleTags.includes(tag)),
+  );
+}
+
 export function replaceWithOption(
   { option, unsuitableReason }: OptionAssessment,
   { portion, role }: Requirements,
@@ -47,8 +64,11 @@ export function replaceWithOption(
     ...addedFoods.map(({ component }) => component),
   ];
   const foods = [option, ...addedFoods.map((added) => added.option ?? added.match)];
+  const productTags = option.qualifier
+    ? listProductCautionTags(components[0]?.name ?? '', portion.food, context)
+    : [];
   const caution = findCaution(
-    foods.flatMap(({ possibleTags }) => possibleTags),
+    [...foods.flatMap(({ possibleTags }) => possibleTags), ...productTags],
     context,
   );
   const addedSwaps = addedFoods.flatMap((added) =>

@@ -107,13 +107,13 @@ export function describeQualifiedProduct(
   context: ConversionContext,
 ): string | null {
   const { mainMatch } = source.scan;
-  for (const { prefix, words } of mainMatch
-    ? listProductWordings(source, mainMatch, context)
-    : []) {
+  if (!mainMatch) return null;
+  for (const { prefix, words } of listProductWordings(source, mainMatch, context)) {
     const state = LEADING_STATE.exec(words)?.[0] ?? '';
     const product = qualifyName(words.slice(state.length), qualifier, context);
+    if (!product) continue;
     const name = `${removeExcludedWords(prefix + state, qualifier, context)} ${product}`.trim();
-    if (product && !hasRestrictedFood(name, context))
+    if (!hasRestrictedFood(name, context))
       return [name, ...listProductNotes(source, name, context)].join(', ');
   }
   return null;
