@@ -3,7 +3,7 @@
       gramsPerCup: 192
     - terms: baking soda, bicarbonate of soda, bicarb, bicarb soda, bicarbonate soda, sodium bicarbonate, bread soda, cooking soda
       gramsPerCup: 240
-    - terms: cream of tartar, potassium bitartrate
+    - terms: cream of tartar, potassium bitartrate, cream of tarter
       gramsPerCup: 144
     - baker's ammonia, ammonium carbonate
     - fruit salt, eno
@@ -17,7 +17,7 @@
   foods:
     - active dry yeast, yeast, dry yeast, dried yeast, active yeast, dry active yeast, dried active yeast, baker's yeast
     - instant yeast, instant dry yeast, fast-action yeast, fast-action dried yeast, fast-acting yeast, rapid-rise yeast, quick-rise yeast, quick yeast, easy-bake yeast, easy-blend yeast, bread machine yeast, pizza yeast
-    - terms: fresh yeast, cake yeast, compressed yeast
+    - terms: fresh yeast, cake yeast, compressed yeast, yeast cake
       unitGrams: { cube: 42 }
 - tags: [gluten]
   foods:

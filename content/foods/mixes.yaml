@@ -54,7 +54,8 @@
 - foods:
     - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla
         pudding, instant vanilla pudding mix, vanilla instant pudding, vanilla instant pudding mix,
-        pudding powder
+        pudding powder, jell-o pudding, jell-o instant pudding, jell-o vanilla instant pudding,
+        jell-o vanilla flavor instant pudding
       possibleTags: [dairy]
       genericTerms: [pudding]
       gramsPerCup: 190
@@ -62,7 +63,9 @@
     - terms: chocolate pudding mix, instant chocolate pudding, instant chocolate pudding mix,
         chocolate instant pudding mix, banana pudding mix, banana cream pudding mix, butterscotch
         pudding mix, lemon pudding mix, cheesecake pudding mix, coconut cream pudding mix, white
-        chocolate pudding mix, chocolate fudge pudding mix
+        chocolate pudding mix, chocolate fudge pudding mix, jell-o chocolate instant pudding, jell-o
+        chocolate flavor instant pudding, jell-o butterscotch instant pudding, jell-o lemon flavor
+        instant pudding
       possibleTags: [dairy]
       genericTerms: [pudding, pudding mix]
     - terms: pistachio pudding mix, pistachio pudding, pistachio instant pudding mix, instant

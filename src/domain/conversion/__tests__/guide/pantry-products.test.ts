@@ -38,6 +38,9 @@ describe('a name that holds the name of a restricted food', () => {
     '1 can chow mein vegetables',
     '1 cup cooking liquor',
     '1 can Ro-Tel',
+    '1 fresh yeast cake',
+    '1 tsp cream of tarter',
+    '1 box Jell-O vanilla instant pudding',
     '4 margarita glasses',
   ])('gives "%s" no tag', (text) => {
     expect(getConflictTags(text)).toEqual([]);
