@@ -1,5 +1,7 @@
 import pluralize from 'pluralize';
 
+import { tokenizeText } from '@domain/guide/tokenize';
+
 const PLURAL_ENDING = /(?<![su'’]|asse)s$/i;
 /** `pluralize.singular` is not fit to display: it returns "cooky". */
 const PLURAL_SUFFIX = /(?<=ch|sh|to)es$|(?<![su'’]|asse)s$/i;
@@ -23,4 +25,9 @@ export function toSingular(name: string): string {
 /** Gives a counted name the number that `count` needs: "1 tortilla", "2 tortillas". */
 export function inflectNoun(name: string, count: number): string {
   return count > 1 ? pluralize.plural(name) : toSingular(name);
+}
+
+/** Returns the token key of the last word of `name`. */
+export function getHeadKey(name: string): string | undefined {
+  return tokenizeText(name.slice(name.lastIndexOf(' ') + 1)).at(-1)?.key;
 }

@@ -1,6 +1,6 @@
 import type { Food } from '@domain/guide/guide-schema';
 
-import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import type { AnalyzedLine, Mention, Sentence } from '../analysis/recipe-analysis';
 import { groupByKeys } from '../collections';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision, Swap } from '../lines/line-decision';
@@ -18,8 +18,20 @@ export interface ActiveGroup {
   unlistedFood: Food | null;
   /** True when a line of the group's kind is still cooked from raw, so its checks must stay. */
   hasRawFood: boolean;
-  /** The notes that earlier steps got, shared by all groups. */
+}
+
+/** What the phrase rules keep from one sentence of a recipe to the next. */
+export interface PhraseState {
+  /** Filled on demand. Null for a group that concerns nothing in the recipe. */
+  activeGroups: Map<PhraseGroup, ActiveGroup | null>;
+  /** The index of the last step so far that names each line. */
+  latestStepIndexes: Map<AnalyzedLine, number>;
   addedNotes: Set<string>;
+}
+
+export interface ResolvedSentence {
+  sentence: Sentence;
+  resolutions: readonly Resolution[];
 }
 
 /** The swap that a group's rules are about in one sentence. */
@@ -31,64 +43,88 @@ export interface Subject {
   isUnreplaced?: boolean;
 }
 
-export function listActiveGroups(context: RewriteContext): ActiveGroup[] {
-  const allDecisions = [...context.decisionsByLine.values()];
-  const swappedDecisions = allDecisions.filter(({ swap }) => swap);
-  const keptIngredientIds = new Set(
-    allDecisions
-      .filter(({ line }) => line.state === 'unchanged' && line.remainingTags.length > 0)
-      .map(({ source }) => source.ingredient?.id),
-  );
-  const addedNotes = new Set<string>();
-  return context.rules.phraseGroups.flatMap((group) => {
-    const { food } = group;
-    const decisions = swappedDecisions.filter(({ source: { scan, ingredient } }) =>
-      food
-        ? ingredient?.id === food.ingredientId
-        : scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index),
-    );
-    const isRestricted = filterRestrictedTags(food?.tags ?? [], context).length > 0;
-    const isKept = keptIngredientIds.has(food?.ingredientId);
-    const unlistedFood = isRestricted && !isKept && group.scope === 'recipe' ? food : null;
-    const hasRawFood =
-      !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
-    return decisions.length > 0 || unlistedFood
-      ? { group, decisions, unlistedFood, hasRawFood, addedNotes }
-      : [];
-  });
+export function createPhraseState(): PhraseState {
+  return { activeGroups: new Map(), latestStepIndexes: new Map(), addedNotes: new Set() };
 }
 
-function isAtOrBefore(first: Sentence, second: Sentence): boolean {
-  return (first.stepIndex - second.stepIndex || first.start - second.start) <= 0;
+function findUnlistedFood({ food, scope }: PhraseGroup, context: RewriteContext): Food | null {
+  if (!food || scope !== 'recipe' || filterRestrictedTags(food.tags, context).length === 0)
+    return null;
+  const isKept = [...context.decisionsByLine.values()].some(
+    ({ line, source }) =>
+      line.state === 'unchanged' &&
+      line.remainingTags.length > 0 &&
+      source.ingredient?.id === food.ingredientId,
+  );
+  return isKept ? null : food;
+}
+
+function activateGroup(group: PhraseGroup, context: RewriteContext): ActiveGroup | null {
+  const { food } = group;
+  const isSelected = ({ scan, ingredient }: AnalyzedLine): boolean =>
+    food
+      ? ingredient?.id === food.ingredientId
+      : !!scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index);
+  const decisions = [...context.decisionsByLine.values()].filter(
+    ({ swap, source }) => swap && isSelected(source),
+  );
+  const unlistedFood = findUnlistedFood(group, context);
+  if (decisions.length === 0 && !unlistedFood) return null;
+  const hasRawFood =
+    !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
+  return { group, decisions, unlistedFood, hasRawFood };
+}
+
+export function findActiveGroup(
+  group: PhraseGroup,
+  { activeGroups }: PhraseState,
+  context: RewriteContext,
+): ActiveGroup | null {
+  if (!activeGroups.has(group)) activeGroups.set(group, activateGroup(group, context));
+  return activeGroups.get(group) ?? null;
 }
 
 function isInScope(
-  { source }: LineDecision,
+  line: AnalyzedLine,
   sentence: Sentence,
   scope: PhraseGroup['scope'],
+  state: PhraseState,
 ): boolean {
-  if (scope === 'recipe') return true;
   if (scope === 'step')
-    return source.mentions.some((mention) => mention.sentence.stepIndex === sentence.stepIndex);
-  const firstSentence = source.mentions[0]?.sentence;
-  return !firstSentence || isAtOrBefore(firstSentence, sentence);
+    return line.mentions.some((mention) => mention.sentence.stepIndex === sentence.stepIndex);
+  return scope === 'recipe' || line.mentions.length === 0 || state.latestStepIndexes.has(line);
 }
 
-/** Puts first the line that the last step up to `sentence` names, which it is most likely about. */
-function sortByLatestMention(decisions: LineDecision[], sentence: Sentence): LineDecision[] {
+/**
+ * Lists one line in scope for each replacement and role. The line of the latest step comes first,
+ * because the sentence is most likely about it.
+ */
+function listScopedSubjects(
+  { group, decisions }: ActiveGroup,
+  sentence: Sentence,
+  state: PhraseState,
+): Subject[] {
   const getStepIndex = ({ source }: LineDecision): number =>
-    source.mentions.filter((mention) => isAtOrBefore(mention.sentence, sentence)).at(-1)?.sentence
-      .stepIndex ?? -1;
-  return decisions.sort((first, second) => getStepIndex(second) - getStepIndex(first));
+    state.latestStepIndexes.get(source) ?? -1;
+  const scopedDecisions = decisions
+    .filter(({ source }) => isInScope(source, sentence, group.scope, state))
+    .sort((first, second) => getStepIndex(second) - getStepIndex(first));
+  const decisionsByUse = groupByKeys(scopedDecisions, ({ swap, role }) => [
+    `${swap?.name}:${role?.id}`,
+  ]);
+  return [...decisionsByUse.values()].flatMap(([decision]) =>
+    decision?.swap ? { swap: decision.swap, decision, mentions: [] } : [],
+  );
 }
 
 /** Returns one subject for each replacement that the sentence names, or else for each in scope. */
 export function listSubjects(
-  { group, decisions, unlistedFood, hasRawFood }: ActiveGroup,
-  sentence: Sentence,
-  resolutions: readonly Resolution[],
+  activeGroup: ActiveGroup,
+  { sentence, resolutions }: ResolvedSentence,
+  state: PhraseState,
   context: RewriteContext,
 ): Subject[] {
+  const { group, decisions, unlistedFood, hasRawFood } = activeGroup;
   const swaps = resolutions
     .filter((resolution) => resolution.kind === 'swap')
     .filter(({ decision, swap }) =>
@@ -102,13 +138,8 @@ export function listSubjects(
     );
   }
   if (group.scope === 'sentence' || hasRawFood) return [];
-  const scopedDecisions = decisions.filter((item) => isInScope(item, sentence, group.scope));
-  if (scopedDecisions.length > 0) {
-    return sortByLatestMention(scopedDecisions, sentence).flatMap((decision) =>
-      decision.swap ? { swap: decision.swap, decision, mentions: [] } : [],
-    );
-  }
-  if (!unlistedFood) return [];
+  const scopedSubjects = listScopedSubjects(activeGroup, sentence, state);
+  if (scopedSubjects.length > 0 || !unlistedFood) return scopedSubjects;
   const swap = findUnlistedSwap(unlistedFood, sentence, context);
   const ownName = { name: unlistedFood.id, option: null, unsuitableReason: null };
   return [{ swap: swap ?? ownName, decision: null, mentions: [], isUnreplaced: !swap }];

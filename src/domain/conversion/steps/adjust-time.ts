@@ -36,17 +36,19 @@ function findTimedSentence(
   rule: StepRule,
   { analysis, rules }: RewriteContext,
 ): Sentence | undefined {
-  const sentences = analysis.steps.flatMap((step) => step.sentences);
-  const firstUseIndex = sentences.findIndex((item) => item === source.mentions[0]?.sentence);
+  const firstUse = source.mentions[0]?.sentence;
   const minDishMinutes = Math.abs(rule.timeDeltaMin ?? 0) / MAX_DISH_TIME_SHARE;
   let untimedSentence: Sentence | undefined;
   let isLatestFood = false;
-  for (const sentence of sentences.slice(Math.max(0, firstUseIndex))) {
-    if (sentence.mentions.length > 0) isLatestFood = isLineMentioned(sentence, source);
-    if (!hasRuleVerb(sentence, rule, source, rules)) continue;
-    const [duration] = findCookingTimes(sentence, rules);
-    if (!duration) untimedSentence ??= sentence;
-    else if (isLatestFood || duration.minMinutes >= minDishMinutes) return sentence;
+  for (const { sentences } of analysis.steps.slice(firstUse?.stepIndex)) {
+    const startIndex = firstUse ? Math.max(0, sentences.indexOf(firstUse)) : 0;
+    for (const sentence of sentences.slice(startIndex)) {
+      if (sentence.mentions.length > 0) isLatestFood = isLineMentioned(sentence, source);
+      if (!hasRuleVerb(sentence, rule, source, rules)) continue;
+      const [duration] = findCookingTimes(sentence, rules);
+      if (!duration) untimedSentence ??= sentence;
+      else if (isLatestFood || duration.minMinutes >= minDishMinutes) return sentence;
+    }
   }
   return untimedSentence;
 }

@@ -1,10 +1,14 @@
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
-import { MENTION_MASK, type PhraseRule } from '../rules/compile-patterns';
+import { MENTION_MASK, type PhraseGroup, type PhraseRule } from '../rules/compile-patterns';
+import { listKeywordRules } from '../rules/list-keyword-rules';
 import { listMatches } from '../rules/list-matches';
-import { hasCommonPhrase } from '../rules/phrase-list';
-import { listSubjects, type ActiveGroup } from './active-groups';
+import {
+  findActiveGroup,
+  listSubjects,
+  type PhraseState,
+  type ResolvedSentence,
+} from './active-groups';
 import { applyRuleMatch, type RuleTarget } from './apply-rule-match';
-import type { Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import type { StepChanges } from './step-changes';
 
@@ -30,31 +34,55 @@ function isRuleApplicable(rule: PhraseRule, { subject }: RuleTarget): boolean {
   );
 }
 
+function listTargets(
+  group: PhraseGroup,
+  resolvedSentence: ResolvedSentence,
+  state: PhraseState,
+  context: RewriteContext,
+): RuleTarget[] {
+  const activeGroup = findActiveGroup(group, state, context);
+  if (!activeGroup) return [];
+  const { sentence, resolutions } = resolvedSentence;
+  return listSubjects(activeGroup, resolvedSentence, state, context).map((subject) => {
+    const maskedText = maskMentions(sentence, subject.mentions);
+    return { sentence, resolutions, activeGroup, state, subject, maskedText };
+  });
+}
+
+function applyRule(
+  rule: PhraseRule,
+  targets: readonly RuleTarget[],
+  changes: StepChanges,
+  context: RewriteContext,
+): void {
+  for (const target of targets) {
+    if (!isRuleApplicable(rule, target)) continue;
+    const matches = listMatches(target.maskedText, rule.pattern);
+    if (matches.length === 0 || rule.unless?.test(target.maskedText)) continue;
+    for (const match of matches) applyRuleMatch({ rule, match }, target, changes, context);
+    // One flag or note for a sentence is enough.
+    if (rule.flag ?? rule.note) return;
+  }
+}
+
 /**
  * Rewrites or flags the wording that belongs to a replaced food: "butter the pan", "no longer
  * pink".
  */
 export function applyPhraseRules(
-  activeGroup: ActiveGroup,
-  { sentence, resolutions }: { sentence: Sentence; resolutions: readonly Resolution[] },
+  resolvedSentence: ResolvedSentence,
+  state: PhraseState,
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  const { group } = activeGroup;
-  if (!hasCommonPhrase(group.keywords, sentence.phrases)) return;
-  const targets = listSubjects(activeGroup, sentence, resolutions, context).map((subject) => {
-    const maskedText = maskMentions(sentence, subject.mentions);
-    return { activeGroup, sentence, resolutions, subject, maskedText };
-  });
-  if (targets.length === 0) return;
-  for (const rule of group.rules) {
-    if (!hasCommonPhrase(rule.keywords, sentence.phrases)) continue;
-    for (const target of targets.filter((item) => isRuleApplicable(rule, item))) {
-      const matches = listMatches(target.maskedText, rule.pattern);
-      if (matches.length === 0 || rule.unless?.test(target.maskedText)) continue;
-      for (const match of matches) applyRuleMatch({ rule, match }, target, changes, context);
-      // One flag or note for a sentence is enough.
-      if (rule.flag ?? rule.note) break;
-    }
+  const { mentions, phrases, stepIndex } = resolvedSentence.sentence;
+  for (const { lines } of mentions)
+    lines.forEach((line) => state.latestStepIndexes.set(line, stepIndex));
+  const targetsByGroup = new Map<PhraseGroup, RuleTarget[]>();
+  for (const { rule, group } of listKeywordRules(phrases, context.index)) {
+    const targets =
+      targetsByGroup.get(group) ?? listTargets(group, resolvedSentence, state, context);
+    targetsByGroup.set(group, targets);
+    applyRule(rule, targets, changes, context);
   }
 }

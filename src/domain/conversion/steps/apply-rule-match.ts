@@ -4,11 +4,10 @@ import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import type { Swap } from '../lines/line-decision';
 import { MENTION_MASK, type PhraseRule } from '../rules/compile-patterns';
 import { isFunctionWord } from '../rules/function-words';
-import type { ActiveGroup, Subject } from './active-groups';
+import type { ActiveGroup, PhraseState, ResolvedSentence, Subject } from './active-groups';
 import type { TextEdit, TextRange } from './apply-edits';
 import { matchCapitalization } from './edit-words';
 import { findRemoval } from './find-removal';
-import type { Resolution } from './resolution';
 import { listUnlistedCautionTags } from './resolve-unlisted';
 import type { RewriteContext } from './rewrite-context';
 import {
@@ -28,10 +27,9 @@ const RAW_FOOD_FLAG =
   'This describes the original ingredient. Cook the {replacement} until done, and keep the checks for any meat or fish.';
 
 /** One sentence as the rules of one group see it for one swap. */
-export interface RuleTarget {
+export interface RuleTarget extends ResolvedSentence {
   activeGroup: ActiveGroup;
-  sentence: Sentence;
-  resolutions: readonly Resolution[];
+  state: PhraseState;
   subject: Subject;
   maskedText: string;
 }
@@ -96,7 +94,7 @@ export function applyRuleMatch(
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  const { sentence, subject, activeGroup } = target;
+  const { sentence, subject, state } = target;
   const { name } = subject.swap;
   const start = sentence.start + match.index;
   const range = { start, end: start + match[0].length };
@@ -115,8 +113,8 @@ export function applyRuleMatch(
   if (!subject.decision && edit?.text.includes(name))
     changes.possibleTags.push(...listUnlistedCautionTags(subject.swap, context));
   const note = rule.note && formatFlag(rule.note, name);
-  if (note && !activeGroup.addedNotes.has(note)) {
-    activeGroup.addedNotes.add(note);
+  if (note && !state.addedNotes.has(note)) {
+    state.addedNotes.add(note);
     changes.notes.push(note);
   }
 }

@@ -1,10 +1,8 @@
-import { NUMBER_PATTERN } from '@domain/measurement/parse-number';
-import { parseQuantity } from '@domain/measurement/parse-quantity';
+import { readQuantity } from '@domain/measurement/parse-quantity';
 import { formatCount } from '@domain/text/format-text';
 
 import type { Sentence } from '../analysis/recipe-analysis';
 import type { CompiledRules } from '../rules/compile-rules';
-import { listMatches } from '../rules/list-matches';
 import type { TextRange } from './apply-edits';
 
 interface Duration extends TextRange {
@@ -13,12 +11,10 @@ interface Duration extends TextRange {
   maxMinutes: number;
 }
 
-const QUANTITY = `(?:${NUMBER_PATTERN})(?: ?(?:-|–|—|to|or) ?(?:${NUMBER_PATTERN}))?`;
-const WHOLE_HOURS = '(?:(\\d) ?h(?:ou)?rs?,? (?:and )?)?';
-const DURATION = new RegExp(
-  `(?<![\\w/.])${WHOLE_HOURS}(${QUANTITY}) ?(min(?:ute)?|h(?:ou)?r)s?\\b`,
-  'gi',
-);
+const TIME_UNIT = /^ ?(min(?:ute)?|h(?:ou)?r)s?\b/i;
+/** The "1 hour and " of "1 hour and 10 minutes". */
+const WHOLE_HOURS = /^(\d) ?h(?:ou)?rs?,? (?:and )?/i;
+const TIME_UNIT_KEYS = new Set(['min', 'minute', 'hr', 'hour']);
 /** The words before a time within the cooking time: "covering it after 50 minutes". */
 const CHECKPOINT_OPENING = /\b(?:after|every|first|last|final)(?: about)? $/i;
 const RANGE_SEPARATOR = /^,? ?(?:-|–|—|to|up to) ?$/;
@@ -44,25 +40,47 @@ function joinRanges(durations: readonly Duration[], stepText: string): Duration[
   return ranges;
 }
 
+/** Reads the time in one unit that starts exactly at `start`. */
+function readSimpleDuration(text: string, start: number): Duration | null {
+  const match = readQuantity(text, start);
+  const [unitText, unit = ''] = (match && TIME_UNIT.exec(text.slice(match.end))) ?? [];
+  if (!match || !unitText) return null;
+  const { qty, qtyMax } = match.quantity;
+  const factor = /^h/i.test(unit) ? MINUTES_PER_HOUR : 1;
+  return {
+    start,
+    end: match.end + unitText.length,
+    minMinutes: Math.round(qty * factor),
+    maxMinutes: Math.round((qtyMax ?? qty) * factor),
+  };
+}
+
+function readDuration(text: string, start: number): Duration | null {
+  const [hourText, hours] = WHOLE_HOURS.exec(text.slice(start)) ?? [];
+  const rest = hourText && readSimpleDuration(text, start + hourText.length);
+  if (!rest) return readSimpleDuration(text, start);
+  const minutes = Number(hours) * MINUTES_PER_HOUR;
+  return {
+    start,
+    end: rest.end,
+    minMinutes: minutes + rest.minMinutes,
+    maxMinutes: minutes + rest.maxMinutes,
+  };
+}
+
 /** Finds the times before any verb such as "cool" or "proof". */
 export function findCookingTimes(sentence: Sentence, { vocabulary }: CompiledRules): Duration[] {
-  const { stepText, start, tokens } = sentence;
-  const end = tokens.find(({ key }) => vocabulary.waitingVerbs.has(key))?.start ?? sentence.end;
-  const durations = listMatches(stepText.slice(start, end), DURATION).flatMap((match) => {
-    const [text, wholeHours = '0', quantityText = '', unit = ''] = match;
-    const quantity = parseQuantity(quantityText);
-    const isCheckpoint = CHECKPOINT_OPENING.test(stepText.slice(start, start + match.index));
-    if (!quantity || isCheckpoint) return [];
-    const factor = /^h/i.test(unit) ? MINUTES_PER_HOUR : 1;
-    const baseMinutes = Number(wholeHours) * MINUTES_PER_HOUR;
-    return {
-      start: start + match.index,
-      end: start + match.index + text.length,
-      minMinutes: baseMinutes + Math.round(quantity.qty * factor),
-      maxMinutes: baseMinutes + Math.round((quantity.qtyMax ?? quantity.qty) * factor),
-    };
-  });
-  return joinRanges(durations, stepText);
+  const { stepText, tokens } = sentence;
+  if (!tokens.some(({ key }) => TIME_UNIT_KEYS.has(key))) return [];
+  const durations: Duration[] = [];
+  for (const { key, start } of tokens) {
+    if (vocabulary.waitingVerbs.has(key)) break;
+    const duration = start >= (durations.at(-1)?.end ?? 0) && readDuration(stepText, start);
+    if (duration) durations.push(duration);
+  }
+  return joinRanges(durations, stepText).filter(
+    ({ start }) => !CHECKPOINT_OPENING.test(stepText.slice(sentence.start, start)),
+  );
 }
 
 export function formatDuration(minMinutes: number, maxMinutes = minMinutes): string {

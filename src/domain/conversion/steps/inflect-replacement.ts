@@ -1,12 +1,17 @@
 import { findFoodsInTokens } from '@domain/guide/find-foods';
-import { tokenizeText } from '@domain/guide/tokenize';
 
 import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { Swap } from '../lines/line-decision';
 import { isFunctionWord, SINGULAR_DETERMINERS } from '../rules/function-words';
-import { inflectNoun, isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
+import {
+  getHeadKey,
+  inflectNoun,
+  isPluralName,
+  isPluralWord,
+  toSingular,
+} from '../rules/inflect-noun';
 import { createPhraseSet } from '../rules/phrase-list';
 import type { Classifier } from './agree-pronouns';
 import { getWord } from './edit-words';
@@ -102,7 +107,7 @@ export function inflectReplacement(
   const countNoun = { classifier: '', isCountable: true, pronounClassifier: null };
   if (option?.qualifier && name.endsWith(` ${getWord(sentence, endIndex - 1)}`))
     return { ...countNoun, text: name };
-  const lastKey = tokenizeText(name).at(-1)?.key;
+  const lastKey = getHeadKey(name);
   const isModifier =
     isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context));
   if (isModifier && lastKey !== getAdjoiningKey(sentence, endIndex))

@@ -1,5 +1,6 @@
 import type { Step } from '@domain/recipe/recipe-body';
 
+import { listMatches } from '../rules/list-matches';
 import { addEdit, type StepChanges } from './step-changes';
 
 const STEP_REFERENCE =
@@ -23,7 +24,7 @@ export function renumberReferences(
   stepNumbers: readonly number[],
   changes: StepChanges,
 ): void {
-  for (const reference of text.matchAll(STEP_REFERENCE)) {
+  for (const reference of listMatches(text, STEP_REFERENCE)) {
     for (const { 0: digits, index } of reference[0].matchAll(/\d+/g)) {
       const stepNumber = stepNumbers[Number(digits) - 1];
       if (stepNumber === undefined || stepNumber === Number(digits)) continue;

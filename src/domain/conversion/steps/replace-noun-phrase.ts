@@ -6,8 +6,8 @@ import { findPreparations } from '../lines/carry-notes';
 import type { Swap } from '../lines/line-decision';
 import { getGrammarWords } from '../rules/compile-grammar';
 import type { CompiledRules } from '../rules/compile-rules';
-import { CONJUNCTIONS, DEGREE_ADVERBS } from '../rules/function-words';
-import { isPluralWord, toSingular } from '../rules/inflect-noun';
+import { CONJUNCTIONS, DEGREE_ADVERBS, isFunctionWord } from '../rules/function-words';
+import { getHeadKey, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar } from './agree-grammar';
 import { matchCapitalization } from './edit-words';
 import { inflectReplacement, isSolid } from './inflect-replacement';
@@ -105,7 +105,8 @@ export function replaceNounPhrase(
     text: prefix ? nounText : matchCapitalization(nounText, sentence, phraseStart),
   });
   // "Egg mixture" must not become "flax mixture mixture".
-  if (tokenizeText(swap.name).at(-1)?.key === getAdjoiningKey(sentence, endIndex)) {
+  const nextKey = getAdjoiningKey(sentence, endIndex);
+  if (nextKey !== '' && !isFunctionWord(nextKey) && nextKey === getHeadKey(swap.name)) {
     addEdit(changes, { start: end, end: sentence.tokens[endIndex]?.end ?? end, text: '' });
   }
   if (swap.name.includes(' ')) splitCompound(mention, changes);

@@ -5,7 +5,7 @@ import { listLineIds } from '../analysis/analyze-recipe';
 import type { RecipeAnalysis, Sentence } from '../analysis/recipe-analysis';
 import type { ConversionContext } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
-import { listActiveGroups, type ActiveGroup } from './active-groups';
+import { createPhraseState, type PhraseState } from './active-groups';
 import { adjustTime } from './adjust-time';
 import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
@@ -49,14 +49,13 @@ function applyResolution(
 
 function rewriteSentence(
   sentence: Sentence,
-  activeGroups: readonly ActiveGroup[],
+  phraseState: PhraseState,
   changes: StepChanges,
   context: RewriteContext,
 ): void {
   const resolutions = sentence.mentions.map((mention) => resolveMention(mention, context));
   pruneLists(resolutions, changes, context);
-  for (const group of activeGroups)
-    applyPhraseRules(group, { sentence, resolutions }, changes, context);
+  applyPhraseRules({ sentence, resolutions }, phraseState, changes, context);
   const wordRange = { start: sentence.start, end: sentence.tokens.at(-1)?.end ?? sentence.end };
   if (isDeleted(changes, wordRange)) return;
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
@@ -71,13 +70,13 @@ export function rewriteSteps(
   conversionContext: ConversionContext,
 ): Step[] {
   const context = createRewriteContext(analysis, decisions, conversionContext);
-  const activeGroups = listActiveGroups(context);
+  const phraseState = createPhraseState();
   const prepSteps = planPrepSteps(decisions, analysis.steps.length, context.preferences.units);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
   const changesByStep = analysis.steps.map((source) => {
     const { step, sentences } = source;
     const changes = createStepChanges(source);
-    for (const sentence of sentences) rewriteSentence(sentence, activeGroups, changes, context);
+    for (const sentence of sentences) rewriteSentence(sentence, phraseState, changes, context);
     if (prepSteps.size > 0) renumberReferences(step.text, stepNumbers, changes);
     return changes;
   });
