@@ -53,7 +53,7 @@ phraseGroups:
         roles: [emulsion]
         rewrite: warm$1
       - keywords: temper
-        pattern: '\btemper(?={object}| (?:it|them)\b)'
+        pattern: '\btemper(?={object}| (?:it|them)\b| the [^,.;]{0,20}mixture)'
         replacement: cornstarch|tofu|coconut|chickpea
         rewrite: loosen
       - keywords: tempering

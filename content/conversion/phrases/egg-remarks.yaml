@@ -4,6 +4,8 @@ patternParts:
   spareEgg: '(?:sav(?:e|ing)|reserv(?:e|ing)|keep(?:ing)?|freez(?:e|ing)|refrigerate|use) (?:(?:the|any|leftover|extra|remaining|unused) )*{eggPart}'
   otherUse: '(?:for|in) (?:another|other|a different|some other|a future|something else)\b[a-z ]*'
   strayYolk: '(?:no|any)(?: (?:traces?|specks?|bits?|drops?) of)?(?: the)? {eggPart}'
+  intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,3} bowls'
+  separateEggs: '(?:carefully )?\bseparate {amount}{the}{eggPart}(?: (?:into|from|and|of) {amount}{the}{eggPart}){0,2}{intoBowls}?'
   takingCare: '(?:mak(?:e|ing) sure|be(?:ing)? (?:very )?(?:careful|sure)|tak(?:e|ing) care|ensur(?:e|ing))'
 
 phraseGroups:
@@ -36,6 +38,32 @@ phraseGroups:
   - roleSets: [egg]
     scope: sentence
     rules:
+      # "Separate the eggs, putting the whites in a clean bowl."
+      - keywords: separate
+        pattern: '{separateEggs},? (?:putting|placing|dropping)\b'
+        roles: &splitRoles [separated, separated-chilled, baked-foam]
+        rewrite: put
+      - keywords: separate
+        pattern: '^{separateEggs}[. ]*$'
+        roles: *splitRoles
+        remove: tip
+      - keywords: separate
+        pattern: '{separateEggs}'
+        roles:
+          [
+            separated,
+            separated-chilled,
+            baked-foam,
+            whipped,
+            meringue,
+            meringue-topping,
+            stirred-custard,
+          ]
+        remove: clause
+      - keywords: separate
+        pattern: '{separateEggs}'
+        roles: *splitRoles
+        flag: There are no eggs to separate. The aquafaba replaces the whites, and the rest replaces the yolks.
       - keywords: pasteurize, pasteurise
         pattern: ',? to pasteuri[sz]e(?:{object}| them| it)'
         rewrite: ''

@@ -29,7 +29,6 @@ patternParts:
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
   puffedLook: '(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?'
   bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
-  intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,3} bowls'
   # The replacements that do not foam.
   flatEggSwap: 'flax|chia|replacer|blended tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
 
@@ -45,16 +44,6 @@ phraseGroups:
   - roleSets: [egg]
     scope: sentence
     rules:
-      # "Separate the eggs, putting the whites in a clean bowl."
-      - keywords: separate
-        pattern: '\bseparate{object},? (?:putting|placing|dropping)\b'
-        roles: [separated, separated-chilled]
-        rewrite: put
-      # "Separate the eggs."
-      - keywords: separate
-        pattern: '\bseparate{object}(?: (?:into|from|and|of) {the}{eggPart}){0,2}{intoBowls}?'
-        roles: [separated, separated-chilled, whipped, meringue, meringue-topping, stirred-custard]
-        remove: clause
       # "Brush with egg glaze."
       - keywords: glaze, mixture
         pattern: '{food} (?:glaze|mixture)\b'
@@ -150,7 +139,7 @@ phraseGroups:
         note: &toppingNote Aquafaba meringue sinks if it bakes for long, so do any baking that the base needs before you add it, then brown it with a kitchen torch or briefly under the broiler.
       - keywords: bake, oven
         pattern: '\b(?:min(?:ute)?s|until)\b'
-        unless: torch|broil|grill|preheat|weights|blind
+        unless: torch|broil|grill|preheat|weights|blind|hour
         roles: [meringue-topping]
         note: *toppingNote
   - roleSets: [egg]

@@ -307,7 +307,7 @@
       rewrite: yogurt
     - id: egg-separated
       name: Aquafaba, cornstarch and coconut cream
-      components: [2 tbsp aquafaba, 1 tsp cornstarch, 1 tbsp coconut cream]
+      components: [2 tbsp aquafaba, 1 1/2 tsp cornstarch, 1 tbsp coconut cream]
       roles: [separated, baked-foam, whipped, wash, coating]
       maxQty: 6
       prep:

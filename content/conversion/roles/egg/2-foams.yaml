@@ -52,6 +52,11 @@ roleSets:
         later: ['peak, stiff', 'fold, folding', bake]
         sentence: [yolk, white]
         unless: { line: 'egg yolk, egg white' }
+      # The whipped coating of chiles rellenos.
+      - role: baked-foam
+        sentence: [yolk, 'peak, stiff']
+        later: ['dip, coat', 'fry, hot oil']
+        unless: { line: yolk, siblings: $leaveners }
       # A soufflé under another name.
       - role: baked-foam
         line: white, separated

@@ -11,7 +11,7 @@ roleSets:
         title: crepe, blintz, pancake
         siblings: flour
         unless:
-          siblings: $leaveners
+          siblings: $leaveners, pancake mix, baking mix
           title: 'potato, baked, german, almond flour'
           sentence: 'cheese, ricotta, banana, carrot, zucchini'
           line: 'yolk, white'

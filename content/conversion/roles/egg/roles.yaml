@@ -25,7 +25,7 @@ roleSets:
       - id: baked-foam
         label: sponges and soufflés
         description: In this recipe whipped whites hold up the dish as it bakes.
-        flag: &foamFlag This recipe is held up by whipped egg, and {replacement} does not set in the oven, so it will sink. A recipe written without eggs will work better.
+        flag: &foamFlag This recipe is held up by whipped egg, and aquafaba does not set as it cooks, so it will sink. A recipe written without eggs will work better.
       - id: whisked-sponge
         label: whisked sponges
         description: In this recipe they are whisked whole to lift the cake.

@@ -164,6 +164,12 @@ describe('the role of eggs', () => {
       steps: ['Make a batter of the eggs, flour and milk.', 'Bake until well risen.'],
       expectedFlag: 'dishes that are mostly egg',
     },
+    {
+      title: 'Battered peppers',
+      lines: ['3 eggs, separated'],
+      steps: ['Whip the whites to peaks and add the yolks.', 'Dip the peppers and fry them.'],
+      expectedFlag: 'held up by whipped egg',
+    },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
     expect(joinFlags(sketch)).toContain(expectedFlag);
   });
