@@ -26,64 +26,98 @@ patternParts:
 
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
-  - pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
-  - pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
-  - pattern: '\b(?=for|to){notAfterMeasure}(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:[a-z]+ )?(?:{bakeware}|tops?|surface))?(?! [a-z])|for garnish|for (?:the )?(?:pans?|tins?|top|dish|griddle)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
-  - pattern: '(?=plus|\+){notAfterMeasure}(?:\bplus|\+) [\d¼-¾⅐-⅞][^,;()]*'
+  - keywords: divided, optional, taste, needed, desired
+    pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
+  - keywords: more, extra, additional
+    pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
+  - keywords: for, to
+    pattern: '\b(?=for|to){notAfterMeasure}(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:[a-z]+ )?(?:{bakeware}|tops?|surface))?(?! [a-z])|for garnish|for (?:the )?(?:pans?|tins?|top|dish|griddle)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
+  - keywords: plus, +
+    pattern: '(?=plus|\+){notAfterMeasure}(?:\bplus|\+) [\d¼-¾⅐-⅞][^,;()]*'
   # How a line is split between two states: "6 tbsp softened and 2 tbsp melted".
-  - pattern: '(?<!plus )(?:\d+ )?(?:\d+/)?\d?{measure}\.? (?:softened|melted|cold|chilled|at room temperature)\b'
+  - keywords: softened, melted, cold, chilled, room
+    pattern: '(?<!plus )(?:\d+ )?(?:\d+/)?\d?{measure}\.? (?:softened|melted|cold|chilled|at room temperature)\b'
     replacement: '{solidFat}'
-  - pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'
+  - keywords: room
+    pattern: '\b(?:at )?room[ -]temp(?:erature)?\b'
     replacement: '{solidFat}|milk$|cream|yogurt'
-  - pattern: '\b(?:very |ice[ -]|fridge[ -])?(?:cold|chilled)\b'
-    replacement: '{solidFat}|milk$|cream|yogurt|{liquid}|wine$|beer$|cider$'
-  - pattern: '\b(?:lukewarm|warmed|warm|hot|scalded|heated|simmering|boiling)\b(?: to {temperature}| to room temperature|,? \(?{temperature}\)?)?(?:,? (?:and |then )+(?:slightly )?cooled[^,;()]*)?'
+  - keywords: cold, chilled
+    pattern: '\b(?:very |ice[ -]|fridge[ -])?(?:cold|chilled)\b'
+    replacement: '{solidFat}|milk$|cream|yogurt|{liquid}|wine$|beer$|cider$|ale$|soda$'
+  - keywords: lukewarm, warmed, warm, hot, scalded, heated, simmering, boiling
+    pattern: '\b(?:lukewarm|warmed|warm|hot|scalded|heated|simmering|boiling)\b(?: to {temperature}| to room temperature|,? \(?{temperature}\)?)?(?:,? (?:and |then )+(?:slightly )?cooled[^,;()]*)?'
     replacement: '{liquid}'
-  - pattern: '\b(?:very )?(?:softened|soft)\b'
+  - keywords: softened, soft
+    pattern: '\b(?:very )?(?:softened|soft)\b'
     replacement: '{solidFat}|cream cheese|ice cream'
-  - pattern: '\bmelted(?:,? (?:and|then|[&+]) (?:slightly |completely )?cooled(?: slightly)?)?'
+  - keywords: melted
+    pattern: '\bmelted(?:,? (?:and|then|[&+]) (?:slightly |completely )?cooled(?: slightly)?)?'
     replacement: '{solidFat}|chocolate|{cheeseLike}'
-  - pattern: '(?<=, )(?:softly |s?lightly |stiffly )?whipped(?: (?:to|until) [^,;()]+)?'
+  - keywords: whipped
+    pattern: '(?<=, )(?:softly |s?lightly |stiffly )?whipped(?: (?:to|until) [^,;()]+)?'
     replacement: 'cream$'
   # The liquid in "1 stock cube, dissolved in 500 ml water" is on no other line.
-  - pattern: '\b(?:dissolved|soaked|softened|bloomed|diluted|made(?: up)?) (?:in|with) (?:about )?[\d¼-¾/. ]*{measure}[^,;()]*'
-  - pattern: '\bsoaked\b[^,;()]*'
+  - keywords: dissolved, soaked, softened, bloomed, diluted, made
+    pattern: '\b(?:dissolved|soaked|softened|bloomed|diluted|made(?: up)?) (?:in|with) (?:about )?[\d¼-¾/. ]*{measure}[^,;()]*'
+  - keywords: soaked
+    pattern: '\bsoaked\b[^,;()]*'
     replacement: 'seeds$|noodles$'
-  - pattern: '\bfrozen\b'
+  - keywords: frozen
+    pattern: '\bfrozen\b'
     replacement: 'butter|shortening'
-  - pattern: '\b{manner}(?:grated|shredded|shaved)\b'
+  - keywords: grated, shredded, shaved, flaked
+    pattern: '\b{manner}(?:grated|shredded|shaved|flaked)\b'
     replacement: '{cheeseLike}|chocolate|jackfruit|chicken|butter$'
-  - pattern: '\b(?:cut|sliced){cutDirection}(?={intoPortions}){cutShape}'
+  - keywords: cut, sliced
+    pattern: '\b(?:cut|sliced){cutDirection}(?={intoPortions}){cutShape}'
     replacement: '{uncut}(?!.*(?:mushroom|portobello|jackfruit|palm|cauliflower)).*{cuttable}'
-  - pattern: '\b{manner}(?:chopped|diced|sliced|cubed|minced|torn|halved|cut)(?:{cutDirection}(?!{intoPortions}){cutShape}|{cutThickness}|(?<!cut))\b'
+  - keywords: chopped, diced, sliced, cubed, minced, torn, halved, cut
+    pattern: '\b{manner}(?:chopped|diced|sliced|cubed|minced|torn|halved|cut)(?:{cutDirection}(?!{intoPortions}){cutShape}|{cutThickness}|(?<!cut))\b'
     replacement: '{uncut}.*{cuttable}'
-  - pattern: '\b(?:cubed|diced|cut{cutShape})\b'
+  # Cuts in other words: "cut very thin", "2 cups 1-inch cubes ham".
+  - keywords: cut, pieces, cubes, chunks
+    pattern: '\bcut (?:very )?thin(?:ly)?\b|^[\d/ ]+(?:-inch|") (?:pieces|cubes|chunks)'
+    replacement: '{uncut}.*{cuttable}'
+  - keywords: cubed, diced, cut
+    pattern: '\b(?:cubed|diced|cut{cutShape})\b'
     replacement: 'cream cheese$'
   # The steps count on the pieces: "5 slices bacon, cut into thirds" wraps 15 dates.
-  - pattern: '\b(?:quartered|cut{cutDirection} (?:in|into) (?:half|halves|thirds|quarters|fourths))(?: (?:crosswise|lengthwise))?'
+  - keywords: quartered, cut
+    pattern: '\b(?:quartered|cut{cutDirection} (?:in|into) (?:half|halves|thirds|quarters|fourths))(?: (?:crosswise|lengthwise))?'
     replacement: '{uncut}.*(?:bacon|ham\b|sausage|hot dog|pepperoni|deli slices|tortilla|pita|bread$|buns|rolls|{cheeseLike})'
-  - pattern: '\bbroken(?: up)?(?:{cutShape})?'
+  - keywords: broken
+    pattern: '\bbroken(?: up)?(?:{cutShape})?'
     replacement: 'chocolate$|cookies$|spaghetti|noodles'
-  - pattern: '\b{manner}(?:chopped|ground)\b'
+  - keywords: chopped, ground
+    pattern: '\b{manner}(?:chopped|ground)\b'
     replacement: '(?:pumpkin|sunflower|hemp) seeds'
-  - pattern: '\b(?:cooked and )?{manner}crumbled\b'
+  - keywords: crumbled
+    pattern: '\b(?:cooked and )?{manner}crumbled\b'
     replacement: '{uncut}.*(?:feta|cheese|bacon|tofu|sausage|chorizo|cookies|bread$)'
-  - pattern: '\b{manner}crushed\b'
+  - keywords: crushed
+    pattern: '\b{manner}crushed\b'
     replacement: 'cookies|crackers|biscuits|pretzels|cornflakes|cereal|seeds|toffee|ramen'
-  - pattern: '\b{manner}(?:toasted|roasted)\b'
-    replacement: 'seeds|nuts|pecans|almonds|cashews|coconut flakes|bread|buns|rolls|baguette|panko'
-  - pattern: '\bsifted\b|\bspooned (?:and|&) level+ed\b'
+  - keywords: toasted, roasted
+    pattern: '\b{manner}(?:toasted|roasted)\b'
+    replacement: 'seeds|nuts|pecans|almonds|cashews|coconut flakes|bread|buns|rolls|muffins|bagel|pita|brioche|baguette|panko'
+  - keywords: sifted, spooned
+    pattern: '\bsifted\b|\bspooned (?:and|&) level+ed\b'
     replacement: 'flour|starch'
-  - pattern: '\b(?:cooked|drained)(?: (?:and drained|al dente))?\b'
+  - keywords: cooked, drained
+    pattern: '\b(?:cooked|drained)(?: (?:and drained|al dente))?\b'
     replacement: 'gluten-free (?!.*(?:flour|bread))|pasta|noodles|rice$|quinoa|bacon|sausage'
   # No step cooks what replaces "1 lb cooked shrimp".
-  - pattern: '\b(?<!hard[ -])(?:(?:pre-?)?cooked|grilled|browned)\b'
+  - keywords: cooked, precooked, grilled, browned
+    pattern: '\b(?<!hard[ -])(?:(?:pre-?)?cooked|grilled|browned)\b'
     replacement: '^(?!.*(?:broth|sauce|silken|cooked)).*(?:mushrooms|tofu|tempeh|seitan|eggplant|cauliflower|mince)'
-  - pattern: '(?<=^flour, )self[ -]ra?ising\b'
+  - keywords: self
+    pattern: '(?<=^flour, )self[ -]ra?ising\b'
     replacement: '^(?!.*self-rising).*flour'
-  - pattern: '\bthawed\b'
+  - keywords: thawed
+    pattern: '\bthawed\b'
     replacement: 'pastry|topping|dough|crust'
-  - pattern: '\b(?:warmed|warm|split)\b'
+  - keywords: warmed, warm, split
+    pattern: '\b(?:warmed|warm|split)\b'
     replacement: 'tortilla|pita|naan|flatbread|buns|rolls'
   - isStepOnly: true
     pattern: '\b(?:homemade|store.bought|frozen|refrigerated|unbaked|chilled|leftover)\b'

@@ -76,6 +76,8 @@ const roleSetSchema = z
 
 /** The author's words about a food, which carry over unless the replacement's name rules it out. */
 const preparationSchema = z.strictObject({
+  /** Single words, of which a text must hold one for `pattern` to be tried. */
+  keywords: phraseListSchema.optional(),
   pattern: patternSchema,
   replacement: patternSchema.optional(),
   /**

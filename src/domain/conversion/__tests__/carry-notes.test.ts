@@ -105,6 +105,8 @@ describe("a line's note", () => {
       expectedNote: 'dissolved in 300 ml hot water',
     },
     { text: '4 slices bacon, cut into thirds', expectedNote: 'cut into thirds' },
+    { text: '4 oz ham, cut very thin', expectedNote: 'cut very thin' },
+    { text: '2 cups 1-inch cubes ham', expectedNote: '1-inch cubes' },
     { text: '1 cup milk, scalded and cooled', expectedNote: 'scalded and cooled' },
     {
       text: '1 cup cheddar, plus cheddar curls, for serving',

@@ -50,6 +50,7 @@ describe('the amount to replace', () => {
 
   it.each([
     { text: '5 slices bacon (about 9 oz)', expected: { qty: 5, unit: 'slice' } },
+    { text: '9 thin pancetta slices', expected: { qty: 9, unit: 'slice' } },
     { text: '3 tbsp chopped bacon', expected: { qty: 3, unit: 'tbsp' } },
   ])('is the one that "$text" states for a counted replacement', ({ text, expected }) => {
     expect(convertLine(text).components[0]).toMatchObject(expected);

@@ -110,3 +110,19 @@ describe('choosing an option', () => {
     expect(convertSketch({ lines: ['For the cake:'] }).lines[0].state).toBe('unchanged');
   });
 });
+
+describe('a line whose recipe follows', () => {
+  it('stays with a caution when later lines make it', () => {
+    const { lines } = convertSketch({ lines: ['Meringue, recipe follows', '3 egg whites'] });
+    expect(lines[0]).toMatchObject({
+      state: 'unchanged',
+      caution: 'Contains eggs unless you make it with the swaps below',
+    });
+  });
+
+  it('is replaced when that recipe is missing', () => {
+    expect(convertSketch({ lines: ['Meringue, recipe follows', '1 lemon'] }).lines[0].state).toBe(
+      'replaced',
+    );
+  });
+});

@@ -17,15 +17,17 @@ import {
   type Outcome,
 } from './line-outcomes';
 import { getLineRequirements } from './line-requirements';
-import { selectReadyOption } from './ready-swap';
+import { isReadyToUse, selectReadyOption } from './ready-swap';
 import { replaceListItems } from './replace-list-items';
 import { findOwnAmount, isWorkedIn } from './second-foods';
 import { assessOptions, selectOption, type Requirements } from './select-option';
+import { isMadeByLaterLines } from './sub-recipe';
 
 interface LineFacts {
   source: AnalyzedLine;
   requirements: Requirements | null;
   conflictTags: Tag[];
+  analysis: RecipeAnalysis;
 }
 
 /** Returns null when the override no longer applies. */
@@ -72,7 +74,7 @@ function hasUncoveredFood(source: AnalyzedLine, context: ConversionContext): boo
 }
 
 function resolveConflict(
-  { source, requirements, conflictTags }: LineFacts,
+  { source, requirements, conflictTags, analysis }: LineFacts,
   context: ConversionContext,
 ): Outcome {
   const conflictText = `Contains ${formatList(conflictTags)}`;
@@ -94,6 +96,14 @@ function resolveConflict(
     return createReview(`${conflictText}. ${requirements.role.noSubstituteReason}`, conflictTags);
   }
   const selected = selectOption(requirements, context);
+  // The guide's recipe would compete with the author's, whose own lines are converted.
+  if (
+    selected &&
+    !isReadyToUse(selected.option) &&
+    isMadeByLaterLines(source, conflictTags, analysis)
+  ) {
+    return { fields: { caution: `${conflictText} unless you make it with the swaps below` } };
+  }
   if (selected) return replaceWithOption(selected, requirements, source, context);
   const reason = `${conflictText}, and every swap in the guide has something else that you avoid.`;
   return createReview(reason, conflictTags);
@@ -110,7 +120,7 @@ export function decideLine(
   const override = storedOverride?.sourceText === source.line.raw ? storedOverride : null;
   const hasConflict = conflictTags.length > 0;
   const requirements = hasConflict || override ? getLineRequirements(source, analysis) : null;
-  const facts = { source, requirements, conflictTags };
+  const facts = { source, requirements, conflictTags, analysis };
   const { fields, swap, swapsByFood }: Outcome =
     (override && applyOverride(override, facts, context)) ??
     (hasConflict ? resolveConflict(facts, context) : { fields: { caution } });

@@ -9,12 +9,15 @@ import { carryNotes } from './carry-notes';
 import { describeQualifiedProduct } from './qualify-product';
 import type { ScaledComponents } from './scale-components';
 
-/** From this ratio on, a mixture is its first component with some seasoning. */
+/** From this ratio on, a mixture by volume is its first component with some seasoning. */
 const MIN_BULK_RATIO = 0.75;
 const LAST_NAME_WORD = / ([^ ,]+)(?=,|$)/;
 
 function hasBulkComponent({ components: [first, ...others], basis }: SubstitutionOption): boolean {
-  return others.length === 0 || (first?.unit === basis.unit && first.ratio >= MIN_BULK_RATIO);
+  return (
+    others.length === 0 ||
+    (first?.unitKind === 'volume' && first.unit === basis.unit && first.ratio >= MIN_BULK_RATIO)
+  );
 }
 
 /** Avoids "4 slices bread slices". */

@@ -59,6 +59,8 @@ function isCountKept(
       isPluralName(component.term) || (isPluralName(name) && headKeys[0] === componentKeys[0]);
     return isCountable && headKeys.includes(componentKeys[0]);
   }
+  if (portionUnits.includes(unit) && food.unitGrams?.[unit] && componentFood?.unitGrams?.[unit])
+    return true;
   const isSameKind = componentKeys.some((key) => headKeys.includes(key));
   return isSameKind && (portionUnits.includes(unit) || !convertToBasis(portion, option, system));
 }

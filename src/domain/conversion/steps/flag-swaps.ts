@@ -4,13 +4,12 @@ import { inferExplicitRole } from '../analysis/infer-role';
 import type { AnalyzedLine, Mention, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { isLineMisread } from '../lines/detect-misread-line';
 import type { LineDecision, Swap } from '../lines/line-decision';
+import { announcesSubRecipe } from '../lines/sub-recipe';
 import type { Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { formatFlag, type StepChanges } from './step-changes';
 
 const EXTRA_AMOUNT = /(?:^|, )((?:plus|\+) [^,;()]+)/i;
-/** "Pesto, recipe follows", unless the line offers a bought one too. */
-const SUB_RECIPE_REMARK = /^(?!.*\bor\b).*\brecipe (?:follows|below)/i;
 
 /** A mixture is scaled to the line's own amount, so it leaves out the "plus 1 for glazing". */
 function findExtraAmountFlag({ line, source }: LineDecision, swap: Swap): string | null {
@@ -50,7 +49,7 @@ function findSubRecipeFlag(
 ): string | null {
   const { mainMatch } = source.scan;
   if (!mainMatch) return null;
-  const isAnnounced = swap.option !== null && SUB_RECIPE_REMARK.test(source.line.raw);
+  const isAnnounced = swap.option !== null && announcesSubRecipe(source);
   if (!isAnnounced && !isMadeByGroup(source, mainMatch, analysis)) return null;
   const foodName = source.line.raw.slice(mainMatch.start, mainMatch.end).toLowerCase();
   return `This recipe seems to make its own ${foodName}. If so, make that with its swaps, and skip the extra ${swap.name}.`;
