@@ -225,11 +225,13 @@
       possibleTags: [dairy]
     - linguiça
     - chistorra
-    - terms:
-        hot dog, hotdog, beef hot dog, frankfurter, wiener, franks, beef frank, vienna sausage, saveloy,
-        cocktail sausage, little smokies
+    - terms: hot dog, hotdog, beef hot dog, frankfurter, wiener, franks, beef frank, vienna sausage, saveloy
       pieceGrams: 50
       unitGrams: { link: 50 }
+      possibleTags: [gluten, dairy, soy]
+    - terms: cocktail sausage, cocktail frank, cocktail wiener, little smokies
+      pieceGrams: 10
+      unitGrams: { link: 10 }
       possibleTags: [gluten, dairy, soy]
     - terms: chinese sausage, lap cheong, lap chong, lop cheong
       possibleTags: [soy, gluten, alcohol]

@@ -42,7 +42,7 @@ phraseGroups:
     rules:
       # "A thermometer inserted into the center should read 165°F."
       - keywords: thermometer, internal
-        pattern: '^(?:For {levelRange}, )?(?:{thermometer}|{internalTemperature})[^.;]*? should (?:{readingVerb}|be)(?: {coreReading}(?:,? (?:and|or))?)+(?: when done)?\W*$'
+        pattern: '^(?:For {levelRange}, |If (?:you have|using) )?(?:{thermometer}|{internalTemperature})[^.;]*? should (?:{readingVerb}|be)(?: {coreReading}(?:,? (?:and|or))?)+(?: when done)?\W*$'
         remove: sentence
       # "(165°F on a meat thermometer)", "(medium-rare)"
       - keywords: thermometer, internal, pink, rare, for medium, clear

@@ -78,7 +78,7 @@ roleSets:
 
       # "1 (8 lb) spiral-sliced ham" and "a 16 lb turkey" are roasts, however they are sliced.
       - role: whole-roast
-        line: ham, gammon, turkey
+        line: ham, gammon, turkey, corned beef, salt beef
         grams: { min: 1300 }
         unless: { line: 'sausage, diced, cubed, cube, chopped, cutlet, steak' }
       - { role: whole-roast, line: 'tied, picnic ham, whole ham, bone in ham, gammon joint' }

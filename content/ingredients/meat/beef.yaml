@@ -166,8 +166,8 @@
       name: Young jackfruit
       components: ['1 lb young jackfruit, drained']
       prep:
-        - Coat it in the rub and roast until the edges darken.
-        - Simmer it in the sauce.
+        - Season it as you would the brisket, and brown it in oil.
+        - Simmer it in the sauce for about 40 minutes.
       tradeoffs: Good for sandwiches and tacos.
       limits: It cannot be carved, and needs under an hour.
       convertible: false
@@ -241,6 +241,32 @@
         - verbSets: [ordinary, searing]
           rewrite: portobellos
           addPrepStep: Slice {portobello mushrooms} and fry in {olive oil} until browned and dry.
+
+- id: corned-beef
+  name: Corned beef
+  emoji: 🥩
+  foods: [corned beef]
+  roleSet: meat
+  basis: 8 oz
+  options:
+    - id: corned-beef-seitan
+      name: Seitan
+      components: [8 oz seitan]
+      maxQty: 32
+      prep:
+        - Slice or chop it, and season it with a little pickle brine.
+      tradeoffs: Chewy and savory in sandwiches and hash.
+      limits: It is wheat gluten, and cannot replace a boiled joint.
+      verbSets: [searing]
+    - id: corned-beef-tofu
+      name: Smoked tofu
+      components: [8 oz smoked tofu]
+      maxQty: 32
+      prep:
+        - Slice or crumble it, and brown it in oil.
+      tradeoffs: Smoky and softer.
+      limits: Less salty, so taste the dish.
+      verbSets: [searing]
 
 - id: veal
   name: Veal cutlets

@@ -240,7 +240,7 @@
       components: [8 oz tempeh]
       prep:
         - Cut it into thick fingers and steam for 10 minutes.
-        - Add the rub, then bake or grill with the sauce for about 30 minutes.
+        - Season it as you would the ribs, and cook it with the sauce for only about 30 minutes.
       tradeoffs: Firm and sticky. With no bones, you need half the weight.
       limits: It needs about 30 minutes, not hours.
       convertible: false
@@ -249,7 +249,7 @@
       components: [12 oz king oyster mushrooms]
       prep:
         - Halve and score them.
-        - Add oil and the rub, roast, then glaze.
+        - Oil and season them, and cook them with the sauce for only about 30 minutes.
       tradeoffs: Juicy and chewy.
       limits: They are done in about 30 minutes.
       convertible: false

@@ -68,7 +68,17 @@
 - id: smoked-sausage
   name: Smoked sausage
   emoji: 🌭
-  foods: [smoked sausage, kielbasa, andouille, knackwurst, mettwurst, linguiça, chinese sausage]
+  foods:
+    [
+      smoked sausage,
+      kielbasa,
+      andouille,
+      knackwurst,
+      mettwurst,
+      linguiça,
+      chinese sausage,
+      cocktail sausage,
+    ]
   basis: 1 lb
   options:
     - id: smoked-sausage-vegan

@@ -42,6 +42,10 @@ it.each([
     text: 'Stir the chicken until firm, browned, and no longer pink.',
     expected: 'Stir the tofu until firm, browned, and hot all the way through.',
   },
+  {
+    text: 'Fry the chicken. If using a thermometer, it should show 165°F.',
+    expected: 'Fry the tofu.',
+  },
 ])('rewrites the doneness check in "$text"', ({ text, expected }) => {
   expect(convertStep(['1 lb chicken thighs'], text)).toMatchObject({ text: expected, flag: null });
 });

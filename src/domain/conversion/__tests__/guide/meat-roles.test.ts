@@ -6,6 +6,7 @@ it.each([
   { title: 'Sunday lunch', line: '1 (4 lb) chicken', expectedReason: 'whole roast' },
   { title: 'Beef tartare', line: '8 oz sirloin, diced', expectedReason: 'served raw' },
   { title: 'Roast chicken', line: '1 large chicken', expectedReason: 'whole roast' },
+  { title: 'Boiled dinner', line: '4 lb corned beef', expectedReason: 'whole roast' },
 ])('reviews "$line" in "$title"', ({ title, line, expectedReason }) => {
   const { lines } = convertSketch({
     title,
@@ -106,4 +107,10 @@ it.each([
   { line: '2 tsp beef bouillon', expected: '2 tsp vegan bouillon' },
 ])('reads from the unit whether "$line" is made up', ({ line, expected }) => {
   expect(formatComponents(convertSketch({ lines: [line] }).lines[0])).toEqual([expected]);
+});
+
+it('replaces sliced corned beef', () => {
+  expect(convertSketch({ lines: ['8 oz corned beef, sliced'] }).lines[0].optionId).toBe(
+    'corned-beef-seitan',
+  );
 });
