@@ -122,6 +122,8 @@ roleSets:
       - role: whole-cut
         line: sausage
         sentence: grill, broil, broiler, skewer, wrap, toothpick, prick
+      - { role: pieces, line: 'cube, cubed, diced, chunk' }
+      # "strip" and "sliced" also describe whole portions.
       - role: pieces
         line: $pieceWords
         unless: { line: 'strip steak, new york strip, cutlet, horizontally, portion, fillet each' }

@@ -114,3 +114,8 @@ it('replaces sliced corned beef', () => {
     'corned-beef-seitan',
   );
 });
+
+it('replaces a roast that is cut into cubes', () => {
+  const { lines } = convertSketch({ lines: ['2 lb beef roast or New York strip, cubed'] });
+  expect(lines[0].state).toBe('replaced');
+});
