@@ -3,7 +3,7 @@ patternParts:
   tipOpening: '^(?:(?:or|alternatively|if [^,]+|for [^,]+),? )?'
   mayDo: '(?:you (?:can|could|may)|feel free to)(?: also| easily)?'
   dietName: '(?:vegan|vegetarian|non-?dairy|(?:dairy|gluten|egg|nut)[ -]free)'
-  shopName: '\b(?:stores?|(?:super)?markets?|shops?|grocers?|online)\b'
+  shopName: '\b(?:stores?|(?:super)?markets?|shops?|grocers?|section|online)\b'
 
 phraseGroups:
   - categories: [dairy-eggs, baking, grains, meat, seafood, nuts-beans, sweets, sauces, drinks]
@@ -11,7 +11,7 @@ phraseGroups:
     rules:
       # "Paneer is available at Indian markets."
       - keywords: available, can be found, is found, sold
-        pattern: '^[^,(]{0,20}{food}[^,(]{0,60}? (?:(?:is|are) (?:available|sold|found)|can be found) (?:at|in|from)\b.*{shopName}'
+        pattern: '^(?:although [^,]+, )?[^,(]{0,20}{food}(?: \([^()]*\))?[^,(]{0,80}? (?:(?:is|are) (?:available|sold|found)|can be found) (?:at|in|from)\b.*{shopName}'
         remove: tip
       # "You can substitute turkey for the beef."
       - keywords: substitute, swap, replace
@@ -29,3 +29,6 @@ phraseGroups:
       - keywords: available, sold
         pattern: '^(?:available|sold) (?:at|in|from)\b.*{shopName}'
         remove: footnote
+      - keywords: available, sold
+        pattern: '^(?:available|sold) (?:at|in|from)\b.*{shopName}'
+        remove: tip

@@ -208,3 +208,21 @@ it('keeps a word that says which part of the line is meant', () => {
     'Pass additional vegan feta.',
   );
 });
+
+it('puts a label before the flavor of a compound', () => {
+  expect(
+    convertStep(['1 cup heavy cream', '1 tsp cinnamon'], 'Top with some cinnamon cream.').text,
+  ).toBe('Top with some vegan cinnamon cream.');
+});
+
+it('drops the trademark sign of the original', () => {
+  expect(convertStep(['8 oz Cool Whip'], 'Add the Cool Whip(R).').text).toBe(
+    'Add the vegan whipped topping.',
+  );
+});
+
+it('keeps the possessive of a plural', () => {
+  expect(convertStep(['4 chicken thighs'], "Salt the chicken thighs' edges.").text).toBe(
+    "Salt the tofu's edges.",
+  );
+});

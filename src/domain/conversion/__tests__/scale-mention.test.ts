@@ -116,3 +116,19 @@ it('drops a count of kinds that have one replacement', () => {
     'Mix the plant-based mince.',
   );
 });
+
+it('tells two lines with one replacement apart by their amounts', () => {
+  const step = convertStep(
+    ['1 cup walnuts', '½ cup pecans'],
+    'Stir in the walnuts. Top with the pecans.',
+    createAvoidPreferences('nuts'),
+  );
+  expect(step.text).toBe('Stir in the pumpkin seeds (1 cup). Top with the pumpkin seeds (½ cup).');
+});
+
+it('gives one of two packages in the unit of the list', () => {
+  expect(
+    convertStep(['2 (8 ounce) containers whipped topping'], 'Add one container of whipped topping.')
+      .text,
+  ).toBe('Add 8 oz of vegan whipped topping.');
+});

@@ -7,6 +7,10 @@ describe('verbs', () => {
     expect(convertStep(['1 cup milk'], 'Pour in the milk.').flag).toBeNull();
   });
 
+  it('accepts an ordinary verb with "re" before it', () => {
+    expect(convertStep(['1 cup milk'], 'Reboil the milk.').flag).toBeNull();
+  });
+
   it('flags a verb that no rule has', () => {
     expect(convertStep(['1 lb chicken breast'], 'Velvet the chicken.').flag).toBe(
       'The guide has no rule for “velvet” with tofu. Check that this step still works.',

@@ -26,6 +26,7 @@ export interface Usage {
 }
 
 const LINKING_WORDS = createPhraseSet('is, are, has, have, be, been, start, begin, to, well');
+const VERB_PREFIX = /^p?re/;
 const LOCATION_PREPOSITIONS = createPhraseSet('in, into, on, onto, over, to, around');
 
 /** True for the "form" of "until peaks form" and the "brown" of "until golden brown". */
@@ -69,7 +70,9 @@ function findUnknownVerb(mention: Mention, rules: CompiledRules): string | null 
   const { tokens, stepText } = mention.sentence;
   const [token] = tokens;
   const isObject = mention.descriptorIndex === 2 && findDeterminerIndex(mention) === 1;
-  return token && isObject && !isFunctionWord(token.key) && !rules.verbs.has(token.key)
+  const isKnown = (key: string): boolean =>
+    rules.verbs.has(key) || rules.verbs.has(key.replace(VERB_PREFIX, ''));
+  return token && isObject && !isFunctionWord(token.key) && !isKnown(token.key)
     ? stepText.slice(token.start, token.end).toLowerCase()
     : null;
 }

@@ -11,13 +11,16 @@ import { getHeadKey, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar } from './agree-grammar';
 import { matchCapitalization } from './edit-words';
 import { inflectReplacement, isSolid } from './inflect-replacement';
+import { moveLabel } from './move-label';
 import { getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { shortenCompoundName, splitCompound } from './split-compound';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
-const APOSTROPHE_S = /['’]s$/;
-const OPTIONAL_PLURAL = '(s)';
+const APOSTROPHE_ENDING = /(['’])s?$/;
+/** What follows a mention and belongs to its word: "(s)", a trademark sign, the "'" of "chops'". */
+const TRAILING_MARK = /^.(\((?:s|R|TM)\)|[®™]|(?<=s)['’](?= [a-z]))/;
+const MAX_MARK_LENGTH = 4;
 
 /** Returns the descriptors that still apply to the swap, each followed by a space. */
 function filterDescriptors(
@@ -43,12 +46,17 @@ function filterDescriptors(
     .join('');
 }
 
+function getTrailingMark({ sentence, end }: Mention): string {
+  return TRAILING_MARK.exec(sentence.stepText.slice(end - 1, end + MAX_MARK_LENGTH))?.[1] ?? '';
+}
+
 /** Keeps the "'s" of "the chicken's skin", and spells out that of "the chicken's roasting". */
-function getApostropheSuffix(mention: Mention, noun: string): string {
-  const suffix = APOSTROPHE_S.exec(getMentionText(mention))?.[0] ?? '';
-  if (suffix === '' || !isPluralWord(noun)) return suffix;
+function getApostropheSuffix(mention: Mention, mark: string, noun: string): string {
+  const apostrophe = APOSTROPHE_ENDING.exec(getMentionText(mention) + mark)?.[1];
+  if (!apostrophe) return '';
+  if (!isPluralWord(noun)) return `${apostrophe}s`;
   const isVerb = /(?:ing|ed|done|ready)$/.test(getAdjoiningKey(mention.sentence, mention.endIndex));
-  return isVerb ? ' are' : suffix.charAt(0);
+  return isVerb && mark === '' ? ' are' : apostrophe;
 }
 
 /** Keeps the "rashers" of "bacon rashers" for an imitation, and "pieces" for any solid. */
@@ -98,10 +106,13 @@ export function replaceNounPhrase(
     const text = matchCapitalization(prefix, sentence, phraseStart);
     addEdit(changes, { ...descriptorRange, text, isMinor: true });
   }
-  const nounText = noun.text + getApostropheSuffix(mention, noun.text);
+  const mark = getTrailingMark(mention);
+  const nounText =
+    (prefix ? noun.text : moveLabel(mention, noun.text, changes)) +
+    getApostropheSuffix(mention, mark, noun.text);
   addEdit(changes, {
     start,
-    end: sentence.stepText.startsWith(OPTIONAL_PLURAL, end) ? end + OPTIONAL_PLURAL.length : end,
+    end: end + mark.length,
     text: prefix ? nounText : matchCapitalization(nounText, sentence, phraseStart),
   });
   // "Egg mixture" must not become "flax mixture mixture".

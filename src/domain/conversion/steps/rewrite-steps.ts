@@ -6,6 +6,7 @@ import type { RecipeAnalysis, Sentence } from '../analysis/recipe-analysis';
 import type { ConversionContext } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { createPhraseState, type PhraseState } from './active-groups';
+import { addListedAmounts } from './add-listed-amounts';
 import { adjustTime } from './adjust-time';
 import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
@@ -84,6 +85,7 @@ export function rewriteSteps(
     flagFirstUse(decision, changesByStep, context);
     adjustTime(decision, changesByStep, context);
   }
+  addListedAmounts(decisions, changesByStep, context);
 
   const steps = analysis.steps.flatMap((source, stepIndex) => {
     const step = { ...source.step, lineIds: listLineIds(source) };

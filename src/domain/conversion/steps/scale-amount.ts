@@ -71,6 +71,27 @@ function findListedAmount(amount: Amount, decision: LineDecision | null): Amount
   return Math.abs(qty / amount.qty - 1) <= ROUNDING_TOLERANCE ? amount : listedAmount;
 }
 
+/** Returns the share of the listed amount for "one container" of a line of two containers. */
+function scalePackageCount(
+  amount: Amount,
+  decision: LineDecision | null,
+  system: UnitSystem,
+): Amount | null {
+  const line = decision?.line;
+  if (
+    !line?.packageSize ||
+    !line.qty ||
+    line.basisLabel ||
+    amount.unit === null ||
+    amount.unit !== line.unit
+  )
+    return null;
+  const [component, secondComponent] = line.components;
+  if (!component?.qty || secondComponent) return null;
+  const qty = (component.qty * amount.qty) / line.qty;
+  return roundAmount({ qty, qtyMax: null, unit: component.unit }, system);
+}
+
 /** True for "1 cup of the chicken", which portions a food that the line weighs or counts. */
 function isServingVolume(amount: Amount, { swap, decision }: SwapResolution): boolean {
   const isVolume = (unit: string | null = null): boolean => findUnit(unit)?.kind === 'volume';
@@ -89,7 +110,11 @@ export function scaleAmount(
   if (!swap.option)
     return decision ? scaleByShare(amount, decision, context.preferences.units) : amount;
   if (swap.option.qualifier || isServingVolume(amount, resolution)) return amount;
-  return findListedAmount(amount, decision) ?? scaleByOption(amount, swap.option, mention, context);
+  return (
+    scalePackageCount(amount, decision, context.preferences.units) ??
+    findListedAmount(amount, decision) ??
+    scaleByOption(amount, swap.option, mention, context)
+  );
 }
 
 export function isSameAmount(first: Amount, second: Amount | null): boolean {

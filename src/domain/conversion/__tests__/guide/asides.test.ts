@@ -2,6 +2,8 @@ import { convertStep } from '@test/fixtures/conversion';
 
 it.each([
   'Feta is available at Greek markets.',
+  'Feta (a brined curd) is sold at Greek markets.',
+  'Available at Greek markets.',
   'You can substitute ricotta for the feta.',
   '(Or you could swap the feta for tofu.)',
   'Note: For a dairy-free salad, leave out the feta.',
