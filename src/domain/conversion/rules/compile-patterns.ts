@@ -13,12 +13,12 @@ type PhraseRuleSource = PhraseGroupSource['rules'][number];
 export type RemovalExtent = NonNullable<PhraseRuleSource['remove']>;
 
 export interface Preparation {
+  keywords: PhraseSet;
   pattern: RegExp;
   replacement: RegExp | null;
 }
 
 export interface PhraseRule extends Preparation {
-  keywords: PhraseSet;
   roles: readonly string[] | null;
   unless: RegExp | null;
   rewrite: string | null;
@@ -52,10 +52,11 @@ function compileCondition(source: string | undefined, rules: ConversionRules): R
 }
 
 function compilePreparation(
-  { pattern, replacement }: ConversionRules['preparations'][number],
+  { keywords, pattern, replacement }: ConversionRules['preparations'][number],
   rules: ConversionRules,
 ): Preparation {
   return {
+    keywords: createPhraseSet(keywords),
     pattern: compilePattern(pattern, 'gi', rules),
     replacement: compileCondition(replacement, rules),
   };
