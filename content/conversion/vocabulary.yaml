@@ -17,7 +17,7 @@ vocabulary:
   shortTerms: >-
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib,
     shank, loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss, roast,
-    leg, shoulder, butt, hock, link, lardon, belly, cheek
+    leg, shoulder, butt, hock, link, lardon, belly, cheek, hen, morsel
   mainCuts: >-
     cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
   cuttingVerbs: cut, cutting, slice, carve, divide, form, shape, portion, pound, split
@@ -50,7 +50,8 @@ vocabulary:
     rack, poultry shears, wine suggestion, wine pairing, cheese cloth, egg carton, bird's eye,
     bird's nest, bird chile, bird chili, stock pot, flan ring, tart ring, meat side, stops
     dripping, stop dripping, from dripping, not dripping, pasty, egg shape, flat iron griddle, ale
-    yeast, slow roast, dry roast, pan roast, oven roast, rough chop, stock up
+    yeast, slow roast, dry roast, pan roast, oven roast, rough chop, stock up, trifle bowl, gravy
+    boat, punch bowl, jelly roll style, cinnamon roll style
   tools: >-
     chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
@@ -74,7 +75,7 @@ vocabulary:
     scallop, dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading,
     oil, roast
   coatingVerbs: butter, flour
-  leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter, fry
+  leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter, fry, simmer, roll
   blends: cream, crema, butter, yogurt, mayo, mayonnaise, milk, broth, stock
   byproducts: fat, grease, dripping
   intermediates: >-
@@ -90,6 +91,10 @@ vocabulary:
     anglaise, veloute, besciamella, beurre manie, sabayon, zabaglione, raita, pistou, remoulade,
     compound butter, seasoned flour, au jus, alioli, onion rings, fried onions, crostini, caramel
     candy, herb butter, soup, vinaigrette, veloute sauce
+  ownMixtures: >-
+    broth, stock, soup, soup base, sauce, dipping sauce, dressing, vinaigrette, gravy, marinade,
+    seasoning, spice mix, spice blend, spice rub, dry rub, extract, flavoring, cooking liquid,
+    cooking water, mashed potato, candy, sorbet
   dishes: >-
     mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti,
     chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia,
@@ -126,7 +131,9 @@ vocabulary:
     bottom, next, right, away, them, immediately, alone, straight, together, down, out, there,
     here, motion, pattern, hour, minute, time, way, thing, same, such, own, option, accompaniment,
     fixing, nozzle, else, share, course, across, addition, me, us, him, her, knocking, tapping,
-    excess
+    excess, ensuring, screw, equal, fourth, fifth, sixth, eighth, wire, tilting, row, remainder,
+    inside, heavy, during, different, condiment, rim, except, mesh, strainer, toward, coal, steel,
+    skillet
 
 partTerms: { whites: egg }
 

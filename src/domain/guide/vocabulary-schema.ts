@@ -45,6 +45,8 @@ export const vocabularySchema = z.strictObject({
   intermediates: phraseListSchema,
   /** What a recipe may make or merely suggest. It is made where a step says "the custard". */
   accompaniments: phraseListSchema,
+  /** Brand-dependent foods whose name, in a step, usually means the recipe's own: "the broth". */
+  ownMixtures: phraseListSchema,
   /** What a recipe makes when its title or a heading says so: "the bread". */
   dishes: phraseListSchema,
   /** Food terms whose singular is a shape unless something is put on it: "form a roll". */

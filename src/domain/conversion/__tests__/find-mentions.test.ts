@@ -24,6 +24,7 @@ describe('a food word that names no food', () => {
     { line: '4 slices bacon', text: 'Slice the roast.' },
     { line: '2 chicken breasts', text: 'Slow roast until golden.' },
     { line: '2 chicken breasts', text: 'Split each one to make thinner fillets.' },
+    { line: '1 pie crust', text: 'Bake as for a 1-crust pie.' },
     { line: '1 onion', text: 'Tip into a gratin dish.' },
     { line: '8 oz penne', text: 'Fill a pasta pot with water.' },
     { line: '1 onion', text: 'Prick with a meat fork.' },
@@ -219,4 +220,18 @@ it('keeps a plural before a verb that is also a noun', () => {
   expect(convertStep(['4 rolls'], 'On the rolls layer the leaves.', NO_GLUTEN).text).toBe(
     'On the gluten-free rolls layer the leaves.',
   );
+});
+
+it.each([
+  'Strain the broth.',
+  'Adjust the seasoning.',
+  'Roast potatoes until soft.',
+  'Simmer sauce gently.',
+])('gives no caution for "%s"', (text) => {
+  expect(convertStep(['4 potatoes'], text, VEGAN_NO_GLUTEN).caution).toBeNull();
+});
+
+it('gives no caution for the purpose of a line', () => {
+  const { lines } = convertSketch({ lines: ['Salt, for seasoning'] }, NO_GLUTEN);
+  expect(lines[0].caution).toBeNull();
 });

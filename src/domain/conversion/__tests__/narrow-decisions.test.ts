@@ -45,3 +45,17 @@ it("names the author's alternative for a word that only fits the original", () =
     'Add the water.',
   ]);
 });
+
+it('does not count whites that a later step names among "the eggs"', () => {
+  const { lines, steps } = convertSketch({
+    lines: ['3 egg yolks', '3 egg whites'],
+    steps: ['Beat the yolks.', 'Strain the eggs.', 'Whip the whites.'],
+  });
+  expect(steps.find(({ text }) => text.startsWith('Strain')).lineIds).toEqual([lines[0].id]);
+});
+
+it('names one swap for a listed food and its unlisted alternative', () => {
+  expect(convertSteps(['2 chicken breasts'], ['Add the chicken or pork.'])).toEqual([
+    'Add the tofu.',
+  ]);
+});

@@ -130,3 +130,16 @@ export function isRecipeProduct(
     !isBought(match, sentence, rules)
   );
 }
+
+/** True for "strain the broth", which has no label to check, and false for "thin with broth". */
+export function isOwnMixture(
+  match: FoodMatch,
+  sentence: Sentence,
+  { rules }: MentionScope,
+): boolean {
+  return (
+    match.tags.length === 0 &&
+    rules.vocabulary.ownMixtures.has(getRangeKey(sentence, match)) &&
+    !(match.food.ingredientId && isIndefinite(sentence, match.startIndex))
+  );
+}

@@ -6,9 +6,10 @@ import { isComparison, isCutShape } from './classify-match';
 import { isCoatingVerb } from './detect-coating-verb';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
+const COUNT_PREFIX = /^(?:\d|one|two|single|double|no)$/;
 const WEB_ADDRESS = /^\S*(?:www\.|:\/\/|\.com\/)/;
 
 function isInWebAddress({ start }: FoodMatch, { stepText }: Sentence): boolean {
@@ -23,7 +24,7 @@ function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope):
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (isCoatingVerb(match, sentence, scope.rules)) return false;
   if (tools.has(nextKey)) return true;
-  if (match.tags.length === 0) return false;
+  if (match.tags.length + match.possibleTags.length === 0) return false;
   const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
   if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
   return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
@@ -35,6 +36,15 @@ function isPartOfOtherFood(match: FoodMatch, sentence: Sentence, { rules }: Ment
   return (
     getAdjoiningKey(sentence, match.endIndex) === 'of' &&
     rules.vocabulary.cuts.has(getRangeKey(sentence, match))
+  );
+}
+
+/** True for the "crust" of "a 2-crust pie", which says what kind of pie it is. */
+function isCountedInName(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
+  return (
+    isHyphenatedAt(sentence, match.startIndex) &&
+    COUNT_PREFIX.test(getKeyBefore(sentence, match.startIndex)) &&
+    rules.vocabulary.intermediates.has(getRangeKey(sentence, match))
   );
 }
 
@@ -65,6 +75,7 @@ export function filterUsedFoods(
       !isComparison(match, sentence, scope.rules) &&
       !isCutShape(match, sentence, scope.rules) &&
       !isPartOfOtherFood(match, sentence, scope) &&
+      !isCountedInName(match, sentence, scope) &&
       !isPersonName(match, sentence) &&
       !isInWebAddress(match, sentence)
     );

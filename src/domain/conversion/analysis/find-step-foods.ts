@@ -55,7 +55,7 @@ function findTerms(tokens: readonly Token[], { index, lookup, rules }: MentionSc
 export function findStepFoods(sentence: Sentence, scope: MentionScope): FoodMatch[] {
   const matches = findTerms(sentence.tokens, scope);
   const breakIndexes = matches.flatMap((match) => {
-    if (match.tags.length === 0 || match.endIndex - match.startIndex === 1) return [];
+    if (isOneWord(match) || match.tags.length + match.possibleTags.length === 0) return [];
     if (hasLeadingVerb(match, sentence, scope)) return match.startIndex + 1;
     // The last word of "ribs meat-side down" says which way up they lie.
     const hasSideName =

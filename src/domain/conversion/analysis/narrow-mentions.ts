@@ -105,10 +105,10 @@ function listCriteria(
   const groupCriteria = listGroupCriteria(mention, state);
   const food = mention.match?.food;
   const isNamed: LineCriterion = ({ scan }) => scan.mainMatch?.food === food;
+  const agrees: LineCriterion = (line) => isNamed(line) && agreesInNumber(line, mention, rules);
+  const hasAgreeingLine = mention.lines.some(agrees);
   const hasRightNumber: LineCriterion = (line) =>
-    !isNamed(line) ||
-    agreesInNumber(line, mention, rules) ||
-    !mention.lines.some((other) => isNamed(other) && agreesInNumber(other, mention, rules));
+    !hasAgreeingLine || !isNamed(line) || agrees(line);
   if (mention.lines.every(isNamed)) return [...wordingCriteria, ...groupCriteria, hasRightNumber];
 
   wordingCriteria.push(({ scan }) => !scan.secondMatches.some((match) => match.food === food));
@@ -136,9 +136,15 @@ function listCriteria(
 }
 
 function narrowLines(mention: Mention, state: ReadingState, rules: CompiledRules): AnalyzedLine[] {
-  return mention.extent === 'all'
-    ? narrowCandidates(mention.lines, listGroupCriteria(mention, state), 2)
-    : narrowCandidates(mention.lines, listCriteria(mention, state, rules));
+  if (mention.extent !== 'all')
+    return narrowCandidates(mention.lines, listCriteria(mention, state, rules));
+  const lines = narrowCandidates(mention.lines, listGroupCriteria(mention, state), 2);
+  // After the yolks have gone in, "the eggs" are not the whites that a later step names.
+  const isForLater = (line: AnalyzedLine): boolean =>
+    line.line.unit === null && line.mentions.length === 0 && state.claimedLines.has(line);
+  return lines.some(({ mentions }) => mentions.length > 0)
+    ? lines.filter((line) => !isForLater(line))
+    : lines;
 }
 
 /**

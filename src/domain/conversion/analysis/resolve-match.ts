@@ -3,8 +3,8 @@ import type { TokenRange } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
-import { isBought, isIndefinite, isPluralAt, isServed } from './classify-match';
-import { isRecipeProduct, isTitleDish } from './detect-product';
+import { isBought, isPluralAt, isServed } from './classify-match';
+import { isOwnMixture, isRecipeProduct, isTitleDish } from './detect-product';
 import {
   findElidedLines,
   findRelatedLines,
@@ -140,7 +140,7 @@ function listDoubtfulProducts(
   { lookup, headingKeys }: MentionScope,
 ): Reference[] {
   const isAnnounced = headingKeys.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
-  const isNew = isIndefinite(sentence, match.startIndex);
+  const isNew = getKeyBefore(sentence, match.startIndex) === 'with';
   const canBeMade = !isNew && match.tags.some((tag) => lookup.tags.has(tag));
   if (isAnnounced || canBeMade || !match.food.ingredientId || match.tags.length === 0) return [];
   return [createReference({ ...match, tags: [], possibleTags: match.tags }, [], 'one')];
@@ -180,5 +180,8 @@ export function resolveMatch(
   );
   if (isPart) return [createReference(match, wholeLines, 'part')];
   const relatedLines = findRelatedLines(match, sentence, scope);
-  return [createReference(match, relatedLines.length > 0 ? relatedLines : wholeLines, 'one')];
+  const lines = relatedLines.length > 0 ? relatedLines : wholeLines;
+  return lines.length === 0 && isOwnMixture(match, sentence, scope)
+    ? []
+    : [createReference(match, lines, 'one')];
 }

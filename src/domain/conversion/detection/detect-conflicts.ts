@@ -7,6 +7,7 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
 import { applyDetachedQualifiers } from './apply-detached-qualifiers';
+import { applyPart } from './apply-part';
 import { applyUnit } from './apply-unit';
 import { disambiguateMatches } from './disambiguate-matches';
 import { hasEmojiNoun } from './emoji-noun';
@@ -57,7 +58,7 @@ function isNameContinued(
 export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
   const context = createScanContext(tokenizeText(line.raw), index);
   const qualifiedMatches = applyDetachedQualifiers(findFoodsInContext(context), context);
-  const matches = applyUnit(qualifiedMatches, line.unit, context);
+  const matches = applyPart(applyUnit(qualifiedMatches, line.unit, context), context);
   const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);
   const namePhrases = skipToName(phrases);
   const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);

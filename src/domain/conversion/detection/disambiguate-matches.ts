@@ -97,6 +97,16 @@ function isInRemark(phrase: Phrase, isPreviousInRemark: boolean, context: ScanCo
   return !(phrase.hasNumber && tokenBeforeLink && isNumberToken(tokenBeforeLink));
 }
 
+/** True for the last word of "salt, for seasoning", which is a verb and no spice blend. */
+function isPurpose(match: FoodMatch, context: ScanContext): boolean {
+  return (
+    match.tags.length === 0 &&
+    isOneWord(match) &&
+    context.tokens[match.startIndex - 1]?.key === 'for' &&
+    getRangeKey(context, match).endsWith('ing')
+  );
+}
+
 export function disambiguateMatches(phrases: readonly Phrase[], context: ScanContext): LineReading {
   const reading: LineReading = { phrases: [], doubtfulMatches: [] };
   let firstMatch: FoodMatch | undefined;
@@ -110,6 +120,7 @@ export function disambiguateMatches(phrases: readonly Phrase[], context: ScanCon
     const matches: FoodMatch[] = [];
     for (const match of selectNouns(phrase, phrases[phraseIndex + 1], context)) {
       if (firstMatch && isPartOf(match, phrase, firstMatch, context)) continue;
+      if (isRemark && isPurpose(match, context)) continue;
       const isHead = !firstMatch && !hasUnknownWordAfter(match, phrase);
       const isDoubtful = isRemark || (!isHead && isHeadOnly(match, context));
       if (isDoubtful) reading.doubtfulMatches.push(weakenTags(match, match.tags));

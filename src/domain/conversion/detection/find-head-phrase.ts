@@ -57,13 +57,28 @@ function isPossibleModifier(
   return !hasOwnSwap && canModifyNext(match, nextMatch, context);
 }
 
+/** True for the "4 oz garlic" of "4 oz garlic and herb feta". */
+function isFirstFlavor(phrase: Phrase, nextPhrase: Phrase | undefined): boolean {
+  if (nextPhrase?.link !== 'addition' || nextPhrase.punctuation !== '') return false;
+  if (!phrase.hasNumber || nextPhrase.hasNumber) return false;
+  const [secondFlavor, head] = nextPhrase.matches;
+  return (
+    phrase.matches.every(({ tags }) => tags.length === 0) &&
+    secondFlavor?.tags.length === 0 &&
+    !!head?.tags.length
+  );
+}
+
 /** Returns `namePhrases` from the one that names the line's food on. */
 export function skipToHead(
   namePhrases: readonly Phrase[],
   context: ScanContext,
 ): readonly Phrase[] {
   const [firstPhrase, secondPhrase] = namePhrases;
-  const isSkipped = firstPhrase && isPossibleModifier(firstPhrase, secondPhrase, context);
+  const isSkipped =
+    firstPhrase &&
+    (isFirstFlavor(firstPhrase, secondPhrase) ||
+      isPossibleModifier(firstPhrase, secondPhrase, context));
   return isSkipped ? namePhrases.slice(1) : namePhrases;
 }
 

@@ -3,8 +3,9 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
 import { isDefinite } from '../analysis/classify-match';
-import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
+import { isAttributive, isMixtureName, isPhraseEnd } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { isPluralName } from '../rules/inflect-noun';
@@ -106,6 +107,19 @@ function isBlendNoun(mention: Mention, context: RewriteContext): boolean {
   );
 }
 
+/** Gives the unlisted pork of "chicken or pork" the chicken's swap, so that the list names it once. */
+function resolveSecondChoice(mention: Mention, context: RewriteContext): Resolution | null {
+  const { sentence, match, descriptorIndex } = mention;
+  if (!match || getKeyBefore(sentence, descriptorIndex) !== 'or') return null;
+  const firstChoice = sentence.mentions.find(({ endIndex }) => endIndex === descriptorIndex - 1);
+  const tags = filterRestrictedTags([...match.tags, ...match.possibleTags], context);
+  const hasSameConflict = firstChoice?.match?.tags.some((tag) => tags.includes(tag));
+  if (!firstChoice?.lines.length || !hasSameConflict || !isPhraseEnd(mention, context.rules))
+    return null;
+  const resolution = resolveMention(firstChoice, context);
+  return resolution.kind === 'swap' ? { ...resolution, mention } : null;
+}
+
 export function resolveMention(mention: Mention, context: RewriteContext): Resolution {
   if (isBlendNoun(mention, context)) return leaveMention(mention);
   const candidates = mention.lines.flatMap((line) => context.decisionsByLine.get(line) ?? []);
@@ -116,7 +130,8 @@ export function resolveMention(mention: Mention, context: RewriteContext): Resol
     candidates.some(({ line }) => line.state === 'review');
   const decisions = isSettled ? candidates : narrowDecisions(candidates, mention, context);
   const [firstDecision] = decisions;
-  if (!firstDecision) return resolveUnlisted(mention, context);
+  if (!firstDecision)
+    return resolveSecondChoice(mention, context) ?? resolveUnlisted(mention, context);
   const decision = hasOneOutcome(decisions)
     ? firstDecision
     : decisions.find(({ line }) => line.state === 'review');
