@@ -26,3 +26,21 @@ export function groupByKeys<Item>(
   }
   return itemsByKey;
 }
+
+interface Cache<Key, Value> {
+  get: (key: Key) => Value | undefined;
+  set: (key: Key, value: Value) => unknown;
+}
+
+export function getOrCreate<Key, Value>(
+  cache: Cache<Key, Value>,
+  key: Key,
+  create: (key: Key) => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = create(key);
+    cache.set(key, value);
+  }
+  return value;
+}

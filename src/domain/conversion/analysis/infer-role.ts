@@ -1,14 +1,15 @@
 import type { EvidenceSource, NumberRange, Role } from '@domain/guide/conversion-rules-schema';
 import { getPhraseKey } from '@domain/guide/tokenize';
 
+import { getOrCreate } from '../collections';
 import { getLineGrams, getWeightRatio } from '../lines/line-weight';
 import type { Condition, Cue } from '../rules/compile-cues';
-import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
+import { hasCommonPhrase, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
 import { findUsage } from './find-usage';
 import type { AnalyzedLine, Mention, RecipeAnalysis, Sentence } from './recipe-analysis';
 
-/** The phrases of each text that a source consists of. */
-interface EvidenceSources extends Partial<Record<EvidenceSource, readonly PhraseSet[]>> {
+/** The phrases that each source holds. */
+interface EvidenceSources extends Partial<Record<EvidenceSource, PhraseSet>> {
   getGrams?: () => number | null;
   getWeightRatio?: (siblingPhrases: PhraseSet) => number | null;
 }
@@ -26,10 +27,13 @@ function isConditionMet(condition: Condition, sources: EvidenceSources): boolean
       return isInRange(sources.getGrams?.(), condition.range);
     case 'weightRatio':
       return isInRange(sources.getWeightRatio?.(condition.phrases), condition.range);
-    default:
-      return condition.phraseSets.every((phrases) =>
-        sources[condition.source]?.some((foundPhrases) => hasCommonPhrase(foundPhrases, phrases)),
+    default: {
+      const foundPhrases = sources[condition.source];
+      return (
+        foundPhrases !== undefined &&
+        condition.phraseSets.every((phrases) => hasCommonPhrase(foundPhrases, phrases))
       );
+    }
   }
 }
 
@@ -60,12 +64,17 @@ function listOwnMentions(line: AnalyzedLine): Mention[] {
   return line.mentions.filter(isOwn);
 }
 
-function listLaterPhrases(first: Sentence | undefined, { steps }: RecipeAnalysis): PhraseSet[] {
-  if (!first) return [];
-  const sentences = steps[first.stepIndex]?.sentences ?? [];
-  return [...sentences.slice(sentences.indexOf(first)), ...steps.slice(first.stepIndex + 1)].map(
-    ({ phrases }) => phrases,
-  );
+const laterPhrasesBySentence = new WeakMap<Sentence, PhraseSet>();
+
+function collectLaterPhrases(first: Sentence, { steps }: RecipeAnalysis): PhraseSet {
+  return getOrCreate(laterPhrasesBySentence, first, () => {
+    const sentences = steps[first.stepIndex]?.sentences ?? [];
+    const texts = [
+      ...sentences.slice(sentences.indexOf(first)),
+      ...steps.slice(first.stepIndex + 1),
+    ];
+    return mergePhraseSets(texts.map(({ phrases }) => phrases));
+  });
 }
 
 /** Returns what the line does in the recipe, or null when nothing says. */
@@ -81,15 +90,15 @@ export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | 
   const sentences = mentions.map((mention) => mention.sentence);
   const stepIndexes = [...new Set(sentences.map((sentence) => sentence.stepIndex))];
   return matchCues(cues, {
-    line: [line.phrases],
-    group: [line.group.namePhrases],
-    title: [analysis.titlePhrases],
-    siblings: [line.group.linePhrases],
-    recipe: [analysis.recipePhrases],
-    verb: [new Set([...verbs].map(getPhraseKey))],
-    sentence: sentences.map((sentence) => sentence.phrases),
-    step: stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? []),
-    later: listLaterPhrases(sentences[0], analysis),
+    line: line.phrases,
+    group: line.group.namePhrases,
+    title: analysis.titlePhrases,
+    siblings: line.group.linePhrases,
+    recipe: analysis.recipePhrases,
+    verb: new Set([...verbs].map(getPhraseKey)),
+    sentence: mergePhraseSets(sentences.map((sentence) => sentence.phrases)),
+    step: mergePhraseSets(stepIndexes.flatMap((index) => analysis.steps[index]?.phrases ?? [])),
+    later: sentences[0] ? collectLaterPhrases(sentences[0], analysis) : new Set(),
     getGrams: () => getLineGrams(line),
     getWeightRatio: (siblingPhrases) => getWeightRatio(line, siblingPhrases, analysis),
   });
@@ -97,10 +106,10 @@ export function inferRole(line: AnalyzedLine, analysis: RecipeAnalysis): Role | 
 
 function listSentenceSources(sentence: Sentence, analysis: RecipeAnalysis): EvidenceSources {
   return {
-    siblings: [analysis.recipePhrases],
-    recipe: [analysis.recipePhrases],
-    sentence: [sentence.phrases],
-    step: [sentence.phrases],
+    siblings: analysis.recipePhrases,
+    recipe: analysis.recipePhrases,
+    sentence: sentence.phrases,
+    step: sentence.phrases,
   };
 }
 

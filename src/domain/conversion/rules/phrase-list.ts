@@ -1,6 +1,8 @@
 import { createPhraseTrie, matchPhrase, type PhraseTrie } from '@domain/guide/phrase-trie';
 import { getPhraseKey, type Token } from '@domain/guide/tokenize';
 
+import { getOrCreate } from '../collections';
+
 /** The keys of some phrases, from `getPhraseKey`. */
 export type PhraseSet = ReadonlySet<string>;
 
@@ -8,15 +10,22 @@ export type PhraseSet = ReadonlySet<string>;
 export type PhraseCollector = PhraseTrie<string[]>;
 
 export function splitPhraseList(list: string | undefined): string[] {
-  return list?.split(',').map((phrase) => phrase.trim()) ?? [];
+  return list?.trim().split(/\s*,\s*/) ?? [];
+}
+
+/** The build expands each `$name` in place, so most of the guide's phrases recur in many lists. */
+const keysByPhrase = new Map<string, string>();
+
+function getCachedKey(phrase: string): string {
+  return getOrCreate(keysByPhrase, phrase, getPhraseKey);
 }
 
 export function createPhraseSet(list: string | undefined): PhraseSet {
-  return new Set(splitPhraseList(list).map(getPhraseKey));
+  return new Set(splitPhraseList(list).map(getCachedKey));
 }
 
 export function createPhraseCollector(phraseSets: readonly PhraseSet[]): PhraseCollector {
-  const keys = new Set(phraseSets.flatMap((phraseSet) => [...phraseSet]));
+  const keys = mergePhraseSets(phraseSets);
   const entries = [...keys].map((key) => {
     const prefixes = key.split(' ').map((_, end, words) => words.slice(0, end + 1).join(' '));
     return [key, prefixes.filter((prefix) => keys.has(prefix))] as const;
