@@ -74,3 +74,20 @@ describe('two lines with the same preparation', () => {
     ]);
   });
 });
+
+it('puts a prep step before a step that takes in all ingredients', () => {
+  const { steps } = convertSketch({
+    lines: ['1 cup buttermilk'],
+    steps: ['Find a bowl.', 'Mix all the ingredients.', 'Brush with buttermilk.'],
+  });
+  expect(steps.map((step) => step.isInserted)).toEqual([false, true, false, false]);
+});
+
+it('combines two preparations that one mention names', () => {
+  const lines = ['1 can cream of chicken soup', '1 can cream of mushroom soup'];
+  const { steps } = convertSketch({
+    lines,
+    steps: ['Add cream of chicken soup and cream of mushroom soup.'],
+  });
+  expect(steps[1].text).toMatch(/Stir it into the first batch for step 3\.$/);
+});

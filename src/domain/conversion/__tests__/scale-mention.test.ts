@@ -132,3 +132,9 @@ it('gives one of two packages in the unit of the list', () => {
       .text,
   ).toBe('Add 8 oz of vegan whipped topping.');
 });
+
+it('adds no article in a list without articles', () => {
+  expect(
+    convertStep(['2 eggs', '1 cup oil', '1 cup sugar'], 'Mix oil, 2 eggs and sugar.').text,
+  ).toBe('Mix oil, flax mixture and sugar.');
+});

@@ -72,7 +72,7 @@ export function rewriteSteps(
 ): Step[] {
   const context = createRewriteContext(analysis, decisions, conversionContext);
   const phraseState = createPhraseState();
-  const prepSteps = planPrepSteps(decisions, analysis.steps.length, context.preferences.units);
+  const prepSteps = planPrepSteps(decisions, analysis.steps, context.preferences.units);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
   const changesByStep = analysis.steps.map((source) => {
     const { step, sentences } = source;

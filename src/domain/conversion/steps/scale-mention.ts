@@ -4,10 +4,12 @@ import type { AmountMatch } from '@domain/measurement/find-amounts';
 import { isAttributive, isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
 import type { Swap } from '../lines/line-decision';
 import { isMeasure } from '../lines/portion';
 import { inflectNoun, isPluralName } from '../rules/inflect-noun';
 import { matchCapitalization } from './edit-words';
+import { isInList } from './find-antecedents';
 import { isPartitive, isShareOfLine, isSolid } from './inflect-replacement';
 import { replaceAmount } from './replace-amount';
 import { getMentionText, type SwapResolution } from './resolution';
@@ -53,6 +55,19 @@ function isCountOfKinds({ qty, unit }: Amount, { lines, extent }: Mention): bool
   return extent === 'all' && unit === null && qty > 1 && qty === foods.size;
 }
 
+/** True within a list whose other foods have no article: "oil, 2 eggs and sugar". */
+function isInBareList(mention: Mention): boolean {
+  const { sentence, amount } = mention;
+  const hasArticle = ({ descriptorIndex }: Mention): boolean =>
+    getKeyBefore(sentence, descriptorIndex) === 'the';
+  return (
+    amount?.start !== sentence.start &&
+    isInList(mention) &&
+    !sentence.mentions.some(hasArticle) &&
+    sentence.mentions.some((other) => !other.amount)
+  );
+}
+
 function scaleLeadingAmount(
   match: AmountMatch,
   resolution: SwapResolution,
@@ -86,7 +101,10 @@ function scaleLeadingAmount(
     amount.unit !== null &&
     swap.option?.components.length === 1;
   if (isWhole && (hasDeterminer || !isMeasured)) {
-    const text = hasDeterminer ? '' : matchCapitalization('the ', mention.sentence, start);
+    const text =
+      hasDeterminer || isInBareList(mention)
+        ? ''
+        : matchCapitalization('the ', mention.sentence, start);
     addEdit(changes, { start, end, text, isMinor: true });
   } else if (scaled) {
     replaceAmount(match, scaled, resolution, changes);

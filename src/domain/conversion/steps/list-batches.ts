@@ -1,0 +1,90 @@
+import type { UnitSystem } from '@domain/diet/preferences';
+import type { SubstitutionOption } from '@domain/guide/guide-schema';
+import { convertAmount } from '@domain/measurement/convert-amount';
+import { roundAmount } from '@domain/measurement/round-amount';
+import type { Line, LineComponent } from '@domain/recipe/recipe-body';
+
+import { isMixtureName } from '../analysis/mention-syntax';
+import type { Mention } from '../analysis/recipe-analysis';
+import type { LineDecision } from '../lines/line-decision';
+
+/** One mixture to prepare, for `line` and for the lines of `otherLineIds` that go in with it. */
+export interface Batch {
+  /** What the steps call it. */
+  name: string;
+  template: string;
+  option: SubstitutionOption;
+  line: Line;
+  otherLineIds: string[];
+  components: LineComponent[];
+  firstUse: Mention | undefined;
+}
+
+export function getUseIndex({ firstUse }: Batch): number {
+  return firstUse?.sentence.stepIndex ?? 0;
+}
+
+function compareUses(first: Batch, second: Batch): number {
+  return (
+    getUseIndex(first) - getUseIndex(second) ||
+    (first.firstUse?.start ?? 0) - (second.firstUse?.start ?? 0)
+  );
+}
+
+/** Two lines that the steps call by the same words are taken to be used in their listed order. */
+function findFirstUse(
+  mentions: readonly Mention[],
+  batches: readonly Batch[],
+): Mention | undefined {
+  const [first] = mentions;
+  if (!first || first.extent === 'all' || batches.every(({ firstUse }) => firstUse !== first))
+    return first;
+  const isLaterUse = (mention: Mention): boolean =>
+    mention.sentence.stepIndex > first.sentence.stepIndex && !isMixtureName(mention);
+  return mentions.find(isLaterUse) ?? first;
+}
+
+/** Returns the components of `batch` and `line` together, or null when their units do not add up. */
+function addComponents(batch: Batch, line: Line, system: UnitSystem): LineComponent[] | null {
+  if (batch.line.basisLabel || line.basisLabel) return null;
+  const sums = batch.components.flatMap((component, componentIndex) => {
+    const other = line.components[componentIndex];
+    const added = other?.qty && convertAmount({ ...other, qty: other.qty }, component.unit, other);
+    if (!added || !component.qty) return [];
+    const sum = { qty: component.qty + added.qty, qtyMax: null, unit: component.unit };
+    return { ...component, ...roundAmount(sum, system) };
+  });
+  return sums.length === batch.components.length ? sums : null;
+}
+
+/** Lists the batches in the order of use. Lines with one preparation and one sentence share one. */
+export function listBatches(decisions: readonly LineDecision[], system: UnitSystem): Batch[] {
+  const batches: Batch[] = [];
+  for (const { line, swap, source } of decisions) {
+    const template = swap?.option?.stepRules.find((rule) => rule.addPrepStep)?.addPrepStep;
+    if (!swap?.option || !template) continue;
+    const firstUse = findFirstUse(source.mentions, batches);
+    const batch =
+      firstUse &&
+      batches.find(
+        (item) => item.template === template && item.firstUse?.sentence === firstUse.sentence,
+      );
+    const components = batch && addComponents(batch, line, system);
+    if (batch && components) {
+      batch.components = components;
+      batch.otherLineIds.push(line.id);
+    } else {
+      const { name, option } = swap;
+      batches.push({
+        name,
+        template,
+        option,
+        line,
+        otherLineIds: [],
+        components: line.components,
+        firstUse,
+      });
+    }
+  }
+  return batches.sort(compareUses);
+}
