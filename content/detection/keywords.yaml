@@ -139,7 +139,7 @@ keywords:
     - margarita glass, martini glass, highball glass, cocktail glass, champagne flute, brandy snifter
     - cupcake tin, cupcake tray, fairy cake tin, brownie tin, brownie pan, sponge tin, crêpe pan
     - omelet pan, omelette pan, flan ring, flan tin, flan dish, pudding basin, cream whipper
-    - walnut size, hazelnut size, pecan size, nut brown, nut like
+    - walnut size, hazelnut size, pecan size
     - their liquor, reserved liquor, cooking liquor, poaching liquor, soaking liquor, pot liquor
     - toast it, toast them, toast these, toast first
 

@@ -174,7 +174,7 @@
       tags: [gluten]
       possibleTags: [dairy, soy, meat, peanuts, honey, sesame]
     - terms: gluten-free curry roux
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, meat, peanuts, honey, sesame]
     - terms: curry sauce, simmer sauce
       possibleTags: [dairy, nuts, gluten, soy, fish, shellfish, peanuts]
     - terms: tikka masala sauce, butter chicken sauce, korma sauce, makhani sauce

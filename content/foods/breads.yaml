@@ -80,9 +80,9 @@
       possibleTags: [soy, sesame]
       genericTerms: [rolls, buns]
     - terms: sesame buns, sesame seed buns, sesame hamburger buns, sesame seed hamburger buns,
-        sesame burger buns
+        sesame burger buns, seeded buns, seeded burger buns, seeded hamburger buns, seeded baps
       tags: [gluten, sesame]
-      possibleTags: [dairy, eggs]
+      possibleTags: [dairy, eggs, soy]
     - terms: sesame bagels, everything bagels, simit
       tags: [gluten, sesame]
       possibleTags: [dairy, eggs]
@@ -154,13 +154,13 @@
     - terms: chicken stuffing mix, chicken-flavored stuffing mix, chicken-flavored dry stuffing mix,
         chicken-flavored dry bread stuffing mix, turkey stuffing mix
       tags: [gluten, meat]
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, eggs, nuts, sesame]
       genericTerms: [stuffing, stuffing mix]
       gramsPerCup: 50
     - terms: stuffing, bread stuffing
       possibleTags: [dairy, soy, meat, eggs, nuts, sesame]
     - terms: vegan stuffing mix
-      possibleTags: [soy]
+      possibleTags: [soy, nuts, sesame]
       gramsPerCup: 50
     - terms: breadsticks, bread sticks, grissini, taralli
       possibleTags: [dairy, sesame]
@@ -210,7 +210,7 @@
       genericTerms: [croutons]
       gramsPerCup: 35
     - terms: gluten-free stuffing mix
-      possibleTags: [eggs, dairy, soy, meat]
+      possibleTags: [eggs, dairy, soy, meat, nuts, sesame]
       genericTerms: [stuffing]
       gramsPerCup: 50
 - genericTerms: [crumbs, breadcrumbs]

@@ -39,9 +39,11 @@
     - terms: bran cereal, all-bran, all-bran cereal, whole bran cereal, bran buds
       tags: [gluten]
       gramsPerCup: 60
+      possibleTags: [dairy]
     - terms: wheat chex, wheat chex cereal, wheat cereal squares, shreddies
       tags: [gluten]
       gramsPerCup: 45
+      possibleTags: [dairy]
     - terms: cinnamon toast crunch, golden grahams
       tags: [gluten]
       possibleTags: [soy, honey]

@@ -2,8 +2,8 @@
   foods:
     - terms: mayonnaise, mayo, light mayonnaise, whole egg mayonnaise, olive oil mayonnaise, avocado
         oil mayonnaise, avocado oil mayo, hellmann's, miracle whip, salad cream, mayonaise, avocado
-        mayonnaise, avocado mayo, mayonnaisse, duke's mayo, hellman's, creamy salad dressing, salad
-        dressing spread, whipped salad dressing
+        mayonnaise, avocado mayo, mayonnaisse, duke's mayo, hellman's, salad dressing spread,
+        whipped salad dressing
       tags: [eggs]
       possibleTags: [soy]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise
@@ -46,7 +46,7 @@
     - terms: honey mustard, honey dijon, honey dijon mustard, honey mustard dressing, honey mustard
         sauce, honey mustard salad dressing
       tags: [honey]
-      possibleTags: [eggs]
+      possibleTags: [eggs, dairy, soy]
 - gramsPerCup: 270
   foods:
     - ketchup, tomato ketchup, catsup

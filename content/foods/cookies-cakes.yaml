@@ -92,12 +92,12 @@
     - terms: gluten-free cookies, gluten-free biscuits
       possibleTags: [dairy, eggs, soy, nuts]
     - terms: gluten-free ice cream cones
-      possibleTags: [soy]
+      possibleTags: [soy, dairy, eggs]
     - terms: gluten-free cookie dough
       possibleTags: [dairy, eggs, soy, nuts]
       gramsPerCup: 250
     - terms: gluten-free cookie crumbs
-      possibleTags: [dairy, eggs, soy, nuts]
+      possibleTags: [dairy, eggs, soy, nuts, peanuts]
     - terms: vegan cookies
       tags: [gluten]
       possibleTags: [soy, nuts]

@@ -21,7 +21,8 @@
       tags: [alcohol]
     # Without a term, the first word would be read as the nut or the spirit.
     - terms: almond and vanilla extract
-      possibleTags: [nuts, alcohol]
+      tags: [nuts]
+      possibleTags: [alcohol]
     - terms: rum and vanilla extract
       possibleTags: [alcohol]
     - terms: alcohol-free almond extract

@@ -44,6 +44,7 @@
       tags: [meat]
       gramsPerCup: 254
       genericTerms: [baked beans, beans]
+      possibleTags: [gluten]
     - terms: chili beans, chilli beans, canned chili beans
       possibleTags: [meat, gluten, soy]
       genericTerms: [beans]

@@ -46,10 +46,13 @@
       unitGrams: { box: 432, package: 432 }
     - terms: gluten-free brownie mix
       unitGrams: { box: 520, package: 520 }
-    - gluten-free cookie mix
-    - gluten-free coating mix
+    - terms: gluten-free cookie mix
+      possibleTags: [dairy, soy, eggs, nuts]
+    - terms: gluten-free coating mix
+      possibleTags: [dairy, soy, eggs]
     - terms: gluten-free cornbread mix
       unitGrams: { box: 240, package: 240 }
+      possibleTags: [dairy, soy, eggs]
     - gluten-free baking mix, gluten-free pancake mix
 - foods:
     - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla

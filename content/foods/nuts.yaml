@@ -118,4 +118,5 @@
     - terms: vegan chocolate hazelnut spread
       tags: [nuts]
       possibleTags: [soy]
-    - chocolate sunflower butter
+    - terms: chocolate sunflower butter
+      possibleTags: [dairy, soy]

@@ -115,6 +115,7 @@
       pieceGrams: 16
     - terms: gluten-free jumbo shells
       pieceGrams: 9
+      possibleTags: [eggs]
     - terms: gluten-free gnocchi
       possibleTags: [eggs, dairy]
       gramsPerCup: 150

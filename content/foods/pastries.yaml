@@ -41,19 +41,20 @@
       unitGrams: { sheet: 20, package: 454, box: 454 }
       pieceGrams: 20
     - kataifi, kadayif, kataifi pastry, shredded phyllo, strudel dough
-    - phyllo shells, phyllo cups, phyllo tart shells, filo shells, filo cups, filo tart shells
+    - terms: phyllo shells, phyllo cups, phyllo tart shells, filo shells, filo cups, filo tart shells
+      possibleTags: [dairy, soy]
     - terms: pizza dough, pizza crust dough, refrigerated pizza crust
       possibleTags: [dairy, soy]
       pieceGrams: 454
       genericTerms: [dough, crust, pizza crust]
     - terms: bread dough, dinner roll dough, roll dough
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, eggs, sesame]
       pieceGrams: 454
     - terms: pizza crust, pizza base, boboli, pizza shells
       possibleTags: [dairy, soy]
     - terms: crescent rolls, crescent roll dough, crescent dough, crescent dinner rolls, crescent
         dough sheet, croissant dough
-      possibleTags: [dairy, soy]
+      possibleTags: [dairy, soy, eggs]
     - terms: biscuit dough, refrigerated biscuits, canned biscuits, pillsbury grands, grands
         biscuits
       possibleTags: [dairy, soy]

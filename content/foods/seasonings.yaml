@@ -106,7 +106,7 @@
         mix, dry ranch dressing, dry ranch, ranch salad dressing & seasoning mix, ranch seasoning &
         salad dressing mix
       tags: [dairy]
-      possibleTags: [soy, gluten]
+      possibleTags: [soy, gluten, eggs]
       gramsPerCup: 150
       unitGrams: { packet: 28, package: 28, envelope: 28 }
 

@@ -35,7 +35,8 @@
     - chow mein vegetables, chop suey vegetables
     - polenta roll
     - terms: vegetarian chili
-      possibleTags: [soy]
+      possibleTags: [soy, gluten]
       gramsPerCup: 254
     - terms: vegetarian baked beans
       gramsPerCup: 254
+      possibleTags: [gluten]
