@@ -74,6 +74,10 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\b(into|to)(?<=\bflour (?:and [a-z]+ )?[a-z]+) {renderedFat}'
         rewrite: $1 an equal amount of oil
+      # "Heat the reserved drippings": an earlier rewrite set that oil aside.
+      - keywords: *fatWords
+        pattern: '\bheat (?:the )?reserved {meatFat}(?! from)'
+        rewrite: heat the reserved oil
       # "Cook the onion in the bacon fat."
       - keywords: *fatWords
         pattern: '\b(in|into|with|to|heat)(?<!\bserve.*) {renderedFat}(?! from)'

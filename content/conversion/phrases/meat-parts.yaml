@@ -70,11 +70,24 @@ phraseGroups:
         pattern: '\b(?:remove and )?discard {inedibleParts}'
         unless: '{skinnedFood}'
         remove: clause
+      # "Squeeze the sausage from its casing into the pan."
+      - keywords: casing, skin
+        pattern: '\bsqueeze (?:the )?{food} (?:from|out of) (?:the |its |their )?(?:casing|skin)s?(?= into)'
+        replacement: sausage|chorizo
+        rewrite: crumble the {replacement}
+      - keywords: crumble
+        pattern: '\bcrumble( (?:the )?{food})(?= to\b|[,.;])'
+        replacement: lentils|beans|chickpeas
+        rewrite: mash$1
       # "Remove the sausages from their casings." Some vegan sausages have one.
       - keywords: casing, skin
         pattern: '\b(?:remove|squeeze) (?:the )?{food} (?:from|out of) (?:the |its |their )?(?:casing|skin)s?'
         replacement: sausage|chorizo
         rewrite: remove the {replacement} from any casing
+      # "Return the chicken and any accumulated juices to the pan."
+      - keywords: accumulated, collected, resting juices
+        pattern: '(?<={food}),? (?:and|along with|with|plus) (?:any|the) (?:accumulated|collected|resting) juices(?: (?:from|on|in) (?:the )?(?:plate|platter|bowl))?(?=[.;]| (?:back|to|into)\b)'
+        rewrite: ''
       # "Wash your hands after handling raw chicken."
       - keywords: raw
         pattern: '\bwash\b.* (?:handling|touching) (?:the )?(?:raw )?{food}'

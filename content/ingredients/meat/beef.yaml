@@ -51,6 +51,15 @@
       tradeoffs: Firm and nutty.
       limits: Dry without a sauce.
       verbSets: [searing]
+    - id: steak-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped, shaped-firm]
+      prep:
+        - Use the soft, raw-style kind, which needs no grinding.
+      tradeoffs: Close to ground beef.
+      limits: Only for dishes in which the meat is ground.
+      verbSets: [searing, shaping, kneading]
     - id: steak-jackfruit
       name: Young jackfruit
       components: ['1 lb young jackfruit, drained']
@@ -146,6 +155,15 @@
       tradeoffs: Firm, meaty chunks.
       limits: It is wheat gluten. Add it for the last 20 minutes only.
       convertible: false
+    - id: beef-chuck-mince
+      name: Plant-based mince
+      components: [1 lb plant-based mince]
+      roles: [ground, shaped, shaped-firm]
+      prep:
+        - Use the soft, raw-style kind, which needs no grinding.
+      tradeoffs: Close to ground beef.
+      limits: Only for dishes in which the meat is ground.
+      verbSets: [searing, shaping, kneading]
     - id: beef-chuck-brisket
       name: Brisket
       components: [1 lb brisket]

@@ -16,6 +16,7 @@ it.each([
   { text: 'Scrape up the drippings.', expected: 'Scrape up any browned bits.' },
   { text: 'Reserve the bacon fat.', expected: 'Set aside a little oil.' },
   { text: 'Stir until it releases its fat.', expected: 'Stir until it starts to brown.' },
+  { text: 'Heat the reserved drippings.', expected: 'Heat the reserved oil.' },
 ])('rewrites the meat fat in "$text"', ({ text, expected }) => {
   expect(convertStep(['4 slices bacon', '1 leek'], `Fry the bacon. ${text}`)).toMatchObject({
     text: `Fry the vegan bacon. ${expected}`,

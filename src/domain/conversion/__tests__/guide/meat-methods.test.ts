@@ -1,4 +1,4 @@
-import { convertStep } from '@test/fixtures/conversion';
+import { convertStep, VEGAN } from '@test/fixtures/conversion';
 
 it.each([
   {
@@ -25,6 +25,16 @@ it.each([
     line: '1 lb ground beef',
     text: 'Spread the beef on a leaf and fry meat side down.',
     expected: 'Spread the plant-based mince on a leaf and fry filling side down.',
+  },
+  {
+    line: '1 lb sausage',
+    text: 'Squeeze the sausage from its skin into the wok.',
+    expected: 'Crumble the vegan sausage into the wok.',
+  },
+  {
+    line: '4 pork chops',
+    text: 'Tip the pork and any collected juices into the wok.',
+    expected: 'Tip the tofu into the wok.',
   },
 ])('rewrites the anatomy in "$text"', ({ line, text, expected }) => {
   expect(convertStep([line], text)).toMatchObject({ text: expected, flag: null });
@@ -53,3 +63,9 @@ it.each(['Cook at once, or chill for 4 hours.', 'Char the peppers and rub off th
     expect(convertStep(['4 pork chops'], `Salt the pork. ${text}`).flag).toBeNull();
   },
 );
+
+it('mashes lentils where the meat is crumbled', () => {
+  expect(
+    convertStep(['1 lb ground beef'], 'Crumble the beef.', { ...VEGAN, avoid: ['soy'] }).text,
+  ).toBe('Mash the lentils.');
+});

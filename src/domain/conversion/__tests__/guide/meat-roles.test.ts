@@ -119,3 +119,7 @@ it('replaces a roast that is cut into cubes', () => {
   const { lines } = convertSketch({ lines: ['2 lb beef roast or New York strip, cubed'] });
   expect(lines[0].state).toBe('replaced');
 });
+
+it('replaces a ground steak with mince', () => {
+  expect(convertSketch({ lines: ['1 lb ribeye, ground'] }).lines[0].optionId).toBe('steak-mince');
+});
