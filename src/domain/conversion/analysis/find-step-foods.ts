@@ -1,5 +1,10 @@
 import { findFoodsInContext, type FoodMatch } from '@domain/guide/find-foods';
-import { createScanContext, getRangeKey, isSpecialTerm } from '@domain/guide/scan-context';
+import {
+  createScanContext,
+  getRangeKey,
+  isOneWord,
+  isSpecialTerm,
+} from '@domain/guide/scan-context';
 import type { Token } from '@domain/guide/tokenize';
 
 import { AUXILIARIES } from '../rules/function-words';
