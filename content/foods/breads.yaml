@@ -224,7 +224,7 @@
     - terms: fresh gluten-free breadcrumbs
       possibleTags: [eggs, dairy, soy]
       gramsPerCup: 50
-    - terms: fresh allergy-friendly breadcrumbs
+    - terms: fresh allergy-friendly breadcrumbs, allergy-friendly breadcrumbs
       gramsPerCup: 50
     - terms: gluten-free panko, gluten-free panko breadcrumbs, rice panko
       possibleTags: [soy]

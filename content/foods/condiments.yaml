@@ -6,6 +6,11 @@
         whipped salad dressing
       tags: [eggs]
       possibleTags: [soy]
+    # A spread like mayonnaise in older recipes, and any thick dressing in others.
+    - terms: creamy salad dressing
+      tags: [eggs]
+      possibleTags: [soy, dairy]
+      genericTerms: [salad dressing, dressing]
     - terms: japanese mayonnaise, japanese mayo, kewpie, kewpie mayo, kewpie mayonnaise
       tags: [eggs]
       possibleTags: [soy]

@@ -21,8 +21,7 @@
       tags: [alcohol]
     # Without a term, the first word would be read as the nut or the spirit.
     - terms: almond and vanilla extract
-      tags: [nuts]
-      possibleTags: [alcohol]
+      possibleTags: [nuts, alcohol]
     - terms: rum and vanilla extract
       possibleTags: [alcohol]
     - terms: alcohol-free almond extract

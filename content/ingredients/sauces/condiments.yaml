@@ -1,7 +1,7 @@
 - id: mayonnaise
   name: Mayonnaise
   emoji: 🥪
-  foods: [mayonnaise, japanese mayonnaise]
+  foods: [mayonnaise, japanese mayonnaise, creamy salad dressing]
   basis: 1 cup
   options:
     - id: mayonnaise-vegan-mayonnaise

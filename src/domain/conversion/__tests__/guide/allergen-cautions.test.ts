@@ -1,0 +1,26 @@
+import { convertSketch, convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+describe('a product whose allergens depend on the brand', () => {
+  it.each([
+    { line: '1 box chicken stuffing mix', tag: 'sesame' },
+    { line: '4 cubes gluten-free curry roux', tag: 'peanuts' },
+    { line: '1 lb dinner roll dough', tag: 'eggs' },
+    { line: '1 cup creamy salad dressing', tag: 'dairy' },
+    { line: '1 cup chocolate sunflower butter', tag: 'soy' },
+    { line: '1 can vegetarian baked beans', tag: 'gluten' },
+  ] as const)('cautions that "$line" may contain $tag', ({ line, tag }) => {
+    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences(tag));
+
+    expect(lines[0]?.caution).toBe(`May contain ${tag} — check the label`);
+  });
+});
+
+describe('nuts that only a step names', () => {
+  it('are replaced before the word "like"', () => {
+    const text = 'Add some nuts like you would to a salad.';
+
+    expect(convertStep(['1 cup sugar'], text, createAvoidPreferences('nuts')).text).toBe(
+      'Add some pumpkin seeds like you would to a salad.',
+    );
+  });
+});
