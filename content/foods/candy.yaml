@@ -22,7 +22,7 @@
     - terms: fudge, butterscotch, tootsie rolls
       possibleTags: [soy, nuts]
     - terms: toffee bits, toffee, toffee pieces, toffee chips, english toffee, toffee candy, toffee baking bits
-      possibleTags: [soy, nuts]
+      possibleTags: [soy, nuts, peanuts, gluten]
       gramsPerCup: 160
     - terms: butterscotch chips, butterscotch morsels, caramel chips, cinnamon chips
       gramsPerCup: 170
@@ -57,7 +57,7 @@
       possibleTags: [nuts]
     - terms: heath bar, heath bits, heath toffee bits, skor, chocolate-covered toffee bits, daim, almond roca, toffee bar, toffee candy bar, english toffee candy bar, chocolate-covered toffee, chocolate-covered toffee bar, chocolate-covered english toffee
       tags: [dairy, nuts, soy]
-      possibleTags: []
+      possibleTags: [peanuts, gluten]
       genericTerms: [toffee]
       gramsPerCup: 160
       unitGrams: { bar: 40 }

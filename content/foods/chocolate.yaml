@@ -20,9 +20,12 @@
       possibleTags: [dairy, soy, nuts]
     - terms:
         milk chocolate, milk chocolate bar, hershey's bar, dairy milk chocolate, chocolate buttons,
-        terry's chocolate orange, ruby chocolate, milk chocolate candy bar, milk chocolate candy, chocolate candy bar, milk chocolate curls, milk chocolate shavings
+        terry's chocolate orange, ruby chocolate, milk chocolate curls, milk chocolate shavings
       tags: [dairy]
       possibleTags: [soy]
+    - terms: milk chocolate candy bar, milk chocolate candy, chocolate candy bar
+      tags: [dairy]
+      possibleTags: [soy, nuts, peanuts, gluten, eggs, meat]
     - terms: cadbury flake, flake bar
       tags: [dairy]
       possibleTags: [soy]

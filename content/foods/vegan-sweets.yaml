@@ -42,9 +42,13 @@
     - terms: vegan sunflower butter cups
       gramsPerCup: 170
     - terms: vegan butterscotch chips
+      possibleTags: [soy, nuts]
+      gramsPerCup: 170
+    - terms: nut-free vegan butterscotch chips
       gramsPerCup: 170
     - terms: vegan peanut butter chips
       tags: [peanuts]
+      possibleTags: [soy, nuts]
       gramsPerCup: 170
 
 - possibleTags: [gluten]

@@ -2,6 +2,9 @@ patternParts:
   takeOut: '\b(?:remove|discard|fish out|take out)(?: and discard)?'
   cheeseRind: '{food}|(?<!(?:lemon|lime|orange|bacon|pork|ham) )\brinds?\b'
 
+preparations:
+  - { pattern: '\b{manner}(?:grated|shredded)\b', replacement: halloumi }
+
 phraseGroups:
   - categories: [dairy-eggs]
     scope: step
@@ -46,3 +49,7 @@ phraseGroups:
         pattern: '(?<={takeOut} (?!from)[^.;]*){cheeseRind}'
         replacement: *dissolving
         flag: '{replacement} dissolves, so there is nothing to take out.'
+      - keywords: chunk of, piece of, wedge of, hunk of
+        pattern: '\b(?:an? )?(?:chunk|piece|wedge|hunk) of {food}'
+        replacement: *dissolving
+        rewrite: '{replacement}'

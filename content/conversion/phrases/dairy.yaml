@@ -19,13 +19,6 @@ phraseGroups:
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
 
-  - roleSets: [cream]
-    scope: recipe
-    rules:
-      - keywords: posset
-        pattern: '\bposset'
-        flag: 'A posset sets because acid curdles dairy cream. Simmer the {replacement} with 1 tbsp of cornstarch per cup.'
-
   # The directions on a package call for milk that the recipe may not list.
   - food: milk
     scope: recipe
@@ -36,4 +29,4 @@ phraseGroups:
         flag: 'Pudding mix is made up with milk. Use {replacement}, and only about two thirds as much for an instant mix.'
       - keywords: mashed potatoes, potato flakes, instant potatoes
         pattern: '\bpotato[^.]*{byThePackage}'
-        note: 'If the package calls for milk or butter, use {replacement} and vegan butter.'
+        note: 'If the package calls for milk or butter, use {replacement} and oil.'

@@ -46,3 +46,15 @@ roleSets:
         }
       - { role: texture, sentence: 'brown, browned, golden, broil, crust, melted' }
       - { role: seasoning }
+
+  grilling-cheese:
+    roles:
+      - {
+          id: fried,
+          label: frying and grilling,
+          description: In this recipe it is cooked in pieces.,
+        }
+      - { id: grated, label: grating, description: In this recipe it is grated. }
+    cues:
+      - { role: grated, line: 'grated, shredded' }
+      - { role: fried }

@@ -12,7 +12,13 @@ roleSets:
         label: making butter or cheese
         description: In this recipe it is churned, cultured or curdled.
         flag: 'This recipe relies on how dairy cream separates or sours, and {replacement} will not do the same. Buy a vegan version of what it makes.'
+      - id: acid-set
+        label: possets
+        description: In this recipe citrus juice sets it.
+        flag: 'A posset sets because acid curdles dairy cream. Simmer the {replacement} with 1 tbsp of cornstarch per cup.'
     cues:
+      - { role: acid-set, title: posset, unless: { line: 'whipped, to serve, for serving' } }
+      - { role: acid-set, sentence: posset }
       - role: separated
         recipe: [$curdWords, $straining, 'curdle, separate, rennet']
         unless: { siblings: 'flour, egg, yolk, gelatin, protein' }

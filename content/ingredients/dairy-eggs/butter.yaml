@@ -135,16 +135,16 @@
   basis: 1/2 cup
   options:
     - id: brown-butter-vegan
-      name: Melted vegan butter
-      components: ['1/2 cup vegan butter, melted']
+      name: Vegan butter
+      components: [1/2 cup vegan butter]
       prep:
         - Melt it gently and let it bubble for 2 minutes.
       tradeoffs: Rich, but without the toffee flavor.
       limits: Most brands never turn brown, so do not wait for the color.
       verbSets: *veganButterVerbSets
     - id: brown-butter-nut-free
-      name: Nut-free melted vegan butter
-      components: ['1/2 cup nut-free vegan butter, melted']
+      name: Nut-free vegan butter
+      components: [1/2 cup nut-free vegan butter]
       prep:
         - Choose one with no cashews, almonds or nut warning on its label.
         - Melt it gently and let it bubble for 2 minutes.

@@ -269,11 +269,13 @@
       oscypek,
       kalari,
     ]
+  roleSet: grilling-cheese
   basis: 8 oz
   options:
     - id: halloumi-tofu
       name: Salted tofu
       components: [8 oz extra-firm tofu, 1 tbsp lemon juice, 3/4 tsp salt]
+      roles: [fried]
       prep:
         - Press and slice the extra-firm tofu.
         - Rub with the lemon juice and the salt, and leave for 20 minutes.

@@ -11,7 +11,7 @@
         - Look for a brand made away from milk, peanuts and nuts.
       tradeoffs: The same crunch, in softer colors.
       limits: Plant colors can fade in the oven.
-      rewrite: vegan chocolate candy
+      rewrite: vegan candy
     - id: candy-coated-chocolates-chocolate
       name: Allergy-friendly chocolate chips
       components: [1 cup allergy-friendly chocolate chips]

@@ -100,7 +100,7 @@
 - id: milk-chocolate
   name: Milk chocolate
   emoji: 🍫
-  foods: [milk chocolate, chocolate candy coating, cadbury flake]
+  foods: [milk chocolate, chocolate candy coating, cadbury flake, milk chocolate candy bar]
   basis: 4 oz
   verbSets: [melting, grating, tempering]
   options:
@@ -206,6 +206,15 @@
         - Stir them in last, or melt them very gently.
       tradeoffs: The same brown sugar taste, and less creamy.
       limits: Hard to find. Many contain soy.
+    - id: butterscotch-chips-nut-free
+      name: Nut-free vegan butterscotch chips
+      components: [1 cup nut-free vegan butterscotch chips]
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Stir them in last, or melt them very gently.
+      tradeoffs: The same brown sugar taste, and less creamy.
+      limits: Hard to find. Many contain soy.
+      rewrite: vegan butterscotch chips
     - id: butterscotch-chips-chocolate
       name: Allergy-friendly chocolate chips
       components: [1 cup allergy-friendly chocolate chips]

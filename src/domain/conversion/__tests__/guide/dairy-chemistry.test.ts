@@ -43,6 +43,12 @@ it.each([
     steps: ['Melt the mozzarella.', 'Knead it into a dough.'],
     expectedFlag: 'held together by stretchy dairy cheese',
   },
+  {
+    title: 'Lime posset',
+    lines: ['2 cups heavy cream'],
+    steps: ['Boil the cream.'],
+    expectedFlag: 'acid curdles dairy cream',
+  },
 ])('flags the dairy chemistry of "$title"', ({ expectedFlag, ...sketch }) => {
   expect(convertSketch(sketch).steps[0].flag).toContain(expectedFlag);
 });
@@ -64,4 +70,10 @@ it('flags the milk that the directions on a pudding package call for', () => {
   expect(
     convertStep(['1 box pudding mix'], 'Make the pudding as directed on the box.').flag,
   ).toContain('Pudding mix is made up with milk. Use soy milk');
+});
+
+it('notes the milk that instant potatoes may call for', () => {
+  expect(
+    convertStep(['2 cups potato flakes'], 'Make the potato flakes as directed on the box.').text,
+  ).toContain('If the package calls for milk or butter, use soy milk and oil.');
 });

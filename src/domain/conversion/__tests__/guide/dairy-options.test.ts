@@ -11,6 +11,7 @@ function convertLine(line: string, preferences = VEGAN, steps: string[] = []) {
 
 it.each([
   { line: '2 cups eggnog', expected: '2 cups vegan eggnog' },
+  { line: '2 oz halloumi, grated', expected: '2 oz vegan halloumi, grated' },
   { line: '6 oz brie', expected: '6 oz vegan brie' },
   { line: '1 cup cottage cheese', expected: '1 cup vegan ricotta' },
   { line: '1 cup pepper jack', expected: '1 cup vegan pepper Jack' },
@@ -86,3 +87,11 @@ it('keeps a cheese for ricotta without dairy, nuts and soy', () => {
     '1 cup vegan ricotta',
   ]);
 });
+
+it.each(['1 chocolate candy bar', '1 cup toffee candy', '2 toffee candy bars'])(
+  'cautions that "%s" may have peanuts',
+  (line) => {
+    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('peanuts'));
+    expect(lines[0].caution).toBe('May contain peanuts — check the label');
+  },
+);

@@ -18,6 +18,12 @@ it.each([
   expect(steps[1]).toMatchObject({ text: expected, flag: null });
 });
 
+it('does not call a powder a piece', () => {
+  expect(convertStep(['1 parmesan rind'], 'Drop in the piece of parmesan rind.').text).toBe(
+    'Drop in the nutritional yeast.',
+  );
+});
+
 it('flags cheese that is baked into crisps', () => {
   expect(
     convertStep(['1 cup parmesan'], 'Spoon the parmesan in flat piles on a tray.').flag,
