@@ -91,3 +91,11 @@ it('combines two preparations that one mention names', () => {
   });
   expect(steps[1].text).toMatch(/Stir it into the first batch for step 3\.$/);
 });
+
+it('does not add up the lines of two groups that one mention may mean', () => {
+  const groups = ['Plain', 'Spiced'].map((name) => ({ name, lines: ['1 cup buttermilk'] }));
+  const { steps } = convertSketch({ groups, steps: ['Add the buttermilk.'] });
+  expect(steps[1].text).toMatch(
+    /into 1 cup soy milk\..* It is for the other part of the ingredient list\.$/,
+  );
+});

@@ -1,16 +1,14 @@
+import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
 import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
 
-import { createPhraseSet } from './phrase-list';
+import { createPhraseSet, type PhraseSet } from './phrase-list';
 
-function compileGrammarWords({ guide }: GuideIndex) {
-  const { grammarWords } = guide.conversion;
-  return {
-    predicateVerbs: createPhraseSet(grammarWords.predicateVerbs),
-    containerVerbs: createPhraseSet(grammarWords.containerVerbs),
-    nonAntecedents: createPhraseSet(grammarWords.nonAntecedents),
-    shapeNouns: createPhraseSet(grammarWords.shapeNouns),
-    invariantNouns: createPhraseSet(grammarWords.invariantNouns),
-  };
+type GrammarWords = Record<keyof ConversionRules['grammarWords'], PhraseSet>;
+
+function compileGrammarWords({ guide }: GuideIndex): GrammarWords {
+  const lists = Object.entries(guide.conversion.grammarWords);
+  const entries = lists.map(([name, list]) => [name, createPhraseSet(list)]);
+  return Object.fromEntries(entries);
 }
 
 export const getGrammarWords = memoizeByIndex(compileGrammarWords);

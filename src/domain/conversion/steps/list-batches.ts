@@ -5,7 +5,7 @@ import { roundAmount } from '@domain/measurement/round-amount';
 import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 
 import { isMixtureName } from '../analysis/mention-syntax';
-import type { Mention } from '../analysis/recipe-analysis';
+import type { AnalyzedGroup, AnalyzedLine, Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
 
 /** One mixture to prepare, for `line` and for the lines of `otherLineIds` that go in with it. */
@@ -17,6 +17,7 @@ export interface Batch {
   line: Line;
   otherLineIds: string[];
   components: LineComponent[];
+  group: AnalyzedGroup;
   firstUse: Mention | undefined;
 }
 
@@ -33,15 +34,23 @@ function compareUses(first: Batch, second: Batch): number {
 
 /** Two lines that the steps call by the same words are taken to be used in their listed order. */
 function findFirstUse(
-  mentions: readonly Mention[],
+  { mentions, group }: AnalyzedLine,
   batches: readonly Batch[],
 ): Mention | undefined {
   const [first] = mentions;
-  if (!first || first.extent === 'all' || batches.every(({ firstUse }) => firstUse !== first))
-    return first;
+  const rival = first && batches.find(({ firstUse }) => firstUse === first);
+  if (!first || !rival || (first.extent === 'all' && rival.group === group)) return first;
   const isLaterUse = (mention: Mention): boolean =>
-    mention.sentence.stepIndex > first.sentence.stepIndex && !isMixtureName(mention);
+    mention.sentence.stepIndex > first.sentence.stepIndex &&
+    mention.match?.food === first.match?.food &&
+    !isMixtureName(mention);
   return mentions.find(isLaterUse) ?? first;
+}
+
+/** False where one mention may mean either of two groups, such as two flavors of one recipe. */
+export function isUsedTogether(batch: Batch, other: Pick<Batch, 'firstUse' | 'group'>): boolean {
+  if (!batch.firstUse || batch.firstUse.sentence !== other.firstUse?.sentence) return false;
+  return batch.firstUse !== other.firstUse || batch.group === other.group;
 }
 
 /** Returns the components of `batch` and `line` together, or null when their units do not add up. */
@@ -63,12 +72,8 @@ export function listBatches(decisions: readonly LineDecision[], system: UnitSyst
   for (const { line, swap, source } of decisions) {
     const template = swap?.option?.stepRules.find((rule) => rule.addPrepStep)?.addPrepStep;
     if (!swap?.option || !template) continue;
-    const firstUse = findFirstUse(source.mentions, batches);
-    const batch =
-      firstUse &&
-      batches.find(
-        (item) => item.template === template && item.firstUse?.sentence === firstUse.sentence,
-      );
+    const use = { firstUse: findFirstUse(source, batches), group: source.group };
+    const batch = batches.find((item) => item.template === template && isUsedTogether(item, use));
     const components = batch && addComponents(batch, line, system);
     if (batch && components) {
       batch.components = components;
@@ -82,7 +87,7 @@ export function listBatches(decisions: readonly LineDecision[], system: UnitSyst
         line,
         otherLineIds: [],
         components: line.components,
-        firstUse,
+        ...use,
       });
     }
   }

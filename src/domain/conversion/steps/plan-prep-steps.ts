@@ -5,7 +5,7 @@ import { createStep, type Step } from '@domain/recipe/recipe-body';
 import type { AnalyzedStep } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
 import { listStepNumbers } from './insert-prep-steps';
-import { getUseIndex, listBatches, type Batch } from './list-batches';
+import { getUseIndex, isUsedTogether, listBatches, type Batch } from './list-batches';
 import { fillTemplate } from './step-changes';
 
 /** A step that takes this long comes first, so that the cook does not meet it halfway through. */
@@ -29,8 +29,10 @@ function formatUse(
   stepNumber: number | undefined,
 ): string {
   if (!batch.firstUse) return '';
-  if (previous?.firstUse?.sentence === batch.firstUse.sentence)
+  if (previous && isUsedTogether(previous, batch))
     return ` Stir it into the first batch for step ${stepNumber}.`;
+  if (previous?.firstUse === batch.firstUse)
+    return ' It is for the other part of the ingredient list.';
   const order = previous && getUseIndex(previous) === getUseIndex(batch) ? 'later ' : '';
   return ` Use this batch ${order}in step ${stepNumber}.`;
 }

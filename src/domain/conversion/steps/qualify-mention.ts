@@ -18,11 +18,13 @@ export function qualifyMention(
   if (!qualifier || decision?.line.components[0]?.name.includes(qualifier) === false) return null;
   const { sentence, start, end } = mention;
   const text = sentence.stepText.slice(start, end).replace(POSSESSIVE_OR_TRADEMARK, '');
-  const lineName = decision?.line.components[0]?.name.toLowerCase() ?? '';
+  if (swap.name === `${qualifier} ${text}`) return swap.name;
+  const lineName = decision?.line.components[0]?.name ?? '';
+  // The line has the author's spelling of "English muffins", and vouches for "the wrappers".
+  if (lineName.includes(`${qualifier} ${text}`) || (!mention.match && lineName.includes(text)))
+    return `${qualifier} ${text}`;
   const words = text.replace(PROPER_NAME_PREFIX, (prefix) =>
-    start === sentence.start || lineName.includes(prefix.trim().toLowerCase()) ? prefix : '',
+    start === sentence.start || lineName.includes(prefix.toLowerCase()) ? prefix : '',
   );
-  // A short term is no food by itself, and stands for the line's product: "the wrappers".
-  if (!mention.match && lineName.includes(text)) return `${qualifier} ${text}`;
   return qualifyName(words.toLowerCase(), qualifier, context);
 }

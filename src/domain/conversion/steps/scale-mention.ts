@@ -7,7 +7,7 @@ import type { Mention } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
 import type { Swap } from '../lines/line-decision';
 import { isMeasure } from '../lines/portion';
-import { inflectNoun, isPluralName } from '../rules/inflect-noun';
+import { getHeadKey, inflectNoun, isPluralName } from '../rules/inflect-noun';
 import { matchCapitalization } from './edit-words';
 import { isInList } from './find-antecedents';
 import { isPartitive, isShareOfLine, isSolid } from './inflect-replacement';
@@ -34,11 +34,9 @@ function countPieces(
   changes: StepChanges,
 ): void {
   const { name, option } = swap;
+  const isSameNoun = getHeadKey(name) === getHeadKey(getMentionText(mention));
   const isCounted =
-    isPluralName(name) ||
-    option?.qualifier ||
-    option?.components[0]?.unit === null ||
-    getMentionText(mention).endsWith(`${name.split(' ').at(-1)}s`);
+    isSameNoun || isPluralName(name) || option?.qualifier || option?.components[0]?.unit === null;
   if (!isPartitive(mention) || isCounted) return;
   const text = ` ${inflectNoun('piece', amount.qtyMax ?? amount.qty)}`;
   addEdit(changes, { start: end, end, text, isMinor: true });
@@ -51,8 +49,8 @@ function isCountPortable({ qty, unit }: Amount, { name }: Swap): boolean {
 
 /** True for "the 3 cheeses", which counts lines of different foods. */
 function isCountOfKinds({ qty, unit }: Amount, { lines, extent }: Mention): boolean {
-  const foods = new Set(lines.map(({ scan }) => scan.mainMatch?.food));
-  return extent === 'all' && unit === null && qty > 1 && qty === foods.size;
+  if (extent !== 'all' || unit !== null || qty <= 1) return false;
+  return qty === new Set(lines.map(({ scan }) => scan.mainMatch?.food)).size;
 }
 
 /** True within a list whose other foods have no article: "oil, 2 eggs and sugar". */
