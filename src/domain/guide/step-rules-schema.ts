@@ -50,6 +50,8 @@ const phraseGroupSchema = foodSelectorSchema.extend({
   scope: z.enum(['sentence', 'step', 'after-first-use', 'recipe']),
   /** True when the rules remove doneness checks, which must stay while a selected food remains. */
   isDoneness: z.boolean().optional(),
+  /** The foods that keep those checks in place, where they are more than the selected ones. */
+  guardedFoods: foodSelectorSchema.optional(),
   rules: z.array(phraseRuleSchema),
 });
 

@@ -2,7 +2,7 @@ import { getBundledGuideIndex } from '@domain/guide/bundled-guide';
 import { createGuideIndex } from '@domain/guide/guide-index';
 import { convertSketch, createAvoidPreferences } from '@test/fixtures/conversion';
 
-const LINES = ['1 cup milk', '1 cup walnuts', '1 onion'];
+const LINES = ['1 cup milk', '1 cup walnuts', '1 onion', '1 lb chicken thighs'];
 
 /** Converts `steps` with a guide whose only phrase rules are `rules`. */
 function convertWithRules(rules, steps, selector = { categories: ['dairy-eggs', 'nuts-beans'] }) {
@@ -149,5 +149,17 @@ it('conjugates the verb of a rewrite with its subject', () => {
   const rule = { pattern: 'has had a rinse', rewrite: 'looks wet' };
   expect(rewriteText(rule, 'Stir the walnut until it has had a rinse.')).toBe(
     'Stir the pumpkin seeds until they look wet.',
+  );
+});
+
+it('keeps a doneness check while one of guardedFoods remains', () => {
+  const rule = { keywords: 'opaque', pattern: 'opaque', rewrite: 'warm' };
+  const selector = {
+    categories: ['dairy-eggs'],
+    isDoneness: true,
+    guardedFoods: { categories: ['meat'] },
+  };
+  expect(convertWithRules([rule], ['Cook until opaque.'], selector)[0].text).toBe(
+    'Cook until opaque.',
   );
 });

@@ -71,7 +71,9 @@ function activateGroup(group: PhraseGroup, context: RewriteContext): ActiveGroup
   const unlistedFood = findUnlistedFood(group, context);
   if (decisions.length === 0 && !unlistedFood) return null;
   const hasRawFood =
-    !!group.isDoneness && decisions.length > 0 && listLinesWithFood(group, context).length > 0;
+    !!group.isDoneness &&
+    decisions.length > 0 &&
+    listLinesWithFood(group.guardedFoods ?? group, context).length > 0;
   return { group, decisions, unlistedFood, hasRawFood };
 }
 

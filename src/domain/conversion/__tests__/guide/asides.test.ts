@@ -25,3 +25,9 @@ it('keeps an instruction that mentions a shop', () => {
     'Add the vegan feta (it is sold in most shops).',
   );
 });
+
+it('keeps a tip that has a doneness check', () => {
+  expect(
+    convertStep(['1 cup feta'], 'You can swap the feta, but heat the dish to 165°F.').text,
+  ).toBe('You can swap the vegan feta, but heat the dish to 165°F.');
+});
