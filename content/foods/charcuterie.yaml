@@ -101,7 +101,11 @@
   gramsPerCup: 120
   unitGrams: { slice: 6 }
   foods:
-    - terms: pepperoni, pepperoni sausage
+    - terms: pepperoni sausage
+      possibleTags: [gluten, dairy, soy]
+      genericTerms: [pepperoni, sausage, meat]
+      unitGrams: { slice: 2 }
+    - terms: pepperoni
       possibleTags: []
       unitGrams: { slice: 2 }
     - salami, salame, genoa salami
@@ -151,7 +155,8 @@
       possibleTags: [gluten, dairy, soy]
     - terms: kielbasa, kielbasa sausage, polish sausage, kolbasa
       possibleTags: [gluten, dairy, soy]
-    - andouille, andouille sausage, andouille sausage link
+    - terms: andouille, andouille sausage, andouille sausage link
+      possibleTags: [gluten, dairy, soy]
     - merguez, merguez sausage
     - boerewors
     - cotechino
@@ -221,7 +226,7 @@
   unitGrams: { link: 75 }
   foods:
     - terms: chorizo, chorizo sausage, mexican chorizo, spanish chorizo, cooking chorizo, pork
-        chorizo, chorizo sausage link, beef chorizo, chouriço
+        chorizo, beef chorizo, chouriço
       possibleTags: [dairy]
     - linguiça
     - chistorra

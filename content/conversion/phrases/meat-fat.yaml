@@ -90,6 +90,11 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '(?<={food} and )(?:its |their )?(?:grease|drippings)\b'
         rewrite: any oil
+      # Later steps may count on the rendered fat without naming it.
+      - keywords: render, rendered
+        pattern: '\buntil {fatRenders}'
+        unless: '\b(?:oil|butter)\b'
+        note: &oilNote 'The {replacement} give{s} off no fat, so do add a little oil.'
       # "until most of the fat has rendered"
       - keywords: render, rendered, fat run, released
         pattern: '\buntil {fatRenders}'
@@ -115,10 +120,10 @@ phraseGroups:
       - keywords: dry fry, dry pan, dry frying pan, dry skillet, without oil, no need for oil
         pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
         unless: '^(?!.*{food})'
-        note: 'The {replacement} give{s} off no fat, so do add a little oil.'
+        note: *oilNote
       # "Trim the fat from the chops."
       - keywords: trim
-        pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat})'
+        pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat}|(?:off |away )?{meatFat})'
         remove: clause
       # "Shred the meat, discarding any large pieces of fat."
       - keywords: discarding

@@ -44,6 +44,10 @@ phraseGroups:
         pattern: '\bmeat([ -]side[ -](?:up|down))'
         roles: [ground, shaped, shaped-firm]
         rewrite: filling$1
+      # "Arrange in one layer, thighs skin side up."
+      - keywords: skin side
+        pattern: '(?<=\b(?:layer|pan|dish|sheet|rack|skillet)), {food} {facingSide}(?=[,.;])'
+        rewrite: ''
       # "Brown the thighs, starting skin side down and turning once."
       - keywords: skin side
         pattern: '\bstarting (?:with )?(?:the )?{facingSide} and '
@@ -107,6 +111,10 @@ phraseGroups:
       # "Tie the pork with twine", "freeze the steak so that it is easier to slice"
       - keywords: membrane, joint, twine, string, freeze, freezer
         pattern: '{food}.*\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .*{food}|\bfreezer?\b.*\b(?:slic|until firm)'
+        flag: *anatomyFlag
+      # "Cut the legs into thighs and drumsticks."
+      - keywords: thigh, drumstick, wing
+        pattern: '\b(?:thigh|drumstick|wing)s?\b|\b(?:cut|separate|divide){object} (?:into|from) (?:the )?{food}'
         flag: *anatomyFlag
       # "Take out the breasts before the legs."
       - keywords: breast, thigh, leg, wing, drumstick, dark meat, white meat

@@ -186,6 +186,8 @@ roleSets:
       - { role: whole-cut, line: '$portionCuts, drumstick, leg, wing, tender' }
 
 roleNotes:
+  - { roles: [ground], replacement: vegan sausage$, note: crumbled }
+  - { roles: [shaped, shaped-firm], replacement: vegan sausage$, note: skinned and mashed }
   - { roles: [jointed], replacement: firm tofu$, note: pressed and cut into thick slabs }
   - { roles: [rolled], replacement: firm tofu$, note: pressed and cut into thin slabs }
   - { roles: [precooked], replacement: plant-based chicken$, note: cooked }

@@ -206,6 +206,7 @@
   foods:
     [
       pepperoni,
+      pepperoni sausage,
       salami,
       soppressata,
       finocchiona,

@@ -68,17 +68,7 @@
 - id: smoked-sausage
   name: Smoked sausage
   emoji: 🌭
-  foods:
-    [
-      smoked sausage,
-      kielbasa,
-      andouille,
-      knackwurst,
-      mettwurst,
-      linguiça,
-      chinese sausage,
-      cocktail sausage,
-    ]
+  foods: [smoked sausage, kielbasa, andouille, knackwurst, mettwurst, linguiça, chinese sausage]
   basis: 1 lb
   options:
     - id: smoked-sausage-vegan
@@ -173,3 +163,26 @@
         - verbSets: [ordinary, searing]
           rewrite: smoky carrot
           addPrepStep: Simmer {carrot} until just tender. Rub with {olive oil} and {smoked paprika}.
+
+- id: cocktail-sausages
+  name: Cocktail sausages
+  emoji: 🌭
+  foods: [cocktail sausage]
+  basis: 1 lb
+  options:
+    - id: cocktail-sausages-vegan
+      name: Vegan sausage
+      components: ['1 lb vegan sausage, cut into bite-size lengths']
+      prep:
+        - Choose thin, firm ones and cut each into three.
+      tradeoffs: Close in flavor, with less snap.
+      limits: The cut ends soften in a long simmer.
+      verbSets: [searing]
+    - id: cocktail-sausages-hot-dog
+      name: Vegan hot dogs
+      components: ['1 lb vegan hot dogs, cut into bite-size lengths']
+      prep:
+        - Cut each into three.
+      tradeoffs: Smooth and smoky, and easy to wrap.
+      limits: They split if boiled.
+      verbSets: [searing]

@@ -12,7 +12,11 @@ it.each([
   { text: 'Save 1 tbsp bacon grease.', expected: 'Measure out 1 tbsp oil.' },
   { text: 'Skim the fat off the stew.', expected: 'Skim any excess oil off the stew.' },
   { text: 'Soften the leek in the bacon fat.', expected: 'Soften the leek in a little oil.' },
-  { text: 'Stir until most of the fat has rendered.', expected: 'Stir until lightly browned.' },
+  {
+    text: 'Stir until most of the fat has rendered.',
+    expected:
+      'Stir until lightly browned. The vegan bacon gives off no fat, so do add a little oil.',
+  },
   { text: 'Scrape up the drippings.', expected: 'Scrape up any browned bits.' },
   { text: 'Reserve the bacon fat.', expected: 'Set aside a little oil.' },
   { text: 'Stir until it releases its fat.', expected: 'Stir until it starts to brown.' },

@@ -36,6 +36,11 @@ it.each([
     text: 'Tip the pork and any collected juices into the wok.',
     expected: 'Tip the tofu into the wok.',
   },
+  {
+    line: '4 chicken thighs',
+    text: 'Fit everything in the dish, thighs skin side up.',
+    expected: 'Fit everything in the dish.',
+  },
 ])('rewrites the anatomy in "$text"', ({ line, text, expected }) => {
   expect(convertStep([line], text)).toMatchObject({ text: expected, flag: null });
 });
@@ -68,4 +73,10 @@ it('mashes lentils where the meat is crumbled', () => {
   expect(
     convertStep(['1 lb ground beef'], 'Crumble the beef.', { ...VEGAN, avoid: ['soy'] }).text,
   ).toBe('Mash the lentils.');
+});
+
+it('flags the jointing of a leg', () => {
+  expect(
+    convertStep(['4 chicken legs'], 'Split the legs into thighs and drumsticks.').flag,
+  ).toContain('applies only to the original');
 });

@@ -123,3 +123,8 @@ it('replaces a roast that is cut into cubes', () => {
 it('replaces a ground steak with mince', () => {
   expect(convertSketch({ lines: ['1 lb ribeye, ground'] }).lines[0].optionId).toBe('steak-mince');
 });
+
+it('crumbles the replacement for bulk sausage', () => {
+  const { lines } = convertSketch({ lines: ['1 lb bulk sausage'] });
+  expect(formatComponents(lines[0])).toEqual(['1 lb vegan sausage, crumbled']);
+});
