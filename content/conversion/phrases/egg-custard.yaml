@@ -7,7 +7,7 @@ patternParts:
   lestCurdling: '(?:so(?: that)?|to (?:ensure|make sure)|or(?: else)?|otherwise,?) {eggSubject} (?:{doesNot}|will|may|might|could) (?:{curdleWord}|cook)'
   carefulOfCurdling: '(?:without|(?:being careful|taking care|so as) not to) (?:{curdleWord}|cook(?:ing)?) {eggSubject}'
   lestScrambledEggs: '(?:so(?: that)?|or(?: else)?|otherwise,?) you(?:.ll| will| {doesNot}) (?:end up with|get|have|make) (?:scrambled )?{eggPart}'
-  doNotBoil: '(?:do not|don.t|never|(?:be|being) careful not to|tak(?:e|ing) care not to|mak(?:e|ing) sure not to) (?:(?:let|allow) (?:(?:it|(?:the )?(?:mixture|custard|sauce|curd)) )?(?:to )?)?(?:boil|simmer|come to (?:a|the) boil)(?:,? {lestCurdling})?'
+  doNotBoil: '(?:do not|don.t|(?:(?:it|the \w+) (?:should|must) )?never|(?:it|the \w+) (?:should|must) not|(?:be|being) careful not to|tak(?:e|ing) care not to|mak(?:e|ing) sure not to) (?:(?:let|allow) (?:(?:it|(?:the )?(?:mixture|custard|sauce|curd)) )?(?:to )?)?(?:boil|simmer|come to (?:a|the) boil)(?:,? {lestCurdling})?'
 
 phraseGroups:
   # Starch thickens only near a boil.
@@ -16,24 +16,28 @@ phraseGroups:
     rules:
       - keywords: boil, simmer
         pattern: '^\(?{doNotBoil}[.!) ]*$'
-        roles: [stirred-custard, separated]
+        roles: &starchRoles [stirred-custard, separated, meringue, meringue-topping]
+        replacement: cornstarch
         remove: sentence
       - keywords: boil, simmer
-        pattern: ' ?\({doNotBoil}\.?\)|[,;]? (?:but |and )?{doNotBoil}(?=[.,;)]| and )'
-        roles: [stirred-custard, separated]
+        pattern: ' ?\({doNotBoil}\.?\)|(?:[,;] |,? (?:but|and) ){doNotBoil}(?=[.,;)]| and )'
+        roles: *starchRoles
+        replacement: cornstarch
         rewrite: ''
       - keywords: tempered mixture, tempered custard
         pattern: '\btempered (?=mixture|custard)'
         rewrite: ''
       - keywords: between
         pattern: '\bbetween 1[678]\d(?: ?[°º˚] ?F?| degrees(?: F)?)? and {temperature}'
-        roles: [stirred-custard, separated]
+        roles: *starchRoles
+        replacement: cornstarch
         rewrite: 190°F (88°C)
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
         pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
         unless: oven|bake|meringue|peak|\boil\b
-        roles: [stirred-custard, separated]
+        roles: *starchRoles
+        replacement: cornstarch
         rewrite: 190°F (88°C)
   - roleSets: [egg]
     scope: step
@@ -47,6 +51,11 @@ phraseGroups:
       - keywords: curdle, curdling, scramble, scrambled, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
         pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling}|{lestScrambledEggs}|(?:but|and) {doesNot} {curdleWord})(?=[.,;)!]|$)'
         rewrite: ''
+      # "If you rush, you will end up with scrambled eggs."
+      - keywords: scrambled egg
+        pattern: '\b(?:end(?:ing)? up with|you(?:.ll| will) (?:get|have)|turn(?:ing)? into)\b'
+        replacement: ^(?!crumbled|chickpea)
+        remove: sentence
       # "The heat of the pasta cooks the eggs."
       - keywords: cook the egg, cook egg, cook the yolk
         pattern: '\bcook(s?)(?={object})'

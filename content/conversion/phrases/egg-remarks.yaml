@@ -41,7 +41,7 @@ phraseGroups:
       # "Separate the eggs, putting the whites in a clean bowl."
       - keywords: separate
         pattern: '{separateEggs},? (?:putting|placing|dropping)\b'
-        roles: &splitRoles [separated, separated-chilled, baked-foam]
+        roles: &splitRoles [separated, separated-chilled, baked-foam, meringue, meringue-topping]
         rewrite: put
       - keywords: separate
         pattern: '^{separateEggs}[. ]*$'
@@ -63,7 +63,7 @@ phraseGroups:
       - keywords: separate
         pattern: '{separateEggs}'
         roles: *splitRoles
-        flag: There are no eggs to separate. The aquafaba replaces the whites, and the rest replaces the yolks.
+        flag: There are no eggs to separate, so skip that part. The aquafaba replaces the whites.
       - keywords: pasteurize, pasteurise
         pattern: ',? to pasteuri[sz]e(?:{object}| them| it)'
         rewrite: ''

@@ -26,7 +26,7 @@ patternParts:
   beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
   creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
-  ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.]| \(|$)'
+  ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.](?!["”])| \(|$)'
   puffedLook: '(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?'
   bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
   # The replacements that do not foam.
@@ -86,6 +86,10 @@ phraseGroups:
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
         roles: [wash, savory-wash]
         rewrite: a glaze
+      - keywords: make, create, form
+        pattern: ',? to (?:make|create|form) an? (?:smooth |thin )?{food}(?=[.,;]|$)'
+        roles: [coating]
+        rewrite: ''
       - keywords: to egg wash
         pattern: '(?<=\bto ){food}(?= and| the)'
         rewrite: glaze
@@ -103,14 +107,23 @@ phraseGroups:
         pattern: '\b(?:whisk|beat)\b'
         replacement: ^crumbled
         rewrite: stir
+      - keywords: crack, break
+        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
+        rewrite: pour
+  - roleSets: [egg]
+    scope: step
+    rules:
       # "Cook until the eggs are just set."
       - keywords: set, runny
         pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are) )?)(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?'
         replacement: ^crumbled
         rewrite: hot
-      - keywords: crack, break
-        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
-        rewrite: pour
+      # "Beat the yolks. Add the sugar and beat until thick and pale."
+      - keywords: thick and pale, pale and thick, lemon colored, lemon coloured
+        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are) )?){beatenLooks}(?![a-z])'
+        unless: '{creamedOrCooked}'
+        replacement: '{flatEggSwap}'
+        rewrite: smooth
   # Only egg puffs up as it sets.
   - roleSets: [egg]
     scope: after-first-use
@@ -137,6 +150,11 @@ phraseGroups:
         unless: torch|broil|grill
         roles: [separated]
         note: &toppingNote Aquafaba meringue sinks if it bakes for long, so do any baking that the base needs before you add it, then brown it with a kitchen torch or briefly under the broiler.
+      - keywords: bake
+        pattern: '\bmin(?:ute)?s\b'
+        unless: hour|hrs?\b|brown|overnight
+        roles: [meringue]
+        note: Aquafaba meringue dries more slowly than egg. If it is meant to be crisp, keep it in a low oven until it feels dry, which can take 1 to 2 hours.
       - keywords: bake, oven
         pattern: '\b(?:min(?:ute)?s|until)\b'
         unless: torch|broil|grill|preheat|weights|blind|hour
@@ -149,5 +167,4 @@ phraseGroups:
       - keywords: oven, bake
         pattern: '\b(?:[34]\d[05](?! ?(?:g|ml))|(?:1[4-9]|2[0-2])\d ?(?:[°º]|degrees)? ?C)(?!\d)'
         roles: [meringue]
-        replacement: aquafaba
         flag: Aquafaba meringue melts in an oven this hot. If it bakes at this heat, use 250°F (120°C) for about twice as long instead, or brown a soft topping with a kitchen torch.

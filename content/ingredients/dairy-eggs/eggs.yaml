@@ -308,7 +308,7 @@
     - id: egg-separated
       name: Aquafaba, cornstarch and coconut cream
       components: [2 tbsp aquafaba, 1 1/2 tsp cornstarch, 1 tbsp coconut cream]
-      roles: [separated, baked-foam, whipped, wash, coating]
+      roles: [separated, baked-foam, meringue, meringue-topping, whipped, wash, coating]
       maxQty: 6
       prep:
         - For the yolks, whisk the cornstarch into the coconut cream.

@@ -24,7 +24,8 @@ roleSets:
           }
       - role: baked-foam
         title: $foamCakes
-        later: [$ovenWords, 'peak, stiff, fold, folding']
+        step: peak, stiff, fold, folding
+        later: $ovenWords
         unless: { line: yolk, group: $icingGroups, title: 'pie, frozen, meringue' }
       # A cake with whipped whites and no leavener.
       - role: baked-foam
@@ -70,6 +71,20 @@ roleSets:
           }
 
       # Whole eggs whose yolks and whites go their own ways.
+      - role: meringue-topping
+        title: pie, tart, tartlet, pudding
+        sentence: &bothParts [yolk, 'egg white, the white, beat white']
+        recipe: meringue
+        unless: &partLines { line: 'yolk, white', siblings: 'yolk, egg white' }
+      - role: meringue-topping
+        title: [meringue, 'pie, tart, tartlet, pudding']
+        sentence: *bothParts
+        unless: *partLines
+      - role: meringue
+        title: meringue, pavlova, dacquoise
+        sentence: *bothParts
+        later: $ovenWords
+        unless: *partLines
       - role: separated-chilled
         title: $chilledDesserts
         sentence: [yolk, white]
@@ -78,7 +93,9 @@ roleSets:
         line: separated
         later: chill, refrigerate, fridge, freeze
         unless: { later: '$heatWords, $stoveWords' }
-      - { role: separated, line: 'separated, separate', unless: { line: 'egg yolk, egg white' } }
+      - role: separated
+        line: separated, separate
+        unless: { line: 'egg yolk, egg white', sentence: '$fryingPans, strip, thin sheet' }
       - role: separated
         sentence: [yolk, 'egg white, the white, beat white']
         unless:

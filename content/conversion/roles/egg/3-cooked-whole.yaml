@@ -7,7 +7,8 @@ roleSets:
           deviled egg, devilled egg, egg salad, scotch egg, benedict, shakshuka, poached egg, fried
           egg, boiled egg, baked egg, pickled egg, huevos, egg curry, ramen egg, sunny side, stuffed
           egg, coddled, shirred, en cocotte, egg in a, eggs florentine
-        unless: { line: 'yolk, white, beaten', title: 'quiche, casserole, strata, frittata' }
+        unless:
+          { line: 'yolk, white, beaten', title: 'quiche, casserole, strata, frittata, stir fried' }
       - role: cooked-whole
         isExplicit: true
         sentence: >-

@@ -126,4 +126,4 @@ roleSets:
       - role: custard
         siblings: ['bread, brioche, challah, croissant, panettone', $custardLiquids, $sweeteners]
         step: $custardLiquids
-        unless: { siblings: 'flour, $savoryFoods, $leaveners' }
+        unless: { siblings: 'flour, yeast, $savoryFoods' }

@@ -25,6 +25,7 @@ describe('wording that is tied to eggs', () => {
       expected: 'Beat the cornstarch mixture until smooth.',
     },
     { text: 'Sieve out any cooked egg.', expected: 'Sieve out any lumps.' },
+    { text: 'Stir well. The sauce should never boil.', expected: 'Stir well.' },
     { text: 'Whisk hard so that the yolks do not scramble.', expected: 'Whisk hard.' },
     {
       text: 'Beat the yolks until thick and lemon-colored.',
@@ -100,6 +101,24 @@ describe('wording that is tied to eggs', () => {
       steps: [`Heat the oven to ${oven}.`, 'Whip the egg whites, then bake.'],
     });
     expect(steps[0].flag !== null).toBe(isFlagged);
+  });
+
+  it('says that a crisp meringue needs longer than a short bake', () => {
+    const { steps } = convertSketch({
+      title: 'Pavlova',
+      lines: ['3 egg whites'],
+      steps: ['Whip the egg whites.', 'Bake for 25 minutes.'],
+    });
+    expect(steps.at(-1).text).toContain('dries more slowly than egg');
+  });
+
+  it('says how to brown a topping made from separated eggs', () => {
+    const { steps } = convertSketch({
+      title: 'Plum meringue pie',
+      lines: ['3 eggs, separated'],
+      steps: ['Stir in the yolks. Whip the whites.', 'Bake for 15 minutes.'],
+    });
+    expect(steps.at(-1).text).toContain('brown it with a kitchen torch');
   });
 
   it('says how to brown a meringue topping', () => {
