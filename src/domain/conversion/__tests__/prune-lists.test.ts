@@ -41,3 +41,9 @@ it('puts the verb of a list that shrinks to one food in the singular', () => {
       .text,
   ).toBe('Stir until the plant-based mince is hot.');
 });
+
+it('does not add up the two sides of a choice', () => {
+  expect(convertStep(LINES, 'Add ½ cup walnuts or pecans.', NO_NUTS).text).toBe(
+    'Add ½ cup pumpkin seeds.',
+  );
+});

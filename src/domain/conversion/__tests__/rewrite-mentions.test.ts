@@ -226,3 +226,9 @@ it('keeps the possessive of a plural', () => {
     "Salt the tofu's edges.",
   );
 });
+
+it('keeps the label beside its food in a list that lacks a comma', () => {
+  expect(convertStep(['1 cup butter', '1 tsp salt'], 'Add salt butter and water.').text).toBe(
+    'Add salt vegan butter and water.',
+  );
+});

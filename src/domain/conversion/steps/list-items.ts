@@ -4,7 +4,6 @@ import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 import { isMixtureName } from '../analysis/mention-syntax';
 import { isWholeLineAmount } from '../analysis/narrow-mentions';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isMeasure } from '../lines/portion';
 import { qualifyMention } from './qualify-mention';
 import { getMentionText, type Resolution } from './resolution';
@@ -37,14 +36,17 @@ function isPartialAmount({ amount, lines }: Mention): boolean {
   return !!amount && !lines.some((line) => isWholeLineAmount(amount.amount, line));
 }
 
+function isBeforeChoice({ sentence, endIndex }: Mention): boolean {
+  return sentence.tokens[endIndex]?.key === 'or';
+}
+
 /** Returns the earlier item that already names what `item` names. */
 function findRepeatedItem(item: ListItem, earlierItems: readonly ListItem[]): ListItem | undefined {
   const [line, secondLine] = item.mention.lines;
   // The "oil" of "olive oil or oil" shortens the name before it.
   const isShortened = (other: ListItem): boolean => {
     const isSameLine = !!line && !secondLine && other.mention.lines[0] === line;
-    const isChoice = getAdjoiningKey(other.mention.sentence, other.mention.endIndex) === 'or';
-    return (isSameLine || isChoice) && other.name.endsWith(` ${item.name}`);
+    return (isSameLine || isBeforeChoice(other.mention)) && other.name.endsWith(` ${item.name}`);
   };
   return earlierItems.find(
     (other) =>
@@ -60,6 +62,7 @@ function isAddedToMeasure(item: ListItem, repeatedItem: ListItem): boolean {
   const { amount, lines } = repeatedItem.mention;
   return (
     isMeasure(amount?.amount.unit ?? null) &&
+    !isBeforeChoice(repeatedItem.mention) &&
     item.mention.lines.some((line) => !lines.includes(line))
   );
 }

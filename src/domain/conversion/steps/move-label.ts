@@ -1,12 +1,16 @@
 import type { Mention } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
-import { createPhraseSet } from '../rules/phrase-list';
 import { getMentionText } from './resolution';
 import { addEdit, type StepChanges } from './step-changes';
 
 const LABEL = /^(?:(?:vegan|vegetarian|plant-based|[a-z]+-free|allergy-friendly) )+/;
-/** After any other word, two foods in a row may be a list that lacks a comma. */
-const COMPOUND_OPENERS = createPhraseSet('the, some, of, with, over, remaining, reserved, more');
+/** True where two foods in a row may be a list that lacks a comma: "add sugar butter and eggs". */
+function isInLooseList(flavor: Mention, { sentence, endIndex }: Mention): boolean {
+  const previousKey = getKeyBefore(sentence, flavor.descriptorIndex);
+  if (previousKey === '') return true;
+  const nextToken = sentence.tokens[endIndex];
+  return previousKey !== 'the' && (nextToken?.key === 'and' || nextToken?.punctuation === ',');
+}
 
 /**
  * Turns "the lemon vegan butter" into "the vegan lemon butter". Returns the part of `name` that is
@@ -22,8 +26,7 @@ export function moveLabel(mention: Mention, name: string, changes: StepChanges):
   )
     return name;
   const label = LABEL.exec(name)?.[0] ?? '';
-  const isCompound = COMPOUND_OPENERS.has(getKeyBefore(sentence, flavor.startIndex));
-  if (!isCompound || name !== label + getMentionText(mention)) return name;
+  if (name !== label + getMentionText(mention) || isInLooseList(flavor, mention)) return name;
   addEdit(changes, { start: flavor.start, end: flavor.start, text: label });
   return name.slice(label.length);
 }
