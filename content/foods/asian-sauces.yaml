@@ -42,7 +42,7 @@
     - terms: ponzu, ponzu sauce
       tags: [soy, gluten]
       possibleTags: [fish, alcohol]
-    - terms: mentsuyu, tsuyu, tentsuyu
+    - terms: mentsuyu, tsuyu, tentsuyu, kaeshi
       tags: [soy, gluten, fish]
       possibleTags: [alcohol]
     - terms: teriyaki sauce, teriyaki, teriyaki marinade, teriyaki glaze, yakitori sauce, teriyaki

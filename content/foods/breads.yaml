@@ -35,7 +35,7 @@
       possibleTags: [soy, sesame]
       pieceGrams: 454
     - terms: vegan brioche
-      possibleTags: [soy]
+      possibleTags: [soy, sesame]
       pieceGrams: 454
     - terms: milk bread, shokupan, soda bread
       tags: [gluten, dairy]
@@ -180,14 +180,15 @@
     - cassava tortillas, cassava flour tortillas
     - terms: almond flour tortillas
       tags: [nuts]
-- possibleTags: [eggs, dairy, soy]
+- possibleTags: [eggs, dairy, soy, sesame]
   genericTerms: [bread]
   foods:
     - terms: gluten-free bread, gluten-free toast
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
+      possibleTags: [eggs, dairy, soy]
     - terms: gluten-free vegan bread, vegan gluten-free bread
-      possibleTags: [soy]
+      possibleTags: [soy, sesame]
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
     - terms: allergy-friendly bread
@@ -216,13 +217,13 @@
 - genericTerms: [crumbs, breadcrumbs]
   foods:
     - terms: gluten-free breadcrumbs, gluten-free bread crumbs
-      possibleTags: [eggs, soy]
+      possibleTags: [eggs, dairy, soy, sesame]
       gramsPerCup: 108
     - terms: seasoned gluten-free breadcrumbs
-      possibleTags: [eggs, dairy, soy]
+      possibleTags: [eggs, dairy, soy, sesame]
       gramsPerCup: 112
     - terms: fresh gluten-free breadcrumbs
-      possibleTags: [eggs, dairy, soy]
+      possibleTags: [eggs, dairy, soy, sesame]
       gramsPerCup: 50
     - terms: fresh allergy-friendly breadcrumbs, allergy-friendly breadcrumbs
       gramsPerCup: 50

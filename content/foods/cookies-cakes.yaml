@@ -90,7 +90,7 @@
   gramsPerCup: 105
   foods:
     - terms: gluten-free cookies, gluten-free biscuits
-      possibleTags: [dairy, eggs, soy, nuts]
+      possibleTags: [dairy, eggs, soy, nuts, peanuts]
     - terms: gluten-free ice cream cones
       possibleTags: [soy, dairy, eggs]
     - terms: gluten-free cookie dough

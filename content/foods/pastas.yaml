@@ -123,10 +123,10 @@
       possibleTags: [gluten, eggs]
     - terms: gluten-free tortellini
       tags: [eggs]
-      possibleTags: [dairy, meat, soy]
+      possibleTags: [dairy, meat, soy, nuts]
     - terms: gluten-free ravioli
       tags: [eggs]
-      possibleTags: [dairy, meat, soy]
+      possibleTags: [dairy, meat, soy, nuts]
     - terms: vegan tortellini
       tags: [gluten]
       possibleTags: [soy, nuts]

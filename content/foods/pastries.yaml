@@ -43,7 +43,7 @@
     - kataifi, kadayif, kataifi pastry, shredded phyllo, strudel dough
     - terms: phyllo shells, phyllo cups, phyllo tart shells, filo shells, filo cups, filo tart shells
       possibleTags: [dairy, soy]
-    - terms: pizza dough, pizza crust dough, refrigerated pizza crust
+    - terms: pizza dough, pizza crust dough, thin crust pizza dough, refrigerated pizza crust
       possibleTags: [dairy, soy]
       pieceGrams: 454
       genericTerms: [dough, crust, pizza crust]

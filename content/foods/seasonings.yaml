@@ -103,7 +103,8 @@
       possibleTags: [soy, gluten]
     - terms: ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch mix, ranch powder,
         ranch dip mix, ranch dressing seasoning, ranch dressing seasoning mix, ranch salad dressing
-        mix, dry ranch dressing, dry ranch, ranch salad dressing & seasoning mix, ranch seasoning &
+        mix, dry ranch dressing, dry ranch, ranch-style dressing mix, dry ranch-style dressing mix,
+        ranch-style salad dressing mix, ranch salad dressing & seasoning mix, ranch seasoning &
         salad dressing mix
       tags: [dairy]
       possibleTags: [soy, gluten, eggs]

@@ -3,18 +3,18 @@
   isLiquid: true
   unitGrams: { can: 411, carton: 960 }
   foods:
-    - terms: chicken broth, chicken stock, chicken bone broth, poultry stock, chicken consommé
+    - terms: chicken broth, chicken stock, chicken bone broth, chicken bone stock, poultry stock, chicken consommé
       tags: [meat]
       possibleTags: [gluten, soy]
     - terms: turkey broth, turkey stock
       tags: [meat]
-    - terms: beef broth, beef stock, beef bone broth, brown stock
+    - terms: beef broth, beef stock, beef bone broth, beef bone stock, brown stock
       tags: [meat]
       possibleTags: [gluten, soy]
     - terms: veal stock, veal broth
       tags: [meat]
     - terms:
-        bone broth, meat stock, meat broth, pork stock, pork broth, ham stock, ham broth, lamb stock,
+        bone broth, bone stock, meat stock, meat broth, pork stock, pork broth, ham stock, ham broth, lamb stock,
         lamb broth, duck stock, duck broth, game stock, game broth
       tags: [meat]
     - terms: beef consommé, consommé

@@ -17,6 +17,7 @@ phraseGroups:
   - roleSets: [seafood]
     scope: after-first-use
     isDoneness: true
+    guardedFoods: { roleSets: [meat, seafood], genericTerms: [meat, fish, seafood] }
     rules:
       # "until cooked through and opaque"
       - keywords: &checkWords flake, flaked, flaky, flaking, opaque, pink, translucent, transparent, curl, curled, change color, change colour

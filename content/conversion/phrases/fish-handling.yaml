@@ -11,6 +11,7 @@ phraseGroups:
   - roleSets: [seafood]
     scope: step
     isDoneness: true
+    guardedFoods: { roleSets: [meat, seafood], genericTerms: [meat, fish, seafood] }
     rules:
       # The name is part of the match, because "skin" after it would make it singular.
       - keywords: skin
@@ -36,6 +37,10 @@ phraseGroups:
       - keywords: skin side, skinned side, flesh side
         pattern: '\b(?:the )?(?:skin|skinned|flesh) side(?= of (?:the |each )?{food})'
         rewrite: one side
+      # In "the flesh side of salmon", the mention is the cut "side of salmon".
+      - keywords: skin side, flesh side
+        pattern: '\b(?:the )?(?:skin|flesh) {food}'
+        rewrite: one side of the {replacement}
       # "until the skin is crisp"
       - keywords: skin
         pattern: '(?<=until )(?:the )?skin is (?=(?:[a-z]+ly |very )?(?:crisp|golden|brown|char))(?<!(?:chicken|duck|pepper|potato).*)'
@@ -77,8 +82,8 @@ phraseGroups:
         pattern: ', piercing [^,.;]*\btail\b[^,.;]*'
         rewrite: ''
       # "until the anchovies have melted into the oil"
-      - keywords: melt, melted, dissolve, dissolved, disintegrate, disintegrated, break down
-        pattern: '(?<=until )(?:the )?{food} (?:(?:have|has|are|is|(?:begin|start)s? to) )?(?:(?:melt|dissolve?|disintegrate?)(?:s|ed)?|breaks? down)(?: into the oil)?(?=[,.;]| and )'
+      - keywords: melt, melted, dissolve, dissolved, disintegrate, disintegrated, break down, crumble, fall apart
+        pattern: '(?<=until )(?:the )?{food} (?:(?:have|has|are|is|(?:begin|start)s? to) )?(?:(?:melt|dissolve?|disintegrate?|crumble?)(?:s|ed)?|breaks? down|falls? apart)(?: into the oil)?(?=[,.;]| and )'
         replacement: capers
         rewrite: fragrant
       # "rub it over the flesh of the salmon"
@@ -125,6 +130,7 @@ phraseGroups:
   - roleSets: [seafood]
     scope: after-first-use
     isDoneness: true
+    guardedFoods: { roleSets: [meat, seafood], genericTerms: [meat, fish, seafood] }
     rules:
       # A fillet that is not resolved to its line: "Dip 1 side of each coated fillet".
       - keywords: fillet, filet

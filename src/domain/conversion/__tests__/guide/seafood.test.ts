@@ -91,6 +91,16 @@ describe('seafood steps', () => {
       text: 'Stir in the anchovies and cook until the anchovies melt.',
       expectedText: 'Stir in the capers and cook until fragrant.',
     },
+    {
+      line: '4 anchovies',
+      text: 'Fry the anchovies until the anchovies fall apart.',
+      expectedText: 'Fry the capers until fragrant.',
+    },
+    {
+      line: '1 lb salmon',
+      text: 'Rub the salt over the flesh side of salmon.',
+      expectedText: 'Rub the salt over one side of the tofu.',
+    },
   ])('rewrites the handling in "$text"', ({ line, text, expectedText }) => {
     expect(convertStep([line], text)).toMatchObject({ text: expectedText, flag: null });
   });
@@ -146,4 +156,15 @@ it('flags the oil of canned sardines', () => {
   expect(
     convertStep(['1 can sardines'], 'Tip the sardines into the pan with their oil.').flag,
   ).toContain('liquid from canned fish');
+});
+
+it('keeps a doneness check while chicken cooks beside the replaced shrimp', () => {
+  const steps = ['Add the shrimp and the chicken.', 'Cook until opaque and cooked through.'];
+
+  const result = convertSketch(
+    { lines: ['1 lb shrimp', '1 lb chicken thighs'], steps },
+    createAvoidPreferences('shellfish'),
+  );
+
+  expect(result.steps.at(-1)?.text).toBe('Cook until opaque and cooked through.');
 });

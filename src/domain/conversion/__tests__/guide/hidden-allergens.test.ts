@@ -4,6 +4,7 @@ describe('a product whose allergens depend on the brand', () => {
   it.each([
     { line: '1 box chicken stuffing mix', tag: 'sesame' },
     { line: '4 cubes gluten-free curry roux', tag: 'peanuts' },
+    { line: '4 gluten-free burger buns', tag: 'sesame' },
     { line: '1 lb dinner roll dough', tag: 'eggs' },
     { line: '1 cup creamy salad dressing', tag: 'dairy' },
     { line: '1 cup chocolate sunflower butter', tag: 'soy' },
@@ -22,5 +23,23 @@ describe('nuts that only a step names', () => {
     expect(convertStep(['1 cup sugar'], text, createAvoidPreferences('nuts')).text).toBe(
       'Add some pumpkin seeds like you would to a salad.',
     );
+  });
+});
+
+describe('a product that has an allergen by definition', () => {
+  it.each([
+    { line: '4 slices einkorn bread', tags: ['gluten'], expectedName: 'gluten-free bread' },
+    { line: '4 slices granary bread', tags: ['gluten'], expectedName: 'gluten-free bread' },
+    { line: '4 seeded buns', tags: ['gluten', 'sesame'], expectedName: 'allergy-friendly buns' },
+    {
+      line: '1 cup coconut pecan frosting',
+      tags: ['dairy', 'nuts'],
+      expectedName: 'nut-free vegan coconut frosting',
+    },
+    { line: '1 packet ranch-style dressing mix', tags: ['dairy'], expectedName: 'dried parsley' },
+  ] as const)('replaces "$line" with $expectedName', ({ line, tags, expectedName }) => {
+    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences(...tags));
+
+    expect(lines[0]?.components[0]?.name).toBe(expectedName);
   });
 });
