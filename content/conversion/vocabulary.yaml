@@ -17,7 +17,7 @@ vocabulary:
   shortTerms: >-
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib,
     shank, loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss, roast,
-    leg, shoulder, butt, hock, link, lardon, belly, cheek, hen, morsel
+    leg, shoulder, butt, hock, link, lardon, belly, cheek, hen, morsel, char
   mainCuts: >-
     cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
   cuttingVerbs: cut, cutting, slice, carve, divide, form, shape, portion, pound, split
@@ -74,6 +74,7 @@ vocabulary:
     cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet,
     scallop, dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading,
     oil, roast
+  placingVerbs: add, place, put, combine
   coatingVerbs: butter, flour
   leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter, fry, simmer, roll
   blends: cream, crema, butter, yogurt, mayo, mayonnaise, milk, broth, stock
@@ -90,11 +91,11 @@ vocabulary:
     toast, aioli, crema, white sauce, cream sauce, cheese sauce, butter sauce, yogurt sauce, creme
     anglaise, veloute, besciamella, beurre manie, sabayon, zabaglione, raita, pistou, remoulade,
     compound butter, seasoned flour, au jus, alioli, onion rings, fried onions, crostini, caramel
-    candy, herb butter, soup, vinaigrette, veloute sauce
+    candy, herb butter, soup, vinaigrette, veloute sauce, beurre blanc
   ownMixtures: >-
     broth, stock, soup, soup base, sauce, dipping sauce, dressing, vinaigrette, gravy, marinade,
     seasoning, spice mix, spice blend, spice rub, dry rub, extract, flavoring, cooking liquid,
-    cooking water, mashed potato, candy, sorbet
+    cooking water, mashed potato, candy, sorbet, curry paste
   dishes: >-
     mac and cheese, macaroni and cheese, macaroni cheese, grilled cheese, bread, flatbread, roti,
     chapati, paratha, pizzelle, churro, madeleine, snickerdoodle, naan, pita, tortilla, focaccia,
@@ -107,6 +108,7 @@ vocabulary:
     paneer, labneh, jerky, wafer, blintz, trifle, cobbler, shortcake, popover, breadstick, irish
     cream, almond milk, nut milk, romesco, carnitas, barbacoa, gefilte fish, cheese puff, brandy
     snap, creamer
+  boughtSides: ice cream, gelato, bread, naan, pita, tortilla, baguette, cracker, chip, sausage
   shapes: roll, wrap
   doughProducts: >-
     pasta, pasta sheet, noodle, ravioli, tortellini, gnocchi, bread, roll, bun, biscuit, cracker,
@@ -133,7 +135,7 @@ vocabulary:
     fixing, nozzle, else, share, course, across, addition, me, us, him, her, knocking, tapping,
     excess, ensuring, screw, equal, fourth, fifth, sixth, eighth, wire, tilting, row, remainder,
     inside, heavy, during, different, condiment, rim, except, mesh, strainer, toward, coal, steel,
-    skillet
+    skillet, almost, thicker, thinner
 
 partTerms: { whites: egg }
 

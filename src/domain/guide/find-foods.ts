@@ -16,11 +16,10 @@ export interface FoodMatch extends FoodSpan {
 }
 
 function createFoodMatch(span: FoodSpan, { tokens }: ScanContext): FoodMatch {
-  return {
-    ...span,
-    start: tokens[span.startIndex]?.start ?? 0,
-    end: tokens[span.endIndex - 1]?.end ?? 0,
-  };
+  const { food, startIndex, endIndex, tags, possibleTags } = span;
+  const start = tokens[startIndex]?.start ?? 0;
+  const end = tokens[endIndex - 1]?.end ?? 0;
+  return { food, startIndex, endIndex, tags, possibleTags, start, end };
 }
 
 /** Returns a match for words that may mean `food`, so that none of its tags is certain. */

@@ -8,6 +8,7 @@ const MAX_ASIDE_LENGTH = 4;
  * "oat (or rice) milk" as "oat or rice milk", and "chickpea (gram) flour" as "chickpea/gram flour".
  */
 export function joinAsides(tokens: readonly Token[], { foodTrie }: Lexicon): readonly Token[] {
+  if (!tokens.some(({ punctuation }) => punctuation === '(')) return tokens;
   const joinedTokens = [...tokens];
   tokens.forEach((firstToken, startIndex) => {
     if (firstToken.punctuation !== '(') return;

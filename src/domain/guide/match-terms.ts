@@ -56,10 +56,15 @@ function hasNegatedModifier(range: TokenRange, context: ScanContext): boolean {
 
 /** Returns each term that is not part of a longer one. Two of them may share words. */
 export function matchTerms(context: ScanContext): FoodSpan[] {
+  const {
+    tokens,
+    lexicon: { foodTrie },
+  } = context;
   const spans: FoodSpan[] = [];
   let coveredEndIndex = 0;
-  for (let tokenIndex = 0; tokenIndex < context.tokens.length; tokenIndex += 1) {
-    const match = matchPhrase(context.tokens, tokenIndex, context.lexicon.foodTrie);
+  for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
+    if (!foodTrie.has(tokens[tokenIndex]?.key ?? '')) continue;
+    const match = matchPhrase(tokens, tokenIndex, foodTrie);
     if (!match || match.endIndex <= coveredEndIndex || hasNegatedModifier(match, context)) continue;
     coveredEndIndex = match.endIndex;
     const span = createFoodSpan(match.value, tokenIndex, match.endIndex);

@@ -60,7 +60,9 @@ export function findPhrases<Value>(
   const matches: PhraseMatch<Value>[] = [];
   let tokenIndex = 0;
   while (tokenIndex < tokens.length) {
-    const match = matchPhrase(tokens, tokenIndex, trie);
+    const match = trie.has(tokens[tokenIndex]?.key ?? '')
+      ? matchPhrase(tokens, tokenIndex, trie)
+      : null;
     if (match) matches.push(match);
     tokenIndex = match?.endIndex ?? tokenIndex + 1;
   }

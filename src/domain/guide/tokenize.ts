@@ -56,7 +56,8 @@ function getKey(word: string): string {
 }
 
 function getPunctuation(separator: string): string {
-  if (separator === ' ' || JOINING_HYPHEN.test(separator)) return '';
+  if (separator === ', ' || separator === '. ') return separator.charAt(0);
+  if (separator === ' ' || separator === '' || JOINING_HYPHEN.test(separator)) return '';
   // After a space, a hyphen is a dash. Before one, it is suspended: "egg- and nut-free".
   const marks = separator.replace(' -', '–').replace(IGNORED_IN_SEPARATOR, '');
   return marks || (separator.includes('\n') ? '\n' : '');

@@ -33,6 +33,8 @@ export const vocabularySchema = z.strictObject({
   utensils: phraseListSchema,
   /** Food terms that use no such food when they are verbs: "cream the sugar". */
   foodVerbs: phraseListSchema,
+  /** Verbs that take no "until" or "together", so that "add sugar and cream well" has two verbs. */
+  placingVerbs: phraseListSchema,
   /** Food terms that put that food on something when they are verbs: "butter the pan". */
   coatingVerbs: phraseListSchema,
   /** Verbs that form a food term with their object or subject: "roast chicken", "turkey roasts". */
@@ -49,6 +51,8 @@ export const vocabularySchema = z.strictObject({
   ownMixtures: phraseListSchema,
   /** What a recipe makes when its title or a heading says so: "the bread". */
   dishes: phraseListSchema,
+  /** The `dishes` that are bought when a title names them beside its own dish. */
+  boughtSides: phraseListSchema,
   /** Food terms whose singular is a shape unless something is put on it: "form a roll". */
   shapes: phraseListSchema,
   /** What a recipe makes when its directions have one of `doughCues`: "cook the pasta". */

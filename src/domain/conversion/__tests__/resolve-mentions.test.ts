@@ -231,3 +231,12 @@ it('keeps the main food of a line whose second food is replaced', () => {
   );
   expect(step.text).toBe('Serve with the rice.');
 });
+
+it('keeps a plural that covers other lines too', () => {
+  const step = convertStep(
+    ['1 tsp vanilla extract', '1 tsp rose water'],
+    'Stir in the flavorings.',
+    createAvoidPreferences('alcohol'),
+  );
+  expect(step.text).toBe('Stir in the flavorings.');
+});

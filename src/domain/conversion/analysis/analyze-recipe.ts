@@ -10,11 +10,9 @@ import { findMentions } from './find-mentions';
 import { findUnknownFoods } from './find-unknown-foods';
 import { createLineLookup } from './line-lookup';
 import { narrowMentions } from './narrow-mentions';
+import { readHeadings } from './read-headings';
 import type { AnalyzedLine, AnalyzedStep, MentionScope, RecipeAnalysis } from './recipe-analysis';
 import { splitSentences } from './split-sentences';
-
-/** "For the sauce:" and "Make the pesto." say what a step makes. */
-const LEAD_IN = /^(?:meanwhile,? )?(?:for the|(?:to )?make(?: the)?) ([^.,:;\d]{1,30})[.,:]/i;
 
 const EMPTY_SCAN: LineScan = {
   matches: [],
@@ -74,20 +72,12 @@ export function analyzeStep(step: Step, stepIndex: number, scope: MentionScope):
 export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex): RecipeAnalysis {
   const rules = getCompiledRules(index);
   const lines = body.groups.flatMap((group) => analyzeGroup(group, index, rules));
-  const headings = [
-    title,
-    ...body.groups.map((group) => group.name),
-    ...lines
-      .filter(({ line, tokens }) => isHeading(line, tokens, rules))
-      .map(({ line }) => line.raw),
-    ...body.steps.map((step) => step.sectionTitle ?? ''),
-    ...body.steps.map((step) => LEAD_IN.exec(step.text)?.[1] ?? ''),
-  ];
+  const titleTokens = tokenizeText(title);
   const scope = {
     index,
     rules,
     lookup: createLineLookup(lines, index),
-    headingKeys: collectKeys(tokenizeText(headings.join(' '))),
+    ...readHeadings(titleTokens, body, lines, index),
     directionsText: body.steps.map(({ text }) => text.toLowerCase()).join('\n'),
   };
   const steps = body.steps.map((step, stepIndex) => analyzeStep(step, stepIndex, scope));
@@ -96,7 +86,7 @@ export function analyzeRecipe(body: RecipeBody, title: string, index: GuideIndex
     lines,
     steps,
     scope,
-    titlePhrases: collectPhrases(tokenizeText(title), rules.collector),
+    titlePhrases: collectPhrases(titleTokens, rules.collector),
     recipePhrases: mergePhraseSets([...lines, ...steps].map(({ phrases }) => phrases)),
   };
 }

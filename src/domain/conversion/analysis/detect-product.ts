@@ -23,11 +23,19 @@ function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: Mentio
   );
 }
 
+/** False for a food whose tags no line has, so that the recipe cannot make it. */
+function hasSourceLine({ tags }: FoodMatch, { lookup }: MentionScope): boolean {
+  return tags.length === 0 || tags.some((tag) => lookup.tags.has(tag));
+}
+
 function isNamedByHeading(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const { intermediates, accompaniments, dishes, packageCues } = scope.rules.vocabulary;
+  const { intermediates, accompaniments, dishes, boughtSides, packageCues } =
+    scope.rules.vocabulary;
   const key = getRangeKey(sentence, match);
   if (!key.split(' ').every((word) => scope.headingKeys.has(word) || CONJUNCTIONS.has(word)))
     return false;
+  const isBoughtSide = hasNoun(boughtSides, key) || !hasSourceLine(match, scope);
+  if (isBoughtSide && !hasNoun(scope.productKeys, key)) return false;
   // "Chicken pitas" has a line for its pita breads, and "Dip for bread" makes no bread.
   if (hasNoun(dishes, key))
     return (
@@ -53,6 +61,7 @@ export function isTitleDish(match: FoodMatch, sentence: Sentence, scope: Mention
   const { intermediates, accompaniments } = scope.rules.vocabulary;
   const isDishNoun =
     scope.headingKeys.has(key) &&
+    (scope.productKeys.has(key) || hasSourceLine(match, scope)) &&
     !scope.lookup.bySuffix.has(key) &&
     (intermediates.has(key) || accompaniments.has(key));
   return isDishNoun || isInFixedName(match, sentence, scope);

@@ -68,10 +68,21 @@ function hasVerbComplement(match: FoodMatch, sentence: Sentence, rules: Compiled
   return isBaseForm && (WRAPPING_PREPOSITIONS.has(nextKey) || nextKey.endsWith('ly') || hasTool);
 }
 
-/** True at the last word of "butter and sugar and cream", where the first "and" ended the list. */
-function isAfterClosedList({ tokens }: Sentence, tokenIndex: number): boolean {
-  const earlierTokens = tokens.slice(Math.max(0, tokenIndex - CLOSED_LIST_DISTANCE), tokenIndex);
-  return earlierTokens.filter(({ key }) => key === 'and').length > 1;
+/** False for the last word of "butter and sugar and cream", and of "add sugar and cream" without cream. */
+function isListItem(
+  match: FoodMatch,
+  sentence: Sentence,
+  { lookup, rules }: MentionScope,
+): boolean {
+  const earlierKeys = sentence.tokens.slice(0, match.startIndex).map(({ key }) => key);
+  const andCount = earlierKeys.slice(-CLOSED_LIST_DISTANCE).filter((key) => key === 'and').length;
+  if (andCount > 1) return false;
+  const term = getRangeKey(sentence, match);
+  if (lookup.bySuffix.has(term) || lookup.byShortTerm.has(term)) return true;
+  return (
+    earlierKeys.at(-1) === 'and' &&
+    !earlierKeys.some((key) => rules.vocabulary.placingVerbs.has(key))
+  );
 }
 
 /**
@@ -81,8 +92,9 @@ function isAfterClosedList({ tokens }: Sentence, tokenIndex: number): boolean {
 export function isUsedAsVerb(
   match: FoodMatch,
   { sentence, nextMatch }: { sentence: Sentence; nextMatch: FoodMatch | undefined },
-  { lookup, rules }: MentionScope,
+  scope: MentionScope,
 ): boolean {
+  const { lookup, rules } = scope;
   const { vocabulary, verbs } = rules;
   const key = getRangeKey(sentence, match);
   const previousKey = getKeyBefore(sentence, match.startIndex);
@@ -105,10 +117,8 @@ export function isUsedAsVerb(
     );
   }
   const isAfterConjunction = CONJUNCTIONS.has(previousKey);
-  const isListed = lookup.bySuffix.has(key) || lookup.byShortTerm.has(key);
   if (isMadeFood && hasVerbComplement(match, sentence, rules)) return true;
-  if (MANNER_WORDS.has(nextKey) && (!isListed || isAfterClosedList(sentence, match.startIndex)))
-    return true;
+  if (MANNER_WORDS.has(nextKey) && !isListItem(match, sentence, scope)) return true;
   // "Roll", "wrap" and "toast" are verbs unless the recipe lists or serves such a food.
   const isOffered = isIndefinite(sentence, match.startIndex) && nextKey !== 'with';
   const isRarelyFood = isMadeFood && !lookup.bySuffix.has(key) && !isOffered;

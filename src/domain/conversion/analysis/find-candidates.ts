@@ -10,6 +10,16 @@ import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey } from './split-sentences';
 
+/** Returns the lines of both lists once each. The result may be one of the lists. */
+export function mergeLines(
+  first: AnalyzedLine[] = [],
+  second: AnalyzedLine[] = [],
+): AnalyzedLine[] {
+  if (first.length === 0) return second;
+  const isPrefix = second.every((line, lineIndex) => line === first[lineIndex]);
+  return isPrefix ? first : [...new Set([...first, ...second])];
+}
+
 function hasTagsOfFood({ scan }: AnalyzedLine, match: FoodMatch): boolean {
   return match.tags.every((tag) => scan.matches.some(({ food }) => food.tags.includes(tag)));
 }
@@ -21,17 +31,14 @@ export function findShortenedLines(
   { lookup, rules }: MentionScope,
 ): AnalyzedLine[] {
   const key = getRangeKey(sentence, match);
-  const lines = new Set([
-    ...(lookup.byShortTerm.get(key) ?? []),
-    ...(lookup.bySuffix.get(key) ?? []),
-  ]);
+  const lines = mergeLines(lookup.byShortTerm.get(key), lookup.bySuffix.get(key));
+  if (match.tags.length === 0 || !isOneWord(match)) return lines;
+  const taggedLines = lines.filter((line) => hasTagsOfFood(line, match));
+  if (taggedLines.length === lines.length) return lines;
   // Neither "with butter" nor "butter the pan" means the peanut butter.
-  return [...lines].filter(
-    (line) =>
-      hasTagsOfFood(line, match) ||
-      !isOneWord(match) ||
-      !(isIndefinite(sentence, match.startIndex) || isCoatingVerb(match, sentence, rules)),
-  );
+  const isOwnFood =
+    isIndefinite(sentence, match.startIndex) || isCoatingVerb(match, sentence, rules);
+  return isOwnFood ? taggedLines : lines;
 }
 
 /** Returns the lines with another name that ends in `match`: Jell-O is "flavored gelatin". */

@@ -8,7 +8,8 @@ import { findStepFoods } from './find-step-foods';
 import type { LineLookup } from './line-lookup';
 import { findDescriptorIndex, findMentionAmount } from './read-noun-phrase';
 import type { Mention, MentionScope, Sentence } from './recipe-analysis';
-import { resolveMatch, type Reference } from './resolve-match';
+import type { Reference } from './resolve-by-name';
+import { resolveMatch } from './resolve-match';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** Joins the words that name one line together: "parmesan" and "cheese", "salmon" and "fillets". */
@@ -36,7 +37,7 @@ function mergeReferences(
     if (previous && commonLines.length > 0) {
       merged[merged.length - 1] = { ...previous, lines: commonLines, endIndex };
     } else {
-      merged.push({ ...reference, endIndex });
+      merged.push(hasCut ? { ...reference, endIndex } : reference);
     }
   }
   return merged;
@@ -76,12 +77,16 @@ function findReferences(sentence: Sentence, scope: MentionScope): Reference[] {
 /** Finds the foods that `sentence` names, each with every line that it may mean. */
 export function findMentions(sentence: Sentence, scope: MentionScope): Mention[] {
   return findReferences(sentence, scope).map((reference, referenceIndex, references) => {
-    const { startIndex, endIndex, lines } = reference;
+    const { startIndex, endIndex, match, lines, extent } = reference;
     const minIndex = references[referenceIndex - 1]?.endIndex ?? 0;
     const range = { minIndex, startIndex };
     const descriptorIndex = findDescriptorIndex(sentence, range, lines, scope.rules);
     return {
-      ...reference,
+      startIndex,
+      endIndex,
+      match,
+      lines,
+      extent,
       start: sentence.tokens[startIndex]?.start ?? 0,
       end: sentence.tokens[endIndex - 1]?.end ?? 0,
       descriptorIndex,

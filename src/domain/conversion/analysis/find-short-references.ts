@@ -12,7 +12,7 @@ import {
 } from '../rules/function-words';
 import { isCutShape, isPluralAt } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import type { Reference } from './resolve-match';
+import type { Reference } from './resolve-by-name';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 const COUNTING_WORDS = new Set(['one', 'another', 'other', 'first', 'second', 'entire', 'whole']);
@@ -59,6 +59,24 @@ function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules):
   );
 }
 
+/** True for a word in or beside another food: "scallion whites", "the roast garlic". */
+function isInOtherName(
+  tokenIndex: number,
+  usedRanges: readonly TokenRange[],
+  sentence: Sentence,
+  rules: CompiledRules,
+): boolean {
+  const isJoined = getKeyBefore(sentence, tokenIndex) !== '';
+  const nextKey = getAdjoiningKey(sentence, tokenIndex + 1);
+  const canModify =
+    nextKey !== '' && !isPluralAt(sentence, tokenIndex) && !rules.vocabulary.cuts.has(nextKey);
+  return usedRanges.some(({ startIndex, endIndex }) =>
+    startIndex <= tokenIndex
+      ? tokenIndex < endIndex + Number(isJoined)
+      : canModify && startIndex === tokenIndex + 1,
+  );
+}
+
 /** Finds the short terms that the food table lacks: "the whites", "the thighs", "the roast". */
 export function findShortReferences(
   sentence: Sentence,
@@ -66,33 +84,16 @@ export function findShortReferences(
   { lookup, rules }: MentionScope,
 ): Reference[] {
   const references: Reference[] = [];
-  sentence.tokens.forEach((token, startIndex) => {
-    const shortenedLines = lookup.byShortTerm.get(token.key);
-    const lines = shortenedLines ?? lookup.byPartTerm.get(token.key);
-    if (!lines) return;
-    const endIndex = startIndex + 1;
+  sentence.tokens.forEach(({ key }, startIndex) => {
+    const shortenedLines = lookup.byShortTerm.get(key);
+    const lines = shortenedLines ?? lookup.byPartTerm.get(key);
+    if (!lines || isInOtherName(startIndex, usedRanges, sentence, rules)) return;
+    const range = { startIndex, endIndex: startIndex + 1 };
     const isPlural = isPluralAt(sentence, startIndex);
-    // A term right after another food is a part of that food: "scallion whites".
-    const isUsed = (range: TokenRange): boolean =>
-      range.startIndex <= startIndex &&
-      startIndex < range.endIndex + Number(token.punctuation === '');
-    // A term right before another food describes it: "the roast garlic".
-    const isModified = (range: TokenRange): boolean =>
-      !isPlural &&
-      range.startIndex === endIndex &&
-      getAdjoiningKey(sentence, endIndex) !== '' &&
-      !rules.vocabulary.cuts.has(getAdjoiningKey(sentence, endIndex));
-    if (usedRanges.some((range) => isUsed(range) || isModified(range))) return;
-    if ((!shortenedLines && !isPlural) || !isNounAt(sentence, startIndex, rules)) return;
-    if (isCutShape({ startIndex, endIndex }, sentence, rules)) return;
+    if (!shortenedLines && !isPlural) return;
+    if (!isNounAt(sentence, startIndex, rules) || isCutShape(range, sentence, rules)) return;
     const extent = isPlural && lines.length > 1 ? 'all' : 'one';
-    references.push({
-      startIndex,
-      endIndex,
-      match: null,
-      lines,
-      extent: shortenedLines ? extent : 'part',
-    });
+    references.push({ ...range, match: null, lines, extent: shortenedLines ? extent : 'part' });
   });
   return references;
 }

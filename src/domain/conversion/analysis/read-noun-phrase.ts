@@ -1,4 +1,4 @@
-import { isNumberToken, joinTokenKeys } from '@domain/guide/tokenize';
+import { isNumberToken } from '@domain/guide/tokenize';
 import { findAmounts, type AmountMatch } from '@domain/measurement/find-amounts';
 import { findUnit } from '@domain/measurement/units';
 
@@ -8,9 +8,10 @@ import { createPhraseSet } from '../rules/phrase-list';
 import type { AnalyzedLine, Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
-const MAX_MODIFIER_LENGTH = 2;
 const LENGTH_UNITS = new Set(['inch', 'cm']);
 const PERFECT_AUXILIARIES = createPhraseSet("has, have, having, you've, we've");
+const LIST_LINKS = new Set(['and', 'or', 'with', 'into', 'over', 'until']);
+const NUMBER_WORDS = new Set(['one', 'two', 'three', 'four', 'five', 'six']);
 const AMOUNT_WINDOW_LENGTH = 56;
 const QUANTITY_HINT = /[\d¼-¾⅐-⅞]|\b(?:an?|one|two|three|four|five|six)\b/i;
 const SECOND_MEASURE = '(?: ?\\([^()]{1,24}\\)| ?/ ?[\\d¼-¾⅐-⅞][^ ]* ?[a-z]*)?';
@@ -19,13 +20,12 @@ const AMOUNT_GAP = new RegExp(
   'i',
 );
 
-/** Returns the token count of the modifier that ends before `endIndex`, or 0. */
+/** Returns the token count of the one- or two-word modifier that ends before `endIndex`, or 0. */
 function measureModifier({ tokens }: Sentence, endIndex: number, rules: CompiledRules): number {
-  for (let length = Math.min(MAX_MODIFIER_LENGTH, endIndex); length > 0; length -= 1) {
-    const key = joinTokenKeys(tokens.slice(endIndex - length, endIndex));
-    if (rules.vocabulary.modifiers.has(key)) return length;
-  }
-  return 0;
+  const { modifiers } = rules.vocabulary;
+  const lastKey = tokens[endIndex - 1]?.key ?? '';
+  if (modifiers.has(`${tokens[endIndex - 2]?.key} ${lastKey}`)) return 2;
+  return Number(modifiers.has(lastKey));
 }
 
 /** True for a word that says how the food was prepared: "finely", "chopped". */
@@ -61,7 +61,8 @@ export function findDescriptorIndex(
   while (index > minIndex) {
     const token = sentence.tokens[index - 1];
     const punctuation = sentence.tokens[index]?.punctuation;
-    if (!token || isNumberToken(token) || QUANTITY_HINT.test(token.key)) break;
+    if (!token || (punctuation !== '' && index === startIndex)) break;
+    if (isNumberToken(token) || NUMBER_WORDS.has(token.key)) break;
     const modifierLength = measureModifier(sentence, index, rules);
     const isInSeries = punctuation === ',' && index < startIndex && modifierLength > 0;
     if (punctuation !== '' && !isInSeries) break;
@@ -76,12 +77,20 @@ export function findDescriptorIndex(
   return Math.max(minIndex, index);
 }
 
+/** False for the later foods of "flour, salt and the eggs", which no amount can precede. */
+function canFollowAmount({ tokens }: Sentence, descriptorIndex: number): boolean {
+  const index = descriptorIndex - Number(tokens[descriptorIndex - 1]?.key === 'the');
+  return tokens[index]?.punctuation !== ',' && !LIST_LINKS.has(tokens[index - 1]?.key ?? '');
+}
+
 /** Finds the amount that measures the noun phrase at `descriptorIndex`: "2 tbsp of the butter". */
 export function findMentionAmount(
-  { tokens, stepText }: Sentence,
+  sentence: Sentence,
   minIndex: number,
   descriptorIndex: number,
 ): AmountMatch | null {
+  if (!canFollowAmount(sentence, descriptorIndex)) return null;
+  const { tokens, stepText } = sentence;
   const end = tokens[descriptorIndex]?.start ?? 0;
   const firstToken = tokens
     .slice(minIndex, descriptorIndex)

@@ -73,6 +73,8 @@ export interface MentionScope {
   lookup: LineLookup;
   /** The token keys of the title, of every heading and of lead-ins such as "For the sauce:". */
   headingKeys: PhraseSet;
+  /** The `headingKeys` without the title's flavors and sides, which the recipe may not make. */
+  productKeys: PhraseSet;
   /** The text of all steps, in lowercase. */
   directionsText: string;
 }

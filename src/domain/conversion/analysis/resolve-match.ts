@@ -1,149 +1,52 @@
-import { findFoodsInTokens, type FoodMatch } from '@domain/guide/find-foods';
-import type { TokenRange } from '@domain/guide/phrase-trie';
+import type { FoodMatch } from '@domain/guide/find-foods';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { CONJUNCTIONS, PARTICLES } from '../rules/function-words';
+import { CONJUNCTIONS } from '../rules/function-words';
 import { isBought, isPluralAt, isServed } from './classify-match';
 import { isOwnMixture, isRecipeProduct, isTitleDish } from './detect-product';
+import { findElidedLines, findRelatedLines, findWholeLines } from './find-candidates';
 import {
-  findElidedLines,
-  findRelatedLines,
-  findShortenedLines,
-  findWholeLines,
-} from './find-candidates';
-import type { AnalyzedLine, Mention, MentionScope, Sentence } from './recipe-analysis';
+  findFlavorReference,
+  findInnerReferences,
+  hasOnlyPlainWords,
+} from './find-inner-references';
+import type { MentionScope, Sentence } from './recipe-analysis';
+import { createReference, resolveByName, type Reference } from './resolve-by-name';
 import { getKeyBefore } from './split-sentences';
 
-/** A mention before its noun phrase is read. */
-export type Reference = TokenRange & Pick<Mention, 'match' | 'lines' | 'extent'>;
-
-function isMassNounLine({ line, scan }: AnalyzedLine): boolean {
-  return line.unit !== null && line.raw.charAt((scan.mainMatch?.end ?? 0) - 1) !== 's';
-}
-
-function createReference(
-  match: FoodMatch,
-  lines: AnalyzedLine[],
-  extent: Mention['extent'],
-): Reference {
-  return { startIndex: match.startIndex, endIndex: match.endIndex, match, lines, extent };
-}
-
-/** Resolves a match that is a line's food or a short form of its name. */
-function resolveByName(
-  match: FoodMatch,
-  sentence: Sentence,
-  scope: MentionScope,
-): Reference | null {
-  const isIntermediate = scope.rules.vocabulary.intermediates.has(getRangeKey(sentence, match));
-  const exactLines = scope.lookup.byFoodId.get(match.food.id);
-  const isPlural = isPluralAt(sentence, match.endIndex - 1);
-  // "The sauce" is never the soy sauce, while "the dough" may be a bought dough.
-  if (isIntermediate && match.food.tags.length === 0) return null;
-  const lines = [
-    ...new Set([...(exactLines ?? []), ...findShortenedLines(match, sentence, scope)]),
-  ];
-  if (lines.length === 0) return null;
-  const isCollective = isPlural && lines.length > 1 && (exactLines?.every(isMassNounLine) ?? true);
-  return createReference(match, lines, isCollective ? 'all' : 'one');
-}
-
-/** Resolves some of the words of a longer food term. */
-function resolveWords(
-  range: TokenRange,
-  sentence: Sentence,
-  scope: MentionScope,
-): Reference | null {
-  if (scope.rules.vocabulary.intermediates.has(getRangeKey(sentence, range))) return null;
-  const tokens = sentence.tokens.slice(range.startIndex, range.endIndex);
-  const match = findFoodsInTokens(tokens, scope.index).find(
-    ({ startIndex, endIndex }) => endIndex - startIndex === tokens.length,
-  );
-  return match ? resolveByName({ ...match, ...range }, sentence, scope) : null;
-}
-
-/** Finds the recipe's own foods inside a longer term: the "cheese" of "cheese sauce". */
-function findInnerReferences(
-  match: FoodMatch,
-  sentence: Sentence,
-  scope: MentionScope,
-): Reference[] {
-  const references: Reference[] = [];
-  let { startIndex } = match;
-  while (startIndex < match.endIndex) {
-    let reference: Reference | null = null;
-    let endIndex = match.endIndex - Number(startIndex === match.startIndex);
-    for (; endIndex > startIndex && !reference; endIndex -= 1) {
-      reference = resolveWords({ startIndex, endIndex }, sentence, scope);
-    }
-    if (reference) references.push(reference);
-    startIndex = reference?.endIndex ?? startIndex + 1;
-  }
-  return references;
-}
-
-/** Links the "peanut" of "the peanut sauce" to the peanut butter that the sauce is made of. */
-function findFlavorReference(
-  { startIndex, endIndex }: FoodMatch,
-  sentence: Sentence,
-  { index, lookup, rules }: MentionScope,
-): Reference | null {
-  const { headNouns, intermediates } = rules.vocabulary;
-  const [flavorToken, nounToken, ...otherTokens] = sentence.tokens.slice(startIndex, endIndex);
-  if (!flavorToken || !headNouns.has(nounToken?.key ?? '') || otherTokens.length > 0) return null;
-  const [flavor] = intermediates.has(flavorToken.key)
-    ? []
-    : findFoodsInTokens([flavorToken], index);
-  const lines = lookup.byWord
-    .get(flavorToken.key)
-    ?.filter(({ scan }) => flavor?.tags.some((tag) => scan.mainMatch?.tags.includes(tag)));
-  return flavor && lines?.length
-    ? createReference({ ...flavor, startIndex, endIndex: startIndex + 1 }, lines, 'one')
-    : null;
-}
-
-/** True when the rest of the term adds no food: the "fried" of "fried chicken". */
-function hasOnlyPlainWords(
-  match: FoodMatch,
-  references: readonly Reference[],
-  sentence: Sentence,
-  { rules: { vocabulary, verbs }, lookup }: MentionScope,
-): boolean {
-  const { headNouns, cuts, modifiers, states } = vocabulary;
-  return sentence.tokens.slice(match.startIndex, match.endIndex).every(({ key }, offset) => {
-    const index = match.startIndex + offset;
-    return (
-      references.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex) ||
-      [headNouns, cuts, modifiers, states, verbs, PARTICLES, CONJUNCTIONS].some((words) =>
-        words.has(key),
-      ) ||
-      (offset === 0 &&
-        lookup.byWord.get(key)?.every(({ scan }) => scan.mainMatch?.food.tags.length === 0))
-    );
-  });
-}
-
 /** True for "a dash of fish sauce" beside a line of fish, and false for "2 tbsp garlic butter". */
-function isSeparateProduct(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
-  const { accompaniments, blends, byproducts } = rules.vocabulary;
+function isSeparateProduct(
+  match: FoodMatch,
+  sentence: Sentence,
+  { rules, lookup }: MentionScope,
+): boolean {
+  const { accompaniments, blends, byproducts, cutAnimals } = rules.vocabulary;
   if (accompaniments.has(getRangeKey(sentence, match))) return false;
   const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  // "Serve with grilled chicken" means the recipe's own chicken.
+  if (cutAnimals.has(nounKey) && lookup.byShortTerm.has(nounKey)) return false;
   return blends.has(nounKey) || byproducts.has(nounKey)
     ? isServed(match, sentence, rules)
     : isBought(match, sentence, rules);
 }
 
-/** "With cookies", or a crust that no line could make, may be bought. That earns a caution. */
+/** "With cookies", or a praline whose nuts no line has, may be bought. That earns a caution. */
 function listDoubtfulProducts(
   match: FoodMatch,
   sentence: Sentence,
-  { lookup, headingKeys }: MentionScope,
+  { lookup, headingKeys, productKeys, rules }: MentionScope,
 ): Reference[] {
-  const isAnnounced = headingKeys.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
-  const isNew = getKeyBefore(sentence, match.startIndex) === 'with';
-  const canBeMade = !isNew && match.tags.some((tag) => lookup.tags.has(tag));
-  if (isAnnounced || canBeMade || !match.food.ingredientId || match.tags.length === 0) return [];
-  return [createReference({ ...match, tags: [], possibleTags: match.tags }, [], 'one')];
+  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  const isShape = rules.vocabulary.shapes.has(nounKey) && !isPluralAt(sentence, match.endIndex - 1);
+  if (productKeys.has(nounKey) || isShape) return [];
+  const isNew =
+    !!match.food.ingredientId &&
+    getKeyBefore(sentence, match.startIndex) === 'with' &&
+    !headingKeys.has(nounKey);
+  const possibleTags = match.tags.filter((tag) => isNew || !lookup.tags.has(tag));
+  return possibleTags.length > 0
+    ? [createReference({ ...match, tags: [], possibleTags }, [], 'one')]
+    : [];
 }
 
 /** Links a food in a step to lines. The result is empty for something that the recipe makes. */

@@ -1,6 +1,7 @@
 import type { Food } from '@domain/guide/guide-schema';
 import { tokenizeText } from '@domain/guide/tokenize';
 
+import { isPluralAt } from '../analysis/classify-match';
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
@@ -43,6 +44,7 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
   if (filterRestrictedTags(match.tags, context).length > 0) return false;
   const { matches, mainMatch } = decision.source.scan;
   const previousKey = getKeyBefore(sentence, startIndex);
+  const nounKey = sentence.tokens[mention.endIndex - 1]?.key ?? '';
   const foodTags = filterRestrictedTags(match.food.tags, context);
   const isQualified =
     foodTags.length > 0 && foodTags.every((tag) => !match.possibleTags.includes(tag));
@@ -52,15 +54,15 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
     match.food !== mainMatch?.food && matches.some(({ food }) => food === match.food);
   // The swap of "rice with almonds" is not for the rice.
   const isKeptFood =
-    match.food === mainMatch?.food &&
-    decision.swap?.option?.ingredientId !== match.food.ingredientId &&
-    !!decision.swapsByFood?.size;
+    !!decision.swapsByFood?.size &&
+    filterRestrictedTags(mainMatch?.tags ?? [], context).length === 0;
+  // "The flavorings" also covers lines that do not go by that word.
+  const isGroupName =
+    isPluralAt(sentence, mention.endIndex - 1) && context.rules.vocabulary.ownMixtures.has(nounKey);
   const fitsAlternative =
     isAuthorAlternative(decision) &&
-    tokenizeText(decision.swap?.name ?? '').some(
-      ({ key }) => key === sentence.tokens[mention.endIndex - 1]?.key,
-    );
-  return isQualified || isDishName || isOtherFood || isKeptFood || fitsAlternative;
+    tokenizeText(decision.swap?.name ?? '').some(({ key }) => key === nounKey);
+  return isQualified || isDishName || isOtherFood || isKeptFood || isGroupName || fitsAlternative;
 }
 
 /** True for a food that the line offers besides its own: an alternative, or another kind of food. */
@@ -138,10 +140,6 @@ export function resolveLine(
     return leaveMention(mention, line.remainingTags, getFinalName(decision));
   const ownSwap = findOwnSwap(mention, decision);
   if (ownSwap) return { mention, kind: 'swap', swap: ownSwap, decision: null };
-  // The other foods of a list line stay as they are.
-  if (swap && !swap.option && decision.swapsByFood?.size) {
-    return leaveMention(mention, filterRestrictedTags(mention.match?.tags ?? [], context));
-  }
 
   const tags = filterRestrictedTags(
     source.scan.matches.flatMap((match) => match.tags),

@@ -1,0 +1,47 @@
+import { convertSketch, createAvoidPreferences } from '@test/fixtures/conversion';
+
+describe('a food that no line could make', () => {
+  it.each([
+    { title: 'Rice with peanut sauce', text: 'Serve with peanut sauce.', tag: 'peanuts' },
+    { title: 'Pesto rice', text: 'Stir in pesto.', tag: 'nuts' },
+    { title: 'Rice with aioli', text: 'Serve with aioli.', tag: 'eggs' },
+    { title: 'Soup with croutons', text: 'Top with the croutons.', tag: 'gluten' },
+    { title: 'Baked apples', text: 'Sprinkle with the praline.', tag: 'nuts' },
+    { title: 'Stew', text: 'Stir in the roux.', tag: 'gluten' },
+    { title: 'Baked apples', text: 'Whisk sugar and cream until thick.', tag: 'dairy' },
+    { title: 'Baked apples', text: 'Spoon over the apple cream.', tag: 'dairy' },
+  ] as const)('does not pass in silence in "$text"', ({ title, text, tag }) => {
+    const lines = ['1 cup rice', '4 apples', '2 tbsp sugar'];
+    const { steps } = convertSketch({ title, lines, steps: [text] }, createAvoidPreferences(tag));
+    expect(steps[0]).not.toMatchObject({ text, flag: null, caution: null });
+  });
+});
+
+it('replaces a side that the title names, although a line has its tag', () => {
+  const { steps } = convertSketch({
+    title: 'Pears with ice cream',
+    lines: ['2 pears', '1 tbsp butter'],
+    steps: ['Scoop ice cream on top.'],
+  });
+  expect(steps[0].text).toBe('Scoop vegan ice cream on top.');
+});
+
+it("gives no caution for the title's own dish", () => {
+  const { steps } = convertSketch(
+    {
+      title: 'Almond cookies with lemon',
+      lines: ['2 cups almond flour'],
+      steps: ['Cool the cookies.'],
+    },
+    createAvoidPreferences('gluten'),
+  );
+  expect(steps[0]).toMatchObject({ flag: null, caution: null });
+});
+
+it("takes served meat for the recipe's own", () => {
+  const { steps } = convertSketch({
+    lines: ['2 chicken breasts'],
+    steps: ['Serve the slaw with cooked chicken.'],
+  });
+  expect(steps.at(-1).text).toMatch(/tofu\.$/);
+});
