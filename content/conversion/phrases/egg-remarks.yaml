@@ -6,6 +6,8 @@ patternParts:
   strayYolk: '(?:no|any)(?: (?:traces?|specks?|bits?|drops?) of)?(?: the)? {eggPart}'
   intoBowls: ' into (?:two|2|separate|different)(?: [a-z]+){0,3} bowls'
   separateEggs: '(?:carefully )?\bseparate {amount}{the}{eggPart}(?: (?:into|from|and|of) {amount}{the}{eggPart}){0,2}{intoBowls}?'
+  # A warning that also covers meat or fish, or gives a temperature, still applies.
+  otherHazard: 'chicken|poultry|turkey|meat|beef|steak|pork|lamb|fish|seafood|shrimp|oyster|°|degrees'
   takingCare: '(?:mak(?:e|ing) sure|be(?:ing)? (?:very )?(?:careful|sure)|tak(?:e|ing) care|ensur(?:e|ing))'
 
 phraseGroups:
@@ -15,9 +17,11 @@ phraseGroups:
       # "Raw eggs may carry salmonella."
       - keywords: salmonella, pregnant, elderly, immune, foodborne, food borne, egg safety
         pattern: 'safety|salmonella|pregnant|elderly|immune|food.?borne'
+        unless: '{otherHazard}'
         remove: tip
       - keywords: raw egg, uncooked egg, undercooked egg, raw state, served raw
         pattern: '\b(?:served|contains?|uses|consum\w+|eating|concern\w*|warning|caution)\b'
+        unless: '{otherHazard}'
         remove: sentence
       # "Save the yolks for another use."
       - keywords: yolk, white
@@ -40,7 +44,7 @@ phraseGroups:
     rules:
       # "Separate the eggs, putting the whites in a clean bowl."
       - keywords: separate
-        pattern: '{separateEggs},? (?:putting|placing|dropping)\b'
+        pattern: '{separateEggs},? (?:putting|placing|dropping|and (?:put|place))\b'
         roles: &splitRoles [separated, separated-chilled, baked-foam, meringue, meringue-topping]
         rewrite: put
       - keywords: separate
@@ -64,6 +68,9 @@ phraseGroups:
         pattern: '{separateEggs}'
         roles: *splitRoles
         flag: There are no eggs to separate, so skip that part. The aquafaba replaces the whites.
+      - keywords: salmonella
+        pattern: '{food}'
+        flag: The warning about egg does not apply to {replacement}. Still follow the rest of it.
       - keywords: pasteurize, pasteurise
         pattern: ',? to pasteuri[sz]e(?:{object}| them| it)'
         rewrite: ''

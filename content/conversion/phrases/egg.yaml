@@ -38,7 +38,7 @@ phraseGroups:
     scope: recipe
     rules:
       - keywords: package, packet, box
-        pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake|mix) (?:[a-z]+ ){0,3}(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per)\b'
+        pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake|mix) (?:[a-z]+ ){0,3}(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per|directs|says|instruct\w*)\b'
         unless: '{food}|\beggs?\b'
         note: For each egg that the package calls for, use 1 tbsp ground flaxseed soaked in 3 tbsp water.
   - roleSets: [egg]

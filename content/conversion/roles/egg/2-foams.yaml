@@ -17,11 +17,9 @@ roleSets:
         later: ['peak, stiff, thick, $volumeWords', 'fold, folding', bake]
         weightRatio: { to: $batterFlours, min: 1.35 }
         unless:
-          {
-            line: 'yolk, white, separated',
-            sentence: 'yolk, egg white, the white',
-            group: $icingGroups,
-          }
+          line: 'yolk, white, separated'
+          sentence: 'yolk, egg white, the white'
+          group: $icingGroups
       - role: baked-foam
         title: $foamCakes
         step: peak, stiff, fold, folding
@@ -64,11 +62,9 @@ roleSets:
         later: ['peak, stiff', 'fold, folding', bake, 'puff, puffed, puffy, risen']
         grams: { min: 85 }
         unless:
-          {
-            line: egg yolk,
-            siblings: $leaveners,
-            title: '$denseBakes, macaroon, macaron, meringue, pavlova',
-          }
+          line: egg yolk
+          siblings: $leaveners
+          title: '$denseBakes, macaroon, macaron, meringue, pavlova'
 
       # Whole eggs whose yolks and whites go their own ways.
       - role: meringue-topping
@@ -139,11 +135,9 @@ roleSets:
         isExplicit: true
         sentence: peak, until stiff, stiffly
         unless: { line: yolk }
-      - {
-          role: whipped,
-          sentence: meringue,
-          unless: { line: yolk, sentence: 'save, reserve, keep' },
-        }
+      - role: whipped
+        sentence: meringue
+        unless: { line: yolk, sentence: 'save, reserve, keep' }
       - { role: whipped, line: white, title: $foamDishes, unless: { line: yolk } }
       - role: whipped
         title: meringue, pavlova, macaron, royal icing

@@ -20,7 +20,7 @@ roleSets:
           to your desired doneness, to desired doneness, do not crack, in their shell, in the shell, water to cover
         unless:
           line: 'yolk, white, beaten'
-          sentence: 'whisk, beat, beaten, flour, sugar, no longer runny'
+          sentence: 'whisk, beat, beaten, flour, sugar, no longer runny, stirring'
       - role: cooked-whole
         verb: boil, hard boil, soft boil, poach, peel, halve, quarter, slice, chop, dice, grate, fry
         unless: { line: 'yolk, white, beaten', verb: 'whisk, beat, scramble' }

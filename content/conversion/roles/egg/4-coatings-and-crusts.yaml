@@ -24,7 +24,7 @@ roleSets:
         recipe: $savoryFoods
         unless: &mixedIntoDough
           line: divided
-          sentence: flour, yeast, vanilla, mixer, add the egg, add egg, mix in, stir in, beat in, dip, dredge
+          sentence: flour, yeast, vanilla, mixer, add the egg, add egg, mix in, stir in, beat in
           grams: { min: 140 }
       - { role: wash, isExplicit: true, sentence: $brushWords, unless: *mixedIntoDough }
       # "Beat the last egg with water. Brush it over the loaf."

@@ -13,6 +13,20 @@ roleSets:
         siblings: [condensed milk, 'lime juice, lemon juice, lime']
         later: bake
         unless: { siblings: '$leaveners, cream cheese', line: white }
+      # A custard that goes into a water bath.
+      - role: thin-custard
+        siblings: [$custardLiquids, $sweeteners]
+        later:
+          [
+            $ovenWords,
+            'water bath, bain marie, halfway up, half way up, up the side',
+            'ramekin, custard cup, custard',
+          ]
+        recipe: water bath, bain marie, hot water, boiling water, kettle
+        unless:
+          siblings: $leaveners, $savoryFoods, flour, bread, brioche, challah, cream cheese, pumpkin
+          title: bread, cheesecake, rice
+          line: white
       # Yolks cooked with milk or juice, as for a cream pie or a curd.
       - role: stirred-custard
         step: [$stoveWords, $thickeningWords]
@@ -117,11 +131,9 @@ roleSets:
         recipe: bake
         weightRatio: { to: $batterFlours, min: 1.5 }
         unless:
-          {
-            siblings: '$savoryFoods, $leaveners, chocolate, cocoa',
-            title: '$cakeTitles, crepe, pancake, blintz',
-            line: white,
-          }
+          siblings: '$savoryFoods, $leaveners, chocolate, cocoa'
+          title: '$cakeTitles, crepe, pancake, blintz'
+          line: white
       # Bread soaked in sweet milk.
       - role: custard
         siblings: ['bread, brioche, challah, croissant, panettone', $custardLiquids, $sweeteners]

@@ -54,11 +54,9 @@ roleSets:
         unless:
           sentence: 'into the pot, to the pot, soup, wok, noodle, simmer, skillet'
           title: stir fry
-      - {
-          role: savory-binder,
-          siblings: [$savoryFoods, $boundFoods],
-          unless: { sentence: 'soup, wok, noodle, simmer, skillet' },
-        }
+      - role: savory-binder
+        siblings: [$savoryFoods, $boundFoods]
+        unless: { sentence: 'soup, wok, noodle, simmer, skillet' }
       # Egg stirred into hot pasta or a cream sauce.
       - role: emulsion
         siblings: $savoryFoods

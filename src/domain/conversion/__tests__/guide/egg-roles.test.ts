@@ -170,6 +170,12 @@ describe('the role of eggs', () => {
       steps: ['Whip the whites to peaks and add the yolks.', 'Dip the peppers and fry them.'],
       expectedFlag: 'held up by whipped egg',
     },
+    {
+      title: 'Bay leaf creams',
+      lines: ['4 egg yolks', '2 cups heavy cream', '1/4 cup sugar'],
+      steps: ['Mix the yolks, cream and sugar.', 'Bake in ramekins in a water bath.'],
+      expectedFlag: 'will not set in the oven',
+    },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
     expect(joinFlags(sketch)).toContain(expectedFlag);
   });

@@ -1,4 +1,4 @@
-import { convertSketch, convertStep } from '@test/fixtures/conversion';
+import { convertSketch, convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
 
 function convertCustardStep(text: string) {
   return convertSketch({
@@ -64,6 +64,13 @@ describe('wording that is tied to eggs', () => {
     expect(
       convertSketch({ title: 'Mousse', lines: ['2 egg whites'], steps: [text] }).steps,
     ).toMatchObject([{ text: 'Whip the aquafaba.', flag: null }]);
+  });
+
+  it('keeps a warning that also covers the meat that remains', () => {
+    const text = 'Chicken can carry salmonella, so cook it to 165°F.';
+    expect(convertStep(['2 eggs', '1 lb chicken'], text, createAvoidPreferences('eggs')).text).toBe(
+      text,
+    );
   });
 
   it('does not wait for scrambled tofu to set', () => {
