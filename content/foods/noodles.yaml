@@ -1,5 +1,5 @@
 - tags: [gluten]
-  genericTerms: [noodles]
+  genericTerms: [noodles, pasta]
   foods:
     - terms: egg noodles, wide egg noodles, lokshen, kluski, spaetzle, spätzle, fine egg noodles,
         medium egg noodles, thin egg noodles
@@ -9,7 +9,7 @@
       unitGrams: { package: 340, bag: 340, nest: 60 }
     - terms: cooked egg noodles, cooked wide egg noodles, cooked medium egg noodles
       tags: [gluten, eggs]
-      genericTerms: [noodles, egg noodles]
+      genericTerms: [noodles, egg noodles, pasta]
       gramsPerCup: 160
     - terms: egg-free noodles, egg-free wide noodles
       genericTerms: [noodles, pasta]

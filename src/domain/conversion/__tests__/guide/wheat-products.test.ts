@@ -126,3 +126,13 @@ it('soaks rice noodles that the recipe never boils', () => {
     '8 oz rice noodles, soaked in hot water until pliable',
   ]);
 });
+
+it('reads "the pasta" as the only noodles of the recipe', () => {
+  const step = convertStep(
+    ['8 oz lo mein noodles'],
+    'Drain the pasta.',
+    createAvoidPreferences('gluten'),
+  );
+
+  expect(step).toMatchObject({ text: 'Drain the rice noodles.', flag: null });
+});
