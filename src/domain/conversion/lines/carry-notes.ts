@@ -1,4 +1,5 @@
 import type { Role } from '@domain/guide/conversion-rules-schema';
+import { tokenizeText } from '@domain/guide/tokenize';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { formatMeasurement } from '@domain/measurement/format-measurement';
 import type { LineComponent } from '@domain/recipe/recipe-body';
@@ -7,6 +8,7 @@ import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
 import { listMatches } from '../rules/list-matches';
+import { hasCommonPhrase } from '../rules/phrase-list';
 import { listSecondFoods } from './classify-second-food';
 import { findExtraMatch, findOwnAmount } from './second-foods';
 
@@ -36,7 +38,9 @@ export function findPreparations(
   replacementName: string,
   rules: readonly Preparation[],
 ): string[] {
+  const keys = new Set(tokenizeText(text).map(({ key }) => key));
   const matches = rules
+    .filter(({ keywords }) => keywords.size === 0 || hasCommonPhrase(keywords, keys))
     .flatMap(({ pattern, replacement }) => {
       const patternMatches = listMatches(text, pattern);
       const isRuledOut = patternMatches.length > 0 && replacement?.test(replacementName) === false;
