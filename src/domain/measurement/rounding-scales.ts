@@ -11,6 +11,8 @@ export interface RoundingScale {
 
 const EXACT = 0.0005;
 const CLOSE = 0.04;
+/** Within this, rounding to tablespoons would give the same amount: 8 tbsp for ½ cup. */
+const NEAR = 0.06;
 /** Just under the 10% that any rounded amount may differ from the exact one. */
 const LOOSE = 0.095;
 
@@ -18,6 +20,7 @@ const SPOON_SCALES: readonly RoundingScale[] = [
   { unit: 'tbsp', denominators: [1], minQty: 0, tolerance: CLOSE },
   { unit: 'tbsp', denominators: [1], minQty: 6, tolerance: LOOSE },
   { unit: 'tbsp', denominators: [2], minQty: 0.95, tolerance: LOOSE },
+  { unit: 'tbsp', denominators: [4], minQty: 2, tolerance: LOOSE },
   { unit: 'tsp', denominators: [4], minQty: 1, tolerance: LOOSE },
   { unit: 'tsp', denominators: [8], minQty: 0, tolerance: Infinity },
 ];
@@ -34,6 +37,7 @@ export const ROUNDING_SCALES = {
     us: [
       { unit: 'cup', denominators: [4, 3], minQty: 0, tolerance: CLOSE },
       { unit: 'cup', denominators: [8], minQty: 1, tolerance: LOOSE },
+      { unit: 'cup', denominators: [4], minQty: 0, tolerance: NEAR },
       ...SPOON_SCALES,
     ],
     metric: [

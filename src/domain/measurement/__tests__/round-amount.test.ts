@@ -16,6 +16,8 @@ it.each([
   [1 / 32, 'cup', '1½ tsp'],
   [2 / 3, 'cup', '⅔ cup'],
   [12, 'tbsp', '¾ cup'],
+  [8.4, 'tbsp', '½ cup'],
+  [6.75, 'tsp', '2¼ tbsp'],
   [3, 'tsp', '1 tbsp'],
   [4, 'tsp', '4 tsp'],
   [0.01, 'tsp', '⅛ tsp'],
