@@ -29,7 +29,7 @@ preparations:
   - keywords: divided, optional, taste, needed, desired
     pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
   - keywords: more, extra, additional
-    pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
+    pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch |handful |splash |knob )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
   - keywords: for, to
     pattern: '\b(?=for|to){notAfterMeasure}(?:for (?:the )?(?!shaving|grating)[a-z]+ing(?: (?:the )?(?:[a-z]+ )?(?:{bakeware}|tops?|surface))?(?! [a-z])|for garnish|for (?:the )?(?:pans?|tins?|top|dish|griddle)|to (?:serve|garnish|finish|decorate|grease|dust))\b'
   - keywords: plus, +
@@ -76,7 +76,7 @@ preparations:
     replacement: '{uncut}.*{cuttable}'
   # Cuts in other words: "cut very thin", "2 cups 1-inch cubes ham".
   - keywords: cut, pieces, cubes, chunks
-    pattern: '\bcut (?:very )?thin(?:ly)?\b|^[\d/ ]+(?:-inch|") (?:pieces|cubes|chunks)'
+    pattern: '\bcut (?:very )?thin(?:ly)?\b|(?<=^|, )\d[\d/ ]*(?:[ -]inch|") (?:pieces|cubes|chunks)'
     replacement: '{uncut}.*{cuttable}'
   - keywords: cubed, diced, cut
     pattern: '\b(?:cubed|diced|cut{cutShape})\b'

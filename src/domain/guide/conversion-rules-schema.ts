@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { tagSchema } from '@domain/diet/tags';
+
 import { patternSchema, phraseListSchema } from './rule-field-schemas';
 import { stepRulesSchema } from './step-rules-schema';
 import { vocabularySchema } from './vocabulary-schema';
@@ -110,9 +112,9 @@ export const conversionRulesSchema = z.object({
   omittedNotePattern: patternSchema,
   /** Matches a note that says how a food is cut. The author's cut displaces the option's. */
   cutPattern: patternSchema,
-  /** The author's words (`pattern`) that are dropped after an option's `qualifier`. */
+  /** The author's words (`pattern`) that a product loses with `qualifier`, or when `tag` is avoided. */
   qualifierExclusions: z.array(
-    z.strictObject({ qualifier: patternSchema, pattern: patternSchema }),
+    z.strictObject({ qualifier: patternSchema, tag: tagSchema.optional(), pattern: patternSchema }),
   ),
   /** Words that change a product's density. With a `qualifier`, its cups then stay cups. */
   densityCues: phraseListSchema,

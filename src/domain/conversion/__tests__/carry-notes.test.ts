@@ -107,6 +107,8 @@ describe("a line's note", () => {
     { text: '4 slices bacon, cut into thirds', expectedNote: 'cut into thirds' },
     { text: '4 oz ham, cut very thin', expectedNote: 'cut very thin' },
     { text: '2 cups 1-inch cubes ham', expectedNote: '1-inch cubes' },
+    { text: '8 oz ham, 1-inch cubes', expectedNote: '1-inch cubes' },
+    { text: '2 oz cheddar, plus a handful extra', expectedNote: 'plus a handful extra' },
     { text: '1 cup milk, scalded and cooled', expectedNote: 'scalded and cooled' },
     {
       text: '1 cup cheddar, plus cheddar curls, for serving',

@@ -43,10 +43,17 @@ describe('an option with a qualifier', () => {
     expect(convertLine('1 deep dish pie crust')[0]).toMatch(/deep dish/);
   });
 
-  it("keeps the caution of the author's product", () => {
+  it.each(['2 slices white bread', '1 seeded baguette'])('keeps the caution of "%s"', (text) => {
     const preferences = createAvoidPreferences('gluten', 'sesame');
-    const { lines } = convertSketch({ lines: ['2 slices white bread'] }, preferences, index);
+    const { lines } = convertSketch({ lines: [text] }, preferences, index);
     expect(lines[0].caution).toBe('May contain sesame — check the label');
+  });
+
+  it.each([
+    { text: '10 butter crackers', tag: 'dairy', word: 'butter' },
+    { text: '4 seeded buns', tag: 'sesame', word: 'seeded' },
+  ])('drops "$word" from "$text" for a cook who avoids $tag', ({ text, tag, word }) => {
+    expect(convertLine(text, createAvoidPreferences('gluten', tag))[0]).not.toContain(word);
   });
 
   it('does not repeat a unit that ends the name', () => {

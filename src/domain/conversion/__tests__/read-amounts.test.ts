@@ -68,6 +68,7 @@ describe('the amount to replace', () => {
     { text: '5 lb rotisserie chicken', expectedQty: 5 },
     { text: '4 lb chicken thighs with skin and bones', expectedQty: 3 },
     { text: '5 (2-pound) live lobsters', expectedQty: 3 },
+    { text: '2 (1.5 pound) salmon fillets', expectedQty: 3 },
     { text: '2 lb lobster meat', expectedQty: 2 },
   ])('is the edible weight of "$text"', ({ text, expectedQty }) => {
     expect(convertLine(text).components[0]).toMatchObject({ qty: expectedQty, unit: 'lb' });
@@ -90,9 +91,7 @@ describe('the amount to replace', () => {
   });
 
   it('includes a whole egg that follows yolks', () => {
-    expect(formatComponents(convertLine('1 egg yolk and 1 whole egg'))).toEqual([
-      '4 tbsp aquafaba',
-    ]);
+    expect(formatComponents(convertLine('1 egg yolk and 1 whole egg'))).toEqual(['¼ cup aquafaba']);
   });
 
   it.each([

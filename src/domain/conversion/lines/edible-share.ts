@@ -1,18 +1,5 @@
-import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
-
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-
-type EdibleShareSource = ConversionRules['edibleShares'][number];
-
-export interface EdibleShare extends Omit<EdibleShareSource, 'pattern' | 'unless'> {
-  pattern: RegExp;
-  unless: RegExp;
-}
-
-export function compileEdibleShare(source: EdibleShareSource): EdibleShare {
-  const { pattern = '', unless } = source;
-  return { ...source, pattern: new RegExp(pattern, 'i'), unless: new RegExp(unless, 'i') };
-}
+import type { EdibleShare } from '../rules/compile-line-rules';
 
 /** Returns the share of the line's weight that is left without bones or shell. */
 export function getEdibleShare(

@@ -1,12 +1,11 @@
 import type { UnitSystem } from '@domain/diet/preferences';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import type { Food, SubstitutionOption } from '@domain/guide/guide-schema';
-import { tokenizeText } from '@domain/guide/tokenize';
 import type { Amount } from '@domain/measurement/amount';
 import { roundAmount } from '@domain/measurement/round-amount';
 import { findUnit, type Unit } from '@domain/measurement/units';
 
-import { isPluralName } from '../rules/inflect-noun';
+import { getHeadKey, isPluralName } from '../rules/inflect-noun';
 import {
   convertToBasis,
   getProductFood,
@@ -32,10 +31,6 @@ const MAX_PORTION_GRAMS = 400;
 function hasSimilarDensity(first: Food, second: Food | undefined): boolean {
   if (!first.gramsPerCup || !second?.gramsPerCup) return true;
   return Math.abs(second.gramsPerCup / first.gramsPerCup - 1) <= DENSITY_TOLERANCE;
-}
-
-function getHeadKey(name: string): string | undefined {
-  return tokenizeText(name).at(-1)?.key;
 }
 
 /** "A pinch" measures anything. "2 slices" and "12" count only another kind of the same thing. */

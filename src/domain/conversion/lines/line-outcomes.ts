@@ -1,5 +1,4 @@
 import type { Tag } from '@domain/diet/tags';
-import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { roundAmount } from '@domain/measurement/round-amount';
@@ -7,12 +6,7 @@ import type { Line } from '@domain/recipe/recipe-body';
 import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
-import {
-  filterRestrictedTags,
-  findCaution,
-  isRestricted,
-  type ConversionContext,
-} from '../conversion-context';
+import { findCaution, isRestricted, type ConversionContext } from '../conversion-context';
 import { detectConflicts, scanLine } from '../detection/detect-conflicts';
 import { carryNotes } from './carry-notes';
 import { convertAddedFoods } from './convert-added-foods';
@@ -27,6 +21,7 @@ import {
   NO_MEASUREMENT,
   sortAmounts,
 } from './portion';
+import { listProductCautionTags } from './product-tags';
 import { scaleComponents } from './scale-components';
 import type { OptionAssessment, Requirements } from './select-option';
 
@@ -38,17 +33,6 @@ export interface Outcome {
 
 export function createReview(reviewReason: string, remainingTags: Tag[]): Outcome {
   return { fields: { state: 'review', reviewReason, remainingTags } };
-}
-
-/** Returns the brand-dependent tags of `food` that the qualifier in `productName` leaves. */
-function listProductCautionTags(
-  productName: string,
-  food: Food,
-  context: ConversionContext,
-): Tag[] {
-  return filterRestrictedTags(food.possibleTags, context).filter((tag) =>
-    findFoods(productName, context.index).some(({ possibleTags }) => possibleTags.includes(tag)),
-  );
 }
 
 export function replaceWithOption(
@@ -65,7 +49,7 @@ export function replaceWithOption(
   ];
   const foods = [option, ...addedFoods.map((added) => added.option ?? added.match)];
   const productTags = option.qualifier
-    ? listProductCautionTags(components[0]?.name ?? '', portion.food, context)
+    ? listProductCautionTags(components[0]?.name ?? '', option.qualifier, source, context)
     : [];
   const caution = findCaution(
     [...foods.flatMap(({ possibleTags }) => possibleTags), ...productTags],

@@ -7,6 +7,7 @@ import { CONTAINER_UNIT_IDS } from '@domain/measurement/unit-table';
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import { listCarriedNotes, removeAddedFoods } from './carry-notes';
+import { listUncancelledTags } from './product-tags';
 
 const BRACKETED = / ?\([^()]*\)/g;
 const CONTAINER = `(?:${[...CONTAINER_UNIT_IDS].join('|')})(?: of)?`;
@@ -15,7 +16,7 @@ const TEXT_BEFORE_PRODUCT = new RegExp(
   `^.*(?:[®™:,]|\\b(?:or(?: \\d+)?|the|from|${CONTAINER}) )`,
   'i',
 );
-const TEXT_AFTER_PRODUCT = /(?:[,*/]|\b(?:or|from|of|(?:\w+ed )?with|and)\b).*/i;
+const TEXT_AFTER_PRODUCT = /(?:[,*/(]|\b(?:or|from|of|(?:\w+ed )?with|and)\b).*/i;
 const PRODUCT_STATE =
   'ground|dry|dried|fresh|frozen|stale|day-old|(?:un|pre-?)?baked|prepared|purchased|store-bought';
 /** Words that stand before the qualifier: "finely crushed gluten-free pretzels". */
@@ -40,7 +41,10 @@ interface Wording {
 
 function removeExcludedWords(words: string, qualifier: string, context: ConversionContext): string {
   return context.rules.qualifierExclusions
-    .filter((exclusion) => exclusion.qualifier.test(qualifier))
+    .filter(
+      ({ qualifier: pattern, tag }) =>
+        pattern.test(qualifier) || (tag && context.restrictedTags.has(tag)),
+    )
     .reduce((text, { pattern }) => text.replace(pattern, ''), words.replace(/[®™]/g, ''))
     .split(' ')
     .filter((word) => word !== '' && !/^-|-$/.test(word))
@@ -107,7 +111,7 @@ export function describeQualifiedProduct(
   context: ConversionContext,
 ): string | null {
   const { mainMatch } = source.scan;
-  if (!mainMatch) return null;
+  if (!mainMatch || listUncancelledTags(mainMatch.tags, qualifier, context).length > 0) return null;
   for (const { prefix, words } of listProductWordings(source, mainMatch, context)) {
     const state = LEADING_STATE.exec(words)?.[0] ?? '';
     const product = qualifyName(words.slice(state.length), qualifier, context);

@@ -4,6 +4,8 @@ import type { ParsedLine } from '@domain/recipe/recipe-body';
 
 /** A large piece may weigh this many times its food's `pieceGrams`. */
 const MAX_PIECE_FACTOR = 2;
+/** A total may be this many times the usual weight of that many pieces. */
+const MAX_TOTAL_FACTOR = 1.5;
 /** A small piece may weigh this share of its food's `pieceGrams`. */
 const MIN_PIECE_FACTOR = 0.4;
 
@@ -40,8 +42,9 @@ export function resolvePieceSize(line: ParsedLine, food: Food | undefined): Pars
   if (!grams || EXPLICIT_SIZE.test(line.raw)) return line;
   const pieceCount = grams / food.pieceGrams;
   if (packageSize) {
+    const isTooHeavy = pieceCount > Math.max(Math.sqrt(qty), MAX_PIECE_FACTOR);
     const isTotal =
-      !ATTRIBUTIVE_SIZE.test(line.raw) && pieceCount > Math.max(Math.sqrt(qty), MAX_PIECE_FACTOR);
+      isTooHeavy && pieceCount <= qty * MAX_TOTAL_FACTOR && !ATTRIBUTIVE_SIZE.test(line.raw);
     return isTotal ? { ...line, packageSize: null, alternateAmount: size } : line;
   }
   const isTooLight = pieceCount < qty * MIN_PIECE_FACTOR;

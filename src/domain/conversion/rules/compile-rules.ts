@@ -2,8 +2,8 @@ import type { ConversionRules } from '@domain/guide/conversion-rules-schema';
 import { memoizeByIndex, type GuideIndex } from '@domain/guide/guide-index';
 import { createPhraseTrie, type PhraseTrie } from '@domain/guide/phrase-trie';
 
-import { compileEdibleShare, type EdibleShare } from '../lines/edible-share';
 import { compileCues, listCuePhraseSets, type Cue } from './compile-cues';
+import { compileLineRules, type LineRules } from './compile-line-rules';
 import {
   compilePhraseGroups,
   compilePreparations,
@@ -26,17 +26,12 @@ import {
 type Vocabulary = Record<keyof ConversionRules['vocabulary'], PhraseSet>;
 
 /** The guide's conversion rules, in the form in which they are matched. */
-export interface CompiledRules extends TechniqueLookup {
+export interface CompiledRules extends TechniqueLookup, LineRules {
   cuesByRoleSet: ReadonlyMap<string, Cue[]>;
   verbs: PhraseTrie<VerbForm>;
   vocabulary: Vocabulary;
   nonFoodPhrases: PhraseTrie<true>;
   preparations: Record<'line' | 'step', Preparation[]>;
-  cutPattern: RegExp;
-  omittedNotePattern: RegExp;
-  densityCues: PhraseSet;
-  edibleShares: EdibleShare[];
-  qualifierExclusions: { qualifier: RegExp; pattern: RegExp }[];
   phraseGroups: PhraseGroup[];
   /** Finds every cue, technique phrase and keyword in one pass over a text. */
   collector: PhraseCollector;
@@ -62,14 +57,7 @@ function compileRules(index: GuideIndex): CompiledRules {
     vocabulary,
     nonFoodPhrases: createPhraseTrie([...vocabulary.nonFoodPhrases].map((key) => [key, true])),
     preparations: compilePreparations(source),
-    edibleShares: source.edibleShares.map(compileEdibleShare),
-    densityCues: createPhraseSet(source.densityCues),
-    omittedNotePattern: new RegExp(source.omittedNotePattern, 'gi'),
-    cutPattern: new RegExp(source.cutPattern, 'i'),
-    qualifierExclusions: source.qualifierExclusions.map(({ qualifier, pattern }) => ({
-      qualifier: new RegExp(qualifier, 'i'),
-      pattern: new RegExp(pattern, 'gi'),
-    })),
+    ...compileLineRules(source),
     phraseGroups,
     collector: createPhraseCollector([
       ...[...cuesByRoleSet.values()].flat().flatMap(listCuePhraseSets),
