@@ -34,7 +34,7 @@ phraseGroups:
         rewrite: 190°F (88°C)
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
-        pattern: '(?<![\d(/–-]|to )(?=1[678]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
+        pattern: '(?<![\d(/–-]|to )(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
         unless: oven|bake|meringue|peak|\boil\b
         roles: *starchRoles
         replacement: cornstarch
@@ -49,7 +49,7 @@ phraseGroups:
         remove: sentence
       # "Whisk constantly so that the eggs do not scramble."
       - keywords: curdle, curdling, scramble, scrambled, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
-        pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling}|{lestScrambledEggs}|(?:but|and) {doesNot} {curdleWord})(?=[.,;)!]|$)'
+        pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling}|{lestScrambledEggs}|(?:but|and) {doesNot} {curdleWord})(?: (?:when|as|while) [^.,;)!]*)?(?=[.,;)!]|$)'
         rewrite: ''
       # "If you rush, you will end up with scrambled eggs."
       - keywords: scrambled egg

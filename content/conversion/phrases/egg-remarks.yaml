@@ -39,6 +39,10 @@ phraseGroups:
       - keywords: yolk
         pattern: ',? (?:and )?{takingCare} [^,.;]{0,25}\b{strayYolk}[^,.;()]*'
         rewrite: ''
+      # "Free of grease or even a speck of yolk."
+      - keywords: yolk
+        pattern: ',? (?:or|and) (?:even )?(?:a|any) (?:[a-z]+ )?(?:speck|trace|drop)s? of {eggPart}'
+        rewrite: ''
   - roleSets: [egg]
     scope: sentence
     rules:

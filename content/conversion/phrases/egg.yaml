@@ -22,7 +22,7 @@ verbSets:
     flag: '{replacement} will not scramble. Choose an option that does, or leave it out.'
 
 patternParts:
-  eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|pale'
+  eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|(?:light|pale)[ -]colou?red|pale'
   beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
   creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
@@ -75,6 +75,10 @@ phraseGroups:
       - keywords: yellow
         pattern: '\b(?:the )?yellow (?:just )?disappears'
         rewrite: blended
+      # "Beat 1 egg at a time into the batter."
+      - keywords: at a time
+        pattern: '(?<=\b(?:beat|add|whisk|mix|stir|incorporate|in) )(?:one|1) {food} at a time'
+        rewrite: the {replacement} a little at a time
       - keywords: at a time, one by one
         pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
         unless: '\b(?:dip|dredge|dunk|coat|working|soak)\b'
@@ -108,7 +112,7 @@ phraseGroups:
         replacement: ^crumbled
         rewrite: stir
       - keywords: crack, break
-        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three)?{object})'
+        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three| the \d+)?{object})'
         rewrite: pour
   - roleSets: [egg]
     scope: step
@@ -132,6 +136,10 @@ phraseGroups:
         pattern: '(?<={bakedLook}), {puffedLook},? and (?={bakedLook})'
         roles: &fillingRoles [custard, savory-custard, omelet]
         rewrite: ' and '
+      - keywords: light and puffy, light and puffed
+        pattern: '\blight and {puffedLook}'
+        roles: *fillingRoles
+        rewrite: set
       - keywords: puff
         pattern: '\bpuffs(?: up)?(?: slightly)?,? and (?=is |starts|begins|browns|sets|turns)'
         roles: *fillingRoles

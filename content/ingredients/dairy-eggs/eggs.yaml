@@ -115,7 +115,7 @@
       stepRules:
         - verbSets: [ordinary, tempering]
           rewrite: blended tofu
-          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so rest the cooked dish for 15 minutes before you cut it.
+          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so let the cooked dish rest until firm before you cut it.
     - id: egg-tofu-scramble
       name: Tofu scramble
       basis: 4

@@ -35,6 +35,14 @@ describe('wording that is tied to eggs', () => {
     expect(convertCustardStep(text)).toMatchObject({ text: expected, flag: null });
   });
 
+  it.each([
+    { text: 'Mix in 1 egg at a time.', expected: 'Mix in the flax mixture a little at a time.' },
+    { text: 'Crack the 3 eggs into a jug.', expected: 'Pour the flax mixture into a jug.' },
+    { text: 'Beat the eggs until light colored.', expected: 'Beat the flax mixture until smooth.' },
+  ])('rewrites "$text" for a batter', ({ text, expected }) => {
+    expect(convertStep(['3 eggs', '2 cups flour'], text).text).toBe(expected);
+  });
+
   it('keeps "pale and fluffy" where butter is beaten', () => {
     const lines = ['1 egg', '1/2 cup vegan butter', '1 cup flour'];
     expect(convertStep(lines, 'Beat the butter and egg until pale and fluffy.').text).toBe(
@@ -82,6 +90,7 @@ describe('wording that is tied to eggs', () => {
   it.each([
     { text: 'Bake until puffed and golden.', expected: 'Bake until golden.' },
     { text: 'Bake until golden, puffed and set.', expected: 'Bake until golden and set.' },
+    { text: 'Bake until light and puffy.', expected: 'Bake until set.' },
     { text: 'Bake until set and puffed.', expected: 'Bake until set.' },
     {
       text: 'Bake until rim is puffed and top is set.',
