@@ -45,19 +45,19 @@ vocabulary:
     bottle, champagne flute, champagne glass, martini glass, milk frother, milk solids, meat of,
     almond sized, cream until light, cream until fluffy, cream until pale, cream together until
     light, cream together until fluffy, pasta pot, pasta cooking liquid, pasta bowl, pastry cloth,
-    pastry bag, cheese platter, meat tenderiser, nut bag, nut brown, chestnut brown, hazelnut
-    brown, caramel brown, chocolate brown, elbow grease, vanilla caviar, roasting rack, poultry
-    rack, poultry shears, wine suggestion, wine pairing, cheese cloth, egg carton, bird's eye,
-    bird's nest, bird chile, bird chili, stock pot, flan ring, tart ring, meat side, stops
-    dripping, stop dripping, from dripping, not dripping, pasty, egg shape, flat iron griddle, ale
-    yeast, slow roast, dry roast, pan roast, oven roast, rough chop, stock up, trifle bowl, gravy
-    boat, punch bowl, jelly roll style, cinnamon roll style
+    pastry bag, cheese platter, meat tenderiser, nut bag, caramel brown, chocolate brown, elbow
+    grease, vanilla caviar, roasting rack, poultry rack, poultry shears, wine suggestion, wine
+    pairing, cheese cloth, egg carton, bird's eye, bird's nest, bird chile, bird chili, stock pot,
+    flan ring, tart ring, meat side, stops dripping, stop dripping, from dripping, not dripping,
+    pasty, egg shape, flat iron griddle, ale yeast, slow roast, dry roast, pan roast, oven roast,
+    rough chop, stock up, trifle bowl, gravy boat, punch bowl, jelly roll style, cinnamon roll
+    style, turns nut brown, is nut brown, is chestnut brown
   tools: >-
     chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
     liner, button, setting, attachment, function, program, cycle, carrier, fork, knife, baster,
     mill, whipper, coddler, mallet, pounder, tenderizer, grinder, grater, thermometer, probe,
-    injector, shears, size, color, colour, colored, coloured
+    injector, shears, size, colored, coloured
   containers: >-
     dish, pan, tin, pot, rack, tray, platter, plate, glass, goblet, ramekin, skillet, stone, foil,
     paper, parchment

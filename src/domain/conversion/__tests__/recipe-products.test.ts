@@ -7,6 +7,8 @@ describe('a food that no line could make', () => {
     { title: 'Rice with aioli', text: 'Serve with aioli.', tag: 'eggs' },
     { title: 'Soup with croutons', text: 'Top with the croutons.', tag: 'gluten' },
     { title: 'Baked apples', text: 'Sprinkle with the praline.', tag: 'nuts' },
+    { title: 'Pilaf', text: 'Stir until the nuts brown.', tag: 'nuts' },
+    { title: 'Pilaf', text: 'Stir until the nuts color.', tag: 'nuts' },
     { title: 'Stew', text: 'Stir in the roux.', tag: 'gluten' },
     { title: 'Baked apples', text: 'Whisk sugar and cream until thick.', tag: 'dairy' },
     { title: 'Baked apples', text: 'Spoon over the apple cream.', tag: 'dairy' },
@@ -44,4 +46,21 @@ it("takes served meat for the recipe's own", () => {
     steps: ['Serve the slaw with cooked chicken.'],
   });
   expect(steps.at(-1).text).toMatch(/tofu\.$/);
+});
+
+it('does not take cake flour for a cake', () => {
+  const text = 'Or sift in cake flour.';
+  const { steps } = convertSketch(
+    { lines: ['2 cups all-purpose flour'], steps: [text] },
+    createAvoidPreferences('gluten'),
+  );
+  expect(steps[0]).not.toMatchObject({ text, flag: null });
+});
+
+it('scans an equipment line that adds a food', () => {
+  const { lines } = convertSketch(
+    { lines: ['Equipment: a blender, plus pecans to garnish'] },
+    createAvoidPreferences('nuts'),
+  );
+  expect(lines[0].state).not.toBe('unchanged');
 });

@@ -25,7 +25,7 @@ export function isHeading(
 export function isNote({ qty }: Line, tokens: readonly Token[], rules: CompiledRules): boolean {
   const isOpener = (length: number): boolean =>
     rules.vocabulary.noteOpeners.has(joinTokenKeys(tokens.slice(0, length)));
-  return qty === null && (isOpener(1) || isOpener(2));
+  return qty === null && (isOpener(1) || isOpener(2)) && !tokens.some(({ key }) => key === 'plus');
 }
 
 /** True for "1 brioche mold", whose food words only say what the equipment is for. */

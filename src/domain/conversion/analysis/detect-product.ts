@@ -130,7 +130,11 @@ export function isRecipeProduct(
       set.has(word),
     );
   if (!accompaniments.has(key) && !words.every(isExplained)) return false;
-  if (words.some((word) => intermediates.has(word)))
+  // "Cake layer" is a product, and "cake flour" is not.
+  const hasProductNoun = [intermediates, accompaniments, headNouns].some((nouns) =>
+    hasNoun(nouns, key),
+  );
+  if (hasProductNoun && words.some((word) => intermediates.has(word)))
     return !isSuggestedSide(match, sentence, scope);
   return (
     hasNoun(accompaniments, key) &&
