@@ -64,3 +64,11 @@ it('scans an equipment line that adds a food', () => {
   );
   expect(lines[0].state).not.toBe('unchanged');
 });
+
+it('does not put a swap inside the name of bread flour', () => {
+  const { steps } = convertSketch(
+    { lines: ['2 cups all-purpose flour'], steps: ['Dust with bread flour.'] },
+    createAvoidPreferences('gluten'),
+  );
+  expect(steps[0].text).not.toContain('bread gluten-free');
+});

@@ -67,7 +67,11 @@ export function hasOnlyPlainWords(
   sentence: Sentence,
   { rules: { vocabulary, verbs }, lookup }: MentionScope,
 ): boolean {
-  const { headNouns, cuts, modifiers, states } = vocabulary;
+  const { headNouns, cuts, modifiers, states, dishes, leadingVerbs } = vocabulary;
+  const firstKey = sentence.tokens[match.startIndex]?.key ?? '';
+  // The first word of "bread flour" is a dish, although it can be a verb.
+  const hasDishName = dishes.has(firstKey) && !leadingVerbs.has(firstKey);
+  if (hasDishName && references[0]?.startIndex !== match.startIndex) return false;
   return sentence.tokens.slice(match.startIndex, match.endIndex).every(({ key }, offset) => {
     const index = match.startIndex + offset;
     return (
