@@ -27,7 +27,7 @@ patternParts:
 # The author's words that carry over to a replacement, in its line and in the steps.
 preparations:
   - keywords: divided, optional, taste, needed, desired
-    pattern: '\b(?:divided|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
+    pattern: '\b(?:divided(?! into [a-z])|optional|(?<!\b(?:more|extra|less) )(?:to taste|as needed))\b|(?<=, |\()(?<!and, )if (?:needed|desired)\b'
   - keywords: more, extra, additional
     pattern: '(?:(?:\bplus|\band|\+) (?:a (?:little |bit |touch |handful |splash |knob )+|some )?(?:more|extra|additional)|\bor more)\b[^,;()\d]*(?=$|[,;()])'
   - keywords: for, to
@@ -129,7 +129,7 @@ preparations:
 omittedNotePattern: ' (?:across|against|with) (?:the )?grain\b'
 
 # A cut in a replacement's own name, which gives way to the author's.
-cutPattern: '(?:^|, | and )(?:\w+ly )?(?:cut (?:\w+ )*?in(?:to)? [^,]+|sliced|chopped|diced|cubed|minced)'
+cutPattern: '(?:^|, | and )(?:\w+ly )?(?:cut (?:\w+ )*?in(?:to)? [^,]+|sliced|chopped|diced|cubed|minced|(?<= and )shredded)'
 
 roleNotes:
   - { roles: [whole-cut], replacement: firm tofu$, note: pressed and cut into thick slabs }

@@ -130,6 +130,16 @@ describe("a line's note", () => {
     expect(convertLine(`2 lb flank steak, cut into ${cut}`)[0]).not.toContain(cut);
   });
 
+  it('does not read "divided into halves" as a divided amount', () => {
+    expect(convertLine('8 oz ham, divided into halves')).toEqual(['8 oz vegan ham']);
+  });
+
+  it('gives a shredded replacement one cut', () => {
+    expect(convertLine('8 oz crabmeat, finely chopped')).toEqual([
+      '8 oz hearts of palm, drained, finely chopped',
+    ]);
+  });
+
   it('keeps a choice between two preparations', () => {
     expect(convertLine('1 cup cheddar, grated or sliced')).toEqual([
       '1 cup vegan cheddar, grated or sliced',
