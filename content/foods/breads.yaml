@@ -14,8 +14,7 @@
         wholemeal loaf
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
     - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country
-        bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule,
-        olive bread
+        bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule, country-style bread, peasant-style bread, olive bread
       possibleTags: []
       pieceGrams: 454
     - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
@@ -80,7 +79,7 @@
       possibleTags: [soy, sesame]
       genericTerms: [rolls, buns]
     - terms: sesame buns, sesame seed buns, sesame hamburger buns, sesame seed hamburger buns,
-        sesame burger buns, seeded buns, seeded burger buns, seeded hamburger buns, seeded baps
+        sesame burger buns, sesame topped hamburger buns, seeded buns, seeded burger buns, seeded hamburger buns, seeded baps
       tags: [gluten, sesame]
       possibleTags: [dairy, eggs, soy]
     - terms: sesame bagels, everything bagels, simit
@@ -186,7 +185,6 @@
     - terms: gluten-free bread, gluten-free toast
       gramsPerCup: 40
       unitGrams: { slice: 30, loaf: 570 }
-      possibleTags: [eggs, dairy, soy]
     - terms: gluten-free vegan bread, vegan gluten-free bread
       possibleTags: [soy, sesame]
       gramsPerCup: 40

@@ -76,7 +76,7 @@
     - mixed grains, cooked grains, grain blend, ancient grains, grains, multigrain, wholegrain
     - terms: porridge
       possibleTags: [gluten, dairy]
-    - terms: rice pilaf, pilaf, pilau, pilau rice, yellow rice, spanish rice, mexican rice, rice mix
+    - terms: rice pilaf, pilaf, pilau, pilau rice, yellow rice, spanish rice, mexican rice, rice mix, wild rice mix, long grain and wild rice mix
       possibleTags: [gluten, dairy, meat, soy, nuts]
     - terms: fried rice
       possibleTags: [gluten, eggs, soy, sesame, meat, shellfish]

@@ -31,7 +31,8 @@
       possibleTags: [eggs]
     - terms: ramen noodles, ramen, instant ramen, instant ramen noodles, instant noodles, ramyeon,
         ramyun, maggi noodles
-      possibleTags: [eggs, soy, sesame]
+      # Most of these come from the flavor packet.
+      possibleTags: [eggs, soy, sesame, meat, dairy, fish, shellfish]
       unitGrams: { package: 85, packet: 85, block: 85 }
     - terms: udon noodles, udon, kalguksu, kishimen
       unitGrams: { package: 200, packet: 200 }

@@ -9,7 +9,7 @@ patternParts:
   checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)| throughout| all over| all the way through| inside)?'
   fleshSubject: '(?:(?:the )?(?:flesh|meat|cent(?:er|re)|it|they)(?:.s|.re)? )?'
   seafoodCheck: '{checkLeadIn}(?:{flakeCheck}|{colorCheck}){checkLocation}'
-  furtherChecks: '(?:(?:,? and|,| &) {fleshSubject}{checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear|(?:reach(?:es)?|registers?) (?:an internal temperature of )?{temperature}){checkLocation})*'
+  furtherChecks: '(?:(?:,? and|,| &) (?:the {food} |{fleshSubject}){checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear|(?:reach(?:es)?|registers?) (?:an internal temperature of )?{temperature}){checkLocation})*'
   shellsOpen: '(?:(?:are|have|has|all|just|fully|completely|pop|break|(?:begin|start) to) )*open(?:s|ed)?\b(?: wide| up)?(?: and release their juices)?'
   unopenedShells: '(?:discard(?:ing)?|throw (?:away|out)|remove and discard) (?:any|all|those)(?: unopened(?: {food}| ones| shells)?|(?: {food}| shellfish| shells)? (?:that|which) (?:[a-z’'']+ ){1,3}(?:open(?:ed)?|unopened|closed|shut)\b)(?: after [^.;)]{1,16}minutes)?'
 
@@ -77,8 +77,8 @@ phraseGroups:
         pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent|\b[CO]\W{1,2}shape|\bfleshy\b|{food} in the very center'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
       # Shrimp cook in seconds or in a pan's residual heat: "Add the shrimp and turn off the heat".
-      - keywords: seconds, one minute, turn off, off the heat
-        pattern: '{food}.*\b(?:seconds|one minute|(?:turn off|off the) (?:the )?heat)'
+      - keywords: seconds, one minute, minute or two, turn off, off the heat
+        pattern: '{food}.*\b(?:seconds|one minute|a minute or two|(?:turn off|off the) (?:the )?heat)'
         unless: seconds to|return|reheat|heated through|processor|pulse
         replacement: king oyster
         note: 'The {replacement} need at least 4 minutes over the heat in all.'

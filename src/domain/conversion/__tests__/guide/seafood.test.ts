@@ -61,6 +61,11 @@ describe('seafood steps', () => {
       text: 'Steam until the mussels open wide (discard any that stay shut).',
       expectedText: 'Steam until the oyster mushrooms are tender.',
     },
+    {
+      line: '1 lb shrimp',
+      text: 'Fry until the shrimp are pink and the meat is opaque.',
+      expectedText: 'Fry until the king oyster mushrooms are tender.',
+    },
   ])('rewrites the doneness check in "$text"', ({ line, text, expectedText }) => {
     expect(convertStep([line], text)).toMatchObject({ text: expectedText, flag: null });
   });
