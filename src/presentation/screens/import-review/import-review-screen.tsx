@@ -24,6 +24,7 @@ import { DetailsCard, SOURCE_LINK_ROW_ID } from './details-card';
 import { EditorContext, FocusRequestContext, type RowMenu } from './editor-context';
 import { ReviewActions } from './review-actions';
 import { useDiscardGuard } from './use-discard-guard';
+import { useLookupTablePreload } from './use-lookup-table-preload';
 
 /** Leaves room above the keyboard for a line's warning. */
 const KEYBOARD_CLEARANCE = 64;
@@ -41,6 +42,7 @@ export function ImportReviewScreen(): ReactElement {
   const [focusRowId, requestFocus] = useState<string | null>(null);
   const [rejectedLink, setRejectedLink] = useState<string | null>(null);
   useDiscardGuard();
+  useLookupTablePreload();
 
   function validateDraft(): boolean {
     const { draft, updateDraft } = stores.draft.getState();
