@@ -1,4 +1,4 @@
-version: 1
+version: 2
 updatedAt: 2027-01-09T00:00:00Z
 categories:
   - { id: dairy-eggs, name: Dairy & eggs, emoji: 🥛, tileColor: blue }

@@ -6,7 +6,7 @@ import { conversionRulesSchema } from './conversion-rules-schema';
 import { detectionRulesSchema } from './detection-rules-schema';
 
 /** The guide format that this release reads. A download with another version is refused. */
-export const GUIDE_SCHEMA_VERSION = 1;
+export const GUIDE_SCHEMA_VERSION = 2;
 
 const textListSchema = z.array(z.string().min(1));
 const tagListSchema = z.array(tagSchema);
