@@ -39,6 +39,7 @@ phraseGroups:
     genericTerms: [meat, fish, seafood]
     scope: after-first-use
     isDoneness: true
+    sharedCheck: 'thermometer|internal|\b(?:16[05]|7[0-5])(?!\d)'
     rules:
       # "A thermometer inserted into the center should read 165°F."
       - keywords: thermometer, internal

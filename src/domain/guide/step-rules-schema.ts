@@ -52,6 +52,11 @@ const phraseGroupSchema = foodSelectorSchema.extend({
   isDoneness: z.boolean().optional(),
   /** The foods that keep those checks in place, where they are more than the selected ones. */
   guardedFoods: foodSelectorSchema.optional(),
+  /**
+   * A check that serves any of `rawFoods`, such as the egg in a meatloaf. A match that holds it stays
+   * while one of them is cooked, and so does a sentence that names one and no replaced line.
+   */
+  sharedCheck: patternSchema.optional(),
   rules: z.array(phraseRuleSchema),
 });
 

@@ -115,6 +115,34 @@ describe('an own replacement', () => {
     review.chooseForLine({ kind: 'custom', text: 'chicken breast' });
     expect(review.getStep().flag).toContain('keep the checks for any meat or fish');
   });
+
+  it('keeps the doneness check when it is not recognized', () => {
+    const review = createReview(['1 lb beef'], ['Fry the beef.', 'Simmer until no longer pink.']);
+    review.chooseForLine({ kind: 'custom', text: 'quokka' });
+    expect(review.getBody().steps[1].text).toBe('Simmer until no longer pink.');
+  });
+
+  it('warns that the times are not for it when it is another raw food', () => {
+    const review = createReview(
+      ['2 steaks'],
+      ['Sear the steaks for 1 minute a side.'],
+      createAvoidPreferences(),
+    );
+    review.chooseForLine({ kind: 'custom', text: 'chicken' });
+    expect(review.getStep().flag).toBe(
+      'The times and temperatures in this recipe are for the original ingredient. Make sure that the chicken is fully cooked.',
+    );
+  });
+
+  it("keeps the original's wording when it is of the same kind", () => {
+    const review = createReview(
+      ['2 eggs'],
+      ['Crack the eggs into a jug.'],
+      createAvoidPreferences(),
+    );
+    review.chooseForLine({ kind: 'custom', text: '2 duck eggs' });
+    expect(review.getStep().text).toBe('Crack the duck eggs into a jug.');
+  });
 });
 
 describe('leaving a line out', () => {
@@ -164,6 +192,16 @@ describe('keeping a line', () => {
     expect(review.getStep()).toMatchObject({ text: 'Butter each slice.', flag: null });
   });
 
+  it.each([
+    'Bake until a thermometer reads 160°F.',
+    'A thermometer should read 160°F.',
+    'Fry the egg until opaque.',
+  ])('keeps "%s" for an egg beside a replaced meat', (text) => {
+    const review = createReview(['1 egg', '1 lb ground beef'], ['Mix the beef and egg.', text]);
+    review.chooseForLine({ kind: 'keep' });
+    expect(review.getBody().steps[1]).toMatchObject({ text, flag: null });
+  });
+
   it('lapses when the line gains another conflict', () => {
     const review = createReview(['2 tbsp soy sauce'], [], createAvoidPreferences('gluten'));
     review.chooseForLine({ kind: 'keep' });
@@ -211,6 +249,26 @@ describe('editing a step', () => {
       text: 'Soak the flaxseed overnight.',
       isInserted: true,
     });
+  });
+
+  it('lapses when the second line of a shared inserted step changes', () => {
+    const steps = ['Add the buttermilk.'];
+    const review = createReview(['1 cup buttermilk', '1 cup buttermilk'], steps);
+    expect(review.getStep().lineIds).toHaveLength(2);
+    review.chooseForStep({ kind: 'edit', text: 'Sour 2 cups of soy milk.' });
+    review.source = createConversionInput({
+      lines: ['1 cup buttermilk', '2 cups buttermilk'],
+      steps,
+    });
+    expect(review.getStep().text).toContain('Stir');
+  });
+
+  it('does not flag a sentence that the conversion wrote', () => {
+    const review = createReview(['4 eggs'], ['Scramble the eggs.']);
+    review.chooseForLine({ kind: 'option', optionId: 'egg-chickpea-batter' });
+    expect(review.getStep().text).toContain('than egg');
+    review.chooseForStep({ kind: 'edit', text: `${review.getStep().text} Cover it.` });
+    expect(review.getStep()).toMatchObject({ flag: null, remainingTags: [] });
   });
 
   it('lapses when the source step changes', () => {

@@ -27,8 +27,9 @@ export interface PhraseRule extends Preparation {
   flag: string | null;
 }
 
-export interface PhraseGroup extends Omit<PhraseGroupSource, 'rules' | 'food'> {
+export interface PhraseGroup extends Omit<PhraseGroupSource, 'rules' | 'food' | 'sharedCheck'> {
   food: Food | null;
+  sharedCheck: RegExp | null;
   rules: PhraseRule[];
   /** The keywords of all `rules`. */
   keywords: PhraseSet;
@@ -93,6 +94,7 @@ export function compilePhraseGroups({ guide, foodsById }: GuideIndex): PhraseGro
   return rules.phraseGroups.map((group) => ({
     ...group,
     food: foodsById.get(group.food ?? '') ?? null,
+    sharedCheck: compileCondition(group.sharedCheck, rules),
     keywords: createPhraseSet(group.rules.map((rule) => rule.keywords).join()),
     rules: group.rules.map((rule) => compilePhraseRule(rule, rules)),
   }));

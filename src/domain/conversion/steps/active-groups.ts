@@ -5,9 +5,15 @@ import { groupByKeys } from '../collections';
 import { filterRestrictedTags } from '../conversion-context';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import type { PhraseGroup } from '../rules/compile-patterns';
+import {
+  hasOriginalTags,
+  isFoodSelected,
+  listLinesWithFood,
+  isRawFoodMentioned,
+} from './remaining-foods';
 import type { Resolution } from './resolution';
 import { findUnlistedSwap } from './resolve-unlisted';
-import { isFoodSelected, listLinesWithFood, type RewriteContext } from './rewrite-context';
+import type { RewriteContext } from './rewrite-context';
 
 /** A phrase group with what it applies to in one recipe. */
 export interface ActiveGroup {
@@ -65,9 +71,10 @@ function activateGroup(group: PhraseGroup, context: RewriteContext): ActiveGroup
     food
       ? ingredient?.id === food.ingredientId
       : !!scan.mainMatch && isFoodSelected(scan.mainMatch.food, group, context.index);
-  const decisions = [...context.decisionsByLine.values()].filter(
-    ({ swap, source }) => swap && isSelected(source),
-  );
+  // A replacement of the original's kind is handled like it, but may be done at another point.
+  const decisions = [...context.decisionsByLine.values()]
+    .filter(({ swap, source }) => swap && isSelected(source))
+    .filter((decision) => !!group.isDoneness || !hasOriginalTags(decision, context.index));
   const unlistedFood = findUnlistedFood(group, context);
   if (decisions.length === 0 && !unlistedFood) return null;
   const hasRawFood =
@@ -140,6 +147,7 @@ export function listSubjects(
     );
   }
   if (group.scope === 'sentence' || hasRawFood) return [];
+  if (group.sharedCheck && isRawFoodMentioned(sentence, context)) return [];
   const scopedSubjects = listScopedSubjects(activeGroup, sentence, state);
   if (scopedSubjects.length > 0 || !unlistedFood) return scopedSubjects;
   const swap = findUnlistedSwap(unlistedFood, sentence, context);

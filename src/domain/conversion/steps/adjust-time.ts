@@ -5,7 +5,8 @@ import type { AnalyzedLine, Sentence } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
 import type { CompiledRules } from '../rules/compile-rules';
 import { findCookingTimes, formatDuration } from './durations';
-import { listLinesWithFood, type RewriteContext } from './rewrite-context';
+import { isRawFoodCooked } from './remaining-foods';
+import type { RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 /** A time of the whole dish changes by at most this share, because other foods cook in it too. */
@@ -51,12 +52,6 @@ function findTimedSentence(
     }
   }
   return untimedSentence;
-}
-
-function isRawFoodCooked(sentence: Sentence, context: RewriteContext): boolean {
-  return listLinesWithFood(context.index.guide.conversion.rawFoods, context).some(
-    ({ source }) => (source.mentions[0]?.sentence.stepIndex ?? 0) <= sentence.stepIndex,
-  );
 }
 
 /** Applies the `timeDeltaMin` of a line's option. A time that two swaps change is changed once. */

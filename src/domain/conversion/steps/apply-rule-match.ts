@@ -8,6 +8,7 @@ import type { ActiveGroup, PhraseState, ResolvedSentence, Subject } from './acti
 import type { TextEdit, TextRange } from './apply-edits';
 import { matchCapitalization } from './edit-words';
 import { findRemoval } from './find-removal';
+import { isRawFoodCooked } from './remaining-foods';
 import { listUnlistedCautionTags } from './resolve-unlisted';
 import type { RewriteContext } from './rewrite-context';
 import {
@@ -94,11 +95,12 @@ export function applyRuleMatch(
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  const { sentence, subject, state } = target;
+  const { sentence, subject, state, activeGroup } = target;
   const { name } = subject.swap;
   const start = sentence.start + match.index;
   const range = { start, end: start + match[0].length };
   if (isEdited(changes, range)) return;
+  if (activeGroup.group.sharedCheck?.test(match[0]) && isRawFoodCooked(sentence, context)) return;
   const edit = createEdit(rule, match, range, target);
   if (edit ? hidesOtherFood(edit, rule, target) : rule.remove) return;
   const blockingFlag = findBlockingFlag(rule, range, target);

@@ -4,7 +4,7 @@ import type { Line, Step } from '@domain/recipe/recipe-body';
 
 import { analyzeStep } from '../analysis/analyze-recipe';
 import { listImpliedFoods } from '../analysis/list-implied-foods';
-import type { Mention } from '../analysis/recipe-analysis';
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
 import { formatRemainingFlag, getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
@@ -26,23 +26,53 @@ function listMentionTags(mention: Mention, context: RewriteContext): Tag[] {
   return filterRestrictedTags(tags, context);
 }
 
-/** Scans the user's own text, which is never rewritten. */
-function scanEditedStep(step: Step, hasChangedSwap: boolean, context: RewriteContext): Step {
-  const source = analyzeStep(step, 0, context.analysis.scope);
-  const changes = createStepChanges(source);
-  const { sentences } = source;
-  const mentions = sentences.flatMap((sentence) => sentence.mentions);
-  const impliedFoods = sentences.flatMap((sentence) => listImpliedFoods(sentence, context.rules));
-  const namedFoods = [
-    ...mentions.map((mention) => ({
+interface NamedFood {
+  name: string;
+  /** Only the restricted ones. */
+  tags: Tag[];
+}
+
+function listNamedFoods(sentence: Sentence, context: RewriteContext): NamedFood[] {
+  return [
+    ...sentence.mentions.map((mention) => ({
       name: getMentionText(mention),
       tags: listMentionTags(mention, context),
     })),
-    ...impliedFoods.map(({ id, tags }) => ({
+    ...listImpliedFoods(sentence, context.rules).map(({ id, tags }) => ({
       name: id,
       tags: filterRestrictedTags(tags, context),
     })),
   ];
+}
+
+function getSentenceText({ stepText, start, end }: Sentence): string {
+  return stepText.slice(start, end).trim();
+}
+
+/**
+ * Returns the sentences of the converted `step` that need no second scan. Their wording may name a
+ * restricted food without calling for it: "It needs more heat than egg."
+ */
+function listClearedSentences(step: Step, { analysis }: RewriteContext): string[] {
+  if (step.remainingTags.length > 0) return [];
+  return analyzeStep(step, 0, analysis.scope).sentences.map(getSentenceText);
+}
+
+/** Puts the user's `text` into the converted step. It is scanned and never rewritten. */
+function scanEditedStep(
+  convertedStep: Step,
+  text: string,
+  hasChangedSwap: boolean,
+  context: RewriteContext,
+): Step {
+  const step = { ...convertedStep, text };
+  const source = analyzeStep(step, 0, context.analysis.scope);
+  const changes = createStepChanges(source);
+  const clearedSentences = listClearedSentences(convertedStep, context);
+  const mentions = source.sentences.flatMap((sentence) => sentence.mentions);
+  const namedFoods = source.sentences
+    .filter((sentence) => !clearedSentences.includes(getSentenceText(sentence)))
+    .flatMap((sentence) => listNamedFoods(sentence, context));
   for (const { name, tags } of namedFoods.filter((food) => food.tags.length > 0)) {
     changes.remainingTags.push(...tags);
     changes.flags.push(formatRemainingFlag(name, tags));
@@ -73,7 +103,8 @@ export function applyStepOverride(
   const result =
     override.kind === 'edit'
       ? scanEditedStep(
-          { ...step, text: override.text },
+          step,
+          override.text,
           override.swapSignature !== getSwapSignature(step, linesById),
           context,
         )

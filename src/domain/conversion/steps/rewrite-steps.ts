@@ -10,6 +10,7 @@ import { addListedAmounts } from './add-listed-amounts';
 import { adjustTime } from './adjust-time';
 import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
+import { flagRawReplacement } from './flag-raw-replacement';
 import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
 import { insertPrepSteps, listStepNumbers, renumberReferences } from './insert-prep-steps';
 import { planPrepSteps } from './plan-prep-steps';
@@ -83,6 +84,7 @@ export function rewriteSteps(
   });
   for (const decision of decisions) {
     flagFirstUse(decision, changesByStep, context);
+    flagRawReplacement(decision, changesByStep, context);
     adjustTime(decision, changesByStep, context);
   }
   addListedAmounts(decisions, changesByStep, context);

@@ -6,13 +6,16 @@ function listStepLines({ lineIds }: Step, linesById: LinesById): Line[] {
   return lineIds.flatMap((lineId) => linesById.get(lineId) ?? []);
 }
 
-/** Returns the text that a reviewed step came from. An inserted step comes from its line. */
+/** Returns the text that a reviewed step came from. An inserted step comes from its lines. */
 export function getSourceText(
   step: Step,
   sourceStep: Step | undefined,
   linesById: LinesById,
 ): string {
-  return sourceStep?.text ?? listStepLines(step, linesById)[0]?.raw ?? '';
+  if (sourceStep) return sourceStep.text;
+  return listStepLines(step, linesById)
+    .map(({ raw }) => raw)
+    .join('\n');
 }
 
 /** Identifies the swaps that `step` names, whatever the unit system. */
