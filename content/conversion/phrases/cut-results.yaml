@@ -15,3 +15,8 @@ phraseGroups:
       - keywords: cutlet, fillet, lardon, escalope
         pattern: '(?:{food}|\b(?:cutlet|fillet|lardon|escalope)s){afterCutting}'
         rewrite: pieces
+      # "Serve the turkey meatballs."
+      - keywords: meatball, burger, patty, loaf, meatloaf
+        pattern: '{food}(?= (?:meatball|burger|patt(?:y|ie)|(?:meat)?loaf)s?\b)'
+        replacement: ^plant-based mince$
+        rewrite: plant-based

@@ -115,6 +115,11 @@ phraseGroups:
       - keywords: rare, to medium, well done
         pattern: '\b(cook|cooked) to {levelRange}'
         rewrite: $1 through
+      # "Grill the steaks to the desired doneness."
+      - keywords: doneness
+        pattern: '\b(?:(?<=(?:cook|grill|broil|sear|fry|{food}) )to|until(?: (?:cooked|done) to)?) (?:the |your )?(?:desired|preferred) (?:(?:degree|level) of )?doneness{checkEnd}'
+        roles: [whole-cut, shaped, shaped-firm]
+        rewrite: until well browned
 
       # "until browned but still pink inside"
       - keywords: pink, pinkish, rare

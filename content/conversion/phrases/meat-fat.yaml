@@ -12,6 +12,7 @@ patternParts:
   removeFat: '\b(?:pour|drain|spoon|discard|remove)(?: off| out| away| and discard)*'
   keepingFat: ',? (?:while )?(?:leaving|reserving|retaining|keeping)'
   fatRenders: '{meatFat} (?:renders|runs|(?:is|has|has been) (?:rendered|released)|(?:begins|starts) to render)(?: out| into {fryingPan})?(?: (?:from|of) (?:the )?{food})?'
+  addsFatOrLiquid: '\b(?:add|pour|whisk|stir) [^,.;]{0,25}\b(?:oil|butter|water|broth|stock|wine)\b'
   # The fat is thrown away, so the sentence neither keeps it nor pours it anywhere.
   fatNotKept: '(?! (?:and|or) (?:skin|bone|gristle)| (?:in)?to | over | onto |.*\b(?:reserv|sav[ei]|keep|leaving))(?<!(?:reserve|save|not|n.t) .*)'
 
@@ -74,6 +75,10 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\b(into|to)(?<=\bflour (?:and [a-z]+ )?[a-z]+) {renderedFat}'
         rewrite: $1 an equal amount of oil
+      # "Add the butter to the fat in the skillet" needs no further oil.
+      - keywords: *fatWords
+        pattern: '\b(into|to) {renderedFat} in ({fryingPan})(?:(?<={addsFatOrLiquid}.*)|(?=,? {addsFatOrLiquid}))'
+        rewrite: $1 $2
       # "Heat the reserved drippings": an earlier rewrite set that oil aside.
       - keywords: *fatWords
         pattern: '\bheat (?:the )?reserved {meatFat}(?! from)'
@@ -121,6 +126,10 @@ phraseGroups:
         pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
         unless: '^(?!.*{food})'
         note: *oilNote
+      # "ground beef (20% fat)"
+      - keywords: fat, lean
+        pattern: '(?<={food}) \(\d\d? ?(?:%|percent) (?:fat|lean)\)'
+        rewrite: ''
       # "Trim the fat from the chops."
       - keywords: trim
         pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat}|(?:off |away )?{meatFat})'
@@ -130,5 +139,5 @@ phraseGroups:
         pattern: ', discarding (?:any (?:large )?pieces )?{meatFat}(?: as you go)?(?=[,.;])'
         rewrite: ''
       - keywords: fat, grease, drippings, render, rendered
-        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|batter into the hot|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|{food} (?:fat|grease)\b|{fatAmount}\.? fat\b'
+        pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|batter into the hot|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|(?:{food} |oil-)(?:fat|grease)\b|{fatAmount}\.? fat\b'
         flag: 'There will be no fat or drippings from the {replacement}. Use a little oil where this step needs them.'

@@ -1,11 +1,9 @@
-# The anatomy of meat and fish, and the knife work that depends on it. This file sorts after the
-# other meat files, whose rewrites remove words such as "bone" that it would flag.
+# The anatomy of meat and fish, and the handling that depends on it.
 patternParts:
   facingSide: '(?:skin(?:ned)?(?:[ -]sides?)?|(?:bone|fat|meaty?)[ -]sides?)[ -](?:facing )?(?:up|down)(?: first)?'
   inedibleParts: '(?:the |any )?(?:skin|bones?|fat)(?:(?:,|,? and) (?:the )?(?:skin|bones?|fat|gristle))*'
+  underTap: ' (?:under|in|with) (?:[a-z]+ ){0,2}water'
   skinnedFood: '\b(?:potato|tomato|peppers|chile|chillies|poblano|eggplant|aubergine|squash|avocado|peach|beet|wrapper|egg roll|wonton)'
-  # "skin" in a sentence that names the meat, or no other food with a skin.
-  meatSkin: '\bskin\b(?<!(?:potato|tomato|pepper|onion|garlic|their|\ba|charred) skin)(?:(?<={food}.*)|(?<!{skinnedFood}.*)(?!.*{skinnedFood}))'
 
 phraseGroups:
   - roleSets: [meat, seafood]
@@ -83,6 +81,17 @@ phraseGroups:
         pattern: '\bcrumble( (?:the )?{food})(?= to\b|[,.;])'
         replacement: lentils|beans|chickpeas
         rewrite: mash$1
+      # "Brown the lamb, breaking it up with a spoon."
+      - keywords: breaking
+        pattern: ', breaking (?:it |them |(?:the )?{food} )?up(?: (?:the )?{food})?(?: with [a-z ]*?(?:spoon|fork|spatula))?(?=[,.;])'
+        replacement: lentils
+        roles: [ground]
+        unless: tomato
+        rewrite: ', stirring'
+      # "Rinse the chicken and pat it dry."
+      - keywords: rinse, wash
+        pattern: '^(?:rinse|wash) (?:the )?{food}{underTap}?,? (?:and|then) pat (?:it |them )?dry'
+        rewrite: pat the {replacement} dry
       # "Remove the sausages from their casings." Some vegan sausages have one.
       - keywords: casing, skin
         pattern: '\b(?:remove|squeeze) (?:the )?{food} (?:from|out of) (?:the |its |their )?(?:casing|skin)s?'
@@ -97,55 +106,11 @@ phraseGroups:
         pattern: '\bwash\b.* (?:handling|touching) (?:the )?(?:raw )?{food}'
         remove: sentence
 
-      - keywords: skin, bone, debone, cavity, giblet, carcass, gristle, sinew, silverskin, backbone, cartilage, tendon, blood, fat
-        pattern: '{meatSkin}|\b(?:(?:de|back)?bones?\b(?! broth)|giblets|carcass|gristle|sinew|silverskin|cartilage|tendons?|blood\b(?! orange)|fat (?:cap|side)|trim[^,.]* fat)|\bcavity(?<!{skinnedFood}.*)'
-        flag: &anatomyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
-      # "Cut the rind off the bacon", "split the sausage skins"
-      - keywords: rind, skin
-        pattern: '\b(?:rinds?|skins) (?:off|from|of) (?:the )?{food}|{food} (?:rinds?|skins)\b'
-        flag: *anatomyFlag
-      # "Toss the beef with baking soda to tenderize it."
-      - keywords: tenderize, tenderise, tenderizes, tenderizing
-        pattern: '\btenderi[sz](?:es?|ing)\b'
-        flag: 'The {replacement} need{s} no tenderizing. Skip that part.'
-      # "Tie the pork with twine", "freeze the steak so that it is easier to slice"
-      - keywords: membrane, joint, twine, string, freeze, freezer
-        pattern: '{food}.*\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .*{food}|\bfreezer?\b.*\b(?:slic|until firm)'
-        flag: *anatomyFlag
-      # "Cut the legs into thighs and drumsticks."
-      - keywords: thigh, drumstick, wing
-        pattern: '\b(?:thigh|drumstick|wing)s?\b|\b(?:cut|separate|divide){object} (?:into|from) (?:the )?{food}'
-        flag: *anatomyFlag
-      # "Take out the breasts before the legs."
-      - keywords: breast, thigh, leg, wing, drumstick, dark meat, white meat
-        pattern: '\b(?:breast|thigh|leg|wing|drumstick)s?\b|\b(?:dark|white) (?:meat|{food})'
-        roles: [jointed]
-        flag: *anatomyFlag
-      - keywords: casing
-        pattern: '\bcasings?\b'
-        replacement: '^(?!.*(?:sausage|chorizo))'
-        flag: *anatomyFlag
-      # "Pound to an even thickness", in a sentence that may not name the meat.
-      - keywords: mallet, pounder, pounding, pound
-        pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'
-        roles: [whole-cut, pieces, rolled]
-        flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
-      - keywords: roll, pocket
-        pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
-        replacement: tofu|cauliflower|portobello|mushroom
-        roles: [whole-cut]
-        flag: &rollingFlag 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
-      # The role's own flag is at the first use, which may be several steps earlier.
-      - keywords: roll, pocket, stuff
-        pattern: '\broll\b[^,.;]{0,30} (?:up|around|over)\b|\broll up\b|\bpockets?\b|\bstuff\b'
-        roles: [rolled]
-        flag: *rollingFlag
-
-  - roleSets: [seafood]
-    genericTerms: [fish, seafood]
-    scope: after-first-use
-    isDoneness: true
+  - categories: [meat]
+    scope: sentence
     rules:
-      - keywords: devein, deveined, vein, tail, shell, peel
-        pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
-        flag: *anatomyFlag
+      # "Drain the bacon and crumble."
+      - keywords: crumble
+        pattern: '\b{clauseStart}crumble(?={object}|[.;])'
+        replacement: mushrooms
+        rewrite: chop

@@ -10,7 +10,7 @@ phraseLists:
     sized, inch
   cookedMeatWords: cooked, leftover, poached, roasted, grilled, smoked
   jointedWords: >-
-    piece, part, cut up, quartered, quarter, eighth, jointed, disjointed, cut into, cut in
+    piece, part, cut up, quartered, quarter, eighth, jointed, disjointed, cut into, cut in, any cut
   meatCuttingWords: dice, cube, chunk, strip, bite size, bite sized, inch piece, small piece
   shreddingWords: shred, shredding, two fork, 2 fork, pull apart
   boughtBrothWords: broth, stock, bouillon, consomme, base, soup, dashi, miso

@@ -18,8 +18,12 @@ export function isPluralName(name: string): boolean {
   return isPluralWord(head) || head.includes(' and ');
 }
 
+/** Inflects both foods of a pair: "pumpkin seed and sunflower seed". */
 export function toSingular(name: string): string {
-  return name.replace(PLURAL_OF_Y, 'y').replace(PLURAL_SUFFIX, '');
+  return name
+    .split(' and ')
+    .map((part) => part.replace(PLURAL_OF_Y, 'y').replace(PLURAL_SUFFIX, ''))
+    .join(' and ');
 }
 
 /** Gives a counted name the number that `count` needs: "1 tortilla", "2 tortillas". */

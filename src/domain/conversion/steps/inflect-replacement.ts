@@ -17,7 +17,7 @@ import type { Classifier } from './agree-pronouns';
 import { getWord } from './edit-words';
 import { getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
-import { isEdited, type StepChanges } from './step-changes';
+import { isDeleted, isEdited, type StepChanges } from './step-changes';
 
 export interface Noun {
   text: string;
@@ -95,6 +95,20 @@ function isBeforeDish({ sentence, endIndex }: Mention, { index, rules }: Rewrite
   return findFoodsInTokens(sentence.tokens.slice(endIndex, endIndex + 1), index).length > 0;
 }
 
+/** True where `name` will describe the next word. A phrase rule may have deleted that word. */
+function isModifier(
+  mention: Mention,
+  name: string,
+  changes: StepChanges,
+  context: RewriteContext,
+): boolean {
+  const nextToken = mention.sentence.tokens[mention.endIndex];
+  if (nextToken && isDeleted(changes, nextToken)) return false;
+  return (
+    isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context))
+  );
+}
+
 /** Gives `swap.name` the form that the words around `mention` need. */
 export function inflectReplacement(
   mention: Mention,
@@ -108,9 +122,10 @@ export function inflectReplacement(
   if (option?.qualifier && name.endsWith(` ${getWord(sentence, endIndex - 1)}`))
     return { ...countNoun, text: name };
   const lastKey = getHeadKey(name);
-  const isModifier =
-    isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context));
-  if (isModifier && lastKey !== getAdjoiningKey(sentence, endIndex))
+  if (
+    isModifier(mention, name, changes, context) &&
+    lastKey !== getAdjoiningKey(sentence, endIndex)
+  )
     return { ...countNoun, text: toSingular(name) };
 
   const count = getCount(mention, changes);

@@ -19,7 +19,10 @@ export function shortenCompoundName(mention: Mention, name: string): string {
 
 /** Turns "flour-butter mixture" into "flour and vegan butter mixture". */
 export function splitCompound(mention: Mention, changes: StepChanges): void {
-  for (const other of mention.sentence.mentions) {
+  const { sentence, end } = mention;
+  if (sentence.stepText.startsWith('-mixture', end))
+    addEdit(changes, { start: end, end: end + 1, text: ' ', isMinor: true });
+  for (const other of sentence.mentions) {
     if (!isCompound(other, mention) && !isCompound(mention, other)) continue;
     const start = Math.min(mention.end, other.end);
     addEdit(changes, { start, end: start + 1, text: ' and ', isMinor: true });

@@ -1,0 +1,83 @@
+# Flags for butchering and anatomy that no rule rewrote. This file sorts after the other meat files,
+# whose rewrites remove words such as "bone" that it would flag.
+patternParts:
+  # "skin" in a sentence that names the meat, or no other food with a skin.
+  meatSkin: '\bskin\b(?<!(?:potato|tomato|pepper|onion|garlic|their|\ba|charred) skin)(?:(?<={food}.*)|(?<!{skinnedFood}.*)(?!.*{skinnedFood}))'
+
+phraseGroups:
+  - roleSets: [meat, seafood]
+    genericTerms: [meat, fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: skin, bone, debone, cavity, giblet, carcass, gristle, sinew, silverskin, backbone, cartilage, tendon, blood, fat
+        pattern: '{meatSkin}|\b(?:(?:de|back)?bones?\b(?! broth)|giblets|carcass|gristle|sinew|silverskin|cartilage|tendons?|blood\b(?! orange)|fat (?:cap|side)|trim[^,.]* fat)|\bcavity(?<!{skinnedFood}.*)'
+        flag: &anatomyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
+      # Butchering: "tie the pork", "pick the meat from the chicken", "remove the meat, returning it".
+      - keywords: tie, truss, pluck, singe, disjoint, french, boned, boning, deboned, deboning, skinned
+        pattern: '\b(?:tie|truss|pluck|singe|disjoint|{clauseStart}french|(?:de)?bon(?:ed|ing)|skinned)(?: up| each)?{object}'
+        flag: *anatomyFlag
+      - keywords: meat
+        pattern: '\b(?:remove|pick|pull|strip|take|cut|separate)(?: off)?{object}(?: (?:from|off(?: of)?){object}(?=[,.;]| and)|, returning it)'
+        flag: *anatomyFlag
+      - keywords: neck, knuckle, marrow, wishbone, breastbone, ribcage, rib cage, crackling, feather, pinfeather, innard, fatty
+        pattern: '\b(?:necks?|knuckles?|marrow|(?:wish|breast)bone|rib ?cage|cracklings?|(?:pin)?feathers|innards|fatty)\b'
+        unless: '^(?!.*{food})'
+        flag: *anatomyFlag
+      # "Toss the beef with baking soda to tenderize it."
+      - keywords: tenderize, tenderise, tenderizes, tenderizing
+        pattern: '\btenderi[sz](?:es?|ing)\b'
+        flag: 'The {replacement} need{s} no tenderizing. Skip that part.'
+      # "Tie the pork with twine", "freeze the steak so that it is easier to slice"
+      - keywords: membrane, joint, twine, string, freeze, freezer
+        pattern: '{food}.*\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .*{food}|\bfreezer?\b.*\b(?:slic|until firm)'
+        flag: *anatomyFlag
+      # "Cut the legs into thighs and drumsticks."
+      - keywords: thigh, drumstick, wing
+        pattern: '\b(?:thigh|drumstick|wing)s?\b|\b(?:cut|separate|divide){object} (?:into|from) (?:the )?{food}'
+        flag: *anatomyFlag
+      # "Take out the breasts before the legs."
+      - keywords: breast, thigh, leg, wing, drumstick, dark meat, white meat
+        pattern: '\b(?:breast|thigh|leg|wing|drumstick)s?\b|\b(?:dark|white) (?:meat|{food})'
+        roles: [jointed]
+        flag: *anatomyFlag
+      - keywords: casing
+        pattern: '\bcasings?\b'
+        replacement: '^(?!.*(?:sausage|chorizo))'
+        flag: *anatomyFlag
+      # "Pound to an even thickness", in a sentence that may not name the meat.
+      - keywords: mallet, pounder, pounding, pound
+        pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'
+        roles: [whole-cut, pieces, rolled]
+        flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
+      - keywords: roll, pocket
+        pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
+        replacement: tofu|cauliflower|portobello|mushroom
+        roles: [whole-cut]
+        flag: &rollingFlag 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
+      # The role's own flag is at the first use, which may be several steps earlier.
+      - keywords: roll, pocket, stuff
+        pattern: '\broll\b[^,.;]{0,30} (?:up|around|over)\b|\broll up\b|\bpockets?\b|\bstuff\b'
+        roles: [rolled]
+        flag: *rollingFlag
+
+  - roleSets: [seafood]
+    genericTerms: [fish, seafood]
+    scope: after-first-use
+    isDoneness: true
+    rules:
+      - keywords: devein, deveined, vein, tail, shell, peel
+        pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
+        flag: *anatomyFlag
+
+  - categories: [meat, seafood]
+    scope: sentence
+    rules:
+      # "Strain, discarding the wings": the meat was there only for its flavor.
+      - keywords: discard, discarding
+        pattern: '\bdiscard(?:ing)? (?:the )?{food}(?=[,.;)]| and)'
+        flag: 'The original is only there for its flavor. Keep the {replacement} for the dish, or leave {them} out and season well.'
+      # "Cut the rind off the bacon", "split the sausage skins"
+      - keywords: rind, skin
+        pattern: '\b(?:rinds?|skins) (?:off|from|of) (?:the )?{food}|{food} (?:rinds?|skins)\b'
+        flag: *anatomyFlag

@@ -1,0 +1,63 @@
+import { convertStep, VEGAN } from '@test/fixtures/conversion';
+
+const STRICT = { ...VEGAN, avoid: ['soy', 'nuts', 'gluten'] };
+
+it.each([
+  {
+    line: '4 chicken thighs',
+    text: 'Wash the chicken in cold water, then pat it dry.',
+    expected: 'Pat the tofu dry.',
+  },
+  {
+    line: '2 steaks',
+    text: 'Sear the steaks to your preferred doneness.',
+    expected: 'Sear the portobellos until well browned.',
+  },
+  {
+    line: '1 lb ground lamb',
+    text: 'Plate the lamb meatballs.',
+    expected: 'Plate the plant-based meatballs.',
+  },
+  {
+    line: '1 lb ground beef',
+    text: 'Fry the beef (15% fat) briskly.',
+    expected: 'Fry the plant-based mince briskly.',
+  },
+  {
+    line: '4 slices bacon',
+    text: 'Fry the bacon. Pour some water into the drippings in the wok.',
+    expected: 'Fry the vegan bacon. Pour some water into the wok.',
+  },
+])('rewrites "$text"', ({ line, text, expected }) => {
+  expect(convertStep([line], text)).toMatchObject({ text: expected, flag: null });
+});
+
+it('stirs lentils instead of breaking them up', () => {
+  const step = convertStep(
+    ['1 lb ground beef'],
+    'Fry the beef, breaking it up with a fork.',
+    STRICT,
+  );
+  expect(step.text).toBe('Fry the lentils, stirring.');
+});
+
+it('chops mushrooms instead of crumbling them', () => {
+  const step = convertStep(['4 slices bacon'], 'Fry the bacon until crisp, then crumble.', STRICT);
+  expect(step.text).toBe('Fry the smoky mushrooms until crisp, then chop.');
+});
+
+it.each([
+  'Tie the chicken in two places.',
+  'Strip the meat from the chicken.',
+  'Take off the meat, returning it to the pot.',
+  'Cut the fatty ends off the chicken.',
+])('flags the butchering in "%s"', (text) => {
+  expect(convertStep(['4 chicken thighs'], text).flag).toContain(
+    'applies only to the original meat',
+  );
+});
+
+it('flags a replacement that would be thrown away', () => {
+  const step = convertStep(['2 slices bacon'], 'Simmer for 10 minutes, then discard the bacon.');
+  expect(step.flag).toContain('only there for its flavor');
+});

@@ -1,0 +1,38 @@
+import { convertStep, createAvoidPreferences } from '@test/fixtures/conversion';
+
+import { toSingular } from '../rules/inflect-noun';
+
+it('keeps the plural before words that a rule deletes', () => {
+  const step = convertStep(['2 steaks'], 'Lay the steaks bone side down on a plate.');
+  expect(step.text).toBe('Lay the portobellos on a plate.');
+});
+
+it('makes both foods of a pair singular', () => {
+  expect(toSingular('pumpkin seeds and sunflower seeds')).toBe('pumpkin seed and sunflower seed');
+});
+
+it('drops the hyphen before "mixture"', () => {
+  expect(convertStep(['1 cup milk'], 'Warm the milk-mixture.').text).toBe(
+    'Warm the soy milk mixture.',
+  );
+});
+
+it.each([
+  { line: '4 oz ham', text: 'Add the shaved ham.', expected: 'Add the shaved vegan ham.' },
+  {
+    line: '2 cups marshmallows',
+    text: 'Add the melted marshmallows.',
+    expected: 'Add the melted vegan marshmallows.',
+  },
+])('keeps the participle in "$text"', ({ line, text, expected }) => {
+  expect(convertStep([line], text).text).toBe(expected);
+});
+
+it('keeps "uncooked" for gluten-free pasta', () => {
+  const step = convertStep(
+    ['8 oz penne'],
+    'Add the uncooked penne.',
+    createAvoidPreferences('gluten'),
+  );
+  expect(step.text).toBe('Add the uncooked gluten-free penne.');
+});
