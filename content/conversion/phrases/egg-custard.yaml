@@ -17,12 +17,12 @@ phraseGroups:
       - keywords: boil, simmer
         pattern: '^\(?{doNotBoil}[.!) ]*$'
         roles: &starchRoles [stirred-custard, separated, meringue, meringue-topping]
-        replacement: cornstarch
+        replacement: slurry
         remove: sentence
       - keywords: boil, simmer
         pattern: ' ?\({doNotBoil}\.?\)|(?:[,;] |,? (?:but|and) ){doNotBoil}(?=[.,;)]| and )'
         roles: *starchRoles
-        replacement: cornstarch
+        replacement: slurry
         rewrite: ''
       - keywords: tempered mixture, tempered custard
         pattern: '\btempered (?=mixture|custard)'
@@ -30,14 +30,14 @@ phraseGroups:
       - keywords: between
         pattern: '\bbetween 1[678]\d(?: ?[°º˚] ?F?| degrees(?: F)?)? and {temperature}'
         roles: *starchRoles
-        replacement: cornstarch
+        replacement: slurry
         rewrite: 190°F (88°C)
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
         pattern: '(?<![\d(/–-]|to )(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
         unless: oven|bake|meringue|peak|\boil\b
         roles: *starchRoles
-        replacement: cornstarch
+        replacement: slurry
         rewrite: 190°F (88°C)
   - roleSets: [egg]
     scope: step
@@ -63,18 +63,18 @@ phraseGroups:
         rewrite: warm$1
       - keywords: temper
         pattern: '\btemper(?={object}| (?:it|them)\b| the [^,.;]{0,20}mixture)'
-        replacement: cornstarch|tofu|coconut|chickpea
+        replacement: tofu|coconut|chickpea
         rewrite: loosen
       - keywords: tempering
         pattern: '\btempering(?={object}| (?:it|them)\b)'
-        replacement: cornstarch|tofu|coconut|chickpea
+        replacement: tofu|coconut|chickpea
         rewrite: loosening
       - keywords: to temper
         pattern: ',? to temper(?=[.,;]|$)'
-        replacement: cornstarch|tofu|coconut|chickpea
+        replacement: tofu|coconut|chickpea
         rewrite: ''
       # "Temper the hot milk into the yolks."
       - keywords: temper
         pattern: '\btemper(?= [^.;]{0,40}\binto\b| in\b)'
-        replacement: cornstarch|tofu|coconut|chickpea
+        replacement: tofu|coconut|chickpea
         rewrite: whisk

@@ -30,7 +30,7 @@ patternParts:
   puffedLook: '(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?'
   bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
   # The replacements that do not foam.
-  flatEggSwap: 'flax|chia|replacer|blended tofu|cornstarch|coconut|yogurt|applesauce|chickpea'
+  flatEggSwap: 'flax|chia|replacer|blended tofu|coconut|yogurt|applesauce|chickpea'
 
 phraseGroups:
   # A mix that is made up from its packet takes eggs that no line lists.

@@ -89,8 +89,8 @@
       limits: It does not whip, and it must be cooked.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {water} until smooth.
+          rewrite: egg replacer
+          addPrepStep: Whisk {cornstarch} into {water} to make a smooth egg replacer.
     - id: egg-white-powder
       name: Dried egg white
       components: [2 tsp egg white powder, 2 tbsp water]

@@ -26,8 +26,8 @@
       limits: It must simmer to thicken, even where the recipe says not to boil.
       stepRules:
         - verbSets: [ordinary, tempering]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {coconut cream} until smooth. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
     - id: egg-yolk-cornstarch-baked
       name: Cornstarch and coconut milk
       components: [1 1/2 tsp cornstarch, 1 tbsp coconut milk]
@@ -38,8 +38,8 @@
       limits: It sinks in a thin custard such as crème brûlée, so simmer that instead of baking it.
       stepRules:
         - verbSets: [ordinary, tempering]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {coconut milk} until smooth.
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut milk} to make a smooth coconut slurry.
     - id: egg-yolk-chickpea
       name: Chickpea flour batter
       components: [1 tbsp chickpea flour, 1 tbsp water]

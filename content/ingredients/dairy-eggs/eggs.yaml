@@ -69,8 +69,8 @@
       limits: It thickens only near a simmer, and firms as it cools. Not for uncooked desserts.
       stepRules:
         - verbSets: [ordinary, tempering]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {coconut milk} until smooth.
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut milk} to make a smooth coconut slurry.
     - id: egg-cornstarch-stirred
       name: Cornstarch and coconut cream
       components: [2 tsp cornstarch, 3 tbsp coconut cream]
@@ -82,8 +82,8 @@
       limits: It must simmer to thicken, even where the recipe says not to boil.
       stepRules:
         - verbSets: [ordinary, tempering]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {coconut cream} until smooth. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
     - id: egg-tofu-enrichment
       name: Silken tofu
       components: ['1/4 cup silken tofu, blended']
@@ -177,8 +177,8 @@
       limits: It settles quickly, so stir it as you go.
       stepRules:
         - verbSets: [ordinary]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {water} until smooth.
+          rewrite: egg replacer
+          addPrepStep: Whisk {cornstarch} into {water} to make a smooth egg replacer.
     - id: egg-tofu-emulsion
       name: Silken tofu and oil
       components: [1/4 cup silken tofu, 1 tsp olive oil]
@@ -315,11 +315,11 @@
         - For the whites, keep the aquafaba in a clean, grease-free bowl.
       tradeoffs: Paler, with a hint of coconut. The aquafaba takes 10 to 15 minutes to whip.
       limits: A custard must bubble to thicken. The foam cannot hold up a soufflé or a sponge.
-      partRewrites: { egg yolk: cornstarch mixture, egg white: aquafaba }
+      partRewrites: { egg yolk: coconut slurry, egg white: aquafaba }
       stepRules:
         - verbSets: [ordinary, whipping, tempering]
-          rewrite: cornstarch mixture
-          addPrepStep: Whisk {cornstarch} into {coconut cream} until smooth. Put {aquafaba} in a separate, grease-free bowl, and allow 10 to 15 minutes when you whip it.
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. Put {aquafaba} in a separate, grease-free bowl, and allow 10 to 15 minutes when you whip it.
     - id: egg-separated-chilled
       name: Aquafaba and coconut cream
       components: [2 tbsp aquafaba, 1 tbsp coconut cream]

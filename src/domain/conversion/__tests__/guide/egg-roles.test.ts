@@ -188,7 +188,7 @@ describe('separated eggs', () => {
       steps: ['Separate the eggs and stir the yolks into the flour.', 'Whip the whites to peaks.'],
     });
     expect(steps.slice(1)).toMatchObject([
-      { text: 'Stir the cornstarch mixture into the flour.', flag: null },
+      { text: 'Stir the coconut slurry into the flour.', flag: null },
       { text: 'Whip the aquafaba to peaks.', flag: null },
     ]);
   });

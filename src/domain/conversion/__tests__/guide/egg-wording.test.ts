@@ -17,19 +17,19 @@ describe('wording that is tied to eggs', () => {
     { text: 'Stir until it reaches 175°F.', expected: 'Stir until it reaches 190°F (88°C).' },
     {
       text: 'Add a ladleful to temper the yolks.',
-      expected: 'Add a ladleful to loosen the cornstarch mixture.',
+      expected: 'Add a ladleful to loosen the coconut slurry.',
     },
     { text: 'Cook to between 170 and 175°F.', expected: 'Cook to 190°F (88°C).' },
     {
       text: 'Beat the yolks until they leave a ribbon.',
-      expected: 'Beat the cornstarch mixture until smooth.',
+      expected: 'Beat the coconut slurry until smooth.',
     },
     { text: 'Sieve out any cooked egg.', expected: 'Sieve out any lumps.' },
     { text: 'Stir well. The sauce should never boil.', expected: 'Stir well.' },
     { text: 'Whisk hard so that the yolks do not scramble.', expected: 'Whisk hard.' },
     {
       text: 'Beat the yolks until thick and lemon-colored.',
-      expected: 'Beat the cornstarch mixture until smooth.',
+      expected: 'Beat the coconut slurry until smooth.',
     },
   ])('rewrites "$text" for a starch custard', ({ text, expected }) => {
     expect(convertCustardStep(text)).toMatchObject({ text: expected, flag: null });
@@ -41,6 +41,17 @@ describe('wording that is tied to eggs', () => {
     { text: 'Beat the eggs until light colored.', expected: 'Beat the flax mixture until smooth.' },
   ])('rewrites "$text" for a batter', ({ text, expected }) => {
     expect(convertStep(['3 eggs', '2 cups flour'], text).text).toBe(expected);
+  });
+
+  it('names the replacement differently from a cornstarch mixture of the recipe', () => {
+    const { steps } = convertSketch({
+      title: 'Pouring custard',
+      lines: ['2 egg yolks', '1 tbsp cornstarch', '1/2 cup sugar'],
+      steps: ['Whisk the yolks into the cornstarch mixture in a saucepan.'],
+    });
+    expect(steps.at(-1).text).toBe(
+      'Whisk the coconut slurry into the cornstarch mixture in a saucepan.',
+    );
   });
 
   it('keeps "pale and fluffy" where butter is beaten', () => {
@@ -59,7 +70,7 @@ describe('wording that is tied to eggs', () => {
   it('keeps "one at a time" for what is dipped in the eggs', () => {
     expect(
       convertStep(['2 eggs', '1 cup panko'], 'Dip the rings one at a time in the egg.').text,
-    ).toBe('Dip the rings one at a time in the cornstarch mixture.');
+    ).toBe('Dip the rings one at a time in the egg replacer.');
   });
 
   it.each([
