@@ -35,6 +35,17 @@ phraseGroups:
       - keywords: nutty, solids, toasty
         pattern: '\bmilk solids\b|\bthe solids{takesColor}|\b(?:smells?|smelling|and) (?:nutty|toasty)\b|\bnutty (?:aroma|smell|fragrance)'
         flag: *browningFlag
+      # "Melt the butter. Cook until it foams and brown specks appear."
+      - keywords: foam, foamy, foaming
+        pattern: '^(?:cook|continue|heat|swirl|let|it)\b[^;]*\bfoam[^;]*\b(?:brown(?:s|ed)?(?! sugar)|amber)\b'
+        unless: '\b(?:add|then (?:cook|brown|saut[eé])|sugar|caramel|syrup)\b'
+        flag: *browningFlag
+      # "Melt the butter; cook until browned." A cooking fat has other food in its pan by then.
+      - keywords: browned
+        pattern: '^(?:cook|continue|heat){panWords},? until (?:it is )?(?:[a-z]+ly )?browned(?=[.,;]|$)'
+        unless: '\b(?:sides?|flip|turn)\b'
+        roles: [creamed, batter]
+        flag: *browningFlag
       # Clarifying: "skim the foam from the butter".
       - keywords: skim, skimming
         pattern: '{food}[^.]*\bskim(?:ming)? (?:off )?(?:the |any )?(?:white )?(?:foam|froth)|\bskim[^.]*\b(?:foam|froth)\b[^.]*{food}'

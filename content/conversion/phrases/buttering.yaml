@@ -71,10 +71,17 @@ phraseGroups:
       - keywords: buttered
         pattern: '\bbuttered(?=,?(?: (?!(?:on|in|into|with|over)\b)[^ ,;]+){0,10}? {greasedThing})'
         rewrite: greased
+      # "With your hands well buttered".
+      - keywords: buttered
+        pattern: '(?=buttered)(?<=\b{greasedThing}(?: (?:that|which|has|have|been|is|are|well|[a-z]+ly))+ )buttered\b'
+        rewrite: greased
       # "Serve the rolls split and buttered."
       - keywords: buttered
         pattern: '\bbuttered(?=[,.;)]| (?:and|or|so|on|while|before|up to|\d+ (?:day|hour)s?)\b|$)(?!,? (?:and )?[a-z]+ed [a-z])'
         rewrite: spread with {replacement}
+      - keywords: buttered part, buttered surface, buttered edge, buttered half
+        pattern: '\bbuttered(?= (?:part|surface|edge|half))'
+        rewrite: coated
       # "Toasted, buttered buns" and "buttered noodles" lose the word.
       - keywords: buttered
         pattern: '(?<=ed|\bhot|\bwarm)(?:,| and) (?:well[ -]|[a-z]+ly )?buttered\b|\b(?:well[ -]|[a-z]+ly )?buttered(?:,| and)? '

@@ -15,7 +15,7 @@ phraseGroups:
     rules:
       - keywords: rennet, whey, curds
         pattern: '\b(?:rennet|the whey|curds (?:separate|form))\b'
-        unless: '\b(?:eggs?|scrambled?|skillet|protein)\b'
+        unless: '\b(?:eggs?|scrambled?|skillet|frying pan|soft curds|protein)\b'
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
 

@@ -19,7 +19,7 @@ phraseLists:
 patternParts:
   # Words between a fat and "until" that bring no other food into the pan.
   panWords: '(?:,? (?:in|into|a|an|the|same|over|on|and|then|to|just|it|let|cook|cooking|continue|simmer|heat|small|medium|large|heavy|nonstick|light-colou?red|low|high|moderate|moderately|medium-low|medium-high|saucepan|skillet|frying|pan|pot|stirring|swirling|whisking|often|occasionally|constantly|frequently|\d[^ ]*|for|about|minutes?))*'
-  foamEnds: '(?:(?:the |its )?(?:foam|foaming|froth) (?:has |begins to |starts to )?(?:subside[sd]?|disappears?|stops?|dies down)|(?:it |{food} )?(?:is |starts to |begins to |stops )?(?:foam(?:s|y|ing)?|froth[ys]?)\b(?! [a-z]+s\b))'
+  foamEnds: '(?:(?:the |its )?(?:foam|foaming|froth) (?:has |begins to |starts to )?(?:subside[sd]?|disappears?|stops?|dies down)\b(?! [a-z]+ing\b)|(?:it |{food} )?(?:is |starts to |begins to |stops )?(?:foam(?:s|y|ing)?|froth[ys]?)\b(?! [a-z]+s\b))'
 
 phraseGroups:
   - roleSets: [fat]

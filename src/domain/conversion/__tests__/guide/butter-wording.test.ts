@@ -82,3 +82,20 @@ it('keeps the oil that butter is melted with', () => {
     'Melt vegan butter with olive oil.',
   );
 });
+
+it.each([
+  'Melt the butter; cook until lightly browned.',
+  'Melt the butter. Swirl until it foams and brown bits show.',
+])('flags browning in a clause that does not name the butter: "%s"', (text) => {
+  expect(convertStep(['1/2 cup butter', '1 tsp vanilla'], text).flag).toContain('will not brown');
+});
+
+it.each([
+  {
+    text: 'Press it flat with hands well buttered.',
+    expected: 'Press it flat with hands well greased.',
+  },
+  { text: 'Fold the buttered edges inward.', expected: 'Fold the coated edges inward.' },
+])('rewrites the participle in "$text"', ({ text, expected }) => {
+  expect(convertStep(LINES, text).text).toBe(expected);
+});
