@@ -32,10 +32,17 @@ phraseGroups:
         roles: *starchRoles
         replacement: slurry
         rewrite: 190°F (88°C)
+      # "Beat over simmering water to 160°F", where the role does not say that it must thicken.
+      - keywords: simmering water, double boiler
+        pattern: '\b1[4-7]\d ?(?:[°º˚F]|degrees)'
+        unless: whites|chocolate
+        roles: [custard]
+        replacement: slurry|tofu
+        flag: The {replacement} thickens only near a boil. Stir it over direct heat until it bubbles.
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
-        pattern: '(?<![\d(/–-]|to )(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}'
-        unless: oven|bake|meringue|peak|\boil\b
+        pattern: '(?<![\d(/–-]|to )(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}(?<! )'
+        unless: oven|bake|meringue|peak|whites|syrup|touch|\boil\b
         roles: *starchRoles
         replacement: slurry
         rewrite: 190°F (88°C)
@@ -56,11 +63,6 @@ phraseGroups:
         pattern: '\b(?:end(?:ing)? up with|you(?:.ll| will) (?:get|have)|turn(?:ing)? into)\b'
         replacement: ^(?!crumbled|chickpea)
         remove: sentence
-      # "The heat of the pasta cooks the eggs."
-      - keywords: cook the egg, cook egg, cook the yolk
-        pattern: '\bcook(s?)(?={object})'
-        roles: [emulsion]
-        rewrite: warm$1
       - keywords: temper
         pattern: '\btemper(?={object}| (?:it|them)\b| the [^,.;]{0,20}mixture)'
         replacement: tofu|coconut|chickpea

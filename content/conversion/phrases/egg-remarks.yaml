@@ -20,7 +20,7 @@ phraseGroups:
         unless: '{otherHazard}'
         remove: tip
       - keywords: raw egg, uncooked egg, undercooked egg, raw state, served raw
-        pattern: '\b(?:served|contains?|uses|consum\w+|eating|concern\w*|warning|caution)\b'
+        pattern: '\b(?:served|contains?|uses|consum\w+|eating|concern\w*|warning)\b'
         unless: '{otherHazard}'
         remove: sentence
       # "Save the yolks for another use."
@@ -37,7 +37,7 @@ phraseGroups:
         pattern: '^\(?{takingCare} [^,.;]{0,25}\b{strayYolk}'
         remove: tip
       - keywords: yolk
-        pattern: ',? (?:and )?{takingCare} [^,.;]{0,25}\b{strayYolk}[^,.;()]*'
+        pattern: ',? (?:and )?{takingCare} [^,.;]{0,25}\b{strayYolk}[^,.;()]*(?=[.;)]|$)'
         rewrite: ''
       # "Free of grease or even a speck of yolk."
       - keywords: yolk
@@ -57,6 +57,7 @@ phraseGroups:
         remove: tip
       - keywords: separate
         pattern: '{separateEggs}'
+        unless: ', [a-z]+ing\b'
         roles:
           [
             separated,
@@ -86,9 +87,3 @@ phraseGroups:
       - keywords: strain, sieve, strainer
         pattern: '(?<=\bany )(?:(?:small|cooked|curdled|coagulated) )*(?:(?:bits|pieces|lumps) of (?:cooked |curdled |scrambled )?)?{food}(?: (?:bits|pieces|solids))?'
         rewrite: lumps
-      # "Beat the eggs until no streaks of white remain."
-      - keywords: streak
-        pattern: '\bno (?:streaks(?: of {eggPart})?|white streaks) remains?'
-        unless: fold|flour
-        replacement: '{flatEggSwap}|^crumbled'
-        rewrite: evenly mixed

@@ -25,10 +25,16 @@ patternParts:
   eggColor: '(?:(?:pale|light|bright)[ -])?(?:lemon[ -]colou?r(?:ed)?|(?:lemon[ -])?yellow)|(?:light|pale)[ -]colou?red|pale'
   beatenLook: '(?:(?:very|slightly|a) )?(?:{eggColor}|thick(?:ened)?|light(?:ened)?|fluffy|foamy|frothy|creamy|airy|smooth)(?: in colou?r)?'
   beatenLooks: '{beatenLook}(?:(?:,| and|, and) {beatenLook})*'
-  creamedOrCooked: '(?:butter|margarine|shortening|cream cheese).*\buntil|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
+  nextAction: '(?:and )?(?:then|add|beat|whisk|stir|fold|mix|set aside)'
+  # Where a description ends. A rewrite of less would strand the rest: "smooth and tripled".
+  lookEnd: '(?=[.;!)]|$| [(–—-]|,? (?:about|around|approximately|for|using|{nextAction}|\d+)\b)'
+  # In these sentences something besides the replacement thickens or foams.
+  otherThickener: '\b(?:butter|margarine|shortening|cream cheese|mascarpone|(?:heavy|whipping|double|the) cream)\b.*\buntil|\buntil.*\b(?:butter|cream)\b|mayonnaise|\bwhites\b|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.](?!["”])| \(|$)'
-  puffedLook: '(?:(?:slightly|lightly) )?puff(?:ed|y)(?: up)?(?: slightly)?'
-  bakedLook: '(?:(?:[a-z]+ly|just|well|deep|light) )?(?:golden|brown(?:ed)?|set|firm|cooked)\b'
+  foamWord: 'pale|yellow|lemon|fluffy|foamy|frothy|airy|light'
+  untilItIs: '\buntil (?:(?:(?:[a-z]+|{food}) ){1,4}(?:is|are|becomes?|turns?|looks?) )?'
+  oneAtATime: '(?:(?:one|1)(?: {food})? at (?:a |at )?time|one by one)\b'
+  mixingVerb: '\b(?:add|beat|whisk|whip|mix|stir|blend|incorporat|crack|break|fold|work|cream)(?:e|ing)?\b'
   # The replacements that do not foam.
   flatEggSwap: 'flax|chia|replacer|blended tofu|coconut|yogurt|applesauce|chickpea'
 
@@ -37,7 +43,7 @@ phraseGroups:
   - food: egg
     scope: recipe
     rules:
-      - keywords: package, packet, box
+      - keywords: package, packet, box, mix directions, mix instructions
         pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake|mix) (?:[a-z]+ ){0,3}(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per|directs|says|instruct\w*)\b'
         unless: '{food}|\beggs?\b'
         note: For each egg that the package calls for, use 1 tbsp ground flaxseed soaked in 3 tbsp water.
@@ -55,36 +61,35 @@ phraseGroups:
       # "Beat the yolks until they fall in a ribbon from the whisk."
       - keywords: ribbon
         pattern: '(?<=\buntil )(?:{beatenLooks},? and )?{ribbonLook}'
-        unless: '{creamedOrCooked}'
+        unless: '{otherThickener}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
-      - keywords: break, broken
-        pattern: '\b(?:just )?(?:to break (?:them|it) up|to break up{object}|until (?:they are |it is )?broken up(?: and smooth)?)'
+      - keywords: to break
+        pattern: '(?<={mixingVerb}[^.;]*)\b(?:just )?to break (?:(?:them|it) up|up{object}){lookEnd}'
+        replacement: '{flatEggSwap}'
         rewrite: until smooth
-      # "Beat the eggs and sugar until thick and lemon-colored." Butter still turns pale and fluffy.
-      - keywords: pale, yellow, lemon colored, lemon coloured, fluffy, foamy, frothy, airy, thick, thickened, light, lightened
-        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are|becomes?|turns?|looks?) )?){beatenLooks}(?![a-z]| (?:peak|enough|brown|golden))'
-        unless: '{creamedOrCooked}'
+      # "Beat the eggs and sugar until thick and lemon-colored."
+      - keywords: pale, yellow, lemon colored, lemon coloured, fluffy, foamy, frothy, airy, light, lightened
+        pattern: '(?<={untilItIs})(?=[a-z, ]*{foamWord}){beatenLooks}{lookEnd}'
+        unless: '{otherThickener}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
-      - keywords: smooth, fluffy, foamy, frothy, pale
-        pattern: '(?<=\buntil ){beatenLooks}(?![a-z])'
-        unless: '{creamedOrCooked}'
+      - keywords: smooth, fluffy, foamy, frothy
+        pattern: '(?<=\buntil ){beatenLooks}{lookEnd}'
+        unless: '{otherThickener}'
         replacement: ^crumbled
         rewrite: evenly mixed
-      - keywords: yellow
-        pattern: '\b(?:the )?yellow (?:just )?disappears'
-        rewrite: blended
       # "Beat 1 egg at a time into the batter."
       - keywords: at a time
         pattern: '(?<=\b(?:beat|add|whisk|mix|stir|incorporate|in) )(?:one|1) {food} at a time'
         rewrite: the {replacement} a little at a time
-      - keywords: at a time, one by one
-        pattern: '\b(?:(?:one|1)(?: {food})? at a time|one by one)'
-        unless: '\b(?:dip|dredge|dunk|coat|working|soak)\b'
+      - keywords: at a time, at time, one by one
+        pattern: '\b{oneAtATime}(?:(?<={mixingVerb}.*)|(?=.*{mixingVerb}))'
+        unless: '\b(?:dip|dredge|dunk|coat|working|soak|brush|roll|slices?|pieces?)\b'
         rewrite: a little at a time
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}(?: addition)?'
+        unless: '\b(?:top|sprinkle|season|place|slide|over|around)\b'
         rewrite: addition
       - keywords: make, create, form
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
@@ -94,85 +99,40 @@ phraseGroups:
         pattern: ',? to (?:make|create|form) an? (?:smooth |thin )?{food}(?=[.,;]|$)'
         roles: [coating]
         rewrite: ''
-      - keywords: to egg wash
-        pattern: '(?<=\bto ){food}(?= and| the)'
-        rewrite: glaze
-      - keywords: each one, next one, one before
-        pattern: '(?<=\b(?:each|next) )one\b'
+      - keywords: each one, next one
+        pattern: '(?<={oneAtATime}.*\b(?:each|next) )one\b'
+        unless: '\b(?:dip|dredge|dunk|coat)\b'
         rewrite: addition
-      - keywords: one before
-        pattern: '\bone(?= before)'
-        rewrite: each addition
-      - keywords: crack, break, pour
-        pattern: '\b(?:crack|break(?!{intoPieces})|pour)(?=(?: in)?{object})'
-        replacement: ^crumbled
-        rewrite: tip
       - keywords: whisk, beat
-        pattern: '\b(?:whisk|beat)\b'
+        pattern: '(?<=^|, |\b(?:and|then|bowl|[a-z]+ly) )(?:whisk|beat)\b'
         replacement: ^crumbled
         rewrite: stir
+      - keywords: pour
+        pattern: '\bpour(?=(?: in)?{object})'
+        replacement: ^crumbled
+        rewrite: tip
+      # "Crack an egg into each hollow."
       - keywords: crack, break
-        pattern: '\b(?:crack|break(?!{intoPieces}))(?: open)?(?=(?: in)?(?: an?| one| two| three| the \d+)?{object})'
+        pattern: '\b(?:crack|break) (?:an|one|1) {food} [a-z ]{0,25}\beach\b'
+        flag: The {replacement} will not cook like a whole egg. Leave it out or use your own idea.
+      - keywords: crack, break
+        pattern: &crackInto '\b(?:crack|break(?!{intoPieces}))(?: open)?(?= in{object}|(?: an?| one| two| three| the \d+)?{object}(?: [a-z]+ly|,? {oneAtATime},?)? (?:in|into|onto|over)\b)'
+        replacement: ^crumbled
+        rewrite: tip
+      - keywords: crack, break
+        pattern: *crackInto
         rewrite: pour
   - roleSets: [egg]
     scope: step
     rules:
       # "Cook until the eggs are just set."
       - keywords: set, runny
-        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are) )?)(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?'
+        pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'
         replacement: ^crumbled
         rewrite: hot
       # "Beat the yolks. Add the sugar and beat until thick and pale."
       - keywords: thick and pale, pale and thick, lemon colored, lemon coloured
-        pattern: '(?<=\buntil (?:[^,;]{0,30}? (?:is|are) )?){beatenLooks}(?![a-z])'
-        unless: '{creamedOrCooked}'
+        pattern: '(?<={untilItIs}){beatenLooks}{lookEnd}'
+        unless: '{otherThickener}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
-  # Only egg puffs up as it sets.
-  - roleSets: [egg]
-    scope: after-first-use
-    rules:
-      - keywords: puffed, puffy
-        pattern: '(?<={bakedLook}), {puffedLook},? and (?={bakedLook})'
-        roles: &fillingRoles [custard, savory-custard, omelet]
-        rewrite: ' and '
-      - keywords: light and puffy, light and puffed
-        pattern: '\blight and {puffedLook}'
-        roles: *fillingRoles
-        rewrite: set
-      - keywords: puff
-        pattern: '\bpuffs(?: up)?(?: slightly)?,? and (?=is |starts|begins|browns|sets|turns)'
-        roles: *fillingRoles
-        rewrite: ''
-      - keywords: puffed, puffy
-        pattern: '(?<!\bhas )\b{puffedLook}(?:,| and) (?={bakedLook})'
-        unless: pastry is puff
-        roles: *fillingRoles
-        rewrite: ''
-      - keywords: puffed, puffy
-        pattern: ',? and {puffedLook}(?=[,.;]| \()'
-        roles: *fillingRoles
-        rewrite: ''
-      - keywords: brown, browned, golden
-        pattern: '\b(?:meringue|peaks|tips)\b.*\b(?:brown|golden)|\b(?:brown|golden).*\bmeringue'
-        unless: torch|broil|grill
-        roles: [separated]
-        note: &toppingNote Aquafaba meringue sinks if it bakes for long, so do any baking that the base needs before you add it, then brown it with a kitchen torch or briefly under the broiler.
-      - keywords: bake
-        pattern: '\bmin(?:ute)?s\b'
-        unless: hour|hrs?\b|brown|overnight
-        roles: [meringue]
-        note: Aquafaba meringue dries more slowly than egg. If it is meant to be crisp, keep it in a low oven until it feels dry, which can take 1 to 2 hours.
-      - keywords: bake, oven
-        pattern: '\b(?:min(?:ute)?s|until)\b'
-        unless: torch|broil|grill|preheat|weights|blind|hour
-        roles: [meringue-topping]
-        note: *toppingNote
-  - roleSets: [egg]
-    scope: recipe
-    rules:
-      # An oven at 285°F (140°C) or more.
-      - keywords: oven, bake
-        pattern: '\b(?:[34]\d[05](?! ?(?:g|ml))|(?:1[4-9]|2[0-2])\d ?(?:[°º]|degrees)? ?C)(?!\d)'
-        roles: [meringue]
-        flag: Aquafaba meringue melts in an oven this hot. If it bakes at this heat, use 250°F (120°C) for about twice as long instead, or brown a soft topping with a kitchen torch.

@@ -39,6 +39,13 @@ roleSets:
         siblings: flour
         weightRatio: { to: $batterFlours, min: 1.35 }
         unless: { group: $icingGroups }
+      - role: baked-foam
+        title: $cakeTitles
+        line: separated
+        later: ['peak, stiff', bake]
+        grams: { min: 240 }
+        weightRatio: { to: $batterFlours, min: 1 }
+        unless: { group: $icingGroups }
       # Six or more whites folded into a batter.
       - role: baked-foam
         line: white
@@ -89,6 +96,11 @@ roleSets:
         line: separated
         later: chill, refrigerate, fridge, freeze
         unless: { later: '$heatWords, $stoveWords' }
+      # The mousse of a cake that is already baked.
+      - role: separated-chilled
+        line: separated
+        step: [mousse, fold]
+        unless: { later: 'bake, custard', step: $thickeningWords }
       - role: separated
         line: separated, separate
         unless: { line: 'egg yolk, egg white', sentence: '$fryingPans, strip, thin sheet' }
@@ -103,7 +115,7 @@ roleSets:
       # Whipped whites.
       - role: meringue-topping
         line: white
-        title: pie, tart, tartlet, pudding, alaska, dessert, bar, square
+        title: pie, tart, tartlet, pudding, alaska, dessert, bar, square, flan
         step: $foamWords
         later: ['meringue, spread', 'brown, browned, golden, $ovenWords, torch, broil, grill']
         unless: { line: yolk }

@@ -33,6 +33,14 @@ roleSets:
         step: $brushWords
         grams: { max: 60 }
         unless: { sentence: 'flour, yeast, add, butter, oil' }
+      # "For the glaze, mix the egg and sugar. Brush it on."
+      - role: wash
+        step: ['glaze, wash', 'brush, brushing']
+        grams: { max: 110 }
+        later: $ovenWords
+        unless:
+          step: 'flour, yeast, batter, filling, mixer, $boundFoods'
+          sentence: 'add, butter, oil, cheese, $savoryFoods'
 
       # The pastry of a pie, whatever its filling.
       - role: dough

@@ -54,6 +54,11 @@ roleSets:
         step: ['$fryingPans, pan', 'omelet, omelette, egg pancake, thin layer, flip']
         sentence: $fryingPans, pan, omelet, omelette
         unless: { step: 'scramble, scrambled, batter', siblings: $batterFlours }
+      # "Lift the edge so that the rest runs underneath."
+      - role: omelet
+        step: run underneath, flow underneath, thin even layer, thin sheet, egg sheet, flip egg, flip the egg
+        recipe: $fryingPans
+        unless: { siblings: $batterFlours, recipe: 'batter, dough' }
       # "Cut the egg into strips."
       - role: omelet
         sentence: into strip, into thin strip, egg strip, into ribbon

@@ -2,6 +2,15 @@ roleSets:
   egg:
     cues:
       # Dishes that only egg sets or puffs.
+      - role: savory-custard
+        title: flan
+        siblings: $savoryFoods
+        recipe: $pieShells
+        unless: { group: $doughGroups }
+      - role: thin-custard
+        title: flan, creme caramel
+        siblings: $custardLiquids
+        unless: { group: $doughGroups, step: '$leaveners, batter', title: cake }
       - role: base
         title: flan, creme caramel, chocoflan
         unless: { group: $doughGroups, step: '$leaveners, batter' }

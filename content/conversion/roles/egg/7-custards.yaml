@@ -8,6 +8,7 @@ roleSets:
         siblings: $custardLiquids
         unless:
           group: $doughGroups
+          step: until thickened, until thick
           siblings: '$leaveners, $savoryFoods, bread, pumpkin, cornstarch, cornflour'
       - role: thin-custard
         siblings: [condensed milk, 'lime juice, lemon juice, lime']
@@ -132,10 +133,10 @@ roleSets:
         weightRatio: { to: $batterFlours, min: 1.5 }
         unless:
           siblings: '$savoryFoods, $leaveners, chocolate, cocoa'
-          title: '$cakeTitles, crepe, pancake, blintz'
+          title: '$cakeTitles, crepe, pancake, blintz, bread, loaf, muffin'
           line: white
       # Bread soaked in sweet milk.
       - role: custard
         siblings: ['bread, brioche, challah, croissant, panettone', $custardLiquids, $sweeteners]
         step: $custardLiquids
-        unless: { siblings: 'flour, yeast, $savoryFoods' }
+        unless: { siblings: 'flour, baking mix, yeast, $savoryFoods' }

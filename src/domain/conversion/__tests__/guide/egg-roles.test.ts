@@ -112,6 +112,24 @@ describe('the role of eggs', () => {
       steps: ['Rub the butter into the flour. Stir in the yolk and some water.'],
       expectedOptionId: 'egg-yolk-aquafaba',
     },
+    {
+      title: 'Twisted buns',
+      lines: ['1 egg', '1 tbsp sugar'],
+      steps: ['For the glaze, mix the egg and sugar. Brush it on.', 'Bake the dough.'],
+      expectedOptionId: 'egg-milk-wash',
+    },
+    {
+      title: 'Ginger fried rice',
+      lines: ['2 eggs', '2 cups rice'],
+      steps: ['Swirl the eggs into a thin sheet in a wok.'],
+      expectedOptionId: 'egg-chickpea-batter',
+    },
+    {
+      title: 'Pear bread',
+      lines: ['2 eggs', '1/2 cup baking mix', '1/2 cup milk', '1/2 cup sugar'],
+      steps: ['Mix the eggs, milk and sugar into a batter, then bake.'],
+      expectedOptionId: 'egg-flax',
+    },
   ])('chooses $expectedOptionId for "$title"', ({ expectedOptionId, ...sketch }) => {
     expect(convertSketch(sketch).lines[0].optionId).toBe(expectedOptionId);
   });
@@ -175,6 +193,24 @@ describe('the role of eggs', () => {
       lines: ['4 egg yolks', '2 cups heavy cream', '1/4 cup sugar'],
       steps: ['Mix the yolks, cream and sugar.', 'Bake in ramekins in a water bath.'],
       expectedFlag: 'will not set in the oven',
+    },
+    {
+      title: 'Anise flan',
+      lines: ['4 eggs', '2 cups milk'],
+      steps: ['Mix the eggs and milk, then bake.'],
+      expectedFlag: 'Simmer the blended tofu',
+    },
+    {
+      title: 'Soaked cake',
+      lines: ['6 eggs, separated', '2 cups flour', '1 tsp baking powder'],
+      steps: ['Whip the whites to peaks, beat in the yolks and flour, then bake.'],
+      expectedFlag: 'held up by whipped egg',
+    },
+    {
+      title: 'Chilled cheesecake',
+      lines: ['3 egg yolks', '1 lb cream cheese'],
+      steps: ['Whisk the yolks over simmering water to 160°F.'],
+      expectedFlag: 'thickens only near a boil',
     },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
     expect(joinFlags(sketch)).toContain(expectedFlag);
