@@ -112,11 +112,12 @@ describe('choosing an option', () => {
 });
 
 describe('a line whose recipe follows', () => {
-  it('stays with a caution when later lines make it', () => {
+  it('goes to review when later lines make it', () => {
     const { lines } = convertSketch({ lines: ['Meringue, recipe follows', '3 egg whites'] });
     expect(lines[0]).toMatchObject({
-      state: 'unchanged',
-      caution: 'Contains eggs unless you make it with the swaps below',
+      state: 'review',
+      reviewReason:
+        'Contains eggs as written. Make it from its own recipe below with the swaps shown there, or choose a swap for this line.',
     });
   });
 

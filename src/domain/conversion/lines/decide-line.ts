@@ -102,7 +102,8 @@ function resolveConflict(
     !isReadyToUse(selected.option) &&
     isMadeByLaterLines(source, conflictTags, analysis)
   ) {
-    return { fields: { caution: `${conflictText} unless you make it with the swaps below` } };
+    const reason = `${conflictText} as written. Make it from its own recipe below with the swaps shown there, or choose a swap for this line.`;
+    return createReview(reason, conflictTags);
   }
   if (selected) return replaceWithOption(selected, requirements, source, context);
   const reason = `${conflictText}, and every swap in the guide has something else that you avoid.`;
