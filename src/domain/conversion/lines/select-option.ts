@@ -8,6 +8,7 @@ import { acceptsTechnique } from '../analysis/find-usage';
 import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
 import { narrowCandidates } from '../collections';
 import type { Technique } from '../rules/compile-verbs';
+import { isPluralName } from '../rules/inflect-noun';
 import { convertToBasis, type Portion } from './portion';
 
 /** What a recipe asks of a replacement. */
@@ -33,13 +34,13 @@ function findUnsuitableReason(
   { preferences: { units } }: ConversionContext,
 ): string | null {
   if (role && option.roles.length > 0 && !option.roles.includes(role.id)) {
-    return `${option.name} is not a good swap for ${role.label}.`;
+    return `${option.name} ${isPluralName(option.name) ? 'are' : 'is'} not a good swap for ${role.label}.`;
   }
   const { maxQty, basis } = option;
   if (maxQty === null || (convertToBasis(portion, option, units)?.qty ?? 0) <= maxQty) return null;
   const limit = formatMeasurement(roundAmount({ ...basis, qty: maxQty, qtyMax: null }, units));
   const limitText = `${limit} ${basis.unit === null ? '' : 'of '}${ingredient.name.toLowerCase()}`;
-  return `${option.name} only works for up to ${limitText}.`;
+  return `${option.name} only ${isPluralName(option.name) ? 'work' : 'works'} for up to ${limitText}.`;
 }
 
 export function assessOptions(

@@ -5,6 +5,7 @@ import type { AnalyzedLine, Mention, RecipeAnalysis } from '../analysis/recipe-a
 import { isLineMisread } from '../lines/detect-misread-line';
 import type { LineDecision, Swap } from '../lines/line-decision';
 import { announcesSubRecipe } from '../lines/sub-recipe';
+import { isPluralName } from '../rules/inflect-noun';
 import type { Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { formatFlag, type StepChanges } from './step-changes';
@@ -120,5 +121,6 @@ export function findSecondRoleFlag(
   const sentenceRole = inferExplicitRole(source.ingredient?.roleSet, sentence, analysis);
   if (!sentenceRole || sentenceRole === role || optionRoleIds.includes(sentenceRole.id))
     return null;
-  return `The ${swap.name} was chosen for another use, and is not a good swap for ${sentenceRole.label}. Use your own swap in this step.`;
+  const [was, is] = isPluralName(swap.name) ? ['were', 'are'] : ['was', 'is'];
+  return `The ${swap.name} ${was} chosen for another use, and ${is} not a good swap for ${sentenceRole.label}. Use your own swap in this step.`;
 }
