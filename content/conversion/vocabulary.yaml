@@ -18,6 +18,7 @@ vocabulary:
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib,
     shank, loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss, roast,
     leg, shoulder, butt, hock, link, lardon, belly, cheek, hen, morsel, char
+  adjectiveTerms: tender, white, discard
   mainCuts: >-
     cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
   cuttingVerbs: cut, cutting, slice, carve, divide, form, shape, portion, pound, split
@@ -45,7 +46,7 @@ vocabulary:
     bottle, champagne flute, champagne glass, martini glass, milk frother, milk solids, meat of,
     almond sized, cream until light, cream until fluffy, cream until pale, cream together until
     light, cream together until fluffy, pasta pot, pasta cooking liquid, pasta bowl, pastry cloth,
-    pastry bag, cheese platter, meat tenderiser, nut bag, caramel brown, chocolate brown, elbow
+    pastry bag, pastry brush, pastry blender, pastry scraper, cheese platter, meat tenderiser, nut bag, caramel brown, chocolate brown, elbow
     grease, vanilla caviar, roasting rack, poultry rack, poultry shears, wine suggestion, wine
     pairing, cheese cloth, egg carton, bird's eye, bird's nest, bird chile, bird chili, stock pot,
     flan ring, tart ring, meat side, stops dripping, stop dripping, from dripping, not dripping,
@@ -110,6 +111,7 @@ vocabulary:
     snap, creamer
   boughtSides: ice cream, gelato, bread, naan, pita, tortilla, baguette, cracker, chip, sausage
   shapes: roll, wrap
+  surfaces: crust
   doughProducts: >-
     pasta, pasta sheet, noodle, ravioli, tortellini, gnocchi, bread, roll, bun, biscuit, cracker,
     flatbread, tortilla, wonton, wrapper

@@ -4,7 +4,7 @@ import { tagSchema } from '@domain/diet/tags';
 
 import { patternSchema, phraseListSchema } from './rule-field-schemas';
 import { stepRulesSchema } from './step-rules-schema';
-import { vocabularySchema } from './vocabulary-schema';
+import { madeProductSchema, vocabularySchema } from './vocabulary-schema';
 
 const roleSchema = z.object({
   id: z.string(),
@@ -101,6 +101,7 @@ const edibleShareSchema = z.strictObject({
 export const conversionRulesSchema = z.object({
   roleSets: z.record(z.string(), roleSetSchema),
   vocabulary: vocabularySchema,
+  madeProducts: z.array(madeProductSchema),
   /** Words for one part of a food, with the id of that food: "the whites" of eggs. */
   partTerms: z.record(z.string(), z.string()),
   /** Count units that measure a replacement as well as the original: "a pinch", "2 slices". */

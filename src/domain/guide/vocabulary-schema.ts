@@ -1,6 +1,20 @@
 import { z } from 'zod';
 
-import { phraseListSchema } from './rule-field-schemas';
+import { patternSchema, phraseListSchema } from './rule-field-schemas';
+
+/** What a recipe needs in order to make a food. Without it, a step that names the food buys it. */
+export const madeProductSchema = z.strictObject({
+  /** Food terms, or their last words. */
+  products: phraseListSchema,
+  /** Verbs that use such a product: "bread the fish". */
+  verbs: phraseListSchema.optional(),
+  /** Single words or generic terms, of which one line's food must have one. */
+  sources: phraseListSchema,
+  /** True when a line that is measured in spoons is too little. */
+  needsBulk: z.boolean().optional(),
+  /** Must match the lowercase directions. */
+  method: patternSchema.optional(),
+});
 
 export const vocabularySchema = z.strictObject({
   /** Words before a mention that describe only the original food: "large", "boneless". */
@@ -11,6 +25,8 @@ export const vocabularySchema = z.strictObject({
   cuts: phraseListSchema,
   /** Last words of a line's food that a step may use alone: "the thighs". */
   shortTerms: phraseListSchema,
+  /** The `shortTerms` that are nouns only after a determiner: "until tender". */
+  adjectiveTerms: phraseListSchema,
   /** Words that mean the recipe's meat or fish, whichever cut its line names: "the cutlets". */
   mainCuts: phraseListSchema,
   /** Verbs whose "into" gives a shape and no food: "cut into steaks". */
@@ -55,6 +71,8 @@ export const vocabularySchema = z.strictObject({
   boughtSides: phraseListSchema,
   /** Food terms whose singular is a shape unless something is put on it: "form a roll". */
   shapes: phraseListSchema,
+  /** Products that are a browned surface unless something is put in or on them: "a crust forms". */
+  surfaces: phraseListSchema,
   /** What a recipe makes when its directions have one of `doughCues`: "cook the pasta". */
   doughProducts: phraseListSchema,
   /** Words of directions that make their own dough. */

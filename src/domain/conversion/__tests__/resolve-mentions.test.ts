@@ -131,9 +131,9 @@ describe('a food that only the directions name', () => {
     );
   });
 
-  it('gives a caution for a crust that no line could make', () => {
-    expect(convertStep(['4 apples'], 'Fill the pie crust.', NO_GLUTEN).caution).toBe(
-      'May contain gluten — check the label',
+  it('flags a crust that no line could make', () => {
+    expect(convertStep(['4 apples'], 'Fill the pie crust.', NO_GLUTEN).flag).toBe(
+      'Still uses pie crust, which contains gluten.',
     );
   });
 

@@ -10,16 +10,22 @@ import {
   isAdverb,
   PREPOSITIONS,
 } from '../rules/function-words';
-import { hasCommonPhrase } from '../rules/phrase-list';
+import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
 import type { Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
 const RESULT_OPENERS = ['into', 'make', 'making', 'create', 'get'];
+const FILLING_OPENERS = new Set(['in', 'into', 'on', 'onto', 'over', 'fill']);
 const AMOUNT_ADVERBS = new Set(['more', 'less', 'half', 'only', 'but']);
 
+/** True when `phrases` has the term `key` or its last word. */
+export function hasNoun(phrases: PhraseSet, key: string): boolean {
+  return phrases.has(key) || phrases.has(key.slice(key.lastIndexOf(' ') + 1));
+}
+
 /** Returns the keys of the few words before `startIndex`, nearest first. */
-function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
+export function listKeysBefore({ tokens }: Sentence, startIndex: number): string[] {
   const firstIndex = Math.max(0, startIndex - DETERMINER_DISTANCE);
   return tokens
     .slice(firstIndex, startIndex)
@@ -51,6 +57,11 @@ export function isIndefinite(sentence: Sentence, startIndex: number): boolean {
     listKeysBefore(sentence, startIndex).some((key) => INDEFINITE_MARKERS.has(key)) &&
     !isDefinite(sentence, startIndex)
   );
+}
+
+/** True for "pour into the baked crust". */
+export function isFilled({ startIndex }: TokenRange, sentence: Sentence): boolean {
+  return listKeysBefore(sentence, startIndex).some((key) => FILLING_OPENERS.has(key));
 }
 
 /** True for "serve with garlic bread". */

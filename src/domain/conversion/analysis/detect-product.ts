@@ -4,17 +4,17 @@ import { getRangeKey } from '@domain/guide/scan-context';
 
 import { isVarietyOf } from '../detection/resolve-phrase';
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
-import { hasCommonPhrase, type PhraseSet } from '../rules/phrase-list';
-import { isBought, isIndefinite, isPluralAt, isServed } from './classify-match';
+import { hasCommonPhrase } from '../rules/phrase-list';
+import {
+  hasNoun,
+  isBought,
+  isIndefinite,
+  isPluralAt,
+  isServed,
+  listKeysBefore,
+} from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
-
-const PREPOSITION_DISTANCE = 3;
-
-/** True when `phrases` has the term `key` or its last word. */
-function hasNoun(phrases: PhraseSet, key: string): boolean {
-  return phrases.has(key) || phrases.has(key.slice(key.lastIndexOf(' ') + 1));
-}
 
 function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
   return (
@@ -100,9 +100,8 @@ function isKindOfTitleDish(match: FoodMatch, sentence: Sentence, scope: MentionS
 function isShapeName(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
   const { startIndex } = match;
   if (!rules.vocabulary.shapes.has(getRangeKey(sentence, match))) return false;
-  const isBase = sentence.tokens
-    .slice(Math.max(0, startIndex - PREPOSITION_DISTANCE), startIndex)
-    .some(({ key }) => key === 'on' || key === 'onto');
+  const keys = listKeysBefore(sentence, startIndex);
+  const isBase = keys.includes('on') || keys.includes('onto') || keys[1] === 'in';
   return !isBase && !isPluralAt(sentence, startIndex) && !isServed(match, sentence, rules);
 }
 

@@ -3,6 +3,7 @@ import type { TokenRange } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
 import { isComparison, isCutShape } from './classify-match';
+import { usesBoughtProduct } from './detect-bought-product';
 import { isCoatingVerb } from './detect-coating-verb';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
@@ -68,8 +69,9 @@ export function filterUsedFoods(
   return matches.filter((match, matchIndex) => {
     const isInside = (range: TokenRange): boolean =>
       range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
+    if (isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope))
+      return usesBoughtProduct(getRangeKey(sentence, match), scope);
     return (
-      !isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope) &&
       !isEquipment(match, sentence, scope) &&
       !nonFoodRanges.some(isInside) &&
       !isComparison(match, sentence, scope.rules) &&

@@ -11,6 +11,7 @@ import {
   SUBORDINATORS,
 } from '../rules/function-words';
 import { isCutShape, isPluralAt } from './classify-match';
+import { isNounEnd } from './mention-syntax';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import type { Reference } from './resolve-by-name';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
@@ -36,7 +37,7 @@ function isNounPosition(sentence: Sentence, tokenIndex: number, rules: CompiledR
 }
 
 function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
-  const { mainCuts, foodVerbs, leadingVerbs } = rules.vocabulary;
+  const { mainCuts, shortTerms, adjectiveTerms, foodVerbs, leadingVerbs } = rules.vocabulary;
   const key = sentence.tokens[tokenIndex]?.key ?? '';
   const previousKey = getKeyBefore(sentence, tokenIndex);
   const nextKey = getAdjoiningKey(sentence, tokenIndex + 1);
@@ -52,11 +53,10 @@ function isNounAt(sentence: Sentence, tokenIndex: number, rules: CompiledRules):
     isPluralAt(sentence, tokenIndex + 1) &&
     !(mainCuts.has(key) && (rules.verbs.has(nextKey) || rules.vocabulary.headNouns.has(nextKey)));
   if (isBeforePluralNoun || REGION_NOUNS.has(nextKey)) return false;
-  return (
-    DEFINITE_DETERMINERS.has(previousKey) ||
-    COUNTING_WORDS.has(previousKey) ||
-    ((mainCuts.has(key) || foodVerbs.has(key)) && isNounPosition(sentence, tokenIndex, rules))
-  );
+  if (DEFINITE_DETERMINERS.has(previousKey) || COUNTING_WORDS.has(previousKey)) return true;
+  const isCut = mainCuts.has(key) || (shortTerms.has(key) && !adjectiveTerms.has(key));
+  if (previousKey === 'a') return isCut && isNounEnd(sentence, tokenIndex + 1, rules);
+  return (isCut || foodVerbs.has(key)) && isNounPosition(sentence, tokenIndex, rules);
 }
 
 /** True for a word in or beside another food: "scallion whites", "the roast garlic". */

@@ -14,7 +14,7 @@ import {
 } from '../rules/function-words';
 import { createPhraseSet } from '../rules/phrase-list';
 import { isCoatingVerb } from './detect-coating-verb';
-import type { Mention } from './recipe-analysis';
+import type { Mention, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** The empty key is the start of a sentence or any punctuation. */
@@ -87,18 +87,19 @@ export function isPhraseStart({ sentence, descriptorIndex }: Mention): boolean {
   );
 }
 
-/** False when an unknown word follows, of which the mention may be only a modifier. */
-export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
-  const nextToken = mention.sentence.tokens[mention.endIndex];
+/** True when the token at `endIndex` cannot continue a noun phrase. */
+export function isNounEnd({ tokens }: Sentence, endIndex: number, rules: CompiledRules): boolean {
+  const nextToken = tokens[endIndex];
   if (nextToken?.punctuation !== '' || isNumberToken(nextToken)) return true;
   const { key } = nextToken;
   return (
-    isFunctionWord(key) ||
-    PARTICLES.has(key) ||
-    COMPLEMENT_WORDS.has(key) ||
-    rules.verbs.has(key) ||
-    isAttributive(mention, rules)
+    isFunctionWord(key) || PARTICLES.has(key) || COMPLEMENT_WORDS.has(key) || rules.verbs.has(key)
   );
+}
+
+/** False when an unknown word follows, of which the mention may be only a modifier. */
+export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
+  return isNounEnd(mention.sentence, mention.endIndex, rules) || isAttributive(mention, rules);
 }
 
 /** True for the food word of a sentence that starts "Grease and flour" or "Split, butter and". */

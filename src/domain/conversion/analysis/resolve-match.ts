@@ -3,6 +3,7 @@ import { getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS } from '../rules/function-words';
 import { isBought, isPluralAt, isServed } from './classify-match';
+import { isBoughtProduct } from './detect-bought-product';
 import { isOwnMixture, isRecipeProduct, isTitleDish } from './detect-product';
 import { findElidedLines, findRelatedLines, findWholeLines } from './find-candidates';
 import {
@@ -55,7 +56,7 @@ export function resolveMatch(
   sentence: Sentence,
   scope: MentionScope,
 ): Reference[] {
-  if (isTitleDish(match, sentence, scope)) return [];
+  if (isTitleDish(match, sentence, scope) && !isBoughtProduct(match, sentence, scope)) return [];
   const namedReference = resolveByName(match, sentence, scope);
   if (namedReference) return [namedReference];
   const elidedLines = findElidedLines(match, sentence, scope);
@@ -65,7 +66,7 @@ export function resolveMatch(
   const isPlain =
     innerReferences.length > 0 && hasOnlyPlainWords(match, innerReferences, sentence, scope);
   if (isPlain && !isSeparateProduct(match, sentence, scope)) return innerReferences;
-  if (isRecipeProduct(match, sentence, scope)) {
+  if (isRecipeProduct(match, sentence, scope) && !isBoughtProduct(match, sentence, scope)) {
     // The "cream" of "ice cream" names the product, not the line.
     const references = innerReferences.filter(
       ({ startIndex, endIndex }) =>

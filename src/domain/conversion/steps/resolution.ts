@@ -25,6 +25,11 @@ export function formatRemainingFlag(name: string, tags: readonly Tag[]): string 
   return `Still uses ${name}, which ${isPluralWord(name) ? 'contain' : 'contains'} ${formatList(tags)}.`;
 }
 
+/** The flag for words that may or may not mean a replaced food. */
+export function formatDoubtfulFlag(text: string, replacementName: string): string {
+  return `This step says “${text}”. If it means the food, use ${replacementName}.`;
+}
+
 /** Leaves the words as they are, with a flag when they name a food with `tags`. */
 export function leaveMention(
   mention: Mention,

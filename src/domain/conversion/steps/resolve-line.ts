@@ -1,3 +1,4 @@
+import type { Tag } from '@domain/diet/tags';
 import type { Food } from '@domain/guide/guide-schema';
 import { tokenizeText } from '@domain/guide/tokenize';
 
@@ -27,6 +28,14 @@ export function getFinalName({ swap, line, source: { scan } }: LineDecision): st
   // The name of "Garnish: bacon" is only its label.
   const isUsableName = line.name.length <= MAX_NAME_LENGTH && line.name.includes(matchText);
   return (scan.mainMatch || !isUsableName ? matchText : line.name).toLowerCase();
+}
+
+/** Lists the restricted tags of the line's original foods. */
+export function listConflictTags({ source }: LineDecision, context: RewriteContext): Tag[] {
+  return filterRestrictedTags(
+    source.scan.matches.flatMap(({ tags }) => tags),
+    context,
+  );
 }
 
 function isAuthorAlternative({ source, swap }: LineDecision): boolean {
@@ -141,10 +150,7 @@ export function resolveLine(
   const ownSwap = findOwnSwap(mention, decision);
   if (ownSwap) return { mention, kind: 'swap', swap: ownSwap, decision: null };
 
-  const tags = filterRestrictedTags(
-    source.scan.matches.flatMap((match) => match.tags),
-    context,
-  );
+  const tags = listConflictTags(decision, context);
   if (!swap) {
     return {
       mention,

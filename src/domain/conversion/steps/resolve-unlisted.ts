@@ -3,7 +3,7 @@ import { findFoods } from '@domain/guide/find-foods';
 import type { Food } from '@domain/guide/guide-schema';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { isBought, isDefinite } from '../analysis/classify-match';
+import { isBought, isDefinite, isImperativeAt } from '../analysis/classify-match';
 import { isCoatingVerb } from '../analysis/detect-coating-verb';
 import { isPhraseEnd, isPhraseStart } from '../analysis/mention-syntax';
 import { inferSentenceRole } from '../analysis/infer-role';
@@ -51,15 +51,16 @@ export function listUnlistedCautionTags({ name, option }: Swap, { index }: Rewri
 function isPlainlyNamed(mention: Mention, { rules, analysis }: RewriteContext): boolean {
   const { sentence, startIndex } = mention;
   if (isCoatingVerb(mention, sentence, rules)) return true;
+  const key = getRangeKey(sentence, mention);
+  // A bare "crust" may be one of potatoes or nuts.
+  if (rules.vocabulary.surfaces.has(key)) return false;
   const isAfterFood =
     getKeyBefore(sentence, startIndex) !== '' &&
     sentence.mentions.some((other) => other.endIndex === startIndex);
   const isInTitle =
-    getRangeKey(sentence, mention)
-      .split(' ')
-      .every((key) => analysis.scope.headingKeys.has(key)) && !isBought(mention, sentence, rules);
-  const canBeVerb =
-    startIndex === 0 && rules.vocabulary.foodVerbs.has(getRangeKey(sentence, mention));
+    key.split(' ').every((word) => analysis.scope.headingKeys.has(word)) &&
+    !isBought(mention, sentence, rules);
+  const canBeVerb = isImperativeAt(sentence, startIndex) && rules.vocabulary.foodVerbs.has(key);
   // "The butter or margarine" offers a food beside the listed one.
   const isChoice = getAdjoiningKey(sentence, mention.endIndex) === 'or';
   return (

@@ -11,6 +11,7 @@ import { adjustTime } from './adjust-time';
 import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
 import { flagRawReplacement } from './flag-raw-replacement';
+import { flagLeftoverNames, indexChangedLines } from './flag-leftover-names';
 import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
 import { insertPrepSteps, listStepNumbers, renumberReferences } from './insert-prep-steps';
 import { planPrepSteps } from './plan-prep-steps';
@@ -73,12 +74,16 @@ export function rewriteSteps(
 ): Step[] {
   const context = createRewriteContext(analysis, decisions, conversionContext);
   const phraseState = createPhraseState();
+  const decisionsByNameKey = indexChangedLines(decisions, context);
   const prepSteps = planPrepSteps(decisions, analysis.steps, context.preferences.units);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
   const changesByStep = analysis.steps.map((source) => {
     const { step, sentences } = source;
     const changes = createStepChanges(source);
-    for (const sentence of sentences) rewriteSentence(sentence, phraseState, changes, context);
+    for (const sentence of sentences) {
+      rewriteSentence(sentence, phraseState, changes, context);
+      flagLeftoverNames(sentence, decisionsByNameKey, changes, context);
+    }
     if (prepSteps.size > 0) renumberReferences(step.text, stepNumbers, changes);
     return changes;
   });
