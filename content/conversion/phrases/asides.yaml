@@ -21,6 +21,11 @@ phraseGroups:
         pattern: '{tipOpening}{mayDo} (?:substitute|swap|replace)\b'
         unless: '{cookingCheck}'
         remove: tip
+      # "Cod is a good substitute."
+      - keywords: substitute
+        pattern: '^(?:[a-z]+ ){0,2}{food} (?:is|are|makes?) an? [a-z]+ substitute\b[^,]*$'
+        unless: '{cookingCheck}'
+        remove: tip
       # "For a vegan version, use oat milk instead of milk."
       - keywords: vegan, vegetarian, nondairy, non dairy, dairy free, gluten free, egg free, nut free
         pattern: '^(?:for (?:an? )?|to make (?:it|this|these|them)(?: [a-z]+)? ){dietName}\b[^,:]{0,20},.*\b(?:substitute|swap|replace|instead of|in place of|omit|leave out|skip)\b'

@@ -126,6 +126,12 @@ phraseGroups:
         pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
         unless: '^(?!.*{food})'
         note: *oilNote
+      # "Soften the onion in the same skillet" counts on the bacon's fat.
+      - keywords: same skillet, same pan, same pot, same frying pan
+        pattern: '\bsame\b'
+        unless: '\b(?:oil|butter|margarine|fat|grease|drippings|water)\b'
+        roles: [fried]
+        note: *oilNote
       # "ground beef (20% fat)"
       - keywords: fat, lean
         pattern: '(?<={food}) \(\d\d? ?(?:%|percent) (?:fat|lean)\)'

@@ -99,7 +99,7 @@ phraseGroups:
         rewrite: remove the {replacement} from any casing
       # "Return the chicken and any accumulated juices to the pan."
       - keywords: accumulated, collected, resting juices
-        pattern: '(?<={food}),? (?:and|along with|with|plus) (?:any|the) (?:accumulated|collected|resting) juices(?: (?:from|on|in) (?:the )?(?:plate|platter|bowl))?(?=[.;]| (?:back|to|into)\b)'
+        pattern: '(?<={food}),? (?:and|along with|with|plus) (?:any |the )?(?:(?:accumulated|collected|resting) juices|juices (?:that (?:have )?)?(?:accumulated|collected))(?: (?:from|on|in) (?:the )?(?:plate|platter|bowl))?(?=[.;]| (?:back|to|into)\b)'
         rewrite: ''
       # "Wash your hands after handling raw chicken."
       - keywords: raw

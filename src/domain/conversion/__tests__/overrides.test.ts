@@ -97,6 +97,12 @@ describe('an own replacement', () => {
     expect(review.getStep().text).toBe('Add 1 tbsp of the avocado oil.');
   });
 
+  it('agrees with a scaled count', () => {
+    const review = createReview(['4 eggs'], ['Add 2 eggs.']);
+    review.chooseForLine({ kind: 'custom', text: '2 bananas' });
+    expect(review.getStep().text).toBe('Add 1 banana.');
+  });
+
   it('goes to review when it is restricted', () => {
     const review = createReview(['1 cup milk']);
     review.chooseForLine({ kind: 'custom', text: 'goat milk' });

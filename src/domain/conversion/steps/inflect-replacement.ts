@@ -1,4 +1,5 @@
 import { findFoodsInTokens } from '@domain/guide/find-foods';
+import { readQuantity } from '@domain/measurement/parse-quantity';
 
 import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
@@ -46,13 +47,21 @@ export function isShareOfLine(mention: Mention): boolean {
   return isPartitive(mention) || isPluralWord(getMentionText(mention));
 }
 
+/** Returns the number that an edit wrote at `amountStart`, or null where it wrote a unit too. */
+function readScaledCount(amountStart: number, { edits }: StepChanges): number | null {
+  const text = edits.find(({ start }) => start === amountStart)?.text ?? '';
+  const match = readQuantity(text, 0);
+  return match?.end === text.length ? (match.quantity.qtyMax ?? match.quantity.qty) : null;
+}
+
 /** Returns how many the sentence counts: 1 for "each", 2 for "two", or null for "the". */
 function getCount(mention: Mention, changes: StepChanges): number | null {
   const { amount, sentence, descriptorIndex } = mention;
   if (amount) {
     const { qty, qtyMax, unit } = amount.amount;
     const isCount = unit === null && !isPartitive(mention) && !isShareOfLine(mention);
-    return isCount && !isEdited(changes, amount) ? (qtyMax ?? qty) : null;
+    if (!isCount) return null;
+    return isEdited(changes, amount) ? readScaledCount(amount.start, changes) : (qtyMax ?? qty);
   }
   const previousKey = getKeyBefore(sentence, descriptorIndex);
   if (PLURAL_QUANTIFIERS.has(previousKey)) return mention.lines.length > 1 ? null : PLURAL_COUNT;

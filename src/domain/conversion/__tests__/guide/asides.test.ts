@@ -31,3 +31,8 @@ it('keeps a tip that has a doneness check', () => {
     convertStep(['1 cup feta'], 'You can swap the feta, but heat the dish to 165°F.').text,
   ).toBe('You can swap the vegan feta, but heat the dish to 165°F.');
 });
+
+it('drops a remark that the original is a substitute', () => {
+  const step = convertStep(['1 lb cod'], 'Slice the cod. Frozen cod makes a fine substitute.');
+  expect(step.text).toBe('Slice the tofu.');
+});

@@ -61,3 +61,16 @@ it('flags a replacement that would be thrown away', () => {
   const step = convertStep(['2 slices bacon'], 'Simmer for 10 minutes, then discard the bacon.');
   expect(step.flag).toContain('only there for its flavor');
 });
+
+it('adds oil where a step counts on the fat in the same pan', () => {
+  const step = convertStep(
+    ['4 slices bacon', '1 leek'],
+    'Fry the bacon. Soften the leek in the same pan.',
+  );
+  expect(step.text).toContain('so do add a little oil.');
+});
+
+it('drops the juices that collected under the meat', () => {
+  const step = convertStep(['4 pork chops'], 'Add the pork with the juices that have collected.');
+  expect(step.text).toBe('Add the tofu.');
+});
