@@ -18,7 +18,7 @@
       genericTerms: [egg]
     - terms:
         hard-boiled egg, boiled egg, soft-boiled egg, hardboiled egg, hard-cooked egg, poached egg,
-        fried egg, jammy egg, deviled egg, devilled egg, pickled egg
+        fried egg, jammy egg, deviled egg, devilled egg, pickled egg, hard-cooked easter egg, hard-boiled easter egg, dyed easter egg
       pieceGrams: 50
       genericTerms: [egg]
       gramsPerCup: 136

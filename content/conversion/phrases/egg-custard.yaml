@@ -24,6 +24,11 @@ phraseGroups:
         roles: *starchRoles
         replacement: slurry
         rewrite: ''
+      # "Boil the jars and process for 10 minutes."
+      - keywords: process, canner
+        pattern: '\bcanner\b|\b(?:boil(?:ing)?|jars)\b.*\bprocess\b|\bprocess (?:the )?jars\b'
+        roles: [stirred-custard]
+        flag: This canning time was not tested with {replacement}. Do not can it. Keep it in the fridge for up to 5 days.
       - keywords: tempered mixture, tempered custard
         pattern: '\btempered (?=mixture|custard)'
         rewrite: ''

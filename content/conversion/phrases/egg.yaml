@@ -32,7 +32,7 @@ patternParts:
   otherThickener: '\b(?:butter|margarine|shortening|cream cheese|mascarpone|(?:heavy|whipping|double|the) cream)\b.*\buntil|\buntil.*\b(?:butter|cream)\b|mayonnaise|\bwhites\b|\b(?:bake|cook|fry|heat|stirring|saucepan|simmering|boiler|microwave)\b'
   ribbonLook: '[^,;.()]*\bribbons?\b[^,;.()]*(?=[,;.](?!["”])| \(|$)'
   foamWord: 'pale|yellow|lemon|fluffy|foamy|frothy|airy|light'
-  untilItIs: '\buntil (?:(?:(?:[a-z]+|{food}) ){1,4}(?:is|are|becomes?|turns?|looks?) )?'
+  untilItIs: '\buntil (?:(?:(?:[a-z]+|{food}) ){1,4}(?<! to )(?:is|are|becomes?|turns?|looks?) )?'
   oneAtATime: '(?:(?:one|1)(?: {food})? at (?:a |at )?time|one by one)\b'
   mixingVerb: '\b(?:add|beat|whisk|whip|mix|stir|blend|incorporat|crack|break|fold|work|cream)(?:e|ing)?\b'
   # The replacements that do not foam.
@@ -95,6 +95,11 @@ phraseGroups:
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
         roles: [wash, savory-wash]
         rewrite: a glaze
+      # "To make an egg wash", where the dough's line is the only one that fits.
+      - keywords: egg wash
+        pattern: '(?<=\bto (?:make|create|form) )an {food}'
+        roles: [dough, binder]
+        rewrite: a glaze
       - keywords: make, create, form
         pattern: ',? to (?:make|create|form) an? (?:smooth |thin )?{food}(?=[.,;]|$)'
         roles: [coating]
@@ -121,10 +126,17 @@ phraseGroups:
         rewrite: tip
       - keywords: crack, break
         pattern: *crackInto
+        replacement: '{flatEggSwap}|aquafaba|wash$'
         rewrite: pour
   - roleSets: [egg]
     scope: step
     rules:
+      # "For the glaze, mix the eggs and sugar. Brush the loaf with the glaze."
+      - keywords: with the glaze, with glaze
+        pattern: '^brush\b[^,]* with (?:the )?glaze'
+        roles: [dough]
+        replacement: flax|chia
+        flag: The {replacement} does not make a glaze. If this one calls for egg, use aquafaba instead.
       # "Cook until the eggs are just set."
       - keywords: set, runny
         pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'

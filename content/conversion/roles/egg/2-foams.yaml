@@ -27,7 +27,7 @@ roleSets:
         unless: { line: yolk, group: $icingGroups, title: 'pie, frozen, meringue' }
       # A cake with whipped whites and no leavener.
       - role: baked-foam
-        title: $cakeTitles
+        title: $cakeTitles, bread, muffin
         sentence: peak, stiff, white, fold
         later: ['peak, stiff', 'fold, folding', bake]
         unless:
@@ -96,11 +96,6 @@ roleSets:
         line: separated
         later: chill, refrigerate, fridge, freeze
         unless: { later: '$heatWords, $stoveWords' }
-      # The mousse of a cake that is already baked.
-      - role: separated-chilled
-        line: separated
-        step: [mousse, fold]
-        unless: { later: 'bake, custard', step: $thickeningWords }
       - role: separated
         line: separated, separate
         unless: { line: 'egg yolk, egg white', sentence: '$fryingPans, strip, thin sheet' }
@@ -119,6 +114,13 @@ roleSets:
         step: $foamWords
         later: ['meringue, spread', 'brown, browned, golden, $ovenWords, torch, broil, grill']
         unless: { line: yolk }
+      # "Spoon the whipped whites over the pudding."
+      - role: meringue-topping
+        line: white
+        title: pie, tart, tartlet, pudding
+        step: ['peak, stiff', sugar, 'over, on top, cover, pile']
+        later: $ovenWords
+        unless: { line: yolk, step: fold }
       - role: meringue
         line: white
         title: meringue, pavlova, macaron, french macaroon, dacquoise, vacherin, kiss, eton mess

@@ -33,6 +33,14 @@ roleSets:
         step: $brushWords
         grams: { max: 60 }
         unless: { sentence: 'flour, yeast, add, butter, oil' }
+      # One beaten egg that is listed besides the eggs of a dough.
+      - role: wash
+        line: beaten
+        sentence: $brushWords
+        recipe: yeast
+        grams: { max: 60 }
+        weightRatio: { to: 'egg, yolk', max: 0.9 }
+        unless: { siblings: egg wash }
       # "For the glaze, mix the egg and sugar. Brush it on."
       - role: wash
         step: ['glaze, wash', 'brush, brushing']

@@ -130,6 +130,12 @@ describe('the role of eggs', () => {
       steps: ['Mix the eggs, milk and sugar into a batter, then bake.'],
       expectedOptionId: 'egg-flax',
     },
+    {
+      title: 'Seeded plait',
+      lines: ['1 egg, beaten', '1 egg', '1 egg yolk', '2 tsp yeast'],
+      steps: ['Add the egg to the yeast, then brush the dough with the beaten egg.'],
+      expectedOptionId: 'egg-milk-wash',
+    },
   ])('chooses $expectedOptionId for "$title"', ({ expectedOptionId, ...sketch }) => {
     expect(convertSketch(sketch).lines[0].optionId).toBe(expectedOptionId);
   });
@@ -212,6 +218,27 @@ describe('the role of eggs', () => {
       steps: ['Whisk the yolks over simmering water to 160°F.'],
       expectedFlag: 'thickens only near a boil',
     },
+    {
+      title: 'Date bread',
+      lines: ['3 eggs, separated', '2 cups flour'],
+      steps: ['Mix the yolks and flour.', 'Whip the whites until stiff, fold them in and bake.'],
+      expectedFlag: 'held up by whipped egg',
+    },
+    {
+      title: 'Semolina pudding',
+      lines: ['2 egg whites', '1/4 cup sugar'],
+      steps: ['Whip the egg whites and sugar to peaks. Pile on the pudding.', 'Bake until tan.'],
+      expectedFlag: 'sinks in the oven',
+    },
+    {
+      title: 'Feast loaf',
+      lines: ['3 eggs', '4 cups flour', '2 tsp yeast'],
+      steps: [
+        'Knead most of the eggs into the flour.',
+        'Sweeten the rest of the egg. Brush the top with the glaze.',
+      ],
+      expectedFlag: 'does not make a glaze',
+    },
   ])('flags "$title", which depends on egg', ({ expectedFlag, ...sketch }) => {
     expect(joinFlags(sketch)).toContain(expectedFlag);
   });
@@ -227,6 +254,12 @@ describe('separated eggs', () => {
       { text: 'Stir the coconut slurry into the flour.', flag: null },
       { text: 'Whip the aquafaba to peaks.', flag: null },
     ]);
+  });
+});
+
+describe('a boiled Easter egg', () => {
+  it('is not replaced as candy', () => {
+    expect(convertSketch({ lines: ['4 hard-boiled Easter eggs'] }).lines[0].state).toBe('review');
   });
 });
 

@@ -134,6 +134,10 @@ describe('wording that is tied to eggs', () => {
     expect(convertStep(['3 eggs', '2 cups flour', '1 tsp baking soda'], text).text).toBe(expected);
   });
 
+  it('flags the canning of a starch custard', () => {
+    expect(convertCustardStep('Process the jars for 15 minutes.').flag).toContain('Do not can it');
+  });
+
   it('keeps "whisk" where it is the utensil', () => {
     expect(convertStep(['4 eggs'], 'Scramble the eggs with a whisk.').text).toBe(
       'Scramble the crumbled tofu with a whisk.',
