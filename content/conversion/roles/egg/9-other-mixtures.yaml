@@ -73,7 +73,7 @@ roleSets:
         step: milk, half and half, heavy cream, double cream, single cream, whipping cream, sour cream, custard
         unless:
           step: flour, batter, dough, butter, dry ingredients
-          recipe: cake mix, brownie mix, pancake mix, oat
+          recipe: cake mix, brownie mix, pancake mix, baking mix, muffin mix, bisquick, oat
       - { role: base, recipe: $heatWords, unless: { recipe: $structureFoods } }
       - role: binder
         recipe: $batterFlours, dough, cookie, ground almond, almond paste, sweet potato, breadcrumb, bread crumb

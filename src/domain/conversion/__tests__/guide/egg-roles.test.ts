@@ -127,7 +127,7 @@ describe('the role of eggs', () => {
     {
       title: 'Pear bread',
       lines: ['2 eggs', '1/2 cup baking mix', '1/2 cup milk', '1/2 cup sugar'],
-      steps: ['Mix the eggs, milk and sugar into a batter, then bake.'],
+      steps: ['Mix the eggs, milk and sugar, then bake.'],
       expectedOptionId: 'egg-flax',
     },
     {
