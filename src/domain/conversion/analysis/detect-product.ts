@@ -14,7 +14,7 @@ import {
   listKeysBefore,
 } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, getNounKey } from './split-sentences';
 
 function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
   return (
@@ -75,7 +75,7 @@ function isMadeByMethod(match: FoodMatch, sentence: Sentence, scope: MentionScop
   if (!doughProducts.has(key) && !dishes.has(key)) return false;
   const isListed = lookup.byIngredientId.has(match.food.ingredientId ?? '');
   if (isListed || isServed(match, sentence, rules)) return false;
-  const nounKey = sentence.tokens[match.endIndex - 1]?.key;
+  const nounKey = getNounKey(sentence, match);
   const cues = [
     ...(doughProducts.has(key) ? doughCues : []),
     ...[...appliances].map((appliance) => `${nounKey} ${appliance}`),

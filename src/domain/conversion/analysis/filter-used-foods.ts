@@ -7,7 +7,7 @@ import { usesBoughtProduct } from './detect-bought-product';
 import { isCoatingVerb } from './detect-coating-verb';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, getNounKey, isHyphenatedAt } from './split-sentences';
 
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const COUNT_PREFIX = /^(?:\d|one|two|single|double|no)$/;
@@ -26,7 +26,7 @@ function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope):
   if (isCoatingVerb(match, sentence, scope.rules)) return false;
   if (tools.has(nextKey)) return true;
   if (match.tags.length + match.possibleTags.length === 0) return false;
-  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  const nounKey = getNounKey(sentence, match);
   if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
   return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
 }

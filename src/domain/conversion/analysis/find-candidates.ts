@@ -8,7 +8,7 @@ import { isCoatingVerb } from './detect-coating-verb';
 import type { LineLookup } from './line-lookup';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey } from './split-sentences';
+import { getAdjoiningKey, getNounKey } from './split-sentences';
 
 /** Returns the lines of both lists once each. The result may be one of the lists. */
 export function mergeLines(
@@ -78,7 +78,7 @@ export function findRelatedLines(
 ): AnalyzedLine[] {
   const ingredient = index.ingredientsById.get(match.food.ingredientId ?? '');
   // "The tenders" and "the steaks" are what an earlier step cut a line into.
-  const isCut = rules.vocabulary.shortTerms.has(sentence.tokens[match.endIndex - 1]?.key ?? '');
+  const isCut = rules.vocabulary.shortTerms.has(getNounKey(sentence, match));
   const synonyms = [match.food.id, ...(isCut ? (match.food.genericTerms?.slice(0, 1) ?? []) : [])];
   const synonymLines = synonyms.flatMap(
     (term) =>

@@ -10,7 +10,7 @@ import type { Token } from '@domain/guide/tokenize';
 import { AUXILIARIES } from '../rules/function-words';
 import { isImperativeAt, isPluralAt, isServed } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, getNounKey } from './split-sentences';
 
 /** True for the "roast chicken" of "roast chicken for an hour". */
 function hasLeadingVerb(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
@@ -32,7 +32,7 @@ function hasLeadingVerb(match: FoodMatch, sentence: Sentence, scope: MentionScop
 /** True for the "turkey roasts" of "while the turkey roasts, peel the carrots". */
 function hasTrailingVerb(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
   const { startIndex, endIndex } = match;
-  if (!rules.vocabulary.leadingVerbs.has(sentence.tokens[endIndex - 1]?.key ?? '')) return false;
+  if (!rules.vocabulary.leadingVerbs.has(getNounKey(sentence, match))) return false;
   const subjectIndex = startIndex - Number(getKeyBefore(sentence, startIndex) === 'the');
   const openerKey = getKeyBefore(sentence, subjectIndex);
   const hasOpener = isPluralAt(sentence, endIndex - 1)
@@ -65,7 +65,7 @@ export function findStepFoods(sentence: Sentence, scope: MentionScope): FoodMatc
     // The last word of "ribs meat-side down" says which way up they lie.
     const hasSideName =
       getAdjoiningKey(sentence, match.endIndex) === 'side' &&
-      scope.rules.vocabulary.cuts.has(sentence.tokens[match.endIndex - 1]?.key ?? '') &&
+      scope.rules.vocabulary.cuts.has(getNounKey(sentence, match)) &&
       !isPluralAt(sentence, match.endIndex - 1);
     return hasSideName || hasTrailingVerb(match, sentence, scope) ? match.endIndex - 1 : [];
   });

@@ -13,7 +13,7 @@ import {
 } from './find-inner-references';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { createReference, resolveByName, type Reference } from './resolve-by-name';
-import { getKeyBefore } from './split-sentences';
+import { getKeyBefore, getNounKey } from './split-sentences';
 
 /** True for "a dash of fish sauce" beside a line of fish, and false for "2 tbsp garlic butter". */
 function isSeparateProduct(
@@ -23,7 +23,7 @@ function isSeparateProduct(
 ): boolean {
   const { accompaniments, blends, byproducts, cutAnimals } = rules.vocabulary;
   if (accompaniments.has(getRangeKey(sentence, match))) return false;
-  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  const nounKey = getNounKey(sentence, match);
   // "Serve with grilled chicken" means the recipe's own chicken.
   if (cutAnimals.has(nounKey) && lookup.byShortTerm.has(nounKey)) return false;
   return blends.has(nounKey) || byproducts.has(nounKey)
@@ -37,7 +37,7 @@ function listDoubtfulProducts(
   sentence: Sentence,
   { lookup, headingKeys, productKeys, rules }: MentionScope,
 ): Reference[] {
-  const nounKey = sentence.tokens[match.endIndex - 1]?.key ?? '';
+  const nounKey = getNounKey(sentence, match);
   const isShape = rules.vocabulary.shapes.has(nounKey) && !isPluralAt(sentence, match.endIndex - 1);
   if (productKeys.has(nounKey) || isShape) return [];
   const isNew =

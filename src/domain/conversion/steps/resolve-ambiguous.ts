@@ -3,7 +3,7 @@ import { formatList } from '@domain/text/format-text';
 
 import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
-import { filterRestrictedTags } from '../conversion-context';
+import { isRestricted } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { isPluralName } from '../rules/inflect-noun';
 import { getMentionText, leaveMention, type Resolution } from './resolution';
@@ -55,7 +55,7 @@ export function resolveAmbiguous(
   context: RewriteContext,
 ): Resolution {
   // "The oil", and a vegetarian's "the cheese", stay true whichever lines they mean.
-  if (mention.match && filterRestrictedTags(mention.match.tags, context).length === 0) {
+  if (mention.match && !isRestricted(mention.match, context)) {
     return leaveMention(mention);
   }
   const usedDecisions = decisions.filter(({ swap, line }) => swap || line.state !== 'replaced');

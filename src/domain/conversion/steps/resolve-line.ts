@@ -5,8 +5,8 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import { isPluralAt } from '../analysis/classify-match';
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
-import { filterRestrictedTags } from '../conversion-context';
+import { getAdjoiningKey, getKeyBefore, getNounKey } from '../analysis/split-sentences';
+import { filterRestrictedTags, isRestricted } from '../conversion-context';
 import type { LineScan } from '../detection/detect-conflicts';
 import { isSameKind, isVarietyOf } from '../detection/resolve-phrase';
 import type { LineDecision, Swap } from '../lines/line-decision';
@@ -50,10 +50,10 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
   const { match, sentence, startIndex } = mention;
   // `match` vouches only for its own words, and a mention may go on to a second food.
   if (match?.endIndex !== mention.endIndex) return false;
-  if (filterRestrictedTags(match.tags, context).length > 0) return false;
+  if (isRestricted(match, context)) return false;
   const { matches, mainMatch } = decision.source.scan;
   const previousKey = getKeyBefore(sentence, startIndex);
-  const nounKey = sentence.tokens[mention.endIndex - 1]?.key ?? '';
+  const nounKey = getNounKey(sentence, mention);
   const foodTags = filterRestrictedTags(match.food.tags, context);
   const isQualified =
     foodTags.length > 0 && foodTags.every((tag) => !match.possibleTags.includes(tag));

@@ -11,8 +11,7 @@ import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags } from '../conversion-context';
 import { createOptionSwap, type Swap } from '../lines/line-decision';
-import { isReadyToUse } from '../lines/ready-swap';
-import { selectOption } from '../lines/select-option';
+import { listFoodRoles, selectReadyOptionForRole } from '../lines/ready-swap';
 import { leaveMention, type Resolution } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 
@@ -24,20 +23,13 @@ export function findUnlistedSwap(
 ): Swap | null {
   const ingredient = context.index.ingredientsById.get(food.ingredientId ?? '');
   if (!ingredient) return null;
-  const roles = context.index.guide.conversion.roleSets[ingredient.roleSet ?? '']?.roles ?? [];
+  const roles = listFoodRoles(food, context);
   const sentenceRole = inferSentenceRole(ingredient.roleSet, sentence, context.analysis);
   const auxiliaryRole = roles.find((role) => role.isAuxiliary);
   // One sentence cannot rule out that "top with an egg" is a use that has no substitute.
   if (roles.some((role) => role.noSubstituteReason) && !sentenceRole?.isAuxiliary) return null;
-  const options = ingredient.options.filter(isReadyToUse);
-  const requirements = {
-    ingredient: { ...ingredient, options },
-    portion: { amounts: [], food, name: food.id },
-    role: auxiliaryRole ?? sentenceRole,
-    techniques: [],
-  };
-  const selected = selectOption(requirements, context);
-  return selected?.unsuitableReason === null ? createOptionSwap(selected.option, null) : null;
+  const option = selectReadyOptionForRole(food, auxiliaryRole ?? sentenceRole, context);
+  return option && createOptionSwap(option, null);
 }
 
 /** Returns the brand-dependent tags of a swap that only a step names, where no line qualifies it. */
