@@ -5,6 +5,14 @@ const TYPED_BULLET = String.raw`(?:[-–—*]+|\+(?= ))`;
 const CHECKBOX = String.raw`\[[ xX]?\]`;
 const BULLET = new RegExp(`^(?:(?:${BULLET_GLYPH}|${TYPED_BULLET}|${CHECKBOX}) ?){1,3}`);
 
+const FULL_UNIT = '(?:cup|teaspoon|tablespoon)';
+/** The quantity tells "1 cupsugar" from "2 cupsflour". */
+const SINGULAR_AMOUNT = String.raw`(?:1|\d/\d|[¼-¾⅓⅔]) ${FULL_UNIT}`;
+const PLURAL_AMOUNT = String.raw`\d+(?: \d/\d| ?[¼-¾⅓⅔])? ${FULL_UNIT}s`;
+const JOINED_AMOUNT = new RegExp(
+  `^(?:${SINGULAR_AMOUNT}|${PLURAL_AMOUNT})(?!s?ful|cake)(?=[a-zA-Z]{3})`,
+);
+
 /** Removes invisible characters, trims, and turns each run of whitespace into one space. */
 export function normalizeSpaces(text: string): string {
   return text
@@ -16,4 +24,9 @@ export function normalizeSpaces(text: string): string {
 /** Removes a leading bullet or checkbox from a line whose spaces are normalized. */
 export function removeBullet(text: string): string {
   return text.replace(BULLET, '');
+}
+
+/** Restores the space that some pages lose between a leading amount and its food: "1 cupmilk". */
+export function separateUnit(text: string): string {
+  return text.replace(JOINED_AMOUNT, '$& ');
 }

@@ -2,7 +2,7 @@ import type { Amount, Measurement } from '@domain/measurement/amount';
 import type { ParsedLine } from '@domain/recipe/recipe-body';
 
 import { assembleLine } from './assemble-line';
-import { normalizeSpaces, removeBullet } from './clean-line';
+import { normalizeSpaces, removeBullet, separateUnit } from './clean-line';
 import { LineScanner } from './line-scanner';
 import { NOTE_SEPARATOR } from './note-amounts';
 import { splitAmount } from './split-amount';
@@ -23,7 +23,7 @@ function addTrailingSum(
 
 /** Parses one ingredient line. Every word but the connectors "of", "a" and "x" ends in a field. */
 export function parseIngredientLine(text: string): ParsedLine {
-  const raw = removeBullet(normalizeSpaces(text));
+  const raw = separateUnit(removeBullet(normalizeSpaces(text)));
   const split = splitAmount(raw);
   const { name, notes: remarks } = splitDescription(split.description);
   const sum = split.notes.length === 0 ? addTrailingSum(split, remarks) : null;
