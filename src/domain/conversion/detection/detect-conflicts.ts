@@ -61,7 +61,7 @@ export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
   const matches = applyPart(applyUnit(qualifiedMatches, line.unit, context), context);
   const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);
   const namePhrases = skipToName(phrases);
-  const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, context);
+  const [headPhrase, ...laterPhrases] = skipToHead(namePhrases, line.unit, context);
   const headMatch = headPhrase ? resolvePhrase(headPhrase, context) : null;
   const mainMatch =
     headMatch && !isNameContinued(headMatch, laterPhrases[0], context) ? headMatch : null;

@@ -45,6 +45,7 @@ function isFirstOfTwoModifiers(
 function isPossibleModifier(
   phrase: Phrase,
   nextPhrase: Phrase | undefined,
+  unit: string | null,
   context: ScanContext,
 ): boolean {
   const nextMatch = nextPhrase?.matches.at(-1);
@@ -54,7 +55,10 @@ function isPossibleModifier(
   if (!match) return true;
   if (isFirstOfTwoModifiers(match, nextPhrase, context)) return true;
   const hasOwnSwap = match.tags.length > 0 && match.food.ingredientId !== undefined;
-  return !hasOwnSwap && canModifyNext(match, nextMatch, context);
+  // Only the bread of "4 slices buttermilk or white bread" comes in slices.
+  const hasUnit = ({ food }: FoodMatch): boolean => food.unitGrams?.[unit ?? ''] !== undefined;
+  const isUnitOfNext = hasUnit(nextMatch) && !hasUnit(match);
+  return (!hasOwnSwap || isUnitOfNext) && canModifyNext(match, nextMatch, context);
 }
 
 /** True for the "4 oz garlic" of "4 oz garlic and herb feta". */
@@ -72,13 +76,14 @@ function isFirstFlavor(phrase: Phrase, nextPhrase: Phrase | undefined): boolean 
 /** Returns `namePhrases` from the one that names the line's food on. */
 export function skipToHead(
   namePhrases: readonly Phrase[],
+  unit: string | null,
   context: ScanContext,
 ): readonly Phrase[] {
   const [firstPhrase, secondPhrase] = namePhrases;
   const isSkipped =
     firstPhrase &&
     (isFirstFlavor(firstPhrase, secondPhrase) ||
-      isPossibleModifier(firstPhrase, secondPhrase, context));
+      isPossibleModifier(firstPhrase, secondPhrase, unit, context));
   return isSkipped ? namePhrases.slice(1) : namePhrases;
 }
 

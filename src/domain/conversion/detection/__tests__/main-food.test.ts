@@ -18,6 +18,7 @@ it.each([
   ['1 can chicken or beef broth', 'chicken broth'],
   ['8 oz milk and/or dark chocolate', 'milk chocolate'],
   ['2 tbsp lamb or duck demi-glace', 'demi-glace'],
+  ['2 slices buttermilk or rye bread', 'rye bread'],
   ['4 eggs, whites only', 'egg white'],
   ['2 eggs (yolks only)', 'egg yolk'],
   ['4 oz leek and dill feta', 'feta'],
