@@ -32,6 +32,13 @@ describe('listLineOptions', () => {
     expect(choice.unsuitableReason).toBe('Tofu scramble is not a good swap for baking.');
   });
 
+  it('makes the reason agree with a plural name', () => {
+    const reasons = listFirstLineOptions(CAKE_LINES).choices.map(
+      ({ unsuitableReason }) => unsuitableReason,
+    );
+    expect(reasons).toContain('Silken tofu and cornstarch are not a good swap for baking.');
+  });
+
   it('is empty for a food without options', () => {
     expect(listFirstLineOptions(['2 cups shrimp stock'])).toEqual({
       roleDescription: null,
