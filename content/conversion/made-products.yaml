@@ -14,6 +14,9 @@ madeProducts:
   - products: bun, biscuit, crouton, crostini, dumpling, pancake, waffle, crepe, scone, muffin
     sources: $crumbSources, dough, bisquick, masa, bun, roll, tortilla, loaf
     needsBulk: true
+  # "Pour over the cake" in a recipe for a sauce.
+  - products: cake, cupcake, cookie, brownie, doughnut, donut
+    method: '\b(?:bak|oven|fry|skillet|griddle|microwave|steam|form|shape|press|drop|layer|batter)'
   - products: roux, beurre manie
     sources: flour, starch, cornstarch
   # "Bread the cutlets" in a recipe without crumbs.
@@ -23,10 +26,17 @@ madeProducts:
   - products: whipped cream
     sources: cream, whip, topping, aquafaba
     needsBulk: true
+    method: '\b(?:whip(?!ped)|beat|whisk|peaks)'
   - products: aioli, alioli, remoulade
     sources: egg, yolk, mayonnaise, mayo, aquafaba
   - products: meringue
     sources: egg, white, meringue, aquafaba
+  - products: custard, pastry cream, lemon curd
+    sources: egg, yolk, custard, pudding, cornstarch, cornflour, tofu
+  - products: buttercream
+    sources: butter, margarine, shortening
+  - products: ganache
+    sources: chocolate, cocoa
   - products: cheese sauce
     sources: cheese, yeast
   - products: meatball

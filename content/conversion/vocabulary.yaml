@@ -7,7 +7,7 @@ vocabulary:
     single, whipping, sharp, extra sharp, mature, greek, plain, all purpose, unbleached, wheat,
     whole wheat, wholemeal, strong, low sodium, reduced sodium, runny, real, pure, good quality,
     semi sweet, semisweet, bittersweet, store bought, homemade, italian, italian style, mild, bulk,
-    deli, jumbo lump, premade, ready made, shop bought, boxed, jarred
+    deli, jumbo lump, premade, ready made, shop bought, boxed, jarred, condensed
   states: >-
     cold, soft, room, temperature, temp, fresh, freshly, finely, thinly, roughly, coarsely,
     lightly, beaten, ground, frozen, torn, crispy, lukewarm

@@ -9,7 +9,7 @@ export const madeProductSchema = z.strictObject({
   /** Verbs that use such a product: "bread the fish". */
   verbs: phraseListSchema.optional(),
   /** Single words or generic terms, of which one line's food must have one. */
-  sources: phraseListSchema,
+  sources: phraseListSchema.optional(),
   /** True when a line that is measured in spoons is too little. */
   needsBulk: z.boolean().optional(),
   /** Must match the lowercase directions. */

@@ -19,15 +19,17 @@ describe('a product that the lines cannot make', () => {
     );
   });
 
-  it.each(['Spoon the filling into the cooled crust.', 'Toast the buns.', 'Bread the eggplant.'])(
-    'is flagged in "%s"',
-    (text) => {
-      expect(convertStep(['1 eggplant', '1 tbsp soy sauce'], text, GLUTEN_FREE)).toMatchObject({
-        text,
-        flag: expect.stringContaining('gluten'),
-      });
-    },
-  );
+  it.each([
+    'Spoon the filling into the cooled crust.',
+    'Toast the buns.',
+    'Drizzle it over the cake.',
+    'Bread the eggplant.',
+  ])('is flagged in "%s"', (text) => {
+    expect(convertStep(['1 eggplant', '1 tbsp soy sauce'], text, GLUTEN_FREE)).toMatchObject({
+      text,
+      flag: expect.stringContaining('gluten'),
+    });
+  });
 
   it('is no shape when something is put in it', () => {
     expect(convertStep(['1 eggplant'], 'Put it in a wrap.', GLUTEN_FREE).text).toContain(

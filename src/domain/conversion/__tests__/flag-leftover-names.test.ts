@@ -36,7 +36,7 @@ it('flags a word of a line in review', () => {
     'Crush the tuiles.',
     createAvoidPreferences('nuts'),
   );
-  expect(step.flag).toBe('Still uses hazelnut tuiles, which contain nuts.');
+  expect(step.flag).toBe('Still uses tuiles, which contain nuts.');
 });
 
 it.each([

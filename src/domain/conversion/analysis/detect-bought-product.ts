@@ -33,7 +33,8 @@ function canMake(product: MadeProduct, { lookup, directionsText }: MentionScope)
   const isEnough = (line: AnalyzedLine): boolean => !product.needsBulk || isBulkLine(line);
   const isListed = (key: string): boolean =>
     [lookup.byWord, lookup.byShortTerm].some((lines) => lines.get(key)?.some(isEnough));
-  return product.sources.some(isListed) && product.method.test(directionsText);
+  const hasSource = product.sources.length === 0 || product.sources.some(isListed);
+  return hasSource && product.method.test(directionsText);
 }
 
 /** True for a product that no heading announces and that the lines and steps cannot make. */

@@ -12,7 +12,7 @@ import { isRestricted } from '../conversion-context';
 import type { LineDecision } from '../lines/line-decision';
 import { AUXILIARIES, DETERMINERS, isFunctionWord } from '../rules/function-words';
 import { formatDoubtfulFlag, formatRemainingFlag } from './resolution';
-import { getFinalName, listConflictTags } from './resolve-line';
+import { listConflictTags } from './resolve-line';
 import type { RewriteContext } from './rewrite-context';
 import { isEdited, type StepChanges } from './step-changes';
 
@@ -104,11 +104,12 @@ export function flagLeftoverNames(
       return;
     if (!isDistinctive(token, context) || !isUsedAsNoun(sentence, tokenIndex, context)) return;
     const tags = listConflictTags(decision, context);
+    const word = token.word.toLowerCase();
     changes.remainingTags.push(...tags);
     changes.flags.push(
       decision.swap
-        ? formatDoubtfulFlag(token.word.toLowerCase(), decision.swap.name)
-        : formatRemainingFlag(getFinalName(decision), tags),
+        ? formatDoubtfulFlag(word, decision.swap.name)
+        : formatRemainingFlag(word, tags),
     );
   });
 }
