@@ -11,11 +11,11 @@ madeProducts:
     sources: $crumbSources, cookie, biscuit, wafer, granola, dough, pastry, crust, shell, phyllo
     needsBulk: true
     method: '\b(?:roll|press|pat|dough|crumb|knead|pulse|process|cut in|rub|fit)(?:s|ed|ing|ly)?\b'
-  - products: bun, biscuit, crouton, crostini, dumpling, pancake, waffle, crepe, scone, muffin
+  - products: bun, biscuit, crouton, crostini, dumpling, waffle, crepe, scone, muffin
     sources: $crumbSources, dough, bisquick, masa, bun, roll, tortilla, loaf
     needsBulk: true
   # "Pour over the cake" in a recipe for a sauce.
-  - products: cake, cupcake, cookie, brownie, doughnut, donut
+  - products: cake, cupcake, pancake, cookie, brownie, doughnut, donut
     method: '\b(?:bak|oven|fry|skillet|griddle|microwave|steam|form|shape|press|drop|layer|batter)'
   - products: roux, beurre manie
     sources: flour, starch, cornstarch
@@ -32,7 +32,7 @@ madeProducts:
   - products: meringue
     sources: egg, white, meringue, aquafaba
   - products: custard, pastry cream, lemon curd
-    sources: egg, yolk, custard, pudding, cornstarch, cornflour, tofu
+    sources: egg, yolk, milk, cream, custard, pudding, cornstarch, cornflour, tofu
   - products: buttercream
     sources: butter, margarine, shortening
   - products: ganache

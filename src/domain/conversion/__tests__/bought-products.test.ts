@@ -55,3 +55,12 @@ it('takes a crust that the title names for the work of the recipe', () => {
   );
   expect(steps[0]).toMatchObject({ text, flag: null });
 });
+
+it("does not pass the food that the title's topping is for in silence", () => {
+  const { steps } = convertSketch({
+    title: 'Ice cream topping',
+    lines: ['1 tbsp butter'],
+    steps: ['Spoon it over ice cream.'],
+  });
+  expect(steps[0]).not.toMatchObject({ text: 'Spoon it over ice cream.', flag: null });
+});

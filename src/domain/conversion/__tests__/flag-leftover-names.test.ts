@@ -47,3 +47,7 @@ it.each([
 ])('does not flag "$text"', ({ lines, text }) => {
   expect(convertStep(lines, text).flag).toBeNull();
 });
+
+it('flags a cut of a whole bird that is in review', () => {
+  expect(convertStep(['1 whole turkey'], 'Rub the thighs with salt.').flag).toContain('meat');
+});

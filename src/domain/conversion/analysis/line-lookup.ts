@@ -6,6 +6,7 @@ import { getPhraseKey, tokenizeText, type Token } from '@domain/guide/tokenize';
 import { groupByKeys } from '../collections';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import { mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
+import { hasNoun } from './classify-match';
 import type { AnalyzedLine } from './recipe-analysis';
 
 type LineIndex = ReadonlyMap<string, AnalyzedLine[]>;
@@ -83,10 +84,17 @@ function listPartTerms({ scan }: AnalyzedLine, index: GuideIndex): string[] {
     .map(([term]) => getPhraseKey(term));
 }
 
-function canBeCut({ ingredient }: AnalyzedLine, index: GuideIndex, rules: CompiledRules): boolean {
+function canBeCut(
+  { ingredient, scan }: AnalyzedLine,
+  index: GuideIndex,
+  rules: CompiledRules,
+): boolean {
   const { categories = [] } = index.guide.conversion.rawFoods;
-  if (!ingredient || !categories.includes(ingredient.category)) return false;
   const { cutAnimals, uncutIngredients } = rules.vocabulary;
+  // The guide has no ingredient for a whole turkey, which has a breast all the same.
+  if (!ingredient)
+    return !!scan.mainMatch?.tags.length && hasNoun(cutAnimals, scan.mainMatch.food.id);
+  if (!categories.includes(ingredient.category)) return false;
   const keys = tokenizeText(ingredient.name).map(({ key }) => key);
   return keys.some((key) => cutAnimals.has(key)) && !keys.some((key) => uncutIngredients.has(key));
 }

@@ -17,6 +17,9 @@ const SIDE_OPENERS = new Set(['with', 'on', 'over', 'in', 'for']);
 function listDishTokens(titleTokens: readonly Token[], index: GuideIndex): readonly Token[] {
   const sideIndex = titleTokens.findIndex(({ key }) => SIDE_OPENERS.has(key));
   const tokens = sideIndex > 0 ? titleTokens.slice(0, sideIndex) : titleTokens;
+  // An "ice cream topping" is no ice cream.
+  if (getCompiledRules(index).vocabulary.headNouns.has(tokens.at(-1)?.key ?? ''))
+    return tokens.slice(-1);
   const dish = findFoodsInContext(createScanContext(tokens, index)).at(-1);
   return tokens.slice(dish?.startIndex);
 }

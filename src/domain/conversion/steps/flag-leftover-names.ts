@@ -5,7 +5,7 @@ import { findUnit } from '@domain/measurement/units';
 
 import { isComparison, isCutShape, isImperativeAt } from '../analysis/classify-match';
 import { isNounEnd } from '../analysis/mention-syntax';
-import type { Sentence } from '../analysis/recipe-analysis';
+import type { AnalyzedLine, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { groupByKeys } from '../collections';
 import { isRestricted } from '../conversion-context';
@@ -18,14 +18,18 @@ import { isEdited, type StepChanges } from './step-changes';
 
 type DecisionsByKey = ReadonlyMap<string, LineDecision[]>;
 
-/** Lists the words of the line's food and its cuts, or all of a name that the guide lacks. */
-function listNameKeys({ source }: LineDecision, { rules }: RewriteContext): string[] {
-  const { startIndex = 0, endIndex = Infinity } = source.scan.mainMatch ?? {};
-  const name = source.line.name.toLowerCase();
+/** Lists the words of the line's restricted foods and cuts, or all of a name that the guide lacks. */
+function listNameKeys({ line, scan, tokens }: AnalyzedLine, context: RewriteContext): string[] {
+  const name = line.name.toLowerCase();
+  const matches = scan.matches.filter((match) => isRestricted(match, context));
   const isFoodWord = ({ key }: Token, tokenIndex: number): boolean =>
-    ((startIndex <= tokenIndex && tokenIndex < endIndex) || rules.vocabulary.shortTerms.has(key)) &&
-    name.includes(key);
-  return source.tokens.filter(isFoodWord).map(({ key }) => key);
+    name.includes(key) &&
+    (!scan.mainMatch ||
+      context.rules.vocabulary.shortTerms.has(key) ||
+      matches.some(
+        ({ startIndex, endIndex }) => startIndex <= tokenIndex && tokenIndex < endIndex,
+      ));
+  return tokens.filter(isFoodWord).map(({ key }) => key);
 }
 
 /** Indexes the replaced and reviewed lines by each word of their names that the result lacks. */
@@ -37,7 +41,7 @@ export function indexChangedLines(
     const { state, components } = decision.line;
     if (state === 'unchanged') return [];
     const replacementText = components.map(({ name }) => name.toLowerCase()).join();
-    return listNameKeys(decision, context).filter((key) => !replacementText.includes(key));
+    return listNameKeys(decision.source, context).filter((key) => !replacementText.includes(key));
   });
 }
 
