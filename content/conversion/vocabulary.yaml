@@ -108,7 +108,7 @@ vocabulary:
     gnocchi, ravioli, tortelloni, cannelloni, spaetzle, spatzle, mantou, bao, stollen, florentine,
     paneer, labneh, jerky, wafer, blintz, trifle, cobbler, shortcake, popover, breadstick, irish
     cream, almond milk, nut milk, romesco, carnitas, barbacoa, gefilte fish, cheese puff, brandy
-    snap, creamer
+    snap, creamer, daiquiri, whipped topping
   boughtSides: ice cream, gelato, bread, naan, pita, tortilla, baguette, cracker, chip, sausage
   shapes: roll, wrap
   surfaces: crust
@@ -121,7 +121,9 @@ vocabulary:
   fixedNames: >-
     matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
   noteOpeners: equipment, special equipment, ingredient info, available at, available in
-  cookware: pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin
+  cookware: >-
+    pan, dish, mold, mould, ramekin, sifter, cutter, liner, maker, thermometer, cake tin, cupcake
+    tin, roll tin
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
   toppingVerbs: >-
@@ -137,7 +139,7 @@ vocabulary:
     fixing, nozzle, else, share, course, across, addition, me, us, him, her, knocking, tapping,
     excess, ensuring, screw, equal, fourth, fifth, sixth, eighth, wire, tilting, row, remainder,
     inside, heavy, during, different, condiment, rim, except, mesh, strainer, toward, coal, steel,
-    skillet, almost, thicker, thinner
+    skillet, almost, thicker, thinner, tinfoil, slash, star
 
 partTerms: { whites: egg }
 

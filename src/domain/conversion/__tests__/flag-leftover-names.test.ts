@@ -51,3 +51,11 @@ it.each([
 it('flags a cut of a whole bird that is in review', () => {
   expect(convertStep(['1 whole turkey'], 'Rub the thighs with salt.').flag).toContain('meat');
 });
+
+it('does not take a hyphenated pair of foods for a color', () => {
+  const step = convertStep(
+    ['1 cup butter', '1 cup brown sugar'],
+    'Stir the butter-brown sugar mixture.',
+  );
+  expect(step.text).toContain('vegan butter');
+});

@@ -69,12 +69,16 @@ export function filterUsedFoods(
   return matches.filter((match, matchIndex) => {
     const isInside = (range: TokenRange): boolean =>
       range.startIndex <= match.startIndex && match.endIndex <= range.endIndex;
-    if (isUsedAsVerb(match, { sentence, nextMatch: matches[matchIndex + 1] }, scope))
+    const nextMatch = matches[matchIndex + 1];
+    if (isUsedAsVerb(match, { sentence, nextMatch }, scope))
       return usesBoughtProduct(getRangeKey(sentence, match), scope);
+    // "Butter-brown sugar" names two foods and no color.
+    const isInPair =
+      nextMatch?.startIndex === match.endIndex && isHyphenatedAt(sentence, match.endIndex);
     return (
       !isEquipment(match, sentence, scope) &&
       !nonFoodRanges.some(isInside) &&
-      !isComparison(match, sentence, scope.rules) &&
+      (isInPair || !isComparison(match, sentence, scope.rules)) &&
       !isCutShape(match, sentence, scope.rules) &&
       !isPartOfOtherFood(match, sentence, scope) &&
       !isCountedInName(match, sentence, scope) &&

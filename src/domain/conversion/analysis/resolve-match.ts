@@ -79,8 +79,8 @@ export function resolveMatch(
     return flavor ? [flavor] : listDoubtfulProducts(match, sentence, scope);
   }
   const wholeLines = findWholeLines(match, scope);
-  const isPart = [...scope.lookup.byPartTerm.values()].some((lines) =>
-    wholeLines.some((line) => lines.includes(line)),
+  const isPart = wholeLines.some((line) =>
+    [...scope.lookup.byPartTerm.values()].flat().includes(line),
   );
   if (isPart) return [createReference(match, wholeLines, 'part')];
   const relatedLines = findRelatedLines(match, sentence, scope);
