@@ -15,8 +15,9 @@ grammarWords:
 preparations:
   # These say which part of a food is meant: "pass extra cheese", "add the reduced broth".
   - isStepOnly: true
-    pattern: '\b(?:additional|extra(?= $)|wrapped|dipped|crumbed|moistened|strained|reduced(?= $))\b'
+    pattern: '\b(?:additional|extra(?= $)|wrapped|dipped|crumbed|moistened|strained|warmed|folded|reduced(?= $))\b'
   # The method depends on these: "layer the uncooked noodles", "dip in the melted caramel".
   - { isStepOnly: true, keywords: uncooked, pattern: '\buncooked\b', replacement: ^gluten-free }
   - { isStepOnly: true, keywords: melted, pattern: '\bmelted\b', replacement: caramel|marshmallow }
   - { keywords: shaved, pattern: '\bshaved\b', replacement: 'ham$' }
+  - { isStepOnly: true, keywords: toasted, pattern: '\btoasted\b', replacement: noodles }

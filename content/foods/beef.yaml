@@ -41,7 +41,7 @@
       genericTerms: [beef, meat]
     - ribeye, rib eye, ribeye steak, rib eye steak, beef ribeye, entrecôte, scotch fillet, delmonico
       steak, tomahawk steak
-    - sirloin, sirloin steak, top sirloin, top sirloin steak, beef sirloin, beef sirloin steak,
+    - sirloin, sirloin steak, top sirloin, top butt, beef top butt, top sirloin steak, beef sirloin, beef sirloin steak,
       sirloin tip
     - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin,
       shell steak, top loin steak

@@ -5,7 +5,7 @@
     - terms: pork, pork strips, pork stew meat, pig, hog, piglet, swine
       genericTerms: [meat]
     - ground pork, pork mince, minced pork, pork belly mince
-    - pork shoulder, pork butt, boston butt, pork shoulder roast, pork butt roast, shoulder of pork,
+    - pork shoulder, pork shank, pork butt, boston butt, pork shoulder roast, pork butt roast, shoulder of pork,
       picnic shoulder, picnic roast, pork collar, pork neck, pork cheek, boston butt roast, pork
       blade
     - terms: pulled pork, shredded pork, cooked pork, roast pork, carnitas
@@ -26,7 +26,7 @@
         pork rib, spare rib, sparerib, pork spare rib, baby back rib, baby backs, back rib, country-style rib, st
         louis rib, rack of ribs, riblet, ribs
       genericTerms: [pork, meat, rib]
-    - terms: ham hock, pork hock, pork knuckle, pork shank, ham bone, ham shank
+    - terms: ham hock, pork hock, pork knuckle, ham bone, ham shank
       pieceGrams: 340
       genericTerms: [hock, meat, ham]
     - terms: char siu, char siu pork, chashu, chinese barbecue pork

@@ -2,7 +2,7 @@
 patternParts:
   fatQuantifier: '(?:(?:any|the|all|most|some|of|that|its|their) )*'
   fatSource: '{food}|bacon|pancetta|sausage|chorizo|beef|pork|meat'
-  fatDescriptor: '(?:rendered|pan|hot|same|reserved|remaining|leftover|accumulated|excess|extra|additional|solidified|chilled|{fatSource}) '
+  fatDescriptor: '(?:rendered|pan|hot|same|reserved|remaining|leftover|accumulated|excess|extra|additional|visible|solidified|chilled|{fatSource}) '
   meatFat: '{fatQuantifier}{fatDescriptor}*(?:fat|grease|drippings)\b(?![ -](?:cap|side|free|fry|thermometer|content|separator|mixture))'
   # Unlike a bare "fat", this cannot be the butter or the frying oil.
   renderedFat: '{meatFat}(?:(?<=grease|drippings|(?:{fatSource}|rendered|reserved) fat)|(?= (?:remaining |left )?in {fryingPan}))(?: remaining| left)?'
@@ -48,6 +48,9 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\b(?:reserve|leave|keep|retain|return) ({fatAmount})\.? {meatFat} (?:in|to) ({fryingPan})'
         rewrite: put $1 oil in $2
+      - keywords: *fatWords
+        pattern: '\bbut (?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'
+        rewrite: and add a little oil to $1
       - keywords: *fatWords
         pattern: '\b(?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'
         rewrite: add a little oil to $1
@@ -126,6 +129,20 @@ phraseGroups:
         pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
         unless: '^(?!.*{food})'
         note: *oilNote
+      # "Brown the beef in a skillet", in steps that put no fat into it.
+      - keywords: skillet, frying pan, saucepan, dutch oven, pot, wok
+        pattern: '\b(?:place|put|cook|stir|brown|fry|saut.|crumble){object}'
+        unless: '\b(?:water|broth|stock|nonstick|non-stick|slow cooker|crock)\b|^(?!.*\b(?:heat|brown(?:ed)?|crispy?)\b)'
+        unlessNearby: '\b(?:oil|butter|margarine|shortening|ghee|lard|spray)\b'
+        replacement: ^(?:vegan (?:bacon|sausage|chorizo)|plant-based mince|lentils|mushrooms)$
+        note: *oilNote
+      # "Fry the bacon for 15 minutes."
+      - keywords: 8, 10, 12, 15, 20
+        pattern: '\b(?:place|cook|fry|saut.){object}.*\b(?:8|1[025]|20) min'
+        unless: '\b(?:onions?|oven|bake|simmer)\b'
+        replacement: ^vegan bacon$
+        roles: [fried]
+        note: 'Check the {replacement} after 5 minutes, as {they} crisp{s} sooner.'
       # "Soften the onion in the same skillet" counts on the bacon's fat.
       - keywords: same skillet, same pan, same pot, same frying pan
         pattern: '\bsame\b'

@@ -20,6 +20,8 @@ const phraseRuleSchema = z.strictObject({
   pattern: patternSchema,
   /** Skips a sentence that matches this. */
   unless: patternSchema.optional(),
+  /** Skips a sentence whose step, or the step before it, matches this. It has no `{food}`. */
+  unlessNearby: patternSchema.optional(),
   /** Limits the rule to replacements whose name matches. */
   replacement: patternSchema.optional(),
   /** Limits the rule to lines with one of these roles. */

@@ -67,6 +67,15 @@ describe('two lines with the same preparation', () => {
     ]);
   });
 
+  it('do not start a batch for a little more of the first', () => {
+    const { steps } = convertSketch({
+      title: 'Cake',
+      lines: ['1 cup buttermilk', '2 cups buttermilk'],
+      steps: ['Add the 1 cup buttermilk. Thin it with more buttermilk.', 'Pour on the buttermilk.'],
+    });
+    expect(steps.map((step) => step.isInserted)).toEqual([true, false, true, false]);
+  });
+
   it('get a batch each, which names the step that uses it', () => {
     expect(listPrepTexts(['Add the buttermilk.', 'Wait.', 'Pour on the buttermilk.'])).toEqual([
       expect.stringMatching(/^Stir .* Use this batch in step 2\.$/),

@@ -36,3 +36,21 @@ it('keeps "uncooked" for gluten-free pasta', () => {
   );
   expect(step.text).toBe('Add the uncooked gluten-free penne.');
 });
+
+it.each(['warmed', 'folded'])('keeps "%s", which tells the portion', (participle) => {
+  expect(convertStep(['4 oz ham'], `Add the ${participle} ham.`).text).toBe(
+    `Add the ${participle} vegan ham.`,
+  );
+});
+
+it('keeps a name that has no singular', () => {
+  expect(toSingular('coconut aminos')).toBe('coconut aminos');
+});
+
+it('leaves the pronouns after an item inside a list', () => {
+  const step = convertStep(
+    ['2 eggs', '1 cup flour'],
+    'Dip in flour, eggs and then in the coating. Let children wash their hands.',
+  );
+  expect(step.text).toContain('their hands');
+});

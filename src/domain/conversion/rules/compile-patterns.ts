@@ -21,6 +21,7 @@ export interface Preparation {
 export interface PhraseRule extends Preparation {
   roles: readonly string[] | null;
   unless: RegExp | null;
+  unlessNearby: RegExp | null;
   rewrite: string | null;
   remove: RemovalExtent | null;
   note: string | null;
@@ -82,6 +83,7 @@ function compilePhraseRule(rule: PhraseRuleSource, rules: ConversionRules): Phra
     replacement: compileCondition(rule.replacement, rules),
     roles: rule.roles ?? null,
     unless: compileCondition(rule.unless, rules),
+    unlessNearby: compileCondition(rule.unlessNearby, rules),
     rewrite: rule.rewrite ?? null,
     remove: rule.remove ?? null,
     note: rule.note ?? null,

@@ -4,7 +4,7 @@ import { tokenizeText } from '@domain/guide/tokenize';
 
 const PLURAL_ENDING = /(?<![su'’]|asse)s$/i;
 /** `pluralize.singular` is not fit to display: it returns "cooky". */
-const PLURAL_SUFFIX = /(?<=ch|sh|to)es$|(?<![su'’]|asse)s$/i;
+const PLURAL_SUFFIX = /(?<=ch|sh|to)es$|(?<![su'’]|asse|amino)s$/i;
 /** Matches "candies", "patties" and "berries", and not "cookies" or "brownies". */
 const PLURAL_OF_Y = /(?<=and|tt|r|ov)ies$/i;
 

@@ -7,7 +7,7 @@ import { isPluralName, isPluralWord } from '../rules/inflect-noun';
 import { agreePronouns } from './agree-pronouns';
 import { agreeVerbs, isInflectedAuxiliary } from './agree-verbs';
 import { getWord, replaceWord } from './edit-words';
-import { isInList } from './find-antecedents';
+import { followsListItem, isInList } from './find-antecedents';
 import type { Noun } from './inflect-replacement';
 import type { RewriteContext } from './rewrite-context';
 import type { StepChanges } from './step-changes';
@@ -101,7 +101,7 @@ export function agreeGrammar(
   const agreement = { isPlural, changes, context };
   if (isSubject(mention) || isSubjectOfAuxiliary(mention) || isSubjectOfPredicate(mention, context))
     agreeVerbs(sentence, endIndex, agreement);
-  if (isInList(mention)) return;
+  if (isInList(mention) || followsListItem(mention)) return;
   if (RELATIVE_PRONOUNS.has(getWord(sentence, endIndex)))
     agreeVerbs(sentence, endIndex + 1, agreement);
   // In "pour the sauce over the beef and stir it", the "it" is more likely the sauce.

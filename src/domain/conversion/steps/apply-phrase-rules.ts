@@ -34,6 +34,16 @@ function isRuleApplicable(rule: PhraseRule, { subject }: RuleTarget): boolean {
   );
 }
 
+function isExcluded(
+  { unless, unlessNearby }: PhraseRule,
+  { maskedText, sentence }: RuleTarget,
+  { analysis }: RewriteContext,
+): boolean {
+  if (unless?.test(maskedText)) return true;
+  const previousText = analysis.steps[sentence.stepIndex - 1]?.step.text ?? '';
+  return unlessNearby?.test(`${previousText} ${sentence.stepText}`) ?? false;
+}
+
 function listTargets(
   group: PhraseGroup,
   resolvedSentence: ResolvedSentence,
@@ -58,7 +68,7 @@ function applyRule(
   for (const target of targets) {
     if (!isRuleApplicable(rule, target)) continue;
     const matches = listMatches(target.maskedText, rule.pattern);
-    if (matches.length === 0 || rule.unless?.test(target.maskedText)) continue;
+    if (matches.length === 0 || isExcluded(rule, target, context)) continue;
     for (const match of matches) applyRuleMatch({ rule, match }, target, changes, context);
     // One flag or note for a sentence is enough.
     if (rule.flag ?? rule.note) return;

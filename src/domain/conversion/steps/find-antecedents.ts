@@ -29,6 +29,14 @@ export function isInList(mention: Mention): boolean {
   );
 }
 
+/** True for the eggs of "dip it in flour, eggs and then in crumbs". */
+export function followsListItem({ sentence, descriptorIndex }: Mention): boolean {
+  return (
+    sentence.tokens[descriptorIndex]?.punctuation === ',' &&
+    sentence.mentions.some(({ endIndex }) => endIndex === descriptorIndex)
+  );
+}
+
 /** True for a word that a later "them" may refer to. */
 export function isPluralAntecedent(
   sentence: Sentence,

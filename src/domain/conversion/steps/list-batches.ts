@@ -6,6 +6,7 @@ import type { Line, LineComponent } from '@domain/recipe/recipe-body';
 
 import { isMixtureName } from '../analysis/mention-syntax';
 import type { AnalyzedGroup, AnalyzedLine, Mention } from '../analysis/recipe-analysis';
+import { getKeyBefore } from '../analysis/split-sentences';
 import type { LineDecision } from '../lines/line-decision';
 
 /** One mixture to prepare, for `line` and for the lines of `otherLineIds` that go in with it. */
@@ -32,12 +33,17 @@ function compareUses(first: Batch, second: Batch): number {
   );
 }
 
+/** True for "a little more milk", which continues an earlier use. */
+function isFurtherAddition({ sentence, descriptorIndex, lines }: Mention): boolean {
+  return lines.length > 1 && getKeyBefore(sentence, descriptorIndex) === 'more';
+}
+
 /** Two lines that the steps call by the same words are taken to be used in their listed order. */
 function findFirstUse(
   { mentions, group }: AnalyzedLine,
   batches: readonly Batch[],
 ): Mention | undefined {
-  const [first] = mentions;
+  const first = mentions.find((mention) => !isFurtherAddition(mention)) ?? mentions[0];
   const rival = first && batches.find(({ firstUse }) => firstUse === first);
   if (!first || !rival || (first.extent === 'all' && rival.group === group)) return first;
   const isLaterUse = (mention: Mention): boolean =>

@@ -1,4 +1,4 @@
-import { convertStep, VEGAN } from '@test/fixtures/conversion';
+import { convertSketch, convertStep, VEGAN } from '@test/fixtures/conversion';
 
 const STRICT = { ...VEGAN, avoid: ['soy', 'nuts', 'gluten'] };
 
@@ -73,4 +73,31 @@ it('adds oil where a step counts on the fat in the same pan', () => {
 it('drops the juices that collected under the meat', () => {
   const step = convertStep(['4 pork chops'], 'Add the pork with the juices that have collected.');
   expect(step.text).toBe('Add the tofu.');
+});
+
+it.each([
+  { text: 'Brown the beef in a wok.', hasNote: true },
+  { text: 'Warm the oil. Brown the beef in a wok.', hasNote: false },
+])('asks for oil only in a dry pan: "$text"', ({ text, hasNote }) => {
+  expect(convertStep(['1 lb ground beef'], text).text.includes('add a little oil')).toBe(hasNote);
+});
+
+it('warns that vegan bacon crisps sooner', () => {
+  expect(convertStep(['4 slices bacon'], 'Fry the bacon for 12 minutes.').text).toBe(
+    'Fry the vegan bacon for 12 minutes. Check the vegan bacon after 5 minutes, as it crisps sooner.',
+  );
+});
+
+it('drops the contrast with the fat that stayed in the pan', () => {
+  expect(
+    convertStep(['4 slices bacon'], 'Lift out the bacon but keep the fat in the wok.').text,
+  ).toBe('Lift out the vegan bacon and add a little oil to the wok.');
+});
+
+it.each([
+  { line: '2 lb pork shank, cubed', expectedName: /tofu|seitan|mushroom|jackfruit/ },
+  { line: '2 lb beef top butt, cubed', expectedName: /portobello/ },
+  { line: '1 lb turkey or beef kielbasa', expectedName: /sausage/ },
+])('replaces "$line" with a food of its kind', ({ line, expectedName }) => {
+  expect(convertSketch({ lines: [line] }).lines[0].components[0].name).toMatch(expectedName);
 });
