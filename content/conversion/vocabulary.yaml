@@ -121,9 +121,7 @@ vocabulary:
   fixedNames: >-
     matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
   noteOpeners: equipment, special equipment, ingredient info, available at, available in
-  cookware: >-
-    pan, dish, mold, mould, ramekin, sifter, cutter, liner, maker, thermometer, cake tin, cupcake
-    tin, roll tin
+  cookware: pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
   toppingVerbs: >-

@@ -35,9 +35,7 @@ export function isCookware(
   rules: CompiledRules,
 ): boolean {
   const { cookware } = rules.vocabulary;
-  const lastMatch = matches
-    .filter(({ tags, possibleTags }) => tags.length + possibleTags.length > 0)
-    .at(-1);
+  const lastMatch = matches.filter(({ tags }) => tags.length > 0).at(-1);
   if (!lastMatch) return false;
   for (let index = lastMatch.endIndex; index < tokens.length; index += 1) {
     const { key = '', punctuation = '' } = tokens[index] ?? {};
