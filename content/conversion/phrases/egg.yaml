@@ -43,7 +43,7 @@ phraseGroups:
   - food: egg
     scope: recipe
     rules:
-      - keywords: package, packet, box, mix directions, mix instructions
+      - keywords: package, packet, box, manufacturer, label, mix directions, mix instructions, mix as directed, mix according
         pattern: '^(?=.*\b(?:cake|brownie|muffin|cornbread|corn bread|cookie|pancake) (?:mix|batter)|.*\b(?:prepare|make|bake|mix) (?:[a-z]+ ){0,3}(?:cake|brownies|cupcakes|cornbread)).*\b(?:according to|as directed|following|per|directs|says|instruct\w*)\b'
         unless: '{food}|\beggs?\b'
         note: For each egg that the package calls for, use 1 tbsp ground flaxseed soaked in 3 tbsp water.
@@ -138,8 +138,8 @@ phraseGroups:
         replacement: flax|chia
         flag: The {replacement} does not make a glaze. If this one calls for egg, use aquafaba instead.
       # "Cook until the eggs are just set."
-      - keywords: set, runny
-        pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'
+      - keywords: set, runny, scrambled
+        pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|slightly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny|firm and scrambled)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'
         replacement: ^crumbled
         rewrite: hot
       # "Beat the yolks. Add the sugar and beat until thick and pale."

@@ -32,7 +32,7 @@
     - id: egg-white-aquafaba-reduced
       name: Reduced aquafaba
       components: [3 tbsp aquafaba]
-      roles: [meringue, meringue-topping, whipped]
+      roles: [meringue, low-sugar-meringue, meringue-topping, whipped]
       prep:
         - Simmer the aquafaba until it has reduced by a third.
         - Cool it completely before whipping.

@@ -40,6 +40,19 @@
         - verbSets: [ordinary, tempering]
           rewrite: coconut slurry
           addPrepStep: Whisk {cornstarch} into {coconut milk} to make a smooth coconut slurry.
+    - id: egg-yolk-tofu-quiche
+      name: Silken tofu and chickpea flour
+      components:
+        [1 tbsp silken tofu, 1 tsp chickpea flour, 1 tsp cornstarch, 1/2 tsp nutritional yeast]
+      roles: [savory-custard]
+      prep:
+        - Blend the silken tofu, the chickpea flour, the cornstarch and the nutritional yeast until smooth.
+      tradeoffs: Creamy and savory, but paler than yolk.
+      limits: It is soft while hot. Rest it for 20 minutes before slicing.
+      stepRules:
+        - verbSets: [ordinary, tempering]
+          rewrite: blended tofu
+          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so let the cooked dish rest until firm before you cut it.
     - id: egg-yolk-chickpea
       name: Chickpea flour batter
       components: [1 tbsp chickpea flour, 1 tbsp water]

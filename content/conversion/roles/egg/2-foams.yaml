@@ -43,7 +43,7 @@ roleSets:
         title: $cakeTitles
         line: separated
         later: ['peak, stiff', bake]
-        grams: { min: 240 }
+        grams: { min: 140 }
         weightRatio: { to: $batterFlours, min: 1 }
         unless: { group: $icingGroups }
       # Six or more whites folded into a batter.
@@ -72,6 +72,24 @@ roleSets:
           line: egg yolk
           siblings: $leaveners
           title: '$denseBakes, macaroon, macaron, meringue, pavlova'
+      # Whipped whites folded into a mixture with too little flour to stand without them.
+      - role: baked-foam
+        sentence: [yolk, white]
+        later: &foldedAndBaked ['peak, stiff', 'fold, folding, batter', bake]
+        weightRatio: &littleFlour { to: $batterFlours, min: 1.35 }
+        unless:
+          &otherFoams {
+            line: yolk,
+            recipe: meringue,
+            group: $icingGroups,
+            title: '$chilledDesserts, macaroon, macaron',
+          }
+      - role: baked-foam
+        line: white
+        siblings: yolk, butter, milk, cheese, yogurt
+        later: *foldedAndBaked
+        weightRatio: *littleFlour
+        unless: *otherFoams
 
       # Whole eggs whose yolks and whites go their own ways.
       - role: meringue-topping
@@ -107,7 +125,19 @@ roleSets:
           sentence: 'set, runny, poach, fry, peel, mash, opaque'
         step: beat, whisk, whip
 
+      # Yolks whisked to a foam over hot water.
+      - role: base
+        line: yolk
+        step: ['simmering water, double boiler', $volumeWords]
+        unless: { step: 'milk, butter, half and half' }
+
       # Whipped whites.
+      - role: meringue
+        line: white
+        step: peak, stiff
+        recipe: meringue shell, meringue crust
+        weightRatio: &enoughSugar { to: sugar, max: 0.85 }
+        unless: { line: yolk }
       - role: meringue-topping
         line: white
         title: pie, tart, tartlet, pudding, alaska, dessert, bar, square, flan
@@ -121,23 +151,55 @@ roleSets:
         step: ['peak, stiff', sugar, 'over, on top, cover, pile']
         later: $ovenWords
         unless: { line: yolk, step: fold }
+      # "Spread the meringue over the filling, sealing the edges."
+      - role: meringue-topping
+        line: white
+        step: peak, stiff
+        later: ['over pie, over the pie, over filling, over the filling, sealing', $ovenWords]
+        recipe: meringue
+        unless: { line: yolk, later: 'crisp, parchment' }
       - role: meringue
         line: white
-        title: meringue, pavlova, macaron, french macaroon, dacquoise, vacherin, kiss, eton mess
+        title: &meringueTitles meringue, pavlova, macaron, french macaroon, dacquoise, vacherin, kiss, eton mess
         later: $ovenWords
-        unless:
+        weightRatio: *enoughSugar
+        unless: &otherBakes
           line: yolk
           title: 'buttercream, frosting, icing, cupcake, pie, tart, bar, coconut macaron'
           siblings: $leaveners
+      - role: low-sugar-meringue
+        line: white
+        title: *meringueTitles
+        later: $ovenWords
+        unless: *otherBakes
       # Sweetened whites baked as a cookie, a shell or a filling.
       - role: meringue
         line: white
         step: ['peak, stiff', sugar]
         later: bake
+        weightRatio: *enoughSugar
         unless:
           line: yolk
           title: $cakeTitles, $chilledDesserts, macaroon, pudding, cheesecake, chess pie, tart
-          later: batter, icing, frosting
+          later: batter, icing, frosting, roll out
+      # Whites baked with no flour, leavener or coconut to hold them.
+      - role: meringue
+        line: white
+        step: peak, stiff
+        later: bake
+        weightRatio: *enoughSugar
+        unless: &supportedFoams
+          line: yolk
+          siblings: $batterFlours, $leaveners, coconut
+          group: $icingGroups
+          later: icing, frosting, to coat, coated
+      - role: low-sugar-meringue
+        line: white
+        step: peak, stiff
+        later: bake
+        siblings: $sweeteners, stevia, splenda
+        unless: *supportedFoams
+      - { role: baked-foam, line: white, step: 'peak, stiff', later: bake, unless: *supportedFoams }
       - { role: whipped, group: meringue, unless: { line: yolk } }
       - role: whipped
         line: white

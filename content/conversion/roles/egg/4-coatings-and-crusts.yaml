@@ -33,6 +33,13 @@ roleSets:
         step: $brushWords
         grams: { max: 60 }
         unless: { sentence: 'flour, yeast, add, butter, oil' }
+      # "Beat the yolk with water", some steps before it is brushed on.
+      - role: wash
+        line: yolk
+        sentence: [water, 'beat, whisk']
+        later: brush
+        grams: { max: 40 }
+        unless: { step: 'flour, yeast, dough, butter, oil, sugar, simmering' }
       # One beaten egg that is listed besides the eggs of a dough.
       - role: wash
         line: beaten

@@ -8,6 +8,21 @@ roleSets:
       - role: omelet
         title: frittata, fritatta
         later: $fryingPans, broil, broiler, grill, flip, invert
+      - role: thin-savory-custard
+        title: quiche
+        weightRatio: &muchDairy { to: $pouringDairy, max: 0.5 }
+        unless:
+          &thickenedFillings {
+            line: 'yolk, white',
+            group: $doughGroups,
+            siblings: 'baking mix, bisquick, bread',
+          }
+      - role: thin-savory-custard
+        title: tart, tartlet, flan
+        siblings: $savoryFoods
+        step: $custardLiquids
+        weightRatio: *muchDairy
+        unless: *thickenedFillings
       - role: savory-custard
         title: quiche, frittata, fritatta, strata, omelet, omelette, egg bite, egg muffin, egg cup, egg bake, breakfast casserole, egg casserole, breakfast bake
         unless: { group: $doughGroups }

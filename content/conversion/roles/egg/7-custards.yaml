@@ -62,6 +62,35 @@ roleSets:
         group: custard, curd, pastry cream, creme patissiere, creme anglaise, ice cream
         later: $stoveWords
         unless: { later: $waterBathWords }
+      # "Cook the eggs and sugar in a double boiler until thick."
+      - role: stirred-custard
+        title: $chilledDesserts
+        step: [$stoveWords, $thickeningWords]
+        unless: { line: white, later: bake }
+      # A tart filled with yolks and cream.
+      - role: thin-custard
+        title: pie, tart, tartlet
+        line: yolk
+        step: $custardLiquids
+        later: [pour, bake]
+        grams: { min: 65 }
+        weightRatio: { to: $pouringDairy, max: 0.6 }
+        unless: { siblings: '$savoryFoods, $custardSolids', step: flour }
+      # Little egg in a lot of milk, and nothing to soak it up.
+      - role: thin-custard
+        siblings: $sweeteners
+        later: bake
+        weightRatio: { to: $pouringDairy, max: 0.4 }
+        unless:
+          siblings: $savoryFoods, $custardSolids, $structureFoods, $leaveners
+          line: white
+          title: bread
+      # A cheesecake on a cake base, or in a leavened crust.
+      - role: custard
+        title: cheesecake, cheese cake, cheese tart, ricotta tart, ricotta pie
+        step: cream cheese, ricotta, mascarpone
+        siblings: $sweeteners
+        unless: { siblings: $savoryFoods }
       - role: custard
         group: 'custard, curd, pastry cream, creme patissiere, creme anglaise, cheesecake'
       - role: enrichment

@@ -41,6 +41,32 @@ roleSets:
         title: pound cake
         siblings: [flour, $sweeteners]
         unless: { line: yolk, siblings: 'self raising, self rising, cake mix' }
+      # A savory bake with three or more eggs to a cup of flour.
+      - role: savory-custard
+        siblings: ['$leaveners, baking mix, bisquick', '$savoryFoods, bacon, cottage cheese']
+        later: bake
+        grams: { min: 140 }
+        weightRatio: { to: $batterFlours, min: 1.1 }
+        unless: { siblings: 'vanilla, yeast', sentence: $boundFoods }
+      # Brownies and bars with more egg than flour.
+      - role: low-flour-batter
+        siblings: $sweeteners, chocolate, banana
+        later: $ovenWords, microwave
+        grams: { min: 90 }
+        weightRatio: { to: $batterFlours, min: 1.3 }
+        unless:
+          line: yolk, white
+          siblings: $savoryFoods, mix, yeast, bread, dough, pastry, phyllo, potato, yam, rice, noodle
+      # A grain-free cake or bread.
+      - role: low-flour-batter
+        title: $cakeTitles, bread, loaf, muffin, brownie, pancake, waffle
+        siblings: $nutFlours
+        unless: { line: 'yolk, white', siblings: $grainFlours }
+      # A cake mix that also has to set a pudding mix.
+      - role: low-flour-batter
+        siblings: [cake mix, pudding]
+        step: pudding
+        grams: { min: 190 }
       - role: rich-cake
         title: $cakeTitles, traybake
         siblings: $leaveners

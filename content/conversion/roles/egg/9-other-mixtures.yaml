@@ -9,6 +9,14 @@ roleSets:
         siblings: [$savoryFoods, $custardLiquids]
         step: $custardLiquids
         unless: { step: 'dough, mash, mashed, muffin mix, cornbread mix', sentence: $boundFoods }
+      # "Whisk in the eggs. Pour over the vegetables."
+      - role: savory-custard
+        siblings: $savoryFoods
+        step: pour
+        recipe: $pieShells
+        later: $ovenWords
+        grams: { min: 90 }
+        unless: { step: 'dough, batter', sentence: $boundFoods }
       - role: savory-custard
         siblings: $savoryFoods
         sentence: $custardLiquids

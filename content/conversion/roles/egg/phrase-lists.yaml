@@ -16,6 +16,15 @@ phraseLists:
     breadcrumb, bread crumb, panko, ground beef, ground chuck, ground turkey, ground chicken, ground
     pork, ground lamb, ground veal, mince, matzo meal
   custardLiquids: milk, cream, half and half, creme fraiche, buttermilk
+  custardSolids: >-
+    cream cheese, ricotta, cottage cheese, mascarpone, pumpkin, squash, potato, yam, carrot, corn,
+    noodle, brioche, challah, croissant, panettone, baguette, bun, roll, doughnut, donut, tapioca
+  pouringDairy: >-
+    milk, half and half, heavy cream, whipping cream, double cream, single cream, light cream
+  nutFlours: almond flour, almond meal, ground almond, hazelnut flour, coconut flour
+  grainFlours: >-
+    purpose flour, plain flour, white flour, wheat flour, wholemeal, cake flour, pastry flour, bread
+    flour, self raising, self rising, spelt, oat, rice flour, gluten free flour, cake mix
   pieShells: >-
     crust, piecrust, pie shell, pastry shell, tart shell, pastry case, tart case, pastry, pie dough,
     pie plate, tart pan, tart tin

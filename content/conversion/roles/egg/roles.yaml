@@ -12,6 +12,10 @@ roleSets:
       - id: rich-cake
         label: cakes rich in egg
         description: In this recipe they weigh about as much as the flour.
+      - id: low-flour-batter
+        label: batters with little flour
+        description: In this recipe they set a batter that has too little starch to set alone.
+        flag: Egg does most of the setting in this batter, so with {replacement} it may stay gummy or greasy. Add 2 tbsp of flour or 1 tbsp of cornstarch for each egg, and let it cool completely before you cut it.
       - id: unleavened-cake
         label: pound cakes
         description: In this recipe they are most of what lifts the cake.
@@ -19,6 +23,10 @@ roleSets:
       - id: meringue
         label: crisp meringue
         description: In this recipe they are whipped, then dried in the oven.
+      - id: low-sugar-meringue
+        label: meringue with little sugar
+        description: In this recipe they are whipped and baked with little sugar to support them.
+        flag: Aquafaba foam collapses in the oven unless it has plenty of real sugar. Use at least ¼ cup (50 g) for each egg white that it replaces. Sweeteners will not do.
       - id: meringue-topping
         label: meringue topping
         description: In this recipe they are whipped for a soft topping.
@@ -50,6 +58,9 @@ roleSets:
       - id: savory-custard
         label: quiche and casseroles
         description: In this recipe they set a savory filling.
+      - id: thin-savory-custard
+        label: creamy quiche
+        description: In this recipe they set twice their weight of milk or cream.
       - id: omelet
         label: omelets and frittatas
         description: In this recipe they set in one piece in a pan.

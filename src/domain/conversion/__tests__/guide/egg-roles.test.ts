@@ -44,7 +44,7 @@ describe('the role of eggs', () => {
       title: 'Shallot tart',
       lines: ['2 eggs', '1 cup heavy cream', '4 shallots', '1 cup flour'],
       steps: ['Mix the eggs and cream, then bake.'],
-      expectedOptionId: 'egg-tofu-quiche',
+      expectedOptionId: 'egg-tofu-quiche-firm',
     },
     {
       title: 'Chive omelet',
