@@ -15,5 +15,5 @@
       gramsPerCup: 243
       isLiquid: true
       genericTerms: [egg]
-    - terms: vegan jelly dessert mix, vegan jel dessert, vegan jelly crystals, vegetarian jelly crystals
+    - terms: vegan jelly dessert mix, vegan gelatin dessert mix, vegan jel dessert, vegan jelly crystals, vegetarian jelly crystals
       gramsPerCup: 200

@@ -5,7 +5,7 @@
   unitGrams: { can: 454, container: 454, tub: 454 }
   foods:
     - frosting, buttercream, buttercream frosting, butter cream, butter icing, buttercream icing, vanilla frosting, vanilla buttercream, vanilla buttercream frosting, white frosting, ermine frosting
-    - chocolate frosting, chocolate buttercream, chocolate buttercream frosting, chocolate icing, fudge frosting, fudge icing
+    - chocolate frosting, chocolate buttercream, chocolate buttercream frosting, chocolate icing, fudge frosting, fudge icing, chocolate fudge frosting
     - cream cheese frosting, cream cheese icing, cream cheese glaze
     - terms: swiss meringue buttercream, italian meringue buttercream, french buttercream
       tags: [dairy, eggs]

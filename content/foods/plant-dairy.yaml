@@ -15,7 +15,7 @@
       genericTerms: [eggnog]
     - rice milk, rice drink
     - hemp milk
-    - flax milk
+    - flax milk, flaxseed milk, flax seed milk
     - sunflower milk, sunflower seed milk, pumpkin seed milk, quinoa milk
     - tiger nut milk
     - pea milk, pea protein milk
@@ -245,6 +245,8 @@
       vanilla ice cream, dairy-free vanilla ice cream
     - vegan chocolate ice cream
     - oat milk ice cream
+    - terms: nut-free vegan ice cream
+      possibleTags: [soy, gluten]
     - terms: soy ice cream
       tags: [soy]
       possibleTags: [nuts, gluten]

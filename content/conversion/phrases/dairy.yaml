@@ -30,3 +30,7 @@ phraseGroups:
       - keywords: mashed potatoes, potato flakes, instant potatoes
         pattern: '\bpotato[^.]*{byThePackage}'
         note: 'If the package calls for milk or butter, use {replacement} and oil.'
+      - keywords: muffin mix, cornbread mix, corn bread mix, pancake mix
+        pattern: '\bmix\b[^.]*{byThePackage}'
+        unless: '{food}'
+        note: 'If the package calls for milk, use {replacement}.'

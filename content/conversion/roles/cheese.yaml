@@ -16,6 +16,7 @@ roleSets:
       - { role: crumbled, line: 'crumbled, crumbles' }
       - { role: crumbled, verb: 'crumble, sprinkle, scatter, break, cut, slice' }
       - { role: smooth, sentence: 'spread, together, log, shape, ball' }
+      - { role: smooth, line: soft, unless: { line: 'piece, cut' } }
       - { role: smooth, line: 'softened, room temperature, spreadable' }
 
   mozzarella:

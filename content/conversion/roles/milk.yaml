@@ -20,7 +20,8 @@ roleSets:
           label: savory dishes,
           description: In this recipe it goes into something savory.,
         }
-      - id: instant-pudding
+      - &instantPuddingRole
+        id: instant-pudding
         label: instant pudding
         description: In this recipe it sets an instant pudding mix.
         flag: 'Instant pudding stays runny with {replacement}. Use only about two thirds of it, very cold.'
@@ -38,7 +39,8 @@ roleSets:
         description: In this recipe its solids are the body of the sweet.
         flag: 'This sweet is made of milk solids, and {replacement} will not thicken or brown the same way. Use a recipe written for it.'
     cues:
-      - role: instant-pudding
+      - &instantPuddingCue
+        role: instant-pudding
         siblings: [instant, pudding]
         step: pudding
         unless: { sentence: 'cake mix, flour, baking powder, boil', title: $unsetDesserts }
@@ -68,6 +70,10 @@ roleSets:
       - { role: savory, recipe: $savoryFoods }
       - { role: sweet, recipe: $sweeteners }
       - { role: savory, recipe: $seasonings }
+
+  buttermilk:
+    roles: [*instantPuddingRole]
+    cues: [*instantPuddingCue]
 
   milk-powder:
     roles: [*milkSolidsRole]

@@ -32,8 +32,8 @@
   basis: 3 oz
   options:
     - id: flavored-gelatin-vegan-mix
-      name: Vegan jelly dessert mix
-      components: ['3 oz vegan jelly dessert mix, in the same flavor']
+      name: Vegan gelatin dessert mix
+      components: ['3 oz vegan gelatin dessert mix, in the same flavor']
       prep:
         - Dissolve it in boiling liquid.
         - Stir in everything else at once, because it sets as it cools, before it is chilled.

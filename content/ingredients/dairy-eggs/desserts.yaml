@@ -25,6 +25,16 @@
       tradeoffs: Creamy, with a hint of its oat, soy, nut or coconut base.
       limits: It freezes harder and melts faster.
       verbSets: [melting]
+    - id: ice-cream-nut-free
+      name: Nut-free vegan ice cream
+      components: [1 cup nut-free vegan ice cream]
+      qualifier: nut-free vegan
+      prep:
+        - Choose one with no cashews, almonds or nut warning on its label.
+        - Let it soften for 5 minutes before scooping.
+      tradeoffs: Creamy, with a hint of its oat, soy or coconut base.
+      limits: It freezes harder and melts faster.
+      verbSets: [melting]
     - id: ice-cream-banana
       name: Blended frozen banana
       components: [2 banana]

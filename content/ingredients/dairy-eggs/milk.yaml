@@ -65,6 +65,7 @@
   name: Buttermilk
   emoji: 🥛
   foods: [buttermilk]
+  roleSet: buttermilk
   basis: 1 cup
   options:
     - id: buttermilk-soy
