@@ -7,7 +7,7 @@ grammarWords:
   containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl, give, taste
   nonAntecedents: >-
     minute, min, second, hour, day, week, month, time, degree, inch, side, batch, hand, finger,
-    fork, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,
+    fork, beater, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,
     out, up, well, together, overnight, twice, often, tender, golden
   shapeNouns: slice, strip, rasher, piece, bit, cube, chunk, crumble, link, patty, round, stick, sheet
   invariantNouns: shrimp, squid, calamari, crawfish, crayfish, scampi, fish, gnocchi, ravioli, tortellini

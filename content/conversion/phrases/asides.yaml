@@ -31,6 +31,14 @@ phraseGroups:
         pattern: '^(?:for (?:an? )?|to make (?:it|this|these|them)(?: [a-z]+)? ){dietName}\b[^,:]{0,20},.*\b(?:substitute|swap|replace|instead of|in place of|omit|leave out|skip)\b'
         unless: '{cookingCheck}'
         remove: tip
+      # Two foods with one replacement: "rum instead of brandy", "if using cod…; if using hake…".
+      - keywords: instead, in place of, rather than, substitute
+        pattern: '{food} (?:instead of|in place of|rather than){object}|\bsubstitute{object} for{object}'
+        flag: &sameSwapFlag 'This step tells apart foods that are now both {replacement}. Follow only the part that fits.'
+      - keywords: if using
+        pattern: '\bif using{object}'
+        unlessNearby: '^(?!.*if using [a-z].*if using [a-z])'
+        flag: *sameSwapFlag
 
   - categories: [dairy-eggs, baking, grains, meat, seafood, nuts-beans, sweets, sauces, drinks]
     scope: step

@@ -47,8 +47,8 @@ phraseGroups:
         remove: sentence
       # "(165°F on a meat thermometer)", "(medium-rare)"
       - keywords: thermometer, internal, pink, rare, for medium, clear
-        pattern: ' \((?![^()]*(?:minute|\boil\b))[^()]{0,60}(?:internal temp|(?:meat|read) thermometer|{notPink}|juices run clear|{donenessLevel})[^()]{0,80}\)'
-        rewrite: ''
+        pattern: ' \((?![^()]*(?:minute|\boil\b))[^()]{0,60}(?:internal temp|(?:meat|read) thermometer|{notPink}|juices run clear|{donenessLevel})[^()]{0,80}?(?:(\.)\)(?=\s*$)|\))'
+        rewrite: $1
       # "until a thermometer reads 165°F and the juices run clear"
       - keywords: thermometer, internal, thickest, clear
         pattern: '\b(until|till|when|once)(?<!\b(?:whisking|custard|syrup)\b.*) {meatCheck}{furtherCheck}*'
@@ -117,9 +117,16 @@ phraseGroups:
         rewrite: $1 through
       # "Grill the steaks to the desired doneness."
       - keywords: doneness
-        pattern: '\b(?:(?<=(?:cook|grill|broil|sear|fry|{food}) )to|until(?: (?:cooked|done) to)?) (?:the |your )?(?:desired|preferred) (?:(?:degree|level) of )?doneness{checkEnd}'
+        pattern: '\b(?:(?<=(?:cook|grill|broil|sear|fry|{food}) )to|until(?: (?:cooked|done) to)?) (?:the |your )?(?:desired|preferred|medium) (?:(?:degree|level) of )?doneness{checkEnd}'
         roles: [whole-cut, shaped, shaped-firm]
         rewrite: until well browned
+      - keywords: doneness
+        pattern: '(?<={food} (?:is|are) )(?:cooked to |at )?(?:the |your )?desired doneness'
+        rewrite: well browned
+      # "until the inside is pink"
+      - keywords: is pink, is white, is opaque
+        pattern: '(?<=\b(?:inside|center|centre|middle)(?: of (?:the )?{food})? is )(?:pink|white|opaque)\b'
+        rewrite: hot
 
       # "until browned but still pink inside"
       - keywords: pink, pinkish, rare

@@ -49,7 +49,7 @@ phraseGroups:
         pattern: '\b(?:reserve|leave|keep|retain|return) ({fatAmount})\.? {meatFat} (?:in|to) ({fryingPan})'
         rewrite: put $1 oil in $2
       - keywords: *fatWords
-        pattern: '\bbut (?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'
+        pattern: '\b(?:but|(?<=spoon )to) (?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'
         rewrite: and add a little oil to $1
       - keywords: *fatWords
         pattern: '\b(?:reserve|leave|keep|retain) {meatFat} in ({fryingPan})'

@@ -12,6 +12,9 @@ phraseGroups:
     isDoneness: true
     rules:
       - keywords: grain
+        pattern: ', (?:against|across) (?:the )?grain,(?= into)'
+        rewrite: ''
+      - keywords: grain
         pattern: '(?:,? (?:cutting|slicing|going)| and)? (?:against|across) (?:the )?grain\b(?: of the {food})?(?<!\b(?:before|by|when|and) (?:cutting|slicing) [a-z ]+)'
         rewrite: ''
       - keywords: grain
@@ -52,7 +55,7 @@ phraseGroups:
         rewrite: ''
       - keywords: skin side, skinned side, skin up, skin down, bone side, fat side, meat side, meaty side
         pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly)\b))?'
-        unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)'
+        unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)|\b(?:is|are|still) {facingSide}'
         rewrite: ''
       # "until the skin is golden"
       - keywords: skin
@@ -88,6 +91,11 @@ phraseGroups:
         roles: [ground]
         unless: tomato
         rewrite: ', stirring'
+      # "until browned and crumbly"
+      - keywords: crumbly, crumbled
+        pattern: '(?<=\b(?:is|are|until|and) )crumbl(?:y|ed){checkEnd}'
+        replacement: lentils
+        rewrite: hot
       # "Rinse the chicken and pat it dry."
       - keywords: rinse, wash
         pattern: '^(?:rinse|wash) (?:the )?{food}{underTap}?,? (?:and|then) pat (?:it |them )?dry'

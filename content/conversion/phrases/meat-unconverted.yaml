@@ -24,6 +24,16 @@ phraseGroups:
         pattern: '\b(?:necks?|knuckles?|marrow|(?:wish|breast)bone|rib ?cage|cracklings?|(?:pin)?feathers|innards|fatty)\b'
         unless: '^(?!.*{food})'
         flag: *anatomyFlag
+      # Remarks on the original's nature: "a cheap cut of beef", "if the fillet curls".
+      - keywords: cut of, juiciest, plumpest, still juicy, curl, tucking, rounded side, smooth side
+        pattern: '\bcut of {food}|{food} curls\b|\b(?:juiciest|plumpest|still juicy|tucking (?:the )?thin|(?:rounded|smooth)[ -]side)'
+        unless: '^(?!.*{food})'
+        flag: *anatomyFlag
+      # "Pulse the beef until coarsely ground."
+      - keywords: grinder, grind, coarsely ground, finely ground
+        pattern: '\bgrind{object}|{food}.*\b(?:meat grinder|until [a-z]+ly ground)'
+        replacement: mince$
+        flag: 'The {replacement} needs no grinding. Skip that part.'
       # "Toss the beef with baking soda to tenderize it."
       - keywords: tenderize, tenderise, tenderizes, tenderizing
         pattern: '\btenderi[sz](?:es?|ing)\b'
@@ -50,8 +60,8 @@ phraseGroups:
         pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'
         roles: [whole-cut, pieces, rolled]
         flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
-      - keywords: roll, pocket
-        pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
+      - keywords: roll, pocket, secure, seam side
+        pattern: '\bsecure{object} with|{food},? (?:rolls\b|seam[ -]side)|\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
         replacement: tofu|cauliflower|portobello|mushroom
         roles: [whole-cut]
         flag: &rollingFlag 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'

@@ -34,8 +34,8 @@ const phraseRuleSchema = z.strictObject({
   /**
    * What to delete. A match that does not qualify is left to the later rules.
    * - `clause`: the match and its connector, where the match is a whole clause.
-   * - `sentence`: the sentence, where it names no other food.
-   * - `tip`: the sentence and a label such as "Note:", whatever foods it names.
+   * - `sentence`: the sentence and a label such as "Note:", where it names no other food.
+   * - `tip`: the same, whatever foods it names.
    * - `footnote`: the step, where the sentence ends it and follows its first one after a semicolon.
    */
   remove: z.enum(['clause', 'sentence', 'tip', 'footnote']).optional(),

@@ -54,3 +54,17 @@ it('leaves the pronouns after an item inside a list', () => {
   );
   expect(step.text).toContain('their hands');
 });
+
+it('keeps the plural before "oiled side down"', () => {
+  expect(convertStep(['2 steaks'], 'Lay the steaks oil-side down.').text).toBe(
+    'Lay the portobellos oil-side down.',
+  );
+});
+
+it('puts the label before a flavor that follows a preposition', () => {
+  const step = convertStep(
+    ['4 tbsp butter', '1 lemon'],
+    'Mash the butter and lemon. Top with lemon butter, and eat.',
+  );
+  expect(step.text).toContain('with vegan lemon butter,');
+});

@@ -9,6 +9,8 @@ const SENTENCE_TAIL = /^[\s.!;()]*$/;
 const TRAILING_PUNCTUATION = /[\s.!;(]*$/;
 const SEMICOLON_BEFORE = /;\s*$/;
 const LABEL_BEFORE = /(?<=^|[.!?] )[^.!?]{1,30}:\s*$/;
+/** An opening that cannot stand without the clause after it: "Using tongs, ". */
+const DEPENDENT_OPENING = /^(?:while|when|once|if|after|with|using)\b[^,]*, $/i;
 const FOOTNOTE_OPENING = /^[^.!?;]+;\s*$/;
 
 function findSentenceRange({ stepText, start, end }: Sentence): TextRange | null {
@@ -25,15 +27,17 @@ function findSentenceRange({ stepText, start, end }: Sentence): TextRange | null
 
 function findClauseRange(sentence: Sentence, { start, end }: TextRange): TextRange | null {
   const textAfter = sentence.stepText.slice(end, sentence.end);
-  const before = CONNECTOR_BEFORE.exec(sentence.stepText.slice(sentence.start, start))?.[0];
+  const textBefore = sentence.stepText.slice(sentence.start, start);
+  const before = CONNECTOR_BEFORE.exec(textBefore)?.[0];
   const after = CONNECTOR_AFTER.exec(textAfter)?.[0];
   if (!after && !SENTENCE_TAIL.test(textAfter)) return null;
+  if (DEPENDENT_OPENING.test(textBefore)) return after ? { start, end: end + after.length } : null;
   if (before) return { start: start - before.length, end };
   if (start > sentence.start) return null;
   return after ? { start, end: end + after.length } : findSentenceRange(sentence);
 }
 
-function findTipRange(sentence: Sentence): TextRange | null {
+function findLabeledSentenceRange(sentence: Sentence): TextRange | null {
   const range = findSentenceRange(sentence);
   const label = LABEL_BEFORE.exec(sentence.stepText.slice(0, sentence.start));
   // A label stays for the sentences after this one.
@@ -49,8 +53,8 @@ function findFootnoteRange({ stepText, start, end }: Sentence): TextRange | null
 
 const RANGE_FINDERS = {
   clause: findClauseRange,
-  sentence: findSentenceRange,
-  tip: findTipRange,
+  sentence: findLabeledSentenceRange,
+  tip: findLabeledSentenceRange,
   footnote: findFootnoteRange,
 };
 

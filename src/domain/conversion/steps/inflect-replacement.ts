@@ -113,6 +113,8 @@ function isModifier(
 ): boolean {
   const nextToken = mention.sentence.tokens[mention.endIndex];
   if (nextToken && isDeleted(changes, nextToken)) return false;
+  // The next word belongs to "cut side down".
+  if (getAdjoiningKey(mention.sentence, mention.endIndex + 1) === 'side') return false;
   return (
     isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context))
   );

@@ -4,12 +4,17 @@ import { getMentionText } from './resolution';
 import { addEdit, type StepChanges } from './step-changes';
 
 const LABEL = /^(?:(?:vegan|vegetarian|plant-based|[a-z]+-free|allergy-friendly) )+/;
+/** The words after which two foods in a row are one name: "with lemon butter". */
+const NAME_OPENERS = new Set(['the', 'with', 'over', 'onto', 'atop', 'of']);
+
 /** True where two foods in a row may be a list that lacks a comma: "add sugar butter and eggs". */
 function isInLooseList(flavor: Mention, { sentence, endIndex }: Mention): boolean {
   const previousKey = getKeyBefore(sentence, flavor.descriptorIndex);
   if (previousKey === '') return true;
   const nextToken = sentence.tokens[endIndex];
-  return previousKey !== 'the' && (nextToken?.key === 'and' || nextToken?.punctuation === ',');
+  return (
+    !NAME_OPENERS.has(previousKey) && (nextToken?.key === 'and' || nextToken?.punctuation === ',')
+  );
 }
 
 /**

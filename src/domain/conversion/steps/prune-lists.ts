@@ -4,6 +4,7 @@ import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isFunctionWord } from '../rules/function-words';
 import { isPluralName } from '../rules/inflect-noun';
 import { agreeVerbs } from './agree-verbs';
+import { getWord } from './edit-words';
 import {
   createListItem,
   getItemStart,
@@ -90,6 +91,8 @@ function pruneList(list: readonly ListItem[], changes: StepChanges, context: Rew
   if (!first || !last || !firstKept || !lastKept || keptItems.length === items.length) return;
   const isEndOmitted = list.slice(-2).some(({ kind }) => kind === 'omit');
   if (isEndOmitted && !hasCleanEnd(last)) return;
+  // The last item starts a clause: "until the sauce coats the beef and the meat is tender".
+  if (getWord(last.sentence, last.endIndex) === 'is' && !isSubject(first)) return;
   if (isEdited(changes, { start: getItemStart(first), end: last.end })) return;
 
   const [onlyItem, secondItem] = requiredItems;

@@ -37,7 +37,9 @@ function countPieces(
   const isSameNoun = getHeadKey(name) === getHeadKey(getMentionText(mention));
   const isCounted =
     isSameNoun || isPluralName(name) || option?.qualifier || option?.components[0]?.unit === null;
-  if (!isPartitive(mention) || isCounted) return;
+  // "A slice or two of" has its noun already.
+  const hasNoun = mention.sentence.stepText.endsWith(' or two', end);
+  if (!isPartitive(mention) || isCounted || hasNoun) return;
   const text = ` ${inflectNoun('piece', amount.qtyMax ?? amount.qty)}`;
   addEdit(changes, { start: end, end, text, isMinor: true });
 }

@@ -36,3 +36,10 @@ it('drops a remark that the original is a substitute', () => {
   const step = convertStep(['1 lb cod'], 'Slice the cod. Frozen cod makes a fine substitute.');
   expect(step.text).toBe('Slice the tofu.');
 });
+
+it.each(['Try hake instead of cod.', 'If using cod, slice it. If using hake, dice it.'])(
+  'flags two foods with one swap in "%s"',
+  (text) => {
+    expect(convertStep(['1 lb cod', '1 lb hake'], text).flag).toContain('now both tofu');
+  },
+);
