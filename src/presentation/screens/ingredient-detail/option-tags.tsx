@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findStrictestStyle } from '@application/guide/describe-options';
+import { listBestRoleIds } from '@application/guide/role-filters';
 import { getRoleLabel } from '@domain/conversion/list-options';
 import type { GuideIngredient, SubstitutionOption } from '@domain/guide/guide-schema';
 import { capitalizeText, formatList } from '@domain/text/format-text';
@@ -24,7 +25,9 @@ export function OptionTags({ ingredient, option, isDimmed }: OptionTagsProps): R
   const labels = [
     ...(eatingStyle ? [capitalizeText(eatingStyle)] : []),
     ...(option.unsafeFor.length > 0 ? [`Contains ${formatList(option.unsafeFor)}`] : []),
-    ...option.roles.map((roleId) => getRoleLabel(ingredient, roleId, index)),
+    ...listBestRoleIds(option, ingredient, index).map((roleId) =>
+      getRoleLabel(ingredient, roleId, index),
+    ),
   ];
   return (
     <View style={styles.tags}>
