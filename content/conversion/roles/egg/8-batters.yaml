@@ -8,13 +8,18 @@ roleSets:
         weightRatio: { to: '$batterFlours, potato', min: 3 }
         unless: { siblings: $savoryFoods }
       - role: crepe
-        title: crepe, blintz, pancake
+        title: crepe, blintz
         siblings: flour
-        unless:
+        unless: &thickBatters
           siblings: $leaveners, pancake mix, baking mix
           title: 'potato, baked, german, almond flour'
           sentence: 'cheese, ricotta, banana, carrot, zucchini'
           line: 'yolk, white'
+      - role: crepe
+        title: pancake
+        siblings: flour
+        recipe: thin, thinly, swirl, swirling, tilt, tilting, crepe
+        unless: *thickBatters
       # A cake with twice as much egg as flour.
       - role: base
         title: $cakeTitles, decadence, pancake

@@ -59,6 +59,18 @@ describe('the role of eggs', () => {
       expectedOptionId: 'egg-cornstarch-dip',
     },
     {
+      title: 'Pancakes',
+      lines: ['2 eggs', '1 cup flour', '1 cup milk'],
+      steps: ['Blend the eggs, flour and milk.'],
+      expectedOptionId: 'egg-flax',
+    },
+    {
+      title: 'Lacy pancakes',
+      lines: ['2 eggs', '1 cup flour', '1 cup milk'],
+      steps: ['Blend the eggs, flour and milk.', 'Swirl a ladleful around the pan.'],
+      expectedOptionId: 'egg-cornstarch-dip',
+    },
+    {
       title: 'Small pound cake',
       lines: ['3 eggs', '2 cups flour', '1 cup sugar'],
       steps: ['Mix the eggs, sugar and flour, then bake.'],
