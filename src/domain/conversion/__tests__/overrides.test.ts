@@ -233,6 +233,12 @@ describe('editing a step', () => {
     expect(review.getStep().flag).toBe('Still uses ghee, which contains dairy.');
   });
 
+  it('scans the text for a word of a line in review', () => {
+    const review = createReview(['1 lb top loin (strip or shell) steaks'], ['Sear.']);
+    review.chooseForStep({ kind: 'edit', text: 'Spoon it over steak.' });
+    expect(review.getStep().flag).toBe('Still uses steak, which contains meat.');
+  });
+
   it('scans the text for a food that a verb implies', () => {
     const review = createReview(['1 cup milk'], ['Add the milk.']);
     review.chooseForStep({ kind: 'edit', text: 'Pour into a buttered dish.' });

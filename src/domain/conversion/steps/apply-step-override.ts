@@ -6,6 +6,7 @@ import { analyzeStep } from '../analysis/analyze-recipe';
 import { listImpliedFoods } from '../analysis/list-implied-foods';
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { filterRestrictedTags } from '../conversion-context';
+import { flagLeftoverNames, indexChangedLines } from './flag-leftover-names';
 import { formatRemainingFlag, getMentionText } from './resolution';
 import type { RewriteContext } from './rewrite-context';
 import { applyStepChanges, createStepChanges } from './step-changes';
@@ -70,13 +71,17 @@ function scanEditedStep(
   const changes = createStepChanges(source);
   const clearedSentences = listClearedSentences(convertedStep, context);
   const mentions = source.sentences.flatMap((sentence) => sentence.mentions);
-  const namedFoods = source.sentences
-    .filter((sentence) => !clearedSentences.includes(getSentenceText(sentence)))
-    .flatMap((sentence) => listNamedFoods(sentence, context));
+  const sentences = source.sentences.filter(
+    (sentence) => !clearedSentences.includes(getSentenceText(sentence)),
+  );
+  const namedFoods = sentences.flatMap((sentence) => listNamedFoods(sentence, context));
   for (const { name, tags } of namedFoods.filter((food) => food.tags.length > 0)) {
     changes.remainingTags.push(...tags);
     changes.flags.push(formatRemainingFlag(name, tags));
   }
+  const decisionsByNameKey = indexChangedLines([...context.decisionsByLine.values()], context);
+  for (const sentence of sentences)
+    flagLeftoverNames(sentence, decisionsByNameKey, changes, context);
   for (const { lines, match } of mentions) {
     if (lines.length === 0) changes.possibleTags.push(...(match?.possibleTags ?? []));
   }
