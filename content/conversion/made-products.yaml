@@ -23,6 +23,8 @@ madeProducts:
   - products: breading
     verbs: bread, breading
     sources: $crumbSources
+  - products: batter
+    sources: $crumbSources, egg, starch, cornstarch, bisquick
   - products: whipped cream
     sources: cream, whip, topping, aquafaba
     needsBulk: true

@@ -18,6 +18,7 @@ vocabulary:
     breast, thigh, wing, drumstick, tender, tenderloin, cutlet, chop, steak, fillet, filet, rib,
     shank, loin, rasher, yolk, white, mince, discard, wrapper, chip, stock, broth, kiss, roast,
     leg, shoulder, butt, hock, link, lardon, belly, cheek, hen, morsel, char
+  unshortenedFoods: peanut butter, almond butter, cashew butter, nut butter, apple butter
   adjectiveTerms: tender, white, discard
   mainCuts: >-
     cutlet, escalope, steak, roast, fillet, filet, tenderloin, loin, breast, thigh, chop, bird
@@ -38,6 +39,7 @@ vocabulary:
     kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster
   intransitiveVerbs: curl, crumble, stick, spread, shred
   nonFoodPhrases: >-
+    fish basket, bread basket, cake round, cake board, cream whipper,
     whites and greens, whites and light green, whites from the greens, greens and whites, butter
     dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
     dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry board,
@@ -54,7 +56,7 @@ vocabulary:
     rough chop, stock up, trifle bowl, gravy boat, punch bowl, jelly roll style, cinnamon roll
     style, turns nut brown, is nut brown, is chestnut brown
   tools: >-
-    chopper, masher, turner, basket, kettle, timer, poacher, shredder, scooper, consistency,
+    chopper, masher, turner, book, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
     liner, button, setting, attachment, function, program, cycle, carrier, fork, knife, baster,
     mill, whipper, coddler, mallet, pounder, tenderizer, grinder, grater, thermometer, probe,
@@ -66,6 +68,7 @@ vocabulary:
     bowl, mixer, processor, blender, spoon, pin, sheet, saucepan, board, surface, speed, pan,
     skillet
   comparisonCues: >-
+    appearance of,
     resemble, resembling, look like, looking like, feel like, consistency of, texture of, size of,
     color of, colour of, thickness of, similar to, thick as, thick like, wobble like, jiggle like,
     taste like, smell like, shape of, shaped like, almost like, just like, up like, as you would,

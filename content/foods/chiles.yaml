@@ -69,5 +69,5 @@
   genericTerms: [chili, chilli]
   gramsPerCup: 254
   foods:
-    - chili con carne, chilli con carne, canned chili, leftover chili, leftover chilli, chili with
+    - chili con carne, chilli con carne, canned chili, chunky chili, leftover chili, leftover chilli, chili with
       beans

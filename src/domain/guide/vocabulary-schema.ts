@@ -25,6 +25,8 @@ export const vocabularySchema = z.strictObject({
   cuts: phraseListSchema,
   /** Last words of a line's food that a step may use alone: "the thighs". */
   shortTerms: phraseListSchema,
+  /** Ids of foods that their last word does not stand for: "the butter" is no peanut butter. */
+  unshortenedFoods: phraseListSchema,
   /** The `shortTerms` that are nouns only after a determiner: "until tender". */
   adjectiveTerms: phraseListSchema,
   /** Words that mean the recipe's meat or fish, whichever cut its line names: "the cutlets". */

@@ -11,7 +11,7 @@ export function isHeading(
   tokens: readonly Token[],
   rules: CompiledRules,
 ): boolean {
-  if (!raw.endsWith(':') || qty !== null) return false;
+  if (!raw.endsWith(':') || qty !== null || raw.includes(',')) return false;
   const { intermediates, accompaniments, dishes, headNouns, blends } = rules.vocabulary;
   const nounKey = tokens.at(-1)?.key ?? '';
   return (

@@ -79,9 +79,10 @@ export function isServed(
 
 /** True for a served food and for "a dash of fish sauce", which the recipe does not make. */
 export function isBought(range: TokenRange, sentence: Sentence, rules: CompiledRules): boolean {
-  const isMeasured = listKeysBefore(sentence, range.startIndex)
-    .slice(0, 2)
-    .some((key) => findUnit(key)?.system === null);
+  const keys = listKeysBefore(sentence, range.startIndex).slice(0, 2);
+  // The unit of "tomato slices and cheese" measures nothing.
+  const isMeasured =
+    !CONJUNCTIONS.has(keys[0] ?? '') && keys.some((key) => findUnit(key)?.system === null);
   return (
     isServed(range, sentence, rules) || (isMeasured && !isDefinite(sentence, range.startIndex))
   );

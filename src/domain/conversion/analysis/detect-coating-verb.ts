@@ -10,7 +10,7 @@ import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 const OBJECT_WORDS = new Set(['the', 'both', 'it', 'them']);
 
 /** False for "butter should be cold" and "then flour and salt". */
-function hasObjectAt(sentence: Sentence, tokenIndex: number): boolean {
+export function hasObjectAt(sentence: Sentence, tokenIndex: number): boolean {
   const key = getAdjoiningKey(sentence, tokenIndex);
   const isPredicate = sentence.tokens
     .slice(tokenIndex, tokenIndex + 2)

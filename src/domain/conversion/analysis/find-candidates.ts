@@ -38,7 +38,10 @@ export function findShortenedLines(
   // Neither "with butter" nor "butter the pan" means the peanut butter.
   const isOwnFood =
     isIndefinite(sentence, match.startIndex) || isCoatingVerb(match, sentence, rules);
-  return isOwnFood ? taggedLines : lines;
+  if (isOwnFood) return taggedLines;
+  return lines.filter(
+    ({ scan }) => !rules.vocabulary.unshortenedFoods.has(scan.mainMatch?.food.id ?? ''),
+  );
 }
 
 /** Returns the lines with another name that ends in `match`: Jell-O is "flavored gelatin". */

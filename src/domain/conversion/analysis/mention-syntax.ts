@@ -13,7 +13,8 @@ import {
   SUBORDINATORS,
 } from '../rules/function-words';
 import { createPhraseSet } from '../rules/phrase-list';
-import { isCoatingVerb } from './detect-coating-verb';
+import { isImperativeAt, isPluralAt } from './classify-match';
+import { hasObjectAt, isCoatingVerb } from './detect-coating-verb';
 import type { Mention, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
@@ -116,6 +117,28 @@ function isSecondVerb(mention: Mention, rules: CompiledRules): boolean {
   );
 }
 
+/** True for a food word that opens a clause outside any list of foods: "split, butter, and fold". */
+function isLoneVerb(mention: Mention, rules: CompiledRules): boolean {
+  const { sentence, startIndex, endIndex } = mention;
+  const { coatingVerbs, foodVerbs } = rules.vocabulary;
+  const key = getRangeKey(sentence, mention);
+  const [firstMention, nextMention] = sentence.mentions;
+  if (firstMention !== mention || !(coatingVerbs.has(key) || foodVerbs.has(key))) return false;
+  const previousKey = getKeyBefore(sentence, startIndex);
+  // "And butter the hook" needs its object, because "the liquid and cream" is a list.
+  const isClauseStart =
+    isImperativeAt(sentence, startIndex) ||
+    sentence.tokens[startIndex]?.punctuation === ',' ||
+    (previousKey === 'and' && hasObjectAt(sentence, endIndex));
+  return (
+    isClauseStart &&
+    !isPluralAt(sentence, startIndex) &&
+    (nextMention?.descriptorIndex ?? Infinity) > endIndex + 2 &&
+    !AUXILIARIES.has(getAdjoiningKey(sentence, endIndex)) &&
+    !isAttributive(mention, rules)
+  );
+}
+
 /** True where the word may not name the food: "a fish turner", "then flour the board", "penut butter". */
 export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean {
   const { sentence, descriptorIndex, endIndex } = mention;
@@ -126,7 +149,12 @@ export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean 
   if (isInMisspelledName) return true;
   const previousKey = getKeyBefore(sentence, descriptorIndex);
   if (SINGULAR_DETERMINERS.has(previousKey)) return !isPhraseEnd(mention, rules);
-  if (isSecondVerb(mention, rules) || isCoatingVerb(mention, sentence, rules)) return true;
+  if (
+    isSecondVerb(mention, rules) ||
+    isLoneVerb(mention, rules) ||
+    isCoatingVerb(mention, sentence, rules)
+  )
+    return true;
   const nextKey = getAdjoiningKey(sentence, endIndex);
   const secondKey = getAdjoiningKey(sentence, endIndex + 1);
   const isPortion = PORTION_WORDS.has(secondKey) || findUnit(secondKey) !== null;
