@@ -18,6 +18,10 @@ phraseGroups:
         unless: '\b(?:eggs?|scrambled?|skillet|frying pan|soft curds|protein)\b'
         replacement: (?:milk|cream)$
         flag: 'This step makes cheese from dairy, and {replacement} will not curdle the same way.'
+      # "Whip the evaporated milk to stiff peaks."
+      - keywords: evaporated milk
+        pattern: '\b(?:whip|beat) (?:the )?(?:chilled |cold )?{food}.*\b(?:peaks?|stiff|doubled?|volume)\b'
+        flag: '{replacement} will not whip. Use the thick cream from a chilled can of coconut milk instead.'
 
   # The directions on a package call for milk that the recipe may not list.
   - food: milk

@@ -46,7 +46,7 @@ phraseGroups:
         flag: The {replacement} thickens only near a boil. Stir it over direct heat until it bubbles.
       # "Until a thermometer registers 170°F."
       - keywords: thermometer, register, reach, read
-        pattern: '(?<![\d(/–-]|to )(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}(?<! )'
+        pattern: '(?<![\d/–-]|to |(?:[\dFC°º˚]\.?|degrees) ?\()(?=1[4-8]\d ?(?:[°º˚F–-]|to|degrees)|[78]\d ?(?:[°º˚]|degrees)? ?C\b){temperature}(?<! )'
         unless: oven|bake|meringue|peak|whites|syrup|touch|\boil\b
         roles: *starchRoles
         replacement: slurry

@@ -76,6 +76,9 @@ phraseGroups:
       - keywords: salmonella
         pattern: '{food}'
         flag: The warning about egg does not apply to {replacement}. Still follow the rest of it.
+      - keywords: size of
+        pattern: ',? depending (?:up)?on the size of (?:the|your) {food}(?=[.;]|$)'
+        rewrite: ''
       - keywords: pasteurize, pasteurise
         pattern: ',? to pasteuri[sz]e(?:{object}| them| it)'
         rewrite: ''

@@ -74,6 +74,12 @@ phraseGroups:
         unless: '{otherThickener}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
+      # "Beat the eggs until thick."
+      - keywords: until thick, until mixture thickens
+        pattern: '(?<=\b(?:beat|whip)\b.*\buntil )(?:thick|mixture thickens){lookEnd}'
+        unless: '{otherThickener}'
+        replacement: flax|chia|replacer
+        rewrite: smooth
       - keywords: smooth, fluffy, foamy, frothy
         pattern: '(?<=\buntil ){beatenLooks}{lookEnd}'
         unless: '{otherThickener}'
@@ -101,7 +107,7 @@ phraseGroups:
         roles: [dough, binder]
         rewrite: a glaze
       - keywords: make, create, form
-        pattern: ',? to (?:make|create|form) an? (?:smooth |thin )?{food}(?=[.,;]|$)'
+        pattern: ',? to (?:make|create|form) (?:an? )?(?:smooth |thin )?{food}(?=[.,;]|$)'
         roles: [coating]
         rewrite: ''
       - keywords: each one, next one
@@ -140,6 +146,10 @@ phraseGroups:
       # "Cook until the eggs are just set."
       - keywords: set, runny, scrambled
         pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|slightly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny|firm and scrambled)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'
+        replacement: ^crumbled
+        rewrite: hot
+      - keywords: to set
+        pattern: '(?<=\buntil )(?:they|(?:the )?{food}) (?:just )?(?:start|begin)s? to set{lookEnd}'
         replacement: ^crumbled
         rewrite: hot
       # "Beat the yolks. Add the sugar and beat until thick and pale."

@@ -27,7 +27,7 @@ phraseGroups:
     rules:
       - keywords: melt
         pattern: '\bmelt(?={object})'
-        replacement: &liquidOil '(?<!coconut) oil$'
+        replacement: &liquidOil '(?<!coconut )\boil$'
         rewrite: heat
       - keywords: melted, melts
         pattern: '(?<={food} )(?:(?:is|has) (?:completely |fully |just )?melted|melts)'

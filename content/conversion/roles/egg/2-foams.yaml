@@ -20,6 +20,7 @@ roleSets:
           line: 'yolk, white, separated'
           sentence: 'yolk, egg white, the white'
           group: $icingGroups
+      - { role: whisked-sponge, title: [hot milk, $cakeTitles], unless: { line: 'yolk, white' } }
       - role: baked-foam
         title: $foamCakes
         step: peak, stiff, fold, folding

@@ -3,6 +3,9 @@ roleSets:
     cues:
       # Eggs cooked whole.
       - role: cooked-whole
+        sentence: hard cooked egg
+        unless: { line: 'yolk, white, beaten', siblings: 'hard cooked, hard boiled' }
+      - role: cooked-whole
         title: >-
           deviled egg, devilled egg, egg salad, scotch egg, benedict, shakshuka, poached egg, fried
           egg, boiled egg, baked egg, pickled egg, huevos, egg curry, ramen egg, sunny side, stuffed

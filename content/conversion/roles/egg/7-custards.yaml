@@ -67,6 +67,13 @@ roleSets:
         title: $chilledDesserts
         step: [$stoveWords, $thickeningWords]
         unless: { line: white, later: bake }
+      # A pastry cream that only the directions name.
+      - { role: stirred-custard, step: [pastry cream, 'boil, simmer'], unless: { line: white } }
+      # A sweet boiled dressing.
+      - role: stirred-custard
+        sentence: [saucepan, sugar]
+        step: $thickeningWords
+        unless: { line: white, step: 'batter, dough' }
       # A tart filled with yolks and cream.
       - role: thin-custard
         title: pie, tart, tartlet

@@ -36,3 +36,19 @@ describe('flaxseed milk', () => {
     expect(convertSketch({ lines: ['1 cup flaxseed milk'] }).lines[0].state).toBe('unchanged');
   });
 });
+
+describe('evaporated milk', () => {
+  it('is flagged where it is whipped', () => {
+    expect(
+      convertStep(['1 cup evaporated milk'], 'Whip the evaporated milk to soft peaks.').flag,
+    ).toContain('will not whip');
+  });
+});
+
+describe('oil that the author offers for butter', () => {
+  it('is heated, not melted', () => {
+    expect(convertStep(['1 tbsp butter or oil'], 'Melt the butter in a wok.').text).toBe(
+      'Heat the oil in a wok.',
+    );
+  });
+});

@@ -100,6 +100,12 @@ describe('a dish that the egg swap may not set', () => {
       expectedFlag: 'dishes that are mostly egg',
     },
     {
+      title: 'Hot milk cake',
+      lines: ['2 eggs', '1 cup flour', '1 tsp baking powder'],
+      steps: ['Beat the eggs, add the rest and bake.'],
+      expectedFlag: 'held up by whipped egg',
+    },
+    {
       title: 'Pea frittata',
       lines: ['6 eggs'],
       steps: ['Pour the eggs into a skillet.', 'Cook until the top is just moist.'],
@@ -153,12 +159,15 @@ describe('a cake mix', () => {
 });
 
 describe('a tofu scramble', () => {
-  it.each(['slightly set', 'firm and scrambled'])('is cooked until hot, not %s', (doneness) => {
-    const { steps } = convertSketch({
-      title: 'Herb scramble',
-      lines: ['4 eggs'],
-      steps: [`Cook the eggs until ${doneness}.`],
-    });
-    expect(steps.at(-1).text).toBe('Cook the crumbled tofu until hot.');
-  });
+  it.each(['slightly set', 'firm and scrambled', 'they begin to set'])(
+    'is not cooked "until %s"',
+    (doneness) => {
+      const { steps } = convertSketch({
+        title: 'Herb scramble',
+        lines: ['4 eggs'],
+        steps: [`Cook the eggs until ${doneness}.`],
+      });
+      expect(steps.at(-1).text).toBe('Cook the crumbled tofu until hot.');
+    },
+  );
 });
