@@ -44,3 +44,9 @@ roleSets:
       - role: base
         title: 'lava, molten, chocolate fondant, liquid center'
         unless: { siblings: $leaveners }
+      # Fudgy brownies split into oil without egg.
+      - role: low-flour-batter
+        title: brownie, blondie
+        siblings: flour
+        weightRatio: { to: $batterFlours, min: 1.2 }
+        unless: { sentence: cream cheese, siblings: mix }

@@ -123,6 +123,11 @@ roleSets:
           pudding, corn pudding, noodle kugel, sweet potato casserole, eggnog, tiramisu, clafoutis,
           clafouti, flognarde
         unless: { group: $doughGroups, siblings: $leaveners, recipe: garlic }
+      - {
+          role: custard,
+          title: bread pudding,
+          unless: { group: $doughGroups, sentence: flour, siblings: yeast },
+        }
       # A pie that is only chilled.
       - role: enrichment
         title: pie, dessert

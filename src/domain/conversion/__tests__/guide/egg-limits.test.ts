@@ -52,9 +52,15 @@ describe('an aquafaba meringue', () => {
 describe('a dish that the egg swap may not set', () => {
   it.each([
     {
-      title: 'Stout brownies',
+      title: 'Date squares',
       lines: ['3 eggs', '1/2 cup flour', '1 cup sugar'],
       steps: ['Mix the eggs, sugar and flour, then bake.'],
+      expectedFlag: 'gummy or greasy',
+    },
+    {
+      title: 'Small-batch brownies',
+      lines: ['1 egg', '1/4 cup flour', '1/2 cup sugar'],
+      steps: ['Mix the egg, sugar and flour, then bake.'],
       expectedFlag: 'gummy or greasy',
     },
     {

@@ -29,6 +29,12 @@ describe('the role of eggs', () => {
       expectedOptionId: 'egg-yolk-cornstarch-baked',
     },
     {
+      title: 'Pear bread pudding',
+      lines: ['3 eggs', '1 cup milk', '1 tsp baking powder', '1/4 cup flour'],
+      steps: ['Mix the eggs and milk, then bake.'],
+      expectedOptionId: 'egg-tofu-custard',
+    },
+    {
       title: 'Harvest pie',
       lines: ['2 eggs', '1 cup sugar', '1 pie shell'],
       steps: ['Mix the eggs and sugar.', 'Pour into the pie shell and bake.'],
