@@ -3,7 +3,13 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { filterRestrictedTags, type ConversionContext } from '../conversion-context';
 import { isSameKind } from '../detection/resolve-phrase';
-import { findOwnAmount, getExtraGrams, isRemark } from './second-foods';
+import {
+  findOwnAmount,
+  getExtraGrams,
+  getTextAfter,
+  getTextBetween,
+  isRemark,
+} from './second-foods';
 
 /**
  * - `covered`: the swap of the main food stands for it too, or the line does not call for it.
@@ -29,13 +35,13 @@ function classifySecondFood(
   } = source;
   if (!mainMatch) return 'added';
   if (match.food === mainMatch.food || getExtraGrams(match, source) !== null) return 'covered';
-  const textBetween = line.raw.slice(mainMatch.end, match.start);
+  const textBetween = getTextBetween(match, source);
   const restrictedTags = filterRestrictedTags(match.tags, context);
   if (restrictedTags.length === 0 && HANDLING.test(textBetween)) return 'covered';
   if (findOwnAmount(match, source)) return 'added';
 
   const hasOtherConflict = restrictedTags.some((tag) => !mainMatch.tags.includes(tag));
-  const isAside = isRemark(match, source) || SET_ASIDE.test(line.raw.slice(match.end));
+  const isAside = isRemark(match, source) || SET_ASIDE.test(getTextAfter(match, source));
   if (isAside && !hasOtherConflict) return 'covered';
   if (line.qty === null || hasOtherConflict) return 'added';
   // One quantity measures all of "ground beef, pork and veal".
