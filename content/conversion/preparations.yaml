@@ -16,7 +16,7 @@ patternParts:
   liquid: '(?:milk|cream|creamer|juice|broth|stock|water|oil|syrup|half-and-half)$'
   cheeseLike: 'cheese|cheddar|mozzarella|parmesan|feta|gouda|provolone|jack'
   cutDirection: '(?: (?:up|crosswise|lengthwise|diagonally|on the (?:bias|diagonal)))?'
-  cutShape: ' (?:in|into) (?:[^,;()]|\(\d[^()]*\))*?(?:pieces|cubes|chunks|strips|slices|rounds|dice|bits|squares|pats|tablespoons|ribbons|rings|lardons|fingers|medallions)'
+  cutShape: ' (?:in|into) (?:[^,;()]|\(\d[^()]*\))*?(?:pieces|cubes|chunks|strips|slices|rounds|dice|bits|squares|pats|tablespoons|ribbons|rings|lardons|fingers|medallions|half[ -]moons|coins)'
   # Cuts that only a large piece allows: "into 4 chunks", "into 6-inch pieces".
   intoPortions: ' (?:in|into) (?:\d+ (?![\d¼-¾]|inch|[cm]m|x|by)|[3-9](?![\d/])(?![ -]?[cm]m)|\d-rib|fist|serving)'
   cutThickness: '(?<=sliced) [\d¼-¾][^,;()]* thick'
@@ -83,7 +83,7 @@ preparations:
     replacement: 'cream cheese$'
   # The steps count on the pieces: "5 slices bacon, cut into thirds" wraps 15 dates.
   - keywords: quartered, cut
-    pattern: '\b(?:quartered|cut{cutDirection} (?:in|into) (?:half|halves|thirds|quarters|fourths))(?: (?:crosswise|lengthwise))?'
+    pattern: '\b(?:quartered|cut{cutDirection} (?:in|into) (?:half|halves|thirds|quarters|fourths)(?![ -](?:moon|inch)))(?: (?:crosswise|lengthwise))?'
     replacement: '{uncut}.*(?:bacon|ham\b|sausage|hot dog|pepperoni|deli slices|tortilla|pita|bread$|buns|rolls|{cheeseLike})'
   - keywords: broken
     pattern: '\bbroken(?: up)?(?:{cutShape})?'
@@ -125,6 +125,11 @@ preparations:
   - isStepOnly: true
     pattern: '\b(?:cooked|browned|seared|grilled|fried|baked|roasted|marinated|seasoned|coated|breaded|crispy|cooled|prepared|whipped|soaked|drained|reserved|stuffed|filled|rolled)\b'
     replacement: '^(?!.*(?:butter|oil|mixture)$)'
+  # The steps tell these apart from the cooked food: "let the uncooked egg run under".
+  - isStepOnly: true
+    keywords: uncooked, raw
+    pattern: '\b(?:uncooked|raw)\b'
+    replacement: 'noodles$|pasta$|batter$'
 
 omittedNotePattern: ' (?:across|against|with) (?:the )?grain\b'
 

@@ -7,7 +7,8 @@ vocabulary:
     single, whipping, sharp, extra sharp, mature, greek, plain, all purpose, unbleached, wheat,
     whole wheat, wholemeal, strong, low sodium, reduced sodium, runny, real, pure, good quality,
     semi sweet, semisweet, bittersweet, store bought, homemade, italian, italian style, mild, bulk,
-    deli, jumbo lump, premade, ready made, shop bought, boxed, jarred, condensed
+    deli, jumbo lump, premade, ready made, shop bought, boxed, jarred, condensed, oil packed, water
+    packed
   states: >-
     cold, soft, room, temperature, temp, fresh, freshly, finely, thinly, roughly, coarsely,
     lightly, beaten, ground, frozen, torn, crispy, lukewarm
@@ -39,11 +40,11 @@ vocabulary:
     kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster
   intransitiveVerbs: curl, crumble, stick, spread, shred
   nonFoodPhrases: >-
-    fish basket, bread basket, cake round, cake board, cream whipper,
+    fish basket, bread basket, a cake round, cardboard cake round, cake board, cream whipper,
     whites and greens, whites and light green, whites from the greens, greens and whites, butter
     dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
     dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry board,
-    pastry mat, dough whisk, cookie tray, cookie dough scoop, cupcake tin, donut pan, doughnut pan,
+    pastry mat, dough whisk, cookie tray, cupcake tin, donut pan, doughnut pan,
     jelly roll, swiss roll, sponge roll, ramen base, ramen stock, ramen bowl, steak knife, wine
     bottle, champagne flute, champagne glass, martini glass, milk frother, milk solids, meat of,
     almond sized, cream until light, cream until fluffy, cream until pale, cream together until
@@ -54,13 +55,18 @@ vocabulary:
     flan ring, tart ring, meat side, stops dripping, stop dripping, from dripping, not dripping,
     pasty, egg shape, flat iron griddle, ale yeast, slow roast, dry roast, pan roast, oven roast,
     rough chop, stock up, trifle bowl, gravy boat, punch bowl, jelly roll style, cinnamon roll
-    style, turns nut brown, is nut brown, is chestnut brown
+    style, turns nut brown, is nut brown, is chestnut brown, wafer thin, extract exactly,
+    mild roast, medium roast
   tools: >-
     chopper, masher, turner, book, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
     liner, button, setting, attachment, function, program, cycle, carrier, fork, knife, baster,
     mill, whipper, coddler, mallet, pounder, tenderizer, grinder, grater, thermometer, probe,
     injector, shears, size, colored, coloured
+  portionTools: cream scoop, dough scoop, fish slice
+  toolVerbs: >-
+    use, using, used, dip, dipping, grease, spray, scoop, drop, portion, form, shape, divide, pack,
+    flip, turn, turning, lift, remove, transfer, press, flatten
   containers: >-
     dish, pan, tin, pot, rack, tray, platter, plate, glass, goblet, ramekin, skillet, stone, foil,
     paper, parchment
@@ -78,6 +84,11 @@ vocabulary:
     cream, toast, roll, wrap, crumble, mince, chop, sandwich, glaze, bread, batter, fish, fillet,
     scallop, dip, spread, crisp, sprinkle, preserve, stuffing, dressing, icing, frosting, breading,
     oil, roast
+  creditCues: adapted, courtesy, reprinted, excerpted, copyright, published
+  fleshTerms: meat
+  fleshyProduce: >-
+    squash, pumpkin, coconut, avocado, eggplant, aubergine, melon, mango, papaya, zucchini, potato
+  hollowingVerbs: scoop, scrape, hollow, mash
   placingVerbs: add, place, put, combine
   coatingVerbs: butter, flour
   leadingVerbs: roast, brown, toast, grill, barbecue, spatchcock, butter, fry, simmer, roll

@@ -124,10 +124,10 @@ keywords:
     - floor, floury, break, broad, what, tune, homey
     # Equipment and figures of speech
     - butter knife, bread knife, cheese grater, meat thermometer, meat mallet, meat grinder
-    - meat tenderizer, meat pounder, candy thermometer, egg beater, an egg whisk, egg cup, fish slice
+    - meat tenderizer, meat pounder, candy thermometer, egg beater, an egg whisk, egg cup
     - fish spatula, pastry brush, pastry cutter, pastry blender, pastry wheel, pastry scraper
     - pizza cutter, pizza wheel, pizza stone, pizza peel, pizza pan, pizza oven, pizza steel
-    - cookie sheet, cookie cutter, cookie scoop, biscuit cutter, ice cream scoop, ice cream maker
+    - cookie sheet, cookie cutter, cookie scoop, biscuit cutter, ice cream maker
     - ice cream machine, cake pan, cake tin, cake stand, cake tester, cake plate, cake board
     - muffin pan, muffin tin, muffin tray, muffin cup, cupcake pan, loaf pan, loaf tin, bread pan
     - bread machine, bread maker, pie plate, pie dish, pie pan, pie tin, tart pan, tart tin

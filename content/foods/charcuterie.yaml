@@ -153,7 +153,7 @@
       unitGrams: { link: 30 }
     - terms: smoked sausage
       possibleTags: [gluten, dairy, soy]
-    - terms: kielbasa, kielbasa sausage, polish sausage, kolbasa, turkey kielbasa
+    - terms: kielbasa, kielbasa sausage, polish sausage, kolbasa, turkey kielbasa, polska kielbasa
       possibleTags: [gluten, dairy, soy]
     - terms: andouille, andouille sausage, andouille sausage link
       possibleTags: [gluten, dairy, soy]

@@ -94,7 +94,7 @@
     - terms: wheat berries, spelt berries, rye berries, kamut, khorasan, triticale, hulled barley,
         pot barley
       gramsPerCup: 185
-    - terms: bulgur, bulgur wheat, bulghur, bulgar wheat, bulgar, burghul, cracked wheat, dalia
+    - terms: bulgur, bulgur wheat, bulghur, bulghur wheat, bulgar wheat, bulgar, burghul, cracked wheat, dalia
       gramsPerCup: 140
     - terms: freekeh, frikeh, freekah, farik
       gramsPerCup: 160

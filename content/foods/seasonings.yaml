@@ -51,6 +51,8 @@
     - sazón
     - adobo seasoning
     - steak seasoning, montreal steak seasoning, grill seasoning
+    - terms: meat seasoning, meatloaf seasoning, meat loaf seasoning, pot roast seasoning
+      possibleTags: [meat, gluten, soy, dairy]
     - terms: curry powder, madras curry powder, yellow curry powder
       possibleTags: [gluten]
     - terms: chaat masala, chat masala

@@ -180,7 +180,7 @@
     - bamboo shoot
     - baby corn
     - cream-style corn
-    - terms: creamed corn
+    - terms: creamed corn, cream corn
       possibleTags: [dairy]
     - nopal, nopales, cactus paddle
     - fiddlehead

@@ -33,7 +33,7 @@ phraseGroups:
         rewrite: a few {replacement}
       # "Toast the almonds until golden, 10 to 15 minutes"
       - keywords: toast, roast
-        pattern: '\b(?:toast|roast)(?: the)? {food}(?!{food}| and| with)[^.]*\b(?:1\d|20) minutes'
+        pattern: '\b(?:toast|roast)(?: the)? {food}(?!{food}| and| with)[^.]*\b[1-4]\d minutes'
         replacement: seeds$
         note: 'Seeds brown faster than nuts, so check them after 5 minutes.'
       - keywords: score, slit, x, cross, peel, shell

@@ -41,6 +41,15 @@ roleSets:
       - role: drink
         step: shaker, glass, flute, ice cube, over ice, with ice, pitcher, cocktail, mug, punch bowl
         unless: { recipe: 'bake, oven, skillet, garlic, grill, marinate, whipping cream' }
+      # "Shake all the ingredients" names none of them.
+      - role: drink
+        recipe: >-
+          shaker, cocktail glass, mixing glass, martini glass, highball, rocks glass, fashioned
+          glass, collins glass, coupe, over ice, with ice, ice cube, cracked ice, crushed ice, punch bowl
+        unless:
+          {
+            recipe: 'bake, oven, skillet, garlic, onion, shallot, grill, marinate, whipping cream, yolk, gelatin, flour',
+          }
       - { role: batter, line: 'beer, lager, ale, vodka', sentence: batter, recipe: 'fry, fryer' }
       - {
           role: batter,

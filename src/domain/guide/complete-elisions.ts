@@ -50,13 +50,20 @@ export function findCompletedFood(
   return null;
 }
 
+/** True for a brand or an origin: "turkey or Lithuanian kielbasa". */
+function isProperNoun({ tokens }: ScanContext, tokenIndex: number): boolean {
+  return (
+    /^[A-Z][a-z]/.test(tokens[tokenIndex]?.word ?? '') && tokens[tokenIndex - 1]?.word === 'or'
+  );
+}
+
 /** Returns the descriptors and foods from `startIndex` to the end of their last food. */
 function readFoodPhrase(startIndex: number, spans: SpansByToken, context: ScanContext): TokenRange {
   let endIndex = startIndex;
   for (let tokenIndex = startIndex; tokenIndex < startIndex + MAX_PHRASE_LENGTH; tokenIndex += 1) {
     if (tokenIndex > startIndex && !isJoined(context, tokenIndex)) break;
     if (spans[tokenIndex]) endIndex = tokenIndex + 1;
-    else if (!isDescriptor(context, tokenIndex)) break;
+    else if (!isDescriptor(context, tokenIndex) && !isProperNoun(context, tokenIndex)) break;
   }
   return { startIndex, endIndex };
 }

@@ -45,12 +45,24 @@ export const vocabularySchema = z.strictObject({
   nonFoodPhrases: phraseListSchema,
   /** Nouns that turn the food before them into equipment or a likeness: "meat chopper". */
   tools: phraseListSchema,
-  /** Nouns that do the same to a food that no line lists: "gratin dish". */
+  /** The last two words of a name that is a tool or else a portion of food: "fish slice". */
+  portionTools: phraseListSchema,
+  /** Verbs after which one of `portionTools` is the tool: "using". */
+  toolVerbs: phraseListSchema,
+  /** Nouns that make equipment of a food that no line lists: "gratin dish". */
   containers: phraseListSchema,
   /** Nouns after which a clause may start without its comma: "in a bowl cream the butter". */
   utensils: phraseListSchema,
   /** Food terms that use no such food when they are verbs: "cream the sugar". */
   foodVerbs: phraseListSchema,
+  /** Words after which a capitalized food term is part of a source's name: "adapted". */
+  creditCues: phraseListSchema,
+  /** Food terms that may also mean the flesh of one of `fleshyProduce`: "meat". */
+  fleshTerms: phraseListSchema,
+  /** Fruits and vegetables whose flesh is taken out of the skin: "squash". */
+  fleshyProduce: phraseListSchema,
+  /** Verbs that handle that flesh: "scoop". */
+  hollowingVerbs: phraseListSchema,
   /** Verbs that take no "until" or "together", so that "add sugar and cream well" has two verbs. */
   placingVerbs: phraseListSchema,
   /** Food terms that put that food on something when they are verbs: "butter the pan". */

@@ -39,3 +39,51 @@ it('reads "cheese slices" after a named cheese as that cheese', () => {
   );
   expect(step.text).toBe('Add tomato slices and vegan mozzarella slices.');
 });
+
+it.each([
+  ['Top with one ice cream scoop.', 'Top with one vegan ice cream scoop.'],
+  ['Use two ice cream scoops per bowl.', 'Use two vegan ice cream scoops per bowl.'],
+  ['Float an ice cream scoop in it.', 'Float a vegan ice cream scoop in it.'],
+])('reads the scoop in "%s" as a portion', (text, expectedText) => {
+  expect(convertStep(['2 peaches'], text).text).toBe(expectedText);
+});
+
+it('flags fish slices that no line lists', () => {
+  expect(convertStep(['2 cups rice'], 'Top with fish slices.').flag).toBe('Still uses fish.');
+});
+
+it.each([
+  'Using an ice cream scoop, hollow them.',
+  'With a small ice cream scoop, make balls.',
+  'Flip with a fish slice.',
+])('leaves the tool in "%s"', (text) => {
+  expect(convertStep(['2 peaches'], text)).toMatchObject({ text, flag: null });
+});
+
+it('leaves a food term in a credit', () => {
+  const text = 'Adapted from The Chicken Almanac.';
+  expect(convertStep(['1 lb chicken breast'], text)).toMatchObject({ text, flag: null });
+});
+
+it('flags a food term in a proper name and does not rewrite it', () => {
+  const text = 'Serve with my Smoky Chicken Chalupas.';
+  expect(convertStep(['1 lb chicken breast'], text)).toMatchObject({
+    text,
+    flag: expect.stringContaining('This step says “chicken”'),
+  });
+});
+
+it.each(['Halve the pumpkin and scoop the meat into a bowl.', 'Mash the pumpkin meat.'])(
+  'flags the flesh of a vegetable in "%s" and does not rewrite it',
+  (text) => {
+    expect(convertStep(['1 pumpkin', '1 lb chicken breast'], text)).toMatchObject({
+      text,
+      flag: expect.stringContaining('This step says “meat”'),
+    });
+  },
+);
+
+it('flags a food word that opens a series of verbs', () => {
+  const step = convertStep(['2 tbsp butter', '1 tsp sugar'], 'Butter, dust with sugar and fold.');
+  expect(step.flag).toContain('This step says “butter”');
+});

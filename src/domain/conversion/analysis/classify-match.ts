@@ -15,6 +15,7 @@ import type { Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const DETERMINER_DISTANCE = 3;
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const RESULT_OPENERS = ['into', 'make', 'making', 'create', 'get'];
 const FILLING_OPENERS = new Set(['in', 'into', 'on', 'onto', 'over', 'fill']);
 const AMOUNT_ADVERBS = new Set(['more', 'less', 'half', 'only', 'but']);
@@ -36,6 +37,10 @@ export function listKeysBefore({ tokens }: Sentence, startIndex: number): string
 export function isPluralAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
   const token = tokens[tokenIndex];
   return !!token && stepText.charAt(token.end - 1) === 's' && !token.key.endsWith('s');
+}
+
+export function isCapitalizedAt({ tokens }: Sentence, tokenIndex: number): boolean {
+  return CAPITALIZED_WORD.test(tokens[tokenIndex]?.word ?? '');
 }
 
 /** True where an instruction starts: first in its sentence, or after "then" or "lightly". */

@@ -2,10 +2,10 @@ import { joinTokenKeys } from '@domain/guide/tokenize';
 
 import { isVarietyOf } from '../detection/resolve-phrase';
 import type { CompiledRules } from '../rules/compile-rules';
-import { SINGULAR_DETERMINERS } from '../rules/function-words';
+import { CONJUNCTIONS, SINGULAR_DETERMINERS } from '../rules/function-words';
 import { isPluralAt } from './classify-match';
 import { isAttributive } from './mention-syntax';
-import type { AnalyzedLine, Mention } from './recipe-analysis';
+import type { AnalyzedLine, Mention, Sentence } from './recipe-analysis';
 import { getKeyBefore } from './split-sentences';
 
 export function hasSameTags({ scan }: AnalyzedLine, { match }: Mention): boolean {
@@ -56,4 +56,28 @@ export function isListedBeside(line: AnalyzedLine, mention: Mention): boolean {
     const gap = Math.max(startIndex - mention.endIndex, mention.startIndex - endIndex);
     return lines.length === 1 && lines[0] === line && gap <= 1;
   });
+}
+
+function isClauseVerbAt({ tokens }: Sentence, tokenIndex: number, rules: CompiledRules): boolean {
+  const verb = rules.verbs.get(tokens[tokenIndex]?.key ?? '');
+  const nextToken = tokens[tokenIndex + 1];
+  // The "salt" of "salt and cream" is a list item.
+  const hasObject = nextToken?.punctuation === '' && !CONJUNCTIONS.has(nextToken.key);
+  return !!verb && verb.form !== 'participle' && hasObject;
+}
+
+/**
+ * True when the mention's own clause or a later one names `line`. A mention may refer back to the
+ * line of an earlier clause: "add the feta, then fold the cheese in".
+ */
+export function isNamedInClause(
+  line: AnalyzedLine,
+  { sentence, descriptorIndex }: Mention,
+  rules: CompiledRules,
+): boolean {
+  let clauseIndex = descriptorIndex;
+  while (clauseIndex > 0 && !isClauseVerbAt(sentence, clauseIndex - 1, rules)) clauseIndex -= 1;
+  return sentence.mentions.some(
+    ({ lines, endIndex }) => endIndex >= clauseIndex && lines.length === 1 && lines[0] === line,
+  );
 }

@@ -2,15 +2,16 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
 import { getRangeKey } from '@domain/guide/scan-context';
 
-import { isComparison, isCutShape } from './classify-match';
+import { isCapitalizedAt, isComparison, isCutShape, isPluralAt } from './classify-match';
 import { usesBoughtProduct } from './detect-bought-product';
 import { isCoatingVerb } from './detect-coating-verb';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore, getNounKey, isHyphenatedAt } from './split-sentences';
 
-const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const COUNT_PREFIX = /^(?:\d|one|two|single|double|no)$/;
+const TOOL_OPENERS = new Set(['with', 'the']);
+const MAX_CUE_DISTANCE = 20;
 const WEB_ADDRESS = /^\S*(?:www\.|:\/\/|\.com\/)/;
 
 function isInWebAddress({ start }: FoodMatch, { stepText }: Sentence): boolean {
@@ -18,15 +19,31 @@ function isInWebAddress({ start }: FoodMatch, { stepText }: Sentence): boolean {
   return WEB_ADDRESS.test(stepText.slice(stepText.lastIndexOf(' ', start) + 1, start));
 }
 
+/** Tells "using an ice cream scoop" from "top with one ice cream scoop" by the nearest verb. */
+function isUsedAsTool(
+  { startIndex }: FoodMatch,
+  { tokens }: Sentence,
+  { rules }: MentionScope,
+): boolean {
+  const { toolVerbs, toppingVerbs, placingVerbs } = rules.vocabulary;
+  const nearestVerb = tokens
+    .slice(Math.max(0, startIndex - MAX_CUE_DISTANCE), startIndex)
+    .reverse()
+    .find(({ key }) => toolVerbs.has(key) || toppingVerbs.has(key) || placingVerbs.has(key));
+  return nearestVerb ? toolVerbs.has(nearestVerb.key) : TOOL_OPENERS.has(tokens[0]?.key ?? '');
+}
+
 /** True for "meat fork", "buttered foil", and the "gratin dish" of a recipe without a gratin. */
 function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const { tools, containers, utensils } = scope.rules.vocabulary;
+  const { tools, portionTools, containers, utensils } = scope.rules.vocabulary;
   const { byWord, byShortTerm } = scope.lookup;
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (isCoatingVerb(match, sentence, scope.rules)) return false;
   if (tools.has(nextKey)) return true;
   if (match.tags.length + match.possibleTags.length === 0) return false;
   const nounKey = getNounKey(sentence, match);
+  if (portionTools.has(`${nounKey} ${nextKey}`))
+    return !isPluralAt(sentence, match.endIndex) && isUsedAsTool(match, sentence, scope);
   if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
   return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
 }
@@ -55,8 +72,25 @@ function isPersonName({ startIndex, endIndex }: FoodMatch, sentence: Sentence): 
     return false;
   return (
     getKeyBefore(sentence, startIndex - 1) !== 'followed' &&
-    sentence.tokens.slice(startIndex, endIndex + 1).every(({ word }) => CAPITALIZED_WORD.test(word))
+    sentence.tokens
+      .slice(startIndex, endIndex + 1)
+      .every((_, offset) => isCapitalizedAt(sentence, startIndex + offset))
   );
+}
+
+/** True for the title in "adapted from The Cheese Almanac". */
+function isInCredit(
+  { startIndex, endIndex }: FoodMatch,
+  sentence: Sentence,
+  { rules }: MentionScope,
+): boolean {
+  if (!isCapitalizedAt(sentence, endIndex - 1)) return false;
+  const { creditCues } = rules.vocabulary;
+  const precedingToken = sentence.tokens
+    .slice(Math.max(0, startIndex - MAX_CUE_DISTANCE), startIndex)
+    .reverse()
+    .find(({ key }) => creditCues.has(key) || rules.verbs.has(key));
+  return creditCues.has(precedingToken?.key ?? '');
 }
 
 /** Omits the matches that are verbs, equipment, comparisons or parts of `nonFoodRanges`. */
@@ -83,6 +117,7 @@ export function filterUsedFoods(
       !isPartOfOtherFood(match, sentence, scope) &&
       !isCountedInName(match, sentence, scope) &&
       !isPersonName(match, sentence) &&
+      !isInCredit(match, sentence, scope) &&
       !isInWebAddress(match, sentence)
     );
   });

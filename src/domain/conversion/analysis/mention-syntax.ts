@@ -1,4 +1,3 @@
-import { getRangeKey } from '@domain/guide/scan-context';
 import { isNumberToken } from '@domain/guide/tokenize';
 import { findUnit } from '@domain/measurement/units';
 
@@ -9,20 +8,11 @@ import {
   isFunctionWord,
   PARTICLES,
   QUANTIFIERS,
-  SINGULAR_DETERMINERS,
   SUBORDINATORS,
 } from '../rules/function-words';
 import { createPhraseSet } from '../rules/phrase-list';
-import { isImperativeAt, isPluralAt } from './classify-match';
-import { hasObjectAt, isCoatingVerb } from './detect-coating-verb';
 import type { Mention, Sentence } from './recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from './split-sentences';
-
-/** The empty key is the start of a sentence or any punctuation. */
-const CLAUSE_OPENERS = new Set(['', 'and', 'or', 'then']);
-const OBJECT_OPENERS = new Set(['the', 'a', 'an', 'your', 'it', 'them']);
-/** "And flour a little at a time" has no object. */
-const PORTION_WORDS = new Set(['little', 'bit', 'few', 'third', 'quarter']);
 
 /** Adverbs and prepositions that end a noun phrase: "halve each egg lengthwise". */
 const COMPLEMENT_WORDS = createPhraseSet(
@@ -101,62 +91,4 @@ export function isNounEnd({ tokens }: Sentence, endIndex: number, rules: Compile
 /** False when an unknown word follows, of which the mention may be only a modifier. */
 export function isPhraseEnd(mention: Mention, rules: CompiledRules): boolean {
   return isNounEnd(mention.sentence, mention.endIndex, rules) || isAttributive(mention, rules);
-}
-
-/** True for the food word of a sentence that starts "Grease and flour" or "Split, butter and". */
-function isSecondVerb(mention: Mention, rules: CompiledRules): boolean {
-  const { sentence, startIndex } = mention;
-  const isInSeries =
-    startIndex === 1 &&
-    sentence.tokens[1]?.punctuation === ',' &&
-    rules.vocabulary.coatingVerbs.has(getRangeKey(sentence, mention));
-  return (
-    (isInSeries || (startIndex === 2 && getKeyBefore(sentence, startIndex) === 'and')) &&
-    sentence.mentions[0] === mention &&
-    rules.verbs.get(sentence.tokens[0]?.key ?? '')?.form === 'base'
-  );
-}
-
-/** True for a food word that opens a clause outside any list of foods: "split, butter, and fold". */
-function isLoneVerb(mention: Mention, rules: CompiledRules): boolean {
-  const { sentence, startIndex, endIndex } = mention;
-  const { coatingVerbs, foodVerbs } = rules.vocabulary;
-  const key = getRangeKey(sentence, mention);
-  const [firstMention, nextMention] = sentence.mentions;
-  if (firstMention !== mention || !(coatingVerbs.has(key) || foodVerbs.has(key))) return false;
-  const previousKey = getKeyBefore(sentence, startIndex);
-  // "And butter the hook" needs its object, because "the liquid and cream" is a list.
-  const isClauseStart =
-    isImperativeAt(sentence, startIndex) ||
-    sentence.tokens[startIndex]?.punctuation === ',' ||
-    (previousKey === 'and' && hasObjectAt(sentence, endIndex));
-  return (
-    isClauseStart &&
-    !isPluralAt(sentence, startIndex) &&
-    (nextMention?.descriptorIndex ?? Infinity) > endIndex + 2 &&
-    !AUXILIARIES.has(getAdjoiningKey(sentence, endIndex)) &&
-    !isAttributive(mention, rules)
-  );
-}
-
-/** True where the word may not name the food: "a fish turner", "then flour the board", "penut butter". */
-export function isDoubtfulNoun(mention: Mention, rules: CompiledRules): boolean {
-  const { sentence, descriptorIndex, endIndex } = mention;
-  const isInMisspelledName = sentence.unknownFoods.some(
-    (food) =>
-      food.possibleTags.length > 0 && food.startIndex < endIndex && endIndex <= food.endIndex,
-  );
-  if (isInMisspelledName) return true;
-  const previousKey = getKeyBefore(sentence, descriptorIndex);
-  if (SINGULAR_DETERMINERS.has(previousKey)) return !isPhraseEnd(mention, rules);
-  if (
-    isSecondVerb(mention, rules) ||
-    isLoneVerb(mention, rules) ||
-    isCoatingVerb(mention, sentence, rules)
-  )
-    return true;
-  const nextKey = getAdjoiningKey(sentence, endIndex);
-  const secondKey = getAdjoiningKey(sentence, endIndex + 1);
-  const isPortion = PORTION_WORDS.has(secondKey) || findUnit(secondKey) !== null;
-  return CLAUSE_OPENERS.has(previousKey) && OBJECT_OPENERS.has(nextKey) && !isPortion;
 }

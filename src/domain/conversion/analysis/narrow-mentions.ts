@@ -10,6 +10,7 @@ import {
   findLastLines,
   hasSameTags,
   isListedBeside,
+  isNamedInClause,
   isPlainVariety,
   offersVariety,
 } from './compare-lines';
@@ -83,7 +84,6 @@ function listGenericCriteria(
   rules: CompiledRules,
 ): LineCriterion[] {
   if (isDescriptive(mention, rules)) return [];
-  const sentenceLines = listCertainLines(mention.sentence.mentions);
   const { servingCues } = rules.vocabulary;
   const isServing = hasCommonPhrase(mention.sentence.phrases, servingCues);
   return [
@@ -92,7 +92,7 @@ function listGenericCriteria(
     // A step that adds "the cheese" means the one that no other step adds.
     (line) => !state.claimedLines.has(line) && line.line.qty !== null,
     // The "cream" of "sour cream, salt and cream" is another cream.
-    (line) => !sentenceLines.includes(line),
+    (line) => !isNamedInClause(line, mention, rules),
   ];
 }
 

@@ -67,6 +67,15 @@ export function selectChoicePhrases(laterPhrases: readonly Phrase[]): readonly P
   return listPhrases.slice(0, listPhrases.map(isChoice).lastIndexOf(true) + 1);
 }
 
+/** Skips the parenthesis of "ghee (clarified butter) or oil", which only explains the main food. */
+function findFirstChoice(laterPhrases: readonly Phrase[]): Phrase | undefined {
+  const [first, second] = selectChoicePhrases(laterPhrases).filter(hasFood);
+  const isExplanation = first?.isParenthesized && first.link === null;
+  return isExplanation && second?.link === 'alternative' && !second.isParenthesized
+    ? second
+    : first;
+}
+
 /** Returns the foods that the author offers for the line's amount, or nothing without a choice. */
 export function listAlternatives(
   line: ScannedFields,
@@ -74,7 +83,7 @@ export function listAlternatives(
   laterPhrases: readonly Phrase[],
   context: ScanContext,
 ): LineAlternative[] {
-  const firstChoice = selectChoicePhrases(laterPhrases).find(hasFood);
+  const firstChoice = findFirstChoice(laterPhrases);
   const firstMatch = firstChoice?.matches.at(-1);
   if (!firstChoice || !firstMatch) return [];
   // "Oil (peanut or corn)" and "oil, such as peanut" list varieties, so "oil" is not a choice.

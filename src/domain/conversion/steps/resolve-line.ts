@@ -74,14 +74,16 @@ function isAlreadyTrue(mention: Mention, decision: LineDecision, context: Rewrit
   return isQualified || isDishName || isOtherFood || isKeptFood || isGroupName || fitsAlternative;
 }
 
+/** True for a food that the line names without calling for it in addition. */
+function isNamedChoice(food: Food, { matches, secondMatches }: LineScan): boolean {
+  return matches.some((match) => match.food === food && !secondMatches.includes(match));
+}
+
 /** True for a food that the line offers besides its own: an alternative, or another kind of food. */
 function isOfferedFood(food: Food, mainFood: Food, scan: LineScan): boolean {
   if (scan.alternatives.some(({ match }) => match.food === food)) return true;
   const isOtherKind = food.ingredientId !== mainFood.ingredientId && !isSameKind(food, mainFood);
-  return (
-    isOtherKind &&
-    scan.matches.some((match) => match.food === food && !scan.secondMatches.includes(match))
-  );
+  return isOtherKind && isNamedChoice(food, scan);
 }
 
 /** True for "if using bison" when the line offers beef or bison and neither is used. */
@@ -90,8 +92,10 @@ function isUnusedAlternative(mention: Mention, decision: LineDecision): boolean 
   const food = mention.match?.food;
   const mainFood = scan.mainMatch?.food;
   if (!food || !mainFood || mainFood.genericTerms?.includes(food.id)) return false;
-  if (!isOfferedFood(food, mainFood, scan)) return false;
   const isConditional = getKeyBefore(mention.sentence, findDeterminerIndex(mention)) === 'using';
+  const hasCondition = mention.sentence.tokens[0]?.key === 'if';
+  if (isConditional && hasCondition && food !== mainFood && isNamedChoice(food, scan)) return true;
+  if (!isOfferedFood(food, mainFood, scan)) return false;
   const otherMentions = mentions.filter((other) => other.match?.food !== food);
   if (food !== mainFood) {
     // Elsewhere the author uses either name for whichever food went in.

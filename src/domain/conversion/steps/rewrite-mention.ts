@@ -2,8 +2,8 @@ import type { StepRule, SubstitutionOption } from '@domain/guide/guide-schema';
 import { matchPhrase } from '@domain/guide/phrase-trie';
 import type { Token } from '@domain/guide/tokenize';
 
+import { isDoubtfulNoun } from '../analysis/detect-doubtful-noun';
 import { acceptsTechnique, findUsage, listTechniques, type Usage } from '../analysis/find-usage';
-import { isDoubtfulNoun } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
 import type { CompiledRules } from '../rules/compile-rules';
