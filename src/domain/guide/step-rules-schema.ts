@@ -73,6 +73,10 @@ const grammarWordsSchema = z.strictObject({
   shapeNouns: phraseListSchema,
   /** Foods whose plural has no ending: "the shrimp are". */
   invariantNouns: phraseListSchema,
+  /** Names that steps count, although a line gives their weight: "2 sausages". */
+  countNouns: phraseListSchema,
+  /** Words that form one name with the food after them, so a label goes first: "vegan herb butter". */
+  flavorWords: phraseListSchema,
 });
 
 /** The part of the conversion rules that rewrites and flags steps. */

@@ -11,6 +11,14 @@ import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 /** A time of the whole dish changes by at most this share, because other foods cook in it too. */
 const MAX_DISH_TIME_SHARE = 0.25;
+/** Recipes state a time from `MIN_ROUNDED_MINUTES` on in steps of `ROUNDING_MINUTES`. */
+const MIN_ROUNDED_MINUTES = 15;
+const ROUNDING_MINUTES = 5;
+
+/** True where `delta` would only make a round time odd: "62 minutes". */
+function isWithinRounding(delta: number, minutes: number): boolean {
+  return Math.abs(delta) < ROUNDING_MINUTES && minutes >= MIN_ROUNDED_MINUTES;
+}
 
 /** True when the sentence has the rule's verb with no other line as its object: "cook the pasta". */
 function hasRuleVerb(
@@ -69,6 +77,7 @@ export function adjustTime(
     ({ minMinutes }) => minMinutes >= threshold,
   );
   if (threshold > 0 && durations.length === 0) return;
+  if (durations.some(({ maxMinutes }) => isWithinRounding(delta, maxMinutes))) return;
   if (delta < 0 && isRawFoodCooked(sentence, context)) return;
 
   const [duration] = durations;

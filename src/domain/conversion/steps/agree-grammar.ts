@@ -3,16 +3,16 @@ import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { getGrammarWords } from '../rules/compile-grammar';
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
-import { isPluralName, isPluralWord } from '../rules/inflect-noun';
+import { isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreePronouns } from './agree-pronouns';
-import { agreeVerbs, isInflectedAuxiliary } from './agree-verbs';
+import { agreeVerbs, isInflectedAuxiliary, isPredicateVerbAt } from './agree-verbs';
+import { chooseArticle } from './choose-article';
 import { getWord, replaceWord } from './edit-words';
 import { followsListItem, isInList } from './find-antecedents';
 import type { Noun } from './inflect-replacement';
 import type { RewriteContext } from './rewrite-context';
 import type { StepChanges } from './step-changes';
 
-const VOWEL_SOUND = /^(?:[aeio]|u(?!ni))/i;
 const PLURAL_BY_MASS_QUANTIFIER = new Map([
   ['much', 'many'],
   ['little', 'few'],
@@ -42,11 +42,12 @@ function isSubjectOfAuxiliary(mention: Mention): boolean {
 }
 
 /** True for the "eggs" of "until the sauce is hot and the eggs begin to set". */
-function isSubjectOfPredicate(mention: Mention, { index }: RewriteContext): boolean {
+function isSubjectOfPredicate(mention: Mention, context: RewriteContext): boolean {
   const { sentence, endIndex } = mention;
   const phraseIndex = findDeterminerIndex(mention);
   return (
-    getGrammarWords(index).predicateVerbs.has(getAdjoiningKey(sentence, endIndex)) &&
+    getAdjoiningKey(sentence, endIndex) !== '' &&
+    isPredicateVerbAt(sentence, endIndex, context) &&
     CONJUNCTIONS.has(getKeyBefore(sentence, phraseIndex)) &&
     sentence.mentions.every((other) => other.endIndex !== phraseIndex - 1)
   );
@@ -65,7 +66,7 @@ function chooseDeterminer(
   if (determiner !== 'a' && determiner !== 'an') return determiner;
   // "An egg" is only a part of a line that lists several.
   if (!isCountable) return lines.some(({ line }) => (line.qty ?? 1) > 1) ? 'some' : 'the';
-  return VOWEL_SOUND.test(text) ? 'an' : 'a';
+  return chooseArticle(text);
 }
 
 /** True when the pronouns after `mention` may have another number than `isPlural`. */
@@ -97,7 +98,9 @@ export function agreeGrammar(
 
   const quantifiers = isPlural ? PLURAL_BY_MASS_QUANTIFIER : MASS_BY_PLURAL_QUANTIFIER;
   const quantifier = quantifiers.get(getWord(sentence, descriptorIndex - 1));
-  if (quantifier) replaceWord(sentence, descriptorIndex - 1, quantifier, changes);
+  // A plural without a singular is a mass noun: "a little coconut aminos".
+  const isMassPlural = isPlural && toSingular(noun.text) === noun.text;
+  if (quantifier && !isMassPlural) replaceWord(sentence, descriptorIndex - 1, quantifier, changes);
   const agreement = { isPlural, changes, context };
   if (isSubject(mention) || isSubjectOfAuxiliary(mention) || isSubjectOfPredicate(mention, context))
     agreeVerbs(sentence, endIndex, agreement);

@@ -39,11 +39,31 @@ export function isInflectedAuxiliary(word: string): boolean {
   return SINGULAR_BY_PLURAL_VERB.has(word) || PLURAL_BY_SINGULAR_VERB.has(word);
 }
 
+/** True where a verb starts whose subject is a food: "begins", "stands in". */
+export function isPredicateVerbAt(
+  sentence: Sentence,
+  tokenIndex: number,
+  { index }: RewriteContext,
+): boolean {
+  const { predicateVerbs } = getGrammarWords(index);
+  const key = sentence.tokens[tokenIndex]?.key ?? '';
+  return (
+    predicateVerbs.has(key) ||
+    predicateVerbs.has(`${key} ${getAdjoiningKey(sentence, tokenIndex + 1)}`)
+  );
+}
+
+function findBaseVerb(key: string, { rules, index }: RewriteContext): string | null {
+  const entry = rules.verbs.get(key);
+  if (entry) return entry.form === 'base' ? entry.verb : null;
+  return getGrammarWords(index).predicateVerbs.has(key) ? key : null;
+}
+
 function conjugateVerb(word: string, { isPlural, context }: Agreement): string {
   if (isInflectedAuxiliary(word))
     return (isPlural ? PLURAL_BY_SINGULAR_VERB : SINGULAR_BY_PLURAL_VERB).get(word) ?? word;
-  const { verb, form } = context.rules.verbs.get(getPhraseKey(word)) ?? {};
-  if (!verb || form !== 'base' || MODAL_VERBS.has(verb)) return word;
+  const verb = findBaseVerb(getPhraseKey(word), context);
+  if (!verb || MODAL_VERBS.has(verb)) return word;
   if (isPlural) return verb;
   return SIBILANT_ENDING.test(verb) ? `${verb}es` : `${verb.replace(/(?<![aeo])y$/, 'ie')}s`;
 }
@@ -59,9 +79,8 @@ function skipAdverbs(sentence: Sentence, startIndex: number): number {
 function listLaterVerbIndexes(
   sentence: Sentence,
   firstVerbIndex: number,
-  { index: guideIndex }: RewriteContext,
+  context: RewriteContext,
 ): number[] {
-  const { predicateVerbs } = getGrammarWords(guideIndex);
   const verbIndexes: number[] = [];
   for (let index = firstVerbIndex + 1; index < sentence.tokens.length; index += 1) {
     const { key = '', punctuation = '' } = sentence.tokens[index] ?? {};
@@ -72,8 +91,7 @@ function listLaterVerbIndexes(
     const verbKey = sentence.tokens[verbIndex]?.key ?? '';
     const isVerb =
       isInflectedAuxiliary(getWord(sentence, verbIndex)) ||
-      predicateVerbs.has(verbKey) ||
-      predicateVerbs.has(`${verbKey} ${getAdjoiningKey(sentence, verbIndex + 1)}`);
+      isPredicateVerbAt(sentence, verbIndex, context);
     if (isVerb) verbIndexes.push(verbIndex);
     // "And the sauce" starts a clause with its own subject.
     else if (verbKey === 'the') break;

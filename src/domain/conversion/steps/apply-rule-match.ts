@@ -6,7 +6,8 @@ import { MENTION_MASK, type PhraseRule } from '../rules/compile-patterns';
 import { isFunctionWord } from '../rules/function-words';
 import type { ActiveGroup, PhraseState, ResolvedSentence, Subject } from './active-groups';
 import type { TextEdit, TextRange } from './apply-edits';
-import { matchCapitalization } from './edit-words';
+import { chooseArticle } from './choose-article';
+import { getWord, matchCapitalization, replaceWord } from './edit-words';
 import { findRemoval } from './find-removal';
 import { isRawFoodCooked } from './remaining-foods';
 import { listUnlistedCautionTags } from './resolve-unlisted';
@@ -80,6 +81,14 @@ function createEdit(
   return { ...range, text: matchCapitalization(text, sentence, range.start) };
 }
 
+/** Makes an "a" or "an" before `edit` agree with the edit's first word. */
+function agreeArticle(edit: TextEdit, sentence: Sentence, changes: StepChanges): void {
+  const articleIndex = sentence.tokens.findIndex(({ end }) => end === edit.start - 1);
+  const word = getWord(sentence, articleIndex);
+  if ((word === 'a' || word === 'an') && /^[a-z]/.test(edit.text))
+    replaceWord(sentence, articleIndex, chooseArticle(edit.text), changes);
+}
+
 /** Returns the flag that takes the place of a rule's edit. */
 function findBlockingFlag(rule: PhraseRule, range: TextRange, target: RuleTarget): string | null {
   const { group, hasRawFood } = target.activeGroup;
@@ -112,6 +121,7 @@ export function applyRuleMatch(
   if (rule.remove === 'footnote') Object.assign(changes, { flags: [], remainingTags: [] });
   if (edit && rule.remove) addRemoval(changes, edit);
   else if (edit) addEdit(changes, edit);
+  if (edit) agreeArticle(edit, sentence, changes);
   if (!subject.decision && edit?.text.includes(name))
     changes.possibleTags.push(...listUnlistedCautionTags(subject.swap, context));
   const note = rule.note && formatFlag(rule.note, name);

@@ -5,6 +5,8 @@ import { isAttributive } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import type { Swap } from '../lines/line-decision';
+import { isMeasure } from '../lines/portion';
+import { getGrammarWords } from '../rules/compile-grammar';
 import { isFunctionWord, SINGULAR_DETERMINERS } from '../rules/function-words';
 import {
   getHeadKey,
@@ -33,6 +35,8 @@ const ORDINALS = createPhraseSet('first, second, third, last, next, other, singl
 const PLURAL_QUANTIFIERS = createPhraseSet('few, several, couple, both');
 /** The determiners that have a form for mass nouns: "some", "more", "the". */
 const ARTICLES = createPhraseSet('a, an, another, both');
+/** The word before one of these starts its own phrase: "cut side down", "coating them". */
+const PHRASE_TAILS = createPhraseSet('side, them');
 const PLURAL_COUNT = 2;
 
 /** True for "2 of the steaks" and "⅓ of the eggs", which take a part of the whole line. */
@@ -44,7 +48,8 @@ export function isPartitive({ amount, sentence, start }: Mention): boolean {
 export function isShareOfLine(mention: Mention): boolean {
   const amount = mention.amount?.amount;
   if (amount?.unit !== null || amount.qty >= 1) return false;
-  return isPartitive(mention) || isPluralWord(getMentionText(mention));
+  const isMeasured = mention.lines.some(({ line }) => isMeasure(line.unit));
+  return isMeasured || isPartitive(mention) || isPluralWord(getMentionText(mention));
 }
 
 /** Returns the number that an edit wrote at `amountStart`, or null where it wrote a unit too. */
@@ -113,8 +118,7 @@ function isModifier(
 ): boolean {
   const nextToken = mention.sentence.tokens[mention.endIndex];
   if (nextToken && isDeleted(changes, nextToken)) return false;
-  // The next word belongs to "cut side down".
-  if (getAdjoiningKey(mention.sentence, mention.endIndex + 1) === 'side') return false;
+  if (PHRASE_TAILS.has(getAdjoiningKey(mention.sentence, mention.endIndex + 1))) return false;
   return (
     isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context))
   );
@@ -141,7 +145,9 @@ export function inflectReplacement(
 
   const count = getCount(mention, changes);
   const isSameNoun = lastKey === sentence.tokens[endIndex - 1]?.key;
-  const isCounted = option?.components[0]?.unit === null;
+  const isCounted =
+    option?.components[0]?.unit === null ||
+    (mention.lines.length <= 1 && getGrammarWords(context.index).countNouns.has(lastKey ?? ''));
   if (isCounted || (isPluralWord(name) && (isSameNoun || count !== null))) {
     const mentionCount = isPluralWord(getMentionText(mention)) ? PLURAL_COUNT : 1;
     return { ...countNoun, text: inflectNoun(name, count ?? mentionCount) };

@@ -15,13 +15,22 @@ const ARTICLE_BEFORE = /\bthe $/i;
 /** A resolution with the words that the rewritten sentence has for it. */
 export type ListItem = Resolution & { name: string };
 
-export function createListItem(resolution: Resolution, context: RewriteContext): ListItem {
+function createListItem(resolution: Resolution, context: RewriteContext): ListItem {
   const { mention } = resolution;
   const name =
     resolution.kind === 'swap'
       ? (qualifyMention(resolution, context) ?? resolution.swap.name.toLowerCase())
       : getMentionText(mention);
   return { ...resolution, name };
+}
+
+/** Returns no items for a sentence in which no change can repeat a name or shorten a list. */
+export function createListItems(
+  resolutions: readonly Resolution[],
+  context: RewriteContext,
+): ListItem[] {
+  if (resolutions.length < 2 || resolutions.every(({ kind }) => kind === 'leave')) return [];
+  return resolutions.map((resolution) => createListItem(resolution, context));
 }
 
 export function getItemStart({ amount, sentence, descriptorIndex, start }: Mention): number {

@@ -1,37 +1,62 @@
-import type { Mention } from '../analysis/recipe-analysis';
+import { isMixtureName } from '../analysis/mention-syntax';
+import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { getKeyBefore } from '../analysis/split-sentences';
-import { getMentionText } from './resolution';
-import { addEdit, type StepChanges } from './step-changes';
+import { getGrammarWords } from '../rules/compile-grammar';
+import { matchCapitalization } from './edit-words';
+import type { RewriteContext } from './rewrite-context';
+import { addEdit, isEdited, type StepChanges } from './step-changes';
 
 const LABEL = /^(?:(?:vegan|vegetarian|plant-based|[a-z]+-free|allergy-friendly) )+/;
 /** The words after which two foods in a row are one name: "with lemon butter". */
-const NAME_OPENERS = new Set(['the', 'with', 'over', 'onto', 'atop', 'of']);
+const NAME_OPENERS = new Set(['the', 'with', 'over', 'onto', 'atop', 'of', 'remaining']);
+const NAME_JOINERS = new Set([' ', '-']);
 
-/** True where two foods in a row may be a list that lacks a comma: "add sugar butter and eggs". */
-function isInLooseList(flavor: Mention, { sentence, endIndex }: Mention): boolean {
-  const previousKey = getKeyBefore(sentence, flavor.descriptorIndex);
-  if (previousKey === '') return true;
+/** True where two foods in a row may be a list: "add garlic butter and eggs", "herb-egg mixture". */
+function isInLooseList(flavorIndex: number, mention: Mention): boolean {
+  const { sentence, start, endIndex } = mention;
+  if (sentence.stepText.charAt(start - 1) === '-') return isMixtureName(mention);
   const nextToken = sentence.tokens[endIndex];
   return (
-    !NAME_OPENERS.has(previousKey) && (nextToken?.key === 'and' || nextToken?.punctuation === ',')
+    !NAME_OPENERS.has(getKeyBefore(sentence, flavorIndex)) &&
+    (nextToken?.key === 'and' || nextToken?.punctuation === ',')
   );
+}
+
+/** Returns the index of the first of the unedited flavors that lead up to `endIndex`. */
+function findFlavorIndex(
+  sentence: Sentence,
+  endIndex: number,
+  changes: StepChanges,
+  context: RewriteContext,
+): number {
+  const { tokens, mentions, stepText } = sentence;
+  const token = tokens[endIndex - 1];
+  if (!token || !getGrammarWords(context.index).flavorWords.has(token.key)) return endIndex;
+  const joiner = stepText.slice(token.end, tokens[endIndex]?.start);
+  if (!NAME_JOINERS.has(joiner) || isEdited(changes, token)) return endIndex;
+  // The flavor may end a longer name: "green chile".
+  const flavor = mentions.find((mention) => mention.endIndex === endIndex);
+  return findFlavorIndex(sentence, flavor?.startIndex ?? endIndex - 1, changes, context);
 }
 
 /**
  * Turns "the lemon vegan butter" into "the vegan lemon butter". Returns the part of `name` that is
  * left to take the mention's place.
  */
-export function moveLabel(mention: Mention, name: string, changes: StepChanges): string {
+export function moveLabel(
+  mention: Mention,
+  name: string,
+  changes: StepChanges,
+  context: RewriteContext,
+): string {
   const { sentence, startIndex } = mention;
-  const flavor = sentence.mentions.find(({ endIndex }) => endIndex === startIndex);
-  if (
-    !flavor ||
-    flavor.match?.tags.length !== 0 ||
-    sentence.stepText.slice(flavor.end, mention.start) !== ' '
-  )
-    return name;
-  const label = LABEL.exec(name)?.[0] ?? '';
-  if (name !== label + getMentionText(mention) || isInLooseList(flavor, mention)) return name;
-  addEdit(changes, { start: flavor.start, end: flavor.start, text: label });
+  const flavorIndex = findFlavorIndex(sentence, startIndex, changes, context);
+  if (flavorIndex === startIndex || isInLooseList(flavorIndex, mention)) return name;
+  const flavor = sentence.tokens[flavorIndex];
+  const label = LABEL.exec(name)?.[0];
+  if (!flavor || !label) return name;
+  const { start, end, word } = flavor;
+  addEdit(changes, { start, end: start, text: matchCapitalization(label, sentence, start) });
+  if (flavorIndex === 0) addEdit(changes, { start, end, text: word.toLowerCase(), isMinor: true });
   return name.slice(label.length);
 }

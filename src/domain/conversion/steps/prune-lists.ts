@@ -5,14 +5,7 @@ import { isFunctionWord } from '../rules/function-words';
 import { isPluralName } from '../rules/inflect-noun';
 import { agreeVerbs } from './agree-verbs';
 import { getWord } from './edit-words';
-import {
-  createListItem,
-  getItemStart,
-  isRequired,
-  measureRepeatedItems,
-  type ListItem,
-} from './list-items';
-import type { Resolution } from './resolution';
+import { getItemStart, isRequired, measureRepeatedItems, type ListItem } from './list-items';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
 
@@ -126,12 +119,10 @@ function pruneAsides(items: readonly ListItem[], changes: StepChanges): void {
 
 /** Drops omitted and repeated foods from the lists of one sentence. */
 export function pruneLists(
-  resolutions: readonly Resolution[],
+  items: readonly ListItem[],
   changes: StepChanges,
   context: RewriteContext,
 ): void {
-  if (resolutions.length < 2 || resolutions.every(({ kind }) => kind === 'leave')) return;
-  const items = resolutions.map((resolution) => createListItem(resolution, context));
   pruneAsides(items, changes);
   for (const list of splitLists(items)) {
     pruneList(list, changes, context);

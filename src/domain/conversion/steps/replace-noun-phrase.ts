@@ -9,7 +9,7 @@ import type { CompiledRules } from '../rules/compile-rules';
 import { CONJUNCTIONS, DEGREE_ADVERBS, isFunctionWord } from '../rules/function-words';
 import { getHeadKey, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreeGrammar } from './agree-grammar';
-import { matchCapitalization } from './edit-words';
+import { getWord, matchCapitalization } from './edit-words';
 import { inflectReplacement, isSolid } from './inflect-replacement';
 import { moveLabel } from './move-label';
 import { getMentionText } from './resolution';
@@ -76,6 +76,19 @@ function appendShapeNoun(mention: Mention, swap: Swap, { index }: RewriteContext
   return isKept ? `${toSingular(name)} ${shapeToken.word.toLowerCase()}` : name;
 }
 
+/** Drops the "chips" of a name where the step says only "the chocolate", which may have melted. */
+function dropShapeNoun(
+  { sentence, endIndex }: Mention,
+  name: string,
+  { index }: RewriteContext,
+): string {
+  const foodName = name.slice(0, name.lastIndexOf(' '));
+  const isDropped =
+    foodName.endsWith(` ${getWord(sentence, endIndex - 1)}`) &&
+    getGrammarWords(index).shapeNouns.has(getHeadKey(name) ?? '');
+  return isDropped ? foodName : name;
+}
+
 /** Skips a descriptor that ends a longer word: the "shaped" of "pear-shaped". */
 function findPhraseStart({ sentence, descriptorIndex, startIndex, start }: Mention): number {
   const descriptor = sentence.tokens
@@ -93,7 +106,8 @@ export function replaceNounPhrase(
 ): void {
   const { rules } = context;
   const { sentence, start, end, endIndex } = mention;
-  const name = shortenCompoundName(mention, appendShapeNoun(mention, swap, context));
+  const shapedName = dropShapeNoun(mention, appendShapeNoun(mention, swap, context), context);
+  const name = shortenCompoundName(mention, shapedName);
   const noun = inflectReplacement(mention, { ...swap, name }, changes, context);
   const phraseStart = findPhraseStart(mention);
   const descriptorRange = { start: phraseStart, end: start };
@@ -107,9 +121,8 @@ export function replaceNounPhrase(
     addEdit(changes, { ...descriptorRange, text, isMinor: true });
   }
   const mark = getTrailingMark(mention);
-  const nounText =
-    (prefix ? noun.text : moveLabel(mention, noun.text, changes)) +
-    getApostropheSuffix(mention, mark, noun.text);
+  const headText = prefix ? noun.text : moveLabel(mention, noun.text, changes, context);
+  const nounText = headText + getApostropheSuffix(mention, mark, noun.text);
   addEdit(changes, {
     start,
     end: end + mark.length,
@@ -120,6 +133,6 @@ export function replaceNounPhrase(
   if (nextKey !== '' && !isFunctionWord(nextKey) && nextKey === getHeadKey(swap.name)) {
     addEdit(changes, { start: end, end: sentence.tokens[endIndex]?.end ?? end, text: '' });
   }
-  if (swap.name.includes(' ')) splitCompound(mention, changes);
+  if (swap.name.includes(' ') && headText === noun.text) splitCompound(mention, changes);
   agreeGrammar(mention, { ...noun, text: prefix + noun.text }, changes, context);
 }

@@ -12,8 +12,10 @@ import { applyPhraseRules } from './apply-phrase-rules';
 import { applyStepOverride } from './apply-step-override';
 import { flagRawReplacement } from './flag-raw-replacement';
 import { flagLeftoverNames, indexChangedLines } from './flag-leftover-names';
+import { flagRepeatedNames } from './flag-repeated-names';
 import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
 import { insertPrepSteps, listStepNumbers, renumberReferences } from './insert-prep-steps';
+import { createListItems } from './list-items';
 import { planPrepSteps } from './plan-prep-steps';
 import { pruneLists } from './prune-lists';
 import type { Resolution } from './resolution';
@@ -57,12 +59,14 @@ function rewriteSentence(
   context: RewriteContext,
 ): void {
   const resolutions = sentence.mentions.map((mention) => resolveMention(mention, context));
-  pruneLists(resolutions, changes, context);
+  const items = createListItems(resolutions, context);
+  pruneLists(items, changes, context);
   applyPhraseRules({ sentence, resolutions }, phraseState, changes, context);
   const wordRange = { start: sentence.start, end: sentence.tokens.at(-1)?.end ?? sentence.end };
   if (isDeleted(changes, wordRange)) return;
   for (const resolution of resolutions) applyResolution(resolution, changes, context);
   flagAdjoiningSwaps(resolutions, changes);
+  flagRepeatedNames(items, changes);
 }
 
 /** Makes the directions follow the line decisions, and flags whatever they cannot follow. */

@@ -23,6 +23,7 @@ export interface StepChanges {
 }
 
 const PLACEHOLDER = /\{([^{}]+)\}|\$(\d)/g;
+const SENTENCE_GAP = /(?<=\.) (?=[A-Z])/;
 /** Each placeholder's name, and its words for a singular and a plural replacement. */
 const AGREEING_WORDS = [
   ['is', 'is', 'are'],
@@ -105,6 +106,12 @@ export function formatFlag(template: string, replacementName: string): string {
   return capitalizeText(fillTemplate(template, new Map(listReplacementValues(replacementName))));
 }
 
+/** Joins `flags`, and leaves out each sentence that an earlier flag already has. */
+function joinFlags(flags: readonly string[]): string | null {
+  const sentences = flags.flatMap((flag) => flag.split(SENTENCE_GAP));
+  return [...new Set(sentences)].join(' ') || null;
+}
+
 function formatStepCaution(
   { possibleTags, unknownFoods }: StepChanges,
   context: ConversionContext,
@@ -126,7 +133,7 @@ export function applyStepChanges(
   return {
     ...step,
     ...applyEdits(step.text, changes.edits, changes.notes),
-    flag: [...new Set(changes.flags)].join(' ') || null,
+    flag: joinFlags(changes.flags),
     caution: formatStepCaution(changes, context),
     remainingTags: filterRestrictedTags(changes.remainingTags, context),
     originalTimeText: changes.originalTimeText,
