@@ -6,7 +6,7 @@ patternParts:
   checkLeadIn: '(?:(?:is|are|has|have|turns?|turned|becomes?|just|almost|nearly|barely|slightly|mostly|completely|fully|bright|light|(?:begin|start)(?:s|n?ing)? to|you can|can be|able to be|easily) )*'
   flakeCheck: 'flak(?:e[sd]?|y|ing)\b(?: (?:it|them|apart|easily)\b)*(?: when (?:tested|pressed|prodded|pierced))?(?: with (?:the (?:tip|tines) of )?(?:a )?(?:fork|knife))?'
   colorCheck: '(?:opaque|pink(?: in colou?r)?|no longer trans(?:lucent|parent)|changes? colou?r|curl(?:s|ed)?(?: up| slightly)?)\b'
-  checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)| throughout| all over| all the way through| inside)?'
+  checkLocation: '(?: (?:in|at|on) (?:the )?(?:cent(?:er|re)|middle|inside|outside|thickest part|both sides)(?: of (?:the |each )?{food})?| throughout| all over| all the way through| inside)?'
   fleshSubject: '(?:(?:the )?(?:flesh|meat|cent(?:er|re)|it|they)(?:.s|.re)? )?'
   seafoodCheck: '{checkLeadIn}(?:{flakeCheck}|{colorCheck}){checkLocation}'
   furtherChecks: '(?:(?:,? and|,| &) (?:the {food} |{fleshSubject}){checkLeadIn}(?:{flakeCheck}|{colorCheck}|(?:cooked|heated) through\b|tender|firm\b|white\b|(?:the )?juices run clear|(?:reach(?:es)?|registers?) (?:an internal temperature of )?{temperature}){checkLocation})*'
@@ -58,6 +58,10 @@ phraseGroups:
         replacement: '{plantSeafood}'
         roles: [steamed-open]
         rewrite: '{is} tender'
+      # Mixed seafood has another role, and chicken may replace it: "until the seafood opens".
+      - keywords: open, opened
+        pattern: '(?<=\b(?:until|when|once) (?:all )?(?:of )?(?:the )?{food} ){shellsOpen}'
+        rewrite: '{is} cooked through'
       # "until the shells have opened"
       - keywords: open, opened
         pattern: '(?<=\b(?:until|when|once) )(?:all )?(?:(?:the |their )?shells |they )?{shellsOpen}'
@@ -77,8 +81,8 @@ phraseGroups:
         pattern: '\b(?:trans(?:lucent|parent)|raw) (?:in|at) (?:the )?(?:very )?(?:cent(?:er|re)|middle)|\b(?:easily|be) flaked\b|\bno longer bright red\b|\bonly in (?:the )?cent|\b[CO]\W{1,2}shape|\bfleshy\b|{food} in the very center'
         flag: 'This doneness check is for the original. Cook the {replacement} until browned and hot all the way through.'
       # Shrimp cook in seconds or in a pan's residual heat: "Add the shrimp and turn off the heat".
-      - keywords: seconds, one minute, minute or two, turn off, off the heat
-        pattern: '{food}.*\b(?:seconds|one minute|a minute or two|(?:turn off|off the) (?:the )?heat)'
+      - keywords: seconds, one minute, minute or two, turn off, off the heat, residual heat
+        pattern: '{food}.*\b(?:seconds|one minute|a minute or two|(?:turn off|off the|residual) (?:the )?heat)'
         unless: seconds to|return|reheat|heated through|processor|pulse
         replacement: king oyster
         note: 'The {replacement} need at least 4 minutes over the heat in all.'

@@ -58,6 +58,16 @@ phraseGroups:
   - categories: [seafood]
     scope: step
     rules:
+      # Chickpeas have no flakes or chunks: "Flake the tuna into bite-size pieces".
+      - keywords: flake, break, breaking
+        pattern: '\b(?:flake|break(ing)?)(?: up)?( (?:the )?{food})(?: up)? into (?!an? |the )[a-z -]*?(?:pieces|chunks|flakes)'
+        unless: \b(?:not|without|avoid)\b
+        replacement: chickpeas
+        rewrite: lightly mash$1$2
+      # "Hang the shrimp over the rim of the glass"
+      - keywords: hang, hook
+        pattern: '\b(?:hang|hook){object}'
+        flag: 'The {replacement} will not hang from the rim. Serve {them} in the glass instead.'
       # "flake it with a fork"
       - keywords: flake
         pattern: '\bflake (it|them)(?: apart| up)?\b'

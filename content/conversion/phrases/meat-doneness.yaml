@@ -30,6 +30,8 @@ patternParts:
   notPink: '(?:not? longer|not) pink'
   notPinkCheck: '(?:(?:the )?(?:{food}|it|they) (?:is |are )?)?{notPink}(?: {meatCore})?'
   furtherCheck: '(?:,|,? and|,? or) (?:{juiceCheck}|{notPinkCheck}|well[ -]done|cooked through)'
+  losesRawColor: '\b(?:loses?|ha(?:s|ve) lost) (?:its|their) (?:(?:pink|red|raw) (?:colou?r|look)|pinkness)'
+  firmCheck: '\b(?=just|slightly|very|firm)(?<=\buntil (?:[^,.;]* (?:is|are) )?)(?:just |slightly |very )?firm(?: to (?:the )?touch)?(?<={food}.*)(?<!\b(?:chill|refrigerat(?:e|or)|fridge|freezer?|cool|stand|eggs?|set)\b.*)'
   moistHeat: '\b(?:simmer|boil|poach|steam|microwave|cooker|on low|on high)'
   # These turn opaque or pink too.
   notAfterVegetable: '(?<!\b(?:rice|grains?|onions?|garlic|noodles?|shallots?|sauce|dough|wrappers?)\b.{0,25})'
@@ -123,6 +125,14 @@ phraseGroups:
       - keywords: doneness
         pattern: '(?<={food} (?:is|are) )(?:cooked to |at )?(?:the |your )?desired doneness'
         rewrite: well browned
+      # "Cook the scallops until desired doneness."
+      - keywords: until desired doneness
+        pattern: '\buntil desired doneness(?<={food}.*){checkEnd}'
+        rewrite: until well browned
+      # "Grill for 6 minutes to medium doneness."
+      - keywords: medium doneness
+        pattern: '\bto medium doneness{checkEnd}'
+        rewrite: until well browned
       # "until the inside is pink"
       - keywords: is pink, is white, is opaque
         pattern: '(?<=\b(?:inside|center|centre|middle)(?: of (?:the )?{food})? is )(?:pink|white|opaque)\b'
@@ -142,8 +152,12 @@ phraseGroups:
       - keywords: pink, longer red, longer raw
         pattern: '\bno longer (?:pink|red|raw)\b(?: (?:on the )?outside)?|(?<=until )(?:there is )?no (?:more |trace of )?pink(?: remains| shows| is visible| is left| left)?'
         rewrite: lightly browned
-      - keywords: pink color, pink colour, red color, raw color, raw look, pinkness
-        pattern: '\b(?:loses?|ha(?:s|ve) lost) (?:its|their) (?:(?:pink|red|raw) (?:colou?r|look)|pinkness)'
+      # "until it loses its pink color and starts to brown"
+      - keywords: &rawColorWords pink color, pink colour, red color, raw color, raw look, pinkness
+        pattern: '{losesRawColor} and (?=[a-z ]{0,16}brown)'
+        rewrite: ''
+      - keywords: *rawColorWords
+        pattern: '{losesRawColor}'
         rewrite: '{is} lightly browned'
       - keywords: change color, change colour, changed color, changed colour
         pattern: '(?<={food} )(?:changes?|ha(?:s|ve) changed) colou?r'
@@ -152,9 +166,39 @@ phraseGroups:
       - keywords: is white, are white, until white, turn white, turned white
         pattern: '\bwhite(?:(?<={food} (?:is|are|turns?|has turned) white)(?: all over)?|(?<=until white)(?= on the outside)|(?<={food}.* until white)(?=[,.;]))'
         rewrite: golden
+      # "until white around the edges", "until gray in the center"
+      - keywords: white around
+        pattern: '(?<=until (?:[a-z]+ )?)white(?= around the edges)'
+        rewrite: golden
+      - keywords: gray in, grey in
+        pattern: '\bgr[ae]y in the (?:center|centre|middle)'
+        rewrite: cooked through
+      - keywords: until juicy
+        pattern: '\buntil juicy(?<={food}.*){checkEnd}'
+        rewrite: until hot
+      # Meat firms as it cooks, and mushrooms soften: "until the steaks start to firm".
+      - keywords: to firm
+        pattern: '(?<=\b(?:start|begin)(?:s|n?ing)? to )firm(?: up)?(?<={food}.*)'
+        replacement: mushroom|portobello
+        rewrite: soften
+      - keywords: firm
+        pattern: '{firmCheck}{checkEnd}'
+        unless: tender
+        replacement: mushroom|portobello|cauliflower
+        rewrite: tender
+      # Tofu is firm from the start: "Roast the cod until firm to the touch."
+      - keywords: firm
+        pattern: '{firmCheck}{checkEnd}'
+        unless: golden|brown|{moistHeat}
+        replacement: ^(?:tofu|tempeh|seitan)$
+        rewrite: golden
       - keywords: opaque
         pattern: '\bopaque{notAfterVegetable}(?= (?:in (?:the )?(?:center|centre|middle)|throughout|all the way|inside))'
         rewrite: hot
+      # "until the underside begins to turn opaque"
+      - keywords: turn pink, turn opaque
+        pattern: '(?<=\bto )turn (?:pink|opaque){notAfterVegetable}(?=[,.;])'
+        rewrite: brown
       - keywords: pink, opaque
         pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b{notAfterVegetable}'
         rewrite: lightly browned

@@ -39,6 +39,10 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '{keepingFat} ({fatAmount})\.? {meatFat}'
         rewrite: ', and measure out $1 oil'
+      # "Drain it, leaving the fat in the pan, chop and set aside."
+      - keywords: *fatWords
+        pattern: '{keepingFat} {meatFat} in ({fryingPan})(?=, (?:crumble|chop|drain|cool|set)\b)'
+        rewrite: ' (add a little oil to $1)'
       - keywords: *fatWords
         pattern: '{keepingFat} {meatFat}(?: behind)? in ({fryingPan})'
         rewrite: ', and add a little oil to $1'
@@ -86,6 +90,14 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\bheat (?:the )?reserved {meatFat}(?! from)'
         rewrite: heat the reserved oil
+      # "Add the leeks to the bacon drippings."
+      - keywords: *fatWords
+        pattern: '\bto(?<=\badd .*) {renderedFat}(?=[,.;]| and )'
+        rewrite: to the pan with a little oil
+      # "Pour off all but 2 tbsp fat and in the drippings fry the leeks."
+      - keywords: *fatWords
+        pattern: '\bin(?<=\ball but .*) {renderedFat}'
+        rewrite: in that oil
       # "Cook the onion in the bacon fat."
       - keywords: *fatWords
         pattern: '\b(in|into|with|to|heat)(?<!\bserve.*) {renderedFat}(?! from)'
@@ -153,6 +165,14 @@ phraseGroups:
       - keywords: fat, lean
         pattern: '(?<={food}) \(\d\d? ?(?:%|percent) (?:fat|lean)\)'
         rewrite: ''
+      # "Add oil if your bacon is very lean."
+      - keywords: lean
+        pattern: ' if (?:the |your ){food} (?:is|are) (?:very |too )?lean\b[^,.;()]*'
+        rewrite: ' as needed'
+      # "the bacon-fat mixture"
+      - keywords: fat mixture, grease mixture
+        pattern: '{food}[ -](?:fat|grease) mixture'
+        rewrite: oil mixture
       # "Trim the fat from the chops."
       - keywords: trim
         pattern: '\btrim (?:(?:off |away )?{meatFat} (?:from|off) (?:the )?{food}|(?:the )?{food} of {meatFat}|(?:off |away )?{meatFat})'

@@ -15,7 +15,7 @@ phraseGroups:
     rules:
       - keywords: scum, impurities, foam, strain, skim, quart, liter, litre
         pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b|{food}[^.]*\b(?:quarts?|lit(?:er|re)s?) (?:of )?(?:cold )?water'
-        flag: 'This step makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
+        flag: 'This recipe makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
       - keywords: hour, hr, 90, 120
         pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|bast|oven|on low|on high){stillCooking}{overOneHour}'
@@ -49,6 +49,22 @@ phraseGroups:
         pattern: '\b(?:1[5-9]|[2-4]\d) min[a-z]* (?:per|on each|each|a) side'
         replacement: *quickCooking
         flag: 'This time is meant for meat. Turn the {replacement} when browned, after about 6 minutes a side.'
+      # "Grill the thighs, turning often, about 30 minutes."
+      - keywords: 20, 25, 30, 35, 40, 45
+        pattern: '\b(?:{clauseStart}(?:grill|broil|barbecue)|on (?:the )?(?:preheated |hot )?grill)\b{stillCooking}\b[2-4][05] min'
+        unless: '^(?!.*{food})|\b(?:foil|packets?|pans|indirect|soak|preheat|rest|oven|hours?)\b'
+        replacement: *quickCooking
+        note: 'Check the {replacement} after 12 minutes, as {they} brown{s} sooner than meat.'
+      # "Fry the drumsticks in batches, 15 to 18 minutes."
+      - keywords: fry
+        pattern: '\bfry{object}{stillCooking}\b(?:1[4-9]|[23]\d) min'
+        replacement: *quickCooking
+        note: 'Check the {replacement} after 6 minutes, as {they} brown{s} sooner than meat.'
+      # "Boil the sausages for 40 minutes."
+      - keywords: 20, 25, 30, 35, 40, 45
+        pattern: '(?:\b(?:boil|simmer|poach){object}|{food} in (?:the )?(?:boiling|simmering)){stillCooking}\b[2-4][05] min'
+        replacement: ^vegan (?:sausage|chorizo|hot dog)
+        note: 'Give the {replacement} only the last 10 minutes in the liquid, or {they} will turn soft.'
       # "Roast for 20 minutes per 450 g."
       - keywords: minute per, min per
         pattern: '\bmin[a-z]* per (?:pound|lb|kg|kilo|\d+ ?g)\b'

@@ -54,7 +54,7 @@ phraseGroups:
         pattern: '\bstarting (?:with )?(?:the )?{facingSide} and '
         rewrite: ''
       - keywords: skin side, skinned side, skin up, skin down, bone side, fat side, meat side, meaty side
-        pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly)\b))?'
+        pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly|half ?way|and (?:the )?marinade)\b))?'
         unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)|\b(?:is|are|still) {facingSide}'
         rewrite: ''
       # "until the skin is golden"
@@ -96,6 +96,19 @@ phraseGroups:
         pattern: '(?<=\b(?:is|are|until|and) )crumbl(?:y|ed){checkEnd}'
         replacement: lentils
         rewrite: hot
+      # "until the beef browns and releases its juices"
+      - keywords: juices
+        pattern: ' and releases? (?:its |their )?juices(?<=until (?:the )?{food} [a-z ]+)'
+        replacement: lentils|tofu|tempeh|seitan|mince
+        rewrite: ''
+      - keywords: juices
+        pattern: '(?<={food}) \((?:along )?with (?:the |its |their |any )?juices\)'
+        rewrite: ''
+      # "Prick the sausages so that they do not burst."
+      - keywords: prick, pierce
+        pattern: ' (?:to (?:prevent|keep|stop)|so(?: that)?) [^,.;]*\b(?:burst|explod|split)[^,.;]*(?<={food}.*)'
+        replacement: sausage|hot dog
+        rewrite: ''
       # "Rinse the chicken and pat it dry."
       - keywords: rinse, wash
         pattern: '^(?:rinse|wash) (?:the )?{food}{underTap}?,? (?:and|then) pat (?:it |them )?dry'
@@ -117,6 +130,15 @@ phraseGroups:
   - categories: [meat]
     scope: sentence
     rules:
+      # "Weave the strips onto skewers."
+      - keywords: weave
+        pattern: '\bweave(?={object}.*\bskewer)'
+        rewrite: thread
+      # "Do not marinate the steak overnight, or its fibers break down."
+      - keywords: fiber, fibre
+        pattern: '\bmarinate{object}.*\bfib(?:er|re)s\b'
+        unless: '^marinate'
+        remove: sentence
       # "Drain the bacon and crumble."
       - keywords: crumble
         pattern: '\b{clauseStart}crumble(?={object}|[.;])'

@@ -29,6 +29,10 @@ phraseGroups:
         pattern: '\bcut of {food}|{food} curls\b|\b(?:juiciest|plumpest|still juicy|tucking (?:the )?thin|(?:rounded|smooth)[ -]side)'
         unless: '^(?!.*{food})'
         flag: *anatomyFlag
+      # "Partially frozen chops are easier to slice."
+      - keywords: partially frozen, partly frozen
+        pattern: '\bpart(?:ial)?ly frozen {food}.*\beasier'
+        remove: sentence
       # "Pulse the beef until coarsely ground."
       - keywords: grinder, grind, coarsely ground, finely ground
         pattern: '\bgrind{object}|{food}.*\b(?:meat grinder|until [a-z]+ly ground)'
@@ -60,11 +64,17 @@ phraseGroups:
         pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'
         roles: [whole-cut, pieces, rolled]
         flag: '{replacement} would break if pounded. Slice {them} to the same thickness instead.'
-      - keywords: roll, pocket, secure, seam side
-        pattern: '\bsecure{object} with|{food},? (?:rolls\b|seam[ -]side)|\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
+      - keywords: roll, pocket
+        pattern: '\broll{object} (?:up|around|over)\b|\broll up{object}|(?<!pita )\bpocket\b'
         replacement: tofu|cauliflower|portobello|mushroom
         roles: [whole-cut]
         flag: &rollingFlag 'The {replacement} would break if rolled or stuffed. Sandwich the filling between two slices instead.'
+      # "Secure the thighs with toothpicks", "arrange the stuffed fillets"
+      - keywords: roll, secure, seam side, stuffed
+        pattern: '\bsecure{object} with|{food},? (?:rolls\b|seam[ -]side)|\bstuffed {food}'
+        replacement: ^(?:tofu|cauliflower|portobellos|oyster mushrooms)$
+        roles: [whole-cut, pieces, jointed, rolled]
+        flag: *rollingFlag
       # The role's own flag is at the first use, which may be several steps earlier.
       - keywords: roll, pocket, stuff
         pattern: '\broll\b[^,.;]{0,30} (?:up|around|over)\b|\broll up\b|\bpockets?\b|\bstuff\b'

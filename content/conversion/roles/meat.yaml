@@ -45,7 +45,7 @@ roleSets:
       - id: broth
         label: soups
         description: In this recipe it also turns the cooking water into broth.
-        flag: This recipe makes a broth from meat, and the {replacement} will not flavor it. Use vegetable broth for the water, and simmer for only about 30 minutes.
+        flag: This recipe makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water. Simmer for only about 30 minutes.
       - id: bones
         label: stock
         description: In this recipe it is simmered for stock.
