@@ -125,6 +125,11 @@ preparations:
   - isStepOnly: true
     pattern: '\b(?:cooked|browned|seared|grilled|fried|baked|roasted|marinated|seasoned|coated|breaded|crispy|cooled|prepared|whipped|soaked|drained|reserved|stuffed|filled|rolled)\b'
     replacement: '^(?!.*(?:butter|oil|mixture)$)'
+  # What an earlier step mixed or set aside: "the seasoned butter".
+  - isStepOnly: true
+    keywords: seasoned, reserved, flavored, flavoured, spiced, infused
+    pattern: '\b(?:seasoned|reserved|flavou?red|spiced|infused)\b'
+    replacement: 'butter$'
   # The steps tell these apart from the cooked food: "let the uncooked egg run under".
   - isStepOnly: true
     keywords: uncooked, raw

@@ -56,7 +56,7 @@ vocabulary:
     pasty, egg shape, flat iron griddle, ale yeast, slow roast, dry roast, pan roast, oven roast,
     rough chop, stock up, trifle bowl, gravy boat, punch bowl, jelly roll style, cinnamon roll
     style, turns nut brown, is nut brown, is chestnut brown, wafer thin, extract exactly,
-    mild roast, medium roast
+    mild roast, medium roast, tomatoes with juice, tomatoes with the juice, tomatoes and juice
   tools: >-
     chopper, masher, turner, book, kettle, timer, poacher, shredder, scooper, consistency,
     texture, press, iron, slicer, cutter, maker, machine, separator, claw, tongs, mold, mould,
@@ -133,7 +133,8 @@ vocabulary:
   appliances: maker, machine
   packageCues: package, packet, box
   fixedNames: >-
-    matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream
+    matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream,
+    bourbon ball, rum ball
   noteOpeners: equipment, special equipment, ingredient info, available at, available in
   cookware: pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak

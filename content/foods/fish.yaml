@@ -1,5 +1,5 @@
 - tags: [fish]
-  genericTerms: [fish, fillet, filet]
+  genericTerms: [fish, fillet, filet, seafood]
   gramsPerCup: 200
   pieceGrams: 170
   unitGrams: { fillet: 170, piece: 170 }
@@ -135,7 +135,7 @@
     - rock salmon
 
 - tags: [fish]
-  genericTerms: [fish, fillet, steak]
+  genericTerms: [fish, fillet, steak, seafood]
   gramsPerCup: 200
   pieceGrams: 170
   unitGrams: { fillet: 170, piece: 170 }
@@ -161,7 +161,7 @@
     - fish steak
 
 - tags: [fish]
-  genericTerms: [fish, fillet, filet]
+  genericTerms: [fish, fillet, filet, seafood]
   gramsPerCup: 200
   pieceGrams: 170
   unitGrams: { fillet: 170, piece: 170 }

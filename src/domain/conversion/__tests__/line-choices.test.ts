@@ -44,3 +44,19 @@ it('keeps "uncooked" before a replaced pasta', () => {
     'Add the uncooked egg-free noodles.',
   );
 });
+
+it('keeps "seasoned" before a replaced butter', () => {
+  expect(convertStep(['2 tbsp butter'], 'Brush with the seasoned butter.').text).toBe(
+    'Brush with the vegan seasoned butter.',
+  );
+});
+
+it('includes the fish in "the seafood"', () => {
+  const step = convertStep(['1 lb shrimp', '1 lb cod'], 'Add shrimp and cod. Serve the seafood.');
+  expect(step.text).toContain('Serve the king oyster mushrooms and tofu.');
+});
+
+it('does not take the juice of the tomatoes for the clam juice', () => {
+  const text = 'Add the tomatoes with juice.';
+  expect(convertStep(['1 cup clam juice', '1 can tomatoes'], text).text).toBe(text);
+});
