@@ -3,12 +3,13 @@ patternParts:
   fatQuantifier: '(?:(?:any|the|all|most|some|of|that|its|their) )*'
   fatSource: '{food}|bacon|pancetta|sausage|chorizo|beef|pork|meat'
   fatDescriptor: '(?:rendered|pan|hot|same|reserved|remaining|leftover|accumulated|excess|extra|additional|visible|solidified|chilled|{fatSource}) '
-  meatFat: '{fatQuantifier}{fatDescriptor}*(?:fat|grease|drippings)\b(?![ -](?:cap|side|free|fry|thermometer|content|separator|mixture))'
+  meatFat: '{fatQuantifier}{fatDescriptor}*(?:fat|grease|drippings|(?<={food} )dripping)\b(?![ -](?:cap|side|free|fry|thermometer|content|separator|mixture))'
   # Unlike a bare "fat", this cannot be the butter or the frying oil.
-  renderedFat: '{meatFat}(?:(?<=grease|drippings|(?:{fatSource}|rendered|reserved) fat)|(?= (?:remaining |left )?in {fryingPan}))(?: remaining| left)?'
+  renderedFat: '{meatFat}(?:(?<=grease|drippings?|(?:{fatSource}|rendered|reserved) fat)|(?= (?:remaining |left )?in {fryingPan}))(?: remaining| left)?'
   fatSpoons: '(?:\d[\d/ ]*(?:(?:to|-|–|or) ?\d ?)?|½ ?|an? |one |two |three )(?:tablespoons?|teaspoons?|tbsps?|tbs|tsp)\b'
   fatAmount: '(?:about |approximately |roughly )?(?:{fatSpoons}|(?:1/4|1/3|¼|⅓) cup)(?: \([^()]*\))?'
   fryingPan: '(?:the )?(?:same |frying |fry |saut. )?(?:skillet|pan|saucepan|pot|dutch oven|wok|kettle|casserole)\b'
+  panFat: '\b(?:oil|butter|margarine|shortening|ghee|lard|spray)\b'
   removeFat: '\b(?:pour|drain|spoon|discard|remove)(?: off| out| away| and discard)*'
   keepingFat: ',? (?:while )?(?:leaving|reserving|retaining|keeping)'
   fatRenders: '{meatFat} (?:renders|runs|(?:is|has|has been) (?:rendered|released)|(?:begins|starts) to render)(?: out| into {fryingPan})?(?: (?:from|of) (?:the )?{food})?'
@@ -145,8 +146,8 @@ phraseGroups:
       - keywords: skillet, frying pan, saucepan, dutch oven, pot, wok
         pattern: '\b(?:place|put|cook|stir|brown|fry|saut.|crumble){object}'
         unless: '\b(?:water|broth|stock|nonstick|non-stick|slow cooker|crock)\b|^(?!.*\b(?:heat|brown(?:ed)?|crispy?)\b)'
-        unlessNearby: '\b(?:oil|butter|margarine|shortening|ghee|lard|spray)\b'
-        replacement: ^(?:vegan (?:bacon|sausage|chorizo)|plant-based mince|lentils|mushrooms)$
+        unlessNearby: '{panFat}'
+        replacement: &fatless ^(?:vegan (?:bacon|sausage|chorizo)|plant-based mince|lentils|mushrooms)$
         note: *oilNote
       # "Fry the bacon for 15 minutes."
       - keywords: 8, 10, 12, 15, 20
@@ -184,3 +185,14 @@ phraseGroups:
       - keywords: fat, grease, drippings, render, rendered
         pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|batter into the hot|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|(?:{food} |oil-)(?:fat|grease)\b|{fatAmount}\.? fat\b'
         flag: 'There will be no fat or drippings from the {replacement}. Use a little oil where this step needs them.'
+
+  - categories: [meat]
+    scope: step
+    rules:
+      # "Heat a skillet over high heat", in a step that adds the meat and no fat.
+      - keywords: skillet, frying pan
+        pattern: '^heat an? (?:[a-z\d-]+,? ){0,3}(?:skillet|frying pan) (?:over|on) [a-z -]+\.'
+        unless: 'non-?stick'
+        unlessNearby: '{panFat}'
+        replacement: *fatless
+        note: *oilNote

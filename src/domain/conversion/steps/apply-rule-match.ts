@@ -98,6 +98,16 @@ function findBlockingFlag(rule: PhraseRule, range: TextRange, target: RuleTarget
   return isCutShort ? ORIGINAL_WORDING_FLAG : null;
 }
 
+/**
+ * True when an earlier edit has dealt with the match. A flag or a note still applies around an edit:
+ * "bake until [no longer pink], about 2 hours".
+ */
+function isSuperseded(rule: PhraseRule, range: TextRange, changes: StepChanges): boolean {
+  if (rule.rewrite !== null || rule.remove) return isEdited(changes, range);
+  const { start, end } = range;
+  return isEdited(changes, { start, end: start + 1 }) || isEdited(changes, { start: end - 1, end });
+}
+
 export function applyRuleMatch(
   { rule, match }: { rule: PhraseRule; match: RegExpExecArray },
   target: RuleTarget,
@@ -108,7 +118,7 @@ export function applyRuleMatch(
   const { name } = subject.swap;
   const start = sentence.start + match.index;
   const range = { start, end: start + match[0].length };
-  if (isEdited(changes, range)) return;
+  if (isSuperseded(rule, range, changes)) return;
   if (activeGroup.group.sharedCheck?.test(match[0]) && isRawFoodCooked(sentence, context)) return;
   const edit = createEdit(rule, match, range, target);
   if (edit ? hidesOtherFood(edit, rule, target) : rule.remove) return;

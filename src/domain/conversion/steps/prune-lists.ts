@@ -4,7 +4,7 @@ import { getAdjoiningKey } from '../analysis/split-sentences';
 import { isFunctionWord } from '../rules/function-words';
 import { isPluralName } from '../rules/inflect-noun';
 import { agreeVerbs } from './agree-verbs';
-import { getWord } from './edit-words';
+import { getWord, replaceWord } from './edit-words';
 import { getItemStart, isRequired, measureRepeatedItems, type ListItem } from './list-items';
 import type { RewriteContext } from './rewrite-context';
 import { addEdit, isEdited, type StepChanges } from './step-changes';
@@ -15,6 +15,8 @@ const SERIAL_COMMA = /^,(?= (?:and|or) )/i;
 const ASIDE_OPENING = /^ \((?:or )?$/;
 const TOGETHER_BEFORE = / together (?:the )?$/i;
 const TOGETHER_AFTER = /^ together\b/i;
+const COMBINE_BEFORE = /\bcombine (?:the )?$/i;
+const CONTAINER_AFTER = /^(?: in an? [a-z -]*bowl)?[.;]/i;
 const LIST_CONTINUATION = /^(?:,| and| with| together with)/i;
 
 function getSeparator(previous: Mention, next: Mention): string {
@@ -59,6 +61,16 @@ function pruneTogether(first: Mention, last: Mention, changes: StepChanges): voi
   if (start) addEdit(changes, { start, end: start + ' together'.length, text: '' });
 }
 
+/** One food is combined with nothing: "combine the beef and pork in a bowl". */
+function replaceCombine(first: Mention, last: Mention, changes: StepChanges): void {
+  const { sentence } = first;
+  if (!CONTAINER_AFTER.test(sentence.stepText.slice(last.end))) return;
+  const match = COMBINE_BEFORE.exec(sentence.stepText.slice(0, getItemStart(first)));
+  if (!match) return;
+  const verbIndex = sentence.tokens.findIndex(({ start }) => start === match.index);
+  replaceWord(sentence, verbIndex, 'place', changes);
+}
+
 /** Makes the words around a list agree with `name`, the only food left of it. */
 function agreeWithSingleItem(
   name: string,
@@ -67,6 +79,7 @@ function agreeWithSingleItem(
   context: RewriteContext,
 ): void {
   pruneTogether(first, last, changes);
+  replaceCombine(first, last, changes);
   const agreement = { isPlural: isPluralName(name), changes, context };
   if (isSubject(first)) agreeVerbs(last.sentence, last.endIndex, agreement);
 }

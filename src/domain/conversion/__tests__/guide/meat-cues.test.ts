@@ -125,3 +125,24 @@ it('states a sentence once that two flags share', () => {
   );
   expect(step.flag.match(/makes a broth/g)).toHaveLength(1);
 });
+
+it('flags a long time that follows a rewritten doneness check', () => {
+  const step = convertStep(['4 pork chops'], 'Bake the pork until no longer pink, about 2 hours.');
+  expect(step.flag).toContain('This long cooking is meant for meat');
+});
+
+it('does not combine the only food left of a list', () => {
+  const step = convertStep(
+    ['1 lb ground beef', '1 lb ground pork'],
+    'Combine the beef and pork in a bowl.',
+  );
+  expect(step.text).toBe('Place the plant-based mince in a bowl.');
+});
+
+it('asks for oil where a dry skillet is heated a sentence earlier', () => {
+  const step = convertStep(
+    ['1 lb ground beef'],
+    'Heat a wide skillet over high heat. Add the beef.',
+  );
+  expect(step.text).toContain('so do add a little oil');
+});
