@@ -37,7 +37,7 @@ vocabulary:
     water, flavor, flavour, spread, packet, package, bottom, rectangle, triangle, wedge, link, log,
     tube, cup, section, hole, disk, disc, stack, shred, shard, loaf, reduction, mousse, pudding,
     stew, curry, casserole, fritter, ingredient, addition, trimming, overhang, medallion, kebab,
-    kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster
+    kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster, platter
   intransitiveVerbs: curl, crumble, stick, spread, shred
   nonFoodPhrases: >-
     fish basket, bread basket, a cake round, cardboard cake round, cake board, cream whipper,

@@ -87,3 +87,12 @@ it('flags a food word that opens a series of verbs', () => {
   const step = convertStep(['2 tbsp butter', '1 tsp sugar'], 'Butter, dust with sugar and fold.');
   expect(step.flag).toContain('This step says “butter”');
 });
+
+it('keeps a verb that is also a word of the line', () => {
+  const step = convertStep(
+    ['8 oz tri-color rotini'],
+    'Toss to evenly color rotini.',
+    createAvoidPreferences('gluten'),
+  );
+  expect(step.text).toBe('Toss to evenly color gluten-free rotini.');
+});

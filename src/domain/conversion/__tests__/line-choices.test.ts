@@ -4,6 +4,7 @@ it.each([
   ['1 lb turkey or Lithuanian kielbasa', 'vegan sausage'],
   ['1 lb kielbasa, cut into half-moons', 'vegan sausage, cut into half-moons'],
   ['2 tbsp ghee (clarified butter) or corn oil', 'corn oil'],
+  ['1 cup butter or Skippy peanut butter', 'peanut butter'],
 ])('replaces "%s" by %s', (line, expectedName) => {
   expect(convertSketch({ lines: [line] }).lines[0].components[0].name).toBe(expectedName);
 });

@@ -48,6 +48,14 @@ function isAfterAuxiliary(sentence: Sentence, tokenIndex: number): boolean {
   return PERFECT_AUXILIARIES.has(getKeyBefore(sentence, tokenIndex));
 }
 
+/** True for the "color" of "to evenly color pasta", although the line has tri-color pasta. */
+function isInSplitInfinitive(sentence: Sentence, tokenIndex: number): boolean {
+  return (
+    getKeyBefore(sentence, tokenIndex).endsWith('ly') &&
+    getKeyBefore(sentence, tokenIndex - 1) === 'to'
+  );
+}
+
 /**
  * Returns the index of the first word from `minIndex` on that describes the food at `startIndex`.
  */
@@ -70,7 +78,7 @@ export function findDescriptorIndex(
       modifierLength > 0 ||
       (isPreparationWord(token.key, rules) && !isAfterAuxiliary(sentence, index - 1)) ||
       (index < startIndex && token.key.endsWith('ly') && !rules.verbs.has(token.key)) ||
-      isLineWord(token.key, lines, rules);
+      (isLineWord(token.key, lines, rules) && !isInSplitInfinitive(sentence, index - 1));
     if (!isDescriptor) break;
     index -= Math.max(1, modifierLength);
   }

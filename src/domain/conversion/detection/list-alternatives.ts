@@ -67,6 +67,13 @@ export function selectChoicePhrases(laterPhrases: readonly Phrase[]): readonly P
   return listPhrases.slice(0, listPhrases.map(isChoice).lastIndexOf(true) + 1);
 }
 
+/** Of a brand and its food, as in "Crisco shortening", returns the food's own name. */
+function resolveChoice(phrase: Phrase, context: ScanContext): FoodMatch | null {
+  const match = resolvePhrase(phrase, context);
+  const head = phrase.matches.at(-1);
+  return head && head.food === match?.food ? head : match;
+}
+
 /** Skips the parenthesis of "ghee (clarified butter) or oil", which only explains the main food. */
 function findFirstChoice(laterPhrases: readonly Phrase[]): Phrase | undefined {
   const [first, second] = selectChoicePhrases(laterPhrases).filter(hasFood);
@@ -92,7 +99,7 @@ export function listAlternatives(
   // The count of "1 egg or milk" does not apply to the milk.
   const isCounted = line.qty !== null && line.unit === null;
   const matches = selectLikeForLike(laterPhrases, context).flatMap((phrase) => {
-    const literalMatch = resolvePhrase(phrase, context);
+    const literalMatch = resolveChoice(phrase, context);
     if (!literalMatch || isMoreConcentrated(literalMatch, main, context)) return [];
     const match = completeWithMainNoun(literalMatch, main, context);
     if (match === literalMatch && isFragment(match, main, context)) return [];
