@@ -1,10 +1,10 @@
 - tags: [meat]
   gramsPerCup: 150
-  unitGrams: { slice: 25, strip: 25, rasher: 25, piece: 25 }
+  unitGrams: { slice: 28, strip: 28, rasher: 28, piece: 28 }
   foods:
     - terms: bacon, streaky bacon, back bacon, smoked bacon, thick-cut bacon, slab bacon, center-cut
         bacon, maple bacon, pork bacon, bacon rasher, bacon strip, bacon slice, rasher
-      pieceGrams: 25
+      pieceGrams: 28
     - terms: turkey bacon
       genericTerms: [bacon]
     - terms: beef bacon

@@ -9,6 +9,13 @@
         fillet, breast of chicken, chicken supreme, breast
       pieceGrams: 200
       genericTerms: [chicken, breast, meat]
+    # Both halves.
+    - terms:
+        whole chicken breast, whole boneless chicken breast, whole skinless chicken breast, whole
+        boneless skinless chicken breast, whole skinless boneless chicken breast, whole bone-in
+        chicken breast, whole large chicken breast, double chicken breast
+      pieceGrams: 380
+      genericTerms: [chicken, breast, meat]
     - terms: chicken cutlet, chicken breast cutlet, chicken escalope
       pieceGrams: 115
       genericTerms: [chicken, cutlet, meat]

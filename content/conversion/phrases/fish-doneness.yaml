@@ -52,6 +52,11 @@ phraseGroups:
         pattern: *checkWithoutName
         replacement: '{plantSeafood}'
         rewrite: hot all the way through
+      # "until the shells are red"
+      - keywords: shell
+        pattern: '(?<=\buntil )(?:the |their )?shells (?:turn|are|have turned|become) (?:bright )?(?:red|pink|orange){furtherChecks}'
+        replacement: '{plantSeafood}'
+        rewrite: the {replacement} {is} tender
       # "until the mussels open wide"
       - keywords: open, opened
         pattern: '(?<=\b(?:until|when|once) (?:all )?(?:of )?(?:the )?{food} ){shellsOpen}'

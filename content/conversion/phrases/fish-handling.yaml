@@ -87,7 +87,7 @@ phraseGroups:
       - keywords: scrub
         pattern: '\bscrub(?: and de-?beard)?( (?:the )?{food})(?: well)?(?: and (?:remove|pull off) (?:the |any |their )?beards)?(?=[.;])'
         rewrite: trim$1
-      # "thread onto skewers, piercing once near the tail and once near the head"
+      # A clause that says where a skewer enters the shrimp.
       - keywords: piercing
         pattern: ', piercing [^,.;]*\btail\b[^,.;]*'
         rewrite: ''

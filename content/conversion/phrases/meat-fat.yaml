@@ -16,6 +16,10 @@ patternParts:
   addsFatOrLiquid: '\b(?:add|pour|whisk|stir) [^,.;]{0,25}\b(?:oil|butter|water|broth|stock|wine)\b'
   # The fat is thrown away, so the sentence neither keeps it nor pours it anywhere.
   fatNotKept: '(?! (?:and|or) (?:skin|bone|gristle)| (?:in)?to | over | onto |.*\b(?:reserv|sav[ei]|keep|leaving))(?<!(?:reserve|save|not|n.t) .*)'
+  solidifiedFat: '{fatQuantifier}(?:(?:solid|solidified|hardened|congealed|layer of) )+(?:fat|grease)'
+  fromSurface: ' (?:from|off|on)(?: of)? (?:the )?(?:(?:top|surface)(?: of (?:the )?[a-z]+)?|soup|stew|sauce)'
+  # An opening that is no sentence by itself: "Before serving, drain the fat."
+  needsNextClause: '^(?:meanwhile|before|just|next|then|now|to|the next|carefully|finally)\b'
 
 phraseGroups:
   - categories: [meat]
@@ -69,6 +73,20 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '({fatAmount})\.? {renderedFat}(?! from)(?<!all but .*)'
         rewrite: $1 oil
+      # "Lift the hardened fat off the chilled soup."
+      - keywords: solid, solidified, hardened, congealed, layer of fat
+        pattern: '\b(?:spoon|skim|lift|scrape|remove|discard)(?: off| away| and discard)* {solidifiedFat}{fromSurface}?(?: and discard)?'
+        unless: '{needsNextClause}'
+        remove: clause
+      # "Brown the beef; drain the grease." A clause that names the pan stays for the clauses after it.
+      - keywords: *fatWords
+        pattern: '\b(?:drain|discard|(?:pour|spoon)(?= off| out))(?: off| out| away| and discard)* {meatFat}{fatNotKept}(?: off)?(?: from {fryingPan}(?=\.))?(?:,? and discard(?=[.;]))?(?:,? if (?:needed|necessary|desired))?'
+        unless: '{needsNextClause}|\b(?:tilt|tip|skim|trim|collect)'
+        remove: clause
+      # "Set a tray below to catch the drippings."
+      - keywords: catch
+        pattern: '\bcatch {meatFat}'
+        rewrite: catch any drips
       # "Drain the grease", "skim the fat off the sauce"
       - keywords: *fatWords
         pattern: '\b((?:drain|skim|blot|(?:pour|spoon)(?= off| out| away))(?:m?ing)?(?: off| out| away| and discard)*) {meatFat}{fatNotKept}( off)?'
@@ -111,11 +129,11 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '(?<={food} and )(?:its |their )?(?:grease|drippings)\b'
         rewrite: any oil
-      # Later steps may count on the rendered fat without naming it.
+      # "Stir until the fat renders", where no sentence supplies oil.
       - keywords: render, rendered
-        pattern: '\buntil {fatRenders}'
-        unless: '\b(?:oil|butter)\b'
-        note: &oilNote 'The {replacement} give{s} off no fat, so do add a little oil.'
+        pattern: '(?<!, )\buntil {fatRenders}'
+        unlessNearby: '{panFat}|{newPan}|{heatsEmptyPan}'
+        rewrite: with a little oil until lightly browned
       # "until most of the fat has rendered"
       - keywords: render, rendered, fat run, released
         pattern: '\buntil {fatRenders}'
@@ -137,31 +155,6 @@ phraseGroups:
       - keywords: chorizo oil
         pattern: '{food} oil\b'
         rewrite: oil
-      # "Put the lardons in a dry pan."
-      - keywords: dry fry, dry pan, dry frying pan, dry skillet, without oil, no need for oil
-        pattern: '\bdry[ -](?:fry|pan|skillet)|\b(?:without|no need for) oil'
-        unless: '^(?!.*{food})'
-        note: *oilNote
-      # "Brown the beef in a skillet", in steps that put no fat into it.
-      - keywords: skillet, frying pan, saucepan, dutch oven, pot, wok
-        pattern: '\b(?:place|put|cook|stir|brown|fry|saut.|crumble){object}'
-        unless: '\b(?:water|broth|stock|nonstick|non-stick|slow cooker|crock)\b|^(?!.*\b(?:heat|brown(?:ed)?|crispy?)\b)'
-        unlessNearby: '{panFat}'
-        replacement: &fatless ^(?:vegan (?:bacon|sausage|chorizo)|plant-based mince|lentils|mushrooms)$
-        note: *oilNote
-      # "Fry the bacon for 15 minutes."
-      - keywords: 8, 10, 12, 15, 20
-        pattern: '\b(?:place|cook|fry|saut.){object}.*\b(?:8|1[025]|20) min'
-        unless: '\b(?:onions?|oven|bake|simmer)\b'
-        replacement: ^vegan bacon$
-        roles: [fried]
-        note: 'Check the {replacement} after 5 minutes, as {they} crisp{s} sooner.'
-      # "Soften the onion in the same skillet" counts on the bacon's fat.
-      - keywords: same skillet, same pan, same pot, same frying pan
-        pattern: '\bsame\b'
-        unless: '\b(?:oil|butter|margarine|fat|grease|drippings|water)\b'
-        roles: [fried]
-        note: *oilNote
       # "ground beef (20% fat)"
       - keywords: fat, lean
         pattern: '(?<={food}) \(\d\d? ?(?:%|percent) (?:fat|lean)\)'
@@ -184,15 +177,9 @@ phraseGroups:
         rewrite: ''
       - keywords: fat, grease, drippings, render, rendered
         pattern: '\b(?:drippings|render(?:s|ed)?|(?:the|of|its|any|some|extra|excess|additional|reserved?|reserving|batter into the hot|off|pour|drain|discard|skim|remove|trim) (?:fat|grease))\b|(?:{food} |oil-)(?:fat|grease)\b|{fatAmount}\.? fat\b'
-        flag: 'There will be no fat or drippings from the {replacement}. Use a little oil where this step needs them.'
-
-  - categories: [meat]
-    scope: step
-    rules:
-      # "Heat a skillet over high heat", in a step that adds the meat and no fat.
-      - keywords: skillet, frying pan
-        pattern: '^heat an? (?:[a-z\d-]+,? ){0,3}(?:skillet|frying pan) (?:over|on) [a-z -]+\.'
-        unless: 'non-?stick'
-        unlessNearby: '{panFat}'
-        replacement: *fatless
-        note: *oilNote
+        flag: &noFatFlag 'There will be no fat or drippings from the {replacement}. Skip any draining or trimming, and use a little oil where this step needs fat.'
+      # Any other "fat" or "grease" that is a noun, in steps that name no cooking fat.
+      - keywords: fat, grease
+        pattern: '(?<!\b(?:deep|low|non|full|reduced|half|high)[ -])\bfat\b(?![ -](?:free|fry|thermometer|garlic|clove))|\bgrease(?=[,.;)]| (?:from|into|in|is|has|off)\b)(?<!(?:and|lightly|or) grease)'
+        unless: '{panFat}|\b(?:flour|coconut)\b'
+        flag: *noFatFlag

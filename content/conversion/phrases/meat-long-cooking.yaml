@@ -19,8 +19,14 @@ phraseGroups:
       # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
       - keywords: hour, hr, 90, 120
         pattern: '\b(?:cook|simmer|boil|brais|stew|roast|bak|smok|grill|bast|oven|on low|on high){stillCooking}{overOneHour}'
+        unless: '{dryHeatVerb}{stillCooking}{overOneHour}'
         replacement: &quickCooking tofu|tempeh|seitan|mushroom|portobello|cauliflower|eggplant|plant-based chicken|vegan (?:sausage|chorizo|meatball|hot dog)
         flag: &longCookingFlag 'This long cooking is meant for meat. Add the {replacement} for the last 30 minutes.'
+      # Nothing can be added late to a layered or roasted dish: "Bake for 2 hours."
+      - keywords: hour, hr, 90, 120
+        pattern: '{dryHeatVerb}{stillCooking}{overOneHour}'
+        replacement: *quickCooking
+        flag: 'This long cooking is meant for meat. The {replacement} need{s} only about 30 minutes, so stop as soon as the rest of the dish is cooked.'
       # Meatballs fall apart in a long simmer.
       - keywords: hour, hr
         pattern: '\b(?:simmer|on low|on high){stillCooking}{overOneHour}'
@@ -34,6 +40,7 @@ phraseGroups:
       - keywords: hour, hr, 55, 60, 65, 70, 75, 80
         pattern: '{dryHeatVerb}{stillCooking}{aboutOneHour}'
         roles: [whole-cut, jointed]
+        unless: &vegetableTime '^(?!.*{food}).*\b(?:crisp.tender|tossing)\b'
         flag: &dryingFlag 'This time is meant for meat. Take the {replacement} out when browned, after about 30 minutes, and let anything else finish cooking.'
       - keywords: hour, hr, 45, 50
         pattern: '\b(?:simmer|boil|brais){stillCooking}(?:{aboutOneHour}|\b(?:45|50) min)'
@@ -42,6 +49,7 @@ phraseGroups:
       - keywords: 40, 45, 50
         pattern: '{dryHeatVerb}{stillCooking}\b(?:40|45|50) min'
         replacement: mushroom|portobello
+        unless: *vegetableTime
         roles: [whole-cut]
         flag: *dryingFlag
       # "Grill for 20 minutes a side."
@@ -74,6 +82,12 @@ phraseGroups:
         unless: caper|olives|pickle|feta
         roles: [whole-cut, jointed]
         flag: 'Brining is meant for meat and would make the {replacement} too salty. Skip it and season well instead.'
+      # "Salt the steak and chill it uncovered for a day."
+      - keywords: uncovered
+        pattern: '\b(?:chill|refrigerate)\b[^.]*\buncovered\b[^.]*\b(?:overnight|days?|(?:8|12|24) hours)'
+        replacement: mushroom|portobello|cauliflower|eggplant
+        roles: [whole-cut, jointed]
+        flag: 'This long rest is meant for meat. Skip it, and season the {replacement} just before cooking.'
       - keywords: high pressure, full pressure, pressure cook, psi
         pattern: '\b(?:(?:high|full) pressure|pressure.cook\b|psi\b)'
         replacement: *quickCooking

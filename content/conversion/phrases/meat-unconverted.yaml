@@ -3,6 +3,9 @@
 patternParts:
   # "skin" in a sentence that names the meat, or no other food with a skin.
   meatSkin: '\bskin\b(?<!(?:potato|tomato|pepper|onion|garlic|their|\ba|charred) skin)(?:(?<={food}.*)|(?<!{skinnedFood}.*)(?!.*{skinnedFood}))'
+  shelledFood: '\b(?:pasta|macaroni|manicotti|cannelloni|jumbo|al dente|noodle|pie|tart|pastry|crust|dough|phyllo|filo|taco|tostada|tortilla|bread|loaf|eggs?\b|potato|squash|zucchini|avocado|pineapple|eggplant|edamame)'
+  # These turn red, orange or white too.
+  coloredFood: '\b(?:oil|sauce|peppers|chil[ei]|tomato|onion|cabbage|beet|coals?|fire|flame|rice|egg|paprika|liquid|water is|broth is|mixture|noodle)'
 
 phraseGroups:
   - roleSets: [meat, seafood]
@@ -55,6 +58,20 @@ phraseGroups:
         pattern: '\b(?:breast|thigh|leg|wing|drumstick)s?\b|\b(?:dark|white) (?:meat|{food})'
         roles: [jointed]
         flag: *anatomyFlag
+      # "Crisp the skins", in steps that name no other food with a skin or rind.
+      - keywords: skin, rind
+        pattern: '\b(?:skins?|rinds?)\b'
+        unlessNearby: '{skinnedFood}|\b(?:garlic|onion|shallot|lemon|lime|orange|melon|cucumber|apple|pear|bean|fava|chickpea|[a-z]*nuts?\b|almond|chees|parm|bell pepper|chil|ginger|dumpling|a skin)'
+        flag: *anatomyFlag
+      # "until they turn bright red"
+      - keywords: red, orange, coral, white, gray, grey, reddish
+        pattern: '\b(?:turn(?:s|ed|ing)?|becomes?|is|are|until|still|longer) (?:(?:bright|deep|completely|just|slightly) )?(?:red(?:dish)?|orange|coral|white|gr[ae]y)(?=[,.;)]|$| (?:and|in|all|on|throughout|about)\b)(?<!{coloredFood}[^,;]{0,40})'
+        flag: 'This doneness check is for the original. Cook the {replacement} until tender and hot all the way through.'
+      # "The hot broth cooks the beef in the bowl."
+      - keywords: will cook, broth cook, soup cook, raw
+        pattern: '\b(?:broth|soup|stock|liquid) (?:will )?cooks?{object}|\braw {food}.*\bbowls\b'
+        replacement: mushroom|portobello|eggplant|cauliflower
+        flag: 'Hot broth alone will not cook the {replacement}. Simmer {them} in it for 5 minutes before serving.'
       - keywords: casing
         pattern: '\bcasings?\b'
         replacement: '^(?!.*(?:sausage|chorizo))'
@@ -88,6 +105,15 @@ phraseGroups:
     rules:
       - keywords: devein, deveined, vein, tail, shell, peel
         pattern: '\b(?:de-?vein|tails?\b)|\b(?:peel|shell){object}|{food} shells'
+        flag: *anatomyFlag
+      # Any other shell, in steps that name no other food with one.
+      - keywords: shell, shelled, unshelled
+        pattern: '\b(?:un)?shell(?:s|ed)?\b(?! (?:peas|beans|pistachios))'
+        unless: '{shelledFood}|\b(?:stuff|fill|bak(?:e|ing))|\binto (?:the |each )?(?:[a-z]+ )?shell'
+        unlessNearby: '\b(?:pasta|jumbo|al dente|pie|tart|pastry|taco|tostada|stuff)'
+        flag: *anatomyFlag
+      - keywords: claw, pincer, tomalley, carapace, antennae, beak, quill, innards, guts
+        pattern: '\b(?:claws?|pincers?|tomalley|carapace|antennae|beaks?|quills?|innards|guts)\b'
         flag: *anatomyFlag
 
   - categories: [meat, seafood]

@@ -18,6 +18,9 @@ roleSets:
       - id: precooked
         label: cold and quickly warmed dishes
         description: In this recipe it is already cooked when it goes in.
+      - id: warmed
+        label: brief simmering
+        description: In this recipe it goes in near the end and cooks briefly.
       - id: steamed-open
         label: steamed shellfish
         description: In this recipe it is steamed until the shells open.
@@ -82,6 +85,11 @@ roleSets:
       # Fillets are cooked before they are flaked into a mixture.
       - { role: pieces, title: 'cake, fishcake, patty, croquette', line: 'fillet, filet, fresh' }
       - { role: flaked, title: 'cake, fishcake, patty, burger, dip, pate, croquette' }
+      # "Stir in the shrimp and simmer for 2 minutes."
+      - role: warmed
+        line: shrimp, prawn, scallop, crawfish, crayfish, seafood, $pieceWords
+        sentence: $warmingWords, simmer, poach, boiling, turn off, off the heat
+        unless: { sentence: '$dryHeatWords, return, in batches' }
       - { role: pieces, line: $pieceWords }
       - { role: pieces, sentence: 'cube, chunk, bite size, bite sized, strip' }
       - { role: whole-cut, line: 'fillet, filet, steak, portion, side, loin' }

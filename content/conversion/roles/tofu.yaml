@@ -1,3 +1,12 @@
+phraseLists:
+  dryHeatWords: >-
+    fry, fried, frying, saute, sear, seared, browned, brown the, until brown, golden, crisp, crispy,
+    grill, grilled, broil, bake, baking, roast, oven, marinate, marinade, dredge, skewer, per side,
+    each side, all side, both side
+  warmingWords: >-
+    stir in, fold in, mix in, drop in, heated through, heat through, warmed through, warm through,
+    until hot
+
 roleSets:
   tofu:
     roles:
@@ -5,8 +14,21 @@ roleSets:
         label: fillings and dressings
         description: In this recipe it is blended or mashed.
       - { id: pieces, label: bite-size pieces, description: In this recipe it is cooked in pieces. }
+      - id: warmed
+        label: quickly warmed dishes
+        description: In this recipe it is only warmed or simmered.
     cues:
       - { role: blended, sentence: 'blender, food processor, puree, mash, until smooth' }
       - { role: blended, line: 'mashed, pureed, blended' }
-      - { role: pieces, line: $pieceWords }
-      - { role: pieces, sentence: 'cut, slice, dice, cube, fry, brown, grill, marinate' }
+      - { role: pieces, sentence: '$dryHeatWords, grate, grater, shred' }
+      - { role: warmed, sentence: $warmingWords }
+      # "Add the tofu. Cook until golden."
+      - { role: pieces, step: $dryHeatWords, unless: { sentence: 'simmer, broth, toss, top' } }
+      - { role: warmed, line: tofu }
+
+roleNotes:
+  # The options whose step browns the mushrooms end in a cut, so these patterns leave them out.
+  - { roles: [warmed], replacement: '(?:mushrooms|rounds)$', note: browned in oil beforehand }
+  - { roles: [warmed], replacement: '^(?:cauliflower|eggplant)', note: roasted beforehand }
+  - { roles: [warmed], replacement: firm tofu$, note: pressed }
+  - { roles: [precooked], replacement: 'oyster mushrooms', note: cooked in oil until browned }

@@ -130,7 +130,7 @@
       roles: [pieces, whole-cut, ground]
       prep:
         - Brown them in batches.
-        - Use a third less liquid, and simmer only until the other vegetables are tender.
+        - In a stew, use a third less liquid, and simmer only until the other vegetables are tender.
       tradeoffs: A dark, savory stew with a thinner gravy.
       limits: They need about 40 minutes, not hours. Use a third less liquid.
       convertible: false
@@ -141,7 +141,7 @@
       roles: [shredded, pieces]
       prep:
         - Rinse it and squeeze it dry.
-        - Brown it, simmer it in the sauce and pull it apart.
+        - Brown it in oil, simmer it in any sauce and pull it apart.
       tradeoffs: Shreds like a pot roast, with far less richness.
       limits: It is tender in about 40 minutes and gives off no juices.
       convertible: false
@@ -185,7 +185,7 @@
       components: ['1 lb young jackfruit, drained']
       prep:
         - Season it as you would the brisket, and brown it in oil.
-        - Simmer it in the sauce for about 40 minutes.
+        - Cook it with any sauce for only about 40 minutes.
       tradeoffs: Good for sandwiches and tacos.
       limits: It cannot be carved, and needs under an hour.
       convertible: false
@@ -220,7 +220,7 @@
       components: [12 oz king oyster mushrooms]
       prep:
         - Halve and score them.
-        - Sear well, then simmer or glaze them in the sauce for about 30 minutes.
+        - Sear or grill them until browned. In a sauce or soup, give them only about 30 minutes.
       tradeoffs: Meaty and juicy, with a lighter sauce.
       limits: They need about 30 minutes, not hours.
       convertible: false

@@ -16,7 +16,7 @@
     - id: bacon-mushrooms
       name: Smoky mushrooms
       components: [4 oz shiitake mushrooms, 1 tbsp olive oil, 1/2 tsp smoked paprika, 1/4 tsp salt]
-      roles: [fried]
+      roles: [fried, bulk]
       prep:
         - Slice the shiitake mushrooms thinly.
         - Toss with the olive oil, the smoked paprika and the salt.
@@ -29,7 +29,7 @@
     - id: bacon-tempeh
       name: Smoky tempeh
       components: [3 oz tempeh, 1 tbsp soy sauce, 2 tsp maple syrup, 1/2 tsp smoked paprika]
-      roles: [fried]
+      roles: [fried, bulk]
       prep:
         - Slice the tempeh thinly.
         - Coat with the soy sauce, the maple syrup and the smoked paprika, and leave for 15 minutes.
@@ -68,7 +68,7 @@
     - id: pancetta-mushrooms
       name: Salted shiitake mushrooms
       components: [6 oz shiitake mushrooms, 2 tbsp olive oil, 1/4 tsp salt]
-      roles: [fried]
+      roles: [fried, bulk]
       prep:
         - Dice the shiitake mushrooms.
         - Toss with the olive oil and the salt.

@@ -11,10 +11,10 @@
       roles: [pieces, shredded]
       prep:
         - Rinse and dry it.
-        - Brown it well in oil, then simmer it in the sauce for about 30 minutes.
+        - Brown it well in oil, then add it to any sauce.
       tradeoffs: Fibrous and tender in curry and biryani.
       limits: It needs about 30 minutes, not hours.
-      convertible: false
+      verbSets: [searing, shredding]
       rewrite: jackfruit
     - id: lamb-chickpeas
       name: Chickpeas

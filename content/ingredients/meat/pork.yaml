@@ -10,7 +10,7 @@
       components: ['12 oz young jackfruit, drained']
       prep:
         - Rinse it and squeeze it dry.
-        - Simmer it in the sauce for about 40 minutes, pull it apart and crisp it in a hot oven.
+        - Cook it with the seasonings and any sauce for only about 40 minutes.
       tradeoffs: Looks and shreds like pulled pork, but is much leaner.
       limits: It needs about 40 minutes, not hours, and some oil in place of the fat.
       convertible: false
@@ -240,7 +240,7 @@
       components: [8 oz tempeh]
       prep:
         - Cut it into thick fingers and steam for 10 minutes.
-        - Season it as you would the ribs, and cook it with the sauce for only about 30 minutes.
+        - Season it as you would the ribs, and cook it with any sauce for only about 30 minutes.
       tradeoffs: Firm and sticky. With no bones, you need half the weight.
       limits: It needs about 30 minutes, not hours.
       convertible: false
@@ -249,7 +249,7 @@
       components: [12 oz king oyster mushrooms]
       prep:
         - Halve and score them.
-        - Oil and season them, and cook them with the sauce for only about 30 minutes.
+        - Oil and season them, and cook them with any sauce for only about 30 minutes.
       tradeoffs: Juicy and chewy.
       limits: They are done in about 30 minutes.
       convertible: false

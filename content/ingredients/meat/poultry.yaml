@@ -1,7 +1,7 @@
 - id: chicken-breast
   name: Chicken breast
   emoji: 🍗
-  foods: [chicken breast, chicken cutlet]
+  foods: [chicken breast, whole chicken breast, chicken cutlet]
   roleSet: meat
   basis: 1 lb
   options:
@@ -306,7 +306,7 @@
       components: ['12 oz cauliflower, cut into florets']
       prep:
         - Toss the florets with oil and cornstarch.
-        - Roast for about 25 minutes, then add the sauce.
+        - Roast for about 25 minutes, then add any sauce.
       tradeoffs: Carries a sticky or hot sauce well.
       limits: It cooks faster than wings and softens soon after saucing.
       convertible: false

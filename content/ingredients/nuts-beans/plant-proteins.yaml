@@ -15,10 +15,22 @@
       tradeoffs: They slice, marinate and fry much as tofu does, with more chew.
       limits: They need no pressing and have little protein. They cannot be blended or served raw.
       verbSets: [searing]
+    - id: tofu-browned-mushrooms
+      name: Browned mushrooms
+      components: ['14 oz king oyster mushrooms, cubed']
+      roles: [warmed]
+      prep:
+        - Fry them in a little oil before they go into the dish.
+      tradeoffs: Savory and chewy in soups, curries and salads.
+      limits: They shrink and have little protein.
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: king oyster mushrooms
+          addPrepStep: Cut up {king oyster mushrooms} and fry them in a little oil until browned and tender, about 8 minutes.
     - id: tofu-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
-      roles: [pieces]
+      roles: [pieces, warmed]
       convertible: false
       prep:
         - Drain and dry them.
@@ -37,7 +49,7 @@
     - id: tofu-paneer
       name: Paneer
       components: [14 oz paneer]
-      roles: [pieces]
+      roles: [pieces, warmed]
       prep:
         - Cube it and brown it.
         - It needs no pressing.
@@ -97,6 +109,7 @@
   name: Tempeh
   emoji: 🫘
   foods: [tempeh]
+  roleSet: tofu
   basis: 8 oz
   options:
     - id: tempeh-mushrooms
@@ -130,6 +143,7 @@
   name: Seitan
   emoji: 🫘
   foods: [seitan]
+  roleSet: tofu
   basis: 8 oz
   options:
     - id: seitan-tofu

@@ -8,7 +8,7 @@
     - id: salmon-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it for 15 minutes.
         - Cut it into slabs or cubes and score the top.
@@ -19,7 +19,7 @@
     - id: salmon-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Halve them lengthwise, score them and brush with oil.
       tradeoffs: Juicy, and good with garlic, lemon or a sweet glaze.
@@ -46,7 +46,7 @@
     - id: salmon-chicken
       name: Chicken thighs
       components: [1 lb chicken thighs]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Use boneless thighs.
         - Cook them longer than the fish, to 165°F (74°C).
@@ -65,7 +65,7 @@
     - id: trout-tofu
       name: Thin tofu slabs
       components: ['1 lb firm tofu, sliced']
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Pat the slices dry and fry until golden.
       tradeoffs: Delicate with lemon and herbs.
@@ -75,7 +75,7 @@
     - id: trout-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Halve them lengthwise and score the cut side.
       tradeoffs: Juicy and mild, with more chew.
@@ -176,7 +176,7 @@
     - id: cod-tofu
       name: Firm tofu
       components: [1 lb firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it and cut it into slabs.
         - Lay a piece of nori on each for a taste of the sea.
@@ -187,7 +187,7 @@
     - id: cod-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       verbSets: [searing]
       prep:
         - Halve them lengthwise and score the cut side.
@@ -206,7 +206,7 @@
     - id: cod-blossom
       name: Banana blossom
       components: ['1 lb banana blossom, drained']
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Rinse canned blossom and squeeze it dry.
         - Coat it before frying.
@@ -232,7 +232,7 @@
     - id: halibut-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it and cut it into thick slabs.
       tradeoffs: Firm and mild, with a good crust.
@@ -242,7 +242,7 @@
     - id: halibut-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Halve them lengthwise and score the cut side.
       tradeoffs: Juicy and mild, with more chew.
@@ -260,7 +260,7 @@
     - id: halibut-cauliflower
       name: Cauliflower steaks
       components: ['1 lb cauliflower, cut into thick slices']
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Brown both sides, then roast until tender.
       tradeoffs: Sweet and nutty with lemon or caper sauces.
@@ -338,7 +338,7 @@
     - id: white-fish-tofu
       name: Firm tofu
       components: [1 lb firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Pat it dry and cut it to the size of the fish.
       tradeoffs: Mild, and it holds together in curries and pans.
@@ -357,7 +357,7 @@
     - id: white-fish-mushrooms
       name: Oyster mushrooms
       components: [1 lb oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Keep them in flat clusters and press them into a hot pan.
       tradeoffs: Delicate, with crisp edges.
@@ -366,7 +366,7 @@
     - id: white-fish-chicken
       name: Chicken cutlets
       components: [1 lb chicken cutlets]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Pound them thin.
         - Cook them longer than the fish, to 165°F (74°C).
@@ -401,7 +401,7 @@
     - id: swordfish-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it for 20 minutes.
         - Cut it into steaks or cubes and oil them well.
@@ -412,7 +412,7 @@
     - id: swordfish-mushrooms
       name: King oyster mushrooms
       components: [1 lb king oyster mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Halve them lengthwise and score the cut side.
       tradeoffs: Dense and juicy.
@@ -437,7 +437,7 @@
     - id: tuna-steak-tofu
       name: Extra-firm tofu
       components: [1 lb extra-firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it, cut it into steaks and marinate for 30 minutes.
       tradeoffs: Takes a crust and a dipping sauce well.
@@ -447,7 +447,7 @@
     - id: tuna-steak-portobello
       name: Portobello mushrooms
       components: [1 lb portobello mushrooms]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Remove the stems and brush with the marinade.
       tradeoffs: Meaty and dark.
@@ -457,7 +457,7 @@
     - id: tuna-steak-swordfish
       name: Swordfish
       components: [1 lb swordfish]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Pat the steaks dry and oil them.
       tradeoffs: Just as firm, and milder.
@@ -483,7 +483,7 @@
     - id: mackerel-eggplant
       name: Eggplant
       components: ['12 oz eggplant, sliced']
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Score the slices and fry them in oil until soft.
       tradeoffs: Rich and silky under a glaze or tomato sauce.
@@ -492,7 +492,7 @@
     - id: mackerel-trout
       name: Trout
       components: [8 oz trout]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Cook it skin side down.
       tradeoffs: Milder and less oily.

@@ -28,7 +28,7 @@
     - id: tuna-tofu
       name: Extra-firm tofu
       components: [5 oz extra-firm tofu]
-      roles: [whole-cut, pieces]
+      roles: [whole-cut, pieces, warmed]
       prep:
         - Press it, then cut it up and season it well.
       tradeoffs: Firm pieces with plenty of protein.

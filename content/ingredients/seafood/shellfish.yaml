@@ -20,6 +20,18 @@
           matchVerb: [cook, saute, sear, fry, grill, broil, simmer, poach, roast]
           timeDeltaMin: 2
           timeThresholdMin: 1
+    - id: shrimp-browned-mushrooms
+      name: Browned mushrooms
+      components: ['1 lb king oyster mushrooms, thickly sliced']
+      roles: [warmed]
+      prep:
+        - Fry them in a little oil before they go into the dish.
+      tradeoffs: Springy and savory in soups, curries and sauces.
+      limits: They shrink and have little protein.
+      stepRules:
+        - verbSets: [ordinary, searing]
+          rewrite: king oyster mushrooms
+          addPrepStep: Fry {king oyster mushrooms} in a little oil until lightly browned, about 5 minutes.
     - id: shrimp-palm
       name: Hearts of palm
       components: ['1 lb hearts of palm, drained and sliced']

@@ -144,5 +144,5 @@ it('asks for oil where a dry skillet is heated a sentence earlier', () => {
     ['1 lb ground beef'],
     'Heat a wide skillet over high heat. Add the beef.',
   );
-  expect(step.text).toContain('so do add a little oil');
+  expect(step.text).toContain('Heat a little oil in a wide skillet');
 });

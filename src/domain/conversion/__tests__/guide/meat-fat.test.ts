@@ -14,8 +14,7 @@ it.each([
   { text: 'Soften the leek in the bacon fat.', expected: 'Soften the leek in a little oil.' },
   {
     text: 'Stir until most of the fat has rendered.',
-    expected:
-      'Stir until lightly browned. The vegan bacon gives off no fat, so do add a little oil.',
+    expected: 'Stir with a little oil until lightly browned.',
   },
   { text: 'Scrape up the drippings.', expected: 'Scrape up any browned bits.' },
   { text: 'Reserve the bacon fat.', expected: 'Set aside a little oil.' },
@@ -30,7 +29,7 @@ it.each([
 
 it('advises oil for a pan that the recipe leaves dry', () => {
   expect(convertStep(['4 slices bacon'], 'Crisp the bacon in a dry pan.').text).toBe(
-    'Crisp the vegan bacon in a dry pan. The vegan bacon gives off no fat, so do add a little oil.',
+    'Crisp the vegan bacon in a lightly oiled pan.',
   );
 });
 

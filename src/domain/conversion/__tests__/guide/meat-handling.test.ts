@@ -67,7 +67,7 @@ it('adds oil where a step counts on the fat in the same pan', () => {
     ['4 slices bacon', '1 leek'],
     'Fry the bacon. Soften the leek in the same pan.',
   );
-  expect(step.text).toContain('so do add a little oil.');
+  expect(step.text).toContain('in the same pan with a little oil.');
 });
 
 it('drops the juices that collected under the meat', () => {
@@ -76,15 +76,15 @@ it('drops the juices that collected under the meat', () => {
 });
 
 it.each([
-  { text: 'Brown the beef in a wok.', hasNote: true },
-  { text: 'Warm the oil. Brown the beef in a wok.', hasNote: false },
-])('asks for oil only in a dry pan: "$text"', ({ text, hasNote }) => {
-  expect(convertStep(['1 lb ground beef'], text).text.includes('add a little oil')).toBe(hasNote);
+  { text: 'Brown the beef in a wok.', hasOil: true },
+  { text: 'Warm the oil. Brown the beef in a wok.', hasOil: false },
+])('asks for oil only in a dry pan: "$text"', ({ text, hasOil }) => {
+  expect(convertStep(['1 lb ground beef'], text).text.includes('with a little oil')).toBe(hasOil);
 });
 
-it('warns that vegan bacon crisps sooner', () => {
+it('shortens the frying time of vegan bacon', () => {
   expect(convertStep(['4 slices bacon'], 'Fry the bacon for 12 minutes.').text).toBe(
-    'Fry the vegan bacon for 12 minutes. Check the vegan bacon after 5 minutes, as it crisps sooner.',
+    'Fry the vegan bacon for about 5 minutes.',
   );
 });
 
