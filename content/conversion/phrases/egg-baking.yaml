@@ -16,7 +16,7 @@ phraseGroups:
       # "Until golden, puffed and set."
       - keywords: puffed, puffy
         pattern: '(?<={bakedLook}), {puffedLook},? and (?={bakedLook})'
-        roles: &fillingRoles [custard, savory-custard, thin-savory-custard, omelet]
+        roles: &fillingRoles [custard, baked-filling, savory-custard, thin-savory-custard, omelet]
         rewrite: ' and '
       - keywords: light and puffy, light and puffed
         pattern: '(?<=\b(?:until|is|are) )light and {puffedLook}{lookEnd}'
@@ -31,7 +31,7 @@ phraseGroups:
       # "Bake until the meringue is golden."
       - keywords: meringue, peak, tip
         pattern: '^(?=.*{goesInOven})(?=.*\b(?:meringue|peaks|tips)\b)'
-        roles: [separated, whipped]
+        roles: [separated, whipped, folded-batter]
         replacement: &meringueSwap aquafaba|slurry
         flag: &toppingFlag Aquafaba meringue sinks in the oven. Do any baking that the base needs without it, then add it and brown it with a kitchen torch or briefly under the broiler.
       - keywords: bake, oven
@@ -59,6 +59,26 @@ phraseGroups:
         roles: [omelet]
         replacement: chickpea
         flag: Chickpea batter is bitter while moist, so cook it until firm and dry in the middle. Allow about 4 minutes a side for an omelet, and 25 to 30 minutes at 375°F (190°C) for a frittata.
+      # "Bake until set, 15 to 20 minutes."
+      - keywords: bake
+        pattern: '^(?=.*\bbake\b)(?=.*\b(?:set|firm|clean)\b).*(?<!\d)(?:1?\d|20) min'
+        unless: more|additional|another|longer|further|hour|continue|weights
+        roles: [savory-custard, thin-savory-custard]
+        replacement: tofu|chickpea
+        note: The {replacement} sets slowly, so allow 10 to 15 minutes more, until the middle is firm.
+      # "Beat the whites to stiff peaks, about 3 minutes."
+      - keywords: peak
+        pattern: '{food}.*\bpeaks?\b.*(?<!\d)[1-6] min'
+        roles: [whipped]
+        replacement: aquafaba
+        note: Aquafaba whips slowly, so allow 10 to 15 minutes in all.
+      # Swiss meringue: "Set the bowl of whites and sugar over simmering water."
+      - keywords: simmering water, double boiler, bain marie
+        pattern: '\bsugar\b|{food}'
+        unless: chocolate|yolk|gelatin
+        roles: [whipped]
+        replacement: aquafaba
+        flag: Aquafaba needs no cooking, and it whips poorly while hot. Warm it only until the sugar dissolves, let it cool, then whip it with ¼ tsp of cream of tartar for 10 to 15 minutes. It is softer than egg meringue, so serve it the same day.
       - keywords: poach
         pattern: '\bpoach\b.*(?:meringue|{food})'
         roles: [separated, whipped, meringue, low-sugar-meringue, meringue-topping]

@@ -16,7 +16,8 @@ phraseGroups:
     rules:
       - keywords: boil, simmer
         pattern: '^\(?{doNotBoil}[.!) ]*$'
-        roles: &starchRoles [stirred-custard, separated, meringue, meringue-topping]
+        roles:
+          &starchRoles [stirred-custard, stirred-filling, separated, meringue, meringue-topping]
         replacement: slurry
         remove: sentence
       - keywords: boil, simmer
@@ -27,8 +28,21 @@ phraseGroups:
       # "Boil the jars and process for 10 minutes."
       - keywords: process, canner
         pattern: '\bcanner\b|\b(?:boil(?:ing)?|jars)\b.*\bprocess\b|\bprocess (?:the )?jars\b'
-        roles: [stirred-custard]
+        roles: [stirred-custard, stirred-filling]
         flag: This canning time was not tested with {replacement}. Do not can it. Keep it in the fridge for up to 5 days.
+      # "Remove from the heat and stir in the yolks", with no more cooking.
+      - keywords: from heat, from the heat, off the heat, off heat
+        pattern: '\b(?:from|off) (?:the )?heat\b.*\b(?:stir|whisk|beat) in{object}'
+        unlessNearby: '\breturn|\bback (?:to|in|into|on|over)\b|\bbake\b'
+        roles: [stirred-custard]
+        replacement: slurry
+        note: Once the {replacement} is in, bring the mixture back to a bubble for 1 minute to cook the starch.
+      # "Stir over low heat until the sauce coats a spoon."
+      - keywords: thicken, thickened, coat
+        pattern: '\b(?:cook|heat|simmer(?:ing)?)\b.*\buntil\b.*\b(?:thicken(?:s|ed)?|coats? (?:a|the) (?:back|spoon))\b'
+        roles: [emulsion, enrichment]
+        replacement: tofu|coconut cream
+        note: The {replacement} does not thicken with heat. If the mixture stays thin, stir in 1 tsp of cornstarch mixed with cold water for each cup (240 ml), and let it bubble.
       - keywords: tempered mixture, tempered custard
         pattern: '\btempered (?=mixture|custard)'
         rewrite: ''
@@ -41,7 +55,7 @@ phraseGroups:
       - keywords: simmering water, double boiler
         pattern: '\b1[4-7]\d ?(?:[°º˚F]|degrees)'
         unless: whites|chocolate
-        roles: [custard]
+        roles: [custard, baked-filling]
         replacement: slurry|tofu
         flag: The {replacement} thickens only near a boil. Stir it over direct heat until it bubbles.
       # "Until a thermometer registers 170°F."
@@ -60,8 +74,12 @@ phraseGroups:
         unless: chocolate
         remove: sentence
       # "Whisk constantly so that the eggs do not scramble."
-      - keywords: curdle, curdling, scramble, scrambled, scrambling, from cooking, cooking the, not cook, don't cook, not to cook
+      - keywords: curdle, curdling, scramble, scrambled, scrambling, from cooking, without cooking, cooking the, not cook, don't cook, not to cook
         pattern: ',? (?:{preventCurdling}|{lestCurdling}|{carefulOfCurdling}|{lestScrambledEggs}|(?:but|and) {doesNot} {curdleWord})(?: (?:when|as|while) [^.,;)!]*)?(?=[.,;)!]|$)'
+        rewrite: ''
+      # "Keep the heat low or you risk cooking the whites."
+      - keywords: risk, or else, otherwise, or you, or the
+        pattern: '[,;]? (?:or(?: else)?|otherwise,?) (?:you(?:.ll| will| may| might| could)? (?:(?:run the )?risk (?:of )?)?(?:(?:over)?cook(?:ing)?|{curdleWord}){object}|(?:the )?{food} (?:will|may|might|could|can) (?:(?:over)?cook|{curdleWord}|(?:become|get|turn|be) (?:too )?(?:firm|tough|rubbery|dry)))[^.;()!]*'
         rewrite: ''
       # "If you rush, you will end up with scrambled eggs."
       - keywords: scrambled egg

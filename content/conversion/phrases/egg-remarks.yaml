@@ -49,7 +49,15 @@ phraseGroups:
       # "Separate the eggs, putting the whites in a clean bowl."
       - keywords: separate
         pattern: '{separateEggs},? (?:putting|placing|dropping|and (?:put|place))\b'
-        roles: &splitRoles [separated, separated-chilled, baked-foam, meringue, meringue-topping]
+        roles:
+          &splitRoles [
+            separated,
+            separated-chilled,
+            baked-foam,
+            folded-batter,
+            meringue,
+            meringue-topping,
+          ]
         rewrite: put
       - keywords: separate
         pattern: '^{separateEggs}[. ]*$'
@@ -63,6 +71,7 @@ phraseGroups:
             separated,
             separated-chilled,
             baked-foam,
+            folded-batter,
             whipped,
             meringue,
             meringue-topping,

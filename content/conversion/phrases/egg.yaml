@@ -93,6 +93,16 @@ phraseGroups:
         pattern: '\b{oneAtATime}(?:(?<={mixingVerb}.*)|(?=.*{mixingVerb}))'
         unless: '\b(?:dip|dredge|dunk|coat|working|soak|brush|roll|slices?|pieces?)\b'
         rewrite: a little at a time
+      # "Add one egg at a time, beating the first in before adding the second."
+      - keywords: the first, one before, previous one
+        pattern: '(?<={oneAtATime}.*ing )(?:the first(?: {food}| one)?|one)(?= (?:in|into|well|before|fully|completely|thoroughly)\b)'
+        rewrite: each addition
+      - keywords: the second, the other
+        pattern: '(?<={oneAtATime}.*\bbefore [a-z ]{0,16}the )(?:second|other)(?: {food}| one)?(?=[.,;)]|$)'
+        rewrite: next
+      - keywords: previous one, last one
+        pattern: '(?<=\bat a time.*\b(?:previous|last) )one\b'
+        rewrite: addition
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}(?: addition)?'
         unless: '\b(?:top|sprinkle|season|place|slide|over|around)\b'
@@ -106,6 +116,10 @@ phraseGroups:
         pattern: '(?<=\bto (?:make|create|form) )an {food}'
         roles: [dough, binder]
         rewrite: a glaze
+      # "Keep one yolk for the egg wash."
+      - keywords: egg wash
+        pattern: '(?<=\b(?:reserv|sav|keep|aside)[^.;]* for )(?:the |an )?(?=egg wash){food}'
+        rewrite: the glaze
       - keywords: make, create, form
         pattern: ',? to (?:make|create|form) (?:an? )?(?:smooth |thin )?{food}(?=[.,;]|$)'
         roles: [coating]

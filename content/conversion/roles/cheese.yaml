@@ -31,6 +31,24 @@ roleSets:
         sentence: microwave, melt
         later: dough
 
+  processed-cheese:
+    roles:
+      - id: candy
+        label: fudge and candy
+        description: In this recipe it makes a sweet smooth and firm.
+        flag: '{replacement} tastes savory and will not blend smoothly into a sweet. Use half its weight of vegan cream cheese instead, and add powdered sugar until the mixture is stiff.'
+    cues:
+      - {
+          role: candy,
+          title: 'fudge, candy, truffle, frosting',
+          unless: { siblings: $savoryFoods },
+        }
+      - {
+          role: candy,
+          siblings: ['cocoa, vanilla', $sweeteners],
+          unless: { siblings: $savoryFoods },
+        }
+
   hard-cheese:
     roles:
       - id: seasoning

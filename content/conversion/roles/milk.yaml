@@ -39,6 +39,11 @@ roleSets:
         description: In this recipe its solids are the body of the sweet.
         flag: 'This sweet is made of milk solids, and {replacement} will not thicken or brown the same way. Use a recipe written for it.'
     cues:
+      # Pudding mix that is baked in a cake batter does not have to set.
+      - role: sweet
+        step: [cake mix, pudding, batter]
+        later: bake
+        unless: { step: 'hole, cool, cooled, refrigerate, chill' }
       - &instantPuddingCue
         role: instant-pudding
         siblings: [instant, pudding]

@@ -12,6 +12,9 @@
         [
           whipped,
           baked-foam,
+          folded-batter,
+          rich-cake,
+          microwave-cake,
           binder,
           savory-binder,
           dough,
@@ -82,7 +85,7 @@
     - id: egg-white-cornstarch
       name: Cornstarch and water
       components: [2 tsp cornstarch, 2 tbsp water]
-      roles: [custard, thin-custard]
+      roles: [custard, baked-filling, thin-custard]
       prep:
         - Whisk the cornstarch into the water until smooth.
       tradeoffs: Firms up a baked filling, with no flavor of its own.

@@ -28,10 +28,23 @@
         - verbSets: [ordinary, tempering]
           rewrite: coconut slurry
           addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
+    - id: egg-yolk-cornstarch-firm
+      name: Extra cornstarch and coconut cream
+      components: [2 tsp cornstarch, 1 tbsp coconut cream]
+      roles: [stirred-filling]
+      prep:
+        - Whisk the cornstarch into the coconut cream until smooth.
+        - Cook it with the other liquids until it bubbles.
+      tradeoffs: Sets a tart or bar filling firmly enough to slice. Paler, with a hint of coconut.
+      limits: It must boil and then chill to set. Too stiff for a sauce.
+      stepRules:
+        - verbSets: [ordinary, tempering]
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
     - id: egg-yolk-cornstarch-baked
       name: Cornstarch and coconut milk
       components: [1 1/2 tsp cornstarch, 1 tbsp coconut milk]
-      roles: [custard, thin-custard, separated]
+      roles: [custard, baked-filling, thin-custard, separated]
       prep:
         - Whisk the cornstarch into the coconut milk until smooth.
       tradeoffs: Firms up cheesecake, pumpkin pie and bread pudding. Paler than yolk.
@@ -68,7 +81,7 @@
     - id: egg-yolk-tofu
       name: Silken tofu and oil
       components: [1 tbsp silken tofu, 1 tsp sunflower oil]
-      roles: [emulsion, enrichment, binder, savory-binder, dough, pasta]
+      roles: [emulsion, enrichment, binder, rich-cake, microwave-cake, savory-binder, dough, pasta]
       prep:
         - Blend the silken tofu with the sunflower oil until completely smooth.
       tradeoffs: Gives body to sauces and batters, with a milder taste.
@@ -105,7 +118,10 @@
           binder,
           savory-binder,
           dough,
+          rich-cake,
           custard,
+          baked-filling,
+          stirred-filling,
           stirred-custard,
           thin-custard,
           savory-custard,

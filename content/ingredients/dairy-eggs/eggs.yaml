@@ -25,7 +25,7 @@
     - id: egg-replacer
       name: Egg replacer powder
       components: [1 1/2 tsp egg replacer, 2 tbsp water]
-      roles: [binder, savory-binder, rich-cake, low-flour-batter]
+      roles: [binder, savory-binder, rich-cake, microwave-cake, low-flour-batter]
       maxQty: 4
       prep:
         - Whisk the egg replacer into the water until smooth.
@@ -50,7 +50,7 @@
     - id: egg-tofu-custard
       name: Silken tofu and cornstarch
       components: [1/4 cup silken tofu, 1 tbsp cornstarch]
-      roles: [custard, thin-custard]
+      roles: [custard, baked-filling, thin-custard]
       prep:
         - Blend the silken tofu with the cornstarch until completely smooth.
       tradeoffs: Sets soft and creamy in cheesecake, pumpkin pie and bread pudding. Paler than egg.
@@ -62,7 +62,7 @@
     - id: egg-cornstarch-custard
       name: Cornstarch and coconut milk
       components: [1 tbsp cornstarch, 3 tbsp coconut milk]
-      roles: [custard, thin-custard]
+      roles: [custard, baked-filling, thin-custard]
       prep:
         - Whisk the cornstarch into the coconut milk until smooth.
       tradeoffs: Sets like a pudding, with a hint of coconut.
@@ -80,6 +80,19 @@
         - Cook it with the other liquids until it bubbles.
       tradeoffs: Thick and smooth in curd, pudding and ice cream. Paler, with a hint of coconut.
       limits: It must simmer to thicken, even where the recipe says not to boil.
+      stepRules:
+        - verbSets: [ordinary, tempering]
+          rewrite: coconut slurry
+          addPrepStep: Whisk {cornstarch} into {coconut cream} to make a smooth coconut slurry. It needs more heat than egg to thicken, so when you cook it, finish over direct heat until it bubbles.
+    - id: egg-cornstarch-firm
+      name: Extra cornstarch and coconut cream
+      components: [4 tsp cornstarch, 2 tbsp coconut cream]
+      roles: [stirred-filling]
+      prep:
+        - Whisk the cornstarch into the coconut cream until smooth.
+        - Cook it with the other liquids until it bubbles.
+      tradeoffs: Sets a tart or bar filling firmly enough to slice. Paler, with a hint of coconut.
+      limits: It must boil and then chill to set. Too stiff for a sauce.
       stepRules:
         - verbSets: [ordinary, tempering]
           rewrite: coconut slurry
@@ -228,7 +241,7 @@
     - id: egg-yogurt-baking-powder
       name: Soy yogurt and baking powder
       components: [3 tbsp soy yogurt, 1/2 tsp baking powder]
-      roles: [unleavened-cake]
+      roles: [unleavened-cake, pound-cake]
       maxQty: 4
       prep:
         - Stir the baking powder into the recipe's flour.
@@ -242,7 +255,7 @@
     - id: egg-applesauce-baking-powder
       name: Applesauce and baking powder
       components: [3 tbsp applesauce, 1/2 tsp baking powder]
-      roles: [unleavened-cake]
+      roles: [unleavened-cake, pound-cake]
       maxQty: 3
       prep:
         - Stir the baking powder into the recipe's flour.
@@ -321,7 +334,8 @@
     - id: egg-separated
       name: Aquafaba, cornstarch and coconut cream
       components: [2 tbsp aquafaba, 1 1/2 tsp cornstarch, 1 tbsp coconut cream]
-      roles: [separated, baked-foam, meringue, meringue-topping, whipped, wash, coating]
+      roles:
+        [separated, baked-foam, folded-batter, meringue, meringue-topping, whipped, wash, coating]
       maxQty: 6
       prep:
         - For the yolks, whisk the cornstarch into the coconut cream.

@@ -387,6 +387,7 @@
   name: American cheese
   emoji: 🧀
   foods: [american cheese]
+  roleSet: processed-cheese
   basis: 4 oz
   options:
     - id: american-cheese-vegan

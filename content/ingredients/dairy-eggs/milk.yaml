@@ -188,7 +188,7 @@
         - verbSets: [ordinary, melting, tempering]
           rewrite: reduced rice milk
           addPrepStep:
-            Simmer {rice milk} in a wide pan for about 25 minutes, until reduced by half. Let it
+            Simmer {rice milk} in a wide pan until reduced by half, about 10 minutes for each cup (240 ml). Let it
             cool.
     - id: evaporated-milk-half-and-half
       name: Half-and-half
@@ -228,7 +228,7 @@
         - verbSets: [ordinary, melting, whipping]
           rewrite: condensed coconut milk
           addPrepStep:
-            Simmer {coconut milk} with {sugar} for about 40 minutes, stirring often, until reduced
+            Simmer {coconut milk} with {sugar} for about 20 minutes for each cup (240 ml) of liquid, stirring often, until reduced
             by half. Let it cool.
     - id: condensed-milk-evaporated
       name: Evaporated milk and sugar

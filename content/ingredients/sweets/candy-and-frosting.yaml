@@ -164,7 +164,7 @@
       stepRules:
         - verbSets: [ordinary, melting]
           rewrite: vegan caramel
-          addPrepStep: Simmer {coconut cream}, {brown sugar} and {salt} for 15 minutes, stirring, until thick. Let it cool.
+          addPrepStep: Simmer {coconut cream}, {brown sugar} and {salt}, stirring, until thick enough to coat a spoon, 5 to 15 minutes depending on the amount. Let it cool.
     - id: caramel-sauce-date-caramel
       name: Date caramel
       components:
@@ -200,14 +200,14 @@
       name: Simmered coconut milk and brown sugar
       components: [2 1/2 cup coconut milk, 3/4 cup brown sugar, 1/4 tsp salt]
       prep:
-        - Simmer everything in a wide pan for about 45 minutes, stirring often, until thick.
+        - Simmer everything gently, stirring often, until reduced by half and thick.
         - Chill before spreading.
       tradeoffs: Dark and sticky, with a coconut flavor.
       limits: It is softer, so keep pies and sandwich cookies chilled. Light coconut milk stays runny.
       stepRules:
         - verbSets: [ordinary, melting]
           rewrite: vegan dulce de leche
-          addPrepStep: Simmer {coconut milk}, {brown sugar} and {salt} in a wide pan for about 45 minutes, stirring often, until thick. Chill.
+          addPrepStep: Simmer {coconut milk}, {brown sugar} and {salt} gently in a pan, stirring often, until reduced by half and thick enough to coat a spoon. Allow about 15 minutes for each cup (240 ml) of liquid, and watch that it does not scorch. Chill.
     - id: dulce-de-leche-dates
       name: Date caramel
       components: ['1 1/4 cup dates, pitted', '1/3 cup water, hot', 1/4 tsp salt]

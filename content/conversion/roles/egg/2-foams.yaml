@@ -107,6 +107,18 @@ roleSets:
         sentence: *bothParts
         later: $ovenWords
         unless: *partLines
+      # Three or more whipped whites in a leavened cake or a baked filling.
+      - role: folded-batter
+        sentence: white
+        siblings: $sweetBakeFoods
+        later: ['peak, stiff, stiffly, until firm', 'fold, folding', bake]
+        grams: { min: 85 }
+        recipe: batter, flour, yolk
+        unless:
+          line: yolk
+          group: frosting, icing, buttercream, meringue, mousse, topping
+          title: $flourSetBakes, $chilledDesserts, meringue, pavlova, macaron, dacquoise
+          later: crisp
       - role: separated-chilled
         title: $chilledDesserts
         sentence: [yolk, white]

@@ -2,11 +2,22 @@ roleSets:
   egg:
     cues:
       # Egg on the outside of the food.
+      - role: baked-filling
+        title: french toast, pain perdu
+        later: [bake, 'pour, casserole, overnight']
+        unless: { later: '$fryingPans, griddle', siblings: $savoryFoods }
       - { role: custard, title: 'french toast, pain perdu, eggy bread' }
       - role: coating
         isExplicit: true
         sentence: $dipWords
         recipe: $crumbFoods
+        unless: { sentence: 'bread slice, slice of bread' }
+      # Sugared or spiced nuts.
+      - role: coating
+        line: white
+        title: nut, pecan, walnut, almond, peanut, cashew, seed
+        later: coat, coated, toss
+        unless: { siblings: $batterFlours }
       - role: omelet
         sentence: $dipWords
         siblings: $savoryFoods

@@ -52,7 +52,7 @@ roleSets:
         line: yolk
         siblings: $savoryFoods
         sentence: temper, tempered, ladle, soup, sauce, lemon juice, mustard, vinegar
-        unless: { sentence: 'flour, ricotta, vanilla' }
+        unless: { sentence: 'flour, ricotta, vanilla', title: 'cake, patty, burger, croquette' }
       - role: strands
         step: strand, ribbon, wisp, thread, egg drop, drizzle, drizzling, thin stream
         later: broth, stock, soup, stew, simmer

@@ -28,6 +28,19 @@ roleSets:
           siblings: $leaveners, $savoryFoods, flour, bread, brioche, challah, cream cheese, pumpkin
           title: bread, cheesecake, rice
           line: white
+      # A curd or custard for a tart or bars, with no starch or gelatin of its own.
+      - role: stirred-filling
+        title: $slicedDesserts
+        siblings: $sweeteners, condensed milk, agave
+        step: $stoveWords, $custardLiquids, juice
+        later: [$stoveWords, $thickeningWords]
+        grams: { min: 52 }
+        unless:
+          line: white
+          title: ice cream, frozen, brownie, pecan, pumpkin
+          group: $crustGroups, sauce, ice cream, anglaise
+          siblings: $savoryFoods, cornstarch, cornflour, gelatin, gelatine, tapioca
+          step: flour, batter, dough, dry ingredients, cream cheese, ricotta
       # Yolks cooked with milk or juice, as for a cream pie or a curd.
       - role: stirred-custard
         step: [$stoveWords, $thickeningWords]
@@ -92,92 +105,3 @@ roleSets:
           siblings: $savoryFoods, $custardSolids, $structureFoods, $leaveners
           line: white
           title: bread
-      # A cheesecake on a cake base, or in a leavened crust.
-      - role: custard
-        title: cheesecake, cheese cake, cheese tart, ricotta tart, ricotta pie
-        step: cream cheese, ricotta, mascarpone
-        siblings: $sweeteners
-        unless: { siblings: $savoryFoods }
-      - role: custard
-        group: 'custard, curd, pastry cream, creme patissiere, creme anglaise, cheesecake'
-      - role: enrichment
-        title: $chilledDesserts, pot de creme
-        later: chill, refrigerate, fridge, freeze, freezer, refrigerator, serve, spread, beat, blend
-        unless: { later: bake }
-      - { role: enrichment, group: $chilledDesserts, unless: { later: bake } }
-      - role: savory-custard
-        title: custard, cheesecake, pudding, clafoutis, clafouti
-        siblings: garlic, onion, leek, shallot, scallion, chive, cheddar, gruyere, parmesan, broccoli
-        unless: { group: $doughGroups }
-      # The cake layer under a cheesecake.
-      - role: binder
-        title: brownie, blondie, cookie, cupcake, muffin
-        recipe: cream cheese
-        step: [flour, 'chocolate, cocoa, $leaveners']
-        unless: { step: cream cheese }
-      - role: custard
-        title: >-
-          custard, creme brulee, curd, ice cream, gelato, cheesecake, cheese cake, pumpkin pie, sweet
-          potato pie, pecan pie, lime pie, cream pie, chess pie, meringue pie, lemon bar, lemon square,
-          lemon tart, butter tart, bread pudding, butter pudding, rice pudding, banana pudding, potato
-          pudding, corn pudding, noodle kugel, sweet potato casserole, eggnog, tiramisu, clafoutis,
-          clafouti, flognarde
-        unless: { group: $doughGroups, siblings: $leaveners, recipe: garlic }
-      - {
-          role: custard,
-          title: bread pudding,
-          unless: { group: $doughGroups, sentence: flour, siblings: yeast },
-        }
-      # A pie that is only chilled.
-      - role: enrichment
-        title: pie, dessert
-        later: chill, refrigerate
-        siblings: $sweeteners
-        unless: { later: '$ovenWords, cook, dough' }
-      # A cheesecake layer in any bake.
-      - role: custard
-        siblings: ['cream cheese, ricotta, cottage cheese, mascarpone', $sweeteners]
-        step: cream cheese, ricotta, cottage cheese, mascarpone
-        unless:
-          step: '$batterFlours, dry ingredients, dough, butter'
-          siblings: $savoryFoods
-          title: 'bread, loaf, pancake, waffle'
-      # A filling that is poured over a crust.
-      - role: custard
-        title: pie, tart, tartlet
-        siblings: $sweeteners, condensed milk, corn syrup, golden syrup
-        later: [$pieShells, 'pour, fill, filling, spoon', $ovenWords]
-        unless:
-          step: '$leaveners, ground almond, almond flour, frangipane, dough'
-          siblings: $savoryFoods
-          group: $doughGroups
-      - role: custard
-        step: ['lemon juice, lime juice, corn syrup', $pieShells, pour]
-        siblings: $sweeteners
-        unless: { siblings: $savoryFoods }
-      - role: custard
-        title: pie
-        siblings:
-          ['pie crust, piecrust, pie shell, pastry shell, pie dough, pate brisee', $sweeteners]
-        grams: { min: 90 }
-        unless: { siblings: '$savoryFoods, $leaveners' }
-      # The topping of citrus bars.
-      - role: custard
-        title: bar, square, slice
-        siblings: ['lemon, lime, orange', $sweeteners]
-        grams: { min: 140 }
-        unless: { siblings: $leaveners }
-      # A sweet bake that is mostly milk or soft cheese.
-      - role: custard
-        siblings: ['milk, half and half, ricotta, cream cheese', $sweeteners]
-        recipe: bake
-        weightRatio: { to: $batterFlours, min: 1.5 }
-        unless:
-          siblings: '$savoryFoods, $leaveners, chocolate, cocoa'
-          title: '$cakeTitles, crepe, pancake, blintz, bread, loaf, muffin'
-          line: white
-      # Bread soaked in sweet milk.
-      - role: custard
-        siblings: ['bread, brioche, challah, croissant, panettone', $custardLiquids, $sweeteners]
-        step: $custardLiquids
-        unless: { siblings: 'flour, baking mix, yeast, $savoryFoods' }

@@ -2,6 +2,11 @@ roleSets:
   egg:
     cues:
       # Batters and doughs.
+      - role: microwave-cake
+        title: $cakeTitles, mug, microwave, brownie, muffin, pudding
+        siblings: $sweetBakeFoods
+        later: microwave
+        unless: { recipe: 'preheat, preheated, heat the oven, heat oven, degree, $fryingPans' }
       - role: base
         title: pancake
         grams: { min: 90 }
@@ -42,6 +47,11 @@ roleSets:
           title: 'cake, fritter, ball, dumpling, stir fried'
       # Yolks whose whites are whipped, so that the directions do not call both "aquafaba".
       - { role: separated, line: yolk, siblings: egg white, recipe: 'peak, stiff' }
+      - role: pound-cake
+        title: pound cake
+        siblings: [flour, $sweeteners]
+        grams: { min: 140 }
+        unless: { line: 'yolk, white', siblings: 'self raising, self rising, cake mix' }
       - role: unleavened-cake
         title: pound cake
         siblings: [flour, $sweeteners]
@@ -72,19 +82,3 @@ roleSets:
         siblings: [cake mix, pudding]
         step: pudding
         grams: { min: 190 }
-      - role: rich-cake
-        title: $cakeTitles, traybake
-        siblings: $leaveners
-        grams: { min: 140 }
-        weightRatio: { to: $batterFlours, min: 0.8 }
-        unless: { line: 'yolk, white' }
-      - { role: binder, siblings: $leaveners }
-      - role: unleavened-cake
-        title: $cakeTitles
-        siblings: [flour, $sweeteners]
-        later: bake
-        unless: { line: yolk, siblings: $savoryFoods, step: dough }
-      - role: pasta
-        recipe: pasta, noodle, ravioli, tortellini, tagliatelle, fettuccine, pappardelle, pierogi
-        step: ['flour, semolina', 'dough, knead, well in the center, well in the centre']
-        unless: { sentence: 'ricotta, potato, parmesan, cheese, filling' }

@@ -51,6 +51,12 @@ roleSets:
         later: bake
         grams: { min: 190 }
         weightRatio: { to: $batterFlours, min: 3 }
+      # A pasta or vegetable bake that is unmolded or cut into wedges.
+      - role: savory-custard
+        siblings: $savoryFoods
+        later: [bake, 'into wedge, springform, unmold, invert, side of pan, side of the pan']
+        grams: { min: 85 }
+        unless: { siblings: '$leaveners, $batterFlours' }
       # The marinade that velvets meat for a stir-fry.
       - role: coating
         line: white
@@ -76,12 +82,14 @@ roleSets:
         step: temper, custard, thicken, thickened, back of a spoon
         siblings: $custardLiquids, lemon juice
         unless: { step: 'batter, dough', later: bake }
-      - role: custard
+      - role: baked-filling
         sentence: sugar, vanilla
-        step: milk, half and half, heavy cream, double cream, single cream, whipping cream, sour cream, custard
-        unless:
+        step: &custardDairy milk, half and half, heavy cream, double cream, single cream, whipping cream, sour cream, custard
+        later: bake
+        unless: &batters
           step: flour, batter, dough, butter, dry ingredients
           recipe: cake mix, brownie mix, pancake mix, baking mix, muffin mix, bisquick, oat
+      - { role: custard, sentence: 'sugar, vanilla', step: *custardDairy, unless: *batters }
       - { role: base, recipe: $heatWords, unless: { recipe: $structureFoods } }
       - role: binder
         recipe: $batterFlours, dough, cookie, ground almond, almond paste, sweet potato, breadcrumb, bread crumb

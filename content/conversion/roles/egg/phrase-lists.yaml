@@ -29,6 +29,15 @@ phraseLists:
     crust, piecrust, pie shell, pastry shell, tart shell, pastry case, tart case, pastry, pie dough,
     pie plate, tart pan, tart tin
   pastryDishes: pie, tart, tartlet, quiche, galette, cheesecake, flan, crostata
+  slicedDesserts: pie, tart, tartlet, tarte, bar, square, slice, cheesecake, cheese cake
+  # Bakes that flour holds together, however many eggs they have.
+  flourSetBakes: >-
+    cookie, biscotti, biscuit, pizzelle, shortbread, snickerdoodle, macaroon, crinkle, mandelbrot,
+    muffin, scone, bread, cornbread, bun, pancake, waffle, doughnut, donut, cracker, granola
+  sweetBakeFoods: >-
+    sugar, syrup, honey, sweetener, stevia, splenda, agave, molasses, treacle, vanilla, cocoa,
+    chocolate, condensed milk, banana, date, cake mix, brownie mix
+  bakingWords: bake, oven, steam, steamer, slow cooker, pressure
   doughGroups: crust, pastry, dough, base, cake, sponge, batter
   crustGroups: crust, dough, base, shell, shortcrust, shortbread
   icingGroups: frosting, icing, buttercream, meringue, mousse, topping, filling

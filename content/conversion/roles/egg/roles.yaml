@@ -11,7 +11,20 @@ roleSets:
       - { id: crepe, label: crêpes, description: In this recipe they hold a thin batter together. }
       - id: rich-cake
         label: cakes rich in egg
-        description: In this recipe they weigh about as much as the flour.
+        description: In this recipe they give much of the rise and the set.
+        flag: Eggs give this bake much of its rise and set, so with {replacement} it will be denser and may sink or stay gummy. Add 1 tbsp of flour and ¼ tsp of baking powder for each egg, use a shallow pan if you can, and test the middle with a skewer. Let it cool completely in the pan.
+      - id: pound-cake
+        label: pound cakes rich in egg
+        description: In this recipe three or more of them lift and set a heavy batter.
+        flag: Eggs lift and set this heavy batter, so with {replacement} it will be dense and may sink or turn greasy. Fill the pan no more than halfway, test the middle with a skewer, and let it cool completely in the pan. A recipe written without eggs is more reliable.
+      - id: folded-batter
+        label: bakes lightened with whipped whites
+        description: In this recipe whipped whites lighten a mixture and help it set.
+        flag: Whipped egg lightens this bake and helps it set, and aquafaba does not set, so expect it lower and softer. Add 1 tbsp of flour or cornstarch for each egg, bake it as soon as it is mixed, and let it cool completely before you cut it.
+      - id: microwave-cake
+        label: microwave cakes
+        description: In this recipe they set a batter within a minute or two.
+        flag: A microwave cake relies on egg to set so quickly, and with {replacement} it may stay wet. Add 2 tbsp of flour for each egg, and keep cooking in 15-second bursts until the top is dry. Let it stand for 2 minutes.
       - id: low-flour-batter
         label: batters with little flour
         description: In this recipe they set a batter that has too little starch to set alone.
@@ -45,6 +58,14 @@ roleSets:
         label: separated eggs in chilled desserts
         description: In this recipe the yolks add richness and the whites are whipped.
       - { id: custard, label: custards, description: In this recipe they set a sweet filling. }
+      - id: baked-filling
+        label: baked fillings and puddings
+        description: In this recipe they set a sweet filling in the oven.
+        flag: Egg is what sets this, and with {replacement} it will be softer and may not cut cleanly. If the mixture is thin enough to pour, add 1 tsp more cornstarch for each egg. Cook it until only the middle wobbles, as a knife may not come out clean. Chill a pie, cheesecake or bars overnight before cutting, and rest a pudding for 20 minutes.
+      - id: stirred-filling
+        label: stovetop fillings that are sliced
+        description: In this recipe they thicken a filling until it can be sliced.
+        flag: Egg makes this filling firm enough to cut, and the {replacement} does so only if it boils. Let it bubble for 2 minutes, then chill a spoonful. If that stays runny, boil in 1 tbsp more cornstarch mixed with cold water. Chill overnight before cutting.
       - id: stirred-custard
         label: stovetop custard and curd
         description: In this recipe they thicken a custard on the stove.

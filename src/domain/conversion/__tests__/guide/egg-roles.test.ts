@@ -20,7 +20,7 @@ describe('the role of eggs', () => {
       title: 'Malt cream pie',
       lines: ['4 egg yolks', '2 cups milk', '1/2 cup sugar'],
       steps: ['Cook the yolks, milk and sugar over low heat, stirring constantly.'],
-      expectedOptionId: 'egg-yolk-cornstarch',
+      expectedOptionId: 'egg-yolk-cornstarch-firm',
     },
     {
       title: 'Fig cheesecake',
