@@ -3,13 +3,14 @@ grammarWords:
   predicateVerbs: >-
     absorb, appear, become, begin, bubble, come, curl, darken, fall, feel, float, get,
     harden, hold, look, lose, reach, release, remain, resemble, shrink, sizzle, smell, soften, start, stop,
-    thicken, change, coat a, coat the, form a, form soft, form stiff, leave a, stand in, take on, turn golden, turn pale, turn white
+    thicken, change, coat a, coat the, form a, form soft, form stiff, leave a, stand in, take on, turn golden, turn pale, turn white,
+    need, seem, stay, tend, take less, take more, take longer
   containerVerbs: bring, close, seal, zip, preheat, wipe, tilt, swirl, give, taste
   nonAntecedents: >-
     minute, min, second, hour, day, week, month, time, degree, inch, side, batch, hand, finger,
     fork, beater, tongs, towel, coal, edge, spot, place, end, mark, lump, juice, aside, away, down, off,
     out, up, well, together, overnight, twice, often, tender, golden
-  shapeNouns: slice, strip, rasher, piece, bit, cube, chunk, crumble, link, patty, round, stick, sheet, chip
+  shapeNouns: slice, strip, rasher, piece, bit, cube, chunk, crumble, link, patty, round, stick, sheet, chip, curl, shaving, shard
   invariantNouns: shrimp, squid, calamari, crawfish, crayfish, scampi, fish, gnocchi, ravioli, tortellini
   countNouns: sausage, roll, tortilla
   flavorWords: >-

@@ -101,3 +101,36 @@ it('puts a plural replacement in the singular before a dish', () => {
     'Snap the pumpkin seed toffee.',
   );
 });
+
+it.each([
+  {
+    lines: ['1 cup chopped walnut'],
+    text: 'Now the walnut needs to cool.',
+    expected: 'Now the pumpkin seeds need to cool.',
+  },
+  {
+    lines: ['2 eggs'],
+    text: 'Stir until lumps remain but most of the eggs are mixed in.',
+    expected: 'Stir until lumps remain but most of the flax mixture is mixed in.',
+  },
+  {
+    lines: ['1 cup rice', '1 cup turkey broth', '1 cup chicken broth'],
+    text: 'Simmer until the rice softens and the turkey broth and chicken broth are absorbed.',
+    expected: 'Simmer until the rice softens and the vegetable broth is absorbed.',
+  },
+])('conjugates the verb of the subject in "$text"', ({ lines, text, expected }) => {
+  expect(convertStep(lines, text, { ...NO_NUTS, eatingStyle: 'vegan' }).text).toBe(expected);
+});
+
+it.each([
+  {
+    text: 'Add the eggs. Layer the leek and rice, making two layers of each.',
+    expected: 'Add the flax mixture. Layer the leek and rice, making two layers of each.',
+  },
+  {
+    text: 'Add the eggs, stirring after each.',
+    expected: 'Add the flax mixture, stirring after each addition.',
+  },
+])('adds "addition" only to an "each" that counts additions: "$text"', ({ text, expected }) => {
+  expect(convertStep(['2 eggs'], text).text).toBe(expected);
+});

@@ -68,3 +68,9 @@ it('puts the label before a flavor that follows a preposition', () => {
   );
   expect(step.text).toContain('with vegan lemon butter,');
 });
+
+it.each(['curls', 'shavings'])('keeps the shape noun "%s" after an imitation', (shapeNoun) => {
+  expect(convertStep(['2 oz white chocolate'], `Add the white chocolate ${shapeNoun}.`).text).toBe(
+    `Add the vegan white chocolate ${shapeNoun}.`,
+  );
+});

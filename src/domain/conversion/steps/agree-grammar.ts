@@ -2,7 +2,7 @@ import { findDeterminerIndex, isAttributive, isSubject } from '../analysis/menti
 import type { Mention } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { getGrammarWords } from '../rules/compile-grammar';
-import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
+import { CONJUNCTIONS, isAdverb, PREPOSITIONS, QUANTIFIERS } from '../rules/function-words';
 import { isPluralName, isPluralWord, toSingular } from '../rules/inflect-noun';
 import { agreePronouns } from './agree-pronouns';
 import { agreeVerbs, isInflectedAuxiliary, isPredicateVerbAt } from './agree-verbs';
@@ -38,17 +38,24 @@ function isSubjectOfAuxiliary(mention: Mention): boolean {
     CONJUNCTIONS.has(previousKey) &&
     !verb.endsWith('s') &&
     sentence.mentions.some((other) => other.endIndex === phraseIndex - 1);
-  return isInflectedAuxiliary(verb) && !isSecondItem && !PREPOSITIONS.has(previousKey);
+  // "Most of the eggs" has the number of its noun.
+  const isQuantified =
+    previousKey === 'of' && QUANTIFIERS.has(getKeyBefore(sentence, phraseIndex - 1));
+  const isObject = PREPOSITIONS.has(previousKey) && !isQuantified;
+  return isInflectedAuxiliary(verb) && !isSecondItem && !isObject;
 }
 
-/** True for the "eggs" of "until the sauce is hot and the eggs begin to set". */
+/** True for "until the sauce is hot and the eggs begin to set" and "now the beef needs". */
 function isSubjectOfPredicate(mention: Mention, context: RewriteContext): boolean {
   const { sentence, endIndex } = mention;
   const phraseIndex = findDeterminerIndex(mention);
+  const previousKey = getKeyBefore(sentence, phraseIndex);
+  const hasDeterminer = phraseIndex < mention.descriptorIndex;
+  const isClauseStart = hasDeterminer && (previousKey === '' || isAdverb(previousKey));
   return (
     getAdjoiningKey(sentence, endIndex) !== '' &&
     isPredicateVerbAt(sentence, endIndex, context) &&
-    CONJUNCTIONS.has(getKeyBefore(sentence, phraseIndex)) &&
+    (CONJUNCTIONS.has(previousKey) || isClauseStart) &&
     sentence.mentions.every((other) => other.endIndex !== phraseIndex - 1)
   );
 }

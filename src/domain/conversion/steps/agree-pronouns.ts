@@ -88,6 +88,12 @@ function replacePronoun(
   if (isSubject) agreeVerbs(sentence, index + 1, agreement);
 }
 
+/** True for "after each" and "one at a time, beating each one", and false for "layers of each". */
+function isAdditionReference(sentence: Sentence, index: number): boolean {
+  const textBefore = sentence.stepText.slice(sentence.start, sentence.tokens[index]?.start);
+  return SUBORDINATORS.has(getKeyBefore(sentence, index)) || textBefore.includes(' at a time');
+}
+
 function addClassifier(
   sentence: Sentence,
   index: number,
@@ -96,7 +102,7 @@ function addClassifier(
 ): void {
   const { start = 0, word = '' } = sentence.tokens[index] ?? {};
   const match = COUNTING_PRONOUNS[classifier].exec(sentence.stepText.slice(start, sentence.end));
-  if (!match) return;
+  if (!match || (classifier === 'addition' && !isAdditionReference(sentence, index))) return;
   const text = `${word} ${classifier}`;
   changes.agreementEdits.push({ start, end: start + match[0].length, text, isMinor: true });
 }

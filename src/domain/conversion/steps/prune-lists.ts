@@ -1,9 +1,9 @@
-import { isSubject } from '../analysis/mention-syntax';
+import { findDeterminerIndex, isSubject } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getAdjoiningKey } from '../analysis/split-sentences';
-import { isFunctionWord } from '../rules/function-words';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
+import { isFunctionWord, PREPOSITIONS } from '../rules/function-words';
 import { isPluralName } from '../rules/inflect-noun';
-import { agreeVerbs } from './agree-verbs';
+import { agreeVerbs, isInflectedAuxiliary } from './agree-verbs';
 import { getWord, replaceWord } from './edit-words';
 import { getItemStart, isRequired, measureRepeatedItems, type ListItem } from './list-items';
 import type { RewriteContext } from './rewrite-context';
@@ -71,6 +71,14 @@ function replaceCombine(first: Mention, last: Mention, changes: StepChanges): vo
   replaceWord(sentence, verbIndex, 'place', changes);
 }
 
+/** True for the list of "until the rice is soft and the beef and pork are hot". */
+function isListSubject(first: Mention, last: Mention): boolean {
+  if (isSubject(first)) return true;
+  const previousKey = getKeyBefore(first.sentence, findDeterminerIndex(first));
+  const isClauseStart = previousKey !== '' && !PREPOSITIONS.has(previousKey);
+  return isClauseStart && isInflectedAuxiliary(getWord(last.sentence, last.endIndex));
+}
+
 /** Makes the words around a list agree with `name`, the only food left of it. */
 function agreeWithSingleItem(
   name: string,
@@ -81,7 +89,7 @@ function agreeWithSingleItem(
   pruneTogether(first, last, changes);
   replaceCombine(first, last, changes);
   const agreement = { isPlural: isPluralName(name), changes, context };
-  if (isSubject(first)) agreeVerbs(last.sentence, last.endIndex, agreement);
+  if (isListSubject(first, last)) agreeVerbs(last.sentence, last.endIndex, agreement);
 }
 
 function pruneList(list: readonly ListItem[], changes: StepChanges, context: RewriteContext): void {
