@@ -76,10 +76,12 @@ describe('two lines with the same preparation', () => {
     expect(steps.map((step) => step.isInserted)).toEqual([true, false, true, false]);
   });
 
-  it('get a batch each, which names the step that uses it', () => {
+  it('get a batch each, which names its line when the mentions are ambiguous', () => {
     expect(listPrepTexts(['Add the buttermilk.', 'Wait.', 'Pour on the buttermilk.'])).toEqual([
-      expect.stringMatching(/^Stir .* Use this batch in step 2\.$/),
-      expect.stringMatching(/^Make a separate batch\. Stir .* Use this batch in step 5\.$/),
+      expect.stringMatching(/^Stir .* This batch replaces the first “1 cup buttermilk”\.$/),
+      expect.stringMatching(
+        /^Make a separate batch\. Stir .* This batch replaces the second “1 cup buttermilk”\.$/,
+      ),
     ]);
   });
 });
@@ -105,6 +107,66 @@ it('does not add up the lines of two groups that one mention may mean', () => {
   const groups = ['Plain', 'Spiced'].map((name) => ({ name, lines: ['1 cup buttermilk'] }));
   const { steps } = convertSketch({ groups, steps: ['Add the buttermilk.'] });
   expect(steps[1].text).toMatch(
-    /into 1 cup soy milk\..* It is for the other part of the ingredient list\.$/,
+    /into 1 cup soy milk\..* This batch replaces the second “1 cup buttermilk”\.$/,
   );
+});
+
+describe('two lines of one food with different amounts', () => {
+  const lines = ['1 cup sugar', '1 cup buttermilk', '1 cup flour', '2 cups buttermilk'];
+  const listPrepSteps = (steps) =>
+    convertSketch({ title: 'Cake', lines, steps }).steps.filter((step) => step.isInserted);
+
+  it('name the step that states their amount, despite an earlier ambiguous mention', () => {
+    const prepSteps = listPrepSteps([
+      'Add 1 cup buttermilk and stir until the buttermilk is absorbed.',
+      'Pour on 2 cups buttermilk.',
+    ]);
+    expect(prepSteps.map(({ text }) => text)).toEqual([
+      expect.stringMatching(/Use this batch in step 2\.$/),
+      expect.stringMatching(/Use this batch in step 4\.$/),
+    ]);
+  });
+
+  it.each([
+    'Mix the first 2 ingredients.',
+    'Mix the first two ingredients.',
+    'Mix the sugar and the next 2 ingredients.',
+    'Mix all the base ingredients.',
+  ])('are not summed after "%s"', (text) => {
+    expect(listPrepSteps([text, 'Pour on the buttermilk.']).map((step) => step.text)).toEqual([
+      expect.stringMatching(/into 1 cup soy milk\..* This batch replaces “1 cup buttermilk”\.$/),
+      expect.stringMatching(/into 2 cups soy milk\..* This batch replaces “2 cups buttermilk”\.$/),
+    ]);
+  });
+
+  it('are prepared before the step that includes one by position', () => {
+    const steps = ['Find a bowl.', 'Mix the first 2 ingredients.', 'Pour on the buttermilk.'];
+    expect(listPrepSteps(steps).map(({ n }) => n)).toEqual([2, 4]);
+  });
+});
+
+describe('the flag for an unused mixture', () => {
+  const findPrepFlag = (steps) =>
+    convertSketch({ title: 'Muffins', lines: ['2 eggs'], steps }).steps.find(
+      (step) => step.isInserted,
+    ).flag;
+
+  it('is absent when a step names the mixture', () => {
+    expect(findPrepFlag(['Add the eggs.'])).toBeNull();
+  });
+
+  it('is absent when no step mentions the food', () => {
+    expect(findPrepFlag(['Mix everything.'])).toBeNull();
+  });
+
+  it("is set when the only mention takes another line's swap", () => {
+    const { steps } = convertSketch({
+      title: 'Muffins',
+      lines: ['2 cups flour', '1 cup sugar', '1 egg', '1 egg, for glazing'],
+      steps: ['Mix the flour, sugar and egg.'],
+    });
+    expect(steps.filter((step) => step.isInserted).map(({ flag }) => flag)).toContainEqual(
+      'No step names the maple wash, your swap for “1 egg, for glazing”. Check where it goes in.',
+    );
+  });
 });

@@ -1,14 +1,11 @@
 import type { StepRule, SubstitutionOption } from '@domain/guide/guide-schema';
-import { matchPhrase } from '@domain/guide/phrase-trie';
-import type { Token } from '@domain/guide/tokenize';
 
 import { isDoubtfulNoun } from '../analysis/detect-doubtful-noun';
-import { acceptsTechnique, findUsage, listTechniques, type Usage } from '../analysis/find-usage';
+import { acceptsTechnique, findUsage, type Usage } from '../analysis/find-usage';
 import type { Mention } from '../analysis/recipe-analysis';
 import type { LineDecision } from '../lines/line-decision';
-import type { CompiledRules } from '../rules/compile-rules';
-import { collectPhrases } from '../rules/phrase-list';
 import { findSecondRoleFlag } from './flag-swaps';
+import type { UsageFilter } from './omit-rewritten-usage';
 import { qualifyMention } from './qualify-mention';
 import { replaceNounPhrase } from './replace-noun-phrase';
 import { getMentionText, type SwapResolution } from './resolution';
@@ -43,29 +40,6 @@ function findOwnMethodFlag(
     : `This step is written for the original ingredient. Adapt it for ${name}.`;
 }
 
-/** Drops the verbs and techniques whose words a phrase rule has rewritten. */
-function omitRewrittenUsage(
-  usage: Usage,
-  { sentence }: Mention,
-  changes: StepChanges,
-  rules: CompiledRules,
-): Usage {
-  if (usage.techniques.length === 0 && !usage.unknownVerb) return usage;
-  const isInMention = (token: Token): boolean =>
-    sentence.mentions.some(({ start, end }) => start <= token.start && token.end <= end);
-  const tokens = sentence.tokens.filter((token) => !isEdited(changes, token) || isInMention(token));
-  const hasVerb = tokens.some(
-    (_, index) => matchPhrase(tokens, index, rules.verbs)?.value.verb === usage.verb,
-  );
-  const phrases = collectPhrases(tokens, rules.collector);
-  const techniques = listTechniques(hasVerb ? usage.verb : null, phrases, rules);
-  return {
-    verb: usage.verb,
-    techniques: usage.techniques.filter((technique) => techniques.includes(technique)),
-    unknownVerb: tokens[0] === sentence.tokens[0] ? usage.unknownVerb : null,
-  };
-}
-
 function findVerbFlag(option: SubstitutionOption, usage: Usage, name: string): string | null {
   const isNamedVerb = option.stepRules.some((rule) => rule.matchVerb.includes(usage.verb ?? ''));
   const technique = usage.techniques.find((item) => !acceptsTechnique(option, item));
@@ -80,6 +54,7 @@ function findVerbFlag(option: SubstitutionOption, usage: Usage, name: string): s
 /** Puts a swap in its mention's place, and flags a method that the swap cannot follow. */
 export function rewriteMention(
   resolution: SwapResolution,
+  omitRewrittenUsage: UsageFilter,
   changes: StepChanges,
   context: RewriteContext,
 ): void {
@@ -92,7 +67,7 @@ export function rewriteMention(
     option &&
     usage &&
     (option.convertible
-      ? findVerbFlag(option, omitRewrittenUsage(usage, mention, changes, context.rules), name)
+      ? findVerbFlag(option, omitRewrittenUsage(usage), name)
       : findOwnMethodFlag(mention, decision, name));
   const roleFlag = decision && findSecondRoleFlag(mention, decision, context);
   const flag = methodFlag ?? roleFlag;

@@ -14,8 +14,10 @@ import { flagRawReplacement } from './flag-raw-replacement';
 import { flagLeftoverNames, indexChangedLines } from './flag-leftover-names';
 import { flagRepeatedNames } from './flag-repeated-names';
 import { flagAdjoiningSwaps, flagFirstUse } from './flag-swaps';
+import { flagUnusedBatch } from './flag-unused-batch';
 import { insertPrepSteps, listStepNumbers, renumberReferences } from './insert-prep-steps';
 import { createListItems } from './list-items';
+import { createUsageFilter, type UsageFilter } from './omit-rewritten-usage';
 import { planPrepSteps } from './plan-prep-steps';
 import { pruneLists } from './prune-lists';
 import type { Resolution } from './resolution';
@@ -33,12 +35,13 @@ import {
 
 function applyResolution(
   resolution: Resolution,
+  usageFilter: UsageFilter,
   changes: StepChanges,
   context: RewriteContext,
 ): void {
   const { mention } = resolution;
   if (resolution.kind === 'swap') {
-    rewriteMention(resolution, changes, context);
+    rewriteMention(resolution, usageFilter, changes, context);
   } else if (resolution.kind === 'leave') {
     if (resolution.flag && isCovered(changes, mention)) return;
     changes.remainingTags.push(...resolution.tags);
@@ -64,7 +67,8 @@ function rewriteSentence(
   applyPhraseRules({ sentence, resolutions }, phraseState, changes, context);
   const wordRange = { start: sentence.start, end: sentence.tokens.at(-1)?.end ?? sentence.end };
   if (isDeleted(changes, wordRange)) return;
-  for (const resolution of resolutions) applyResolution(resolution, changes, context);
+  const usageFilter = createUsageFilter(sentence, changes, context.rules);
+  for (const resolution of resolutions) applyResolution(resolution, usageFilter, changes, context);
   flagAdjoiningSwaps(resolutions, changes);
   flagRepeatedNames(items, changes);
 }
@@ -79,7 +83,7 @@ export function rewriteSteps(
   const context = createRewriteContext(analysis, decisions, conversionContext);
   const phraseState = createPhraseState();
   const decisionsByNameKey = indexChangedLines(decisions, context);
-  const prepSteps = planPrepSteps(decisions, analysis.steps, context.preferences.units);
+  const prepSteps = planPrepSteps(decisions, analysis, context.preferences.units);
   const stepNumbers = listStepNumbers(analysis.steps.length, prepSteps);
   const changesByStep = analysis.steps.map((source) => {
     const { step, sentences } = source;
@@ -109,7 +113,11 @@ export function rewriteSteps(
   const linesById = new Map(decisions.map(({ line }) => [line.id, line]));
   const sourceStepsById = new Map(analysis.steps.map(({ step }) => [step.id, step]));
   return (steps.length > 0 ? steps : (prepSteps.get(0) ?? [])).map((step, stepIndex) => {
-    const target = { step, sourceStep: sourceStepsById.get(step.id), linesById };
+    const target = {
+      step: flagUnusedBatch(step, steps, decisions),
+      sourceStep: sourceStepsById.get(step.id),
+      linesById,
+    };
     return { ...applyStepOverride(target, overrides[step.id], context), n: stepIndex + 1 };
   });
 }
