@@ -26,7 +26,7 @@
       pieceGrams: 170
       possibleTags: [soy, gluten, sesame]
     - prime rib, prime rib roast, rib roast, standing rib roast, rib of beef, beef roast, beef
-      joint, rump roast, round roast, sirloin roast, sirloin tip roast, eye of round, topside,
+      joint, rump roast, round roast, sirloin roast, sirloin tip roast, eye of round, eye round, beef eye round, topside,
       silverside, chateaubriand
     - terms: roast beef, shredded beef, cooked beef, barbacoa, machaca
       gramsPerCup: 140

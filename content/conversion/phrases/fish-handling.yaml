@@ -59,8 +59,8 @@ phraseGroups:
     scope: step
     rules:
       # Chickpeas have no flakes or chunks: "Flake the tuna into bite-size pieces".
-      - keywords: flake, break, breaking
-        pattern: '\b(?:flake|break(ing)?)(?: up)?( (?:the )?{food})(?: up)? into (?!an? |the )[a-z -]*?(?:pieces|chunks|flakes)'
+      - keywords: flake, break, breaking, separate
+        pattern: '\b(?:flake|separate|break(ing)?)(?: up)?( (?:the )?{food})(?: up)? into (?!an? |the )[a-z -]*?(?:pieces|chunks|flakes)'
         unless: \b(?:not|without|avoid)\b
         replacement: chickpeas
         rewrite: lightly mash$1$2
@@ -107,6 +107,13 @@ phraseGroups:
       - keywords: inside, flat, curling, thaw, defrost, changing, darker side
         pattern: '{food}[^.]*\binside and out\b|\bopen{object} flat\b|{food} from curling|\b(?:thaw|defrost){object}|\bchanging (?:the )?water|\bdarker side'
         flag: &originalOnlyFlag 'Part of this step applies only to the original meat or fish. Skip that part for the {replacement}.'
+      # Purging: "Soak the clams in salted water."
+      - keywords: soak, cold water, salt water, salted water, water to cover
+        pattern: '\bsoak{object}|{food}.{0,60}\b(?:(?:cold|salt|salted) water|water to cover)'
+        unless: '\b(?:boil|simmer|steam|rinse)'
+        replacement: mushroom
+        roles: [steamed-open]
+        flag: 'The {replacement} need no soaking. Wipe them clean and skip that part.'
       # "peel and eat", "pick over the crab"
       - keywords: peel, pick
         pattern: '\bpeel(?: them)?(?: and eat|(?=[.;]))|\bpick (?:over|through){object}|\bpick{object} over'

@@ -1,7 +1,7 @@
 # Meat fries in its own fat, and its replacements need oil. These rules put the oil, and a shorter
 # time, into the sentence that does the frying.
 patternParts:
-  fatlessReplacement: '^(?:vegan (?:bacon|sausages?|chorizo)|plant-based mince|lentils|(?:shiitake )?mushrooms|tofu|tempeh|seitan)$'
+  fatlessReplacement: '^(?:vegan (?:bacon|sausages?|chorizo)|plant-based mince|lentils|(?:shiitake |(?:king )?oyster )?mushrooms|portobellos|jackfruit|tofu|tempeh|seitan)$'
   panDescription: '(?:(?!the |same |hot |prepared |(?:pre)?heated |reserved |greased |oiled |and |with |in |to |on |of )[a-z\d"/-]+,? +){0,4}?'
   stovePan: '(?:skillet|(?<!baking |loaf |roasting |sheet |broiler |inch )pan|saucepan|(?:stock)?pot|dutch oven|wok|kettle)\b(?! or\b)'
   # A pan that the sentence introduces: "in a large skillet".
@@ -28,14 +28,14 @@ phraseGroups:
       # "Brown the beef in a skillet", in a sentence that puts no fat into it.
       - keywords: &panWords skillet, pan, saucepan, dutch oven, pot, stockpot, wok, kettle
         pattern: '({stovePan}){afterPan}(?<={newPan})'
-        unless: '{panFat}|\bdry\b|{cookingLiquid}.*{stovePan}|^(?!.*{fryVerb}{object})'
+        unless: '{panFat}|\bdry\b|{cookingLiquid}.{0,160}{stovePan}|^(?!.*{fryVerb}{object})'
         unlessNearby: '\b(?:heat|warm|melt) (?:the )?{panFat}\.'
         replacement: '{fatlessReplacement}'
         rewrite: $1 with a little oil
       # "Place the bacon in a skillet", which a later clause heats.
       - keywords: *panWords
         pattern: '({stovePan}){afterPan}(?<={newPan})'
-        unless: '{panFat}|\b(?:dry|cooked {food})|{cookingLiquid}|^(?!.*\b(?:place|put|crumble|add|combine|lay|arrange|cook|saut.) .*{food})|^(?!.*\b(?:skillet|frying|heat|brown))'
+        unless: '{panFat}|\b(?:dry|cooked {food})|{cookingLiquid}|^(?!.*\b(?:place|put|crumble|add|combine|lay|arrange|cook|saut.) .{0,160}{food})|^(?!.*\b(?:skillet|frying|heat|brown))'
         replacement: '{fatlessReplacement}'
         rewrite: $1 with a little oil
       # "Fry the bacon until crisp", with no pan named. Tofu is often deep-fried in oil from an earlier step.
@@ -47,7 +47,7 @@ phraseGroups:
         rewrite: in a little oil $1
       # "Fry the bacon for 15 minutes", where nothing else shares that time.
       - keywords: &baconMinutes 7, 8, 9, 10, 12, 15, 20
-        pattern: '\b(?:about |around )?(?:\d+ ?(?:to|-|–) ?)?(?:[789]|1[025]|20) min(?:ute)?s?\b(?<=\b(?:place|arrange|add|cook|stir|brown|fry|saut.){object}\D*(?:\d+.inch\D*)?[\d to–-]+min[a-z]*)'
+        pattern: '\b(?:about |around )?(?:\d+ ?(?:to|-|–) ?)?(?:[789]|1[025]|20) min(?:ute)?s?\b(?<=\b(?:place|arrange|add|cook|stir|brown|fry|saut.){object}\D{0,160}(?:\d+.inch\D{0,160})?[\d to–-]+min[a-z]*)'
         unless: '\b(?:onions?|(?<!dutch )oven(?!.?proof)|bake|simmer|tender|soft|softened|translucent|side)\b|{food}(?:,| and| with) (?!cook|fry|saut|[a-z]+ing\b)|^(?!.*\b(?:fry|crisp|brown))'
         replacement: ^vegan bacon$
         roles: [fried, bulk]

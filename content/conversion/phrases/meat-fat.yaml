@@ -84,7 +84,7 @@ phraseGroups:
         unless: '{needsNextClause}|\b(?:tilt|tip|skim|trim|collect)'
         remove: clause
       # "Set a tray below to catch the drippings."
-      - keywords: catch
+      - keywords: *fatWords
         pattern: '\bcatch {meatFat}'
         rewrite: catch any drips
       # "Drain the grease", "skim the fat off the sauce"

@@ -14,7 +14,7 @@ phraseGroups:
     isDoneness: true
     rules:
       - keywords: scum, impurities, foam, strain, skim, quart, liter, litre
-        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b|{food}[^.]*\b(?:quarts?|lit(?:er|re)s?) (?:of )?(?:cold )?water'
+        pattern: '\b(?:scum|impurities)\b|\bskim[^,.]* foam\b|\bstrain (?:the )?(?:[a-z]+ )?(?:broth|stock)\b|{food}[^.]{0,160}\b(?:quarts?|lit(?:er|re)s?) (?:of )?(?:cold )?water'
         flag: 'This recipe makes a broth from meat or fish, and the {replacement} will not flavor it. Use vegetable broth for the water.'
       # "Cover and cook on Low for 6 hours." Mince, beans and jackfruit withstand it.
       - keywords: hour, hr, 90, 120

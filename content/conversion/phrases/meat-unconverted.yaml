@@ -47,7 +47,7 @@ phraseGroups:
         flag: 'The {replacement} need{s} no tenderizing. Skip that part.'
       # "Tie the pork with twine", "freeze the steak so that it is easier to slice"
       - keywords: membrane, joint, twine, string, freeze, freezer
-        pattern: '{food}.*\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .*{food}|\bfreezer?\b.*\b(?:slic|until firm)'
+        pattern: '{food}.{0,160}\b(?:membrane|joint|twine|kitchen string)|\b(?:membrane|twine|string) (?:from|off) .{0,160}{food}|\bfreezer?\b.{0,160}\b(?:slic|until firm)'
         flag: *anatomyFlag
       # "Cut the legs into thighs and drumsticks."
       - keywords: thigh, drumstick, wing
@@ -72,6 +72,11 @@ phraseGroups:
         pattern: '\b(?:broth|soup|stock|liquid) (?:will )?cooks?{object}|\braw {food}.*\bbowls\b'
         replacement: mushroom|portobello|eggplant|cauliflower
         flag: 'Hot broth alone will not cook the {replacement}. Simmer {them} in it for 5 minutes before serving.'
+      # "Weigh the chicken down with a brick."
+      - keywords: brick
+        pattern: '\bbricks?\b(?! of| oven)'
+        replacement: tofu
+        flag: 'A weight would crush the {replacement}. Cook {them} without one.'
       - keywords: casing
         pattern: '\bcasings?\b'
         replacement: '^(?!.*(?:sausage|chorizo))'

@@ -32,3 +32,8 @@ phraseGroups:
         pattern: '(?<=\b(?:a|each|one|1) (?:piece|cube|slice|strip|chunk) of ){food}'
         replacement: ^portobellos$
         rewrite: portobello
+      - keywords: piece of, cube of, slice of, strip of, chunk of
+        pattern: '(?<=\b(?:a|each|one|1) (?:piece|cube|slice|strip|chunk) of ){food}'
+        replacement: ^king oyster mushrooms$
+        roles: [pieces, warmed]
+        rewrite: king oyster mushroom

@@ -89,7 +89,7 @@ roleSets:
       - role: warmed
         line: shrimp, prawn, scallop, crawfish, crayfish, seafood, $pieceWords
         sentence: $warmingWords, simmer, poach, boiling, turn off, off the heat
-        unless: { sentence: '$dryHeatWords, return, in batches' }
+        unless: { sentence: '$dryHeatWords, marinate, marinade, return, in batches' }
       - { role: pieces, line: $pieceWords }
       - { role: pieces, sentence: 'cube, chunk, bite size, bite sized, strip' }
       - { role: whole-cut, line: 'fillet, filet, steak, portion, side, loin' }

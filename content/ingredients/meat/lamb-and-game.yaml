@@ -25,6 +25,16 @@
       tradeoffs: Hearty in tagines and stews.
       limits: Skip the browning, use less liquid and simmer for about 30 minutes.
       convertible: false
+    - id: lamb-portobello
+      name: Portobello mushrooms
+      components: [1 lb portobello mushrooms]
+      roles: [whole-cut]
+      prep:
+        - Brush the caps with oil and cook for about 5 minutes a side.
+      tradeoffs: Savory, and good with garlic and rosemary.
+      limits: Lighter, so serve them with beans or grains.
+      verbSets: [searing]
+      rewrite: portobellos
     - id: lamb-mince
       name: Plant-based mince
       components: [1 lb plant-based mince]

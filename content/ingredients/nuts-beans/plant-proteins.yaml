@@ -8,7 +8,7 @@
     - id: tofu-mushrooms
       name: King oyster mushrooms
       components: [14 oz king oyster mushrooms]
-      roles: [pieces]
+      roles: [pieces, cut-and-warmed]
       prep:
         - Cut them into cubes or slabs.
         - Brown them in a hot pan.
@@ -30,7 +30,7 @@
     - id: tofu-chickpeas
       name: Chickpeas
       components: ['2 cup chickpeas, cooked']
-      roles: [pieces, warmed]
+      roles: [pieces, warmed, cut-and-warmed]
       convertible: false
       prep:
         - Drain and dry them.
@@ -49,7 +49,7 @@
     - id: tofu-paneer
       name: Paneer
       components: [14 oz paneer]
-      roles: [pieces, warmed]
+      roles: [pieces, warmed, cut-and-warmed]
       prep:
         - Cube it and brown it.
         - It needs no pressing.
@@ -80,6 +80,7 @@
       roles: [savory]
       prep:
         - Blend the white beans with the water until smooth.
+        - If the recipe keeps the tofu in pieces, skip the blending and add the beans whole.
       tradeoffs: Creamy in dips, dressings and sauces.
       limits: Only where the tofu is blended. It cannot be cubed for soup.
       convertible: false

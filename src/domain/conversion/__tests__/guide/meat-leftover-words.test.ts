@@ -29,3 +29,21 @@ it('counts a whole chicken breast as two halves', () => {
 it('flags a large weight of bacon', () => {
   expect(convertStep(['2 lb bacon'], 'Fry the bacon.').flag).toContain('Start with half');
 });
+
+it('lengthens a sear that is too short for mushrooms', () => {
+  expect(convertStep(['1 lb sirloin steak'], 'Sear the steak for 1 minute.').text).toBe(
+    'Sear the portobellos for about 4 minutes.',
+  );
+});
+
+it('flags the purging of clams', () => {
+  expect(convertStep(['24 littleneck clams'], 'Soak the clams for an hour.').flag).toContain(
+    'no soaking',
+  );
+});
+
+it('flags a weight on tofu', () => {
+  expect(convertStep(['2 chicken breasts'], 'Grill the chicken under a brick.').flag).toContain(
+    'would crush',
+  );
+});

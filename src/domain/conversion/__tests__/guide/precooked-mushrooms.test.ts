@@ -17,3 +17,10 @@ it('inserts no step where the recipe fries the tofu', () => {
   const { steps } = convertSketch({ lines: ['14 oz tofu'], steps: ['Fry the tofu.'] }, PREFERENCES);
   expect(steps).toHaveLength(1);
 });
+
+it('notes the browning on the line where a step cuts the tofu', () => {
+  const sketch = { lines: ['14 oz tofu'], steps: ['Cut up the tofu. Fold in the tofu.'] };
+  expect(convertSketch(sketch, PREFERENCES).lines[0]?.components[0]?.name).toBe(
+    'king oyster mushrooms, browned in oil once cut',
+  );
+});
