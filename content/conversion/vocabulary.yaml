@@ -40,16 +40,16 @@ vocabulary:
     kabob, parcel, bundle, brittle, toffee, crunch, bark, cluster, platter
   intransitiveVerbs: curl, crumble, stick, spread, shred
   nonFoodPhrases: >-
-    fish basket, bread basket, a cake round, cardboard cake round, cake board, cream whipper,
+    fish basket, a cake round, cardboard cake round, cake board, cream whipper,
     whites and greens, whites and light green, whites from the greens, greens and whites, butter
     dish, bundt pan, bundt tin, caramel malt, caramel color, caramel colour, custard cup, custard
-    dish, pasta water, pasta cooking water, noodle water, pasta roller, cheese board, pastry board,
+    dish, pasta water, pasta cooking water, noodle water, pasta roller, pastry board,
     pastry mat, dough whisk, cookie tray, cupcake tin, donut pan, doughnut pan,
     jelly roll, swiss roll, sponge roll, ramen base, ramen stock, ramen bowl, steak knife, wine
     bottle, champagne flute, champagne glass, martini glass, milk frother, milk solids, meat of,
     almond sized, cream until light, cream until fluffy, cream until pale, cream together until
     light, cream together until fluffy, pasta pot, pasta cooking liquid, pasta bowl, pastry cloth,
-    pastry bag, pastry brush, pastry blender, pastry scraper, cheese platter, meat tenderiser, nut bag, caramel brown, chocolate brown, elbow
+    pastry bag, pastry brush, pastry blender, pastry scraper, meat tenderiser, nut bag, caramel brown, chocolate brown, elbow
     grease, vanilla caviar, roasting rack, poultry rack, poultry shears, wine suggestion, wine
     pairing, cheese cloth, egg carton, bird's eye, bird's nest, bird chile, bird chili, stock pot,
     flan ring, tart ring, meat side, stops dripping, stop dripping, from dripping, not dripping,
@@ -64,6 +64,11 @@ vocabulary:
     mill, whipper, coddler, mallet, pounder, tenderizer, grinder, grater, thermometer, probe,
     injector, shears, size, colored, coloured
   portionTools: cream scoop, dough scoop, fish slice
+  toolNames: ice cream scoop, ice cream scooper, cookie dough scoop, dough scoop, fish slice
+  servingWare: >-
+    cheese board, cheese platter, cheese plate, cheese tray, bread basket, meat platter, meat board,
+    charcuterie board, charcuterie platter, seafood platter
+  wareCues: on, onto, in, into, over, line, flour, dust, grease, use, using
   toolVerbs: >-
     use, using, used, dip, dipping, grease, spray, scoop, drop, portion, form, shape, divide, pack,
     flip, turn, turning, lift, remove, transfer, press, flatten
@@ -136,7 +141,16 @@ vocabulary:
     matzo ball, matzoh ball, matzah ball, egg roll, cream puff, panna cotta, egg nog, butter cream,
     bourbon ball, rum ball
   noteOpeners: equipment, special equipment, ingredient info, available at, available in
-  cookware: pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin
+  cookware: >-
+    pan, dish, mold, mould, ramekin, sifter, cutter, liner, cake tin, cupcake tin, roll tin, muffin case,
+    cupcake case, paper case, cupcake paper, cupcake wrapper
+  partHeadings: >-
+    meringue, crust, pastry, dough, batter, base, sponge, cake, cupcake, cheesecake, brownie, filling,
+    topping, frosting, icing, buttercream, ganache, glaze, streusel, crumble, custard, caramel,
+    meatball, dumpling, bechamel, white sauce, cheese sauce, pastry cream
+  boughtCues: >-
+    bought, purchased, prepared, ready, premade, frozen, refrigerated, canned, leftover, extra,
+    additional, puff, phyllo, filo, baked, unbaked
   waitingVerbs: proof, prove, rise, rest, sit, stand, chill, cool, refrigerate, freeze, marinate, soak
   servingCues: serve, served, serving, enjoy, eat, pair, alongside, garnish, delicious, great, goes well
   toppingVerbs: >-

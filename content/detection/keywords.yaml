@@ -91,6 +91,7 @@ keywords:
     - crosswise, lengthways, boneless, skinless, seedless, bone in, on the bone, off the bone
     - skin on, skin off, shell on, shell off, in shell, in the shell, in their shells, tail on
     - tail off, head on, sun dried, freeze dried, fire roasted, oven, stone, cold pressed
+    - crust trimmed, trimmed of crust, crust left on, crust intact, non instant
     # Quality and source
     - organic, natural, pure, plain, quality, best, high, low, light, lite, lean, full, mild, sharp
     - strong, sweet, sour, tart, spicy, savory, savoury, salty, smoky, rich, neutral, basic, simple

@@ -6,13 +6,17 @@ specialTerms:
     - tarts, sprinkles, gummies, frosties, wheaties, shreddies, smarties, crappie, maní
     - drippings, roe
 
+  # With an apostrophe it is a brand: "franks" but not "Frank's".
+  nonPossessive:
+    - franks
+
   # Names a food only at the head of an ingredient line. Elsewhere it is a verb, a part or a variety.
   headOnly:
     - mince, chops, ribs, wings, thighs, breast, loin, tenderloin, roast, bones, kidneys, tongue
     - sole, dab, skate, ray, char, drum, wholemeal, wholegrain, romano, swiss
     - speck, gluten, dairy, goat, sheep, ewe, buffalo, horse, hen, calf, ox, bittersweet, semisweet
     - grains, truffle, curry, stew, pie, tarts, sandwich, pizza, pudding, mousse, hops
-    - chub, flank, fries, carcass
+    - chub, flank, fries, carcass, mousse mix, coffee mix
 
   # After another food, it may be made of that food, so its tags are only possible: "acorn flour".
   derived:

@@ -52,7 +52,7 @@
       gramsPerCup: 288
     - terms:
         stir-fry sauce, dumpling sauce, gyoza sauce, eel sauce, unagi sauce, bulgogi sauce, korean
-        bbq sauce, yakiniku sauce, general tso sauce, szechuan sauce, kung pao sauce
+        bbq sauce, yakiniku sauce, general tso sauce, szechuan sauce, szechwan sauce, sichuan sauce, kung pao sauce
       tags: [soy, gluten]
       possibleTags: [alcohol, sesame, shellfish, fish, peanuts]
 - gramsPerCup: 275
@@ -151,7 +151,7 @@
 - genericTerms: [curry paste, paste]
   gramsPerCup: 250
   foods:
-    - terms: red curry paste, thai red curry paste, red thai curry paste, thai curry paste
+    - terms: red curry paste, red curry base, thai red curry base, thai red curry paste, red thai curry paste, thai curry paste
       possibleTags: [shellfish, fish]
     - terms: curry paste
       possibleTags: [shellfish, fish, nuts, peanuts, dairy, gluten]
@@ -163,7 +163,7 @@
       possibleTags: [shellfish, fish]
     - terms: massaman curry paste, massaman paste, panang curry paste, panang paste
       possibleTags: [shellfish, fish, peanuts]
-    - terms: laksa paste, tom yum paste, rendang paste, rempah, nasi goreng paste
+    - terms: laksa paste, tom yum paste, tom yum soup paste, tom kha paste, rendang paste, rempah, nasi goreng paste
       possibleTags: [shellfish, fish, nuts, soy, peanuts]
     - terms: indian curry paste, tikka paste, tikka masala paste, tandoori paste, madras paste,
         madras curry paste, balti paste, rogan josh paste, vindaloo paste, korma paste, korma curry

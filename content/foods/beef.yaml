@@ -3,7 +3,7 @@
   gramsPerCup: 225
   foods:
     - ground beef, minced beef, beef mince, steak mince, minced steak, ground chuck, ground sirloin,
-      ground round, ground beef chuck, hamburger meat, hamburger, lean mince
+      ground round, ground beef chuck, hamburger meat, chopmeat, burger blend, hamburger, lean mince
     - terms: ground meat, minced meat, keema, kheema, meatloaf mix, meatloaf blend, mince
       genericTerms: [meat]
     - terms:
@@ -45,7 +45,7 @@
       sirloin tip
     - strip steak, new york strip, new york strip steak, ny strip, striploin, strip loin,
       shell steak, top loin steak
-    - filet mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
+    - filet mignon, mignon, beef tenderloin, tenderloin steak, beef fillet, fillet steak, fillet of beef,
       beef filet, filet of beef, eye fillet, tournedos
     - terms: flank steak, beef flank, beef flank steak, bavette steak, london broil, flank
       pieceGrams: 680

@@ -14,7 +14,7 @@
         wholemeal loaf
       possibleTags: [dairy, eggs, soy, honey, sesame, nuts]
     - terms: sourdough bread, sourdough, sourdough loaf, sourdough toast, crusty bread, country
-        bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, boule, country-style bread, peasant-style bread, olive bread
+        bread, country loaf, rustic bread, artisan bread, peasant bread, pain de campagne, pain rustique, pain au levain, pain paysan, pugliese bread, boule, country-style bread, peasant-style bread, olive bread
       possibleTags: []
       pieceGrams: 454
     - terms: rye bread, pumpernickel, pumpernickel bread, marble rye
@@ -48,7 +48,7 @@
       possibleTags: [soy]
     - terms: vegan garlic bread
       possibleTags: [soy]
-    - terms: panettone, pandoro, stollen, babka, hot cross buns, concha, pan dulce, teacake
+    - terms: panettone, pandoro, colomba, colomba pasquale, stollen, babka, hot cross buns, concha, pan dulce, teacake
       tags: [gluten, dairy, eggs]
       possibleTags: [nuts, alcohol, soy]
     - terms: cornbread, corn bread, corn muffins, cornbread crumbs, cornbread cubes

@@ -14,7 +14,7 @@
     - terms: honey butter
       tags: [dairy, honey]
     - terms:
-        margarine, oleo, oleomargarine, stork, parkay, blue bonnet, country crock, smart balance, buttery
+        margarine, oleo, oleomargarine, corn oil spread, stork, parkay, blue bonnet, country crock, smart balance, buttery
         spread, baking spread, sunflower spread, olive oil spread, vegetable oil spread, butter
         substitute, margarine spread, i can't believe it's not butter
       tags: []

@@ -230,7 +230,7 @@
       possibleTags: [dairy]
     - linguiça
     - chistorra
-    - terms: hot dog, hotdog, beef hot dog, frankfurter, wiener, franks, beef frank, vienna sausage, saveloy
+    - terms: hot dog, hotdog, beef hot dog, frankfurter, wiener, weiner, franks, beef frank, vienna sausage, saveloy
       pieceGrams: 50
       unitGrams: { link: 50 }
       possibleTags: [gluten, dairy, soy]

@@ -39,13 +39,14 @@
         white chocolate, milkybar, white chocolate curls, white chocolate buttons, white chocolate shavings, white baking bar
       tags: [dairy]
       possibleTags: [soy]
-    - terms: white chocolate chips, white chocolate chunks, white chips, white baking chips, vanilla
+    - terms:
+        white chocolate chips, white baking morsels, premier white morsels, white chocolate chunks, white chips, white baking chips, vanilla
         chips, white morsels
       tags: [dairy]
       possibleTags: [soy]
       genericTerms: [white chocolate, chocolate chips, chocolate, chips]
     - terms:
-        candy melts, melting wafers, candy coating, almond bark, vanilla almond bark, white almond
+        candy melts, melting wafers, candy coating melts, candy coating, almond bark, vanilla almond bark, white almond
         bark, confectionery coating, candiquik, vanilla-flavored confectioners coating, white chocolate melts, white chocolate melting
         wafers, white chocolate candy coating, confectioners coating, vanilla candy melts, vanilla candy coating, vanilla-flavored candy coating, candy wafers
       tags: [dairy]

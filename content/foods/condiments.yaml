@@ -68,12 +68,12 @@
       possibleTags: [fish, gluten, soy, honey]
     - terms: steak sauce, brown sauce, hp sauce, a1 sauce, pickapeppa
       possibleTags: [gluten, fish, soy]
-    - terms: browning sauce, gravy browning, kitchen bouquet
+    - terms: browning sauce, gravy browning, kitchen bouquet, gravy master
       possibleTags: [gluten, soy]
     - terms: cocktail sauce, seafood sauce
       possibleTags: [fish, eggs, soy]
     - terms:
-        hot sauce, hot pepper sauce, pepper sauce, tabasco, tabasco sauce, frank's redhot, frank's
+        hot sauce, hot pepper sauce, pepper sauce, tabasco, tabasco sauce, frank's hot sauce, frank's redhot, frank's
         red hot, louisiana hot sauce, cholula, tapatío, valentina, cayenne pepper sauce, habanero
         sauce, peri-peri sauce, piri-piri sauce
       gramsPerCup: 240

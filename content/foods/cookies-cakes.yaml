@@ -165,7 +165,7 @@
     - terms: waffles
       tags: [gluten, eggs, dairy]
       possibleTags: [soy]
-    - terms: doughnuts, donuts, churros, beignets
+    - terms: doughnuts, donuts, doughnut holes, donut holes, churros, beignets
       tags: [gluten]
       possibleTags: [dairy, eggs, soy]
     - terms: gluten-free sponge cake

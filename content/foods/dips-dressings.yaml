@@ -62,7 +62,7 @@
     - terms: taramasalata
       tags: [fish]
       possibleTags: [gluten]
-    - terms: tapenade, olive tapenade, olive paste
+    - terms: tapenade, olivada, olive tapenade, olive paste
       possibleTags: [fish]
     - terms: salsa, tomato salsa, chunky salsa, salsa roja, picante sauce, salsa fresca, pico de gallo
       unitGrams: { jar: 454 }

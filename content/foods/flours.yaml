@@ -42,7 +42,7 @@
       gramsPerCup: 58
     - wheat starch, wheat protein, hydrolyzed wheat protein
     - malt, barley malt, malted barley, malted barley flour, malt powder, diastatic malt powder,
-      malt flour, malt flavoring, malt flavouring, rye malt, wheat malt, pale malt, crystal malt,
+      malt flour, malt flavoring, malt flavouring, rye malt, wheat malt, pale malt, pale 2-row, pale 6-row, 2-row malt, 6-row malt, two-row malt, six-row malt, crystal malt,
       maltmeal
 - genericTerms: [flour]
   foods:

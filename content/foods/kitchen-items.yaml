@@ -8,7 +8,7 @@
     - twine, kitchen twine, butcher's twine, kitchen string
     - cheesecloth, cheese cloth, muslin
     - paper towel, kitchen paper, kitchen roll
-    - muffin liner, cupcake liner, paper liner, muffin case, cupcake case
+    - muffin liner, cupcake liner, paper liner, muffin case, cupcake case, paper cake case, fairy cake case
     - popsicle stick, lollipop stick, lolly stick, cake pop stick
     - piping bag, pastry bag
     - mason jar, canning jar, canning jars with lids and rings

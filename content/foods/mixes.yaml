@@ -55,7 +55,8 @@
       possibleTags: [dairy, soy, eggs]
     - gluten-free baking mix, gluten-free pancake mix
 - foods:
-    - terms: instant pudding mix, pudding mix, instant pudding, vanilla pudding mix, instant vanilla
+    - terms:
+        instant pudding mix, pudding mix, pudding and pie filling, pudding and pie filling mix, instant pudding and pie filling, instant pudding and pie filling mix, instant pudding, vanilla pudding mix, instant vanilla
         pudding, instant vanilla pudding mix, vanilla instant pudding, vanilla instant pudding mix,
         pudding powder, jell-o pudding, jell-o instant pudding, jell-o vanilla instant pudding,
         jell-o vanilla flavor instant pudding
@@ -77,6 +78,10 @@
       possibleTags: [dairy]
       genericTerms: [pudding, pudding mix]
       unitGrams: { box: 96, package: 96 }
+    - terms: cook and serve pudding mix, non-instant pudding mix, non-instant vanilla pudding mix,
+        non-instant chocolate pudding mix, non-instant butterscotch pudding mix
+      possibleTags: [dairy]
+      genericTerms: [pudding, pudding mix]
     - terms: pudding
       possibleTags: [dairy, eggs, gluten]
     - terms: custard powder, bird's custard powder

@@ -27,7 +27,7 @@
       carcass
     - chicken skin, turkey skin, duck skin
     - pork blood, pig's blood, duck blood
-    - pork rind, pork skin, chicharrón, pork scratchings, pork crackling, cracklings, pork panko
+    - pork rind, pork skin, chicharrón, chicharrones, pork scratchings, pork crackling, cracklings, pork panko
     - sausage casing, hog casing, collagen casing
     - terms: pâté, liver pâté, chicken liver pâté, pâté de campagne
       possibleTags: [dairy, eggs, alcohol, gluten, nuts]

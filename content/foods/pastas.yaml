@@ -34,7 +34,8 @@
       seashell pasta
     - terms: orzo, orzo pasta, risoni, kritharaki
       gramsPerCup: 180
-    - terms: ditalini, ditalini pasta, ditali, tubetti, pastina, stelline, acini di pepe, anelli,
+    - terms:
+        ditalini, ditalini pasta, ditali, tubetti, tubettini, tubatini, maccheroncini, pastina, stelline, acini di pepe, anelli,
         anelletti, alphabet pasta, soup pasta, fideo
       gramsPerCup: 140
       possibleTags: [eggs]

@@ -55,7 +55,8 @@
     - terms: crescent rolls, crescent roll dough, crescent dough, crescent dinner rolls, crescent
         dough sheet, croissant dough
       possibleTags: [dairy, soy, eggs]
-    - terms: biscuit dough, refrigerated biscuits, canned biscuits, pillsbury grands, grands
+    - terms:
+        biscuit dough, refrigerated biscuits, canned biscuits, bake-off biscuits, refrigerated flaky biscuits, pillsbury grands, grands
         biscuits
       possibleTags: [dairy, soy]
       genericTerms: [biscuits, dough]

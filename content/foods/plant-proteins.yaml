@@ -15,7 +15,7 @@
 
 - tags: [soy]
   foods:
-    - tofu puff, fried tofu, aburaage, atsuage
+    - tofu puff, bean curd puff, fried tofu, aburaage, atsuage
     - tofu skin, yuba, bean curd sheet, bean curd skin, bean curd stick
     - terms: fermented tofu, fermented bean curd
       possibleTags: [alcohol, gluten, sesame]

@@ -5,7 +5,7 @@
     - terms: pork, pork strips, pork stew meat, pig, hog, piglet, swine
       genericTerms: [meat]
     - ground pork, pork mince, minced pork, pork belly mince
-    - pork shoulder, pork shank, pork butt, boston butt, pork shoulder roast, pork butt roast, shoulder of pork,
+    - pork shoulder, pork shank, pork butt, boston butt, pork shoulder roast, pork butt roast, pork shoulder butt, shoulder of pork,
       picnic shoulder, picnic roast, pork collar, pork neck, pork cheek, boston butt roast, pork
       blade
     - terms: pulled pork, shredded pork, cooked pork, roast pork, carnitas

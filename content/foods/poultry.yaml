@@ -88,7 +88,7 @@
       pieceGrams: 200
       gramsPerCup: 225
       genericTerms: [meat, breast]
-    - duck leg, duck confit, confit duck
+    - duck leg, duck confit, duck leg confit, confit duck
     - whole duck, duckling
     - goose
     - quail

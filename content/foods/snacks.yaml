@@ -61,7 +61,7 @@
     - terms: waffle fries
       possibleTags: [gluten]
     - popcorn, popcorn kernels, popping corn, popped popcorn, makhana, fox nuts
-    - terms: microwave popcorn, kettle corn, caramel corn
+    - terms: microwave popcorn, microwave low-fat popcorn, microwave kettle popcorn, kettle popcorn, act ii, pop secret, kettle corn, caramel corn
       possibleTags: [dairy, soy, peanuts, nuts]
     - rice cakes, corn cakes
     - terms: rice crackers, senbei, arare

@@ -75,7 +75,7 @@
     - soda, soda pop, soft drink, fresca, mountain dew, fanta, carbonated beverage
     - spring water, distilled water, still water, bottled water
     - fruit punch, kool-aid, drink mix, cordial
-    - terms: margarita mix, sour mix, sweet and sour mix
+    - terms: margarita mix, sour mix, sweet and sour mix, sweet and sour cocktail mix
       possibleTags: [eggs]
     - terms: bloody mary mix
       possibleTags: [fish, shellfish, gluten, soy]

@@ -20,7 +20,7 @@
     - terms: beef consommé, consommé
       tags: [meat]
       possibleTags: [gluten, soy]
-    - terms: demi-glace, glace de viande
+    - terms: demi-glace, demiglace, duck and veal demiglace, duck and veal demi-glace, demi-glaze, glace de viande
       tags: [meat]
       possibleTags: [gluten, soy]
     - terms: au jus

@@ -16,8 +16,8 @@
 - possibleTags: [gluten, dairy, soy]
   genericTerms: [potatoes]
   foods:
-    - hash browns, hash brown potatoes
-    - tater tots, potato puffs
+    - hash browns, hash brown patties, hash brown potatoes
+    - tater tots, potato tots, potato nuggets, potato gems, potato puffs
     - french fries, fries, oven chips, sweet potato fries
 
 - possibleTags: [meat, dairy]

@@ -26,6 +26,7 @@ export const keywordKindSchema = z.enum([
 /** The kinds of food term that need special reading. content/detection/ describes each kind. */
 export const termKindSchema = z.enum([
   'exact',
+  'nonPossessive',
   'headOnly',
   'derived',
   'vague',

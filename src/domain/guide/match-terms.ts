@@ -38,10 +38,12 @@ function isInsideKeyword(span: FoodSpan, context: ScanContext): boolean {
   return keyword.endIndex - keyword.startIndex > span.endIndex - span.startIndex;
 }
 
-/** True for "crisp" and "rose", which have the keys of the exact terms "crisps" and "rosé". */
+/** True for "crisp", "rose" and "Frank's", which have the keys of "crisps", "rosé" and "franks". */
 function isHomograph(span: FoodSpan, context: ScanContext): boolean {
   const token = context.tokens[span.startIndex];
-  if (!token || !isOneWord(span) || !isSpecialTerm(context, 'exact', token.key)) return false;
+  if (!token || !isOneWord(span)) return false;
+  if (isSpecialTerm(context, 'nonPossessive', token.key)) return /\Ws$/i.test(token.word);
+  if (!isSpecialTerm(context, 'exact', token.key)) return false;
   return !span.food.terms.includes(token.word.toLowerCase().normalize());
 }
 

@@ -41,6 +41,11 @@ export function getRangeKey({ tokens }: Pick<ScanContext, 'tokens'>, range: Toke
   return joinTokenKeys(tokens.slice(range.startIndex, range.endIndex));
 }
 
+/** Returns the key of the last word of `range`. */
+export function getNounKey({ tokens }: Pick<ScanContext, 'tokens'>, range: TokenRange): string {
+  return tokens[range.endIndex - 1]?.key ?? '';
+}
+
 export function isSpecialTerm({ lexicon }: ScanContext, kind: TermKind, key: string): boolean {
   return lexicon.termKeysByKind.get(kind)?.has(key) ?? false;
 }

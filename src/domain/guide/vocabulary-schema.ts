@@ -47,6 +47,12 @@ export const vocabularySchema = z.strictObject({
   tools: phraseListSchema,
   /** The last two words of a name that is a tool or else a portion of food: "fish slice". */
   portionTools: phraseListSchema,
+  /** Names that are tools as a whole line, singular and without a number: "Ice cream scoop". */
+  toolNames: phraseListSchema,
+  /** Two words that name a serving dish or else the food on it: "cheese board". */
+  servingWare: phraseListSchema,
+  /** Words shortly after which one of `servingWare` is the dish: "onto". */
+  wareCues: phraseListSchema,
   /** Verbs after which one of `portionTools` is the tool: "using". */
   toolVerbs: phraseListSchema,
   /** Nouns that make equipment of a food that no line lists: "gratin dish". */
@@ -101,6 +107,10 @@ export const vocabularySchema = z.strictObject({
   noteOpeners: phraseListSchema,
   /** The last one or two words of a line's name that make it equipment: "12-hole cupcake tin". */
   cookware: phraseListSchema,
+  /** The last one or two words of a line that may be a heading without its colon: "Crust". */
+  partHeadings: phraseListSchema,
+  /** Words that make such a line an ingredient: "frozen". */
+  boughtCues: phraseListSchema,
   /** Words after which a food is only a comparison: "resembles". */
   comparisonCues: phraseListSchema,
   /** Words that make a comparison of the food to which a hyphen joins them: "wafer-thin". */

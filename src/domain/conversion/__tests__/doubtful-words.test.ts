@@ -96,3 +96,22 @@ it('keeps a verb that is also a word of the line', () => {
   );
   expect(step.text).toBe('Toss to evenly color gluten-free rotini.');
 });
+
+it.each([
+  'Add a few cookie dough scoops.',
+  'Add a cheese board on the side.',
+  'Serve with a cheese platter.',
+])('rewrites or flags the food in "%s"', (text) => {
+  expect(
+    convertStep(['2 peaches'], text, createAvoidPreferences('gluten', 'dairy')),
+  ).not.toMatchObject({ text, flag: null });
+});
+
+it.each(['Arrange on a cheese board.', 'Line a bread basket with a napkin.'])(
+  'leaves the serving dish in "%s"',
+  (text) => {
+    expect(
+      convertStep(['2 peaches'], text, createAvoidPreferences('gluten', 'dairy')),
+    ).toMatchObject({ text, flag: null });
+  },
+);

@@ -5,7 +5,8 @@ import type { Group, Line, RecipeBody, Step } from '@domain/recipe/recipe-body';
 import { scanLine, type LineScan } from '../detection/detect-conflicts';
 import { getCompiledRules, type CompiledRules } from '../rules/compile-rules';
 import { collectPhrases, mergePhraseSets, type PhraseSet } from '../rules/phrase-list';
-import { isCookware, isHeading, isNote } from './classify-line';
+import { isCookware, isHeading, isNote, isToolName } from './classify-line';
+import { isBareHeading } from './detect-bare-heading';
 import { findMentions } from './find-mentions';
 import { findUnknownFoods } from './find-unknown-foods';
 import { createLineLookup } from './line-lookup';
@@ -29,6 +30,7 @@ function collectKeys(tokens: readonly Token[]): PhraseSet {
 function scanFoods(line: Line, tokens: readonly Token[], index: GuideIndex): LineScan {
   const rules = getCompiledRules(index);
   if (isHeading(line, tokens, rules) || isNote(line, tokens, rules)) return EMPTY_SCAN;
+  if (isToolName(tokens, rules)) return EMPTY_SCAN;
   const scan = scanLine(line, index);
   return isCookware(scan, tokens, rules) ? EMPTY_SCAN : scan;
 }
@@ -49,12 +51,17 @@ function analyzeGroup(
     namePhrases: collectPhrases(nameTokens, collector),
     linePhrases: mergePhraseSets(tokenizedLines.map(({ phrases }) => phrases)),
   };
-  return tokenizedLines.map(({ line, tokens, phrases }) => {
+  const groupLines = tokenizedLines.map(({ line, tokens, phrases }): AnalyzedLine => {
     const scan = scanFoods(line, tokens, index);
     const ingredient = index.ingredientsById.get(scan.mainMatch?.food.ingredientId ?? '') ?? null;
     const tokenKeys = collectKeys(tokens);
     return { line, scan, ingredient, group, tokens, tokenKeys, phrases, mentions: [] };
   });
+  return groupLines.map((source) =>
+    isBareHeading(source, groupLines, rules)
+      ? { ...source, scan: EMPTY_SCAN, ingredient: null, headingScan: source.scan }
+      : source,
+  );
 }
 
 export function analyzeStep(step: Step, stepIndex: number, scope: MentionScope): AnalyzedStep {

@@ -1,9 +1,9 @@
-import { joinTokenKeys, type Token } from '@domain/guide/tokenize';
+import { isNumberToken, joinTokenKeys, type Token } from '@domain/guide/tokenize';
 import type { Line } from '@domain/recipe/recipe-body';
 
 import type { LineScan } from '../detection/detect-conflicts';
 import type { CompiledRules } from '../rules/compile-rules';
-import { isFunctionWord, PREPOSITIONS } from '../rules/function-words';
+import { isFunctionWord, PREPOSITIONS, SINGULAR_DETERMINERS } from '../rules/function-words';
 
 /** True for a line such as "Cake:" or "Almond icing:", which names what the next lines make. */
 export function isHeading(
@@ -26,6 +26,16 @@ export function isNote({ qty }: Line, tokens: readonly Token[], rules: CompiledR
   const isOpener = (length: number): boolean =>
     rules.vocabulary.noteOpeners.has(joinTokenKeys(tokens.slice(0, length)));
   return qty === null && (isOpener(1) || isOpener(2)) && !tokens.some(({ key }) => key === 'plus');
+}
+
+/** True for "An ice cream scoop", and false for the portions of "Ice cream scoops". */
+export function isToolName(tokens: readonly Token[], rules: CompiledRules): boolean {
+  if (!tokens[0] || isNumberToken(tokens[0])) return false;
+  const { toolNames, modifiers } = rules.vocabulary;
+  const nameTokens = tokens.filter(
+    ({ key }) => !SINGULAR_DETERMINERS.has(key) && !modifiers.has(key),
+  );
+  return toolNames.has(nameTokens.map(({ word }) => word.toLowerCase()).join(' '));
 }
 
 /** True for "1 brioche mold", whose food words only say what the equipment is for. */

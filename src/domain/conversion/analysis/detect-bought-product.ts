@@ -25,7 +25,7 @@ const getMadeProducts = memoizeByIndex(({ guide }): MadeProduct[] =>
   })),
 );
 
-function isBulkLine({ line: { qty, unit } }: AnalyzedLine): boolean {
+export function isBulkLine({ line: { qty, unit } }: AnalyzedLine): boolean {
   return qty === null || (unit !== 'tsp' && unit !== 'tbsp');
 }
 

@@ -1,6 +1,6 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { getLexicon } from '@domain/guide/lexicon';
-import { getRangeKey } from '@domain/guide/scan-context';
+import { getNounKey, getRangeKey } from '@domain/guide/scan-context';
 
 import { isVarietyOf } from '../detection/resolve-phrase';
 import { CONJUNCTIONS, PREPOSITIONS } from '../rules/function-words';
@@ -14,7 +14,7 @@ import {
   listKeysBefore,
 } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore, getNounKey } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 function isSuggestedSide(match: FoodMatch, sentence: Sentence, { rules }: MentionScope): boolean {
   return (
@@ -105,6 +105,14 @@ function isShapeName(match: FoodMatch, sentence: Sentence, { rules }: MentionSco
   return !isBase && !isPluralAt(sentence, startIndex) && !isServed(match, sentence, rules);
 }
 
+/** True for the "cookie dough scoops" of a recipe that makes no cookies. */
+function isBoughtPortion(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
+  const name = `${getNounKey(sentence, match)} ${getAdjoiningKey(sentence, match.endIndex)}`;
+  if (!scope.rules.vocabulary.portionTools.has(name)) return false;
+  const modifiers = sentence.tokens.slice(match.startIndex, match.endIndex - 1);
+  return !hasSourceLine(match, scope) || modifiers.some(({ key }) => !scope.headingKeys.has(key));
+}
+
 /** True for what the recipe makes from its own lines: "the dough", "the pancakes". */
 export function isRecipeProduct(
   match: FoodMatch,
@@ -117,6 +125,7 @@ export function isRecipeProduct(
     isKindOfTitleDish(match, sentence, scope) ||
     isShapeName(match, sentence, scope);
   if (isEvident) return true;
+  if (isBoughtPortion(match, sentence, scope)) return false;
   const { rules, headingKeys, lookup } = scope;
   const { intermediates, accompaniments, headNouns } = rules.vocabulary;
   const key = getRangeKey(sentence, match);

@@ -1,13 +1,19 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import type { TokenRange } from '@domain/guide/phrase-trie';
-import { getRangeKey } from '@domain/guide/scan-context';
+import { getNounKey, getRangeKey } from '@domain/guide/scan-context';
 
-import { isCapitalizedAt, isComparison, isCutShape, isPluralAt } from './classify-match';
+import {
+  isCapitalizedAt,
+  isComparison,
+  isCutShape,
+  isPluralAt,
+  listKeysBefore,
+} from './classify-match';
 import { usesBoughtProduct } from './detect-bought-product';
 import { isCoatingVerb } from './detect-coating-verb';
 import { isUsedAsVerb } from './detect-verb-use';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore, getNounKey, isHyphenatedAt } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore, isHyphenatedAt } from './split-sentences';
 
 const COUNT_PREFIX = /^(?:\d|one|two|single|double|no)$/;
 const TOOL_OPENERS = new Set(['with', 'the']);
@@ -35,7 +41,8 @@ function isUsedAsTool(
 
 /** True for "meat fork", "buttered foil", and the "gratin dish" of a recipe without a gratin. */
 function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {
-  const { tools, portionTools, containers, utensils } = scope.rules.vocabulary;
+  const { tools, portionTools, servingWare, wareCues, containers, utensils } =
+    scope.rules.vocabulary;
   const { byWord, byShortTerm } = scope.lookup;
   const nextKey = getAdjoiningKey(sentence, match.endIndex);
   if (isCoatingVerb(match, sentence, scope.rules)) return false;
@@ -44,6 +51,8 @@ function isEquipment(match: FoodMatch, sentence: Sentence, scope: MentionScope):
   const nounKey = getNounKey(sentence, match);
   if (portionTools.has(`${nounKey} ${nextKey}`))
     return !isPluralAt(sentence, match.endIndex) && isUsedAsTool(match, sentence, scope);
+  if (servingWare.has(`${nounKey} ${nextKey}`))
+    return listKeysBefore(sentence, match.startIndex).some((key) => wareCues.has(key));
   if (match.food.tags.length === 0) return containers.has(nounKey) || utensils.has(nounKey);
   return containers.has(nextKey) && !byWord.has(nounKey) && !byShortTerm.has(nounKey);
 }

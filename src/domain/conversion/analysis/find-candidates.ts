@@ -1,6 +1,6 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 import { getPhraseKey } from '@domain/guide/tokenize';
-import { getRangeKey, isOneWord } from '@domain/guide/scan-context';
+import { getNounKey, getRangeKey, isOneWord } from '@domain/guide/scan-context';
 
 import { isFunctionWord } from '../rules/function-words';
 import { isIndefinite } from './classify-match';
@@ -8,7 +8,7 @@ import { isCoatingVerb } from './detect-coating-verb';
 import type { LineLookup } from './line-lookup';
 import { isMixtureName } from './mention-syntax';
 import type { AnalyzedLine, MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getNounKey } from './split-sentences';
+import { getAdjoiningKey } from './split-sentences';
 
 /** Returns the lines of both lists once each. The result may be one of the lists. */
 export function mergeLines(

@@ -1,6 +1,7 @@
 import { findFoodsInContext, type FoodMatch } from '@domain/guide/find-foods';
 import {
   createScanContext,
+  getNounKey,
   getRangeKey,
   isOneWord,
   isSpecialTerm,
@@ -10,7 +11,7 @@ import type { Token } from '@domain/guide/tokenize';
 import { AUXILIARIES } from '../rules/function-words';
 import { isImperativeAt, isPluralAt, isServed } from './classify-match';
 import type { MentionScope, Sentence } from './recipe-analysis';
-import { getAdjoiningKey, getKeyBefore, getNounKey } from './split-sentences';
+import { getAdjoiningKey, getKeyBefore } from './split-sentences';
 
 /** True for the "roast chicken" of "roast chicken for an hour". */
 function hasLeadingVerb(match: FoodMatch, sentence: Sentence, scope: MentionScope): boolean {

@@ -33,7 +33,9 @@ export function readHeadings(
   const rules = getCompiledRules(index);
   const headings = [
     ...groups.map(({ name }) => name),
-    ...lines.flatMap(({ line, tokens }) => (isHeading(line, tokens, rules) ? line.raw : [])),
+    ...lines.flatMap(({ line, tokens, headingScan }) =>
+      headingScan || isHeading(line, tokens, rules) ? line.raw : [],
+    ),
     ...steps.flatMap(({ sectionTitle }) => sectionTitle ?? []),
     ...steps.flatMap(({ text }) => LEAD_IN.exec(text)?.[1] ?? []),
   ];

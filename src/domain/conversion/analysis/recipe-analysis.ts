@@ -22,6 +22,8 @@ export interface AnalyzedGroup {
 export interface AnalyzedLine {
   line: Line;
   scan: LineScan;
+  /** Set for a heading without a colon, whose `scan` is empty: the foods that its words name. */
+  headingScan?: LineScan;
   ingredient: GuideIngredient | null;
   group: AnalyzedGroup;
   /** The tokens of `line.raw`. */

@@ -1,5 +1,5 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
-import { getRangeKey } from '@domain/guide/scan-context';
+import { getNounKey, getRangeKey } from '@domain/guide/scan-context';
 
 import { CONJUNCTIONS } from '../rules/function-words';
 import { isBought, isPluralAt, isServed } from './classify-match';
@@ -13,7 +13,7 @@ import {
 } from './find-inner-references';
 import type { MentionScope, Sentence } from './recipe-analysis';
 import { createReference, resolveByName, type Reference } from './resolve-by-name';
-import { getKeyBefore, getNounKey } from './split-sentences';
+import { getKeyBefore } from './split-sentences';
 
 /** True for "a dash of fish sauce" beside a line of fish, and false for "2 tbsp garlic butter". */
 function isSeparateProduct(

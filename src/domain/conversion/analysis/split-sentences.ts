@@ -1,4 +1,3 @@
-import type { TokenRange } from '@domain/guide/phrase-trie';
 import { tokenizeText, type Token } from '@domain/guide/tokenize';
 
 import { collectPhrases, type PhraseCollector } from '../rules/phrase-list';
@@ -62,9 +61,4 @@ export function getAdjoiningKey({ tokens }: Sentence, tokenIndex: number): strin
 export function isHyphenatedAt({ tokens, stepText }: Sentence, tokenIndex: number): boolean {
   const token = tokens[tokenIndex];
   return token?.punctuation === '' && stepText.charAt(token.start - 1) === '-';
-}
-
-/** Returns the key of the last word of `range`. */
-export function getNounKey({ tokens }: Sentence, { endIndex }: TokenRange): string {
-  return tokens[endIndex - 1]?.key ?? '';
 }

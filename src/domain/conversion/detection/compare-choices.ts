@@ -2,6 +2,7 @@ import type { FoodMatch } from '@domain/guide/find-foods';
 import { subtractTags } from '@domain/guide/food-span';
 import {
   getKeywordKind,
+  getNounKey,
   getRangeKey,
   isOneWord,
   type ScanContext,
@@ -9,17 +10,13 @@ import {
 
 import { isSameKind, isVarietyOf } from './resolve-phrase';
 
-function getNounKey(match: FoodMatch, context: ScanContext): string {
-  return context.tokens[match.endIndex - 1]?.key ?? '';
-}
-
 /** True when `match` has the kind or the noun of `main`: two cheeses, two milks. */
 export function hasSameKindOrNoun(
   match: FoodMatch,
   main: FoodMatch,
   context: ScanContext,
 ): boolean {
-  const ending = ` ${getNounKey(main, context)}`;
+  const ending = ` ${getNounKey(context, main)}`;
   return (
     isSameKind(match.food, main.food) || match.food.termKeys.some((key) => key.endsWith(ending))
   );
@@ -61,7 +58,7 @@ export function isMoreConcentrated(
   main: FoodMatch,
   context: ScanContext,
 ): boolean {
-  const nounKey = getNounKey(match, context);
+  const nounKey = getNounKey(context, match);
   return (
     context.lexicon.concentratedNouns.includes(nounKey) &&
     !main.food.termKeys.some((key) => key.endsWith(nounKey))

@@ -4,6 +4,7 @@ import { canHaveCuts } from '@domain/guide/match-terms';
 import {
   getKeywordBefore,
   getKeywordKind,
+  getNounKey,
   getRangeKey,
   isOneWord,
   isSpecialTerm,
@@ -82,7 +83,7 @@ function weakenDerivedTerms(matches: readonly FoodMatch[], context: ScanContext)
 
 /** Puts the shellfish of "mushrooms, such as oyster" in doubt, because oyster mushrooms have none. */
 function readAsVariety(match: FoodMatch, firstMatch: FoodMatch, context: ScanContext): FoodMatch {
-  const nounKey = context.tokens[firstMatch.endIndex - 1]?.key;
+  const nounKey = getNounKey(context, firstMatch);
   const variety = context.lexicon.foodTrie.get(`${getRangeKey(context, match)} ${nounKey}`);
   return variety ? weakenTags(match, subtractTags(match.tags, variety.tags)) : match;
 }

@@ -21,7 +21,7 @@ import { isReadyToUse, selectReadyOption } from './ready-swap';
 import { replaceListItems } from './replace-list-items';
 import { findOwnAmount, isWorkedIn } from './second-foods';
 import { assessOptions, selectOption, type Requirements } from './select-option';
-import { isMadeByLaterLines } from './sub-recipe';
+import { getHeadingCaution, isMadeByLaterLines } from './sub-recipe';
 
 interface LineFacts {
   source: AnalyzedLine;
@@ -117,7 +117,11 @@ export function decideLine(
   analysis: RecipeAnalysis,
   context: ConversionContext,
 ): LineDecision {
-  const { conflictTags, caution } = detectConflicts(source.scan, context.restrictedTags);
+  const { conflictTags, caution: foodCaution } = detectConflicts(
+    source.scan,
+    context.restrictedTags,
+  );
+  const caution = foodCaution ?? getHeadingCaution(source, context.restrictedTags);
   const override = storedOverride?.sourceText === source.line.raw ? storedOverride : null;
   const hasConflict = conflictTags.length > 0;
   const requirements = hasConflict || override ? getLineRequirements(source, analysis) : null;

@@ -1,6 +1,8 @@
 import type { Tag } from '@domain/diet/tags';
+import { formatList } from '@domain/text/format-text';
 
 import type { AnalyzedLine, RecipeAnalysis } from '../analysis/recipe-analysis';
+import { detectConflicts } from '../detection/detect-conflicts';
 
 /** "Pesto, recipe follows", unless the line offers a bought one too. */
 const SUB_RECIPE_REMARK = /^(?!.*\bor\b).*\brecipe (?:follows|below)/i;
@@ -20,4 +22,15 @@ export function isMadeByLaterLines(
     .slice(lines.indexOf(source) + 1)
     .flatMap(({ scan }) => scan.mainMatch?.tags ?? []);
   return tags.every((tag) => laterTags.includes(tag));
+}
+
+/** A heading without a colon may be a bought food after all, so its caution names its conflicts. */
+export function getHeadingCaution(
+  { headingScan }: AnalyzedLine,
+  restrictedTags: ReadonlySet<Tag>,
+): string | null {
+  if (!headingScan) return null;
+  const { conflictTags } = detectConflicts(headingScan, restrictedTags);
+  if (conflictTags.length === 0) return null;
+  return `Made from the lines below — if you buy it instead, it contains ${formatList(conflictTags)}`;
 }

@@ -1,11 +1,12 @@
 import type { Tag } from '@domain/diet/tags';
 import type { Food } from '@domain/guide/guide-schema';
+import { getNounKey } from '@domain/guide/scan-context';
 import { tokenizeText } from '@domain/guide/tokenize';
 
 import { isPluralAt } from '../analysis/classify-match';
 import { findDeterminerIndex } from '../analysis/mention-syntax';
 import type { Mention } from '../analysis/recipe-analysis';
-import { getAdjoiningKey, getKeyBefore, getNounKey } from '../analysis/split-sentences';
+import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { filterRestrictedTags, isRestricted } from '../conversion-context';
 import type { LineScan } from '../detection/detect-conflicts';
 import { isSameKind, isVarietyOf } from '../detection/resolve-phrase';

@@ -46,3 +46,24 @@ describe('a product that has an allergen by definition', () => {
     expect(lines[0]?.components[0]?.name).toBe(expectedName);
   });
 });
+
+describe('a packaged product', () => {
+  it.each([
+    ['2 tbsp malted chocolate drink powder', 'dairy'],
+    ['2 tbsp malted chocolate drink powder', 'gluten'],
+    ['1 packet Carnation Breakfast Essentials', 'dairy'],
+    ['4 shortcake dessert shells', 'eggs'],
+    ['1 cup espagnole sauce', 'gluten'],
+  ] as const)('puts "%s" in review for %s', (line, tag) => {
+    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences(tag));
+    expect(lines[0].state).toBe('review');
+  });
+
+  it.each(['1 box jambalaya mix', '1 box non-instant vanilla pudding mix'])(
+    'names the possible dairy of "%s"',
+    (line) => {
+      const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('dairy'));
+      expect(lines[0].caution).toBe('May contain dairy — check the label');
+    },
+  );
+});
