@@ -67,3 +67,11 @@ it.each(['1 loaf pain rustique, crust trimmed', '6 slices white bread, crusts tr
     expect(convertSketch({ lines: [line] }, GLUTEN_FREE).lines[0].state).toBe('replaced');
   },
 );
+
+it.each(['1 boiled egg and dairy-free milk', '2 eggs and dairy-free milk'])(
+  'finds the egg before the qualifier in "%s"',
+  (line) => {
+    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('eggs'));
+    expect(lines[0].state).not.toBe('unchanged');
+  },
+);
