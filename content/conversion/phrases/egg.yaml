@@ -103,6 +103,9 @@ phraseGroups:
       - keywords: previous one, last one
         pattern: '(?<=\bat a time.*\b(?:previous|last) )one\b'
         rewrite: addition
+      - keywords: each remaining, each of the remaining
+        pattern: '\beach (?:of the )?remaining {food}'
+        rewrite: the remaining {replacement}
       - keywords: each, next
         pattern: '(?<=\b(?:each|next) ){food}(?: addition)?'
         unless: '\b(?:top|sprinkle|season|place|slide|over|around)\b'
@@ -118,7 +121,7 @@ phraseGroups:
         rewrite: a glaze
       # "Keep one yolk for the egg wash."
       - keywords: egg wash
-        pattern: '(?<=\b(?:reserv|sav|keep|aside)[^.;]* for )(?:the |an )?(?=egg wash){food}'
+        pattern: '(?<=\b(?:reserv|sav|keep|aside)[^.;]* for )(?:the |an )?{food}'
         rewrite: the glaze
       - keywords: make, create, form
         pattern: ',? to (?:make|create|form) (?:an? )?(?:smooth |thin )?{food}(?=[.,;]|$)'

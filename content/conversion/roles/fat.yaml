@@ -29,6 +29,10 @@ roleSets:
           label: spreading,
           description: In this recipe it is spread on or served with the food.,
         }
+      - id: hard-candy
+        label: toffee
+        description: In this recipe it is boiled with sugar until brittle.
+        flag: '{replacement} splits out of hot toffee more easily than dairy butter. Use a firm block, never a tub spread, keep the heat at medium, and cook it to 300°F (150°C). If it turns oily, carefully stir in 2 tbsp of hot water.'
     cues:
       - {
           role: spread,
@@ -40,6 +44,12 @@ roleSets:
           line: 'for frying, for greasing, for the pan, for cooking, to grease',
           unless: { line: plus },
         }
+      - role: hard-candy
+        title: toffee, buttercrunch, butter crunch, roca
+        step: [sugar, 'saucepan, boil, thermometer']
+        grams: { min: 100 }
+        unless:
+          { siblings: 'flour, cream, condensed milk, egg, cracker, saltine, matzo', title: sauce }
       - { role: creamed, group: 'frosting, buttercream', unless: { line: melted } }
       - { role: batter, line: melted, recipe: $batterWords }
       - role: pastry

@@ -15,6 +15,7 @@
           folded-batter,
           rich-cake,
           microwave-cake,
+          low-flour-batter,
           binder,
           savory-binder,
           dough,

@@ -100,7 +100,7 @@
     - id: egg-tofu-enrichment
       name: Silken tofu
       components: ['1/4 cup silken tofu, blended']
-      roles: [enrichment]
+      roles: [enrichment, chilled-filling]
       prep:
         - Blend the silken tofu until completely smooth.
       tradeoffs: Gives body to chilled desserts and drinks, with no need to cook it.
@@ -110,7 +110,7 @@
     - id: egg-coconut-enrichment
       name: Coconut cream
       components: [3 tbsp coconut cream]
-      roles: [enrichment]
+      roles: [enrichment, chilled-filling]
       prep:
         - Use the thick part of a chilled can.
       tradeoffs: Rich and smooth, with a taste of coconut.
@@ -196,7 +196,7 @@
     - id: egg-cornstarch-dip
       name: Cornstarch and water
       components: [2 tbsp cornstarch, 3 tbsp water]
-      roles: [coating, crepe]
+      roles: [coating, crepe, rich-crepe]
       prep:
         - Whisk the cornstarch into the water until smooth.
       tradeoffs: Crumbs stick well and fry very crisp. Crêpes come out paler.

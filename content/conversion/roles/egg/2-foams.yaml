@@ -119,6 +119,26 @@ roleSets:
           group: frosting, icing, buttercream, meringue, mousse, topping
           title: $flourSetBakes, $chilledDesserts, meringue, pavlova, macaron, dacquoise
           later: crisp
+      - role: folded-batter
+        title: $cakeTitles
+        line: separated
+        later: ['fold, folding', batter, bake]
+        grams: { min: 140 }
+      - role: folded-batter
+        title: macaroon
+        line: white
+        siblings: coconut
+        step: peak, stiff
+        grams: { min: 85 }
+      # Three or more whites in a cake batter, even when some are whipped for its icing.
+      - role: rich-cake
+        title: $cakeTitles
+        line: white
+        siblings: [$leaveners, $sweetBakeFoods]
+        step: batter, flour, cake mix
+        later: bake
+        grams: { min: 85 }
+        unless: { line: 'yolk, plus', group: $icingGroups, sentence: 'yolk, fold' }
       - role: separated-chilled
         title: $chilledDesserts
         sentence: [yolk, white]

@@ -28,18 +28,19 @@ roleSets:
           siblings: $leaveners, $savoryFoods, flour, bread, brioche, challah, cream cheese, pumpkin
           title: bread, cheesecake, rice
           line: white
-      # A curd or custard for a tart or bars, with no starch or gelatin of its own.
+      # A curd or custard for a tart or bars, with little starch and no gelatin of its own.
       - role: stirred-filling
         title: $slicedDesserts
         siblings: $sweeteners, condensed milk, agave
         step: $stoveWords, $custardLiquids, juice
         later: [$stoveWords, $thickeningWords]
         grams: { min: 52 }
+        weightRatio: { to: 'cornstarch, cornflour', min: 12 }
         unless:
           line: white
           title: ice cream, frozen, brownie, pecan, pumpkin
           group: $crustGroups, sauce, ice cream, anglaise
-          siblings: $savoryFoods, cornstarch, cornflour, gelatin, gelatine, tapioca
+          siblings: $savoryFoods, gelatin, gelatine, tapioca
           step: flour, batter, dough, dry ingredients, cream cheese, ricotta
       # Yolks cooked with milk or juice, as for a cream pie or a curd.
       - role: stirred-custard
@@ -66,7 +67,9 @@ roleSets:
         line: yolk
         later: [$stoveWords, $thickeningWords]
         siblings: $sweeteners
-        unless: { siblings: '$savoryFoods, cream cheese, ricotta' }
+        unless:
+          siblings: $savoryFoods, cream cheese, ricotta
+          title: pecan pie, pumpkin pie, potato pie, chess pie, walnut pie, pecan tart, walnut tart
       - role: stirred-custard
         title: custard, curd, pastry cream, creme patissiere, anglaise, ice cream, gelato, cream pie, pudding, trifle, eggnog, filling
         later: [$stoveWords]

@@ -16,6 +16,10 @@ roleSets:
       - { role: baked-filling, group: 'custard, curd, cheesecake', later: $bakingWords }
       - role: custard
         group: 'custard, curd, pastry cream, creme patissiere, creme anglaise, cheesecake'
+      - role: chilled-filling
+        title: ['silk, mousse, icebox', 'pie, tart']
+        grams: { min: 90 }
+        unless: { line: 'yolk, white', later: bake }
       - role: enrichment
         title: $chilledDesserts, pot de creme
         later: chill, refrigerate, fridge, freeze, freezer, refrigerator, serve, spread, beat, blend

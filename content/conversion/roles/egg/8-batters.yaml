@@ -12,6 +12,12 @@ roleSets:
         grams: { min: 90 }
         weightRatio: { to: '$batterFlours, potato', min: 3 }
         unless: { siblings: $savoryFoods }
+      - role: rich-crepe
+        title: crepe, blintz, swedish pancake
+        siblings: flour
+        step: flour, batter, blender
+        weightRatio: { to: $batterFlours, min: 1.15 }
+        unless: { line: 'yolk, white', siblings: $leaveners, sentence: 'cheese, ricotta' }
       - role: crepe
         title: crepe, blintz
         siblings: flour

@@ -80,6 +80,13 @@ roleSets:
         siblings: brownie mix
         grams: { min: 90 }
         unless: { line: 'yolk, white', title: $flourSetBakes }
+      # Flourless cookies with three or more whites, such as amaretti.
+      - role: low-flour-batter
+        line: white
+        siblings: [$sweetBakeFoods, 'almond, hazelnut, coconut, cocoa']
+        later: bake
+        grams: { min: 85 }
+        unless: { line: yolk, siblings: '$grainFlours, $savoryFoods', group: $icingGroups }
       # Muffins or a loaf with the proportions of a butter cake.
       - role: rich-cake
         title: muffin, bread

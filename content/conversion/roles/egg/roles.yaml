@@ -9,6 +9,10 @@ roleSets:
       - { id: dough, label: yeast dough, description: In this recipe they enrich a dough. }
       - { id: pasta, label: pasta dough, description: In this recipe they moisten a stiff dough. }
       - { id: crepe, label: crêpes, description: In this recipe they hold a thin batter together. }
+      - id: rich-crepe
+        label: crêpes rich in egg
+        description: In this recipe they hold a thin batter together more than its flour does.
+        flag: Egg holds these crêpes together, and with {replacement} they tear easily. Rest the batter for 30 minutes, use a small nonstick pan, and turn each one only when its top is dry. If the first one tears, whisk in 2 tbsp more flour.
       - id: rich-cake
         label: cakes rich in egg
         description: In this recipe they give much of the rise and the set.
@@ -20,7 +24,7 @@ roleSets:
       - id: folded-batter
         label: bakes lightened with whipped whites
         description: In this recipe whipped whites lighten a mixture and help it set.
-        flag: Whipped egg lightens this bake and helps it set, and aquafaba does not set, so expect it lower and softer. Add 1 tbsp of flour or cornstarch for each egg, bake it as soon as it is mixed, and let it cool completely before you cut it.
+        flag: Whipped egg lightens this bake and helps it set, and aquafaba does not set, so expect it lower and softer. Add 1 tbsp of flour or cornstarch for each egg, bake it as soon as it is mixed, and let it cool completely before you move or cut it.
       - id: microwave-cake
         label: microwave cakes
         description: In this recipe they set a batter within a minute or two.
@@ -66,6 +70,10 @@ roleSets:
         label: stovetop fillings that are sliced
         description: In this recipe they thicken a filling until it can be sliced.
         flag: Egg makes this filling firm enough to cut, and the {replacement} does so only if it boils. Let it bubble for 2 minutes, then chill a spoonful. If that stays runny, boil in 1 tbsp more cornstarch mixed with cold water. Chill overnight before cutting.
+      - id: chilled-filling
+        label: uncooked fillings that are sliced
+        description: In this recipe they make a chilled filling light and firm.
+        flag: Beaten egg makes this filling light and firm, so with {replacement} it will be denser and may stay soft or split. Add it at room temperature, stop beating once it is smooth, and chill overnight. Freeze it for an hour if it is too soft to cut.
       - id: stirred-custard
         label: stovetop custard and curd
         description: In this recipe they thicken a custard on the stove.

@@ -7,6 +7,7 @@ describe('wording that only fits real eggs', () => {
       'Add the flax mixture a little at a time, working each addition in before adding the next.',
     ],
     ['Add the eggs slowly without cooking them.', 'Add the flax mixture slowly.'],
+    ['Mix in each remaining egg.', 'Mix in the remaining flax mixture.'],
     ['Add the eggs slowly or you risk cooking the eggs.', 'Add the flax mixture slowly.'],
   ])('is rewritten in "%s"', (text, expectedText) => {
     const lines = ['2 eggs', '2 cups flour', '1 tsp baking powder'];
@@ -57,6 +58,15 @@ describe('dairy in sweets', () => {
   it('flags processed cheese in a candy', () => {
     const lines = ['8 oz American cheese', '1/2 cup cocoa', '4 cups powdered sugar'];
     expect(convertStep(lines, 'Mix the cheese with the rest.').flag).toContain('tastes savory');
+  });
+
+  it('flags the butter of a hard toffee', () => {
+    const { steps } = convertSketch({
+      title: 'Ginger toffee',
+      lines: ['1 cup butter', '1 cup sugar'],
+      steps: ['Boil the butter and sugar.'],
+    });
+    expect(steps[0].flag).toContain('splits out of hot toffee');
   });
 
   it('does not flag the milk when instant pudding is baked in a batter', () => {

@@ -94,6 +94,24 @@ describe('a sweet dish that egg sets', () => {
       expectedFlag: 'gummy or greasy',
     },
     {
+      title: 'Mint silk pie',
+      lines: ['3 eggs', '1/2 cup butter', '1 cup sugar'],
+      steps: ['Beat the eggs with the rest, then chill.'],
+      expectedFlag: 'too soft to cut',
+    },
+    {
+      title: 'Lacy crepes',
+      lines: ['3 eggs', '1/2 cup flour', '1 cup milk'],
+      steps: ['Mix the eggs, flour and milk, then fry.'],
+      expectedFlag: 'tear easily',
+    },
+    {
+      title: 'Lime macaroons',
+      lines: ['3 egg whites', '3 cups shredded coconut', '1/2 cup sugar'],
+      steps: ['Whip the egg whites to peaks, add the rest and bake.'],
+      expectedFlag: 'lower and softer',
+    },
+    {
       title: 'Plum pastries',
       lines: ['1 egg', '1/2 cup ground almonds', '1/4 cup sugar'],
       steps: ['Mix the egg with the rest for a frangipane, then bake.'],
