@@ -66,6 +66,12 @@ phraseGroups:
         roles: [savory-custard, thin-savory-custard]
         replacement: tofu|chickpea
         note: The {replacement} sets slowly, so allow 10 to 15 minutes more, until the middle is firm.
+      - keywords: microwave
+        pattern: '\bmicrowave\b.*\d (?:min|sec)'
+        unless: reheat|leftover
+        roles: [savory-custard, thin-savory-custard, omelet]
+        replacement: tofu|chickpea
+        flag: The {replacement} sets slowly and unevenly in a microwave, and tastes bitter until cooked. Keep going in 30-second bursts until the middle is firm, or bake it at 375°F (190°C) instead.
       # "Beat the whites to stiff peaks, about 3 minutes."
       - keywords: peak
         pattern: '{food}.*\bpeaks?\b.*(?<!\d)[1-6] min'

@@ -68,6 +68,14 @@ roleSets:
           step: 'flour, yeast, batter, filling, mixer, $boundFoods'
           sentence: 'add, butter, oil, cheese, $savoryFoods'
 
+      # Vegetables that are bound with almost no flour or crumbs.
+      - role: vegetable-binder
+        title:
+          - cauliflower, zucchini, courgette, broccoli, spinach, squash, cabbage, vegetable, veggie
+          - crust, fritter, tot, patty, breadstick, hash brown, latke
+        weightRatio: { to: '$batterFlours, crumb, breadcrumb, panko, starch, cornstarch', min: 3 }
+        unless: { title: 'quiche, pie, tart, casserole, frittata' }
+
       # The pastry of a pie, whatever its filling.
       - role: dough
         siblings: yeast

@@ -105,6 +105,13 @@ roleSets:
         siblings: $sweetBakeFoods
         later: bake
         unless: { siblings: $savoryFoods, sentence: 'flour, oil', line: white }
+      # A topping of eggs and sugar on a shortbread base.
+      - role: baked-filling
+        title: bar, square, slice
+        sentence: sugar
+        later: [bake, 'over crust, over the crust, over baked, over the baked, over the base']
+        grams: { min: 90 }
+        unless: { siblings: $savoryFoods, sentence: 'butter, margarine, oil', line: white }
       # Bread soaked in sweet milk.
       - role: baked-filling
         siblings:

@@ -15,7 +15,6 @@ roleSets:
       - role: rich-crepe
         title: crepe, blintz, swedish pancake
         siblings: flour
-        step: flour, batter, blender
         weightRatio: { to: $batterFlours, min: 1.15 }
         unless: { line: 'yolk, white', siblings: $leaveners, sentence: 'cheese, ricotta' }
       - role: crepe

@@ -6,6 +6,10 @@ roleSets:
       - id: savory-binder
         label: patties and fillings
         description: In this recipe they hold a savory mixture together.
+      - id: vegetable-binder
+        label: vegetable crusts and fritters
+        description: In this recipe they hold vegetables together with almost no flour.
+        flag: Egg is nearly all that holds this together, so with {replacement} it may fall apart. Squeeze the vegetables dry, add 3 tbsp of chickpea flour or other flour for each egg, and cook it until firm before you move it.
       - { id: dough, label: yeast dough, description: In this recipe they enrich a dough. }
       - { id: pasta, label: pasta dough, description: In this recipe they moisten a stiff dough. }
       - { id: crepe, label: crêpes, description: In this recipe they hold a thin batter together. }

@@ -46,6 +46,34 @@ describe('a step whose timing or heat suits only egg', () => {
   });
 });
 
+describe('a savory dish that egg holds together', () => {
+  it.each([
+    {
+      title: 'Cauliflower crust',
+      lines: ['1 egg', '1 cauliflower'],
+      steps: ['Mix the egg and cauliflower, then bake.'],
+      expectedFlag: 'may fall apart',
+    },
+    {
+      title: 'Desk quiche',
+      lines: ['2 eggs'],
+      steps: ['Season the eggs, then microwave for 2 minutes.'],
+      expectedFlag: '30-second bursts',
+    },
+  ])('is flagged: $title', ({ expectedFlag, ...sketch }) => {
+    expect(convertSketch(sketch).steps.at(-1).flag).toContain(expectedFlag);
+  });
+
+  it('gets chickpea batter when scrambled eggs are flipped in one piece', () => {
+    const { lines } = convertSketch({
+      title: 'Scrambled egg roll',
+      lines: ['2 eggs'],
+      steps: ['Flip the eggs once.'],
+    });
+    expect(lines[0].optionId).toBe('egg-chickpea-batter');
+  });
+});
+
 describe('dairy in sweets', () => {
   it('times a dulce de leche by the size of the batch', () => {
     const { steps } = convertSketch({

@@ -112,6 +112,12 @@ describe('a sweet dish that egg sets', () => {
       expectedFlag: 'lower and softer',
     },
     {
+      title: 'Chewy seed squares',
+      lines: ['2 eggs', '2 cups flour', '1 cup sugar'],
+      steps: ['Mix the eggs and sugar.', 'Smooth it over the crust and bake.'],
+      expectedFlag: 'may not cut cleanly',
+    },
+    {
       title: 'Plum pastries',
       lines: ['1 egg', '1/2 cup ground almonds', '1/4 cup sugar'],
       steps: ['Mix the egg with the rest for a frangipane, then bake.'],
