@@ -83,3 +83,13 @@ phraseGroups:
       - keywords: leaving
         pattern: '\b(?:blot|wipe|pour|drain|spoon|remove)(?: off| out| up)? {fatQuantifier}(?:excess )?oil from ({fryingPan}),? leaving ({fatAmount})(?=[.;])'
         rewrite: leave $2 oil in $1, adding some if needed
+
+  - categories: [meat]
+    scope: after-first-use
+    rules:
+      # "Brown the meatballs in a skillet" does not name the meat.
+      - keywords: meatball, patty, burger
+        pattern: '(skillet|frying pan){afterPan}(?<={newPan})'
+        unless: '{panFat}|{cookingLiquid}|^(?!.*{fryVerb} (?:the )?(?:meatballs|patties|burgers))'
+        replacement: '{fatlessReplacement}'
+        rewrite: $1 with a little oil

@@ -203,6 +203,12 @@ phraseGroups:
         pattern: '\b(?:(?:bright )?pink(?:,| and| &) opaque|opaque and pink|(?<=(?:until|turns?|turned|is|are|just|and|they.re) )(?:pink|opaque))\b{notAfterVegetable}'
         rewrite: lightly browned
 
+      # "The chicken will still be raw inside."
+      - keywords: raw, uncooked, undercooked, underdone
+        pattern: '{food} (?:will|should|may) (?:still be|be still) (?:a (?:little|bit) |slightly )?(?:raw|uncooked|undercooked|underdone)'
+        unless: '\d|\buntil\b|^\(?(?!the|don|do not|it|{food})\w'
+        remove: sentence
+
       # Any check that no rule above rewrote.
       - keywords: internal, internally, thermometer
         pattern: '\b(?:internal(?:ly)?|(?:meat|probe|instant.read) thermometer|thermometer,? inserted)(?!.*\b[2-5][2-9]\d ?(?:[°º˚]|degrees|F\b))'

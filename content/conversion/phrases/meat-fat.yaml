@@ -82,6 +82,8 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '\b(?:drain|discard|(?:pour|spoon)(?= off| out))(?: off| out| away| and discard)* {meatFat}{fatNotKept}(?: off)?(?: from {fryingPan}(?=\.))?(?:,? and discard(?=[.;]))?(?:,? if (?:needed|necessary|desired))?'
         unless: '{needsNextClause}|\b(?:tilt|tip|skim|trim|collect)'
+        # The recipe's own frying oil may need pouring off, or the next sentence refers to the fat.
+        unlessNearby: '\b(?:heat|hot|inch|cups?) [^.]{0,30}\b(?:oil|shortening|lard)\b|\b(?:fat|grease|drippings)[^.;]{0,20}[.;] (?:reserve|save|keep|discard)\b'
         remove: clause
       # "Set a tray below to catch the drippings."
       - keywords: *fatWords
@@ -129,6 +131,10 @@ phraseGroups:
       - keywords: *fatWords
         pattern: '(?<={food} and )(?:its |their )?(?:grease|drippings)\b'
         rewrite: any oil
+      # "until the fat renders and the bacon is crisp" keeps only its second check.
+      - keywords: render, rendered
+        pattern: '(?<=\buntil ){fatRenders},? and (?=(?:the )?{food} [a-z ]{0,24}(?:brown|crisp|golden))(?<={newPan}.{0,160})'
+        rewrite: ''
       # "Stir until the fat renders", where no sentence supplies oil.
       - keywords: render, rendered
         pattern: '(?<!, )\buntil {fatRenders}'

@@ -52,6 +52,11 @@ phraseGroups:
         unless: *vegetableTime
         roles: [whole-cut]
         flag: *dryingFlag
+      # Boiling before the dish is made: "Simmer first to soften the beef."
+      - keywords: to soften
+        pattern: '\bto soften (?:the )?{food}'
+        replacement: *quickCooking
+        flag: 'The {replacement} need{s} no softening. Skip that part.'
       # "Grill for 20 minutes a side."
       - keywords: per side, each side, a side
         pattern: '\b(?:1[5-9]|[2-4]\d) min[a-z]* (?:per|on each|each|a) side'

@@ -2,7 +2,7 @@
 patternParts:
   upToTwo: '[12](?: 1/2)?'
   briefTime: '(?:{upToTwo} ?(?:to|or|-|–) ?)?{upToTwo} min(?:ute)?s?|(?:[1-6]\d ?(?:to|-|–) ?)?[2-9]\d seconds'
-  searsFood: '\b(?:(?:fry|sear|saut.|cook|grill|broil){object}|add [^.;]{0,30}{food}.{0,120}\b(?:brown(?:ed)?\b(?! sugar)|golden|pink|sear|rare|stir.fry))'
+  searsFood: '\b(?:(?:fry|sear|saut.|cook|grill|broil){object}|add{object}(?:,| and|;) (?:cook|saut.)|add [^.;]{0,30}{food}.{0,120}\b(?:brown(?:ed)?\b(?! sugar)|golden|pink|sear|rare|stir.fry))'
   # The food is only reheated, or the time belongs to another action.
   otherTimeUse: '\b(?:return|back|then|reserved|cooked {food}|fragrant|heated through)|\d min.{0,160}\d (?:min|sec)'
 

@@ -36,3 +36,30 @@ it('does not count on oil that bacon would leave', () => {
   );
   expect(step.text).toContain('Leave 2 tsp oil in the pan, adding some if needed.');
 });
+
+it("still pours off the recipe's own frying oil", () => {
+  const step = convertStep(['2 chicken breasts'], 'Fry the chicken in hot oil. Pour off the fat.');
+  expect(step.text).toContain('Pour off any excess oil.');
+});
+
+it('adds oil for patties that are shaped from the mince', () => {
+  const step = convertStep(
+    ['1 lb ground beef'],
+    'Shape the beef into patties. Fry the patties in a skillet.',
+  );
+  expect(step.text).toContain('in a skillet with a little oil.');
+});
+
+it('drops the rendering check before a browning check', () => {
+  const step = convertStep(
+    ['4 slices bacon'],
+    'Fry the bacon in a wok until the fat renders and the bacon is crisp.',
+  );
+  expect(step.text).toContain('with a little oil until the vegan bacon is crisp.');
+});
+
+it('removes draining at the start of a step', () => {
+  expect(convertStep(['1 lb ground beef'], 'Drain the fat. Season well.').text).toBe(
+    'Season well.',
+  );
+});

@@ -47,3 +47,15 @@ it('flags a weight on tofu', () => {
     'would crush',
   );
 });
+
+it('flags boiling that only softens the meat', () => {
+  expect(convertStep(['1 lb sirloin steak'], 'Boil first to soften the steak.').flag).toContain(
+    'no softening',
+  );
+});
+
+it('removes a remark that the meat is still raw', () => {
+  expect(
+    convertStep(['2 chicken breasts'], 'Sear the chicken. The chicken will still be raw.').text,
+  ).toBe('Sear the tofu.');
+});
