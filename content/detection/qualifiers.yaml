@@ -26,7 +26,8 @@ qualifiers:
   - { terms: 'paleo, keto', addsPossibleTags: [nuts] }
   - terms: gluten and dairy free, dairy and gluten free
     cancelsTags: [gluten, dairy]
-  - terms: egg and dairy free, dairy and egg free
+  # Not "egg and dairy free", which would hide the egg of "whisk the egg and dairy-free milk".
+  - terms: dairy and egg free
     cancelsTags: [dairy, eggs]
   # A "nut-free" label does not always cover peanuts.
   - terms: nut free

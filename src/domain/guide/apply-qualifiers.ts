@@ -65,7 +65,7 @@ function applyLeadingQualifiers(
     const keyword = context.keywords[tokenIndex];
     if (keyword?.value.kind === 'qualifier' && keyword.value.qualifier.position === 'before') {
       if (getKeywordBefore(context, keyword)?.kind === 'negationBefore') break;
-      // In "boiled egg and dairy-free milk" the qualifier's first word ends another food.
+      // In "wheat gluten and dairy-free milk" the qualifier's first word ends another food.
       if ((spansByToken[keyword.startIndex]?.endIndex ?? Infinity) < keyword.endIndex) break;
       const { qualifier } = keyword.value;
       result = hasCrossedFood

@@ -35,10 +35,6 @@ function isNegated({ endIndex }: FoodSpan, context: ScanContext): boolean {
 function isInsideKeyword(span: FoodSpan, context: ScanContext): boolean {
   const keyword = context.keywords[span.startIndex];
   if (!keyword || keyword.endIndex < span.endIndex) return false;
-  // The plural of "2 eggs and dairy-free milk" is no part of the qualifier "egg and dairy-free".
-  const isPlural = context.tokens[span.startIndex]?.word.endsWith('s');
-  const isListed = isPlural && context.tokens[span.endIndex]?.key === 'and';
-  if (isListed && keyword.value.kind === 'qualifier') return false;
   return keyword.endIndex - keyword.startIndex > span.endIndex - span.startIndex;
 }
 

@@ -68,10 +68,22 @@ it.each(['1 loaf pain rustique, crust trimmed', '6 slices white bread, crusts tr
   },
 );
 
-it.each(['1 boiled egg and dairy-free milk', '2 eggs and dairy-free milk'])(
-  'finds the egg before the qualifier in "%s"',
-  (line) => {
-    const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('eggs'));
-    expect(lines[0].state).not.toBe('unchanged');
-  },
-);
+it.each([
+  '1 boiled egg and dairy-free milk',
+  '2 eggs and dairy-free milk',
+  '1 egg and dairy-free milk',
+])('finds the egg before the qualifier in "%s"', (line) => {
+  const { lines } = convertSketch({ lines: [line] }, createAvoidPreferences('eggs'));
+  expect(lines[0].state).not.toBe('unchanged');
+});
+
+it('replaces the egg before a qualifier in a step', () => {
+  const { steps } = convertSketch(
+    {
+      lines: ['2 cups flour', '1 tsp baking powder', '1 egg', '1 cup dairy-free milk'],
+      steps: ['Whisk the egg and dairy-free milk.'],
+    },
+    createAvoidPreferences('eggs'),
+  );
+  expect(steps.at(-1).text).toBe('Whisk the flax mixture and dairy-free milk.');
+});
