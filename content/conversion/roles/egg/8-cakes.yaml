@@ -70,6 +70,14 @@ roleSets:
         later: $bakingWords
         weightRatio: { to: $batterFlours, min: 0.95 }
         unless: *flourSetBakes
+      # A butter cake with two eggs to a cup of flour.
+      - role: rich-cake
+        title: $cakeTitles
+        siblings: [$sweetBakeFoods, 'butter, margarine']
+        recipe: $bakingWords
+        grams: { min: 90 }
+        weightRatio: { to: $batterFlours, min: 0.8 }
+        unless: *flourSetBakes
       # Brownies with two eggs to a cup of flour, or to a box of mix.
       - role: low-flour-batter
         title: brownie

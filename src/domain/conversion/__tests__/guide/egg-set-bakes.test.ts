@@ -118,6 +118,12 @@ describe('a sweet dish that egg sets', () => {
       expectedFlag: 'may not cut cleanly',
     },
     {
+      title: 'Little lime cakes',
+      lines: ['2 eggs', '120 g self-raising flour', '120 g butter', '120 g sugar'],
+      steps: ['Mix the eggs with the rest, then bake.'],
+      expectedFlag: 'rise and set',
+    },
+    {
       title: 'Plum pastries',
       lines: ['1 egg', '1/2 cup ground almonds', '1/4 cup sugar'],
       steps: ['Mix the egg with the rest for a frangipane, then bake.'],
