@@ -20,3 +20,8 @@ edibleShares:
   - pattern: '\b(?:bone[ -]in|on the bone|with (?:the )?(?:skin and )?bones?)\b'
     unless: boneless
     share: 0.75
+  # Sold on the bone unless the line says otherwise: "3 lb chicken breast halves", "2 lb chicken thighs".
+  - foods: [chicken breast, whole chicken breast, chicken thigh]
+    pattern: '\b(?:breast halves|split|whole|thighs|skin[ -]on|with (?:the )?skin)\b'
+    unless: 'boneless|boned|skinless|fill?et|meat|cut |cubed|diced|sliced|chopped|pounded|\b[4-8][ -](?:ounce|oz)'
+    share: 0.75

@@ -136,7 +136,8 @@ preparations:
     pattern: '\b(?:uncooked|raw)\b'
     replacement: 'noodles$|pasta$|batter$'
 
-omittedNotePattern: ' (?:across|against|with) (?:the )?grain\b'
+# A replacement has no grain, and what replaces "thick-sliced bacon" is sold in slices.
+omittedNotePattern: ' (?:across|against|with) (?:the )?grain\b|\bsliced(?= (?:(?!canadian)[a-z-]+ ){0,3}(?:bacon|pancetta))|(?<=(?<!canadian )(?:bacon|pancetta), )sliced(?=$|[,;)])'
 
 # A cut in a replacement's own name, which gives way to the author's.
 cutPattern: '(?:^|, | and )(?:\w+ly )?(?:cut (?:\w+ )*?in(?:to)? [^,]+|sliced|chopped|diced|cubed|minced|(?<= and )shredded)'

@@ -277,7 +277,7 @@
       tags: [fish, gluten]
       possibleTags: [eggs, dairy]
     - terms: fish cake, fishcake, fish ball, kamaboko, narutomaki, chikuwa, eomuk, gefilte fish,
-        naruto, fish paste
+        naruto, fish paste, oden, oden set, hanpen, satsuma age, satsumaage, tsumire
       possibleTags: [gluten, eggs, soy, shellfish]
     - terms: imitation crab, imitation crab meat, imitation crabmeat, crab stick, surimi, kanikama,
         seafood stick, krab

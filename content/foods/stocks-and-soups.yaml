@@ -20,7 +20,9 @@
     - terms: beef consommé, consommé
       tags: [meat]
       possibleTags: [gluten, soy]
-    - terms: demi-glace, demiglace, duck and veal demiglace, duck and veal demi-glace, demi-glaze, glace de viande
+    - terms:
+        demi-glace, demiglace, duck and veal demiglace, duck and veal demi-glace, demi-glaze, glace de viande,
+        beef or veal demiglace, beef or veal demi-glace, veal or beef demiglace, veal or beef demi-glace
       tags: [meat]
       possibleTags: [gluten, soy]
     - terms: au jus

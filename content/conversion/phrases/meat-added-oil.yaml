@@ -10,6 +10,10 @@ patternParts:
   afterPan: '(?=[,.;]| (?:over|on|until|and|for|set|at|cook|brown|saut|fry|combine))'
   cookingLiquid: '\b(?:water|broth|stock|beer|wine|sauce|soup|tomatoes|milk|boil|slow cooker|crock)\b'
   fryVerb: '\b(?:cook|stir|brown|fry|saut.|crisp|sear)'
+  # "Cook the chicken cubes in broth."
+  poachesFood: '{food}(?: (?:cubes|pieces|strips|chunks|slices|halves))? (?:in|with) (?:(?!skillet|pan|pot|wok|and |until )[^ ,.;]+ ){0,4}(?:water|broth|stock|beer|wine|milk)\b'
+  # "Put the sausages in a pan. Add water", with no cooking in between.
+  coversWithWater: '\b(?:place|put) [^.]{0,60}\b(?:skillet|frying pan)(?:(?!{fryVerb}|heat).){0,80}\b(?:add|cover|pour)[^.]{0,30}\bwater\b'
 
 phraseGroups:
   - categories: [meat]
@@ -28,7 +32,7 @@ phraseGroups:
       # "Brown the beef in a skillet", in a sentence that puts no fat into it.
       - keywords: &panWords skillet, pan, saucepan, dutch oven, pot, stockpot, wok, kettle
         pattern: '({stovePan}){afterPan}(?<={newPan})'
-        unless: '{panFat}|\bdry\b|{cookingLiquid}.{0,160}{stovePan}|^(?!.*{fryVerb}{object})'
+        unless: '{panFat}|\bdry\b|{poachesFood}|{cookingLiquid}.{0,160}{stovePan}|^(?!.*{fryVerb}{object})'
         unlessNearby: '\b(?:heat|warm|melt) (?:the )?{panFat}\.'
         replacement: '{fatlessReplacement}'
         rewrite: $1 with a little oil
@@ -36,6 +40,7 @@ phraseGroups:
       - keywords: *panWords
         pattern: '({stovePan}){afterPan}(?<={newPan})'
         unless: '{panFat}|\b(?:dry|cooked {food})|{cookingLiquid}|^(?!.*\b(?:place|put|crumble|add|combine|lay|arrange|cook|saut.) .{0,160}{food})|^(?!.*\b(?:skillet|frying|heat|brown))'
+        unlessNearby: '{coversWithWater}'
         replacement: '{fatlessReplacement}'
         rewrite: $1 with a little oil
       # "Fry the bacon until crisp", with no pan named. Tofu is often deep-fried in oil from an earlier step.

@@ -81,6 +81,11 @@ phraseGroups:
         pattern: '\bcasings?\b'
         replacement: '^(?!.*(?:sausage|chorizo))'
         flag: *anatomyFlag
+      # "Crisp the casings." Only some vegan sausages have one, and it may be plastic.
+      - keywords: casing
+        pattern: '(?<!\bany )\bcasings?\b'
+        replacement: sausage|chorizo
+        flag: 'The {replacement} may have no casing. Peel off any plastic one, and skip what this step does to the casing.'
       # "Pound to an even thickness", in a sentence that may not name the meat.
       - keywords: mallet, pounder, pounding, pound
         pattern: '\b(?:mallet|pounder)\b|(?<![\d¼-¾] ?|\ba |-)\bpound(?:ing)?\b(?=.*\b(?:thick|thin|flat))'

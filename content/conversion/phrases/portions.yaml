@@ -17,6 +17,15 @@ phraseGroups:
         pattern: '{food} halves\b'
         replacement: *uncounted
         rewrite: '{replacement}'
+      # "Lay 3 shrimp halves on the wrapper": the replacement is sliced, not halved.
+      - keywords: half, halves
+        pattern: '{food} halves\b'
+        replacement: &sliced ^(?:hearts of palm|king oyster mushrooms)$
+        rewrite: pieces of {replacement}
+      - keywords: half
+        pattern: '(?<=\b(?:a|each|one|1) ){food} half\b(?! ?way)'
+        replacement: *sliced
+        rewrite: piece of {replacement}
       # "Tuck the herbs among the thighs."
       - keywords: among, between
         pattern: '\b(among|between) (?:the )?{food}(?=[.;])'
