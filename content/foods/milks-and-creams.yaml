@@ -85,3 +85,12 @@
       genericTerms: []
     - terms: whipped topping mix, dream whip
       genericTerms: []
+
+# Untagged, so that a baby's milk is never replaced with a plant milk.
+- gramsPerCup: 244
+  isLiquid: true
+  genericTerms: [milk]
+  foods:
+    - breast milk, breastmilk, human milk, expressed milk
+    - terms: breast milk or formula, formula or breast milk, breastmilk or formula, formula or breastmilk
+      possibleTags: [dairy, soy]

@@ -105,4 +105,4 @@ phraseGroups:
         unless: '\bwarm\b|thermometer|meringue'
         roles: *fillingRoles
         replacement: tofu|slurry|chickpea
-        flag: This oven is too cool to set the starch that replaces the egg. Bake the filling at 325°F (165°C) until only the middle wobbles, then let it cool completely.
+        flag: This oven is too cool to set the starch that replaces the egg. Bake the filling at 325°F (165°C) until only the middle wobbles. It firms as it cools.

@@ -37,6 +37,21 @@ phraseGroups:
         roles: [stirred-custard]
         replacement: slurry
         note: Once the {replacement} is in, bring the mixture back to a bubble for 1 minute to cook the starch.
+      # "Add hot water to come halfway up the dish."
+      - keywords: water bath, bain marie, hot water, boiling water, pan of water
+        pattern: '\b(?:water bath|bain.marie|half ?way|up (?:the )?sides?|(?:roasting|baking|larger) (?:pan|tin|dish)|bake)\b'
+        unless: '\b(?:ice|cold|melt|jars)\b'
+        roles: [separated, meringue-topping, custard, stirred-custard, stirred-filling]
+        replacement: slurry
+        flag: &rawStarchFlag The {replacement} thickens only near a boil, so gentle baking will not set it. If the mixture that holds it is still thin, stir it in a saucepan until it bubbles and thickens before you bake it.
+      # "Bake the custard until set."
+      - keywords: set, firm, knife
+        pattern: '\bbake\b.*\buntil\b.*\b(?:set|firm|knife)\b'
+        unless: meringue|crust|pastry|shell|cookie|(?<!pudding )cake
+        unlessNearby: '\b(?:dough|batter|saucepan|thick(?:ens|ened)?|(?:hot|boiling) water|water bath)\b'
+        roles: [separated, meringue-topping]
+        replacement: slurry
+        flag: *rawStarchFlag
       # "Stir over low heat until the sauce coats a spoon."
       - keywords: thicken, thickened, coat
         pattern: '\b(?:cook|heat|simmer(?:ing)?)\b.*\buntil\b.*\b(?:thicken(?:s|ed)?|coats? (?:a|the) (?:back|spoon))\b'

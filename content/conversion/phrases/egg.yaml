@@ -162,16 +162,48 @@ phraseGroups:
         flag: The {replacement} does not make a glaze. If this one calls for egg, use aquafaba instead.
       # "Cook until the eggs are just set."
       - keywords: set, runny, scrambled
-        pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|slightly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny|firm and scrambled)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy))?(?:{lookEnd}|(?=, stirring))'
+        pattern: '(?<={untilItIs})(?:scrambled and )?(?:(?:just|softly|slightly|almost|nearly|barely|fully|completely) )?(?:set|no longer runny|firm and scrambled)(?: but still (?:[a-z]+ly )?(?:soft|moist|runny|wet|creamy)(?: and (?:fluffy|moist|creamy))?)?(?:{lookEnd}|(?=, stirring))'
         replacement: ^crumbled
         rewrite: hot
       - keywords: to set
         pattern: '(?<=\buntil )(?:they|(?:the )?{food}) (?:just )?(?:start|begin)s? to set{lookEnd}'
         replacement: ^crumbled
         rewrite: hot
+      # "Lift the edges and tilt the pan."
+      - keywords: flow, tilt, tilting, tipping, lift, lifting, underneath
+        pattern: '\b(?:flows?|tilt(?:ing)?|tipping|runs? underneath|lift(?:ing)? (?:up )?(?:the )?edges?)\b'
+        unless: '\b(?:oil|butter|fat)\b'
+        replacement: ^crumbled
+        flag: Crumbled tofu does not run or set like egg. Skip the tilting and lifting, and stir it until hot.
       # "Beat the yolks. Add the sugar and beat until thick and pale."
       - keywords: thick and pale, pale and thick, lemon colored, lemon coloured
         pattern: '(?<={untilItIs}){beatenLooks}{lookEnd}'
         unless: '{otherThickener}'
         replacement: '{flatEggSwap}'
         rewrite: smooth
+  - roleSets: [egg]
+    scope: after-first-use
+    rules:
+      # "Fold white into the batter", where the singular is not a mention.
+      - keywords: fold, folding
+        pattern: '(?<=\bfold(?:ing)? (?:in )?{the}(?:beaten |whipped )?)white(?= in(?:to)?\b|[.,;]|$)'
+        roles: [separated, separated-chilled, baked-foam, folded-batter, whipped, meringue-topping]
+        replacement: aquafaba|coconut
+        rewrite: aquafaba
+  # After "add the whole eggs", the yolks and whites are those of the separated line.
+  - roleSets: [egg]
+    scope: recipe
+    rules:
+      - keywords: yolk
+        pattern: '(?<=\b(?:add|in|beat|whisk|and) )(?:the )?(?:\d+ )?(?:egg )?yolks\b'
+        unless: whole egg
+        unlessNearby: &noWholeEggs '^(?![^]*\bwhole eggs?\b)'
+        roles: &separatedRoles [separated, baked-foam, folded-batter]
+        replacement: slurry
+        rewrite: the coconut slurry
+      - keywords: white
+        pattern: '(?<=\b(?:beat|whisk|whip) )(?:the )?(?:\d+ )?egg whites\b'
+        unlessNearby: *noWholeEggs
+        roles: *separatedRoles
+        replacement: slurry
+        rewrite: the aquafaba

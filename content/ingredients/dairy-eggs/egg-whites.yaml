@@ -45,7 +45,8 @@
       stepRules:
         - verbSets: [ordinary, whipping]
           rewrite: aquafaba
-          addPrepStep: Simmer {aquafaba} until reduced by a third, then cool it completely. Allow 10 to 15 minutes when you whip it.
+          # A template with "hour" is inserted as the first step, ahead of any hot syrup.
+          addPrepStep: Simmer {aquafaba} until reduced by a third, then chill it until cold, about half an hour. Allow 10 to 15 minutes when you whip it.
     - id: egg-white-flax
       name: Flax gel
       components: [2 tsp ground flaxseed, 2 tbsp water]

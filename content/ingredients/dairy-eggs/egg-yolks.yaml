@@ -65,7 +65,7 @@
       stepRules:
         - verbSets: [ordinary, tempering]
           rewrite: blended tofu
-          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so let the cooked dish rest until firm before you cut it.
+          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. Once cooked, it is softer than egg while hot and firms as it cools.
     - id: egg-yolk-chickpea
       name: Chickpea flour batter
       components: [1 tbsp chickpea flour, 1 tbsp water]

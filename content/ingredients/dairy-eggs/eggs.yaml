@@ -128,7 +128,7 @@
       stepRules:
         - verbSets: [ordinary, tempering]
           rewrite: blended tofu
-          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so let the cooked dish rest until firm before you cut it.
+          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. Once cooked, it is softer than egg while hot and firms as it cools.
     - id: egg-tofu-quiche-firm
       name: Silken tofu with extra starch
       components:
@@ -141,7 +141,7 @@
       stepRules:
         - verbSets: [ordinary, tempering]
           rewrite: blended tofu
-          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. It firms as it cools, so let the cooked dish rest until firm before you cut it.
+          addPrepStep: Blend {silken tofu}, {chickpea flour}, {cornstarch} and {nutritional yeast} until smooth. Once cooked, it is softer than egg while hot and firms as it cools.
     - id: egg-tofu-scramble
       name: Tofu scramble
       basis: 4

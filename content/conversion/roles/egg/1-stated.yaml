@@ -16,7 +16,7 @@ roleSets:
       - { role: savory-wash, group: $washWords, recipe: $savoryFoods }
       - { role: wash, group: $washWords }
       - { role: coating, group: $coatingGroups }
-      - { role: omelet, title: 'scramble, scrambled', sentence: 'flip egg, flip the egg' }
+      - { role: omelet, title: 'scramble, scrambled', sentence: $omeletMethods }
       - { role: scrambled, title: 'scramble, scrambled', unless: { group: $doughGroups } }
       - role: omelet
         title: 'omelet, omelette, frittata'

@@ -1,6 +1,13 @@
 roleSets:
   egg:
     cues:
+      # Whole eggs in a batter whose whipped whites come from another line.
+      - role: rich-cake
+        siblings: [separated, $batterFlours, $sweetBakeFoods]
+        sentence: whole egg
+        later: [bake, 'fold, folding']
+        unless: { line: 'yolk, white, separated' }
+
       # Foams that must set in the oven.
       # "Beat the eggs and sugar until tripled in volume."
       - role: whisked-sponge

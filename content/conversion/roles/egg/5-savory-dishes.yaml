@@ -74,6 +74,13 @@ roleSets:
         step: run underneath, flow underneath, thin even layer, thin sheet, egg sheet, flip egg, flip the egg
         recipe: $fryingPans
         unless: { siblings: $batterFlours, recipe: 'batter, dough' }
+      # "Tilt the wok so that the egg spreads."
+      - role: omelet
+        sentence: $omeletMethods
+        step: $fryingPans, pan
+        recipe: beat, beaten, whisk, scramble, scrambled
+        unless:
+          { line: yolk, siblings: $batterFlours, recipe: 'batter, dough, bake, custard, vanilla' }
       # "Cut the egg into strips."
       - role: omelet
         sentence: into strip, into thin strip, egg strip, into ribbon

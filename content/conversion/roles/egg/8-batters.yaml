@@ -30,6 +30,23 @@ roleSets:
         siblings: flour
         recipe: thin, thinly, swirl, swirling, tilt, tilting, crepe
         unless: *thickBatters
+      # Pancakes or fritters of soft cheese, with little flour.
+      - role: low-flour-batter
+        title: $griddleCakes
+        siblings: cottage cheese, ricotta, cream cheese, farmer cheese, quark, goat cheese, feta, halloumi
+        weightRatio: { to: '$batterFlours, $bindingStarches', min: 0.7 }
+        unless: { line: yolk }
+      # Pancakes or fritters with far more egg than flour.
+      - role: low-flour-batter
+        title: $griddleCakes
+        weightRatio: { to: '$batterFlours, $bindingStarches, potato', min: 1.3 }
+        unless: { line: yolk }
+      # Oat or fruit pancakes with no flour.
+      - role: low-flour-batter
+        title: $griddleCakes
+        siblings: oat, oatmeal, banana, puree, yogurt, protein powder
+        weightRatio: { to: '$batterFlours, $bindingStarches', min: 1 }
+        unless: { line: yolk, siblings: 'flour, mix, bisquick' }
       # A cake with twice as much egg as flour.
       - role: base
         title: $cakeTitles, decadence, pancake

@@ -67,4 +67,11 @@ phraseLists:
     water bath, bain marie, halfway up, half way up, pan of hot water, pan of water, roasting pan,
     ramekin, custard cup
   heatWords: bake, oven, fry, skillet, griddle, frying pan, pan, microwave
+  # Handling that needs a liquid which sets in a sheet.
+  omeletMethods: >-
+    flow, tilt, tilting, tipping, lift the edge, lift edge, lifting the edge, lifting edge, uncooked
+    egg, uncooked portion, undisturbed, without stirring, set on the bottom, thin film, flip egg,
+    flip the egg, swirl the egg, swirl egg
+  griddleCakes: pancake, hotcake, griddle cake, griddlecake, pikelet, fritter, syrniki
+  bindingStarches: crumb, breadcrumb, panko, cracker, starch, cornstarch, cornflour, masa
   fryingPans: skillet, wok, frying pan, fry pan, nonstick pan, non stick pan, saute pan

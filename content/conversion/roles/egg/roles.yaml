@@ -20,15 +20,15 @@ roleSets:
       - id: rich-cake
         label: cakes rich in egg
         description: In this recipe they give much of the rise and the set.
-        flag: Eggs give this bake much of its rise and set, so with {replacement} it will be denser and may sink or stay gummy. Add 1 tbsp of flour and ¼ tsp of baking powder for each egg, use a shallow pan if you can, and test the middle with a skewer. Let it cool completely in the pan.
+        flag: Eggs give this bake much of its rise and set, so with {replacement} it will be denser and may sink or stay gummy. Add 1 tbsp of flour and ¼ tsp of baking powder for each egg, use a shallow pan if you can, and test the middle with a skewer. It is fragile while warm, so handle it gently.
       - id: pound-cake
         label: pound cakes rich in egg
         description: In this recipe three or more of them lift and set a heavy batter.
-        flag: Eggs lift and set this heavy batter, so with {replacement} it will be dense and may sink or turn greasy. Fill the pan no more than halfway, test the middle with a skewer, and let it cool completely in the pan. A recipe written without eggs is more reliable.
+        flag: Eggs lift and set this heavy batter, so with {replacement} it will be dense and may sink or turn greasy. Fill the pan no more than halfway, and test the middle with a skewer. It is fragile while warm, so handle it gently. A recipe written without eggs is more reliable.
       - id: folded-batter
         label: bakes lightened with whipped whites
         description: In this recipe whipped whites lighten a mixture and help it set.
-        flag: Whipped egg lightens this bake and helps it set, and aquafaba does not set, so expect it lower and softer. Add 1 tbsp of flour or cornstarch for each egg, bake it as soon as it is mixed, and let it cool completely before you move or cut it.
+        flag: Whipped egg lightens this bake and helps it set, and aquafaba does not set, so expect it lower and softer. Add 1 tbsp of flour or cornstarch for each egg, and bake it as soon as it is mixed. It is fragile while warm, so handle it gently.
       - id: microwave-cake
         label: microwave cakes
         description: In this recipe they set a batter within a minute or two.
@@ -36,7 +36,7 @@ roleSets:
       - id: low-flour-batter
         label: batters with little flour
         description: In this recipe they set a batter that has too little starch to set alone.
-        flag: Egg does most of the setting in this batter, so with {replacement} it may stay gummy or greasy. Add 2 tbsp of flour or 1 tbsp of cornstarch for each egg, and let it cool completely before you cut it.
+        flag: Egg does most of the setting in this batter, so with {replacement} it may stay gummy or greasy. Add 2 tbsp of flour or 1 tbsp of cornstarch for each egg, and allow extra time for the middle to cook. It is fragile while warm, so handle it gently.
       - id: unleavened-cake
         label: pound cakes
         description: In this recipe they are most of what lifts the cake.
@@ -69,7 +69,7 @@ roleSets:
       - id: baked-filling
         label: baked fillings and puddings
         description: In this recipe they set a sweet filling in the oven.
-        flag: Egg is what sets this, and with {replacement} it will be softer and may not cut cleanly. If the mixture is thin enough to pour, add 1 tsp more cornstarch for each egg. Cook it until only the middle wobbles, as a knife may not come out clean. Chill a pie, cheesecake or bars overnight before cutting, and rest a pudding for 20 minutes.
+        flag: Egg is what sets this, and with {replacement} it will be softer and may not cut cleanly. If the mixture is thin enough to pour, add 1 tsp more cornstarch for each egg. Cook it until only the middle wobbles, as a knife may not come out clean. It is soft enough to spoon while warm, so if you want neat slices, chill it overnight.
       - id: stirred-filling
         label: stovetop fillings that are sliced
         description: In this recipe they thicken a filling until it can be sliced.

@@ -12,7 +12,7 @@ describe('a crisp aquafaba meringue', () => {
       lines: ['4 egg whites'],
       steps: [`Heat the oven to ${oven}.`, 'Whip the egg whites, then bake.'],
     });
-    expect(steps[0].flag !== null).toBe(isFlagged);
+    expect(steps.find((step) => !step.isInserted).flag !== null).toBe(isFlagged);
   });
 
   it.each([
