@@ -4,3 +4,4 @@
     - yorkshire pudding tin, yorkshire pudding tray
     - cake turntable
     - flour sifter
+    - cupcake holder, cupcake wrapper, cupcake paper, muffin holder, muffin wrapper, muffin paper

@@ -75,3 +75,20 @@ it('flags two contrasted foods that get one name', () => {
   );
   expect(step.flag).toContain('Both are now gluten-free flour');
 });
+
+it('puts the label before a hyphenated compound of flavors', () => {
+  const lines = ['4 tbsp butter', '6 olives', '1 tbsp capers', '4 potatoes'];
+  expect(convertStep(lines, 'Top the potatoes with olive-caper butter.').text).toBe(
+    'Top the potatoes with vegan olive-caper butter.',
+  );
+});
+
+it("keeps the plural before another line's food in a list without its comma", () => {
+  const lines = ['1 cup raisins', '1 cup pecans', '2 tbsp maple syrup', '1 tsp salt'];
+  const step = convertStep(
+    lines,
+    'Toss raisins, pecans maple syrup and salt.',
+    createAvoidPreferences('nuts'),
+  );
+  expect(step.text).toBe('Toss raisins, pumpkin seeds maple syrup and salt.');
+});

@@ -59,3 +59,17 @@ it('does not take a hyphenated pair of foods for a color', () => {
   );
   expect(step.text).toContain('vegan butter');
 });
+
+it.each([
+  'Raisins, cherries, and chocolate kisses',
+  'Whipped cream, raisins, cherries, and chocolate kisses',
+])('flags the short name of the last item of "%s" with its own replacement', (line) => {
+  const step = convertStep(
+    [line],
+    'Decorate with raisins and kisses.',
+    createAvoidPreferences('dairy', 'eggs', 'nuts', 'peanuts'),
+  );
+  expect(step.flag).toBe(
+    'This step says “kisses”. If it means the food, use allergy-friendly chocolate.',
+  );
+});

@@ -87,3 +87,11 @@ it('replaces the egg before a qualifier in a step', () => {
   );
   expect(steps.at(-1).text).toBe('Whisk the flax mixture and dairy-free milk.');
 });
+
+it.each(['cupcake holders', 'cupcake wrappers', 'cupcake papers', 'muffin holders'])(
+  'leaves a muffin tray with %s unchanged',
+  (liners) => {
+    const lines = [`1 muffin tray fitted with 6 ${liners}`];
+    expect(convertSketch({ lines }, GLUTEN_FREE).lines[0].state).toBe('unchanged');
+  },
+);

@@ -39,6 +39,20 @@ describe('an option with a qualifier', () => {
     expect(convertLine(text)).toEqual(['10 oz gluten-free linguine']);
   });
 
+  it.each([
+    {
+      text: '6 soft 7- to 8-inch-wide flour tortillas',
+      expected: '6 gluten-free soft tortillas, 7- to 8-inch-wide',
+    },
+    { text: '2 prepared 8-inch pie crusts', expected: '2 prepared gluten-free pie crusts, 8-inch' },
+  ])('moves the dimension of "$text" to the note', ({ text, expected }) => {
+    expect(convertLine(text)).toEqual([expected]);
+  });
+
+  it('uses the plain term when the descriptors hold another range', () => {
+    expect(convertLine('8 oz soft 2 to 3 minute linguine')).toEqual(['8 oz gluten-free linguine']);
+  });
+
   it('keeps a description that the guide does not know', () => {
     expect(convertLine('1 deep dish pie crust')[0]).toMatch(/deep dish/);
   });

@@ -25,6 +25,14 @@ const LEADING_STATE = new RegExp(
   'i',
 );
 const CAPITALIZED_WORD = /\b[A-Z][^ ]*/g;
+const SIZE_NUMBER = '[\\d¼-¾][\\d¼-¾/. ]*';
+/** A length or a range of lengths: "9-inch", "6- to 8-inch-diameter". */
+const DIMENSION = new RegExp(
+  `${SIZE_NUMBER}(?:(?:-? ?(?:to|by|x)-? ?|-)${SIZE_NUMBER})*-? ?(?:inch(?:es)?|cm)(?:[- ](?:diameter|thick|long|wide))? `,
+  'i',
+);
+/** A number or a range connector, which `removeExcludedWords` may reduce to a fragment. */
+const NUMERIC_DESCRIPTOR = /[\d¼-¾](?: ?-)? | (?:to|by|x) /;
 /** What the parser keeps of an amount that it has already read: "about", "plus 2 tbsp". */
 const AMOUNT_REMARK = /^about$|(?:plus|minus|\+) [\d¼-¾][\d/ ]* ?[a-z.]+$/i;
 /** Remarks that call for no other food: "for a double-crust pie", "crusts removed". */
@@ -37,6 +45,8 @@ const REFERENCE =
 interface Wording {
   prefix: string;
   words: string;
+  /** A size taken out of the name, which becomes the first note. */
+  dimension?: string | undefined;
 }
 
 function removeExcludedWords(words: string, qualifier: string, context: ConversionContext): string {
@@ -76,17 +86,21 @@ function listProductWordings(
   if (textAfter === undefined) return [{ prefix: '', words: term }];
   const isCommonWord = (word: string): boolean =>
     LEADING_STATE.test(`${word} `) || findFoods(word, index).length > 0;
+  const dimension = DIMENSION.exec(textBefore)?.[0].trim();
   const descriptors = textBefore
+    .replace(DIMENSION, '')
     .replace(TEXT_BEFORE_PRODUCT, '')
     .replace(CAPITALIZED_WORD, (word) => (isCommonWord(word) ? word.toLowerCase() : ''))
     .trimStart();
   const product =
     (match.start === 0 ? term.toLowerCase() : term) + textAfter.replace(TEXT_AFTER_PRODUCT, '');
   const state = LEADING_STATE.exec(descriptors)?.[0] ?? '';
+  const plainWording = { prefix: state, words: product, dimension };
+  if (NUMERIC_DESCRIPTOR.test(descriptors)) return [plainWording];
   return [
-    { prefix: '', words: descriptors + product },
-    { prefix: descriptors, words: product },
-    { prefix: state, words: product },
+    { prefix: '', words: descriptors + product, dimension },
+    { prefix: descriptors, words: product, dimension },
+    plainWording,
   ];
 }
 
@@ -112,13 +126,15 @@ export function describeQualifiedProduct(
 ): string | null {
   const { mainMatch } = source.scan;
   if (!mainMatch || listUncancelledTags(mainMatch.tags, qualifier, context).length > 0) return null;
-  for (const { prefix, words } of listProductWordings(source, mainMatch, context)) {
+  for (const { prefix, words, dimension } of listProductWordings(source, mainMatch, context)) {
     const state = LEADING_STATE.exec(words)?.[0] ?? '';
     const product = qualifyName(words.slice(state.length), qualifier, context);
     if (!product) continue;
     const name = `${removeExcludedWords(prefix + state, qualifier, context)} ${product}`.trim();
-    if (!hasRestrictedFood(name, context))
-      return [name, ...listProductNotes(source, name, context)].join(', ');
+    if (hasRestrictedFood(name, context)) continue;
+    const notes = listProductNotes(source, name, context);
+    if (dimension && !notes.includes(dimension)) notes.unshift(dimension);
+    return [name, ...notes].join(', ');
   }
   return null;
 }

@@ -9,7 +9,7 @@ import type { AnalyzedLine, Sentence } from '../analysis/recipe-analysis';
 import { getAdjoiningKey, getKeyBefore } from '../analysis/split-sentences';
 import { groupByKeys } from '../collections';
 import { isRestricted } from '../conversion-context';
-import type { LineDecision } from '../lines/line-decision';
+import type { LineDecision, Swap } from '../lines/line-decision';
 import { AUXILIARIES, DETERMINERS, isFunctionWord } from '../rules/function-words';
 import { formatDoubtfulFlag, formatRemainingFlag } from './resolution';
 import { listConflictTags } from './resolve-line';
@@ -32,6 +32,25 @@ function listNameKeys({ line, scan, tokens }: AnalyzedLine, context: RewriteCont
   return tokens.filter(isFoodWord).map(({ key }) => key);
 }
 
+/** Lists the head noun of each food replaced inside a list line, which `line.name` may omit. */
+function listItemKeys({ source: { scan, tokens }, swapsByFood }: LineDecision): string[] {
+  if (!swapsByFood) return [];
+  return scan.matches
+    .filter(({ food }) => swapsByFood.has(food))
+    .flatMap(({ endIndex }) => tokens[endIndex - 1]?.key ?? []);
+}
+
+/** Returns the swap of the list item whose head noun is `key`, or else the swap of the line. */
+function findSwap(
+  { source: { scan, tokens }, swap, swapsByFood }: LineDecision,
+  key: string,
+): Swap | null {
+  const item = scan.matches.find(
+    ({ food, endIndex }) => swapsByFood?.has(food) && tokens[endIndex - 1]?.key === key,
+  );
+  return (item && swapsByFood?.get(item.food)) ?? swap;
+}
+
 /** Indexes the replaced and reviewed lines by each word of their names that the result lacks. */
 export function indexChangedLines(
   decisions: readonly LineDecision[],
@@ -41,7 +60,8 @@ export function indexChangedLines(
     const { state, components } = decision.line;
     if (state === 'unchanged') return [];
     const replacementText = components.map(({ name }) => name.toLowerCase()).join();
-    return listNameKeys(decision.source, context).filter((key) => !replacementText.includes(key));
+    const keys = [...listNameKeys(decision.source, context), ...listItemKeys(decision)];
+    return keys.filter((key) => !replacementText.includes(key));
   });
 }
 
@@ -110,10 +130,9 @@ export function flagLeftoverNames(
     const tags = listConflictTags(decision, context);
     const word = token.word.toLowerCase();
     changes.remainingTags.push(...tags);
+    const swap = findSwap(decision, token.key);
     changes.flags.push(
-      decision.swap
-        ? formatDoubtfulFlag(word, decision.swap.name)
-        : formatRemainingFlag(word, tags),
+      swap ? formatDoubtfulFlag(word, swap.name) : formatRemainingFlag(word, tags),
     );
   });
 }

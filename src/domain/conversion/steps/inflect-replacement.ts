@@ -109,6 +109,15 @@ function isBeforeDish({ sentence, endIndex }: Mention, { index, rules }: Rewrite
   return findFoodsInTokens(sentence.tokens.slice(endIndex, endIndex + 1), index).length > 0;
 }
 
+/** True for a plural before another line's food in a list without its comma: "walnuts sugar". */
+function isBeforeListItem(mention: Mention): boolean {
+  if (!isPluralWord(getMentionText(mention))) return false;
+  return mention.sentence.mentions.some(
+    ({ startIndex, lines }) =>
+      startIndex === mention.endIndex && lines.some((line) => !mention.lines.includes(line)),
+  );
+}
+
 /** True where `name` will describe the next word. A phrase rule may have deleted that word. */
 function isModifier(
   mention: Mention,
@@ -119,9 +128,9 @@ function isModifier(
   const nextToken = mention.sentence.tokens[mention.endIndex];
   if (nextToken && isDeleted(changes, nextToken)) return false;
   if (PHRASE_TAILS.has(getAdjoiningKey(mention.sentence, mention.endIndex + 1))) return false;
-  return (
-    isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context))
-  );
+  const isBeforeNoun =
+    isAttributive(mention, context.rules) || (isPluralWord(name) && isBeforeDish(mention, context));
+  return isBeforeNoun && !isBeforeListItem(mention);
 }
 
 /** Gives `swap.name` the form that the words around `mention` need. */

@@ -22,6 +22,15 @@ function isInLooseList(flavorIndex: number, mention: Mention): boolean {
   );
 }
 
+/** Returns the index of the first word of the hyphenated compound at `tokenIndex`: "olive-caper". */
+function findCompoundStart(sentence: Sentence, tokenIndex: number, changes: StepChanges): number {
+  const { tokens, stepText } = sentence;
+  const previousToken = tokens[tokenIndex - 1];
+  if (!previousToken || isEdited(changes, previousToken)) return tokenIndex;
+  const joiner = stepText.slice(previousToken.end, tokens[tokenIndex]?.start);
+  return joiner === '-' ? findCompoundStart(sentence, tokenIndex - 1, changes) : tokenIndex;
+}
+
 /** Returns the index of the first of the unedited flavors that lead up to `endIndex`. */
 function findFlavorIndex(
   sentence: Sentence,
@@ -36,7 +45,8 @@ function findFlavorIndex(
   if (!NAME_JOINERS.has(joiner) || isEdited(changes, token)) return endIndex;
   // The flavor may end a longer name: "green chile".
   const flavor = mentions.find((mention) => mention.endIndex === endIndex);
-  return findFlavorIndex(sentence, flavor?.startIndex ?? endIndex - 1, changes, context);
+  const startIndex = findCompoundStart(sentence, flavor?.startIndex ?? endIndex - 1, changes);
+  return findFlavorIndex(sentence, startIndex, changes, context);
 }
 
 /**
