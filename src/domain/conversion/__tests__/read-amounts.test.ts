@@ -130,3 +130,14 @@ it('scales by the unit that ends a counted name', () => {
   const { lines } = convertSketch({ lines: ['5 phyllo sheets'] }, createAvoidPreferences('gluten'));
   expect(lines[0].basisLabel).toBeNull();
 });
+
+it.each([
+  { avoid: ['gluten', 'eggs'], expected: '5 slices allergy-friendly bread, or more' },
+  { avoid: ['gluten'], expected: '5 slices gluten-free challah, 1-inch-thick, or more' },
+])('counts slices and not loaves when avoiding $avoid', ({ avoid, expected }) => {
+  const { lines } = convertSketch(
+    { lines: ['5 (or more) 1-inch-thick slices challah'] },
+    createAvoidPreferences(...avoid),
+  );
+  expect(formatComponents(lines[0])).toEqual([expected]);
+});

@@ -11,6 +11,7 @@ import type { ScaledComponents } from './scale-components';
 
 /** From this ratio on, a mixture by volume is its first component with some seasoning. */
 const MIN_BULK_RATIO = 0.75;
+const FIRST_NAME_WORD = /^([^ ,]+) /;
 const LAST_NAME_WORD = / ([^ ,]+)(?=,|$)/;
 
 function hasBulkComponent({ components: [first, ...others], basis }: SubstitutionOption): boolean {
@@ -22,9 +23,9 @@ function hasBulkComponent({ components: [first, ...others], basis }: Substitutio
 
 /** Avoids "4 slices bread slices". */
 function removeRepeatedUnit(name: string, unit: string | null): string {
-  return name.replace(LAST_NAME_WORD, (text, word: string) =>
-    findUnit(word)?.id === unit ? '' : text,
-  );
+  const removeUnit = (text: string, word: string): string =>
+    findUnit(word)?.id === unit ? '' : text;
+  return name.replace(FIRST_NAME_WORD, removeUnit).replace(LAST_NAME_WORD, removeUnit);
 }
 
 /** Gives an option's components the author's words that still apply. */

@@ -28,6 +28,15 @@ function listNamedUnitAmounts({ line: { qty, qtyMax, unit, name } }: AnalyzedLin
   return qty && namedUnit?.kind === 'count' ? [{ qty, qtyMax, unit: namedUnit.id }] : [];
 }
 
+/** Reads the unit inside a counted name, whose count is not of whole items: "6 1-inch slices bread". */
+function listInnerUnitAmounts({ line, scan, tokens }: AnalyzedLine): Amount[] {
+  const { qty, qtyMax, unit } = line;
+  const innerUnit = findUnit(tokens[(scan.mainMatch?.startIndex ?? 0) - 1]?.key ?? null);
+  return qty && unit === null && innerUnit && scan.mainMatch?.food.unitGrams?.[innerUnit.id]
+    ? [{ qty, qtyMax, unit: innerUnit.id }]
+    : [];
+}
+
 /** Returns null for a line whose food has no options. */
 export function getLineRequirements(
   source: AnalyzedLine,
@@ -39,7 +48,11 @@ export function getLineRequirements(
   return {
     ingredient,
     portion: {
-      amounts: [...listEdibleAmounts(source, analysis), ...listNamedUnitAmounts(source)],
+      amounts: [
+        ...listInnerUnitAmounts(source),
+        ...listEdibleAmounts(source, analysis),
+        ...listNamedUnitAmounts(source),
+      ],
       food,
       isDensityChanged: hasCommonPhrase(source.tokenKeys, analysis.scope.rules.densityCues),
       name: source.line.raw.slice(start, end).toLowerCase(),
