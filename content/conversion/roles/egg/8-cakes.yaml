@@ -24,6 +24,13 @@ roleSets:
           title: '$cakeTitles, brownie',
           later: 'slow cooker, crock pot, crockpot',
         }
+      # A moist, leavened cake whose flour can carry three eggs.
+      - role: binder
+        title: [cake, 'carrot, zucchini, courgette, banana, apple, applesauce']
+        siblings: $leaveners
+        grams: { max: 160 }
+        weightRatio: { to: $batterFlours, max: 0.65 }
+        unless: { line: 'yolk, white' }
       # A cake with three or more eggs, whatever else its title names: "cookie butter cake".
       - role: rich-cake
         title: $cakeTitles, traybake, brownie, blondie, pudding
