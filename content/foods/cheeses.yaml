@@ -493,7 +493,9 @@
       unitGrams: { container: 227, tub: 250 }
     - terms:
         ricotta, ricotta cheese, whole milk ricotta, whole milk ricotta cheese, part-skim ricotta,
-        part-skim ricotta cheese, requesón, requesón cheese
+        part-skim ricotta cheese, requesón, requesón cheese, fresh mizithra, fresh myzithra,
+        soft mizithra, soft myzithra, fresh mizithra cheese, fresh myzithra cheese,
+        soft mizithra cheese, soft myzithra cheese
       gramsPerCup: 246
       unitGrams: { container: 425, tub: 250 }
     - terms: anthotyros, anthotyros cheese

@@ -114,6 +114,11 @@ phraseGroups:
         pattern: '(?<=\b(?:make|create|form) )(?:an?|the) {food}'
         roles: [wash, savory-wash]
         rewrite: a glaze
+      # The verb of "Egg wash the edges."
+      - keywords: egg wash
+        pattern: '^{food}(?= (?:the|with|all|each|around)\b)'
+        roles: [wash, savory-wash]
+        flag: Brush on the {replacement} here.
       # "To make an egg wash", where the dough's line is the only one that fits.
       - keywords: egg wash
         pattern: '(?<=\bto (?:make|create|form) )an {food}'

@@ -1,7 +1,7 @@
 # Skinning, shelling and flaking. The file's name sorts after fish-doneness.yaml, which takes
 # "flakes easily", and before meat-*.yaml, which flag the skin, bones and tails that these rules leave.
 patternParts:
-  fishSide: '(?:skin|skinned|flesh)[ -](?:sides?[ -])?(?:facing )?(?:up|down)(?:wards?)?\b'
+  fishSide: '(?:skin|skinned|flesh)[ -](?:sides?[ -])?(?:facing )?(?:up|down)(?:wards?)?\b(?!,? (?:if|unless)\b)'
   skinAndBones: '(?:the |any |all )?(?:skin|(?:pin )?bones)(?: (?:and|or) (?:the |any )?(?:skin|(?:pin )?bones))?'
   discardVerb: '(?:carefully )?(?:remove and discard|remove|discard|peel off)'
   shellingVerbs: '(?:peel|shell)(?:,| and| &) de-?vein'

@@ -55,7 +55,7 @@ phraseGroups:
         rewrite: ''
       - keywords: skin side, skinned side, skin up, skin down, bone side, fat side, meat side, meaty side
         pattern: ',? (?:(?:starting )?with (?:the )?)?(?:\({facingSide}\)|{facingSide})(?:,(?= (?:on|in|into|onto|to|for|until|at|atop|over|under|around|among|between|directly|half ?way|and (?:the )?marinade)\b))?'
-        unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)|\b(?:is|are|still) {facingSide}'
+        unless: '^(?!.*{food}).*(?:{skinnedFood}|\brinds?\b)|\b(?:is|are|still) {facingSide}|{facingSide},? (?:if|unless)\b'
         rewrite: ''
       # "until the skin is golden"
       - keywords: skin

@@ -28,8 +28,8 @@ phraseGroups:
         unless: '^(?!.*{food})'
         flag: *anatomyFlag
       # Remarks on the original's nature: "a cheap cut of beef", "if the fillet curls".
-      - keywords: cut of, juiciest, plumpest, still juicy, curl, tucking, rounded side, smooth side
-        pattern: '\bcut of {food}|{food} curls\b|\b(?:juiciest|plumpest|still juicy|tucking (?:the )?thin|(?:rounded|smooth)[ -]side)'
+      - keywords: cut of, juiciest, plumpest, still juicy, curl, curled, tucking, rounded side, smooth side
+        pattern: '\bcut of {food}|{food} curl(?:s|ed)\b|\b(?:juiciest|plumpest|still juicy|tucking (?:the )?thin|(?:rounded|smooth)[ -]side)'
         unless: '^(?!.*{food})'
         flag: *anatomyFlag
       # "Partially frozen chops are easier to slice."
