@@ -1,3 +1,5 @@
+import { listMatches } from '@domain/text/list-matches';
+
 import type { Amount } from './amount';
 import { NUMBER_PATTERN } from './parse-number';
 import { type QuantityMatch, readQuantity } from './parse-quantity';
@@ -71,7 +73,7 @@ function isTemperature({ qty, unit }: Amount): boolean {
 export function findAmounts(text: string): AmountMatch[] {
   const matches: AmountMatch[] = [];
   let scannedEnd = 0;
-  for (const { index: start, 1: article } of text.matchAll(CANDIDATE)) {
+  for (const { index: start, 1: article } of listMatches(text, CANDIDATE)) {
     if (start < scannedEnd) continue;
     const number = readQuantity(text, start);
     const quantityMatch =

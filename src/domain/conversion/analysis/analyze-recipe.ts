@@ -31,7 +31,7 @@ function scanFoods(line: Line, tokens: readonly Token[], index: GuideIndex): Lin
   const rules = getCompiledRules(index);
   if (isHeading(line, tokens, rules) || isNote(line, tokens, rules)) return EMPTY_SCAN;
   if (isToolName(tokens, rules)) return EMPTY_SCAN;
-  const scan = scanLine(line, index);
+  const scan = scanLine(line, index, tokens);
   return isCookware(scan, tokens, rules) ? EMPTY_SCAN : scan;
 }
 

@@ -3,7 +3,7 @@ import { findFoodsInContext, type FoodMatch } from '@domain/guide/find-foods';
 import { subtractTags } from '@domain/guide/food-span';
 import type { GuideIndex } from '@domain/guide/guide-index';
 import { createScanContext, type ScanContext } from '@domain/guide/scan-context';
-import { tokenizeText } from '@domain/guide/tokenize';
+import { tokenizeText, type Token } from '@domain/guide/tokenize';
 import { formatList } from '@domain/text/format-text';
 
 import { applyDetachedQualifiers } from './apply-detached-qualifiers';
@@ -55,8 +55,12 @@ function isNameContinued(
 }
 
 /** Reads the whole line. The result does not depend on the user's preferences. */
-export function scanLine(line: ScannedFields, index: GuideIndex): LineScan {
-  const context = createScanContext(tokenizeText(line.raw), index);
+export function scanLine(
+  line: ScannedFields,
+  index: GuideIndex,
+  tokens: readonly Token[] = tokenizeText(line.raw),
+): LineScan {
+  const context = createScanContext(tokens, index);
   const qualifiedMatches = applyDetachedQualifiers(findFoodsInContext(context), context);
   const matches = applyPart(applyUnit(qualifiedMatches, line.unit, context), context);
   const { phrases, doubtfulMatches } = disambiguateMatches(splitPhrases(matches, context), context);

@@ -3,11 +3,11 @@ import { tokenizeText } from '@domain/guide/tokenize';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 import { formatMeasurement } from '@domain/measurement/format-measurement';
 import type { LineComponent } from '@domain/recipe/recipe-body';
+import { listMatches } from '@domain/text/list-matches';
 
 import type { AnalyzedLine } from '../analysis/recipe-analysis';
 import { hasRestrictedFood, type ConversionContext } from '../conversion-context';
 import type { Preparation } from '../rules/compile-patterns';
-import { listMatches } from '../rules/list-matches';
 import { hasCommonPhrase } from '../rules/phrase-list';
 import { listSecondFoods } from './classify-second-food';
 import { findExtraMatch, findOwnAmount } from './second-foods';

@@ -36,10 +36,10 @@ export function createPhraseCollector(phraseSets: readonly PhraseSet[]): PhraseC
 /** Returns every phrase of `collector` that `tokens` hold, overlapping ones included. */
 export function collectPhrases(tokens: readonly Token[], collector: PhraseCollector): PhraseSet {
   const phrases = new Set<string>();
-  tokens.forEach((token, tokenIndex) => {
-    if (!collector.has(token.key)) return;
-    matchPhrase(tokens, tokenIndex, collector)?.value.forEach((key) => phrases.add(key));
-  });
+  for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
+    if (!collector.has(tokens[tokenIndex]?.key ?? '')) continue;
+    for (const key of matchPhrase(tokens, tokenIndex, collector)?.value ?? []) phrases.add(key);
+  }
   return phrases;
 }
 

@@ -1,7 +1,8 @@
+import { listMatches } from '@domain/text/list-matches';
+
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
 import { MENTION_MASK, type PhraseGroup, type PhraseRule } from '../rules/compile-patterns';
 import { listKeywordRules } from '../rules/list-keyword-rules';
-import { listMatches } from '../rules/list-matches';
 import {
   findActiveGroup,
   listSubjects,

@@ -1,8 +1,8 @@
 import { readQuantity } from '@domain/measurement/parse-quantity';
+import { listMatches } from '@domain/text/list-matches';
 
 import { listCertainLines } from '../analysis/narrow-mentions';
 import type { AnalyzedLine, AnalyzedStep, RecipeAnalysis } from '../analysis/recipe-analysis';
-import { listMatches } from '../rules/list-matches';
 
 /** A reference to lines by position: "the first 4 ingredients", "oil and next two ingredients". */
 const POSITIONAL_REFERENCE = /\b(first|next) (\w+) ingredients\b/gi;

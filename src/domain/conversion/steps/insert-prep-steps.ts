@@ -1,6 +1,6 @@
 import type { Step } from '@domain/recipe/recipe-body';
+import { listMatches } from '@domain/text/list-matches';
 
-import { listMatches } from '../rules/list-matches';
 import { addEdit, type StepChanges } from './step-changes';
 
 const STEP_REFERENCE =

@@ -1,4 +1,4 @@
-import { listMatches } from '../rules/list-matches';
+import { listMatches } from '../list-matches';
 
 it('returns each match with its index', () => {
   expect(listMatches('a1b22', /\d+/g).map((match) => [match.index, match[0]])).toEqual([
