@@ -103,3 +103,8 @@ export function listLineIds({ sentences }: AnalyzedStep): string[] {
   const mentions = sentences.flatMap((sentence) => sentence.mentions);
   return [...new Set(mentions.flatMap((mention) => mention.lines.map(({ line }) => line.id)))];
 }
+
+/** Returns the index of the first step that mentions the line, or 0 when none does. */
+export function getFirstUseIndex({ mentions }: AnalyzedLine): number {
+  return mentions[0]?.sentence.stepIndex ?? 0;
+}

@@ -1,4 +1,5 @@
 import type { Food } from '@domain/guide/guide-schema';
+import { listMatches } from '@domain/text/list-matches';
 
 import type { CompiledRules } from '../rules/compile-rules';
 import { hasCommonPhrase } from '../rules/phrase-list';
@@ -14,7 +15,7 @@ export function listImpliedFoods(sentence: Sentence, { phraseGroups }: CompiledR
     );
   return phraseGroups.flatMap(({ food, keywords, rules, scope }) => {
     if (!food || scope !== 'recipe' || !hasCommonPhrase(keywords, sentence.phrases)) return [];
-    return rules.some(({ pattern }) => [...text.matchAll(pattern)].some(isOutsideMentions))
+    return rules.some(({ pattern }) => listMatches(text, pattern).some(isOutsideMentions))
       ? food
       : [];
   });

@@ -1,6 +1,7 @@
 import { listMatches } from '@domain/text/list-matches';
 
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
+import { getOrCreate } from '../collections';
 import { MENTION_MASK, type PhraseGroup, type PhraseRule } from '../rules/compile-patterns';
 import { listKeywordRules } from '../rules/list-keyword-rules';
 import {
@@ -91,9 +92,9 @@ export function applyPhraseRules(
     lines.forEach((line) => state.latestStepIndexes.set(line, stepIndex));
   const targetsByGroup = new Map<PhraseGroup, RuleTarget[]>();
   for (const { rule, group } of listKeywordRules(phrases, context.index)) {
-    const targets =
-      targetsByGroup.get(group) ?? listTargets(group, resolvedSentence, state, context);
-    targetsByGroup.set(group, targets);
+    const targets = getOrCreate(targetsByGroup, group, () =>
+      listTargets(group, resolvedSentence, state, context),
+    );
     applyRule(rule, targets, changes, context);
   }
 }

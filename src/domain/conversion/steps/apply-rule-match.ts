@@ -1,3 +1,4 @@
+import { getNounKey } from '@domain/guide/scan-context';
 import { isNumberToken } from '@domain/guide/tokenize';
 
 import type { Mention, Sentence } from '../analysis/recipe-analysis';
@@ -52,7 +53,7 @@ function expandRewrite(template: string, match: RegExpMatchArray, { name }: Swap
 
 /** True for a food that the rule is written to take out: its keyword, such as "drippings". */
 function isDeletedKeyword(mention: Mention, edit: TextEdit, rule: PhraseRule): boolean {
-  const key = mention.sentence.tokens[mention.endIndex - 1]?.key ?? '';
+  const key = getNounKey(mention.sentence, mention);
   const isCovered = edit.start <= mention.start && mention.end <= edit.end;
   return isCovered && rule.keywords.has(key) && !edit.text.toLowerCase().includes(key);
 }

@@ -1,5 +1,6 @@
 import { findFoods } from '@domain/guide/find-foods';
 
+import { getFirstUseIndex } from '../analysis/analyze-recipe';
 import type { LineDecision } from '../lines/line-decision';
 import { isRealFood } from './remaining-foods';
 import type { RewriteContext } from './rewrite-context';
@@ -23,6 +24,6 @@ export function flagRawReplacement(
       isRealFood(match, index.guide.conversion.rawFoods, index) &&
       source.scan.matches.every(({ food }) => food !== match.food),
   );
-  const changes = changesByStep[source.mentions[0]?.sentence.stepIndex ?? 0];
+  const changes = changesByStep[getFirstUseIndex(source)];
   if (isNewRawFood) changes?.flags.push(formatFlag(RAW_REPLACEMENT_FLAG, swap.name));
 }

@@ -1,5 +1,6 @@
 import type { FoodMatch } from '@domain/guide/find-foods';
 
+import { getFirstUseIndex } from '../analysis/analyze-recipe';
 import { inferExplicitRole } from '../analysis/infer-role';
 import type { AnalyzedLine, Mention, RecipeAnalysis } from '../analysis/recipe-analysis';
 import { isLineMisread } from '../lines/detect-misread-line';
@@ -83,7 +84,7 @@ export function flagFirstUse(
   context: RewriteContext,
 ): void {
   const { swap, source } = decision;
-  const flags = changesByStep[source.mentions[0]?.sentence.stepIndex ?? 0]?.flags;
+  const flags = changesByStep[getFirstUseIndex(source)]?.flags;
   if (!swap || !flags) return;
   if (swap.option?.convertible === false) {
     flags.unshift([`The method has to change for ${swap.name}.`, ...swap.option.prep].join(' '));

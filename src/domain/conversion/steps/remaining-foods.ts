@@ -4,6 +4,7 @@ import type { Food } from '@domain/guide/guide-schema';
 import type { FoodSelector } from '@domain/guide/rule-field-schemas';
 import { parseIngredientLine } from '@domain/import/line/parse-ingredient-line';
 
+import { getFirstUseIndex } from '../analysis/analyze-recipe';
 import type { Sentence } from '../analysis/recipe-analysis';
 import { scanLine } from '../detection/detect-conflicts';
 import type { LineDecision } from '../lines/line-decision';
@@ -62,7 +63,7 @@ export function listLinesWithFood(
 /** True when one of the guide's `rawFoods` has gone into the dish by the step of `sentence`. */
 export function isRawFoodCooked(sentence: Sentence, context: RewriteContext): boolean {
   return listLinesWithFood(context.index.guide.conversion.rawFoods, context).some(
-    ({ source }) => (source.mentions[0]?.sentence.stepIndex ?? 0) <= sentence.stepIndex,
+    ({ source }) => getFirstUseIndex(source) <= sentence.stepIndex,
   );
 }
 
